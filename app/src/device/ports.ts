@@ -1,0 +1,179 @@
+import type {Position, PushMessage} from '@crewline/domain';
+import type {ComponentType, ReactNode, Ref} from 'react';
+
+export type Unsubscribe = () => void;
+
+/** Null means that nothing is stored. A read or write that fails rejects. */
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface KeyValueStore extends SecretStore {
+  keys(): Promise<string[]>;
+}
+
+/** An image in a place that the system may purge: a cache file, an object URL or a data URL. */
+export interface LooseImage {
+  uri: string;
+}
+
+export type ImageType = 'image/jpeg' | 'image/png';
+
+/** Our own copies of images, by UUID. They outlive cache purges and app updates. */
+export interface FileStore {
+  keep(id: string, image: LooseImage): Promise<void>;
+  has(id: string): Promise<boolean>;
+  /** An address that `<Image>` can show, or null when the file has gone. */
+  uri(id: string): Promise<string | null>;
+  remove(id: string): Promise<void>;
+}
+
+export interface Network {
+  /** Reports the present state, then each change. A hint only: the flag can be wrong either way. */
+  watch(serverUrl: string, onChange: (online: boolean) => void): Unsubscribe;
+}
+
+/** Other running copies of the app that share this storage: browser tabs. A phone has none. */
+export interface Siblings {
+  /** Tasks of one name take turns, in this copy and across the others. */
+  exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  /** Reaches the other copies, not this one. */
+  announce(message: string): void;
+  onAnnounce(listener: (message: string) => void): Unsubscribe;
+}
+
+export interface Photos {
+  /** Null when the person backs out. On a phone, `views.CameraHost` must be mounted. */
+  capture(): Promise<LooseImage | null>;
+  pick(limit: number): Promise<LooseImage[]>;
+  /** An upright JPEG without metadata, never enlarged. Rejects what the device cannot decode. */
+  shrink(
+    image: LooseImage,
+    to: {longEdgePx: number; /** 0 to 1. */ quality: number},
+  ): Promise<LooseImage & {bytes: number}>;
+}
+
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  /** A file of the `FileStore`, sent as the multipart part `file`. */
+  fileId: string;
+  type: ImageType;
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+}
+
+/** Resolves with any HTTP answer. Rejects when there is none, or on abort. */
+export type Upload = (
+  request: UploadRequest,
+) => Promise<{status: number; body: string}>;
+
+export type PermissionState = 'granted' | 'denied' | 'unasked';
+export type PermissionName = 'camera' | 'location' | 'notifications';
+
+export interface Permissions {
+  check(name: PermissionName): Promise<PermissionState>;
+  request(name: PermissionName): Promise<PermissionState>;
+  /** Absent where an app cannot open the settings, as in a browser. */
+  openSettings?(): Promise<void>;
+}
+
+export interface Locator {
+  /** A fresh fix with the time that it was taken. Rejects when none comes in time. */
+  locate(timeoutMs: number): Promise<Position & {takenAtMs: number}>;
+}
+
+export type OpenedNotification = Pick<PushMessage, 'orgId' | 'submissionId'>;
+
+export interface Notifications {
+  /** Rejects when it could not be shown. Showing one delivery twice leaves one notification. */
+  show(push: PushMessage): Promise<void>;
+  /** Also reports the tap that started the app. */
+  onOpen(listener: (opened: OpenedNotification) => void): Unsubscribe;
+  dismissAll(): Promise<void>;
+}
+
+export interface PushGateway {
+  /** This device's token, or null while it may not show notifications. Never prompts. */
+  register(): Promise<string | null>;
+  onMessage(listener: (push: PushMessage) => void): Unsubscribe;
+}
+
+/** Pushes arrive over `/live`. */
+export interface PushSource {
+  onPush(listener: (push: PushMessage) => void): Unsubscribe;
+}
+
+/** The filed record. Only the browser client has it. */
+export interface Filing {
+  /** Saves the answer to a GET as a file, and resolves with its status. An error's body is not saved. */
+  download(request: {
+    url: string;
+    headers: Record<string, string>;
+    fileName: string;
+  }): Promise<{status: number; body: string}>;
+  /** Lays its children out as pages on their own, and opens the print dialog once `ready`. */
+  PrintSheet: ComponentType<{
+    children: ReactNode;
+    title: string;
+    ready: boolean;
+    onDone(): void;
+  }>;
+}
+
+export interface SignaturePadHandle {
+  /** A PNG of dark ink on white, or null when the pad is empty. */
+  read(): Promise<LooseImage | null>;
+  clear(): void;
+}
+
+export interface SignaturePadProps {
+  ref: Ref<SignaturePadHandle>;
+  label: string;
+  onStroke(): void;
+}
+
+export interface DateWheelProps {
+  mode: 'date' | 'time' | 'dateTime';
+  value: Date;
+  maximum?: Date;
+  onChange(value: Date): void;
+}
+
+export interface DeviceViews {
+  /** Fills its parent. */
+  SignaturePad: ComponentType<SignaturePadProps>;
+  /** Mounted once at the root. Shows the camera while `photos.capture` waits. */
+  CameraHost?: ComponentType;
+  /** Fills its parent. Absent without a map that needs no vendor key: the app then draws the pin itself. */
+  MapPin?: ComponentType<{position: Position}>;
+  /** The system's own wheel, on iOS. Elsewhere the app's wheel serves. */
+  DateWheel?: ComponentType<DateWheelProps>;
+}
+
+/** Everything that differs between a phone and a browser. An entry point hands it in. */
+export interface Device {
+  kind: 'phone' | 'browser';
+  /** A browser talks only to the server that it came from. A phone is told one, so this is null. */
+  fixedServerUrl: string | null;
+  /** BCP 47 tags, most wanted first. */
+  languages(): string[];
+  /** Drafts, the outbox and who is signed in. */
+  storage: KeyValueStore;
+  /** The query cache, apart so that it can never crowd out a report. */
+  cache: KeyValueStore;
+  secrets: SecretStore;
+  files: FileStore;
+  network: Network;
+  siblings: Siblings;
+  photos: Photos;
+  upload: Upload;
+  locator: Locator;
+  permissions: Permissions;
+  notifications: Notifications;
+  createPushGateway(source: PushSource): PushGateway;
+  views: DeviceViews;
+  filing?: Filing;
+}

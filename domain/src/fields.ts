@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import {LIMITS} from './limits';
+import type {Problem} from './problems';
+import {requiredText} from './wire/common';
+
+export const FIELD_TYPES = [
+  'text',
+  'longText',
+  'number',
+  'yesNo',
+  'singleChoice',
+  'multiChoice',
+  'date',
+  'time',
+  'dateTime',
+  'photo',
+  'location',
+  'signature',
+  'scale',
+] as const;
+export type FieldType = (typeof FIELD_TYPES)[number];
+
+export function hasOptions(type: FieldType): boolean {
+  return type === 'singleChoice' || type === 'multiChoice';
+}
+
+/** Keys index plain objects, so the names that every object inherits are refused. */
+export const fieldKeySchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w.-]{0,63}$/)
+  .refine(key => !(key in Object.prototype));
+
+export const fieldSchema = z
+  .object({
+    key: fieldKeySchema,
+    label: requiredText(LIMITS.label),
+    type: z.enum(FIELD_TYPES),
+    required: z.boolean().default(false),
+    options: z
+      .array(requiredText(LIMITS.label))
+      .max(LIMITS.optionsPerField)
+      .default([]),
+    min: z.number().nullable().default(null),
+    max: z.number().nullable().default(null),
+    dateInput: z.enum(['inline', 'popup']).default('popup'),
+  })
+  .superRefine(({type, options, min, max}, context) => {
+    const report = (path: string, message: Problem): void =>
+      context.addIssue({code: 'custom', path: [path], message});
+    if (hasOptions(type) && options.length === 0)
+      report('options', 'options_required');
+    if (new Set(options).size < options.length) report('options', 'duplicate');
+    if (min !== null && max !== null && min > max)
+      report('min', 'min_above_max');
+  });
+export type Field = z.infer<typeof fieldSchema>;
+export type FieldInput = z.input<typeof fieldSchema>;
+
+export const fieldListSchema = z
+  .array(fieldSchema)
+  .max(LIMITS.fieldsPerForm)
+  .superRefine((fields, context) => {
+    const seen = new Set<string>();
+    fields.forEach(({key}, index) => {
+      if (seen.has(key))
+        context.addIssue({
+          code: 'custom',
+          path: [index, 'key'],
+          message: 'duplicate',
+        });
+      seen.add(key);
+    });
+  });

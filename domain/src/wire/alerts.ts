@@ -1,0 +1,182 @@
+import * as z from 'zod';
+import {fieldKeySchema} from '../fields';
+import {LIMITS} from '../limits';
+import {STATUSES} from '../status';
+import {
+  channelSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  prioritySchema,
+  roleSchema,
+  typedText,
+} from './common';
+
+export const CONDITION_KINDS = [
+  'always',
+  'equals',
+  'scaleAtMost',
+  'priorityAtLeast',
+] as const;
+
+export const conditionSchema = z.object({
+  kind: z.enum(CONDITION_KINDS),
+  fieldKey: fieldKeySchema.nullable().default(null),
+  value: z
+    .union([typedText(LIMITS.text), z.number()])
+    .nullable()
+    .default(null),
+});
+export type Condition = z.infer<typeof conditionSchema>;
+
+const ruleContentSchema = z.object({
+  templateId: idSchema.nullable(),
+  condition: conditionSchema,
+  priority: prioritySchema,
+  channels: z.array(channelSchema).max(3),
+  recipientMemberIds: z.array(idSchema).max(LIMITS.pageRows),
+  recipientRoles: z.array(roleSchema).max(4),
+  active: z.boolean(),
+});
+export type AlertRuleContent = z.infer<typeof ruleContentSchema>;
+
+const {shape} = ruleContentSchema;
+export const newAlertRuleSchema = ruleContentSchema.extend({
+  templateId: shape.templateId.default(null),
+  recipientMemberIds: shape.recipientMemberIds.default([]),
+  recipientRoles: shape.recipientRoles.default([]),
+  active: shape.active.default(true),
+});
+export type NewAlertRule = z.input<typeof newAlertRuleSchema>;
+
+export const alertRuleChangeSchema = ruleContentSchema.partial();
+
+export const alertRuleSchema = ruleContentSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+});
+export type AlertRule = z.infer<typeof alertRuleSchema>;
+
+/** Why people are told: the report arrived, was escalated, still waits, or is overdue. */
+export const occasionKindSchema = z.enum([
+  'arrival',
+  'hop',
+  'chase',
+  'reminder',
+]);
+export type OccasionKind = z.infer<typeof occasionKindSchema>;
+
+export const deliveryStateSchema = z.enum([
+  'pending',
+  'sent',
+  'failed',
+  'read',
+]);
+export type DeliveryState = z.infer<typeof deliveryStateSchema>;
+
+/** `lastError` as a code that screens can translate and group by. */
+export const failureCauseSchema = z.enum([
+  'channel_not_set_up',
+  'no_phone',
+  'no_device',
+  'device_away',
+  'member_deactivated',
+  'refused',
+  'unreachable',
+  'timed_out',
+]);
+export type FailureCause = z.infer<typeof failureCauseSchema>;
+
+export const deliverySchema = z.object({
+  id: idSchema,
+  ruleId: idSchema.nullable(),
+  submissionId: idSchema,
+  memberId: idSchema,
+  memberName: z.string(),
+  /** Counts up within a submission. Deliveries that share it went out together. */
+  occasion: z.number().int(),
+  kind: occasionKindSchema,
+  channel: channelSchema,
+  priority: prioritySchema,
+  state: deliveryStateSchema,
+  attempts: z.number().int(),
+  cause: failureCauseSchema.nullable(),
+  lastError: z.string().nullable(),
+  at: instantSchema,
+  sentAt: instantSchema.nullable(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const deliveryQuerySchema = pageQuerySchema.extend({
+  state: deliveryStateSchema.optional(),
+  submissionId: idSchema.optional(),
+});
+
+/** Who is told next, and when, unless someone responds first. */
+export const nextAlertSchema = z.object({
+  at: instantSchema,
+  kind: occasionKindSchema,
+  /** Null when it falls to the admins. */
+  unitName: z.string().nullable(),
+  memberNames: z.array(z.string()),
+});
+export type NextAlert = z.infer<typeof nextAlertSchema>;
+
+/** A row of `GET /alerts`. `POST /alerts/read` marks my alerts on one submission as read. */
+export const alertSchema = z.object({
+  id: z.string(),
+  submissionId: idSchema,
+  kind: occasionKindSchema,
+  priority: prioritySchema,
+  templateName: z.string(),
+  /** Where the record was: for a hop, the unit that it came from. */
+  unitName: z.string(),
+  at: instantSchema,
+  read: z.boolean(),
+  /** These three describe the record as it now stands. */
+  status: z.enum(STATUSES),
+  waiting: z.boolean(),
+  handlerName: z.string().nullable(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertQuerySchema = pageQuerySchema.extend({
+  /** `unacknowledged`: my newest alert on each record that still waits. */
+  view: z.enum(['unacknowledged', 'all']).optional(),
+});
+export const alertsReadSchema = z.object({submissionId: idSchema});
+
+/** A row of `GET /deliveries/failures`, for admins. */
+export const failureGroupSchema = z.object({
+  memberId: idSchema,
+  memberName: z.string(),
+  channel: channelSchema,
+  cause: failureCauseSchema,
+  lastError: z.string(),
+  count: z.number().int(),
+  latestAt: instantSchema,
+});
+export type FailureGroup = z.infer<typeof failureGroupSchema>;
+
+/** Names a group for `POST /deliveries/resend` and `POST /deliveries/dismiss`. Both answer `{count}`. */
+export const failureGroupKeySchema = failureGroupSchema.pick({
+  memberId: true,
+  channel: true,
+  cause: true,
+});
+export type FailureGroupKey = z.infer<typeof failureGroupKeySchema>;
+
+/** A row of `GET /channels`, for admins. */
+export const channelStatusSchema = z.object({
+  channel: channelSchema,
+  setUp: z.boolean(),
+});
+export type ChannelStatus = z.infer<typeof channelStatusSchema>;
+
+/** The answer to `POST /channels/{channel}/test`, which sends the admin a test message. */
+export const channelTestSchema = z.object({
+  sent: z.boolean(),
+  cause: failureCauseSchema.nullable(),
+  lastError: z.string().nullable(),
+});
+export type ChannelTest = z.infer<typeof channelTestSchema>;

@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import {idSchema, prioritySchema} from './common';
+
+export const clientMessageSchema = z.discriminatedUnion('type', [
+  /** Opens the connection. Sent again on the same socket, it renews the token. */
+  z.object({
+    type: z.literal('hello'),
+    accessToken: z.string().max(2000),
+    orgId: idSchema,
+    pushToken: z
+      .string()
+      .regex(/^[\x21-\x7e]{1,200}$/)
+      .nullish(),
+  }),
+  z.object({type: z.literal('ping')}),
+  z.object({type: z.literal('push.received'), deliveryId: idSchema}),
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+export const pushMessageSchema = z.object({
+  type: z.literal('push'),
+  deliveryId: idSchema,
+  orgId: idSchema,
+  /** Null on an admin's test message. */
+  submissionId: idSchema.nullable(),
+  priority: prioritySchema,
+  title: z.string(),
+  body: z.string(),
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+/** Sent to everyone who may read the record. `submission.alerts`: its deliveries or its chase moved on. */
+export const RECORD_EVENTS = [
+  'submission.created',
+  'submission.status',
+  'submission.comment',
+  'submission.alerts',
+] as const;
+export type RecordEvent = (typeof RECORD_EVENTS)[number];
+
+export const serverMessageSchema = z.discriminatedUnion('type', [
+  z.object({type: z.enum(['ready', 'pong'])}),
+  z.object({type: z.enum(RECORD_EVENTS), submissionId: idSchema}),
+  /** Sent to the member who was alerted. */
+  z.object({type: z.literal('alert.delivered'), submissionId: idSchema}),
+  /** Units, roles, forms or settings changed, and with them perhaps what I may read. */
+  z.object({type: z.literal('organisation.changed')}),
+  /** Events may have been missed. */
+  z.object({type: z.literal('refetch')}),
+  pushMessageSchema,
+]);
+export type ServerMessage = z.infer<typeof serverMessageSchema>;
+
+/** Why the server closed a socket. */
+export const LIVE_CLOSE = {
+  malformed: 4400,
+  unauthenticated: 4401,
+  accessDenied: 4403,
+} as const;

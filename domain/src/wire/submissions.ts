@@ -1,0 +1,160 @@
+import * as z from 'zod';
+import {positionSchema, type Answers} from '../answers';
+import {fieldSchema} from '../fields';
+import {LIMITS} from '../limits';
+import {ACTIONS, STATUSES} from '../status';
+import {deliverySchema, nextAlertSchema} from './alerts';
+import {
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  prioritySchema,
+  requiredText,
+  typedText,
+} from './common';
+
+const statusSchema = z.enum(STATUSES);
+const rawAnswersSchema = z.record(z.string(), z.unknown());
+/** Answers that `checkAnswers` has passed. Their shape depends on the form. */
+export const answersSchema = rawAnswersSchema as z.ZodType as z.ZodType<
+  Answers,
+  Answers
+>;
+
+export const newSubmissionSchema = z.object({
+  orgId: idSchema,
+  templateId: idSchema,
+  templateVersion: z.int32().min(1),
+  unitId: idSchema,
+  answers: rawAnswersSchema,
+  /** When the draft was started. */
+  createdAt: instantSchema,
+  /** When Submit was tapped. */
+  filledAt: instantSchema,
+  /** The device's clock as it sends. */
+  deviceNow: instantSchema,
+});
+export type NewSubmission = z.infer<typeof newSubmissionSchema>;
+
+/** A list row, and the answer to `PUT /submissions/{id}`. */
+export const submissionSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  templateId: idSchema,
+  templateVersion: z.number().int(),
+  templateName: z.string(),
+  unitId: idSchema,
+  unitName: z.string(),
+  originUnitId: idSchema,
+  originUnitName: z.string(),
+  authorId: idSchema,
+  authorName: z.string(),
+  answers: answersSchema,
+  excerpt: z.string().nullable(),
+  location: positionSchema.nullable(),
+  photoKeys: z.array(z.string()),
+  priority: prioritySchema,
+  status: statusSchema,
+  waiting: z.boolean(),
+  waitingSince: instantSchema.nullable(),
+  /** Everyone on the path has been told, and it still waits. */
+  overdue: z.boolean(),
+  /** Who acknowledged, took or closed it. Null while it waits. */
+  handlerId: idSchema.nullable(),
+  handlerName: z.string().nullable(),
+  /** The device's clock was over 5 minutes out. */
+  clockSuspect: z.boolean(),
+  createdAt: instantSchema,
+  filledAt: instantSchema,
+  submittedAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+export const statusEventSchema = z.object({
+  id: idSchema,
+  submissionId: idSchema,
+  action: z.enum(['submit', ...ACTIONS]),
+  from: z.enum(['queued', ...STATUSES]),
+  to: statusSchema,
+  byMemberId: idSchema,
+  byName: z.string(),
+  at: instantSchema,
+  note: z.string().nullable(),
+  /** Set on a hop. */
+  fromUnitId: idSchema.nullable(),
+  toUnitId: idSchema.nullable(),
+  /** The record's priority after the event. */
+  priority: prioritySchema,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const commentSchema = z.object({
+  id: idSchema,
+  submissionId: idSchema,
+  authorId: idSchema,
+  authorName: z.string(),
+  text: z.string(),
+  at: instantSchema,
+});
+export type Comment = z.infer<typeof commentSchema>;
+
+/** `GET /submissions/{id}`, and the answer to `POST /submissions/{id}/events`. Lists are oldest first. */
+export const submissionDetailSchema = submissionSchema.extend({
+  fields: z.array(fieldSchema),
+  events: z.array(statusEventSchema),
+  comments: z.array(commentSchema),
+  deliveries: z.array(deliverySchema),
+  nextAlert: nextAlertSchema.nullable(),
+  authorContact: z.object({email: z.string(), phone: z.string().nullable()}),
+});
+export type SubmissionDetail = z.infer<typeof submissionDetailSchema>;
+
+export const newEventSchema = z
+  .object({
+    id: idSchema,
+    action: z.enum(ACTIONS),
+    note: typedText(LIMITS.comment).nullish(),
+    /** The unit that held the record when the person chose to escalate. */
+    fromUnitId: idSchema.optional(),
+  })
+  .refine(event => event.action !== 'escalate' || event.fromUnitId, {
+    path: ['fromUnitId'],
+    error: 'required',
+  });
+export type NewEvent = z.infer<typeof newEventSchema>;
+
+/** Answered with the comment. */
+export const newCommentSchema = z.object({
+  id: idSchema,
+  text: requiredText(LIMITS.comment),
+});
+export type NewComment = z.infer<typeof newCommentSchema>;
+
+export const submissionFiltersSchema = z
+  .object({
+    view: z.enum(['needsAction', 'all']),
+    status: statusSchema,
+    templateId: idSchema,
+    /** With its descendants. */
+    unitId: idSchema,
+    authorId: idSchema,
+    priority: prioritySchema,
+    /** Whole days of `submittedAt` in the organisation's time zone, both included. */
+    from: z.iso.date(),
+    to: z.iso.date(),
+  })
+  .partial();
+export type SubmissionFilters = z.infer<typeof submissionFiltersSchema>;
+
+export const submissionQuerySchema = submissionFiltersSchema.extend(
+  pageQuerySchema.shape,
+);
+
+/** Counts stop here, and screens show "99+". */
+export const COUNT_CAP = 100;
+
+/** `GET /submissions/count` (my "Needs action") and `GET /alerts/count` (my unacknowledged alerts). */
+export const countSchema = z.object({count: z.number().int()});
+
+export const mediaKeySchema = z.object({key: idSchema});

@@ -1,0 +1,119 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig} from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SHIPPED = [
+  'app/src/**',
+  'app/web/**',
+  'app/index.js',
+  'domain/src/**',
+  'server/src/**',
+];
+const TYPED_SOURCE = [
+  '{app/src,app/web,domain/src,server/src,dev,bench,scripts}/**/*.{ts,tsx}',
+];
+
+const ban = (regex, message) => ({regex, message});
+const noTooling = ban(
+  '(^|/)(dev|test|bench)/',
+  'Nothing shipped imports dev/, test/ or bench/.',
+);
+const noAdapters = ban(
+  'device/(native|browser)',
+  'Only entry points choose a device.',
+);
+const noIconBarrel = {
+  ...ban('^lucide-react-native$', 'Import icons one by one.'),
+  allowTypeImports: true,
+};
+const noScreens = ban('/screens/', 'Imports run from screens downward.');
+const noReact = ban(
+  '^react|/(hooks|components|contexts|navigation)/',
+  'outbox/ and api/ are plain TypeScript.',
+);
+const noPlatform = ban(
+  '^(node:|react|fastify|kysely)|/(app|server)/',
+  'domain is pure.',
+);
+const appBans = [noTooling, noAdapters, noIconBarrel];
+
+const restrict = (files, patterns) => ({
+  files,
+  rules: {'no-restricted-imports': ['error', {patterns}]},
+});
+
+export default defineConfig(
+  {
+    ignores: [
+      '**/dist/',
+      'app/{android,ios,build}/',
+      'test-results/',
+      'playwright-report/',
+    ],
+  },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: {globals: globals.node},
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
+    },
+  },
+  // Metro, Babel, Jest and Tailwind load their settings as CommonJS.
+  {
+    files: ['app/**/*.js'],
+    rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    files: TYPED_SOURCE,
+    languageOptions: {
+      parserOptions: {
+        project: ['server/tsconfig.json', 'app/tsconfig.json', 'tsconfig.json'],
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        {fixStyle: 'inline-type-imports'},
+      ],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        {considerDefaultExhaustiveForUnions: true},
+      ],
+    },
+  },
+  {
+    files: ['app/src/**'],
+    plugins: {'react-hooks': reactHooks},
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: SHIPPED,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        {name: '__DEV__', message: 'Hand the part in from an entry point.'},
+      ],
+    },
+  },
+  restrict(SHIPPED, [noTooling]),
+  restrict(['domain/src/**'], [noTooling, noPlatform]),
+  restrict(['app/src/**'], appBans),
+  restrict(
+    ['app/src/{components,contexts,device,hooks,lib,themes}/**'],
+    [...appBans, noScreens],
+  ),
+  restrict(['app/src/{api,outbox}/**'], [...appBans, noScreens, noReact]),
+);

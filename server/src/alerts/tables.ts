@@ -1,0 +1,45 @@
+import type {
+  Channel,
+  Condition,
+  DeliveryState,
+  FailureCause,
+  OccasionKind,
+  Priority,
+  Role,
+} from '@crewline/domain';
+import type {Generated} from 'kysely';
+import type {Json, Timestamp} from '../db/columns';
+
+export interface AlertTables {
+  alertRules: {
+    id: Generated<string>;
+    position: Generated<number>;
+    orgId: string;
+    templateId: string | null;
+    condition: Json<Condition>;
+    priority: Priority;
+    channels: Channel[];
+    recipientMemberIds: string[];
+    recipientRoles: Role[];
+    active: boolean;
+  };
+  deliveries: {
+    id: string;
+    orgId: string;
+    submissionId: string;
+    memberId: string;
+    ruleId: string | null;
+    unitId: string;
+    occasion: number;
+    kind: OccasionKind;
+    channel: Channel;
+    priority: Priority;
+    state: Generated<DeliveryState>;
+    attempts: Generated<number>;
+    cause: FailureCause | null;
+    lastError: string | null;
+    at: Timestamp;
+    dueAt: Timestamp | null;
+    sentAt: Timestamp | null;
+  };
+}

@@ -1,0 +1,72 @@
+import {LIMITS} from '@crewline/domain';
+import Fastify, {type FastifyInstance} from 'fastify';
+import {
+  serializerCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import {registerAccounts} from './accounts';
+import {createAccessTokens} from './accounts/accessTokens';
+import {registerAlerts} from './alerts';
+import {startListener} from './db/listener';
+import {guardRoutes} from './http/access';
+import {handleError} from './http/errorHandler';
+import {notFound} from './http/errors';
+import {compileValidator} from './http/validation';
+import {registerLive} from './live';
+import {registerMedia} from './media';
+import {registerOrganisations} from './organisations';
+import {createDirectories} from './organisations/directories';
+import {registerReports} from './reports';
+import type {ServerParts, Services} from './services';
+import {registerSubmissionReads} from './submissions/read';
+import {registerSubmissionWrites} from './submissions/write';
+import {registerTemplates} from './templates';
+import {createTemplateVersions} from './templates/versions';
+
+const AREAS = [
+  registerAccounts,
+  registerOrganisations,
+  registerTemplates,
+  registerSubmissionWrites,
+  registerSubmissionReads,
+  registerMedia,
+  registerAlerts,
+  registerLive,
+  registerReports,
+];
+
+/** Builds the server on a migrated database. Closing it stops its background work and leaves the pool open. */
+export async function createServer(
+  parts: ServerParts,
+): Promise<FastifyInstance> {
+  const {db, url} = parts.database;
+  const services: Services = {
+    ...parts,
+    db,
+    accessTokens: createAccessTokens(parts.jwtSecret, parts.clock),
+    directories: createDirectories(db),
+    templateVersions: createTemplateVersions(db),
+    listener: await startListener(url, parts.log),
+  };
+
+  const app = Fastify({
+    loggerInstance: parts.log,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: parts.trustProxy,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  app.addHook('onClose', () => services.listener.stop());
+
+  void app.register(async api => {
+    guardRoutes(api, services);
+    for (const register of AREAS)
+      await register(api.withTypeProvider<ZodTypeProvider>(), services);
+  });
+  return app;
+}

@@ -1,0 +1,74 @@
+import {EventEmitter} from 'node:events';
+import {setTimeout as delay} from 'node:timers/promises';
+import type {FastifyBaseLogger} from 'fastify';
+import pg from 'pg';
+import {SIGNAL_CHANNEL, type Signal} from './signals';
+
+const RETRY_MS = 500;
+const PROBE_MS = 10_000;
+
+export interface Listener {
+  /** `resumed` follows a lost connection: signals may have been missed. */
+  events: EventEmitter<{signal: [Signal]; resumed: []}>;
+  stop(): Promise<void>;
+}
+
+export async function startListener(
+  url: string,
+  log: FastifyBaseLogger,
+): Promise<Listener> {
+  const events: Listener['events'] = new EventEmitter();
+  let stopped = false;
+  let client = await connect();
+
+  async function connect(): Promise<pg.Client> {
+    const next = new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: PROBE_MS,
+      query_timeout: PROBE_MS,
+    });
+    next.on('error', () => void next.end());
+    next.on('notification', ({payload}) => {
+      if (payload) events.emit('signal', JSON.parse(payload) as Signal);
+    });
+    try {
+      await next.connect();
+      await next.query(`listen ${SIGNAL_CHANNEL}`);
+    } catch (error) {
+      void next.end();
+      throw error;
+    }
+    next.once('end', () => void reconnect());
+    return next;
+  }
+
+  async function reconnect(): Promise<void> {
+    if (!stopped)
+      log.warn('Lost the database connection that carries live events');
+    while (!stopped) {
+      try {
+        client = await connect();
+        if (stopped) await client.end();
+        else events.emit('resumed');
+        return;
+      } catch {
+        await delay(RETRY_MS);
+      }
+    }
+  }
+
+  // A connection that only listens would never notice that it has gone silent.
+  const probe = setInterval(() => {
+    const probed = client;
+    probed.query('select 1').catch(() => probed.end());
+  }, PROBE_MS);
+
+  return {
+    events,
+    async stop() {
+      stopped = true;
+      clearInterval(probe);
+      await client.end();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import {Migrator, sql, type Migration} from 'kysely';
+import type {Db} from './database';
+import {accounts} from './migrations/001-accounts';
+import {organisations} from './migrations/002-organisations';
+import {templates} from './migrations/003-templates';
+import {submissions} from './migrations/004-submissions';
+import {listIndexes} from './migrations/005-list-indexes';
+import {media} from './migrations/006-media';
+import {alerts} from './migrations/007-alerts';
+
+/** Forward only. A released migration is never edited: add the next one. */
+const STATEMENTS: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-organisations': organisations,
+  '003-templates': templates,
+  '004-submissions': submissions,
+  '005-list-indexes': listIndexes,
+  '006-media': media,
+  '007-alerts': alerts,
+};
+
+/** Kysely holds an advisory lock, so several processes can start at once. */
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(STATEMENTS).map(
+      ([name, statements]): [string, Migration] => [
+        name,
+        {
+          up: async transaction =>
+            void (await sql.raw(statements).execute(transaction)),
+        },
+      ],
+    ),
+  );
+  const {error} = await new Migrator({
+    db: db.withoutPlugins(),
+    provider: {getMigrations: () => Promise.resolve(migrations)},
+  }).migrateToLatest();
+  if (error) throw error;
+}

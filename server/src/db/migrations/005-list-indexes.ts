@@ -1,0 +1,3 @@
+export const listIndexes = `
+create index on submissions (org_id, submitted_at, id);
+`;

@@ -1,0 +1,19 @@
+export const media = `
+create table media (
+  key uuid primary key,
+  org_id uuid not null,
+  uploader_id uuid not null,
+  content_type text not null,
+  created_at timestamptz not null,
+  bytes bytea not null
+);
+-- Images are compressed already.
+alter table media alter column bytes set storage external;
+
+-- Which records hold an image. The key to media also keeps the purge from taking one in use.
+create table submission_media (
+  media_key uuid not null references media,
+  submission_id uuid not null references submissions,
+  primary key (media_key, submission_id)
+);
+`;

@@ -1,0 +1,34 @@
+import type {RecordEvent, RecordPlace} from '@crewline/domain';
+import {sql, type RawBuilder} from 'kysely';
+import type {Push} from '../senders';
+import type {Db} from './database';
+
+export const SIGNAL_CHANNEL = 'crewline';
+
+/** What server processes tell each other through NOTIFY. A payload must stay under 8,000 bytes. */
+export type Signal =
+  | ({
+      type: 'record';
+      event: RecordEvent;
+      orgId: string;
+      submissionId: string;
+      /** Set when the change made new deliveries: senders wake, and these members get `alert.delivered`. */
+      alerted?: {
+        occasion: number;
+        /** Null when too many to carry: read them from the occasion. */ memberIds:
+          string[] | null;
+      };
+    } & RecordPlace)
+  | {type: 'organisation'; orgId: string; revision: number}
+  | {type: 'sessionsEnded'; userId: string}
+  | ({type: 'push'} & Push);
+
+/** As an expression, for a statement that signals without a round trip of its own. */
+export function signalExpression(signal: Signal): RawBuilder<void> {
+  return sql`pg_notify(${sql.lit(SIGNAL_CHANNEL)}, ${JSON.stringify(signal)})`;
+}
+
+/** Inside a transaction, the signal goes out when it commits. */
+export async function sendSignal(db: Db, signal: Signal): Promise<void> {
+  await sql`select ${signalExpression(signal)}`.execute(db);
+}

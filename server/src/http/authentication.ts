@@ -1,0 +1,59 @@
+import type {Member} from '@crewline/domain';
+import type {FastifyRequest} from 'fastify';
+import type {SignIn} from '../accounts/accessTokens';
+import type {Directory} from '../organisations/directory';
+import type {Services} from '../services';
+import {accessDenied, ApiError} from './errors';
+
+/** A signed-in person as an active member of one organisation. */
+export interface Caller extends SignIn {
+  member: Member;
+  directory: Directory;
+}
+
+export function bearerToken(request: FastifyRequest): string {
+  return (
+    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
+  );
+}
+
+/** Checks that the sign-in has not been ended, and reads the organisation's revision in the same trip. */
+export async function confirmSignIn(
+  {db}: Services,
+  {sessionId}: SignIn,
+  orgId: string | null = null,
+): Promise<number | null> {
+  const session = await db
+    .selectFrom('sessions')
+    .select(query =>
+      query
+        .selectFrom('organisations')
+        .select('revision')
+        .where('organisations.id', '=', orgId)
+        .as('revision'),
+    )
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session)
+    throw new ApiError('unauthenticated', 'This sign-in has ended.');
+  return session.revision;
+}
+
+export function callerIn(
+  directory: Directory,
+  {userId, sessionId}: SignIn,
+): Caller {
+  const member = directory.memberOfUser(userId);
+  if (!member?.active) throw accessDenied();
+  return {userId, sessionId, member, directory};
+}
+
+export async function findCaller(
+  services: Services,
+  signIn: SignIn,
+  orgId: string,
+): Promise<Caller> {
+  const revision = await confirmSignIn(services, signIn, orgId);
+  if (revision === null) throw accessDenied();
+  return callerIn(await services.directories.atLeast(orgId, revision), signIn);
+}

@@ -1,0 +1,24 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {ApiError} from './errors';
+
+function asRefusal(error: FastifyError): ApiError | undefined {
+  if (error instanceof ApiError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError('too_large', 'A JSON body can be 2 MB at most.');
+  }
+  const status = error.statusCode ?? 500;
+  return status < 500 ? new ApiError('malformed', error.message) : undefined;
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = asRefusal(error);
+  if (!refusal) request.log.error({err: error}, 'Request failed');
+  const {status, body} =
+    refusal ??
+    new ApiError('internal', 'Something went wrong on the server. Try again.');
+  void reply.code(status).send(body);
+}

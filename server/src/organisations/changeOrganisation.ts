@@ -1,0 +1,40 @@
+import type {Db} from '../db/database';
+import {sendSignal} from '../db/signals';
+import {callerIn, type Caller} from '../http/authentication';
+import {readDirectory} from './directory';
+
+/**
+ * Every change to an organisation's settings, units, members, forms or rules goes through here.
+ * Changes take turns on the organisation's row, and `change` gets the caller and directory as the
+ * previous one left them, so checks such as "not under itself" hold under races.
+ */
+export function changeOrganisation<Result>(
+  db: Db,
+  caller: Caller,
+  change: (transaction: Db, caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  const orgId = caller.member.orgId;
+  return db.transaction().execute(async transaction => {
+    const revision = await raiseRevision(transaction, orgId);
+    const directory =
+      revision === caller.directory.revision + 1
+        ? caller.directory
+        : await readDirectory(transaction, orgId);
+    return change(transaction, callerIn(directory, caller));
+  });
+}
+
+/** Locks the organisation until the transaction ends, and then makes every process reload its directory. */
+export async function raiseRevision(
+  transaction: Db,
+  orgId: string,
+): Promise<number> {
+  const {revision} = await transaction
+    .updateTable('organisations')
+    .set(row => ({revision: row('revision', '+', 1)}))
+    .where('id', '=', orgId)
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  await sendSignal(transaction, {type: 'organisation', orgId, revision});
+  return revision;
+}

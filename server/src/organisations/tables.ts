@@ -1,0 +1,44 @@
+import type {Channel, Language, OptIn, Role} from '@crewline/domain';
+import type {ColumnType, Generated} from 'kysely';
+import type {Timestamp} from '../db/columns';
+
+export interface OrganisationTables {
+  organisations: {
+    id: Generated<string>;
+    name: string;
+    timeZone: string;
+    country: string;
+    chaseHighSeconds: Generated<number | null>;
+    chaseCriticalSeconds: Generated<number | null>;
+    chainChannels: Generated<Channel[]>;
+    revision: Generated<number>;
+    createdAt: Timestamp;
+  };
+  units: {
+    id: Generated<string>;
+    orgId: string;
+    parentId: string | null;
+    name: string;
+    archived: Generated<boolean>;
+  };
+  members: {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    name: string;
+    phone: string | null;
+    active: Generated<boolean>;
+    language: Generated<Language>;
+    optIn: ColumnType<OptIn, string | undefined, string>;
+    primaryUnitId: string | null;
+  };
+  roleAssignments: {
+    id: Generated<number>;
+    orgId: string;
+    memberId: string;
+    unitId: string | null;
+    role: Role;
+    startedAt: Timestamp;
+    endedAt: Timestamp | null;
+  };
+}

@@ -1,0 +1,34 @@
+import type {PushMessage} from '@crewline/domain';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Sms {
+  /** E.164. */
+  to: string;
+  text: string;
+}
+
+export interface Push {
+  memberId: string;
+  message: PushMessage;
+}
+
+/** Resolves once the mail server has accepted the message. */
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** Resolves once the gateway has accepted the text. */
+export interface SmsSender {
+  send(sms: Sms): Promise<void>;
+}
+
+/** Only offers the push to the member's devices. It counts as sent when one of them confirms. */
+export interface PushSender {
+  send(push: Push): Promise<void>;
+}

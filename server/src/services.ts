@@ -1,0 +1,34 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {AccessTokens} from './accounts/accessTokens';
+import type {Clock} from './clock';
+import type {Database, Db} from './db/database';
+import type {Listener} from './db/listener';
+import type {Directories} from './organisations/directories';
+import type {Mailer, PushSender, SmsSender} from './senders';
+import type {TemplateVersions} from './templates/versions';
+
+/** What an entry point hands in. */
+export interface ServerParts {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  /** Null when no text gateway is set up. */
+  smsSender: SmsSender | null;
+  pushSender: PushSender;
+  log: FastifyBaseLogger;
+  jwtSecret: string;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  trustProxy?: boolean | string;
+  /** The built browser client, to serve under `/app/`. */
+  clientFolder?: string;
+}
+
+/** What routes and background work are given. */
+export interface Services extends ServerParts {
+  db: Db;
+  accessTokens: AccessTokens;
+  directories: Directories;
+  templateVersions: TemplateVersions;
+  listener: Listener;
+}

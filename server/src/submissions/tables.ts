@@ -1,0 +1,54 @@
+import type {Answers, Priority, Status, StatusEvent} from '@crewline/domain';
+import type {Generated, Selectable} from 'kysely';
+import type {Json, Timestamp} from '../db/columns';
+
+export interface SubmissionTables {
+  submissions: {
+    id: string;
+    orgId: string;
+    templateId: string;
+    templateVersion: number;
+    unitId: string;
+    originUnitId: string;
+    authorId: string;
+    handlerId: string | null;
+    createdAt: Timestamp;
+    filledAt: Timestamp;
+    submittedAt: Timestamp;
+    updatedAt: Timestamp;
+    waitingSince: Timestamp | null;
+    respondedAt: Timestamp | null;
+    closedAt: Timestamp | null;
+    priority: Priority;
+    status: Status;
+    overdue: Generated<boolean>;
+    clockSuspect: Generated<boolean>;
+    wellbeing: number | null;
+    contentHash: Buffer;
+    answers: Json<Answers>;
+  };
+  statusEvents: {
+    id: string;
+    submissionId: string;
+    position: Generated<number>;
+    action: StatusEvent['action'];
+    fromStatus: StatusEvent['from'];
+    toStatus: Status;
+    priority: Priority;
+    byMemberId: string;
+    at: Timestamp;
+    note: string | null;
+    fromUnitId: string | null;
+    toUnitId: string | null;
+  };
+  comments: {
+    id: string;
+    submissionId: string;
+    position: Generated<number>;
+    authorId: string;
+    text: string;
+    at: Timestamp;
+  };
+}
+
+export type SubmissionRow = Selectable<SubmissionTables['submissions']>;

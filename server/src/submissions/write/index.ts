@@ -1,0 +1,7 @@
+import type {Api} from '../../http/api';
+import type {Services} from '../../services';
+
+export function registerSubmissionWrites(
+  _api: Api,
+  _services: Services,
+): void {}

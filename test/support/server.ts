@@ -1,0 +1,80 @@
+import type {FastifyInstance} from 'fastify';
+import {pino} from 'pino';
+import {createServer} from '../../server/src/createServer';
+import {openDatabase, type Database} from '../../server/src/db/database';
+import {migrate} from '../../server/src/db/migrate';
+import {createLivePushSender} from '../../server/src/live/pushSender';
+import type {Mail, Push, Sms} from '../../server/src/senders';
+import type {ServerParts} from '../../server/src/services';
+import {createMovableClock, type MovableClock} from './clock';
+import {createScratchDatabase} from './database';
+import {freePort} from './freePort';
+import {createHttpClient, type HttpClient} from './http';
+import {createRecordingSender, type RecordingSender} from './recordingSenders';
+
+export interface TestServer {
+  url: string;
+  app: FastifyInstance;
+  database: Database;
+  jwtSecret: string;
+  clock: MovableClock;
+  mailer: RecordingSender<Mail>;
+  smsSender: RecordingSender<Sms>;
+  /** Records, and also passes each push to `/live`. */
+  pushSender: RecordingSender<Push>;
+  anonymous: HttpClient;
+  /** A new server on the same port and database, with nothing kept in memory. */
+  restart(whileDown?: () => unknown): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The real server on loopback, with a database of its own. */
+export async function startTestServer(
+  overrides: Partial<ServerParts> = {},
+): Promise<TestServer> {
+  const scratch = await createScratchDatabase();
+  const database = openDatabase(scratch.url);
+  await migrate(database.db);
+
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const parts = {
+    database,
+    jwtSecret: crypto.randomUUID(),
+    clock: createMovableClock(),
+    mailer: createRecordingSender<Mail>(),
+    smsSender: createRecordingSender<Sms>(),
+    pushSender: createRecordingSender<Push>(
+      createLivePushSender(database.db).send,
+    ),
+  };
+
+  async function listen(): Promise<FastifyInstance> {
+    const app = await createServer({
+      ...parts,
+      log: pino({level: 'error'}),
+      publicUrl: url,
+      ...overrides,
+    });
+    await app.listen({port, host: '127.0.0.1'});
+    return app;
+  }
+
+  const server: TestServer = {
+    ...parts,
+    url,
+    app: await listen(),
+    anonymous: createHttpClient(url),
+    async restart(whileDown) {
+      await server.app.close();
+      await whileDown?.();
+      server.app = await listen();
+    },
+    async stop() {
+      await server.app.close();
+      await database.db.destroy();
+      await scratch.drop();
+    },
+  };
+  return server;
+}

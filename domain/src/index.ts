@@ -1,3 +1,4 @@
+export * from './administration';
 export * from './alerts';
 export * from './answerParts';
 export * from './answers';

@@ -1,0 +1,13 @@
+import type {FieldInput} from '../fields';
+import type {Priority} from '../priority';
+
+/** Picks the wording of the reader's language. */
+type Say = (english: string, spanish: string) => string;
+
+/** Field keys are the same in every language. */
+export type Example = (say: Say) => {
+  name: string;
+  description: string;
+  defaultPriority: Priority;
+  fields: FieldInput[];
+};

@@ -1,0 +1,72 @@
+import type {Example} from './example';
+
+export const injury: Example = say => ({
+  name: say('Injury report', 'Reporte de lesión'),
+  description: say(
+    'Someone was hurt or taken ill at work. Get help first.',
+    'Alguien se lesionó o se enfermó en el trabajo. Primero pide ayuda.',
+  ),
+  defaultPriority: 'high',
+  fields: [
+    {
+      key: 'what',
+      type: 'longText',
+      required: true,
+      label: say('What happened?', '¿Qué pasó?'),
+    },
+    {
+      key: 'who',
+      type: 'text',
+      required: true,
+      label: say('Who was hurt?', '¿Quién se lesionó?'),
+    },
+    {
+      key: 'when',
+      type: 'dateTime',
+      required: true,
+      dateInput: 'inline',
+      label: say('When did it happen?', '¿Cuándo pasó?'),
+    },
+    {
+      key: 'body',
+      type: 'multiChoice',
+      label: say('Which parts of the body?', '¿En qué partes del cuerpo?'),
+      options: [
+        say('Head or neck', 'Cabeza o cuello'),
+        say('Eye', 'Ojo'),
+        say('Back', 'Espalda'),
+        say('Chest or stomach', 'Pecho o abdomen'),
+        say('Arm or hand', 'Brazo o mano'),
+        say('Leg or foot', 'Pierna o pie'),
+      ],
+    },
+    {
+      key: 'treatment',
+      type: 'singleChoice',
+      required: true,
+      label: say('What care was needed?', '¿Qué atención necesitó?'),
+      options: [
+        say('None', 'Ninguna'),
+        say('First aid', 'Primeros auxilios'),
+        say('Doctor or clinic', 'Médico o clínica'),
+        say('Hospital', 'Hospital'),
+      ],
+    },
+    {key: 'where', type: 'location', label: say('Where?', '¿Dónde?')},
+    {
+      key: 'photos',
+      type: 'photo',
+      label: say('Photos of the scene', 'Fotos del lugar'),
+    },
+    {
+      key: 'witnesses',
+      type: 'text',
+      label: say('Who saw it?', '¿Quién lo vio?'),
+    },
+    {
+      key: 'signature',
+      type: 'signature',
+      label: say('Your signature', 'Tu firma'),
+    },
+  ],
+});

@@ -1,0 +1,47 @@
+import type {Example} from './example';
+
+export const nearMiss: Example = say => ({
+  name: say('Near miss', 'Casi accidente'),
+  description: say(
+    'Nobody was hurt, but someone could have been.',
+    'Nadie salió herido, pero pudo haber pasado.',
+  ),
+  defaultPriority: 'medium',
+  fields: [
+    {
+      key: 'what',
+      type: 'longText',
+      required: true,
+      label: say('What happened?', '¿Qué pasó?'),
+    },
+    {
+      key: 'when',
+      type: 'dateTime',
+      required: true,
+      dateInput: 'popup',
+      label: say('When did it happen?', '¿Cuándo pasó?'),
+    },
+    {
+      key: 'potential',
+      type: 'singleChoice',
+      required: true,
+      label: say('How bad could it have been?', '¿Qué tan grave pudo ser?'),
+      options: [
+        say('Damage only', 'Solo daños materiales'),
+        say('Minor injury', 'Lesión leve'),
+        say('Serious injury', 'Lesión grave'),
+        say('Fatal', 'Mortal'),
+      ],
+    },
+    {key: 'where', type: 'location', label: say('Where?', '¿Dónde?')},
+    {key: 'photos', type: 'photo', label: say('Photos', 'Fotos')},
+    {
+      key: 'prevent',
+      type: 'text',
+      label: say(
+        'What would stop it happening again?',
+        '¿Qué evitaría que vuelva a pasar?',
+      ),
+    },
+  ],
+});

@@ -1,0 +1,35 @@
+import type {Language} from '@crewline/domain';
+import {createInstance} from 'i18next';
+import enAccounts from './locales/en/accounts.json' with {type: 'json'};
+import enAlerts from './locales/en/alerts.json' with {type: 'json'};
+import esAccounts from './locales/es/accounts.json' with {type: 'json'};
+import esAlerts from './locales/es/alerts.json' with {type: 'json'};
+
+/** Gives plain text. A value named `count` picks the plural form. */
+export type Translate = (
+  key: `${'accounts' | 'alerts'}:${string}`,
+  values?: Record<string, string | number>,
+) => string;
+
+const i18n = createInstance();
+void i18n.init({
+  initAsync: false,
+  fallbackLng: 'en',
+  resources: {
+    en: {accounts: enAccounts, alerts: enAlerts},
+    es: {accounts: esAccounts, alerts: esAlerts},
+  } satisfies Record<Language, object>,
+  // Texts and pushes are not HTML. `composeMail` escapes what is.
+  interpolation: {escapeValue: false},
+});
+
+export function translate(language: Language): Translate {
+  // Values are what people typed, so they are never read as options or as `$t(...)` references.
+  return (key, values = {}) =>
+    i18n.t(key, {
+      lng: language,
+      replace: values,
+      count: typeof values.count === 'number' ? values.count : undefined,
+      nest: false,
+    });
+}

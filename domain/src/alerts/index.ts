@@ -1,1 +1,7 @@
-export {};
+export * from './arrival';
+export * from './chase';
+export * from './conditions';
+export * from './hop';
+export * from './recipients';
+export * from './ruleCheck';
+export * from './rulePreview';

@@ -15,13 +15,15 @@ export type Signal =
       /** Set when the change made new deliveries: senders wake, and these members get `alert.delivered`. */
       alerted?: {
         occasion: number;
-        /** Null when too many to carry: read them from the occasion. */ memberIds:
-          string[] | null;
+        /** Null when too many to carry: read them from the occasion. */
+        memberIds: string[] | null;
       };
     } & RecordPlace)
   | {type: 'organisation'; orgId: string; revision: number}
   | {type: 'sessionsEnded'; userId: string}
-  | ({type: 'push'} & Push);
+  | ({type: 'push'} & Push)
+  /** A device confirmed a push that is not a stored delivery: an admin's test message. */
+  | {type: 'pushConfirmed'; memberId: string; deliveryId: string};
 
 /** As an expression, for a statement that signals without a round trip of its own. */
 export function signalExpression(signal: Signal): RawBuilder<void> {

@@ -1,0 +1,95 @@
+import type {RecordState} from '../status';
+import type {Delivery} from '../wire/alerts';
+import type {Member, Unit} from '../wire/organisations';
+import {
+  chainLevels,
+  noticesFor,
+  oncePerChannel,
+  type Chain,
+  type Notice,
+} from './recipients';
+
+const REMINDERS = 3;
+
+export type PastDelivery = Pick<
+  Delivery,
+  'memberId' | 'channel' | 'occasion' | 'kind'
+>;
+
+export interface ChaseStep {
+  kind: 'chase' | 'reminder';
+  /** The unit that the step reaches. Null when it falls to the admins. */
+  unit: Unit | null;
+  notices: Notice[];
+  /** After this step, nobody on the path is left to tell. */
+  everyoneTold: boolean;
+  /** The final reminder. */
+  endsChase: boolean;
+}
+
+/**
+ * The next step for a waiting record, or null when there is nobody to tell. `past` holds the
+ * deliveries since it arrived or last hopped. A failed one counts, or the chase would never get
+ * past someone who cannot be reached.
+ */
+export function planChaseStep(
+  {chart, organisation}: Chain,
+  record: Pick<RecordState, 'authorId' | 'unitId' | 'priority'>,
+  past: readonly PastDelivery[],
+): ChaseStep | null {
+  const toEveryChannel = (member: Member): Notice[] =>
+    noticesFor(member, organisation.chainChannels, record.priority);
+  const levels = chainLevels(
+    chart,
+    record.unitId,
+    member =>
+      member.id !== record.authorId && toEveryChannel(member).length > 0,
+  );
+
+  const told = new Set(past.map(({memberId}) => memberId));
+  const untold = levels.find(({people}) =>
+    people.some(({id}) => !told.has(id)),
+  );
+  const reached = untold ?? levels[levels.length - 1];
+  if (!reached) return null;
+
+  const had = new Set(past.map(({memberId, channel}) => memberId + channel));
+  const notYetHad = levels
+    .slice(0, levels.indexOf(reached) + 1)
+    .flatMap(({people}) => people.flatMap(toEveryChannel))
+    .filter(({memberId, channel}) => !had.has(memberId + channel));
+  const reminded = untold ? [] : reached.people.flatMap(toEveryChannel);
+  const notices = oncePerChannel([...notYetHad, ...reminded]);
+
+  for (const {memberId} of notices) told.add(memberId);
+  const reminders = new Set(
+    past.filter(({kind}) => kind === 'reminder').map(({occasion}) => occasion),
+  );
+  return {
+    kind: untold ? 'chase' : 'reminder',
+    unit: reached.unit,
+    notices,
+    everyoneTold: levels.every(({people}) =>
+      people.every(({id}) => told.has(id)),
+    ),
+    endsChase: !untold && reminders.size + 1 >= REMINDERS,
+  };
+}
+
+/**
+ * Whether an occasion has failed to reach anyone. A push that waits for an absent device is no
+ * reason to hold on, and reaching the author does not make up for missing everyone else.
+ */
+export function reachedNobody(
+  deliveries: readonly Pick<Delivery, 'memberId' | 'state' | 'cause'>[],
+  authorId: string,
+): boolean {
+  const toOthers = deliveries.filter(({memberId}) => memberId !== authorId);
+  const counted = toOthers.length > 0 ? toOthers : deliveries;
+  return (
+    counted.some(({state}) => state === 'failed') &&
+    counted.every(
+      ({state, cause}) => state === 'failed' || cause === 'device_away',
+    )
+  );
+}

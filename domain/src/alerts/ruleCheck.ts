@@ -1,0 +1,89 @@
+import {checkAnswers, isBlank} from '../answers';
+import type {Field} from '../fields';
+import type {OrgChart} from '../orgChart';
+import type {Problem, Problems} from '../problems';
+import type {AlertRuleContent, Condition} from '../wire/alerts';
+import {
+  conditionLevel,
+  ruleAppliesTo,
+  testedFields,
+  valueAsAnswer,
+} from './conditions';
+
+function fieldProblem(
+  condition: Condition,
+  fields: readonly Field[] | null,
+): Problem | undefined {
+  const {kind, fieldKey} = condition;
+  if (kind === 'always' || kind === 'priorityAtLeast') return undefined;
+  if (kind === 'equals' && fieldKey === null) return 'required';
+  if (!fields || testedFields(condition, fields).length > 0) return undefined;
+  return fields.some(({key}) => key === fieldKey)
+    ? 'wrong_field_type'
+    : 'unknown_field';
+}
+
+function valueProblem(
+  condition: Condition,
+  fields: readonly Field[] | null,
+): Problem | undefined {
+  if (condition.kind === 'always') return undefined;
+  if (isBlank(condition.value)) return 'required';
+  switch (condition.kind) {
+    case 'priorityAtLeast':
+      return conditionLevel(condition) ? undefined : 'not_an_option';
+    case 'scaleAtMost': {
+      const limit = Number(condition.value);
+      if (!Number.isInteger(limit)) return 'invalid';
+      if (limit < 1) return 'below_min';
+      return limit > 5 ? 'above_max' : undefined;
+    }
+    case 'equals': {
+      // A value that the form would refuse as an answer can never match.
+      const [field] = testedFields(condition, fields ?? []);
+      if (!field) return undefined;
+      const answers = {[field.key]: valueAsAnswer(condition, field)};
+      return checkAnswers([field], answers, 0).problems[field.key];
+    }
+  }
+}
+
+/** What stops a rule from working, keyed by its path. `fields` is null for a rule on any form. */
+export function checkRule(
+  chart: OrgChart,
+  rule: AlertRuleContent,
+  fields: readonly Field[] | null,
+): Problems {
+  const {condition, channels, recipientMemberIds, recipientRoles} = rule;
+  const problems: Problems = {};
+  const ofField = fieldProblem(condition, fields);
+  const ofValue = valueProblem(condition, fields);
+  if (ofField) problems['condition.fieldKey'] = ofField;
+  if (ofValue) problems['condition.value'] = ofValue;
+  if (channels.length === 0) problems.channels = 'required';
+  if (recipientMemberIds.length + recipientRoles.length === 0)
+    problems.recipientRoles = 'required';
+  if (recipientMemberIds.some(id => !chart.person(id)))
+    problems.recipientMemberIds = 'not_found';
+  return problems;
+}
+
+function canMatch(condition: Condition, fields: readonly Field[]): boolean {
+  return !fieldProblem(condition, fields) && !valueProblem(condition, fields);
+}
+
+/** Active rules that a report on the old version could match, and one on the new version cannot. */
+export function rulesBrokenBy<Rule extends AlertRuleContent>(
+  rules: readonly Rule[],
+  templateId: string,
+  oldFields: readonly Field[],
+  newFields: readonly Field[],
+): Rule[] {
+  return rules.filter(
+    rule =>
+      rule.active &&
+      ruleAppliesTo(rule, templateId) &&
+      canMatch(rule.condition, oldFields) &&
+      !canMatch(rule.condition, newFields),
+  );
+}

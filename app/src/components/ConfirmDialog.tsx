@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from './Button';
+import {Dialog} from './Dialog';
+import {FieldError} from './Labelled';
+import {Text} from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string;
+  onConfirm(): unknown;
+  onCancel(): void;
+  /** Fields to fill before confirming. */
+  children?: ReactNode;
+}
+
+/** A question or a short form, with a way out and one action. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  busy,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onCancel}
+      footer={
+        <>
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            fill="tint"
+            className="grow"
+            onPress={onCancel}
+          />
+          <Button
+            label={confirmLabel}
+            fill={destructive ? 'critical' : 'action'}
+            className="grow"
+            busy={busy}
+            onPress={onConfirm}
+          />
+        </>
+      }>
+      {message !== undefined && <Text>{message}</Text>}
+      {children}
+      <FieldError message={error} />
+    </Dialog>
+  );
+}

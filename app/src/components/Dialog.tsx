@@ -1,0 +1,75 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ThemeScope} from '../themes/ThemeProvider';
+import {useIsDesk} from '../themes/useIsDesk';
+import {IconButton} from './Button';
+import {Heading} from './Text';
+
+interface DialogProps {
+  title: string;
+  onDismiss(): void;
+  /** Buttons that stay in view. Give each the class `grow`. */
+  footer?: ReactNode;
+  /** False when the children scroll by themselves. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. A tap outside does nothing, so a stray glove loses no typed text. */
+export function Dialog({
+  title,
+  onDismiss,
+  footer,
+  scrolls = true,
+  children,
+}: DialogProps): ReactNode {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}>
+      <ThemeScope className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View
+            className={`flex-1 items-center p-3 ${isDesk ? 'justify-center' : 'justify-end'}`}
+            style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+            <View className="max-h-[760px] w-full max-w-dialog shrink gap-3 rounded-3xl bg-card p-4">
+              <View className="flex-row items-center gap-3">
+                <Heading className="flex-1" numberOfLines={3}>
+                  {title}
+                </Heading>
+                <IconButton
+                  icon={X}
+                  label={t('actions.dismiss')}
+                  onPress={onDismiss}
+                />
+              </View>
+              {scrolls ? (
+                <ScrollView
+                  tabIndex={0}
+                  className="grow-0"
+                  contentContainerClassName="gap-4"
+                  keyboardShouldPersistTaps="handled">
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {footer && (
+                <View className="flex-row flex-wrap gap-2">{footer}</View>
+              )}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type {ReactNode, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsDesk} from '../themes/useIsDesk';
+import {IconButton} from './Button';
+import {COLUMN} from './column';
+import {Heading, Text} from './Text';
+
+/** For the content container of a list that takes the place of the screen's own scrolling. */
+export const INNER_CONTENT = `${COLUMN} gap-2.5 pb-6`;
+
+interface InnerScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Sits across from the title. */
+  aside?: ReactNode;
+  /** The main actions, fixed at the bottom. Give each the class `grow`. */
+  footer?: ReactNode;
+  /** Beside a list on a desk: no back button, and the actions sit under the title. */
+  asPane?: boolean;
+  /** False when the children scroll by themselves. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function InnerScreen({
+  title,
+  subtitle,
+  aside,
+  footer,
+  asPane = false,
+  scrolls = true,
+  scrollRef,
+  children,
+}: InnerScreenProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const actions = footer && (
+    <View className="flex-row flex-wrap gap-2">{footer}</View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      className={`flex-1 overflow-hidden bg-page ${isDesk ? 'my-4 rounded-3xl' : ''}`}>
+      <View className={`${COLUMN} pb-2.5 pt-3`} style={{marginTop: insets.top}}>
+        <View className="gap-2.5 rounded-2xl bg-card p-2.5">
+          <View className="flex-row flex-wrap items-center justify-end gap-2">
+            <View className="min-h-12 min-w-[58%] flex-1 flex-row items-center gap-2.5">
+              {!asPane && (
+                <IconButton
+                  icon={ArrowLeft}
+                  label={t('actions.back')}
+                  onPress={navigation.goBack}
+                />
+              )}
+              <View className={`flex-1 ${asPane ? 'pl-1.5' : ''}`}>
+                <Heading level={1} numberOfLines={2}>
+                  {title}
+                </Heading>
+                {Boolean(subtitle) && (
+                  <Text variant="detail" tone="soft" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+            </View>
+            {aside}
+          </View>
+          {asPane && actions}
+        </View>
+      </View>
+
+      {scrolls ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          className="flex-1"
+          contentContainerClassName={INNER_CONTENT}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+
+      {actions && !asPane ? (
+        <View
+          className="border-t border-line bg-card"
+          style={{paddingBottom: insets.bottom}}>
+          <View className={`${COLUMN} py-3`}>{actions}</View>
+        </View>
+      ) : (
+        <View style={{height: insets.bottom}} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}

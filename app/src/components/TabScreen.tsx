@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWorkspace} from '../contexts/WorkspaceContext';
+import {useIsDesk} from '../themes/useIsDesk';
+import {Avatar} from './Avatar';
+import {COLUMN} from './column';
+import {Gradient} from './Gradient';
+import {LiveChip} from './LiveChip';
+import {Heading} from './Text';
+import {Touchable} from './Touchable';
+
+/** For the content container of a list that takes the place of the screen's own scrolling. It clears the tab bar. */
+export const TAB_CONTENT = `${COLUMN} gap-2.5 pb-32`;
+
+interface TabScreenProps {
+  title: string;
+  /** Stays in view under the title. */
+  toolbar?: ReactNode;
+  /** False when the children scroll by themselves. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  toolbar,
+  scrolls = true,
+  children,
+}: TabScreenProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const {membership} = useWorkspace();
+
+  return (
+    <View className="flex-1">
+      {!isDesk && <Gradient />}
+      <View
+        className={`${COLUMN} gap-2.5 pb-2.5 pt-4`}
+        style={{marginTop: insets.top}}>
+        <View className="min-h-12 flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
+            <Heading level={1} variant="title" className="max-w-full">
+              {title}
+            </Heading>
+            <LiveChip />
+          </View>
+          {!isDesk && (
+            <Touchable
+              aria-label={t('profile')}
+              className="rounded-full"
+              onPress={() => navigation.navigate('Profile')}>
+              <Avatar name={membership.name} on="gradient" />
+            </Touchable>
+          )}
+        </View>
+        {toolbar}
+      </View>
+      {scrolls ? (
+        <ScrollView
+          tabIndex={0}
+          className="flex-1"
+          contentContainerClassName={TAB_CONTENT}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+    </View>
+  );
+}

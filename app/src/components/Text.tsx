@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+const VARIANTS = {
+  brand: 'font-rubik-bold text-4xl',
+  title: 'font-rubik-semibold text-2xl',
+  heading: 'font-rubik-medium text-lg/6',
+  label: 'font-rubik-medium text-base/[1.375rem]',
+  body: 'font-rubik text-base/[1.375rem]',
+  detail: 'font-rubik text-sm',
+  detailLabel: 'font-rubik-medium text-sm',
+  caption: 'font-rubik text-xs',
+  captionLabel: 'font-rubik-medium text-xs',
+};
+
+const TONES = {
+  text: 'text-text',
+  soft: 'text-soft',
+  action: 'text-action',
+  error: 'text-error',
+  'on-action': 'text-on-action',
+  'on-critical': 'text-on-critical',
+  'on-high': 'text-on-high',
+  'on-medium': 'text-on-medium',
+  'on-low': 'text-on-low',
+  'on-done': 'text-on-done',
+};
+
+/** A colour for text and icons. */
+export type Tone = keyof typeof TONES;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  className = '',
+  ...rest
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...rest}
+    />
+  );
+}
+
+export function Heading({
+  level = 2,
+  ...rest
+}: TextProps & {level?: 1 | 2 | 3}): ReactNode {
+  return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
+}

@@ -1,0 +1,29 @@
+import account from './account.json';
+import admin from './admin.json';
+import alerts from './alerts.json';
+import builder from './builder.json';
+import camera from './camera.json';
+import common from './common.json';
+import forms from './forms.json';
+import home from './home.json';
+import outbox from './outbox.json';
+import profile from './profile.json';
+import rules from './rules.json';
+import submissions from './submissions.json';
+import trends from './trends.json';
+
+export const es = {
+  account,
+  admin,
+  alerts,
+  builder,
+  camera,
+  common,
+  forms,
+  home,
+  outbox,
+  profile,
+  rules,
+  submissions,
+  trends,
+};

@@ -1,0 +1,60 @@
+import dayjs, {type ConfigType} from 'dayjs';
+import 'dayjs/locale/es';
+import type {TFunction} from 'i18next';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Times in the reader's language and the device's time zone. A plain `2027-03-01` is the same day everywhere. */
+export interface TimeWords {
+  /** "3 min", "2 h", "4 d" */
+  span(ms: number): string;
+  /** "1 Mar 2027" */
+  date(time: ConfigType): string;
+  /** "Today", "Yesterday", "Monday", then the date. */
+  day(time: ConfigType): string;
+  /** "Today, 02:04" */
+  dayAndTime(time: ConfigType): string;
+  /** "Just now", "10 min ago", "3 h ago", then the day. */
+  ago(time: ConfigType): string;
+}
+
+export function createTimeWords(
+  t: TFunction,
+  language: string,
+  nowMs: number,
+): TimeWords {
+  const local = (time: ConfigType): dayjs.Dayjs => dayjs(time).locale(language);
+
+  const words: TimeWords = {
+    span(ms) {
+      if (ms < MINUTE_MS) return t('time.underAMinute');
+      if (ms < HOUR_MS)
+        return t('time.minutes', {amount: Math.floor(ms / MINUTE_MS)});
+      if (ms < 2 * DAY_MS)
+        return t('time.hours', {amount: Math.floor(ms / HOUR_MS)});
+      return t('time.days', {amount: Math.floor(ms / DAY_MS)});
+    },
+    date: time => local(time).format('D MMM YYYY'),
+    day(time) {
+      const daysBack = local(nowMs)
+        .startOf('day')
+        .diff(local(time).startOf('day'), 'day');
+      if (daysBack === 0) return t('time.today');
+      if (daysBack === 1) return t('time.yesterday');
+      return daysBack > 1 && daysBack < 7
+        ? local(time).format('dddd')
+        : words.date(time);
+    },
+    dayAndTime: time => `${words.day(time)}, ${local(time).format('HH:mm')}`,
+    ago(time) {
+      const ageMs = nowMs - local(time).valueOf();
+      if (ageMs < MINUTE_MS) return t('time.justNow');
+      return ageMs < 12 * HOUR_MS
+        ? t('time.ago', {span: words.span(ageMs)})
+        : words.day(time);
+    },
+  };
+  return words;
+}

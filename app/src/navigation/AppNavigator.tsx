@@ -1,0 +1,59 @@
+import {NavigationContainer, type InitialState} from '@react-navigation/native';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useHeldLink} from '../contexts/HeldLinkContext';
+import {createLinking} from './linking';
+import {RootStack, type FirstScreen} from './RootStack';
+import type {Destination} from './routes';
+import {useNavigationTheme} from './useNavigationTheme';
+
+function stackOf(
+  firstScreen: FirstScreen,
+  top: Destination = {name: firstScreen},
+): InitialState {
+  return {
+    routes: top.name === firstScreen ? [top] : [{name: firstScreen}, top],
+  };
+}
+
+/** Mount it under a new key for each person and organisation, so that no screen outlives them. */
+export function AppNavigator({
+  firstScreen,
+}: {
+  firstScreen: FirstScreen;
+}): ReactNode {
+  const {t} = useTranslation();
+  const theme = useNavigationTheme();
+  const held = useHeldLink();
+
+  const linking = useMemo(
+    () =>
+      createLinking(firstScreen, destination => {
+        held.destination = destination;
+      }),
+    [firstScreen, held],
+  );
+  // An invite opens even for an account that has no organisation left.
+  const [destination] = useState(
+    firstScreen === 'Tabs' || held.destination?.name === 'AcceptInvite'
+      ? held.destination
+      : undefined,
+  );
+  const [initialState] = useState(
+    held.launched ? stackOf(firstScreen, destination) : undefined,
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{formatter: () => t('appName')}}
+      onReady={() => {
+        held.launched = true;
+        if (destination) held.destination = undefined;
+      }}>
+      <RootStack firstScreen={firstScreen} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {Alerts} from '../screens/alerts/Alerts';
+import {NewForm} from '../screens/forms/NewForm';
+import {Home} from '../screens/home/Home';
+import {Submissions} from '../screens/submissions/Submissions';
+import {useIsDesk} from '../themes/useIsDesk';
+import {TabBar} from './components/TabBar';
+import {WhileFocused} from './components/WhileFocused';
+import type {TabParams} from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactNode {
+  const isDesk = useIsDesk();
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{headerShown: false}}
+      screenLayout={({children}) => <WhileFocused>{children}</WhileFocused>}
+      tabBar={({state}) =>
+        !isDesk && <TabBar current={state.routeNames[state.index]} />
+      }>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="NewForm" component={NewForm} />
+      <Tab.Screen name="Submissions" component={Submissions} />
+      <Tab.Screen name="Alerts" component={Alerts} />
+    </Tab.Navigator>
+  );
+}

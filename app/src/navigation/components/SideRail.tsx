@@ -1,0 +1,91 @@
+import {ROLES} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {CountBadge} from '../../components/Badge';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {dotted} from '../../lib/lists';
+import {useMenu, type MenuItem} from '../useMenu';
+
+function RailItem({
+  item,
+  selected,
+}: {
+  item: MenuItem;
+  selected: boolean;
+}): ReactNode {
+  const tone = selected ? 'action' : 'text';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={item.spokenLabel}
+      className={`min-h-12 flex-row items-center gap-3 rounded-3xl py-1 pl-4 pr-2.5 ${selected ? 'bg-tint' : 'web:hover:bg-page'}`}
+      onPress={item.open}>
+      <Icon as={item.icon} tone={tone} />
+      <Text
+        variant={selected ? 'label' : 'body'}
+        tone={tone}
+        numberOfLines={1}
+        className="flex-1">
+        {item.label}
+      </Text>
+      <CountBadge count={item.count} />
+    </Touchable>
+  );
+}
+
+export function SideRail({current}: {current: string | undefined}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {membership} = useWorkspace();
+  const {tabs, extras} = useMenu();
+  const highestRole = ROLES.filter(role =>
+    membership.roles.some(held => held.role === role),
+  ).pop();
+
+  return (
+    <View
+      role="navigation"
+      className="my-4 w-[14.5rem] max-w-[27%] rounded-2xl bg-card p-2.5">
+      <View className="flex-row items-center gap-2.5 p-2.5 pb-4">
+        <Icon as={HardHat} tone="action" size={28} />
+        <Text variant="title" numberOfLines={1}>
+          {t('appName')}
+        </Text>
+      </View>
+      <ScrollView>
+        <View role="tablist" aria-label={t('tabs.menu')} className="gap-1">
+          {[...tabs, ...extras].map(item => (
+            <RailItem
+              key={item.name}
+              item={item}
+              selected={item.name === current}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <Touchable
+        aria-label={t('profile')}
+        className="flex-row items-center gap-2.5 py-1.5"
+        onPress={() => navigation.navigate('Profile', undefined, {pop: true})}>
+        <Avatar name={membership.name} />
+        <View className="flex-1">
+          <Text numberOfLines={1}>{membership.name}</Text>
+          <Text variant="detail" tone="soft" numberOfLines={2}>
+            {dotted(
+              highestRole && t(`role.${highestRole}`),
+              membership.orgName,
+            )}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CountBadge} from '../../components/Badge';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useMenu} from '../useMenu';
+
+export function TabBar({current}: {current: string | undefined}): ReactNode {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const {tabs} = useMenu();
+  return (
+    <View
+      role="tablist"
+      aria-label={t('tabs.menu')}
+      className="absolute w-[92%] max-w-dialog flex-row self-center rounded-full border border-line bg-card px-2"
+      style={{bottom: Math.max(insets.bottom, 14)}}>
+      {tabs.map(({name, icon, label, spokenLabel, count, open}) => {
+        const selected = name === current;
+        const tone = selected ? 'action' : 'soft';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            aria-label={spokenLabel}
+            className="min-h-16 flex-auto items-center justify-center gap-0.5 px-0.5"
+            onPress={open}>
+            <View className="w-14 items-center">
+              <Icon as={icon} tone={tone} size={24} />
+              <CountBadge count={count} className="absolute -top-1.5 left-8" />
+            </View>
+            {/* Four labels share one row, so they grow less than other text. */}
+            <Text
+              variant={selected ? 'captionLabel' : 'caption'}
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+              className="web:!text-[length:min(0.75rem,15px)] web:!leading-tight">
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

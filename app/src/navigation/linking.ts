@@ -1,0 +1,86 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfigMap,
+} from '@react-navigation/native';
+import {Linking} from 'react-native';
+import type {Destination, RouteName, RouteParams} from './routes';
+
+const SCHEME = 'crewline://';
+
+const PATHS: PathConfigMap<RouteParams> = {
+  SignIn: 'sign-in',
+  AcceptInvite: 'invite/:code?',
+  ChooseOrganisation: 'organisations',
+  Tabs: {
+    screens: {
+      Home: 'home',
+      NewForm: 'forms',
+      Submissions: 'submissions',
+      Alerts: 'alerts',
+    },
+  },
+  FillForm: 'forms/:templateId/:draftId?',
+  Outbox: 'outbox',
+  Submission: 'submissions/:id',
+  Profile: 'profile',
+  Trends: 'trends',
+  Admin: 'admin',
+  Units: 'admin/units',
+  Members: 'admin/members',
+  Member: 'admin/members/:id',
+  Forms: 'admin/forms',
+  FormBuilder: 'admin/forms/:id',
+  AlertRules: 'admin/alert-rules',
+  AlertRule: 'admin/alert-rules/:id',
+  Deliveries: 'admin/deliveries',
+};
+
+const ENTRANCES: readonly RouteName[] = ['SignIn', 'ChooseOrganisation'];
+
+/** A phone gets links to any server. An invite's link keeps its server, to be confirmed on that screen. */
+function asAppLink(url: string): string {
+  const [, server, path] =
+    /^(https?:\/\/[^/?#]+)\/(app\/[^?#]*)/i.exec(url) ?? [];
+  if (!server || !path) return url;
+  return (
+    SCHEME +
+    path +
+    (path.startsWith('app/invite/')
+      ? `?server=${encodeURIComponent(server)}`
+      : '')
+  );
+}
+
+/** `firstScreen` goes under a linked screen, so Back always works. A link that needs a sign-in goes to `hold`. */
+export function createLinking(
+  firstScreen: RouteName,
+  hold: (destination: Destination) => void,
+): LinkingOptions<RouteParams> {
+  return {
+    prefixes: [SCHEME],
+    config: {path: 'app', initialRouteName: firstScreen, screens: PATHS},
+
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const target = state?.routes.at(-1) as Destination | undefined;
+      if (!target || ENTRANCES.includes(target.name)) return undefined;
+      if (firstScreen === 'Tabs' || target.name === 'AcceptInvite')
+        return state;
+      hold(target);
+      return undefined;
+    },
+
+    // Phones only: in a browser React Navigation reads the address bar.
+    async getInitialURL() {
+      const url = await Linking.getInitialURL();
+      return url && asAppLink(url);
+    },
+    subscribe(open) {
+      const subscription = Linking.addEventListener('url', ({url}) =>
+        open(asAppLink(url)),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  NewForm: undefined;
+  Submissions: undefined;
+  Alerts: undefined;
+};
+
+export type RouteParams = {
+  SignIn: {email?: string} | undefined;
+  /** `server` is the address that an invite link named, on a phone. */
+  AcceptInvite: {code?: string; server?: string} | undefined;
+  ChooseOrganisation: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  FillForm: {templateId: string; draftId?: string};
+  Outbox: undefined;
+  Submission: {id: string};
+  Profile: undefined;
+  Trends: undefined;
+  Admin: undefined;
+  Units: undefined;
+  Members: undefined;
+  Member: {id: string};
+  Forms: undefined;
+  /** The id `new` starts one. */
+  FormBuilder: {id: string; example?: string};
+  AlertRules: undefined;
+  AlertRule: {id: string};
+  Deliveries: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+export type Destination = {
+  [Name in RouteName]: {name: Name; params?: RouteParams[Name]};
+}[RouteName];
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's own
+    interface RootParamList extends RouteParams {}
+  }
+}

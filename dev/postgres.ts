@@ -1,11 +1,9 @@
 import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import pg from 'pg';
+import {SetupError} from './setupError';
 
 const DEBIAN_SOCKET_FOLDER = '/var/run/postgresql';
-
-/** A set-up fault, worded as one line with its remedy. */
-export class SetupError extends Error {}
 
 /** A database on the server of `DATABASE_URL`, or else on the local one as the operating-system user. */
 export function databaseUrl(name: string): string {

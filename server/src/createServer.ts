@@ -9,8 +9,12 @@ import {createAccessTokens} from './accounts/accessTokens';
 import {registerAlerts} from './alerts';
 import {startListener} from './db/listener';
 import {guardRoutes} from './http/access';
+import {serveBrowserClient} from './http/browserClient';
 import {handleError} from './http/errorHandler';
 import {notFound} from './http/errors';
+import {registerHealth} from './http/health';
+import {acceptEmptyJsonBodies} from './http/jsonBodies';
+import {RequestLog} from './http/requestLog';
 import {compileValidator} from './http/validation';
 import {registerLive} from './live';
 import {registerMedia} from './media';
@@ -24,6 +28,7 @@ import {registerTemplates} from './templates';
 import {createTemplateVersions} from './templates/versions';
 
 const AREAS = [
+  registerHealth,
   registerAccounts,
   registerOrganisations,
   registerTemplates,
@@ -51,10 +56,12 @@ export async function createServer(
 
   const app = Fastify({
     loggerInstance: parts.log,
+    logController: new RequestLog(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: parts.trustProxy,
     frameworkErrors: handleError,
   });
+  acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
@@ -68,5 +75,7 @@ export async function createServer(
     for (const register of AREAS)
       await register(api.withTypeProvider<ZodTypeProvider>(), services);
   });
+  if (parts.clientFolder)
+    void app.register(serveBrowserClient, {folder: parts.clientFolder});
   return app;
 }

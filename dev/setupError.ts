@@ -1,0 +1,9 @@
+/** A set-up fault, worded as one line with its remedy. */
+export class SetupError extends Error {}
+
+/** For a command's last `catch`: a set-up fault needs no stack. */
+export function exitOnSetupError(error: unknown): never {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

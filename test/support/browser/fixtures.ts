@@ -1,0 +1,75 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import {clientFolder} from '../builds';
+import {addCompany, type Company} from '../company';
+import type {TestPerson} from '../organisation';
+import {startTestServer, type TestServer} from '../server';
+import {openDevice, waitUntilInstalled} from './devices';
+import {signIn} from './signIn';
+
+export interface OpenOptions extends BrowserContextOptions {
+  /** Under `/app/`, such as `submissions/{id}`. A full link or a path from the root also works. */
+  path?: string;
+}
+
+interface TestFixtures {
+  /** A fresh organisation with the usual cast. */
+  company: Company;
+  /** Uncaught errors and console errors. Any still here at the end fail the test. */
+  pageErrors: string[];
+  /** The app on a device of its own, signed out. */
+  openApp(options?: OpenOptions): Promise<Page>;
+  /** The same, signed in through the Sign in screen and ready to lose its network. */
+  openAs(person: TestPerson, options?: OpenOptions): Promise<Page>;
+}
+
+export const test = base.extend<TestFixtures, {server: TestServer}>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const server = await startTestServer({clientFolder});
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  company: async ({server}, provide) => provide(await addCompany(server)),
+
+  // eslint-disable-next-line no-empty-pattern -- as above
+  async pageErrors({}, provide) {
+    const errors: string[] = [];
+    await provide(errors);
+    expect(errors, 'Errors in the page').toEqual([]);
+  },
+
+  async openApp({browser, server, pageErrors}, provide) {
+    const devices: BrowserContext[] = [];
+    await provide(async ({path = '', ...options} = {}) => {
+      const device = await openDevice(
+        browser,
+        {baseURL: `${server.url}/app/`, ...options},
+        error => pageErrors.push(error),
+      );
+      devices.push(device);
+      const page = await device.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map(device => device.close()));
+  },
+
+  openAs: ({openApp, server}, provide) =>
+    provide(async (person, {path, ...options} = {}) => {
+      const page = await openApp(options);
+      await signIn(page, server, person);
+      await waitUntilInstalled(page);
+      if (path) await page.goto(path);
+      return page;
+    }),
+});

@@ -5,10 +5,13 @@ create table media (
   uploader_id uuid not null,
   content_type text not null,
   created_at timestamptz not null,
+  -- The purge has seen that a record holds it, and never looks at it again.
+  kept boolean not null default false,
   bytes bytea not null
 );
 -- Images are compressed already.
 alter table media alter column bytes set storage external;
+create index media_to_review on media (created_at) where not kept;
 
 -- Which records hold an image. The key to media also keeps the purge from taking one in use.
 create table submission_media (

@@ -1,0 +1,53 @@
+import {LIMITS} from '@crewline/domain';
+import sharp from 'sharp';
+import {ApiError} from '../http/errors';
+import {formatOf} from './formats';
+
+export interface Image {
+  contentType: string;
+  bytes: Buffer;
+}
+
+const UPRIGHT = 1;
+
+// No image is seen twice, so the cache would only hold memory.
+sharp.cache(false);
+
+function refuseDamaged(): never {
+  throw new ApiError('unsupported_media', 'The image is cut short or damaged.');
+}
+
+/** An upload as it is stored: upright, and with no tags. Only one that needs turning is decoded. */
+export async function prepareImage(file: Buffer): Promise<Image> {
+  if (file.length === 0)
+    throw new ApiError('unsupported_media', 'The file is empty.');
+  const format = formatOf(file);
+  if (!format)
+    throw new ApiError(
+      'unsupported_media',
+      'The file is not a JPEG or PNG image.',
+    );
+  const contentType = `image/${format.name}`;
+
+  const header = await sharp(file, {limitInputPixels: false})
+    .metadata()
+    .catch(refuseDamaged);
+  const {width, height, orientation = UPRIGHT} = header;
+  if (Math.max(width, height) > LIMITS.photoEdgePx) {
+    throw new ApiError(
+      'too_large',
+      `An image can be 2,048 px at most on its long edge. This one is ${width} × ${height}.`,
+    );
+  }
+
+  const parts = format.pictureParts(file) ?? refuseDamaged();
+  if (orientation !== UPRIGHT) {
+    const turned = sharp(file).autoOrient().toFormat(format.name);
+    return {contentType, bytes: await turned.toBuffer().catch(refuseDamaged)};
+  }
+  const length = parts.reduce((sum, part) => sum + part.length, 0);
+  return {
+    contentType,
+    bytes: length === file.length ? file : Buffer.concat(parts),
+  };
+}

@@ -1,0 +1,58 @@
+import {secondsAfter} from '../clock';
+import type {Db} from '../db/database';
+
+/** A device that comes back later than this is told `media_missing`, and uploads again. */
+const GRACE_SECONDS = 7 * 24 * 3600;
+const BATCH = 200;
+
+/** Deletes uploads that no record came to hold, and answers how many. Each upload is looked at once. */
+export async function purgeUnusedMedia(db: Db, now: Date): Promise<number> {
+  const uploadedBefore = secondsAfter(now, -GRACE_SECONDS);
+  let total = 0;
+  for (;;) {
+    const {reviewed, deleted} = await db
+      .transaction()
+      .execute(transaction => reviewBatch(transaction, uploadedBefore));
+    total += deleted;
+    if (reviewed < BATCH) return total;
+  }
+}
+
+async function reviewBatch(
+  transaction: Db,
+  uploadedBefore: Date,
+): Promise<{reviewed: number; deleted: number}> {
+  // Locked in a statement of its own, so the next one sees every record that claimed one of them.
+  const due = await transaction
+    .selectFrom('media')
+    .select('key')
+    .where(({not, ref}) => not(ref('kept')))
+    .where('createdAt', '<', uploadedBefore.toISOString())
+    .orderBy('createdAt')
+    .limit(BATCH)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  if (due.length === 0) return {reviewed: 0, deleted: 0};
+  const keys = due.map(({key}) => key);
+
+  const {numDeletedRows} = await transaction
+    .deleteFrom('media')
+    .where('key', 'in', keys)
+    .where(({not, exists, selectFrom}) =>
+      not(
+        exists(
+          selectFrom('submissionMedia')
+            .select('mediaKey')
+            .whereRef('mediaKey', '=', 'media.key'),
+        ),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  await transaction
+    .updateTable('media')
+    .set({kept: true})
+    .where('key', 'in', keys)
+    .execute();
+  return {reviewed: keys.length, deleted: Number(numDeletedRows)};
+}

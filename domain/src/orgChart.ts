@@ -40,12 +40,16 @@ export function createOrgChart<Person extends Contact>(
   const peopleById = new Map(people.map(person => [person.id, person]));
   const children = new Map<string | null, Unit[]>();
   const seats = new Map<string | null, {person: Person; role: Role}[]>();
+  // Kept apart, so finding a unit's leaders never walks past its thousands of workers.
+  const seniorSeats: typeof seats = new Map();
   const paths = new Map<string, readonly Unit[]>();
 
   for (const unit of units) append(children, unit.parentId, unit);
   for (const person of people.filter(({active}) => active)) {
-    for (const {unitId, role} of person.roles)
+    for (const {unitId, role} of person.roles) {
       append(seats, unitId, {person, role});
+      if (role !== 'worker') append(seniorSeats, unitId, {person, role});
+    }
   }
 
   function childrenOf(id: string | null): readonly Unit[] {
@@ -78,7 +82,7 @@ export function createOrgChart<Person extends Contact>(
     pathUp,
     subtree,
     holders: (unitId, roles) =>
-      (seats.get(unitId) ?? [])
+      ((roles.includes('worker') ? seats : seniorSeats).get(unitId) ?? [])
         .filter(seat => roles.includes(seat.role))
         .map(seat => seat.person),
   };

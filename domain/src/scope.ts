@@ -84,19 +84,52 @@ export function oversees(
   );
 }
 
+/** The unit, each ancestor, then the organisation itself. */
+function levelsUp(chart: OrgChart, unitId: string): (string | null)[] {
+  return [...chart.pathUp(unitId).map(unit => unit.id), null];
+}
+
 /** Active holders of these roles on the unit and above it, nearest first. */
 export function holdersAtOrAbove<Person extends Contact>(
   chart: OrgChart<Person>,
   unitId: string,
   roles: readonly Role[],
 ): Person[] {
-  const levels = [...chart.pathUp(unitId).map(unit => unit.id), null];
+  const levels = levelsUp(chart, unitId);
   return [...new Set(levels.flatMap(level => chart.holders(level, roles)))];
+}
+
+/** Every active person for whom `canRead` holds, found along the record's paths. */
+export function readersOf<Person extends Contact>(
+  chart: OrgChart<Person>,
+  record: RecordPlace,
+): Set<Person> {
+  const readers = new Set(
+    [...new Set([record.originUnitId, record.unitId])].flatMap(unitId =>
+      holdersAtOrAbove(chart, unitId, READING_ROLES),
+    ),
+  );
+  const author = chart.person(record.authorId);
+  return author?.active ? readers.add(author) : readers;
 }
 
 /** No active leader or manager sits at or above the unit, so its records fall to the admins. */
 export function isLeaderless(chart: OrgChart, unitId: string): boolean {
-  return holdersAtOrAbove(chart, unitId, RESPONDING_ROLES).length === 0;
+  return levelsUp(chart, unitId).every(
+    level => chart.holders(level, RESPONDING_ROLES).length === 0,
+  );
+}
+
+/** Whether the person changes the status of records that this unit holds. */
+export function mayRespond(
+  chart: OrgChart,
+  person: Pick<RoleHolder, 'roles'>,
+  unitId: string,
+): boolean {
+  return (
+    covers(chart, person, unitId, RESPONDING_ROLES) ||
+    (covers(chart, person, unitId, ['admin']) && isLeaderless(chart, unitId))
+  );
 }
 
 /** A form given to a unit reaches its descendants. */

@@ -1,8 +1,7 @@
 import type {OrgChart, RoleHolder} from './orgChart';
 import {raiseOneLevel, type Priority} from './priority';
 import {
-  covers,
-  isLeaderless,
+  mayRespond,
   oversees,
   RESPONDING_ROLES,
   type RecordPlace,
@@ -47,17 +46,6 @@ const TRANSITIONS: Record<Action, {from: readonly Status[]; to: Status}> = {
   close: {from: OPEN_STATUSES, to: 'closed'},
   withdraw: {from: ['submitted'], to: 'withdrawn'},
 };
-
-function mayRespond(
-  chart: OrgChart,
-  person: RoleHolder,
-  unitId: string,
-): boolean {
-  return (
-    covers(chart, person, unitId, RESPONDING_ROLES) ||
-    (covers(chart, person, unitId, ['admin']) && isLeaderless(chart, unitId))
-  );
-}
 
 export type ActionVerdict =
   'allowed' | 'not_permitted' | 'wrong_status' | 'at_top';

@@ -2,11 +2,36 @@ import {
   excerptOf,
   locationOf,
   photoKeysOf,
+  type Comment,
+  type StatusEvent,
   type Submission,
   type TemplateContent,
 } from '@crewline/domain';
+import type {Selectable} from 'kysely';
 import type {Directory} from '../organisations/directory';
-import type {SubmissionRow} from './tables';
+import type {Services} from '../services';
+import type {VersionKey} from '../templates/versions';
+import type {SubmissionRow, SubmissionTables} from './tables';
+
+type Row<Table extends keyof SubmissionTables> = Omit<
+  Selectable<SubmissionTables[Table]>,
+  'position'
+>;
+
+/** The form version that a stored record was filled with. */
+export async function formOf(
+  {templateVersions}: Pick<Services, 'templateVersions'>,
+  {orgId, templateId, templateVersion}: VersionKey,
+): Promise<TemplateContent> {
+  const form = await templateVersions.find({
+    orgId,
+    templateId,
+    templateVersion,
+  });
+  if (!form)
+    throw new Error(`Form ${templateId} has no version ${templateVersion}`);
+  return form;
+}
 
 /** A stored record as it crosses the wire. */
 export function presentSubmission(
@@ -42,5 +67,39 @@ export function presentSubmission(
     filledAt: row.filledAt,
     submittedAt: row.submittedAt,
     updatedAt: row.updatedAt,
+  };
+}
+
+export function presentEvent(
+  {chart}: Directory,
+  row: Row<'statusEvents'>,
+): StatusEvent {
+  return {
+    id: row.id,
+    submissionId: row.submissionId,
+    action: row.action,
+    from: row.fromStatus,
+    to: row.toStatus,
+    byMemberId: row.byMemberId,
+    byName: chart.person(row.byMemberId)?.name ?? '',
+    at: row.at,
+    note: row.note,
+    fromUnitId: row.fromUnitId,
+    toUnitId: row.toUnitId,
+    priority: row.priority,
+  };
+}
+
+export function presentComment(
+  {chart}: Directory,
+  row: Row<'comments'>,
+): Comment {
+  return {
+    id: row.id,
+    submissionId: row.submissionId,
+    authorId: row.authorId,
+    authorName: chart.person(row.authorId)?.name ?? '',
+    text: row.text,
+    at: row.at,
   };
 }

@@ -1,9 +1,7 @@
-/**
- * @format
- */
+import './src/device/native/polyfills';
+import './global.css';
+import {App} from './src/App';
+import {createNativeDevice} from './src/device/native';
+import {registerApp} from './src/device/native/registerApp';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(App, createNativeDevice());

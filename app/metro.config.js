@@ -1,11 +1,20 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const inApp = name => path.join(__dirname, name);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(
+  mergeConfig(getDefaultConfig(__dirname), {
+    // dev/ is not here, so a release bundle cannot reach it.
+    watchFolders: [inApp('../node_modules'), inApp('../domain')],
+  }),
+  {
+    input: inApp('global.css'),
+    configPath: inApp('tailwind.config.js'),
+    // As in a browser. NativeWind's own default is 14.
+    inlineRem: 16,
+    // tsconfig.json already names NativeWind's types.
+    disableTypeScriptGeneration: true,
+  },
+);

@@ -1,0 +1,37 @@
+import BlobUtil from 'react-native-blob-util';
+import type {FileStore, LooseImage} from '../ports';
+
+const {fs} = BlobUtil;
+
+/** Never store this path: iOS renames the app's folder on each update. */
+export function pathOf(id: string): string {
+  return `${fs.dirs.DocumentDir}/${id}.image`;
+}
+
+async function write(path: string, {uri}: LooseImage): Promise<void> {
+  if (uri.startsWith('data:'))
+    await fs.writeFile(path, uri.slice(uri.indexOf(',') + 1), 'base64');
+  else await fs.cp(decodeURIComponent(uri.replace(/^file:\/\//, '')), path);
+}
+
+export const files: FileStore = {
+  async keep(id, image) {
+    // iOS refuses to copy over a file.
+    await files.remove(id);
+    try {
+      await write(pathOf(id), image);
+    } catch (error) {
+      // A full disk leaves half an image.
+      await files.remove(id);
+      throw error;
+    }
+  },
+  has: id => fs.exists(pathOf(id)),
+  async uri(id) {
+    return (await files.has(id)) ? encodeURI(`file://${pathOf(id)}`) : null;
+  },
+  async remove(id) {
+    // Android fails to unlink what is not there.
+    if (await files.has(id)) await fs.unlink(pathOf(id));
+  },
+};

@@ -1,0 +1,51 @@
+import {Platform} from 'react-native';
+import {getLocales} from 'react-native-localize';
+import {createLivePushGateway} from '../livePushGateway';
+import type {Device} from '../ports';
+import {createCamera} from './camera/createCamera';
+import {DateWheel} from './DateWheel';
+import {files} from './files';
+import {createLocator} from './locator';
+import {createNetwork} from './network';
+import {createNotifications} from './notifications';
+import {createPermissions} from './permissions';
+import {pick, shrink} from './photos';
+import {createSiblings} from './siblings';
+import {SignaturePad} from './SignaturePad';
+import {openStore, secrets} from './stores';
+import {upload} from './upload';
+
+function languages(): string[] {
+  return getLocales().map(locale => locale.languageTag);
+}
+
+/** Call it as the bundle loads: a tap on a notification can arrive before any screen exists. */
+export function createNativeDevice(): Device {
+  const storage = openStore('storage');
+  const permissions = createPermissions(storage);
+  const {capture, CameraHost} = createCamera(permissions);
+  return {
+    kind: 'phone',
+    fixedServerUrl: null,
+    languages,
+    storage,
+    cache: openStore('cache'),
+    secrets,
+    files,
+    network: createNetwork(),
+    siblings: createSiblings(),
+    photos: {capture, pick, shrink},
+    upload,
+    locator: createLocator(),
+    permissions,
+    notifications: createNotifications({permissions, languages}),
+    createPushGateway: source =>
+      createLivePushGateway({storage, permissions}, source),
+    views: {
+      SignaturePad,
+      CameraHost,
+      // Android's picker is only a dialog, and has no date-time mode.
+      DateWheel: Platform.OS === 'ios' ? DateWheel : undefined,
+    },
+  };
+}

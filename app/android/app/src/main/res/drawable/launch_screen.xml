@@ -1,0 +1,9 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/page" />
+    <item>
+        <bitmap
+            android:gravity="center"
+            android:src="@drawable/launch_mark"
+            android:tint="@color/action" />
+    </item>
+</layer-list>

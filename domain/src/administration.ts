@@ -1,7 +1,7 @@
 import {LIMITS} from './limits';
 import type {OrgChart, RoleHolder} from './orgChart';
 import type {Problem} from './problems';
-import {covers, holdsAnyRole, runsWholeOrganisation} from './scope';
+import {covers, holdsAnyRole} from './scope';
 import type {Unit} from './wire/organisations';
 
 type Person = Pick<RoleHolder, 'roles'>;
@@ -12,9 +12,7 @@ export function administers(
   admin: Person,
   unitId: string | null,
 ): boolean {
-  return unitId === null
-    ? runsWholeOrganisation(chart, admin)
-    : covers(chart, admin, unitId, ['admin']);
+  return covers(chart, admin, unitId, ['admin']);
 }
 
 function administersAll(
@@ -28,14 +26,17 @@ function administersAll(
   );
 }
 
-/** Deactivating, reactivating and setting the primary unit. A member with no role falls to an admin of the whole organisation. */
+/** Deactivating, reactivating and setting the primary unit. The admin's scope must cover every role of the member. */
 export function canManageMember(
   chart: OrgChart,
   admin: Person,
   member: Person,
 ): boolean {
-  const unitIds = member.roles.map(({unitId}) => unitId);
-  return administersAll(chart, admin, unitIds.length > 0 ? unitIds : [null]);
+  return administersAll(
+    chart,
+    admin,
+    member.roles.map(({unitId}) => unitId),
+  );
 }
 
 interface GivenToUnits {

@@ -26,6 +26,7 @@ export const PROBLEMS = {
   has_live_children: 'still has live units under it',
   last_admin: 'would leave the organisation without an admin',
   already_member: 'already belongs to a member with that role',
+  deactivated: 'belongs to a deactivated member: reactivate them instead',
   invalid_email: 'is not an email address',
   invalid_phone: 'is not a possible phone number',
   password_too_short: `needs ${LIMITS.passwordMin} characters or more`,

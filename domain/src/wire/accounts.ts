@@ -73,12 +73,17 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const newInviteSchema = z.object({
-  email: emailSchema,
-  role: roleSchema,
-  /** Null only for an admin of the whole organisation. */
-  unitId: idSchema.nullable(),
-});
+export const newInviteSchema = z
+  .object({
+    email: emailSchema,
+    role: roleSchema,
+    /** Null only for an admin of the whole organisation. */
+    unitId: idSchema.nullable(),
+  })
+  .refine(({role, unitId}) => unitId !== null || role === 'admin', {
+    path: ['unitId'],
+    error: 'required',
+  });
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
 /**
@@ -91,6 +96,8 @@ export const inviteSchema = z.object({
   email: z.string(),
   role: roleSchema,
   unitId: idSchema.nullable(),
+  /** False when the mail server has not taken the invite's email: tell the admin, and offer Resend. */
+  emailed: z.boolean(),
   expiresAt: instantSchema,
   usedAt: instantSchema.nullable(),
 });

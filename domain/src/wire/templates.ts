@@ -12,7 +12,10 @@ import {
 export const templateContentSchema = z.object({
   name: nameSchema,
   description: typedText(LIMITS.comment),
-  unitIds: z.array(idSchema).max(2000),
+  unitIds: z
+    .array(idSchema)
+    .max(2000)
+    .overwrite(ids => [...new Set(ids)]),
   defaultPriority: prioritySchema,
   fields: fieldListSchema,
 });

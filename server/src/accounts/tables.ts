@@ -1,6 +1,8 @@
 import type {Generated} from 'kysely';
 import type {Timestamp} from '../db/columns';
 
+export type AttemptKind = 'codeRequest' | 'wrongCode' | 'wrongPassword';
+
 export interface AccountTables {
   users: {
     id: Generated<string>;
@@ -9,5 +11,23 @@ export interface AccountTables {
     createdAt: Timestamp;
   };
   sessions: {id: Generated<string>; userId: string; createdAt: Timestamp};
+  refreshTokens: {
+    hash: Buffer;
+    sessionId: string;
+    position: Generated<number>;
+    expiresAt: Timestamp;
+  };
+  oneTimeCodes: {
+    email: string;
+    hash: Buffer;
+    triesLeft: number;
+    expiresAt: Timestamp;
+  };
+  attempts: {
+    id: Generated<number>;
+    email: string;
+    kind: AttemptKind;
+    expiresAt: Timestamp;
+  };
   pushTokens: {token: string; userId: string; sessionId: string};
 }

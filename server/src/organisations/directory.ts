@@ -6,6 +6,7 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {Db} from '../db/database';
+import {primaryUnitOf} from './primaryUnit';
 
 /** An organisation's settings, tree, people and alert rules at one revision. Shared, so never mutated. */
 export interface Directory {
@@ -73,6 +74,9 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
     .orderBy('position')
     .execute();
 
+  const chart = createOrgChart(units, members);
+  for (const member of members)
+    member.primaryUnitId = primaryUnitOf(chart, member);
   const membersByUser = new Map(
     members.map(member => [member.authUserId, member]),
   );
@@ -82,7 +86,7 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
       ...settings,
       chaseSeconds: {high: chaseHighSeconds, critical: chaseCriticalSeconds},
     },
-    chart: createOrgChart(units, members),
+    chart,
     rules,
     memberOfUser: userId => membersByUser.get(userId),
   };

@@ -41,4 +41,15 @@ export interface OrganisationTables {
     startedAt: Timestamp;
     endedAt: Timestamp | null;
   };
+  invites: {
+    id: Generated<string>;
+    orgId: string;
+    email: string;
+    role: Role;
+    unitId: string | null;
+    codeHash: Buffer;
+    emailed: boolean;
+    expiresAt: Timestamp;
+    usedAt: Timestamp | null;
+  };
 }

@@ -14,6 +14,32 @@ create table sessions (
 );
 create index on sessions (user_id);
 
+create table refresh_tokens (
+  hash bytea primary key,
+  session_id uuid not null references sessions on delete cascade,
+  -- Using a token ends those of its session that were issued before it.
+  position bigint generated always as identity,
+  expires_at timestamptz not null
+);
+create index on refresh_tokens (session_id);
+
+-- This table and the next are keyed by address, so one without an account is treated like any other.
+create table one_time_codes (
+  email text primary key,
+  hash bytea not null,
+  tries_left integer not null,
+  expires_at timestamptz not null
+);
+
+-- Each row counts against a limit until it expires.
+create table attempts (
+  id bigint generated always as identity primary key,
+  email text not null,
+  kind text not null,
+  expires_at timestamptz not null
+);
+create index on attempts (email, kind, expires_at);
+
 create table push_tokens (
   token text primary key,
   user_id uuid not null references users,

@@ -48,4 +48,18 @@ create table role_assignments (
 );
 create unique index on role_assignments (member_id, unit_id) nulls not distinct where ended_at is null;
 create index on role_assignments (org_id, member_id);
+
+create table invites (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null references organisations,
+  email text not null,
+  role text not null,
+  unit_id uuid references units,
+  code_hash bytea not null unique,
+  emailed boolean not null,
+  expires_at timestamptz not null,
+  used_at timestamptz,
+  check (unit_id is not null or role = 'admin')
+);
+create unique index on invites (org_id, email, unit_id) nulls not distinct where used_at is null;
 `;

@@ -1,0 +1,82 @@
+import {sql} from 'kysely';
+import {secondsAfter} from '../clock';
+import type {Db} from '../db/database';
+import {ApiError} from '../http/errors';
+import type {AttemptKind} from './tables';
+
+/** Per email address. A whole crew can share one network address, so nothing is counted by that. */
+const ALLOWANCES: Record<
+  AttemptKind,
+  {most: number; seconds: number; refusal: string}
+> = {
+  codeRequest: {
+    most: 5,
+    seconds: 3600,
+    refusal:
+      'An address can ask for 5 codes an hour. Use the last one, or try again later.',
+  },
+  wrongCode: {
+    most: 10,
+    seconds: 24 * 3600,
+    refusal:
+      'This address has had 10 wrong codes in a day. Use your password, or try again tomorrow.',
+  },
+  wrongPassword: {
+    most: 10,
+    seconds: 15 * 60,
+    refusal:
+      'This address has had 10 wrong passwords. Use a one-time code, or try again in 15 minutes.',
+  },
+};
+
+/** What a right password or code unlocks. It runs in the transaction that accepted it. */
+export type OnProof<Result> = (
+  transaction: Db,
+  userId: string,
+) => Promise<Result>;
+
+/**
+ * Requests about one address take turns, on every server process, so parallel guesses cannot outrun a limit.
+ * A refusal that `work` returns is thrown after the commit, which keeps the attempt that it counted.
+ */
+export async function inTurn<Result>(
+  db: Db,
+  email: string,
+  work: (transaction: Db) => Promise<Result | ApiError>,
+): Promise<Result> {
+  const outcome = await db.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(
+      transaction,
+    );
+    return work(transaction);
+  });
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
+}
+
+export async function refuseOverLimit(
+  db: Db,
+  kind: AttemptKind,
+  email: string,
+  now: Date,
+): Promise<void> {
+  const {count} = await db
+    .selectFrom('attempts')
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .where('email', '=', email)
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirstOrThrow();
+  const {most, refusal} = ALLOWANCES[kind];
+  if (count >= most) throw new ApiError('too_many_tries', refusal);
+}
+
+export async function countAttempt(
+  db: Db,
+  kind: AttemptKind,
+  email: string,
+  now: Date,
+): Promise<void> {
+  const expiresAt = secondsAfter(now, ALLOWANCES[kind].seconds);
+  await db.insertInto('attempts').values({email, kind, expiresAt}).execute();
+}

@@ -1,0 +1,101 @@
+import {
+  codeRequestSchema,
+  codeVerifySchema,
+  loginSchema,
+  refreshSchema,
+  tokensSchema,
+  type Tokens,
+} from '@crewline/domain';
+import * as z from 'zod';
+import type {Api} from '../http/api';
+import {ApiError} from '../http/errors';
+import type {Services} from '../services';
+import type {OnProof} from './attempts';
+import {requestCode, withCode} from './oneTimeCodes';
+import {withPassword} from './passwords';
+import {endSession, refreshSession, startSession} from './sessions';
+
+export function registerAuthRoutes(api: Api, services: Services): void {
+  const signIn: OnProof<Tokens> = (transaction, userId) =>
+    startSession(services, transaction, userId);
+
+  api.post(
+    '/auth/login',
+    {
+      config: {access: 'public'},
+      schema: {
+        summary: 'Sign in with a password',
+        body: loginSchema,
+        response: {200: tokensSchema},
+      },
+    },
+    ({body}) =>
+      withPassword(
+        services,
+        body,
+        new ApiError(
+          'bad_credentials',
+          'The email address or password is wrong.',
+        ),
+        signIn,
+      ),
+  );
+
+  api.post(
+    '/auth/code/request',
+    {
+      config: {access: 'public'},
+      schema: {
+        summary: 'Ask for a one-time code by email',
+        body: codeRequestSchema,
+        response: {204: z.undefined()},
+      },
+    },
+    async ({body}, reply) => {
+      await requestCode(services, body.email);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/code/verify',
+    {
+      config: {access: 'public'},
+      schema: {
+        summary: 'Sign in with a one-time code',
+        body: codeVerifySchema,
+        response: {200: tokensSchema},
+      },
+    },
+    ({body}) => withCode(services, body, signIn),
+  );
+
+  api.post(
+    '/auth/refresh',
+    {
+      config: {access: 'public'},
+      schema: {
+        summary: 'Exchange a refresh token for new tokens',
+        body: refreshSchema,
+        response: {200: tokensSchema},
+      },
+    },
+    ({body}) => refreshSession(services, body.refreshToken),
+  );
+
+  api.post(
+    '/auth/logout',
+    {
+      config: {access: 'public'},
+      schema: {
+        summary: 'Sign out',
+        body: refreshSchema,
+        response: {204: z.undefined()},
+      },
+    },
+    async ({body}, reply) => {
+      await endSession(services.db, body.refreshToken);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  canManageMember,
+  covers,
+  type Member,
+  type MemberChange,
+} from '@crewline/domain';
+import {deleteUnusedInvites} from '../accounts/invites/queries';
+import type {Db} from '../db/database';
+import type {Caller} from '../http/authentication';
+import {accessDenied, ApiError} from '../http/errors';
+import {changeOrganisation} from './changeOrganisation';
+import {refuseLastAdmin, requireLiveUnit, requireMember} from './guards';
+import {readPhone} from './regional';
+
+function checkChange(
+  caller: Caller,
+  member: Member,
+  {active, primaryUnitId, ...profile}: MemberChange,
+): void {
+  const {chart} = caller.directory;
+  const isSelf = member.id === caller.member.id;
+  const needsAdmin =
+    !isSelf || active !== undefined || primaryUnitId !== undefined;
+  if (!isSelf && Object.keys(profile).length > 0)
+    throw accessDenied(
+      'Only members themselves change their name, phone, language and opt-ins.',
+    );
+  if (needsAdmin && !canManageMember(chart, caller.member, member))
+    throw accessDenied(
+      'This needs an admin of every unit where the member has a role.',
+    );
+
+  if (active === false) refuseLastAdmin(chart, member.id, 'active');
+  if (primaryUnitId === undefined) return;
+  requireLiveUnit(chart, primaryUnitId, 'primaryUnitId');
+  if (!covers(chart, member, primaryUnitId)) {
+    throw new ApiError(
+      'invalid_values',
+      'The member needs a role on their primary unit or above it.',
+      {fields: {primaryUnitId: 'invalid'}},
+    );
+  }
+}
+
+export function changeMember(
+  db: Db,
+  by: Caller,
+  id: string,
+  change: MemberChange,
+): Promise<Member> {
+  return changeOrganisation(db, by, async (transaction, caller) => {
+    const {chart, organisation} = caller.directory;
+    const member = requireMember(chart, id);
+    checkChange(caller, member, change);
+
+    const phone =
+      change.phone === undefined
+        ? member.phone
+        : readPhone(change.phone, organisation.country);
+    const optIn = {...member.optIn, ...change.optIn};
+    await transaction
+      .updateTable('members')
+      .set({...change, phone, optIn: JSON.stringify(optIn)})
+      .where('id', '=', id)
+      .execute();
+    if (change.active === false)
+      await deleteUnusedInvites(transaction, {
+        orgId: member.orgId,
+        email: member.email,
+      });
+    return {...member, ...change, phone, optIn};
+  });
+}

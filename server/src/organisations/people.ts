@@ -1,0 +1,49 @@
+import {
+  canManageMember,
+  coveredUnits,
+  covers,
+  holdsAnyRole,
+  READING_ROLES,
+  RESPONDING_ROLES,
+  runsWholeOrganisation,
+  type Contact,
+  type Member,
+  type OrgChart,
+} from '@crewline/domain';
+
+/** Oneself, and the people of the units that one leads, manages or runs. */
+export function membersSeenBy(
+  chart: OrgChart<Member>,
+  viewer: Member,
+): Member[] {
+  const seesAll = runsWholeOrganisation(chart, viewer);
+  return chart.people.filter(
+    person =>
+      seesAll ||
+      person.id === viewer.id ||
+      canManageMember(chart, viewer, person) ||
+      person.roles.some(({unitId}) =>
+        covers(chart, viewer, unitId, READING_ROLES),
+      ),
+  );
+}
+
+/** Who reads reports above and within the viewer's units. Only those who respond to them show a phone number. */
+export function contactsOf(chart: OrgChart, viewer: Member): Contact[] {
+  const above = viewer.roles.flatMap(({unitId}) =>
+    unitId === null ? [] : chart.pathUp(unitId),
+  );
+  const inLine = new Set([
+    null,
+    ...[...above, ...coveredUnits(chart, viewer)].map(unit => unit.id),
+  ]);
+
+  return chart.people.flatMap(({id, name, phone, active, roles: held}) => {
+    const roles = held.filter(
+      ({role, unitId}) => READING_ROLES.includes(role) && inLine.has(unitId),
+    );
+    if (!active || roles.length === 0) return [];
+    const responds = holdsAnyRole({roles}, RESPONDING_ROLES);
+    return {id, name, phone: responds ? phone : null, active, roles};
+  });
+}

@@ -1,0 +1,72 @@
+import type {Member, Role} from '@crewline/domain';
+import {deleteUnusedInvites} from '../accounts/invites/queries';
+import type {Caller} from '../http/authentication';
+import {ApiError, notFound} from '../http/errors';
+import type {Services} from '../services';
+import {changeOrganisation} from './changeOrganisation';
+import {
+  refuseLastAdmin,
+  requireAdminOf,
+  requireLiveUnit,
+  requireMember,
+} from './guards';
+import {primaryUnitOf} from './primaryUnit';
+import {assignRole} from './roleAssignments';
+
+interface RoleChange {
+  memberId: string;
+  /** Null is the organisation itself. */
+  unitId: string | null;
+  /** Null takes the role away. */
+  role: Role | null;
+}
+
+function checkChange(
+  caller: Caller,
+  {memberId, unitId, role}: RoleChange,
+): void {
+  const {chart} = caller.directory;
+  if (unitId !== null && !chart.unit(unitId)) throw notFound('unit');
+  requireAdminOf(caller, unitId);
+  if (role !== null) requireLiveUnit(chart, unitId, 'unitId');
+  if (unitId !== null || role === 'admin') return;
+  if (role !== null) {
+    throw new ApiError(
+      'invalid_values',
+      'Only the admin role can sit on the organisation itself.',
+      {fields: {role: 'invalid'}},
+    );
+  }
+  refuseLastAdmin(chart, memberId, 'role');
+}
+
+export function changeRole(
+  {db, clock}: Services,
+  admin: Caller,
+  change: RoleChange,
+): Promise<Member> {
+  const {memberId, unitId, role} = change;
+  return changeOrganisation(db, admin, async (transaction, caller) => {
+    const {chart} = caller.directory;
+    const member = requireMember(chart, memberId);
+    checkChange(caller, change);
+    const held = member.roles.find(seat => seat.unitId === unitId);
+    if ((held?.role ?? null) === role) return member;
+
+    const {orgId, email} = member;
+    await assignRole(transaction, {orgId, memberId, unitId}, role, clock.now());
+    // An older invite to this unit would undo the change when accepted.
+    await deleteUnusedInvites(transaction, {orgId, email, unitId});
+
+    const roles = member.roles
+      .filter(seat => seat !== held)
+      .concat(role ? {unitId, role} : []);
+    const primaryUnitId = primaryUnitOf(chart, {...member, roles});
+    await transaction
+      .updateTable('members')
+      .set({primaryUnitId})
+      .where('id', '=', memberId)
+      .execute();
+    return {...member, roles, primaryUnitId};
+  });
+}

@@ -1,0 +1,85 @@
+import {
+  canMoveUnit,
+  hasLiveChildren,
+  placementProblem,
+  type NewUnit,
+  type OrgChart,
+  type Unit,
+  type UnitChange,
+} from '@crewline/domain';
+import type {Db} from '../db/database';
+import type {Caller} from '../http/authentication';
+import {accessDenied, ApiError, notFound, refuseFields} from '../http/errors';
+import {changeOrganisation} from './changeOrganisation';
+import {requireAdminOf} from './guards';
+
+function checkPlacement(
+  chart: OrgChart,
+  unitId: string | null,
+  parentId: string | null,
+): void {
+  const problem = placementProblem(chart, unitId, parentId);
+  if (problem) throw refuseFields({parentId: problem});
+}
+
+/** A live unit never sits under an archived one. */
+function checkArchiving(chart: OrgChart, {id, parentId, archived}: Unit): void {
+  if (archived && hasLiveChildren(chart, id)) {
+    throw new ApiError(
+      'conflict',
+      'This unit has live units under it. Move or archive them first.',
+      {fields: {archived: 'has_live_children'}},
+    );
+  }
+  if (!archived && parentId && chart.unit(parentId)?.archived) {
+    throw new ApiError(
+      'conflict',
+      'The unit above is archived. Restore it first, or move this one.',
+      {fields: {parentId: 'archived'}},
+    );
+  }
+}
+
+export function addUnit(db: Db, admin: Caller, unit: NewUnit): Promise<Unit> {
+  return changeOrganisation(db, admin, (transaction, caller) => {
+    checkPlacement(caller.directory.chart, null, unit.parentId);
+    requireAdminOf(caller, unit.parentId);
+    return transaction
+      .insertInto('units')
+      .values({...unit, orgId: caller.member.orgId})
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export function changeUnit(
+  db: Db,
+  admin: Caller,
+  id: string,
+  change: UnitChange,
+): Promise<Unit> {
+  return changeOrganisation(db, admin, async (transaction, caller) => {
+    const {chart} = caller.directory;
+    const unit = chart.unit(id);
+    if (!unit) throw notFound('unit');
+    requireAdminOf(caller, id);
+
+    const changed = {...unit, ...change};
+    const {name, parentId, archived} = changed;
+    if (parentId !== unit.parentId) {
+      checkPlacement(chart, id, parentId);
+      if (!canMoveUnit(chart, caller.member, unit, parentId))
+        throw accessDenied(
+          'To move a unit, you must run both its old and its new parent.',
+        );
+    }
+    checkArchiving(chart, changed);
+
+    await transaction
+      .updateTable('units')
+      .set({name, parentId, archived})
+      .where('id', '=', id)
+      .execute();
+    return changed;
+  });
+}

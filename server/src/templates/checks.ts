@@ -1,0 +1,82 @@
+import {
+  canEditForm,
+  rulesBrokenBy,
+  type AlertRule,
+  type Field,
+  type Problems,
+  type Template,
+  type TemplateContent,
+} from '@crewline/domain';
+import type {Caller} from '../http/authentication';
+import {accessDenied, ApiError, refuseFields} from '../http/errors';
+
+function refuseAny(problems: Problems): void {
+  if (Object.keys(problems).length > 0) throw refuseFields(problems);
+}
+
+export function requireEditor(
+  {directory, member}: Caller,
+  form: Template | TemplateContent,
+): void {
+  if (!canEditForm(directory.chart, member, form))
+    throw accessDenied('This needs an admin of every unit of the form.');
+}
+
+export function checkUnits(caller: Caller, content: TemplateContent): void {
+  if (!content.unitIds.every(id => caller.directory.chart.unit(id)))
+    throw refuseFields({unitIds: 'not_found'});
+  requireEditor(caller, content);
+}
+
+/** Answers, rules and export columns go by key, so a published key stays with one field of one type. */
+export function checkKeys(
+  fields: readonly Field[],
+  liveFields: readonly Field[],
+  publishedKeys: ReadonlySet<string>,
+): void {
+  const liveTypes = new Map(liveFields.map(({key, type}) => [key, type]));
+  const problems: Problems = {};
+  fields.forEach(({key, type}, index) => {
+    if (publishedKeys.has(key) && liveTypes.get(key) !== type)
+      problems[`fields.${index}.key`] = 'key_reused';
+  });
+  refuseAny(problems);
+}
+
+/** A draft may be empty. A published form must reach someone and ask something. */
+export function checkComplete({fields, unitIds}: TemplateContent): void {
+  const problems: Problems = {};
+  if (fields.length === 0) problems.fields = 'required';
+  if (unitIds.length === 0) problems.unitIds = 'required';
+  refuseAny(problems);
+}
+
+function ruleInWords(
+  {condition, priority}: AlertRule,
+  fields: readonly Field[],
+): string {
+  const field = fields.find(({key}) => key === condition.fieldKey);
+  const subject = field ? `“${field.label}”` : 'any scale';
+  const test =
+    condition.kind === 'scaleAtMost'
+      ? `${condition.value} or less`
+      : `“${condition.value}”`;
+  return `the ${priority} alert for when ${subject} is ${test}`;
+}
+
+/** A confirmed rule stays active, because queued reports on older versions still need it. */
+export function checkRules(
+  rules: readonly AlertRule[],
+  live: Template,
+  fields: readonly Field[],
+  confirmedIds: readonly string[],
+): void {
+  const broken = rulesBrokenBy(rules, live.id, live.fields, fields);
+  if (broken.every(({id}) => confirmedIds.includes(id))) return;
+  const named = broken.map(rule => ruleInWords(rule, live.fields)).join('; ');
+  throw new ApiError(
+    'breaks_rules',
+    `Reports on the new version could no longer raise ${named}.`,
+    {details: {ruleIds: broken.map(({id}) => id)}},
+  );
+}

@@ -1,0 +1,55 @@
+import type {Template, TemplateContent} from '@crewline/domain';
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+import {notFound} from '../http/errors';
+
+/** As an admin sees them, unpublished edits included. */
+export async function readTemplates(
+  db: Db,
+  filter: {orgId: string; id?: string},
+): Promise<Template[]> {
+  const rows = await db
+    .selectFrom('templates')
+    .leftJoin('templateVersions as live', join =>
+      join
+        .onRef('live.templateId', '=', 'templates.id')
+        .onRef('live.version', '=', 'templates.version'),
+    )
+    .selectAll('templates')
+    .select(sql<TemplateContent>`coalesce(live.content, draft)`.as('content'))
+    .where(row => row.and(filter))
+    .execute();
+  return rows.map(({content, draft, ...template}) => ({
+    ...template,
+    ...content,
+    unpublished: template.version > 0 ? draft : null,
+  }));
+}
+
+export async function readTemplate(
+  db: Db,
+  orgId: string,
+  id: string,
+): Promise<Template> {
+  const [template] = await readTemplates(db, {orgId, id});
+  if (!template) throw notFound('form');
+  return template;
+}
+
+/** The key of every field in any published version. */
+export async function readPublishedKeys(
+  db: Db,
+  templateId: string,
+): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('templateVersions')
+    .select(
+      sql<string>`jsonb_array_elements(content -> 'fields') ->> 'key'`.as(
+        'key',
+      ),
+    )
+    .distinct()
+    .where('templateId', '=', templateId)
+    .execute();
+  return new Set(rows.map(({key}) => key));
+}

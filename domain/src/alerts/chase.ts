@@ -1,11 +1,12 @@
 import type {RecordState} from '../status';
 import type {Delivery} from '../wire/alerts';
-import type {Member, Unit} from '../wire/organisations';
+import type {Member} from '../wire/organisations';
 import {
   chainLevels,
   noticesFor,
   oncePerChannel,
   type Chain,
+  type ChainLevel,
   type Notice,
 } from './recipients';
 
@@ -18,8 +19,8 @@ export type PastDelivery = Pick<
 
 export interface ChaseStep {
   kind: 'chase' | 'reminder';
-  /** The unit that the step reaches. Null when it falls to the admins. */
-  unit: Unit | null;
+  /** How far up the step reaches. */
+  level: ChainLevel<Member>;
   notices: Notice[];
   /** After this step, nobody on the path is left to tell. */
   everyoneTold: boolean;
@@ -67,7 +68,7 @@ export function planChaseStep(
   );
   return {
     kind: untold ? 'chase' : 'reminder',
-    unit: reached.unit,
+    level: reached,
     notices,
     everyoneTold: levels.every(({people}) =>
       people.every(({id}) => told.has(id)),

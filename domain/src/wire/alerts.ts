@@ -111,6 +111,7 @@ export const deliveryQuerySchema = pageQuerySchema.extend({
   state: deliveryStateSchema.optional(),
   submissionId: idSchema.optional(),
 });
+export type DeliveryQuery = z.infer<typeof deliveryQuerySchema>;
 
 /** Who is told next, and when, unless someone responds first. */
 export const nextAlertSchema = z.object({
@@ -144,6 +145,9 @@ export const alertQuerySchema = pageQuerySchema.extend({
   /** `unacknowledged`: my newest alert on each record that still waits. */
   view: z.enum(['unacknowledged', 'all']).optional(),
 });
+export type AlertQuery = z.infer<typeof alertQuerySchema>;
+
+/** Answered with `{count}`, the alerts that were unread. */
 export const alertsReadSchema = z.object({submissionId: idSchema});
 
 /** A row of `GET /deliveries/failures`, for admins. */
@@ -153,6 +157,7 @@ export const failureGroupSchema = z.object({
   channel: channelSchema,
   cause: failureCauseSchema,
   lastError: z.string(),
+  /** Stops at `COUNT_CAP`. */
   count: z.number().int(),
   latestAt: instantSchema,
 });

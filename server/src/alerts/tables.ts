@@ -7,7 +7,7 @@ import type {
   Priority,
   Role,
 } from '@crewline/domain';
-import type {Generated} from 'kysely';
+import type {Generated, Selectable} from 'kysely';
 import type {Json, Timestamp} from '../db/columns';
 
 export interface AlertTables {
@@ -40,6 +40,29 @@ export interface AlertTables {
     lastError: string | null;
     at: Timestamp;
     dueAt: Timestamp | null;
+    offeredAt: Timestamp | null;
     sentAt: Timestamp | null;
+    dismissed: Generated<boolean>;
+  };
+  alerts: {
+    id: Generated<string>;
+    submissionId: string;
+    memberId: string;
+    unitId: string;
+    occasion: number;
+    kind: OccasionKind;
+    priority: Priority;
+    at: Timestamp;
+    read: Generated<boolean>;
+    unacknowledged: Generated<boolean>;
+  };
+  chases: {
+    submissionId: string;
+    orgId: string;
+    priority: 'high' | 'critical';
+    since: Timestamp;
+    firstOccasion: number;
   };
 }
+
+export type DeliveryRow = Selectable<AlertTables['deliveries']>;

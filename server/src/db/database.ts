@@ -1,4 +1,9 @@
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type RawBuilder,
+} from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type {Tables} from './tables';
@@ -9,6 +14,11 @@ export type Db = Kysely<Tables>;
 export interface Database {
   url: string;
   db: Db;
+  /**
+   * Runs a statement that each connection plans only once, and counts its rows. For hot statements
+   * that take a few fixed shapes: every distinct text is kept.
+   */
+  runPrepared(statement: RawBuilder<unknown>): Promise<number>;
 }
 
 const POOL_SIZE = 16;
@@ -43,5 +53,16 @@ export function openDatabase(url: string): Database {
     // Keys inside JSON columns are the organisation's own field keys.
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
-  return {url, db};
+  const compiler = db.withoutPlugins();
+  const names = new Map<string, string>();
+
+  async function runPrepared(statement: RawBuilder<unknown>): Promise<number> {
+    const {sql: text, parameters} = statement.compile(compiler);
+    const name = names.get(text) ?? `crewline_${names.size}`;
+    names.set(text, name);
+    const {rowCount} = await pool.query({name, text, values: [...parameters]});
+    return rowCount ?? 0;
+  }
+
+  return {url, db, runPrepared};
 }

@@ -23,7 +23,7 @@ export type Signal =
   | {type: 'sessionsEnded'; userId: string}
   | ({type: 'push'} & Push)
   /** A device confirmed a push that is not a stored delivery: an admin's test message. */
-  | {type: 'pushConfirmed'; memberId: string; deliveryId: string};
+  | {type: 'pushConfirmed'; userId: string; deliveryId: string};
 
 /** As an expression, for a statement that signals without a round trip of its own. */
 export function signalExpression(signal: Signal): RawBuilder<void> {
@@ -33,4 +33,11 @@ export function signalExpression(signal: Signal): RawBuilder<void> {
 /** Inside a transaction, the signal goes out when it commits. */
 export async function sendSignal(db: Db, signal: Signal): Promise<void> {
   await sql`select ${signalExpression(signal)}`.execute(db);
+}
+
+export async function sendSignals(db: Db, signals: Signal[]): Promise<void> {
+  const payloads = signals.map(signal => JSON.stringify(signal));
+  await sql`
+    select pg_notify(${sql.lit(SIGNAL_CHANNEL)}, payload)
+    from unnest(${payloads}::text[]) payload`.execute(db);
 }

@@ -14,7 +14,8 @@ create table submissions (
   handler_id uuid,
   created_at timestamptz not null,
   filled_at timestamptz not null,
-  submitted_at timestamptz not null,
+  -- Page cursors carry it to the millisecond.
+  submitted_at timestamptz(3) not null,
   updated_at timestamptz not null,
   -- Null once someone has it.
   waiting_since timestamptz,
@@ -58,4 +59,25 @@ create table comments (
   at timestamptz not null,
   primary key (submission_id, id)
 );
+
+-- A report that was queued before its unit moved is still accepted from roles above the old place.
+create table unit_moves (
+  unit_id uuid not null references units,
+  from_parent_id uuid not null references units,
+  -- Roles given after this one never covered the unit from there.
+  last_role_id bigint not null,
+  primary key (unit_id, from_parent_id, last_role_id)
+);
+
+create function remember_unit_move() returns trigger language plpgsql as $$
+begin
+  insert into unit_moves
+  select old.id, old.parent_id, coalesce(max(id), 0) from role_assignments
+  on conflict do nothing;
+  return null;
+end $$;
+
+create trigger remember_move after update of parent_id on units for each row
+when (old.parent_id is not null and old.parent_id is distinct from new.parent_id)
+execute function remember_unit_move();
 `;

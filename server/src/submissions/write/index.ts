@@ -1,7 +1,79 @@
-import type {Api} from '../../http/api';
+import {
+  commentSchema,
+  idSchema,
+  newCommentSchema,
+  newEventSchema,
+  newSubmissionSchema,
+  submissionDetailSchema,
+  submissionSchema,
+} from '@crewline/domain';
+import * as z from 'zod';
+import {orgItemParams, type Api} from '../../http/api';
 import type {Services} from '../../services';
+import {readSubmissionDetail} from '../read/detail';
+import {acceptReport} from './acceptReport';
+import {addComment} from './addComment';
+import {addEvent} from './addEvent';
 
-export function registerSubmissionWrites(
-  _api: Api,
-  _services: Services,
-): void {}
+export function registerSubmissionWrites(api: Api, services: Services): void {
+  api.put(
+    '/submissions/:id',
+    {
+      config: {access: 'token'},
+      schema: {
+        summary: 'Send a report. Sending the same one again changes nothing.',
+        params: z.object({id: idSchema}),
+        body: newSubmissionSchema,
+        response: {200: submissionSchema, 201: submissionSchema},
+      },
+    },
+    async ({signIn, params, body}, reply) => {
+      const {isNew, submission} = await acceptReport(
+        services,
+        signIn,
+        params.id,
+        body,
+      );
+      return reply.code(isNew ? 201 : 200).send(submission);
+    },
+  );
+
+  api.post(
+    '/orgs/:orgId/submissions/:id/events',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary: 'Acknowledge, take, escalate, close or withdraw a submission',
+        params: orgItemParams,
+        body: newEventSchema,
+        response: {200: submissionDetailSchema},
+      },
+    },
+    async ({caller, params, body}) => {
+      const row = await addEvent(services, caller, params.id, body);
+      return readSubmissionDetail(services, caller.directory, row);
+    },
+  );
+
+  api.post(
+    '/orgs/:orgId/submissions/:id/comments',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary: 'Comment on a submission',
+        params: orgItemParams,
+        body: newCommentSchema,
+        response: {200: commentSchema, 201: commentSchema},
+      },
+    },
+    async ({caller, params, body}, reply) => {
+      const {isNew, comment} = await addComment(
+        services,
+        caller,
+        params.id,
+        body,
+      );
+      return reply.code(isNew ? 201 : 200).send(comment);
+    },
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  COUNT_CAP,
+  type Alert,
+  type AlertQuery,
+  type Page,
+} from '@crewline/domain';
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+import type {Caller} from '../http/authentication';
+import type {Services} from '../services';
+import {formOf} from '../submissions/present';
+import {signalHistories} from './history';
+import {olderThan, takePage} from './newestFirst';
+
+export async function listAlerts(
+  services: Services,
+  {member, directory: {chart}}: Caller,
+  {view, cursor, limit}: AlertQuery,
+): Promise<Page<Alert>> {
+  const {db} = services;
+  const mine = db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('memberId', '=', member.id)
+    .where(olderThan(cursor))
+    .$if(view === 'unacknowledged', query =>
+      query.where('unacknowledged', '=', sql.lit(true)),
+    )
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  const rows = await db
+    .selectFrom(mine.as('mine'))
+    .innerJoin('submissions', 'submissions.id', 'submissionId')
+    .selectAll('mine')
+    .select(['orgId', 'templateId', 'templateVersion'])
+    .select(['status', 'waitingSince', 'handlerId'])
+    .orderBy('at', 'desc')
+    .orderBy('mine.id', 'desc')
+    .execute();
+
+  const {items, nextCursor} = takePage(rows, limit);
+  const alerts = items.map(async row => ({
+    id: row.id,
+    submissionId: row.submissionId,
+    kind: row.kind,
+    priority: row.priority,
+    templateName: (await formOf(services, row)).name,
+    unitName: chart.unit(row.unitId)?.name ?? '',
+    at: row.at,
+    read: row.read,
+    status: row.status,
+    waiting: row.waitingSince !== null,
+    handlerName: row.handlerId && (chart.person(row.handlerId)?.name ?? ''),
+  }));
+  return {items: await Promise.all(alerts), nextCursor};
+}
+
+export function countUnacknowledged(
+  db: Db,
+  memberId: string,
+): Promise<{count: number}> {
+  const capped = db
+    .selectFrom('alerts')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('unacknowledged', '=', sql.lit(true))
+    .orderBy('at', 'desc')
+    .limit(COUNT_CAP);
+  return db
+    .selectFrom(capped.as('capped'))
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+}
+
+/** Counts the alerts that were unread. Only a delivery that was sent can become `read`. */
+export async function markRead(
+  db: Db,
+  memberId: string,
+  submissionId: string,
+): Promise<{count: number}> {
+  const {numUpdatedRows} = await db
+    .updateTable('alerts')
+    .set({read: true})
+    .where('submissionId', '=', submissionId)
+    .where('memberId', '=', memberId)
+    .where('read', '=', false)
+    .executeTakeFirstOrThrow();
+  const deliveries = await db
+    .updateTable('deliveries')
+    .set({state: 'read'})
+    .where('submissionId', '=', submissionId)
+    .where('memberId', '=', memberId)
+    .where('state', '=', 'sent')
+    .returning('submissionId')
+    .execute();
+  await signalHistories(db, deliveries);
+  return {count: Number(numUpdatedRows)};
+}

@@ -1,0 +1,104 @@
+import type {Notice, OccasionKind, RecordEvent} from '@crewline/domain';
+import {sql, type RawBuilder} from 'kysely';
+import type {Db} from '../db/database';
+import type {Signal} from '../db/signals';
+import type {SubmissionRow} from '../submissions/tables';
+
+/** What fits in a signal beside the rest of it. */
+const MOST_SIGNALLED_MEMBERS = 150;
+
+export const ARRIVAL = 0;
+
+/** People who are told of a record together. */
+export interface Occasion {
+  number: number;
+  kind: OccasionKind;
+  /** Where the record was: for a hop, the unit that it came from. */
+  unitId: string;
+  at: string;
+  notices: Notice[];
+}
+
+/** Two `with` queries that queue an occasion, for a statement whose `record` query gives the submission. */
+export function occasionQueries(occasion: Occasion): RawBuilder<unknown> {
+  const {number, kind, unitId, at, notices} = occasion;
+  return sql`
+    queued as (
+      insert into deliveries
+        (id, org_id, submission_id, member_id, rule_id, channel, priority, unit_id, occasion, kind, at, due_at)
+      select gen_random_uuid(), record.org_id, record.id, "memberId", "ruleId", channel, record.priority,
+        ${unitId}, ${number}, ${kind}, ${at}, ${at}
+      from record, json_to_recordset(${JSON.stringify(notices)})
+        as notice ("memberId" uuid, "ruleId" uuid, channel text)
+      returning submission_id, member_id, unit_id, occasion, kind, priority, at
+    ),
+    listed as (
+      insert into alerts (submission_id, member_id, unit_id, occasion, kind, priority, at)
+      select distinct * from queued
+    )`;
+}
+
+/** Queues a hop or a chase step. The transaction must hold the record's lock. */
+export async function addOccasion(
+  transaction: Db,
+  submissionId: string,
+  content: Omit<Occasion, 'number'>,
+): Promise<Occasion> {
+  const {latest} = await transaction
+    .selectFrom('deliveries')
+    .select(({fn}) => fn.max<number | null>('occasion').as('latest'))
+    .where('submissionId', '=', submissionId)
+    .executeTakeFirstOrThrow();
+  const occasion = {...content, number: (latest ?? ARRIVAL) + 1};
+  await sql`
+    with record as (select id, org_id, priority from submissions where id = ${submissionId}),
+    ${occasionQueries(occasion)}
+    select`.execute(transaction);
+  return occasion;
+}
+
+/** Brings Home's unacknowledged alerts into line with a record that has just changed. */
+export async function refreshUnacknowledged(
+  transaction: Db,
+  submissionId: string,
+  waiting: boolean,
+): Promise<void> {
+  await sql`
+    update alerts set unacknowledged = not unacknowledged
+    where submission_id = ${submissionId} and unacknowledged <> (${waiting} and not exists (
+      select from alerts newer
+      where (newer.submission_id, newer.member_id) = (alerts.submission_id, alerts.member_id)
+        and newer.occasion > alerts.occasion
+    ))`.execute(transaction);
+}
+
+export function recordSignal(
+  event: RecordEvent,
+  record: Pick<
+    SubmissionRow,
+    'id' | 'orgId' | 'authorId' | 'originUnitId' | 'unitId'
+  >,
+  occasion?: Occasion,
+): Signal {
+  const {id, orgId, authorId, originUnitId, unitId} = record;
+  const memberIds = [
+    ...new Set(occasion?.notices.map(({memberId}) => memberId)),
+  ];
+  return {
+    type: 'record',
+    event,
+    orgId,
+    submissionId: id,
+    authorId,
+    originUnitId,
+    unitId,
+    alerted:
+      occasion && memberIds.length > 0
+        ? {
+            occasion: occasion.number,
+            memberIds:
+              memberIds.length > MOST_SIGNALLED_MEMBERS ? null : memberIds,
+          }
+        : undefined,
+  };
+}

@@ -1,0 +1,146 @@
+import {
+  checkAnswers,
+  covers,
+  mediaKeysOf,
+  type NewSubmission,
+  type Problems,
+  type Submission,
+  type TemplateContent,
+} from '@crewline/domain';
+import {sql} from 'kysely';
+import type {SignIn} from '../../accounts/accessTokens';
+import type {Db} from '../../db/database';
+import {callerIn, findCaller, type Caller} from '../../http/authentication';
+import {accessDenied, ApiError, refuseFields} from '../../http/errors';
+import type {Services} from '../../services';
+import {presentSubmission} from '../present';
+import {contentHash} from './contentHash';
+import {onceCovered} from './pastScope';
+import {planRecord, type PlannedRecord} from './planRecord';
+import {ownUploads, storeRecord} from './storeRecord';
+
+interface Acceptance {
+  isNew: boolean;
+  submission: Submission;
+}
+
+export async function acceptReport(
+  services: Services,
+  signIn: SignIn,
+  id: string,
+  report: NewSubmission,
+): Promise<Acceptance> {
+  const submission = await acceptInOneTrip(services, signIn, id, report).catch(
+    (error: unknown) => {
+      // A refusal may rest on a stale directory, so it is only given after a second look.
+      if (!(error instanceof ApiError)) throw error;
+    },
+  );
+  if (submission) return {isNew: true, submission};
+  const caller = await findCaller(services, signIn, report.orgId);
+  return acceptAfterChecks(services, caller, id, report);
+}
+
+/** The usual case: plans from the directory in memory, and lets the insert prove that it was current. */
+async function acceptInOneTrip(
+  {database, directories, templateVersions, clock}: Services,
+  signIn: SignIn,
+  id: string,
+  report: NewSubmission,
+): Promise<Submission | undefined> {
+  const directory = directories.peek(report.orgId);
+  if (!directory) return undefined;
+  const caller = callerIn(directory, signIn);
+  const form = await templateVersions.find(report);
+  if (!form || !covers(directory.chart, caller.member, report.unitId))
+    return undefined;
+
+  const plan = planRecord(caller, form, id, report, clock.now());
+  const stillCurrent = sql`
+    (select revision from organisations where id = ${report.orgId}) = ${directory.revision}
+    and exists (select from sessions where id = ${signIn.sessionId})`;
+  return (await storeRecord(database, plan, stillCurrent))
+    ? presentSubmission(directory, form, plan.row)
+    : undefined;
+}
+
+async function acceptAfterChecks(
+  {db, database, templateVersions, clock}: Services,
+  caller: Caller,
+  id: string,
+  report: NewSubmission,
+): Promise<Acceptance> {
+  const form = await templateVersions.find(report);
+  const resent = await findResent(db, caller, form, id, report);
+  if (resent) return resent;
+
+  if (!form) throw refuseFields({templateVersion: 'not_found'});
+  await requireUnit(db, caller, report.unitId);
+  const plan = planRecord(caller, form, id, report, clock.now());
+  if (await storeRecord(database, plan)) {
+    const submission = presentSubmission(caller.directory, form, plan.row);
+    return {isNew: true, submission};
+  }
+
+  const overtaken = await findResent(db, caller, form, id, report);
+  if (overtaken) return overtaken;
+  throw refuseFields(await missingMedia(db, form, plan), 'media_missing');
+}
+
+/** The record as it now stands, if this report has arrived before. Refuses anything else under its id. */
+async function findResent(
+  db: Db,
+  {member, directory}: Caller,
+  form: TemplateContent | undefined,
+  id: string,
+  report: NewSubmission,
+): Promise<Acceptance | undefined> {
+  const row = await db
+    .selectFrom('submissions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  if (row.authorId !== member.id) throw accessDenied();
+
+  if (form) {
+    const {answers, problems} = checkAnswers(
+      form.fields,
+      report.answers,
+      Infinity,
+    );
+    if (
+      Object.keys(problems).length === 0 &&
+      contentHash(report, answers).equals(row.contentHash)
+    )
+      return {
+        isNew: false,
+        submission: presentSubmission(directory, form, row),
+      };
+  }
+  throw new ApiError('id_taken', 'This id already holds a different report.');
+}
+
+async function requireUnit(
+  db: Db,
+  {member, directory: {chart}}: Caller,
+  unitId: string,
+): Promise<void> {
+  if (!chart.unit(unitId)) throw refuseFields({unitId: 'not_found'});
+  if (covers(chart, member, unitId) || (await onceCovered(db, member, unitId)))
+    return;
+  throw accessDenied('You have never held a role on this unit or above it.');
+}
+
+async function missingMedia(
+  db: Db,
+  {fields}: TemplateContent,
+  plan: PlannedRecord,
+): Promise<Problems> {
+  const {rows} = await ownUploads(plan).execute(db);
+  const uploaded = new Set(rows.map(({key}) => key));
+  const lacking = fields.filter(field =>
+    mediaKeysOf([field], plan.row.answers).some(key => !uploaded.has(key)),
+  );
+  return Object.fromEntries(lacking.map(({key}) => [key, 'media_missing']));
+}

@@ -1,0 +1,106 @@
+import {
+  answersOfType,
+  checkAnswers,
+  LIMITS,
+  mediaKeysOf,
+  planArrival,
+  type Answers,
+  type Field,
+  type NewSubmission,
+  type TemplateContent,
+} from '@crewline/domain';
+import {ARRIVAL, type Occasion} from '../../alerts/occasions';
+import type {Caller} from '../../http/authentication';
+import {refuseFields} from '../../http/errors';
+import type {SubmissionRow} from '../tables';
+import {contentHash} from './contentHash';
+
+/** Everything that accepting a report will write. */
+export interface PlannedRecord {
+  row: SubmissionRow;
+  mediaKeys: string[];
+  arrival: Occasion;
+}
+
+function meanScale(fields: readonly Field[], answers: Answers): number | null {
+  const scales = answersOfType(fields, answers, 'scale');
+  if (scales.length === 0) return null;
+  return scales.reduce((sum, scale) => sum + scale) / scales.length;
+}
+
+/** A wrong clock is no reason to refuse a report, but the year has to be 1 to 9999. */
+function deviceTime(
+  report: NewSubmission,
+  key: 'createdAt' | 'filledAt',
+): string {
+  const time = new Date(report[key]);
+  const year = time.getUTCFullYear();
+  if (!(year >= 1 && year <= 9999)) throw refuseFields({[key]: 'invalid'});
+  return time.toISOString();
+}
+
+/** Checks a report against its form, and works out its record and alerts, without a query. */
+export function planRecord(
+  {member, directory}: Caller,
+  form: TemplateContent,
+  id: string,
+  report: NewSubmission,
+  now: Date,
+): PlannedRecord {
+  const {fields, defaultPriority} = form;
+  const deviceNowMs = Date.parse(report.deviceNow);
+  const {answers, problems} = checkAnswers(
+    fields,
+    report.answers,
+    Math.max(now.getTime(), Date.parse(report.filledAt), deviceNowMs),
+  );
+  if (Object.keys(problems).length > 0)
+    throw refuseFields(problems, 'invalid_answers');
+
+  const liveUnit = directory.chart
+    .pathUp(report.unitId)
+    .find(unit => !unit.archived);
+  const unitId = liveUnit?.id ?? report.unitId;
+  const {priority, notices} = planArrival(
+    directory,
+    {templateId: report.templateId, fields, defaultPriority, answers},
+    {authorId: member.id, originUnitId: report.unitId, unitId},
+  );
+
+  const at = now.toISOString();
+  return {
+    row: {
+      id,
+      orgId: report.orgId,
+      templateId: report.templateId,
+      templateVersion: report.templateVersion,
+      unitId,
+      originUnitId: report.unitId,
+      authorId: member.id,
+      handlerId: null,
+      createdAt: deviceTime(report, 'createdAt'),
+      filledAt: deviceTime(report, 'filledAt'),
+      submittedAt: at,
+      updatedAt: at,
+      waitingSince: at,
+      respondedAt: null,
+      closedAt: null,
+      priority,
+      status: 'submitted',
+      overdue: false,
+      clockSuspect:
+        Math.abs(deviceNowMs - now.getTime()) > LIMITS.futureToleranceMs,
+      wellbeing: meanScale(fields, answers),
+      contentHash: contentHash(report, answers),
+      answers,
+    },
+    mediaKeys: mediaKeysOf(fields, answers),
+    arrival: {
+      number: ARRIVAL,
+      kind: 'arrival',
+      unitId: report.unitId,
+      at,
+      notices,
+    },
+  };
+}

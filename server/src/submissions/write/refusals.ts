@@ -1,0 +1,103 @@
+import {
+  canComment,
+  judgeAction,
+  type Action,
+  type NewEvent,
+  type RecordState,
+} from '@crewline/domain';
+import type {Selectable} from 'kysely';
+import type {Db} from '../../db/database';
+import type {Caller} from '../../http/authentication';
+import {accessDenied, ApiError} from '../../http/errors';
+import type {SubmissionTables} from '../tables';
+
+type PastEvent = Selectable<SubmissionTables['statusEvents']>;
+
+const DONE: Record<Action, string> = {
+  acknowledge: 'acknowledged',
+  take: 'taken',
+  escalate: 'escalated',
+  close: 'closed',
+  withdraw: 'withdrawn',
+};
+
+/** Newest first. */
+export function readPastEvents(
+  db: Db,
+  submissionId: string,
+): Promise<PastEvent[]> {
+  return db
+    .selectFrom('statusEvents')
+    .selectAll()
+    .where('submissionId', '=', submissionId)
+    .orderBy('position', 'desc')
+    .execute();
+}
+
+function overtakenBy(
+  {directory}: Caller,
+  first: PastEvent | undefined,
+  otherwise: string,
+): ApiError {
+  if (!first || first.action === 'submit')
+    return new ApiError('conflict', otherwise);
+  const {action, at} = first;
+  const byName = directory.chart.person(first.byMemberId)?.name ?? '';
+  return new ApiError(
+    'already_handled',
+    `${byName} has already ${DONE[action]} this record.`,
+    {details: {actedFirst: {byName, action, at}}},
+  );
+}
+
+/** Why this action cannot be taken, naming whoever got there first. Undefined when it can. */
+export function refuseAction(
+  caller: Caller,
+  record: RecordState,
+  past: PastEvent[],
+  {action, fromUnitId}: NewEvent,
+): ApiError | undefined {
+  const {member, directory} = caller;
+  const verdictAt = (unitId: string): ReturnType<typeof judgeAction> =>
+    judgeAction(directory.chart, member, {...record, unitId}, action);
+  const verdict = verdictAt(record.unitId);
+  const sawItElsewhere = action === 'escalate' && fromUnitId !== record.unitId;
+
+  if (verdict === 'not_permitted') {
+    const hopOutOfReach = past.find(
+      event =>
+        event.fromUnitId && verdictAt(event.fromUnitId) !== 'not_permitted',
+    );
+    const lostRace =
+      action === 'escalate'
+        ? sawItElsewhere
+        : hopOutOfReach?.byMemberId !== member.id;
+    if (!hopOutOfReach || !lostRace) return accessDenied();
+    return overtakenBy(caller, hopOutOfReach, 'The record has moved.');
+  }
+  if (verdict === 'wrong_status')
+    return overtakenBy(caller, past[0], 'The record has not been escalated.');
+  if (sawItElsewhere) {
+    const hop = past.find(event => event.fromUnitId === fromUnitId);
+    return overtakenBy(caller, hop, 'Another unit holds this record.');
+  }
+  if (verdict === 'at_top') {
+    return new ApiError(
+      'no_parent_unit',
+      'The record is at the top of the tree.',
+    );
+  }
+  return undefined;
+}
+
+/** For someone who cannot comment now: a conflict if they could have before its status moved on. */
+export function refuseComment(
+  caller: Caller,
+  record: RecordState,
+  past: PastEvent[],
+): ApiError {
+  const asSubmitted: RecordState = {...record, status: 'submitted'};
+  return canComment(caller.directory.chart, caller.member, asSubmitted)
+    ? overtakenBy(caller, past[0], 'The record takes no more comments.')
+    : accessDenied();
+}

@@ -1,0 +1,57 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {simpleParser, type ParsedMail} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import type {Mail} from '../../server/src/senders';
+
+export interface ReceivedMail extends Mail {
+  headers: ParsedMail['headers'];
+}
+
+export interface TestSmtpServer {
+  /** For `SMTP_URL`, with the user name and password that the server asks for. */
+  url: string;
+  password: string;
+  received: ReceivedMail[];
+  /** Runs before a message is accepted. Replace it to hang, or to refuse with an error's `responseCode`. */
+  handOver: (mail: ReceivedMail) => Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** A real SMTP server on loopback that keeps what it accepts. */
+export async function startSmtpServer(): Promise<TestSmtpServer> {
+  const password = crypto.randomUUID();
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onAuth(login, _session, done) {
+      if (login.password === password) done(null, {user: login.username});
+      else done(new Error(`Wrong password "${login.password}"`));
+    },
+    onData(stream, {envelope}, done) {
+      const to = envelope.rcptTo.map(({address}) => address).join();
+      simpleParser(stream, {skipTextToHtml: true})
+        .then(async ({subject = '', text = '', html, headers}) => {
+          const mail = {to, subject, text, html: html || '', headers};
+          await smtp.handOver(mail);
+          smtp.received.push(mail);
+        })
+        .then(() => done(), done);
+    },
+  });
+  // A client that is killed resets its connection.
+  server.on('error', () => undefined);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const {port} = server.server.address() as AddressInfo;
+  const smtp: TestSmtpServer = {
+    url: `smtp://crewline:${password}@127.0.0.1:${port}`,
+    password,
+    received: [],
+    handOver: () => Promise.resolve(),
+    stop: () => new Promise(resolve => server.close(resolve)),
+  };
+  return smtp;
+}

@@ -1,0 +1,95 @@
+import axios, {type AxiosResponse} from 'axios';
+import * as z from 'zod';
+import {parseJson} from '../json';
+import type {Runtime} from '../runtime';
+import {failureOf, unreachable} from './apiError';
+import {cancelIfStalled} from './watchdog';
+
+export type Query = Record<string, string | number | undefined>;
+export type AuthHeaders = Record<string, string>;
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: Query;
+  body?: unknown;
+  headers?: AuthHeaders;
+}
+
+/** HTTP to one server. Every failure is an `ApiError`. */
+export interface Transport {
+  serverUrl: string;
+  urlOf(path: string, query?: Query): string;
+  send<Reply>(schema: z.ZodType<Reply>, call: Call): Promise<Reply>;
+  getImage(path: string, headers: AuthHeaders): Promise<Blob>;
+}
+
+/** The schema of a 204. */
+export const noContent = z.void();
+
+/** A success that does not fit its schema came from something else on the way, so it is not data. */
+export function readReply<Reply>(
+  schema: z.ZodType<Reply>,
+  {status, body}: {status: number; body: string},
+): Reply {
+  if (status < 200 || status >= 300) throw failureOf(status, body);
+  const value = status === 204 ? undefined : (parseJson(z.any(), body) ?? null);
+  const parsed = schema.safeParse(value);
+  if (!parsed.success) throw unreachable(status);
+  return parsed.data;
+}
+
+export function createTransport(
+  serverUrl: string,
+  runtime: Runtime,
+): Transport {
+  const http = axios.create({
+    baseURL: serverUrl,
+    adapter: runtime.httpAdapter,
+    allowAbsoluteUrls: false,
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+
+  function exchange<Body>(
+    {method, path, query, body, headers}: Call,
+    responseType: 'text' | 'blob',
+  ): Promise<AxiosResponse<Body>> {
+    return cancelIfStalled(runtime, (signal, moved) =>
+      http.request<Body>({
+        method,
+        url: path,
+        params: query,
+        data: body,
+        headers,
+        responseType,
+        signal,
+        onUploadProgress: moved,
+        onDownloadProgress: moved,
+      }),
+    );
+  }
+
+  async function send<Reply>(
+    schema: z.ZodType<Reply>,
+    call: Call,
+  ): Promise<Reply> {
+    const {status, data} = await exchange<string>(call, 'text');
+    return readReply(schema, {status, body: data});
+  }
+
+  return {
+    serverUrl,
+    urlOf: (path, query) => http.getUri({url: path, params: query}),
+    send,
+    async getImage(path, headers) {
+      const call: Call = {method: 'GET', path, headers};
+      const reply = await exchange<Blob>(call, 'blob');
+      const type = String(reply.headers['content-type']);
+      if (reply.status === 200 && type.startsWith('image/'))
+        return reply.data.slice(0, reply.data.size, type);
+      // React Native's Blob has no `text()`, so the refusal is asked for again as text.
+      return send(z.never(), call);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type {Unsubscribe} from '../device/ports';
+
+export interface Emitter<Event> {
+  emit(event: Event): void;
+  on(listener: (event: Event) => void): Unsubscribe;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    emit: event => [...listeners].forEach(listener => listener(event)),
+    on(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** A value to watch, in the shape that `useSyncExternalStore` takes. */
+export interface Watched<Value> {
+  get(): Value;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export function createStore<Value>(
+  value: Value,
+): Watched<Value> & {set(next: Value): void} {
+  const changes = createEmitter();
+  return {
+    get: () => value,
+    subscribe: changes.on,
+    set(next) {
+      if (next === value) return;
+      value = next;
+      changes.emit();
+    },
+  };
+}
+
+/** For work whose failure changes nothing, because it is tried again later. */
+export function ignore(): void {}

@@ -1,0 +1,164 @@
+import {priorityRank} from '@crewline/domain';
+import type {Api} from '../api/createApi';
+import type {Cancel, Runtime} from '../api/runtime';
+import {ignore, type Watched} from '../api/store';
+import type {Device, Unsubscribe} from '../device/ports';
+import {createDrafts, type Drafts} from './drafts/createDrafts';
+import {toOutboxView, type OutboxEntry, type OutboxView} from './outboxView';
+import {createQueue, type Queue} from './queue';
+import {createRepairs, type Repairs} from './repairs';
+import {createAttempt} from './sending/attempt';
+import {createReceipts, type Receipt} from './sending/receipt';
+import {createScheduler, type Ticket} from './sending/scheduler';
+import type {UploadProgress} from './sending/sendReport';
+import {createSnapshot} from './snapshot';
+import type {OutboxItem} from './storage/format';
+import {createMemberStorage, type Owner} from './storage/memberStorage';
+
+const REREAD_MS = 60_000;
+
+export interface Outbox
+  extends Watched<OutboxView>, Repairs, Omit<Queue, 'report'> {
+  /** Reads storage and sends, until it is stopped. */
+  start(): Unsubscribe;
+  /** Resets every backoff and tries everything. After a failed read, it reads again first. */
+  sendNow(): Promise<void>;
+  /** Called in the same moment that the item leaves the view. */
+  onReceipt(listener: (receipt: Receipt) => void): Unsubscribe;
+}
+
+interface OutboxParts {
+  device: Pick<Device, 'storage' | 'siblings' | 'files' | 'photos'>;
+  owner: Owner;
+  api: Pick<Api, 'media' | 'submissions'>;
+  runtime: Runtime;
+  /** The corrected clock. */
+  now(): number;
+}
+
+/** An action or comment is tiny and may stop a chase, so it never waits for photos of its own priority. */
+function ticketFor(item: OutboxItem): Ticket {
+  const {id, order} = item;
+  return item.kind === 'report'
+    ? {
+        id,
+        order,
+        recordId: id,
+        rank: priorityRank(item.form.defaultPriority) * 2,
+      }
+    : {
+        id,
+        order,
+        recordId: item.record.id,
+        rank: priorityRank(item.record.priority) * 2 + 1,
+      };
+}
+
+/** One member's outbox, with the drafts that feed it. */
+export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
+  outbox: Outbox;
+  drafts: Drafts;
+} {
+  const storage = createMemberStorage(device, owner);
+  const {items} = storage;
+  const shelves = [items, storage.drafts];
+  const entries = new Map<string, OutboxEntry>();
+  /** Accepted by the server, and not yet cleared from storage. */
+  const accepted = new Set<string>();
+  const view = createSnapshot(runtime, () =>
+    toOutboxView(items.status.get(), entries.values(), items.damaged()),
+  );
+  const receipts = createReceipts(device.siblings, storage.prefix);
+  const attempt = createAttempt({
+    device,
+    api,
+    storage,
+    runtime,
+    onProgress: show,
+    onReceipt: receipts.emit,
+  });
+  const scheduler = createScheduler(runtime, attempt, show);
+  const {report, act, comment} = createQueue(storage, runtime, now);
+  let cancelReread: Cancel = ignore;
+
+  function show(id: string, progress: UploadProgress | null = null): void {
+    const item = items.get(id);
+    if (!item) accepted.delete(id);
+    if (item && !accepted.has(id)) {
+      const {sending, nextTryAtMs} = scheduler.stateOf(id);
+      const trying = sending ? 'sending' : 'waiting';
+      entries.set(id, {
+        item,
+        state: item.attention ? 'needsAttention' : trying,
+        progress: sending
+          ? (progress ?? entries.get(id)?.progress ?? null)
+          : null,
+        nextTryAtMs: nextTryAtMs && nextTryAtMs + now() - runtime.now(),
+      });
+    } else {
+      entries.delete(id);
+    }
+    view.outdate();
+  }
+
+  function schedule(id: string): void {
+    const item = items.get(id);
+    // Until all is read, an action could overtake an earlier one on its record.
+    const inOrder = item?.kind === 'report' || items.status.get() === 'ready';
+    if (!item || item.attention) scheduler.remove(id);
+    else if (inOrder) scheduler.add(ticketFor(item));
+    show(id);
+  }
+
+  async function load(unread: typeof shelves): Promise<void> {
+    await Promise.all(unread.map(shelf => shelf.load()));
+    for (const item of items.all()) {
+      schedule(item.id);
+      if (item.kind === 'report' && storage.drafts.get(item.id))
+        storage.dropLeftoverDraft(item).catch(ignore);
+    }
+    scheduler.reset();
+  }
+
+  function unreadShelves(): typeof shelves {
+    return shelves.filter(({status}) => status.get() === 'failed');
+  }
+
+  function rereadNowAndThen(): void {
+    if (unreadShelves().length > 0) void load(unreadShelves());
+    cancelReread = runtime.after(REREAD_MS, rereadNowAndThen);
+  }
+
+  items.onChange(id =>
+    (items.status.get() === 'loading' ? show : schedule)(id),
+  );
+  items.status.subscribe(view.outdate);
+  receipts.on(({itemId}) => {
+    accepted.add(itemId);
+    show(itemId);
+  });
+
+  return {
+    drafts: createDrafts({device, storage, runtime, now, queue: report}),
+    outbox: {
+      ...createRepairs(device, storage, runtime, now),
+      get: view.get,
+      subscribe: view.subscribe,
+      onReceipt: receipts.on,
+      act,
+      comment,
+      sendNow: () => load(unreadShelves()),
+      start() {
+        const stops = [...shelves, receipts].map(part => part.followSiblings());
+        scheduler.setRunning(true);
+        rereadNowAndThen();
+        void load(shelves);
+        return () => {
+          stops.forEach(stop => stop());
+          cancelReread();
+          scheduler.setRunning(false);
+        };
+      },
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import type {Action, Answers, Submission} from '@crewline/domain';
+import {sameJson} from '../api/json';
+import type {Runtime} from '../api/runtime';
+import {ignore} from '../api/store';
+import {
+  recordLabelSchema,
+  type Draft,
+  type OutboxItem,
+  type QueuedReport,
+} from './storage/format';
+import type {MemberStorage} from './storage/memberStorage';
+
+type Target = Pick<Submission, 'id' | 'templateName' | 'priority' | 'unitId'>;
+type Envelope = Pick<
+  OutboxItem,
+  'v' | 'id' | 'order' | 'queuedAt' | 'attention'
+>;
+
+/** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
+export interface Queue {
+  report(draft: Draft, answers: Answers): Promise<string>;
+  /** `record` is the record as the person saw it. */
+  act(record: Target, action: Action, note?: string): Promise<string>;
+  comment(record: Target, text: string): Promise<string>;
+}
+
+export function createQueue(
+  {items, dropLeftoverDraft}: MemberStorage,
+  runtime: Runtime,
+  now: () => number,
+): Queue {
+  let lastOrder = 0;
+  items.onChange(id => {
+    lastOrder = Math.max(lastOrder, items.get(id)?.order ?? 0);
+  });
+
+  function envelope(id = runtime.newId()): Envelope {
+    lastOrder = Math.max(lastOrder + 1, runtime.now());
+    const queuedAt = new Date(now()).toISOString();
+    return {v: 1, id, order: lastOrder, queuedAt, attention: null};
+  }
+
+  async function add(item: OutboxItem): Promise<string> {
+    await items.change(item.id, () => item);
+    return item.id;
+  }
+
+  async function report(draft: Draft, answers: Answers): Promise<string> {
+    const {id, form, unitId, createdAt, revision} = draft;
+    const item: QueuedReport = {
+      ...envelope(id),
+      kind: 'report',
+      form,
+      unitId,
+      answers,
+      uploads: {},
+      createdAt,
+      draftRevision: revision,
+    };
+    const held = await items.change(id, stored => (stored ? undefined : item));
+    const same =
+      held?.kind === 'report' &&
+      sameJson([held.unitId, held.answers], [unitId, answers]);
+    // A queued report is frozen, so other answers from a second tab become a report of their own.
+    if (!same) return report({...draft, id: runtime.newId()}, answers);
+    await dropLeftoverDraft(item).catch(ignore);
+    return id;
+  }
+
+  return {
+    report,
+    act: async (record, action, note) =>
+      add({
+        ...envelope(),
+        kind: 'action',
+        record: recordLabelSchema.parse(record),
+        action,
+        note: note?.trim() || null,
+        fromUnitId: record.unitId,
+      }),
+    comment: async (record, text) =>
+      add({
+        ...envelope(),
+        kind: 'comment',
+        record: recordLabelSchema.parse(record),
+        text,
+      }),
+  };
+}

@@ -1,0 +1,20 @@
+import {QueryClient} from '@tanstack/react-query';
+
+export function createQueryClient(): QueryClient {
+  // The network flag can be wrong, so it never holds a request back.
+  const networkMode = 'always';
+  return new QueryClient({
+    defaultOptions: {
+      mutations: {networkMode},
+      queries: {
+        networkMode,
+        staleTime: 30_000,
+        // A month offline must lose nothing. `persistCache` bounds the cache by count.
+        gcTime: Infinity,
+        // `followServer` decides when to ask again.
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
+    },
+  });
+}

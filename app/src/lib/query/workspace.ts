@@ -1,0 +1,152 @@
+import type {QueryClient} from '@tanstack/react-query';
+import {persistQueryClientRestore} from '@tanstack/react-query-persist-client';
+import {createApi, type Api} from '../../api/createApi';
+import {createLive, type Live} from '../../api/live/createLive';
+import type {Runtime} from '../../api/runtime';
+import type {Session} from '../../api/session/createSession';
+import type {SignedIn} from '../../api/session/sessionState';
+import {createStore, type Watched} from '../../api/store';
+import type {Device, Unsubscribe} from '../../device/ports';
+import {createOutbox, type Outbox} from '../../outbox/createOutbox';
+import type {Drafts} from '../../outbox/drafts/createDrafts';
+import {cachePrefix, createCachePersister} from './cachePersister';
+import {dropUnreadable} from './dropUnreadable';
+import {EVERYTHING, followServer} from './followServer';
+import {keepEssentials} from './keepEssentials';
+import {landReceipt} from './landReceipt';
+import {persistCache} from './persistCache';
+import {createQueryClient} from './queryClient';
+import {createRefresher} from './refresher';
+
+export type WorkspaceDevice = Pick<
+  Device,
+  'storage' | 'cache' | 'files' | 'photos' | 'siblings' | 'network' | 'upload'
+>;
+
+/** All that belongs to one member's sign-in. The next person gets a new one. */
+export interface Workspace {
+  api: Api;
+  outbox: Outbox;
+  drafts: Drafts;
+  live: Live;
+  queryClient: QueryClient;
+  /** True until the stored cache has been read. */
+  restoring: Watched<boolean>;
+  /** Nothing is read, sent or timed before this. */
+  start(): Unsubscribe;
+  /** The app has come to the front. */
+  resume(): void;
+}
+
+export function createWorkspace(
+  device: WorkspaceDevice,
+  session: Session,
+  first: SignedIn,
+  runtime: Runtime,
+): Workspace {
+  const {signIn, serverUrl} = first;
+  const {orgId, memberId} = first.membership;
+  const api = createApi(signIn, orgId, device.upload, runtime);
+  const live = createLive(signIn, orgId, runtime);
+  const owner = {serverUrl, orgId, memberId};
+  const {outbox, drafts} = createOutbox({
+    device,
+    owner,
+    api,
+    runtime,
+    now: session.now,
+  });
+  const queryClient = createQueryClient();
+  const refresh = createRefresher(queryClient, runtime);
+  const restoring = createStore(true);
+
+  function present(): SignedIn | null {
+    const state = session.get();
+    const mine =
+      state.status === 'signedIn' &&
+      state.signIn === signIn &&
+      state.membership.memberId === memberId;
+    return mine ? state : null;
+  }
+
+  function catchUp(): void {
+    void outbox.sendNow();
+    if (live.get() !== 'live') refresh(EVERYTHING);
+  }
+
+  function followNetwork(): Unsubscribe {
+    let wasOnline = true;
+    return device.network.watch(serverUrl, online => {
+      live.setOnline(online);
+      if (online && !wasOnline) catchUp();
+      wasOnline = online;
+    });
+  }
+
+  function keepCacheFresh(): Unsubscribe[] {
+    return [
+      followServer(queryClient, refresh, live, runtime),
+      keepEssentials(queryClient, api, memberId, session.refreshMe),
+      dropUnreadable(queryClient, refresh, {
+        get: () => ({
+          id: memberId,
+          roles: (present() ?? first).membership.roles,
+        }),
+        subscribe: session.subscribe,
+      }),
+    ];
+  }
+
+  function start(): Unsubscribe {
+    let running = true;
+    const persister = createCachePersister(
+      device,
+      cachePrefix(signIn.id, memberId),
+      () => present() !== null,
+    );
+    const stops = [
+      outbox.onReceipt(receipt => {
+        const {me, membership} = present() ?? first;
+        landReceipt(queryClient, refresh, receipt, {
+          email: me.email,
+          phone: membership.phone,
+        });
+      }),
+      live.onEvent(({type}) => type === 'refetch' && void outbox.sendNow()),
+      outbox.start(),
+      live.start(),
+      followNetwork(),
+    ];
+
+    void persistQueryClientRestore({
+      queryClient,
+      persister,
+      maxAge: Infinity,
+    }).finally(() => {
+      if (!running) return;
+      stops.push(
+        persistCache(queryClient, persister, runtime),
+        ...keepCacheFresh(),
+      );
+      restoring.set(false);
+    });
+    return () => {
+      running = false;
+      stops.forEach(stop => stop());
+    };
+  }
+
+  return {
+    api,
+    outbox,
+    drafts,
+    live,
+    queryClient,
+    restoring,
+    start,
+    resume() {
+      live.check();
+      catchUp();
+    },
+  };
+}

@@ -132,11 +132,13 @@ const READERS: {[Type in FieldType]: Reader<AnswerByType[Type]>} = {
   photo: readWith(z.array(idSchema).transform(keys => [...new Set(keys)])),
   location: raw => {
     const reading = readLocation(raw);
-    const blank =
-      'value' in reading &&
-      reading.value?.lat === undefined &&
-      !reading.value?.description;
-    return blank ? {value: undefined} : reading;
+    if ('problem' in reading) return reading;
+    if (reading.value?.lat !== undefined || reading.value?.description)
+      return reading;
+    // A position under other names is a mistake, not a blank.
+    return Object.values(raw as object).every(isBlank)
+      ? {value: undefined}
+      : {problem: 'invalid'};
   },
   signature: readWith(idSchema),
   scale: raw =>

@@ -131,18 +131,21 @@ export const newCommentSchema = z.object({
 });
 export type NewComment = z.infer<typeof newCommentSchema>;
 
+/** ISO has a year 0, and PostgreSQL does not. */
+const daySchema = z.iso.date().refine(day => day >= '1000', 'below_min');
+
 export const submissionFiltersSchema = z
   .object({
     view: z.enum(['needsAction', 'all']),
     status: statusSchema,
     templateId: idSchema,
-    /** With its descendants. */
+    /** With its descendants: records that came from there, or are held there now. */
     unitId: idSchema,
     authorId: idSchema,
     priority: prioritySchema,
     /** Whole days of `submittedAt` in the organisation's time zone, both included. */
-    from: z.iso.date(),
-    to: z.iso.date(),
+    from: daySchema,
+    to: daySchema,
   })
   .partial();
 export type SubmissionFilters = z.infer<typeof submissionFiltersSchema>;

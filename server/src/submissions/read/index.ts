@@ -1,4 +1,61 @@
-import type {Api} from '../../http/api';
+import {
+  countSchema,
+  pageOf,
+  submissionDetailSchema,
+  submissionQuerySchema,
+  submissionSchema,
+} from '@crewline/domain';
+import {orgItemParams, orgParams, type Api} from '../../http/api';
 import type {Services} from '../../services';
+import {findReadableSubmission, readSubmissionDetail} from './detail';
+import {countSubmissions, listSubmissions} from './list';
 
-export function registerSubmissionReads(_api: Api, _services: Services): void {}
+export function registerSubmissionReads(api: Api, services: Services): void {
+  const {db} = services;
+
+  api.get(
+    '/orgs/:orgId/submissions',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary: 'List the submissions that I may read',
+        params: orgParams,
+        querystring: submissionQuerySchema,
+        response: {200: pageOf(submissionSchema)},
+      },
+    },
+    ({caller, query}) => listSubmissions(services, caller, query),
+  );
+
+  api.get(
+    '/orgs/:orgId/submissions/count',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary: 'Count the waiting submissions that I can act on, up to 100',
+        params: orgParams,
+        response: {200: countSchema},
+      },
+    },
+    async ({caller}) => ({
+      count: await countSubmissions(db, caller, {view: 'needsAction'}),
+    }),
+  );
+
+  api.get(
+    '/orgs/:orgId/submissions/:id',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary:
+          'Read a submission with its form, history, comments and alerts',
+        params: orgItemParams,
+        response: {200: submissionDetailSchema},
+      },
+    },
+    async ({caller, params}) => {
+      const row = await findReadableSubmission(db, caller, params.id);
+      return readSubmissionDetail(services, caller.directory, row);
+    },
+  );
+}

@@ -1,0 +1,83 @@
+import type {SubmissionFilters} from '@crewline/domain';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {Caller} from '../../http/authentication';
+import {ApiError} from '../../http/errors';
+import {asUnits, reachOf, type Units} from './units';
+
+/** A test on a row of `submissions`. Lists, the export and trends are all built from these. */
+export type Condition = RawBuilder<SqlBool>;
+export type UnitColumn = 'originUnitId' | 'unitId';
+
+const ALWAYS: Condition = sql`true`;
+
+// Worded as in the partial indexes, or PostgreSQL would not use them.
+export const IS_WAITING: Condition = sql`waiting_since is not null`;
+export const HAS_MOVED: Condition = sql`unit_id <> origin_unit_id`;
+
+export function allOf(...parts: (Condition | undefined | '')[]): Condition {
+  return sql`(${sql.join([ALWAYS, ...parts.filter(Boolean)], sql` and `)})`;
+}
+
+export function isAmong(column: UnitColumn, units: Units): Condition {
+  return units === 'all' ? ALWAYS : sql`${sql.ref(column)} = any(${units})`;
+}
+
+/** The record came from one of the units, or one of them holds it now. */
+export function touches(units: Units): Condition {
+  return sql`(${isAmong('originUnitId', units)} or ${allOf(HAS_MOVED, isAmong('unitId', units))})`;
+}
+
+export function inOrganisation({member}: Caller): Condition {
+  return sql`org_id = ${member.orgId}`;
+}
+
+/** `canRead` in SQL, for a record of the caller's organisation. */
+export function isReadable(caller: Caller): Condition {
+  return sql`(${touches(reachOf(caller).reads)} or author_id = ${caller.member.id})`;
+}
+
+/** The units that the `unitId` filter names. */
+export function filteredUnits(
+  {directory: {chart}}: Caller,
+  {unitId}: SubmissionFilters,
+): Units {
+  return unitId ? asUnits(chart, chart.subtree(unitId)) : 'all';
+}
+
+/** The filters that have nothing to do with units. */
+export function passesFilters(
+  {directory: {organisation}}: Caller,
+  {status, templateId, authorId, priority, from, to}: SubmissionFilters,
+): Condition {
+  if (from && to && from > to) {
+    throw new ApiError('malformed', '"from" is later than "to".', {
+      fields: {from: 'above_max'},
+    });
+  }
+  const startOf = (day: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(${day})::timestamp at time zone ${organisation.timeZone}`;
+
+  return allOf(
+    status && sql`status = ${status}`,
+    templateId && sql`template_id = ${templateId}`,
+    authorId && sql`author_id = ${authorId}`,
+    priority && sql`priority = ${priority}`,
+    from && sql`submitted_at >= ${startOf(sql`${from}::date`)}`,
+    to && sql`submitted_at < ${startOf(sql`${to}::date + 1`)}`,
+  );
+}
+
+/** What a list holds, as one plain condition. */
+export function isListed(
+  caller: Caller,
+  filters: SubmissionFilters,
+): Condition {
+  return allOf(
+    inOrganisation(caller),
+    filters.view === 'needsAction'
+      ? allOf(IS_WAITING, isAmong('unitId', reachOf(caller).responds))
+      : isReadable(caller),
+    touches(filteredUnits(caller, filters)),
+    passesFilters(caller, filters),
+  );
+}

@@ -53,6 +53,8 @@ export type ServerMessage = z.infer<typeof serverMessageSchema>;
 
 /** Why the server closed a socket. */
 export const LIVE_CLOSE = {
+  stopping: 1001,
+  tryAgain: 1013,
   malformed: 4400,
   unauthenticated: 4401,
   accessDenied: 4403,

@@ -24,6 +24,7 @@ export async function startListener(
   async function connect(): Promise<pg.Client> {
     const next = new pg.Client({
       connectionString: url,
+      application_name: 'crewline listener',
       connectionTimeoutMillis: PROBE_MS,
       query_timeout: PROBE_MS,
     });

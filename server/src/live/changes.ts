@@ -1,0 +1,96 @@
+import {isDeepStrictEqual} from 'node:util';
+import {
+  holdersAtOrAbove,
+  holdsAnyRole,
+  READING_ROLES,
+  type Member,
+  type OrgChart,
+} from '@crewline/domain';
+import type {Db} from '../db/database';
+import type {Directory} from '../organisations/directory';
+
+/** What members' devices keep a copy of. */
+export interface Snapshot {
+  directory: Directory;
+  publishedForms: {id: string; version: number}[];
+}
+
+export async function takeSnapshot(
+  db: Db,
+  directory: Directory,
+): Promise<Snapshot> {
+  const publishedForms = await db
+    .selectFrom('templates')
+    .select(['id', 'version'])
+    .where('orgId', '=', directory.organisation.id)
+    .where('status', '=', 'published')
+    .orderBy('id')
+    .execute();
+  return {directory, publishedForms};
+}
+
+function sharedPart({directory, publishedForms}: Snapshot): unknown {
+  return [directory.organisation, directory.chart.units, publishedForms];
+}
+
+/** Others keep a person's details only while that person reads their reports. */
+function contactPart(member: Member | undefined): unknown {
+  return member?.active && holdsAnyRole(member, READING_ROLES)
+    ? [member.name, member.phone, member.roles]
+    : null;
+}
+
+function unitsAround(chart: OrgChart, member: Member | undefined): string[] {
+  return (member?.roles ?? [])
+    .flatMap(({unitId}) => [
+      ...chart.subtree(unitId),
+      ...(unitId === null ? [] : chart.pathUp(unitId)),
+    ])
+    .map(unit => unit.id);
+}
+
+/**
+ * Says how soon each member should hear of a change: `now` if it is about them or what they may
+ * read, or they are an admin; `soon` if their device holds something that changed; otherwise never.
+ */
+export function judgeChange(
+  earlier: Snapshot,
+  later: Snapshot,
+): (member: Member) => 'now' | 'soon' | 'never' {
+  const before = earlier.directory.chart;
+  const after = later.directory.chart;
+
+  const edited = after.people.filter(
+    member => !isDeepStrictEqual(before.person(member.id), member),
+  );
+  const overMovedUnits = after.units
+    .filter(({id, parentId}) => {
+      const unit = before.unit(id);
+      return unit && unit.parentId !== parentId;
+    })
+    .flatMap(unit =>
+      [before, after].flatMap(chart =>
+        holdersAtOrAbove(chart, unit.id, READING_ROLES),
+      ),
+    );
+  const concerned = new Set([...edited, ...overMovedUnits].map(({id}) => id));
+
+  const reachesAll = !isDeepStrictEqual(sharedPart(earlier), sharedPart(later));
+  const unitsWithNewContacts = new Set<string | null>(
+    edited.flatMap(member => {
+      const was = before.person(member.id);
+      return isDeepStrictEqual(contactPart(was), contactPart(member))
+        ? []
+        : [...unitsAround(before, was), ...unitsAround(after, member)];
+    }),
+  );
+
+  return member => {
+    if (concerned.has(member.id) || holdsAnyRole(member, ['admin']))
+      return 'now';
+    return reachesAll ||
+      member.roles.some(({unitId}) => unitsWithNewContacts.has(unitId))
+      ? 'soon'
+      : 'never';
+  };
+}

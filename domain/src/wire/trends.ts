@@ -11,10 +11,14 @@ export const trendsQuerySchema = submissionFiltersSchema.pick({
 });
 export type TrendsQuery = z.infer<typeof trendsQuerySchema>;
 
+/** The longest range: 53 weeks. */
+export const TRENDS_MOST_DAYS = 371;
+
 /** A week's wellbeing average is hidden when fewer people than this answered. */
 export const WELLBEING_MIN_PEOPLE = 5;
 
 const count = z.number().int();
+/** Largest first. */
 const namedCounts = z.array(z.object({id: idSchema, name: z.string(), count}));
 
 /** `GET /trends`, for managers and admins. Counts by origin unit, without withdrawn records. */

@@ -1,0 +1,53 @@
+import type {SubmissionFilters} from '@crewline/domain';
+import {sql, type RawBuilder} from 'kysely';
+import type {Db} from '../../db/database';
+import type {Caller} from '../../http/authentication';
+import {allOf, isListed} from '../../submissions/read/conditions';
+import {orderOf, type Position} from '../../submissions/read/order';
+import type {SubmissionRow} from '../../submissions/tables';
+
+const STORED_COLUMNS = [
+  'id',
+  'templateId',
+  'templateVersion',
+  'status',
+  'priority',
+  'unitId',
+  'originUnitId',
+  'authorId',
+  'handlerId',
+  'submittedAt',
+  'answers',
+] as const;
+
+/** The four times are on the organisation's clocks. */
+export type ExportRow = Pick<SubmissionRow, (typeof STORED_COLUMNS)[number]> &
+  Record<'written' | 'received' | 'responded' | 'closed', string | null>;
+
+/** Each batch is a short query of its own, so no connection waits on the reader. */
+export function readBatch(
+  db: Db,
+  caller: Caller,
+  filters: SubmissionFilters,
+  size: number,
+  after?: Position,
+): Promise<ExportRow[]> {
+  const {timeZone} = caller.directory.organisation;
+  const {descending, follows} = orderOf(filters);
+  const local = (column: keyof SubmissionRow): RawBuilder<string | null> =>
+    sql`to_char(${sql.ref(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`;
+
+  return db
+    .selectFrom('submissions')
+    .select(STORED_COLUMNS)
+    .select([
+      local('filledAt').as('written'),
+      local('submittedAt').as('received'),
+      local('respondedAt').as('responded'),
+      local('closedAt').as('closed'),
+    ])
+    .where(allOf(isListed(caller, filters), after && follows(after)))
+    .orderBy(descending)
+    .limit(size)
+    .execute();
+}

@@ -1,6 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {createRequire} from 'node:module';
-import {dirname, join} from 'node:path';
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 export const APP_DIR = fileURLToPath(new URL('../../app', import.meta.url));
@@ -14,10 +13,9 @@ export const BUNDLES = {
   ios: join(BUILD_DIR, 'ios/main.jsbundle'),
 };
 
-export const requireFromApp = createRequire(join(APP_DIR, 'package.json'));
-
+/** Where npm hoists a package, and so where the Gradle files look for it. */
 export function packageDir(name: string): string {
-  return dirname(requireFromApp.resolve(`${name}/package.json`));
+  return join(APP_DIR, '../node_modules', name);
 }
 
 /** Runs React Native's command line in the app's folder, and returns what it printed. */

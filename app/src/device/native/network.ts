@@ -20,6 +20,8 @@ export function createNetwork(): Network {
       useNativeReachability: false,
       reachabilityUrl: `${serverUrl}/health`,
       reachabilityMethod: 'GET',
+      // A probe that is replaced as it starts would otherwise go on for ever.
+      reachabilityShouldRun: () => probedUrl === serverUrl,
       async reachabilityTest({ok}) {
         // Android's verdict still comes through, and it calls a site's private network offline.
         if (ok) report(true);

@@ -1,0 +1,35 @@
+const preset = require('@react-native/jest-preset');
+
+// These ship syntax that Node cannot load as it is.
+const UNTRANSPILED = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@bam.tech',
+  '@notifee',
+  'lucide-react-native',
+  'nativewind',
+  'uuid',
+];
+
+const onPlatform = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {...preset.haste, defaultPlatform: platform},
+  roots: ['<rootDir>/test-native'],
+  resolver: '<rootDir>/test-native/support/resolver.js',
+  setupFiles: [
+    '<rootDir>/test-native/support/likeHermes.js',
+    'react-native-gesture-handler/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test-native/support/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: [onPlatform('android'), onPlatform('ios')],
+  // With a cold cache, Babel's work falls inside the first render.
+  testTimeout: 240_000,
+};

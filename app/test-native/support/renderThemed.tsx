@@ -1,0 +1,13 @@
+import {render} from '@testing-library/react-native';
+import type {ReactNode} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {createI18n} from '../../src/i18n';
+import {ThemeProvider} from '../../src/themes/ThemeProvider';
+
+export function renderThemed(children: ReactNode): void {
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <ThemeProvider>{children}</ThemeProvider>
+    </I18nextProvider>,
+  );
+}

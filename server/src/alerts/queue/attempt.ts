@@ -52,6 +52,10 @@ export async function attempt(
         'The server stopped during the last attempt.',
       )
     : await handOver(services, claim, await writeAlert(services, claim));
+  if (failure && RETRIED_CAUSES.includes(failure.reason)) {
+    const {id: deliveryId, channel, attempts} = claim;
+    services.log.warn({deliveryId, channel, attempts}, failure.message);
+  }
   return outcomeOf(claim, failure, services.clock.now());
 }
 

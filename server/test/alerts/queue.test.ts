@@ -1,0 +1,229 @@
+import {sql} from 'kysely';
+import {pino} from 'pino';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
+import {addCompany, type Company} from '../../../test/support/company';
+import {ok} from '../../../test/support/http';
+import {connectLive} from '../../../test/support/live';
+import {startTestServer, type TestServer} from '../../../test/support/server';
+import {SLOTS} from '../../src/alerts/queue/policy';
+import {createServer} from '../../src/createServer';
+import {addRule, detailOf, expectArrival, toldOf} from './story';
+
+let server: TestServer;
+let company: Company;
+/** Ends the hang of each mail that `hangMail` is holding. */
+let releases: (() => void)[];
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  releases = [];
+  company = await addCompany(server);
+  await ok(
+    company.admin.org.patch('', {chaseSeconds: {high: null, critical: null}}),
+  );
+});
+afterEach(mendMail);
+
+function hangMail() {
+  server.mailer.handOver = async ({to}) => {
+    if (to === company.leader.email)
+      await new Promise<void>(release => releases.push(release));
+  };
+}
+
+function mendMail() {
+  server.mailer.handOver = () => Promise.resolve();
+  for (const release of releases) release();
+}
+
+function mailToLeader() {
+  return server.mailer.sent.filter(({to}) => to === company.leader.email);
+}
+
+describe('retries', () => {
+  it('gives mail four attempts, 10, 30 and 120 seconds apart, while the text goes once', async () => {
+    await addRule(company, {channels: ['email', 'sms']});
+    const tries: number[] = [];
+    server.mailer.handOver = async ({to}) => {
+      if (to !== company.leader.email) return;
+      tries.push(server.clock.now().getTime());
+      throw new Error('smtp://crewline:hunter2@mail');
+    };
+    const record = await company.submit();
+
+    for (const [index, seconds] of [10, 30, 120].entries()) {
+      await expect.poll(() => tries).toHaveLength(index + 1);
+      // Stopping records the attempt that is under way.
+      await server.restart(() => server.clock.advance({seconds}));
+      await expect.poll(() => tries).toHaveLength(index + 2);
+      expect(tries[index + 1]! - tries[index]!).toBeGreaterThanOrEqual(
+        seconds * 1000,
+      );
+    }
+    await expectArrival(company, record, [
+      {
+        state: 'failed',
+        attempts: 4,
+        lastError: 'The message could not be handed over.',
+      },
+      {state: 'sent', attempts: 1},
+    ]);
+    expect(await toldOf(company, record)).toEqual([
+      'arrival Jo Park: email sms',
+    ]);
+  });
+
+  it('takes over from a sender that died, and still stops at four attempts', async () => {
+    await addRule(company, {channels: ['email', 'sms']});
+    const record = await company.submit();
+    await expectArrival(company, record, [{state: 'sent'}, {state: 'sent'}]);
+
+    // As a killed process leaves them: claimed, and never reported on.
+    await sql`
+      update deliveries set state = 'pending', sent_at = null, due_at = at + interval '30 seconds',
+        attempts = case channel when 'email' then 4 else 1 end
+      where submission_id = ${record.id}`.execute(server.database.db);
+    server.clock.advance({seconds: 30});
+
+    await expectArrival(company, record, [
+      {state: 'failed', attempts: 4, cause: 'timed_out'},
+      {state: 'sent', attempts: 2},
+    ]);
+    expect(mailToLeader()).toHaveLength(1);
+  });
+
+  it('sends each message once when the database connections are cut mid-send', async () => {
+    await addRule(company);
+    hangMail();
+    const record = await company.submit();
+    await expect.poll(() => releases).toHaveLength(1);
+
+    await sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()
+        and backend_type = 'client backend'`.execute(server.database.db);
+    server.clock.advance({minutes: 1});
+    mendMail();
+
+    await expectArrival(company, record, [{state: 'sent', attempts: 1}]);
+    await expectArrival(company, await company.submit(), [{state: 'sent'}]);
+    expect(mailToLeader()).toHaveLength(2);
+  });
+});
+
+describe('sharing the work', () => {
+  it('sends a critical alert ahead of forty high ones that are stuck', async () => {
+    await addRule(company, {priority: 'high'});
+    const injury = await company.addForm({
+      name: 'Injury',
+      defaultPriority: 'critical',
+    });
+    hangMail();
+    await Promise.all(Array.from({length: 40}, () => company.submit()));
+    await expect.poll(() => releases).toHaveLength(SLOTS.email);
+
+    server.mailer.handOver = () => Promise.resolve();
+    await company.submit({form: injury, answers: {}});
+    await expect
+      .poll(mailToLeader)
+      .toMatchObject([{subject: 'Critical: Injury, Crew 4'}]);
+
+    mendMail();
+    await expect.poll(mailToLeader).toHaveLength(41);
+  });
+
+  it('sends and chases once with two servers on one database', async () => {
+    const second = await createServer({
+      ...server,
+      log: pino({level: 'error'}),
+      publicUrl: server.url,
+    });
+    onTestFinished(() => second.close());
+    await second.ready();
+    await addRule(company);
+    await ok(
+      company.admin.org.patch('', {
+        chaseSeconds: {critical: 300},
+        chainChannels: ['email'],
+      }),
+    );
+
+    const records = await Promise.all(
+      Array.from({length: 20}, () => company.submit()),
+    );
+    for (const record of records)
+      await expectArrival(company, record, [{state: 'sent', attempts: 1}]);
+    server.clock.advance({minutes: 5});
+    for (const record of records) {
+      await expect
+        .poll(() => toldOf(company, record))
+        .toEqual(['arrival Jo Park: email', 'chase Ravi Nair: email']);
+    }
+    expect(mailToLeader()).toHaveLength(20);
+  });
+});
+
+describe('push', () => {
+  beforeEach(async () => {
+    await addRule(company, {channels: ['push']});
+    await (
+      await connectLive(server, company.id, company.leader, 'phone-1')
+    ).close();
+  });
+
+  async function submitAndOffer() {
+    const record = await company.submit();
+    await expect
+      .poll(() =>
+        server.pushSender.sent.map(({message}) => message.submissionId),
+      )
+      .toContain(record.id);
+    return record;
+  }
+
+  it('waits for a device that is away, and is sent when that device confirms', async () => {
+    const record = await submitAndOffer();
+    const device = await connectLive(
+      server,
+      company.id,
+      company.leader,
+      'phone-1',
+    );
+    const {deliveryId} = await device.next('push');
+
+    const other = await connectLive(server, company.id, company.worker);
+    other.send({type: 'push.received', deliveryId});
+    await other.flush();
+    expect((await detailOf(company, record)).deliveries).toMatchObject([
+      {id: deliveryId, state: 'pending'},
+    ]);
+
+    device.send({type: 'push.received', deliveryId});
+    await expectArrival(company, record, [{state: 'sent', attempts: 1}]);
+    await other.next('submission.alerts');
+  });
+
+  it('fails after 24 hours', async () => {
+    const record = await submitAndOffer();
+    await server.restart(() => server.clock.advance({hours: 23}));
+    await expectArrival(company, record, [
+      {state: 'pending', cause: 'device_away'},
+    ]);
+    server.clock.advance({hours: 1});
+    await expectArrival(company, record, [
+      {state: 'failed', cause: 'device_away', attempts: 1},
+    ]);
+  });
+});

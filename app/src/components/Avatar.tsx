@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)

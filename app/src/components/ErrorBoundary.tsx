@@ -19,29 +19,20 @@ function CrashScreen({onRestart}: {onRestart(): void}): ReactNode {
   );
 }
 
-interface Props {
-  /** `afterCrash` lets the app start from Home instead of the screen that failed. */
-  children(afterCrash: boolean): ReactNode;
-}
-
 interface State {
-  phase: 'running' | 'crashed' | 'restarted';
+  crashed: boolean;
 }
 
 /** Sits under the workspace, so an open form saves as it unmounts and the outbox keeps sending. */
-export class ErrorBoundary extends Component<Props, State> {
-  override state: State = {phase: 'running'};
+export class ErrorBoundary extends Component<{children: ReactNode}, State> {
+  override state: State = {crashed: false};
 
   static getDerivedStateFromError(): State {
-    return {phase: 'crashed'};
+    return {crashed: true};
   }
 
   override render(): ReactNode {
-    const {phase} = this.state;
-    if (phase === 'crashed')
-      return (
-        <CrashScreen onRestart={() => this.setState({phase: 'restarted'})} />
-      );
-    return this.props.children(phase === 'restarted');
+    if (!this.state.crashed) return this.props.children;
+    return <CrashScreen onRestart={() => this.setState({crashed: false})} />;
   }
 }

@@ -5,7 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWorkspace} from '../contexts/WorkspaceContext';
 import {useIsDesk} from '../themes/useIsDesk';
-import {Avatar} from './Avatar';
+import {Avatar, initialsOf} from './Avatar';
 import {COLUMN} from './column';
 import {Gradient} from './Gradient';
 import {LiveChip} from './LiveChip';
@@ -51,7 +51,7 @@ export function TabScreen({
           </View>
           {!isDesk && (
             <Touchable
-              aria-label={t('profile')}
+              aria-label={`${t('profile')}, ${initialsOf(membership.name)}`}
               className="rounded-full"
               onPress={() => navigation.navigate('Profile')}>
               <Avatar name={membership.name} on="gradient" />

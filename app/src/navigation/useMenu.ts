@@ -10,6 +10,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {formatCount} from '../components/Badge';
 import {useWorkspace} from '../contexts/WorkspaceContext';
+import {useUnacknowledgedAlertCount} from '../hooks/alerts';
+import {useOutbox} from '../hooks/outbox';
 import type {TabParams} from './routes';
 
 export interface MenuItem {
@@ -36,6 +38,8 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {membership} = useWorkspace();
+  const outboxCount = useOutbox().count;
+  const alertCount = useUnacknowledgedAlertCount().data;
 
   function item(
     name: keyof typeof ICONS,
@@ -59,7 +63,12 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
       : [];
 
   return {
-    tabs: [tab('Home'), tab('NewForm'), tab('Submissions'), tab('Alerts')],
+    tabs: [
+      tab('Home', outboxCount),
+      tab('NewForm'),
+      tab('Submissions'),
+      tab('Alerts', alertCount),
+    ],
     extras: [
       ...extra('Trends', ['manager', 'admin']),
       ...extra('Admin', ['admin']),

@@ -4,7 +4,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
+import {Avatar, initialsOf} from '../../components/Avatar';
 import {CountBadge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -49,6 +49,10 @@ export function SideRail({current}: {current: string | undefined}): ReactNode {
   const highestRole = ROLES.filter(role =>
     membership.roles.some(held => held.role === role),
   ).pop();
+  const standing = dotted(
+    highestRole && t(`role.${highestRole}`),
+    membership.orgName,
+  );
 
   return (
     <View
@@ -72,17 +76,14 @@ export function SideRail({current}: {current: string | undefined}): ReactNode {
         </View>
       </ScrollView>
       <Touchable
-        aria-label={t('profile')}
+        aria-label={`${t('profile')}, ${initialsOf(membership.name)}, ${membership.name}, ${standing}`}
         className="flex-row items-center gap-2.5 py-1.5"
         onPress={() => navigation.navigate('Profile', undefined, {pop: true})}>
         <Avatar name={membership.name} />
         <View className="flex-1">
           <Text numberOfLines={1}>{membership.name}</Text>
           <Text variant="detail" tone="soft" numberOfLines={2}>
-            {dotted(
-              highestRole && t(`role.${highestRole}`),
-              membership.orgName,
-            )}
+            {standing}
           </Text>
         </View>
       </Touchable>

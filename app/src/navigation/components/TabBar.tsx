@@ -29,10 +29,7 @@ export function TabBar({current}: {current: string | undefined}): ReactNode {
             aria-label={spokenLabel}
             className="min-h-16 flex-auto items-center justify-center gap-0.5 px-0.5"
             onPress={open}>
-            <View className="w-14 items-center">
-              <Icon as={icon} tone={tone} size={24} />
-              <CountBadge count={count} className="absolute -top-1.5 left-8" />
-            </View>
+            <Icon as={icon} tone={tone} size={24} />
             {/* Four labels share one row, so they grow less than other text. */}
             <Text
               variant={selected ? 'captionLabel' : 'caption'}
@@ -42,6 +39,10 @@ export function TabBar({current}: {current: string | undefined}): ReactNode {
               className="web:!text-[length:min(0.75rem,15px)] web:!leading-tight">
               {label}
             </Text>
+            <CountBadge
+              count={count}
+              className="absolute left-1/2 top-1 ml-1"
+            />
           </Touchable>
         );
       })}

@@ -1,0 +1,54 @@
+import {useState, type ReactNode} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Toasts} from './components/Toasts';
+import {DeviceContext} from './contexts/DeviceContext';
+import {SessionProvider} from './contexts/SessionContext';
+import {WorkspaceProvider} from './contexts/WorkspaceContext';
+import type {Device} from './device/ports';
+import {createI18n, preferredLanguage} from './i18n';
+import {SessionGate} from './navigation/SessionGate';
+import {ThemeProvider, ThemeScope, useTheme} from './themes/ThemeProvider';
+
+function ThemedStatusBar(): ReactNode {
+  const {scheme} = useTheme();
+  return (
+    <StatusBar
+      barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+    />
+  );
+}
+
+export function App({device}: {device: Device}): ReactNode {
+  const [i18n] = useState(() =>
+    createI18n(preferredLanguage(device.languages())),
+  );
+  const {CameraHost} = device.views;
+  return (
+    <DeviceContext value={device}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemeProvider>
+              <ThemeScope className="flex-1 bg-page">
+                <ThemedStatusBar />
+                <SessionProvider>
+                  <WorkspaceProvider>
+                    <SessionGate />
+                  </WorkspaceProvider>
+                </SessionProvider>
+                {CameraHost && <CameraHost />}
+                <Toasts />
+              </ThemeScope>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </DeviceContext>
+  );
+}

@@ -103,10 +103,8 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
 
   function schedule(id: string): void {
     const item = items.get(id);
-    // Until all is read, an action could overtake an earlier one on its record.
-    const inOrder = item?.kind === 'report' || items.status.get() === 'ready';
-    if (!item || item.attention) scheduler.remove(id);
-    else if (inOrder) scheduler.add(ticketFor(item));
+    if (item && !item.attention) scheduler.add(ticketFor(item));
+    else scheduler.remove(id);
     show(id);
   }
 
@@ -129,6 +127,7 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
     cancelReread = runtime.after(REREAD_MS, rereadNowAndThen);
   }
 
+  // Nothing starts until all has been read, or a later item could overtake an earlier one.
   items.onChange(id =>
     (items.status.get() === 'loading' ? show : schedule)(id),
   );

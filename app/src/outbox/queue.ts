@@ -62,9 +62,9 @@ export function createQueue(
       held?.kind === 'report' &&
       sameJson([held.unitId, held.answers], [unitId, answers]);
     // A queued report is frozen, so other answers from a second tab become a report of their own.
-    if (!same) return report({...draft, id: runtime.newId()}, answers);
+    const queuedId = same ? id : await add({...item, id: runtime.newId()});
     await dropLeftoverDraft(item).catch(ignore);
-    return id;
+    return queuedId;
   }
 
   return {

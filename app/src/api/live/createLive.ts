@@ -48,12 +48,12 @@ export function createLive(
   let failures = 0;
 
   function onMessage(message: ServerMessage): void {
-    state.set('live');
-    if (!ready) {
+    if (message.type === 'ready' && !ready) {
       ready = true;
       failures = 0;
       events.emit({type: 'refetch'});
     }
+    if (ready) state.set('live');
     switch (message.type) {
       case 'ready':
       case 'pong':

@@ -1,15 +1,17 @@
 import {mediaKeySchema} from '@crewline/domain';
 import type {Upload, UploadRequest} from '../../device/ports';
-import {readReply} from '../http/transport';
-import {cancelIfStalled} from '../http/watchdog';
+import {readReply, type AuthHeaders} from '../http/transport';
+import {cancelIfStalled, STALL_MS} from '../http/watchdog';
 import type {Runtime} from '../runtime';
 import type {SignIn} from '../session/sessionState';
 
+const LONGEST_PATIENCE_MS = 4 * 60_000;
+
+type FileToSend = Pick<UploadRequest, 'fileId' | 'type' | 'onProgress'>;
+
 export interface MediaCalls {
   /** Resolves with the media key. */
-  upload(
-    file: Pick<UploadRequest, 'fileId' | 'type' | 'onProgress'>,
-  ): Promise<string>;
+  upload(file: FileToSend): Promise<string>;
   get(key: string): Promise<Blob>;
 }
 
@@ -19,27 +21,38 @@ export function createMediaCalls(
   upload: Upload,
   runtime: Runtime,
 ): MediaCalls {
+  const url = transport.urlOf('/media', {orgId});
+  // The system can take a whole photo into its buffer and report it as sent. On a very slow link
+  // that looks like a stall, so each stall doubles the wait.
+  let patienceMs = STALL_MS;
+
+  async function send(file: FileToSend, headers: AuthHeaders): Promise<string> {
+    const startMs = runtime.now();
+    let furthest = 0;
+
+    function transfer(
+      signal: AbortSignal,
+      moved: () => void,
+    ): ReturnType<Upload> {
+      signal.addEventListener('abort', () => {
+        patienceMs = Math.min(patienceMs * 2, LONGEST_PATIENCE_MS);
+      });
+      function onProgress(fraction: number): void {
+        if (signal.aborted || !(fraction > furthest)) return;
+        furthest = fraction;
+        moved();
+        file.onProgress(fraction);
+      }
+      return upload({...file, url, headers, signal, onProgress});
+    }
+
+    const reply = await cancelIfStalled(runtime, transfer, patienceMs);
+    if (runtime.now() - startMs < STALL_MS) patienceMs = STALL_MS;
+    return readReply(mediaKeySchema, reply).key;
+  }
+
   return {
-    upload: ({fileId, type, onProgress}) =>
-      credentials.authorised(async headers => {
-        let furthest = 0;
-        const reply = await cancelIfStalled(runtime, (signal, moved) =>
-          upload({
-            url: transport.urlOf('/media', {orgId}),
-            headers,
-            fileId,
-            type,
-            signal,
-            onProgress(fraction) {
-              if (signal.aborted || !(fraction > furthest)) return;
-              furthest = fraction;
-              moved();
-              onProgress(fraction);
-            },
-          }),
-        );
-        return readReply(mediaKeySchema, reply).key;
-      }),
+    upload: file => credentials.authorised(headers => send(file, headers)),
     get: key =>
       credentials.authorised(headers =>
         transport.getImage(`/media/${key}`, headers),

@@ -8,7 +8,7 @@ import {
 } from '@crewline/domain';
 import type {Unsubscribe} from '../../device/ports';
 import {createAuthCalls, type AuthCalls} from '../accounts/authCalls';
-import {signInEnded, unreachable} from '../http/apiError';
+import {isRefusal, signInEnded, unreachable} from '../http/apiError';
 import {createTransport, noContent, type Transport} from '../http/transport';
 import {sameJson} from '../json';
 import type {Runtime} from '../runtime';
@@ -96,7 +96,12 @@ export function createSession(
         : await obtain(createAuthCalls(transport));
     unfinished = singleUse ? {proof, tokens} : null;
 
-    const me = await signIns.whoHolds(transport, tokens);
+    const me = await signIns
+      .whoHolds(transport, tokens)
+      .catch((error: unknown) => {
+        if (isRefusal(error)) unfinished = null;
+        throw error;
+      });
     const present = accountOn(transport);
     if (present?.me.email === me.email)
       await changeAccount(present.signIn, account => withMe(account, me));

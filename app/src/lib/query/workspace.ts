@@ -1,3 +1,4 @@
+import type {Membership} from '@crewline/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import {persistQueryClientRestore} from '@tanstack/react-query-persist-client';
 import {createApi, type Api} from '../../api/createApi';
@@ -46,19 +47,30 @@ export function createWorkspace(
 ): Workspace {
   const {signIn, serverUrl} = first;
   const {orgId, memberId} = first.membership;
-  const api = createApi(signIn, orgId, device.upload, runtime);
+  const {api, outbox, drafts} = partsFor(first.membership);
+  // What this person queued in another of their organisations must not wait for their return to it.
+  const outboxes = first.me.memberships.map(held =>
+    held.memberId === memberId ? outbox : partsFor(held).outbox,
+  );
   const live = createLive(signIn, orgId, runtime);
-  const owner = {serverUrl, orgId, memberId};
-  const {outbox, drafts} = createOutbox({
-    device,
-    owner,
-    api,
-    runtime,
-    now: session.now,
-  });
   const queryClient = createQueryClient();
   const refresh = createRefresher(queryClient, runtime);
   const restoring = createStore(true);
+
+  function partsFor(
+    held: Membership,
+  ): Pick<Workspace, 'api' | 'outbox' | 'drafts'> {
+    const owner = {serverUrl, orgId: held.orgId, memberId: held.memberId};
+    const api = createApi(signIn, held.orgId, device.upload, runtime);
+    return {
+      api,
+      ...createOutbox({device, owner, api, runtime, now: session.now}),
+    };
+  }
+
+  function sendNow(): void {
+    for (const each of outboxes) void each.sendNow();
+  }
 
   function present(): SignedIn | null {
     const state = session.get();
@@ -70,7 +82,7 @@ export function createWorkspace(
   }
 
   function catchUp(): void {
-    void outbox.sendNow();
+    sendNow();
     if (live.get() !== 'live') refresh(EVERYTHING);
   }
 
@@ -112,8 +124,8 @@ export function createWorkspace(
           phone: membership.phone,
         });
       }),
-      live.onEvent(({type}) => type === 'refetch' && void outbox.sendNow()),
-      outbox.start(),
+      live.onEvent(({type}) => type === 'refetch' && sendNow()),
+      ...outboxes.map(each => each.start()),
       live.start(),
       followNetwork(),
     ];

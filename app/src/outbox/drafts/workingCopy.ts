@@ -59,8 +59,11 @@ export function createWorkingCopy(
   let finished = false;
 
   const current = (): Draft => state.get().draft;
-  const update = (change: Partial<EditorState>): void =>
+
+  function update(change: Partial<EditorState>): void {
     state.set({...state.get(), ...change});
+    for (const fileId of filesOfDraft(current())) filesSeen.add(fileId);
+  }
 
   function inTurn<Result>(
     task: () => Promise<Result> | Result,
@@ -126,7 +129,6 @@ export function createWorkingCopy(
     subscribe: state.subscribe,
     edit(change) {
       update({draft: {...current(), ...change}, unsaved: !finished});
-      for (const fileId of filesOfDraft(current())) filesSeen.add(fileId);
       if (finished) void releaseAllBut([]);
       else saveSoon();
     },

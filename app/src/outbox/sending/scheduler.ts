@@ -50,6 +50,8 @@ export function createScheduler(
   const unanswered = new Set<Job>();
   let running = false;
 
+  const lineOf = ({recordId}: Ticket): Job[] => byRecord.get(recordId) ?? [];
+
   function startNext(): void {
     if (!running) return;
     const floor = Math.max(-1, ...[...inFlight].map(job => job.rank));
@@ -68,9 +70,9 @@ export function createScheduler(
 
   function release(job: Job): void {
     park(job);
-    if (!job.sending && byRecord.get(job.recordId)?.[0] === job)
+    if (!job.sending && lineOf(job)[0] === job)
       (readyByRank[job.rank] ??= new Set()).add(job);
-    onChange(job.id);
+    for (const {id} of lineOf(job)) onChange(id);
     // After the present batch, so that the most urgent of it starts first.
     void Promise.resolve().then(startNext);
   }
@@ -86,7 +88,7 @@ export function createScheduler(
       }),
     };
     if (outcome === 'unanswered' && !job.hurried) unanswered.add(job);
-    onChange(job.id);
+    for (const {id} of lineOf(job)) onChange(id);
   }
 
   async function run(job: Job): Promise<void> {
@@ -122,7 +124,7 @@ export function createScheduler(
         resetInFlight: false,
         hurried: false,
       };
-      const line = [...(byRecord.get(job.recordId) ?? []), job];
+      const line = [...lineOf(job), job];
       line.sort((a, b) => a.order - b.order);
       jobs.set(job.id, job);
       byRecord.set(job.recordId, line);
@@ -134,16 +136,17 @@ export function createScheduler(
       if (!job) return;
       park(job);
       jobs.delete(id);
-      const line = byRecord.get(job.recordId) ?? [];
+      const line = lineOf(job);
       line.splice(line.indexOf(job), 1);
       if (line[0]) release(line[0]);
       else byRecord.delete(job.recordId);
     },
     stateOf(id) {
       const job = jobs.get(id);
+      const firstInLine = job && lineOf(job)[0];
       return {
         sending: job?.sending ?? false,
-        nextTryAtMs: job?.retry?.atMs ?? null,
+        nextTryAtMs: firstInLine?.retry?.atMs ?? null,
       };
     },
     reset() {

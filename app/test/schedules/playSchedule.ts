@@ -1,0 +1,257 @@
+import {randomUUID} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
+import type {Template} from '@crewline/domain';
+import {purgeUnusedMedia} from '../../../server/src/media/purge';
+import {
+  createNodeDisk,
+  looseImage,
+  never,
+  type NodeDisk,
+} from '../../../test/support/nodeDevice';
+import type {NodeOutbox} from '../../../test/support/nodeOutbox';
+import type {TestPerson} from '../../../test/support/organisation';
+import type {TestServer} from '../../../test/support/server';
+import {ApiError} from '../../src/api/http/apiError';
+import type {DraftEditor} from '../../src/outbox/drafts/draftEditor';
+import {imagesIn} from '../../src/outbox/storage/imageIds';
+import {answers, cut, losesReply, working, type Carrier} from '../support/link';
+import {launchApp, submit, type RunningApp} from '../support/runningApp';
+import {DAY, MINUTE} from '../support/steeredTime';
+import type {Fate, Schedule, Step} from './schedule';
+
+/** Two people who share a tablet. */
+export interface Cast {
+  server: TestServer;
+  people: [TestPerson, TestPerson];
+  unitId: string;
+  forms: Record<'routine' | 'urgent', Template>;
+  photos: Buffer[];
+  signature: Buffer;
+}
+
+export interface Written {
+  author: TestPerson;
+  /** The screen said that it was saved. Otherwise the app ended or storage failed first. */
+  confirmed: boolean;
+  images: Buffer[];
+}
+
+export interface Played {
+  /** Both by their text, which is unique. */
+  reports: Map<string, Written>;
+  comments: Map<string, Written>;
+  disk: NodeDisk;
+}
+
+class WriteFailure extends Error {}
+
+/** Plays the schedule. Then the faults stop, and each person returns to finish their drafts and send. */
+export async function playSchedule(
+  cast: Cast,
+  schedule: Schedule,
+): Promise<Played> {
+  const {server, people, unitId, forms} = cast;
+  const played: Played = {
+    reports: new Map(),
+    comments: new Map(),
+    disk: createNodeDisk(),
+  };
+  const {disk} = played;
+  const lastReportOf = new Map<TestPerson, string>();
+  let faults: Omit<Schedule, 'steps'> = {fates: [], storageFaults: []};
+  let [person] = people;
+  let photosTaken = 0;
+  let running: {app: RunningApp; parts?: NodeOutbox} | undefined;
+
+  function launch(): RunningApp {
+    const app = launchApp(server, disk);
+    const carriers: Record<Fate, Carrier> = {
+      arrives: working,
+      dropped: cut,
+      replyLost: losesReply,
+      wifiPage: answers(200, '<html>Sign in to Wi-Fi</html>'),
+      badGateway: answers(502),
+      appEndsInFlight: ({pass}) =>
+        pass()
+          .finally(() => end(app))
+          .then(never<never>, never<never>),
+    };
+    app.link.carrier = exchange =>
+      carriers[faults.fates.shift() ?? 'arrives'](exchange);
+    app.device.beforeAccess = ({writes}) => {
+      const [next] = faults.storageFaults;
+      if (!writes || !next || next.afterWrites-- > 0) return;
+      faults.storageFaults.shift();
+      if (next.kind === 'writeFails') throw new WriteFailure();
+      end(app);
+    };
+    return app;
+  }
+
+  function end(app = running?.app): void {
+    app?.kill();
+    if (running?.app === app) running = undefined;
+  }
+
+  /** False when the app ended, or showed an error, before the work was done. */
+  function survives(app: RunningApp, work: Promise<unknown>): Promise<boolean> {
+    const shownError = (error: unknown): false => {
+      if (error instanceof WriteFailure || error instanceof ApiError)
+        return false;
+      throw error;
+    };
+    return Promise.race([
+      work.then(() => true, shownError),
+      app.device.killed.then(() => false),
+    ]);
+  }
+
+  async function signIn(run: NonNullable<typeof running>): Promise<void> {
+    const {session} = run.app;
+    await session.reload();
+    const state = session.get();
+    if (state.status !== 'signedIn' || state.me.email !== person.email) {
+      if (state.status === 'signedOut' && state.expired)
+        throw new Error('A fault signed someone out');
+      await session.signOut();
+      run.parts = undefined;
+      await run.app.signIn(person);
+    }
+    run.parts ??= run.app.startOutbox();
+    while (run.parts.drafts.get().status === 'loading' && running === run)
+      await pause(1);
+  }
+
+  /** Opens the app and signs in, as often as it takes, and then tries the work once. */
+  async function asPerson(
+    work: (parts: NodeOutbox, app: RunningApp) => Promise<unknown>,
+  ): Promise<boolean> {
+    const run = (running ??= {app: launch()});
+    if (!(await survives(run.app, signIn(run))) || !run.parts)
+      return asPerson(work);
+    return survives(run.app, work(run.parts, run.app));
+  }
+
+  async function send(editor: DraftEditor): Promise<void> {
+    const {form, inputs} = editor.get().draft;
+    const images = imagesIn(form.fields, inputs).map(({fileId}) =>
+      disk.files.get(fileId)!,
+    );
+    const text = String(inputs.what);
+    const written = played.reports.get(text) ?? {
+      author: person,
+      confirmed: false,
+      images,
+    };
+    // After a failed Submit the draft is as it was last saved.
+    if (!written.confirmed)
+      played.reports.set(text, Object.assign(written, {images}));
+    lastReportOf.set(written.author, await submit(editor));
+    written.confirmed = true;
+  }
+
+  async function settle({outbox}: NodeOutbox, app: RunningApp): Promise<void> {
+    const busy = (): boolean =>
+      outbox.get().status === 'loading' ||
+      outbox
+        .get()
+        .entries.some(
+          ({state, nextTryAtMs}) => state !== 'needsAttention' && !nextTryAtMs,
+        );
+    while (running?.app === app && busy()) await pause(2);
+  }
+
+  async function take(
+    step: Step,
+    parts: NodeOutbox,
+    app: RunningApp,
+  ): Promise<unknown> {
+    switch (step.kind) {
+      case 'report': {
+        const editor = parts.drafts.start(
+          forms[step.urgent ? 'urgent' : 'routine'],
+          unitId,
+        );
+        editor.setInput('what', randomUUID());
+        for (let taken = 0; taken < step.photos; taken++)
+          await app.attach(
+            editor,
+            'photos',
+            cast.photos[photosTaken++ % cast.photos.length]!,
+          );
+        if (step.signed)
+          await editor.setSignature('signed', looseImage(disk, cast.signature));
+        return send(editor);
+      }
+      case 'comment': {
+        const id = lastReportOf.get(person);
+        if (!id) return;
+        const [text, written] = [
+          randomUUID(),
+          {author: person, confirmed: false, images: []},
+        ];
+        played.comments.set(text, written);
+        await parts.outbox.comment(
+          {id, unitId, templateName: 'Hazard', priority: 'low'},
+          text,
+        );
+        return (written.confirmed = true);
+      }
+      case 'changeUser':
+        return (person = people[person === people[0] ? 1 : 0]);
+      case 'restart':
+        return end();
+      case 'expireTokens':
+        return server.clock.advance({minutes: 16});
+      case 'purgeUploads':
+        await settle(parts, app);
+        return purgeUploads(cast);
+      case 'sendNow':
+        return parts.outbox.sendNow();
+      case 'wait':
+        await settle(parts, app);
+        return app.time.advance(step.minutes * MINUTE);
+    }
+  }
+
+  async function finishEverything(
+    parts: NodeOutbox,
+    app: RunningApp,
+  ): Promise<void> {
+    const {outbox, drafts} = parts;
+    await settle(parts, app);
+    for (const draft of drafts.get().drafts) await send(drafts.edit(draft));
+    while ([...disk.storage.keys()].some(key => key.includes(person.id))) {
+      await pause(2);
+      const {entries} = outbox.get();
+      const stuck = entries.find(({item}) => item.attention);
+      if (stuck)
+        throw new Error(
+          `Needs attention: ${JSON.stringify(stuck.item.attention)}`,
+        );
+      if (entries.some(({nextTryAtMs}) => nextTryAtMs)) await outbox.sendNow();
+    }
+  }
+
+  await asPerson(async () => (faults = structuredClone(schedule)));
+  for (const step of schedule.steps)
+    await asPerson((parts, app) => take(step, parts, app));
+  await asPerson(settle);
+
+  faults = {fates: [], storageFaults: []};
+  end();
+  for (person of people) {
+    if ([...disk.storage.keys()].some(key => key.includes(person.id)))
+      await asPerson(finishEverything);
+  }
+  end();
+  return played;
+}
+
+/** As the server does with uploads that no record has claimed for a week. */
+async function purgeUploads({server}: Cast): Promise<void> {
+  await purgeUnusedMedia(
+    server.database.db,
+    new Date(server.clock.now().getTime() + 8 * DAY),
+  );
+}

@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+
+export type Step =
+  | {kind: 'report'; photos: number; signed: boolean; urgent: boolean}
+  | {
+      kind:
+        | 'comment'
+        | 'changeUser'
+        | 'restart'
+        | 'expireTokens'
+        | 'purgeUploads'
+        | 'sendNow';
+    }
+  | {kind: 'wait'; minutes: number};
+
+/** What becomes of one request. */
+export type Fate =
+  | 'arrives'
+  | 'dropped'
+  | 'replyLost'
+  | 'wifiPage'
+  | 'badGateway'
+  | 'appEndsInFlight';
+
+export interface Schedule {
+  steps: Step[];
+  /** One for each request, in order. Later requests arrive. */
+  fates: Fate[];
+  /** Each lets this many storage writes through, and then strikes before the next. */
+  storageFaults: {afterWrites: number; kind: 'appEnds' | 'writeFails'}[];
+}
+
+const often = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({
+  weight,
+  arbitrary,
+});
+
+const report = fc.record({
+  kind: fc.constant('report'),
+  photos: fc.nat(2),
+  signed: fc.constantFrom(false, false, false, true),
+  urgent: fc.boolean(),
+});
+
+const step: fc.Arbitrary<Step> = fc.oneof(
+  often(2, report),
+  often(
+    6,
+    fc.record({
+      kind: fc.constantFrom(
+        'comment',
+        'changeUser',
+        'restart',
+        'expireTokens',
+        'purgeUploads',
+        'sendNow',
+      ),
+    }),
+  ),
+  often(
+    2,
+    fc.record({
+      kind: fc.constant('wait'),
+      minutes: fc.integer({min: 1, max: 15}),
+    }),
+  ),
+);
+
+const fate = fc.oneof<fc.MaybeWeightedArbitrary<Fate>[]>(
+  often(10, fc.constant('arrives')),
+  often(6, fc.constantFrom('dropped', 'replyLost')),
+  often(3, fc.constantFrom('wifiPage', 'badGateway', 'appEndsInFlight')),
+);
+
+export const schedules: fc.Arbitrary<Schedule> = fc.noBias(
+  fc.record({
+    steps: fc
+      .tuple(report, fc.array(step, {minLength: 1, maxLength: 7}))
+      .map(([first, rest]) => [first, ...rest]),
+    fates: fc.array(fate, {minLength: 4, maxLength: 16}),
+    storageFaults: fc.array(
+      fc.record({
+        afterWrites: fc.nat(14),
+        kind: fc.constantFrom('appEnds', 'appEnds', 'writeFails'),
+      }),
+      {maxLength: 4},
+    ),
+  }),
+);

@@ -1,0 +1,133 @@
+import {mediaKeysOf, type FieldInput, type Template} from '@crewline/domain';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import {afterAll, beforeAll, expect, test} from 'vitest';
+import {ok} from '../../../test/support/http';
+import {makeJpeg, makePng} from '../../../test/support/images';
+import {addOrganisation} from '../../../test/support/organisation';
+import {startTestServer, type TestServer} from '../../../test/support/server';
+import {playSchedule, type Cast, type Written} from './playSchedule';
+import {schedules, type Schedule} from './schedule';
+
+const SCHEDULES = Number(process.env.OUTBOX_SCHEDULES ?? 60);
+const SEED = Number(process.env.OUTBOX_SEED ?? 1);
+const SCHEDULES_PER_ORGANISATION = 20;
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.stop());
+
+async function addCast(): Promise<Cast> {
+  const organisation = await addOrganisation(server);
+  const unitId = await organisation.addUnit('Crew 4');
+  const people: Cast['people'] = [
+    await organisation.addPerson('Tama Reed', [['worker', unitId]]),
+    await organisation.addPerson('Sam Lee', [['worker', unitId]]),
+  ];
+  const fields: FieldInput[] = [
+    {key: 'what', label: 'What happened?', type: 'text', required: true},
+    {key: 'photos', label: 'Photos', type: 'photo'},
+    {key: 'signed', label: 'Signature', type: 'signature'},
+  ];
+  for (const defaultPriority of ['low', 'medium'] as const)
+    await organisation.addForm({
+      name: defaultPriority,
+      defaultPriority,
+      unitIds: [unitId],
+      fields,
+    });
+  const forms: Template[] = (await ok(people[0].org.get('/templates'))).items;
+  const named = (name: string): Template =>
+    forms.find(form => form.name === name)!;
+  return {
+    server,
+    people,
+    unitId,
+    forms: {routine: named('low'), urgent: named('medium')},
+    // Each image is known by its width.
+    photos: await Promise.all(
+      [...Array(16).keys()].map(n => makeJpeg({width: 9 + n, height: 8})),
+    ),
+    signature: await makePng({width: 8, height: 8}),
+  };
+}
+
+async function widthsOf(images: Buffer[]): Promise<number[]> {
+  return Promise.all(
+    images.map(async bytes => (await sharp(bytes).metadata()).width),
+  );
+}
+
+async function storedImages(keys: string[]): Promise<Buffer[]> {
+  if (keys.length === 0) return [];
+  const rows = await server.database.db
+    .selectFrom('media')
+    .select(['key', 'bytes'])
+    .where('key', 'in', keys)
+    .execute();
+  return keys.map(key => rows.find(row => row.key === key)!.bytes);
+}
+
+/** What the screen never confirmed may be absent. Nothing may be there twice. */
+function expectOnce(
+  arrived: {authorId: string}[],
+  {author, confirmed}: Written,
+): void {
+  if (confirmed || arrived.length > 0)
+    expect(arrived.map(row => row.authorId)).toEqual([author.id]);
+}
+
+async function check(cast: Cast, schedule: Schedule): Promise<number> {
+  const {reports, comments, disk} = await playSchedule(cast, schedule);
+  const {db} = server.database;
+  const authors = cast.people.map(({id}) => id);
+  const records = await db
+    .selectFrom('submissions')
+    .select(['id', 'authorId', 'answers'])
+    .where('authorId', 'in', authors)
+    .execute();
+
+  for (const [text, written] of reports) {
+    const arrived = records.filter(({answers}) => answers.what === text);
+    expectOnce(arrived, written);
+    for (const {answers} of arrived) {
+      const images = await storedImages(
+        mediaKeysOf(cast.forms.routine.fields, answers),
+      );
+      expect(await widthsOf(images)).toEqual(await widthsOf(written.images));
+    }
+  }
+  for (const [text, written] of comments) {
+    const arrived = db
+      .selectFrom('comments')
+      .select('authorId')
+      .where(
+        'submissionId',
+        'in',
+        records.map(({id}) => id),
+      )
+      .where('text', '=', text);
+    expectOnce(await arrived.execute(), written);
+  }
+  expect([...disk.storage.keys()]).toEqual(['session']);
+  return [...reports.values()].filter(({confirmed}) => confirmed).length;
+}
+
+test(
+  'through any faults, every report arrives once, whole and under its author',
+  {timeout: 60_000 + SCHEDULES * 2000},
+  async ({annotate}) => {
+    let cast: Cast;
+    let played = 0;
+    let confirmed = 0;
+    await fc.assert(
+      fc.asyncProperty(schedules, async schedule => {
+        if (played++ % SCHEDULES_PER_ORGANISATION === 0) cast = await addCast();
+        confirmed += await check(cast, schedule);
+      }),
+      {seed: SEED, numRuns: SCHEDULES, endOnFailure: true, timeout: 60_000},
+    );
+    await annotate(`${confirmed} reports in ${played} schedules`);
+    expect(confirmed).toBeGreaterThan(SCHEDULES);
+  },
+);

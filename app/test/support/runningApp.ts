@@ -1,0 +1,114 @@
+import {checkAnswers} from '@crewline/domain';
+import {givePassword, PASSWORD} from '../../../test/support/browser/signIn';
+import {
+  createNodeDevice,
+  looseImage,
+  never,
+  type NodeDevice,
+  type NodeDisk,
+} from '../../../test/support/nodeDevice';
+import {
+  createNodeOutbox,
+  signedIn,
+  type NodeOutbox,
+} from '../../../test/support/nodeOutbox';
+import type {
+  ServerAccess,
+  TestPerson,
+} from '../../../test/support/organisation';
+import {systemRuntime, type Runtime} from '../../src/api/runtime';
+import {createSession, type Session} from '../../src/api/session/createSession';
+import {createWorkspace, type Workspace} from '../../src/lib/query/workspace';
+import type {
+  DraftEditor,
+  PhotosLeftOut,
+} from '../../src/outbox/drafts/draftEditor';
+import {createLink, type Link} from './link';
+import {createSteeredTime, type SteeredTime} from './steeredTime';
+
+/** One run of the app, below its screens. */
+export interface RunningApp {
+  device: NodeDevice;
+  disk: NodeDisk;
+  link: Link;
+  time: SteeredTime;
+  session: Session;
+  signIn(person: TestPerson): Promise<void>;
+  startOutbox(): NodeOutbox;
+  startWorkspace(): Workspace;
+  attach(
+    editor: DraftEditor,
+    fieldKey: string,
+    ...photos: Buffer[]
+  ): Promise<PhotosLeftOut>;
+  kill(): void;
+}
+
+/** The session has not read its storage yet: `session.reload()` waits for that. */
+export function launchApp(
+  server: ServerAccess,
+  disk?: NodeDisk,
+  fixedServerUrl: string | null = server.url,
+): RunningApp {
+  const device = createNodeDevice(fixedServerUrl, disk);
+  const link = createLink(device.upload);
+  device.upload = link.upload;
+  const time = createSteeredTime(server.clock.now().getTime());
+  const {httpAdapter, openSocket} = link;
+  const runtime: Runtime = {...systemRuntime, ...time, httpAdapter, openSocket};
+  const session = createSession(device, runtime);
+  session.start();
+
+  /** As the app's provider does. */
+  function runUntilSignOut(stop: () => void): void {
+    const {signIn} = signedIn(session);
+    session.subscribe(() => {
+      const state = session.get();
+      if (state.status !== 'signedIn' || state.signIn !== signIn) stop();
+    });
+  }
+
+  return {
+    device,
+    disk: device.disk,
+    link,
+    time,
+    session,
+    async signIn(person) {
+      await Promise.all([session.reload(), givePassword(server, person)]);
+      await session.signInWithPassword(person.email, PASSWORD);
+    },
+    startOutbox() {
+      const parts = createNodeOutbox(device, session, runtime);
+      runUntilSignOut(parts.outbox.start());
+      return parts;
+    },
+    startWorkspace() {
+      const workspace = createWorkspace(
+        device,
+        session,
+        signedIn(session),
+        runtime,
+      );
+      runUntilSignOut(workspace.start());
+      return workspace;
+    },
+    attach(editor, fieldKey, ...photos) {
+      device.offered = photos.map(bytes => looseImage(device.disk, bytes));
+      return editor.addPhotos(fieldKey, 'gallery');
+    },
+    kill() {
+      device.kill();
+      time.stop();
+      link.carrier = never;
+      link.dropSockets();
+    },
+  };
+}
+
+/** The id of a draft that must be valid. */
+export async function submit(editor: DraftEditor): Promise<string> {
+  const result = await editor.submit(checkAnswers);
+  if ('problems' in result) throw new Error(JSON.stringify(result.problems));
+  return result.id;
+}

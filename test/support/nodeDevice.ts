@@ -1,0 +1,180 @@
+import {randomUUID} from 'node:crypto';
+import {
+  createEmitter,
+  createStore,
+  type Emitter,
+} from '../../app/src/api/store';
+import {createSiblings} from '../../app/src/device/native/siblings';
+import type {
+  Device,
+  KeyValueStore,
+  LooseImage,
+  Siblings,
+} from '../../app/src/device/ports';
+
+type StoreName = 'storage' | 'cache' | 'secrets';
+
+/** What outlives a run of the app. Two devices on one disk are two tabs. */
+export interface NodeDisk extends Record<StoreName, Map<string, string>> {
+  files: Map<string, Buffer>;
+  /** The system's cache folder, by address. */
+  loose: Map<string, Buffer>;
+  locks: Siblings;
+  announcements: Emitter<{from: NodeDevice; message: string}>;
+}
+
+export interface DiskAccess {
+  store: StoreName | 'files';
+  writes: boolean;
+  key: string;
+}
+
+type Ports = Pick<
+  Device,
+  | StoreName
+  | 'fixedServerUrl'
+  | 'files'
+  | 'network'
+  | 'siblings'
+  | 'photos'
+  | 'upload'
+>;
+
+export interface NodeDevice extends Ports {
+  disk: NodeDisk;
+  /** Runs before each read and write. Replace it to fail one, or to end the app there. */
+  beforeAccess(access: DiskAccess): void;
+  /** What the camera or the gallery gives next. */
+  offered: LooseImage[];
+  setOnline(online: boolean): void;
+  /** The system ends the app: nothing that it began goes any further, and its locks are freed. */
+  kill(): void;
+  killed: Promise<void>;
+}
+
+export function createNodeDisk(): NodeDisk {
+  return {
+    storage: new Map(),
+    cache: new Map(),
+    secrets: new Map(),
+    files: new Map(),
+    loose: new Map(),
+    locks: createSiblings(),
+    announcements: createEmitter(),
+  };
+}
+
+export function looseImage(
+  disk: NodeDisk,
+  bytes: Buffer,
+  name: string = randomUUID(),
+): LooseImage {
+  const uri = `file:///cache/${name}`;
+  disk.loose.set(uri, bytes);
+  return {uri};
+}
+
+export function never<Result>(): Promise<Result> {
+  return new Promise(() => {});
+}
+
+/** The ports that the session and the outbox need, in memory, with a real upload. */
+export function createNodeDevice(
+  fixedServerUrl: string | null,
+  disk = createNodeDisk(),
+): NodeDevice {
+  const online = createStore(true);
+  const death = createEmitter();
+  let alive = true;
+
+  async function access<Result>(
+    what: DiskAccess,
+    act: () => Result,
+  ): Promise<Result> {
+    await new Promise(setImmediate);
+    if (alive) device.beforeAccess(what);
+    return alive ? act() : never();
+  }
+
+  const read = <Result>(
+    store: DiskAccess['store'],
+    key: string,
+    act: () => Result,
+  ) => access({store, key, writes: false}, act);
+  const write = (store: DiskAccess['store'], key: string, act: () => unknown) =>
+    access({store, key, writes: true}, () => void act());
+
+  function storeOf(name: StoreName): KeyValueStore {
+    const values = disk[name];
+    return {
+      get: key => read(name, key, () => values.get(key) ?? null),
+      keys: () => read(name, '', () => [...values.keys()]),
+      set: (key, value) => write(name, key, () => values.set(key, value)),
+      remove: key => write(name, key, () => values.delete(key)),
+    };
+  }
+
+  function bytesIn(folder: Map<string, Buffer>, name: string): Buffer {
+    const bytes = folder.get(name);
+    if (!bytes) throw new Error(`No such file: ${name}`);
+    return bytes;
+  }
+
+  const device: NodeDevice = {
+    fixedServerUrl,
+    disk,
+    beforeAccess: () => {},
+    offered: [],
+    setOnline: online.set,
+    killed: new Promise(resolve => death.on(resolve)),
+    kill() {
+      alive = false;
+      death.emit();
+    },
+    storage: storeOf('storage'),
+    cache: storeOf('cache'),
+    secrets: storeOf('secrets'),
+    files: {
+      keep: (id, {uri}) =>
+        write('files', id, () => disk.files.set(id, bytesIn(disk.loose, uri))),
+      has: id => read('files', id, () => disk.files.has(id)),
+      uri: id =>
+        read('files', id, () => (disk.files.has(id) ? `file:///${id}` : null)),
+      remove: id => write('files', id, () => disk.files.delete(id)),
+    },
+    network: {
+      watch(_serverUrl, onChange) {
+        onChange(online.get());
+        return online.subscribe(() => onChange(online.get()));
+      },
+    },
+    siblings: {
+      exclusive: (name, task) =>
+        new Promise((resolve, reject) => {
+          void disk.locks.exclusive(name, async () => {
+            if (alive)
+              await Promise.race([task().then(resolve, reject), device.killed]);
+          });
+        }),
+      announce: message => disk.announcements.emit({from: device, message}),
+      onAnnounce: listener =>
+        disk.announcements.on(({from, message}) => {
+          if (from !== device && alive) setImmediate(listener, message);
+        }),
+    },
+    photos: {
+      capture: async () => device.offered.shift() ?? null,
+      pick: async () => device.offered.splice(0),
+      shrink: async ({uri}) => ({uri, bytes: bytesIn(disk.loose, uri).length}),
+    },
+    async upload({url, headers, fileId, type, onProgress, signal}) {
+      const body = new FormData();
+      const bytes = new Uint8Array(bytesIn(disk.files, fileId));
+      body.append('file', new Blob([bytes], {type}), fileId);
+      const reply = await fetch(url, {method: 'POST', headers, body, signal});
+      onProgress(1);
+      return {status: reply.status, body: await reply.text()};
+    },
+  };
+  return device;
+}

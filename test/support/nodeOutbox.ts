@@ -1,0 +1,53 @@
+import {createApi, type Api} from '../../app/src/api/createApi';
+import type {Runtime} from '../../app/src/api/runtime';
+import type {Session} from '../../app/src/api/session/createSession';
+import type {SignedIn} from '../../app/src/api/session/sessionState';
+import type {Watched} from '../../app/src/api/store';
+import {createOutbox, type Outbox} from '../../app/src/outbox/createOutbox';
+import type {Drafts} from '../../app/src/outbox/drafts/createDrafts';
+import type {NodeDevice} from './nodeDevice';
+
+export interface NodeOutbox {
+  api: Api;
+  outbox: Outbox;
+  drafts: Drafts;
+}
+
+export function signedIn(session: Session): SignedIn {
+  const state = session.get();
+  if (state.status !== 'signedIn')
+    throw new Error(`The session is ${state.status}`);
+  return state;
+}
+
+/** The app's own outbox for whoever is signed in, without the cache and `/live`. Not yet started. */
+export function createNodeOutbox(
+  device: NodeDevice,
+  session: Session,
+  runtime: Runtime,
+): NodeOutbox {
+  const {signIn, serverUrl, membership} = signedIn(session);
+  const {orgId, memberId} = membership;
+  const api = createApi(signIn, orgId, device.upload, runtime);
+  const owner = {serverUrl, orgId, memberId};
+  return {
+    api,
+    ...createOutbox({device, owner, api, runtime, now: session.now}),
+  };
+}
+
+/** Resolves with the value once it passes the test. */
+export function until<Value>(
+  watched: Watched<Value>,
+  test: (value: Value) => boolean,
+): Promise<Value> {
+  return new Promise(resolve => {
+    const stop = watched.subscribe(check);
+    function check(): void {
+      if (!test(watched.get())) return;
+      stop();
+      resolve(watched.get());
+    }
+    check();
+  });
+}

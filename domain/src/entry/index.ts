@@ -1,1 +1,3 @@
-export {};
+export * from './inputs';
+export * from './typedNumber';
+export * from './wallTime';

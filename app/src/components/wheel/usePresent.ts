@@ -1,0 +1,13 @@
+import {wallTimeAt, writeWallTime, type WheelMode} from '@crewline/domain';
+import {useTranslation} from 'react-i18next';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+
+/** "Now" as a wheel's value, on the corrected clock. */
+export function usePresent(mode: WheelMode): {label: string; read(): string} {
+  const {t} = useTranslation('forms');
+  const {now} = useWorkspace();
+  return {
+    label: t('wheel.now'),
+    read: () => writeWallTime(mode, wallTimeAt(now()), now()),
+  };
+}

@@ -10,6 +10,7 @@ import {registerAlerts} from './alerts';
 import {startListener} from './db/listener';
 import {guardRoutes} from './http/access';
 import {serveBrowserClient} from './http/browserClient';
+import {drainOnClose} from './http/draining';
 import {handleError} from './http/errorHandler';
 import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
@@ -40,6 +41,13 @@ const AREAS = [
   registerReports,
 ];
 
+/** Answers hold health data, and are never pages. A route may set its own caching. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
 /** Builds the server on a migrated database. Closing it stops its background work and leaves the pool open. */
 export async function createServer(
   parts: ServerParts,
@@ -59,6 +67,10 @@ export async function createServer(
     logController: new RequestLog(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: parts.trustProxy,
+    // Ends a connection that has gone silent. A slow upload that still moves goes on.
+    connectionTimeout: 120_000,
+    // A request that reaches a stopping server is answered like any other.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   acceptEmptyJsonBodies(app);
@@ -68,9 +80,15 @@ export async function createServer(
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  drainOnClose(app);
   app.addHook('onClose', () => services.listener.stop());
+  await parts.beforeRoutes?.(app);
 
   void app.register(async api => {
+    api.addHook('onRequest', (_request, reply, done) => {
+      void reply.headers(API_HEADERS);
+      done();
+    });
     guardRoutes(api, services);
     for (const register of AREAS)
       await register(api.withTypeProvider<ZodTypeProvider>(), services);

@@ -1,4 +1,8 @@
-import type {FastifyBaseLogger} from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyServerOptions,
+} from 'fastify';
 import type {AccessTokens} from './accounts/accessTokens';
 import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
@@ -19,9 +23,11 @@ export interface ServerParts {
   jwtSecret: string;
   /** Without a trailing slash. */
   publicUrl: string;
-  trustProxy?: boolean | string;
+  trustProxy?: FastifyServerOptions['trustProxy'];
   /** The built browser client, to serve under `/app/`. */
   clientFolder?: string;
+  /** For tools that must see each route as it is added, such as the OpenAPI generator. */
+  beforeRoutes?(app: FastifyInstance): unknown;
 }
 
 /** What routes and background work are given. */

@@ -1,4 +1,5 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isDatabaseOutage} from '../db/outage';
 import {ApiError} from './errors';
 
 function asRefusal(error: FastifyError): ApiError | undefined {
@@ -10,6 +11,18 @@ function asRefusal(error: FastifyError): ApiError | undefined {
   return status < 500 ? new ApiError('malformed', error.message) : undefined;
 }
 
+function asFailure(error: FastifyError): ApiError {
+  return isDatabaseOutage(error)
+    ? new ApiError(
+        'unavailable',
+        'The database is not answering. Try again shortly.',
+      )
+    : new ApiError(
+        'internal',
+        'Something went wrong on the server. Try again.',
+      );
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
@@ -17,8 +30,6 @@ export function handleError(
 ): void {
   const refusal = asRefusal(error);
   if (!refusal) request.log.error({err: error}, 'Request failed');
-  const {status, body} =
-    refusal ??
-    new ApiError('internal', 'Something went wrong on the server. Try again.');
+  const {status, body} = refusal ?? asFailure(error);
   void reply.code(status).send(body);
 }

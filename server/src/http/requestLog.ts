@@ -11,6 +11,7 @@ export class RequestLog extends LogController {
   ): void {
     reply.log[error ? 'warn' : 'info'](
       {
+        ip: request.ip,
         method: request.method,
         route: request.routeOptions.url,
         status: reply.statusCode,

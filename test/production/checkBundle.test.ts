@@ -1,0 +1,30 @@
+import {join} from 'node:path';
+import {expect, test} from 'vitest';
+import {DEMO_LOGINS, DEMO_PASSWORD} from '../../dev/logins';
+import {checkBundle} from '../../scripts/checkBundle';
+import {ROOT} from '../support/builds';
+
+const check =
+  (source: string, code = '') =>
+  () =>
+    checkBundle({name: 'The bundle', code, sources: [join(ROOT, source)]});
+
+test.each([
+  'dev/fakePushGateway.ts',
+  'test/support/recordingSenders.ts',
+  'app/test/fake.ts',
+  'bench/main.ts',
+])('a bundle that holds %s is refused', source =>
+  expect(check(source)).toThrow(join(source)),
+);
+
+test.each([DEMO_PASSWORD, DEMO_LOGINS.worker])(
+  'a bundle that mentions %s is refused',
+  login =>
+    expect(check('app/src/App.tsx', `signIn("${login}")`)).toThrow(login),
+);
+
+test.each([
+  'app/src/device/ports.ts',
+  'node_modules/some-package/dev/index.js',
+])('%s may ship', source => expect(check(source)).not.toThrow());

@@ -1,0 +1,92 @@
+import type {Trends} from '@crewline/domain';
+import {sql} from 'kysely';
+import {beforeEach, expect, onTestFinished, test, vi} from 'vitest';
+import {seedDemo} from '../../dev/demo/seed';
+import {seedOnce} from '../../dev/demo/seedOnce';
+import {DEMO_LOGINS} from '../../dev/logins';
+import {runStatement} from '../../dev/postgres';
+import {systemClock} from '../../server/src/clock';
+import {openDatabase, type Database} from '../../server/src/db/database';
+import {migrate} from '../../server/src/db/migrate';
+import {addCompany} from '../support/company';
+import {createScratchDatabase} from '../support/database';
+import {signInToDemo} from '../support/demo';
+import {freePort} from '../support/freePort';
+import {ok} from '../support/http';
+import {startTestServer} from '../support/server';
+
+let database: Database;
+beforeEach(async () => {
+  const scratch = await createScratchDatabase();
+  database = openDatabase(scratch.url);
+  return () => database.db.destroy().then(scratch.drop);
+});
+
+const addSomeData = () =>
+  addCompany({
+    database,
+    clock: systemClock,
+    jwtSecret: crypto.randomUUID(),
+    url: '',
+  });
+const organisations = () =>
+  database.db.selectFrom('organisations').select('id').execute();
+
+test(
+  'a seed that was cut short starts over, and then the demo is ready and left alone',
+  {timeout: 180_000},
+  async () => {
+    const {db} = database;
+    const cutShort = () =>
+      addSomeData().then(() => Promise.reject(new Error('Ctrl-C')));
+    await expect(seedOnce(db, cutShort)).rejects.toThrow('Ctrl-C');
+    const seed = vi.fn(() => seedDemo(database));
+    await Promise.all([seedOnce(db, seed), seedOnce(db, seed)]);
+    expect(seed).toHaveBeenCalledOnce();
+    expect(await organisations()).toHaveLength(1);
+
+    const server = await startTestServer({database});
+    onTestFinished(() => server.stop());
+    for (const email of Object.values(DEMO_LOGINS)) {
+      const {org} = await signInToDemo(server, email);
+      expect(
+        (await ok(org.get('/submissions?status=submitted'))).items,
+      ).not.toEqual([]);
+    }
+    const {org} = await signInToDemo(server, DEMO_LOGINS['base manager']);
+    const {weeks}: Trends = await ok(org.get('/trends'));
+    expect(
+      weeks.filter(week => week.wellbeing !== null).length,
+    ).toBeGreaterThan(9);
+    expect(
+      await db.selectFrom('deliveries').select('state').distinct().execute(),
+    ).toEqual([{state: 'sent'}]);
+    expect(await db.selectFrom('chases').selectAll().execute()).toEqual([]);
+    await server.app.close();
+  },
+);
+
+test('a database with a real organisation is refused', async () => {
+  await migrate(database.db);
+  const {id} = await addSomeData();
+  await expect(seedOnce(database.db, vi.fn())).rejects.toThrow(
+    'holds real data',
+  );
+  expect(await organisations()).toEqual([{id}]);
+});
+
+test('another program’s database is refused before any table is added', async () => {
+  const {db} = database;
+  await sql`create table "payRuns" as select 1 as id`.execute(db);
+  await expect(seedOnce(db, vi.fn())).rejects.toThrow('holds real data');
+  expect(
+    await db.introspection.getTables({withInternalKyselyTables: true}),
+  ).toHaveLength(1);
+});
+
+test('a PostgreSQL that is not running is one line with the remedy', async () => {
+  const url = `postgres://crewline@127.0.0.1:${await freePort()}/crewline`;
+  await expect(runStatement(url, 'select 1')).rejects.toThrow(
+    /^PostgreSQL is not running .* Start it.*$/,
+  );
+});

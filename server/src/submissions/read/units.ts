@@ -2,7 +2,6 @@ import {
   coveredUnits,
   mayRespond,
   READING_ROLES,
-  type Member,
   type OrgChart,
   type Unit,
 } from '@crewline/domain';
@@ -29,12 +28,13 @@ export function intersect(one: Units, other: Units): Units {
   return one.filter(id => inOther.has(id));
 }
 
-// Each revision of a directory has its own member objects, so an entry never goes stale.
-const reaches = new WeakMap<Member, Reach>();
+// A chart never changes, so what is worked out from it holds for as long as it lives.
+const reachesByChart = new WeakMap<OrgChart, Map<string, Reach>>();
 
 /** The units whose records the caller reads, and those whose records they act on. */
 export function reachOf({member, directory: {chart}}: Caller): Reach {
-  let reach = reaches.get(member);
+  const reaches = reachesByChart.get(chart) ?? new Map<string, Reach>();
+  let reach = reaches.get(member.id);
   if (!reach) {
     const read = coveredUnits(chart, member, READING_ROLES);
     reach = {
@@ -44,7 +44,7 @@ export function reachOf({member, directory: {chart}}: Caller): Reach {
         read.filter(unit => mayRespond(chart, member, unit.id)),
       ),
     };
-    reaches.set(member, reach);
+    reachesByChart.set(chart, reaches.set(member.id, reach));
   }
   return reach;
 }

@@ -1,0 +1,3 @@
+import {createBrowserDevice} from '../../app/src/device/browser';
+
+Object.assign(globalThis, {device: createBrowserDevice()});

@@ -9,6 +9,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 const SHAPES = {
   main: 'min-h-14 rounded-2xl px-4',
+  snug: 'min-h-14 rounded-2xl px-3',
   small: 'min-h-12 rounded-2xl px-4',
   pill: 'min-h-14 rounded-full px-6',
 };

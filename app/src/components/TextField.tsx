@@ -12,6 +12,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'className'> {
   icon?: LucideIcon;
   trailing?: ReactNode;
   invalid?: boolean;
+  /** Keeps a multiline box one line high. */
+  compact?: boolean;
   /** What it lies on: a grey box on a card, a pill on the gradient or a plain page. */
   on?: 'card' | 'gradient';
 }
@@ -21,6 +23,7 @@ export function TextBox({
   icon,
   trailing,
   invalid = false,
+  compact = false,
   on = 'card',
   onFocus,
   onBlur,
@@ -40,9 +43,10 @@ export function TextBox({
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        numberOfLines={compact ? 1 : undefined}
         placeholderTextColor={colors.soft}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+        className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'}`}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -25,8 +25,6 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export type FirstScreen = 'SignIn' | 'ChooseOrganisation' | 'Tabs';
 
-const byId = ({params}: {params: {id: string}}): string => params.id;
-
 export function RootStack({
   firstScreen,
 }: {
@@ -47,11 +45,7 @@ export function RootStack({
       {isMember && (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen
-            name="Submission"
-            component={SubmissionDetail}
-            getId={byId}
-          />
+          <Stack.Screen name="Submission" component={SubmissionDetail} />
           <Stack.Screen name="FillForm" component={FillForm} />
           <Stack.Screen name="Outbox" component={Outbox} />
           <Stack.Screen name="Profile" component={Profile} />

@@ -8,6 +8,7 @@ import {
   type OrgChart,
   type Status,
   type Submission,
+  type SubmissionDetail,
 } from '@crewline/domain';
 import type {QueuedReport, QueuedResponse} from '../../outbox/storage/format';
 
@@ -20,9 +21,9 @@ interface OnThisDevice {
 }
 
 /** A record as I should see it: the server's, with what is in my outbox laid over it. */
-export type Shown<Base extends Submission> = Omit<Base, 'status'> &
-  OnThisDevice;
+type Shown<Base extends Submission> = Omit<Base, 'status'> & OnThisDevice;
 export type ShownRecord = Shown<Submission>;
+export type ShownDetail = Shown<SubmissionDetail>;
 
 export interface Viewer {
   me: Pick<Membership, 'orgId' | 'memberId' | 'name' | 'roles'>;

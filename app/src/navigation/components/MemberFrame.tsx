@@ -6,6 +6,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Gradient} from '../../components/Gradient';
 import {PushNotifier} from '../../screens/alerts/PushNotifier';
+import {RefusalToasts} from '../../screens/submissions/actions/RefusalToasts';
 import {SubmissionList} from '../../screens/submissions/SubmissionList';
 import {useIsDesk} from '../../themes/useIsDesk';
 import type {RouteName, RouteParams} from '../routes';
@@ -50,6 +51,7 @@ export function MemberFrame({state, children}: MemberFrameProps): ReactNode {
   return (
     <View className={`flex-1 flex-row bg-page ${isDesk ? 'gap-0.5 px-4' : ''}`}>
       <PushNotifier />
+      <RefusalToasts />
       {isDesk && <Gradient />}
       {isDesk && <SideRail current={section} />}
       <View

@@ -1,6 +1,80 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PriorityBadge} from '../../components/Badge';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import {useLiveState} from '../../hooks/live';
+import {useOrgChart, useSelf} from '../../hooks/organisation';
+import {useShownRecord} from '../../hooks/shownRecords';
+import {dotted} from '../../lib/lists';
+import {unitTrail} from '../../lib/units';
+import type {ScreenProps} from '../../navigation/routes';
+import {useIsDesk} from '../../themes/useIsDesk';
+import {ActionBar} from './actions/ActionBar';
+import {AnswersCard} from './detail/AnswersCard';
+import {AuthorCard} from './detail/AuthorCard';
+import {HistoryCard} from './detail/HistoryCard';
+import {QueuedNotice} from './detail/QueuedNotice';
+import {RefusedResponse} from './detail/RefusedResponse';
+import {useReadAlerts} from './detail/useReadAlerts';
+import {PrintButton} from './filing/PrintButton';
 
-export function SubmissionDetail(): ReactNode {
-  return <InnerScreen title="SubmissionDetail">{null}</InnerScreen>;
+function OpenRecord({id}: {id: string}): ReactNode {
+  const {t} = useTranslation(['submissions', 'common']);
+  const isDesk = useIsDesk();
+  const chart = useOrgChart();
+  const self = useSelf();
+  const offline = useLiveState() === 'offline';
+  const {record, responses, query} = useShownRecord(id);
+  useReadAlerts(id, query);
+
+  if (!record) {
+    return (
+      <InnerScreen title={t('title')} asPane={isDesk}>
+        <NotLoaded queries={[query]} />
+      </InnerScreen>
+    );
+  }
+
+  const queued = record.status === 'queued';
+  const print = !queued && <PrintButton record={query.data} />;
+  const origin =
+    isDesk && chart
+      ? unitTrail(chart, record.originUnitId)
+      : record.originUnitName;
+  return (
+    <InnerScreen
+      title={record.templateName}
+      subtitle={dotted(t(`common:status.${record.status}`), origin)}
+      asPane={isDesk}
+      aside={
+        <>
+          <PriorityBadge priority={record.priority} />
+          {isDesk && print}
+        </>
+      }
+      footer={<ActionBar record={record} />}>
+      {queued && <QueuedNotice refused={Boolean(record.needsAttention)} />}
+      {responses.map(item => (
+        <RefusedResponse key={item.id} record={record} item={item} />
+      ))}
+      <AnswersCard record={record} />
+      {record.authorId !== self.id && <AuthorCard record={record} />}
+      <HistoryCard
+        record={record}
+        responses={responses}
+        outOfTouch={!queued && (offline || query.isError)}
+      />
+      {!isDesk && print}
+    </InnerScreen>
+  );
+}
+
+/** A desk stacks up every record that is opened, for Back. The covered ones hold no views and no queries. */
+export function SubmissionDetail({
+  route,
+}: ScreenProps<'Submission'>): ReactNode {
+  const id = route.params.id.toLowerCase();
+  return useIsFocused() && <OpenRecord key={id} id={id} />;
 }

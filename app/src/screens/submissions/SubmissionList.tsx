@@ -1,6 +1,41 @@
-import type {ReactNode} from 'react';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useCallback, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {TabScreen} from '../../components/TabScreen';
+import {EmptyList} from './list/EmptyList';
+import {ListToolbar} from './list/ListToolbar';
+import {RecordList} from './list/RecordList';
+import {useListChoices} from './list/useListChoices';
 
-export function SubmissionList(_props: {openId?: string}): ReactNode {
-  return <TabScreen title="SubmissionList">{null}</TabScreen>;
+/** `openId` is the record that a desk shows beside it. */
+export function SubmissionList({openId}: {openId?: string}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const choices = useListChoices();
+  const filters = {...choices.scope, ...choices.filters};
+
+  const open = useCallback(
+    (id: string) => {
+      // Navigating would replace the open record, and Back would skip it.
+      if (openId && openId !== id)
+        navigation.dispatch(StackActions.push('Submission', {id}));
+      else navigation.navigate('Submission', {id});
+    },
+    [navigation, openId],
+  );
+
+  return (
+    <TabScreen
+      title={t('tabs.Submissions')}
+      toolbar={<ListToolbar choices={choices} />}
+      scrolls={false}>
+      <RecordList
+        key={JSON.stringify(filters)}
+        filters={filters}
+        openId={openId}
+        empty={<EmptyList choices={choices} />}
+        onOpen={open}
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,112 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {FILLS} from '../../../components/fills';
+import {useStanding} from '../../../components/Standing';
+import {Text} from '../../../components/Text';
+import {dotted} from '../../../lib/lists';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+import {useIsDesk} from '../../../themes/useIsDesk';
+import {HopPreview} from './HopPreview';
+import {NoteDialog, type AskedAction} from './NoteDialog';
+import {useAction} from './useAction';
+import {useRights} from './useRights';
+
+const MAIN_PLACE = 'grow basis-[156px] web:basis-[9.75rem]';
+const ROOM_FOR_ICONS_PX = 390;
+
+/** The main action, or in its place where the record stands, so the buttons beside it never move. */
+function MainPlace({record}: {record: ShownRecord}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const {may} = useRights();
+  const {label, waited, fill} = useStanding(record);
+  const action = record.status === 'escalated' ? 'take' : 'acknowledge';
+  const save = useAction([record], action);
+
+  if (may(record, action)) {
+    return (
+      <Button
+        icon={Check}
+        shape="snug"
+        className={MAIN_PLACE}
+        label={t(`action.${action}`)}
+        busy={save.busy}
+        onPress={() => save.submit({})}
+      />
+    );
+  }
+  // In the buttons' own tint it would pass for one of them.
+  const {background, tone} = FILLS[fill === 'tint' ? 'page' : fill];
+  return (
+    <View
+      role="status"
+      className={`min-h-14 max-w-full justify-center rounded-2xl px-3 py-1 ${MAIN_PLACE} ${background}`}>
+      <Text
+        variant="detailLabel"
+        tone={tone}
+        numberOfLines={2}
+        className="text-center">
+        {dotted(label, waited)}
+      </Text>
+    </View>
+  );
+}
+
+/** Only what I may do now. */
+export function ActionBar({record}: {record: ShownRecord}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const {verdict, may} = useRights();
+  const isDesk = useIsDesk();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS_PX;
+  // The record as it was when the dialog opened: if someone else moves it meanwhile, mine must not move it again.
+  const [asking, setAsking] = useState<{
+    action: AskedAction;
+    seen: ShownRecord;
+  }>();
+  const stopAsking = (): void => setAsking(undefined);
+  const atTop = verdict(record, 'escalate') === 'at_top';
+
+  const asks = (action: AskedAction) =>
+    ({
+      fill: 'tint',
+      shape: isDesk ? 'main' : 'snug',
+      label: t(`action.${action}`),
+      onPress: () => setAsking({action, seen: record}),
+    }) as const;
+
+  return (
+    <View
+      className={`flex-1 gap-1.5 ${isDesk ? 'flex-col' : 'flex-col-reverse'}`}>
+      <View className="flex-row flex-wrap gap-2">
+        <MainPlace record={record} />
+        {(atTop || may(record, 'escalate')) && (
+          <Button
+            icon={roomy ? ArrowUp : undefined}
+            disabled={atTop}
+            {...asks('escalate')}
+          />
+        )}
+        {may(record, 'close') && <Button {...asks('close')} />}
+        {may(record, 'withdraw') && <Button {...asks('withdraw')} />}
+      </View>
+      {atTop && (
+        <Text variant="detail" tone="soft" className="px-1 text-right">
+          {t('hop.atTop', {unit: record.unitName})}
+        </Text>
+      )}
+      {asking && (
+        <NoteDialog
+          action={asking.action}
+          subject={record.id}
+          records={[asking.seen]}
+          onDone={stopAsking}
+          onCancel={stopAsking}>
+          {asking.action === 'escalate' && <HopPreview record={asking.seen} />}
+        </NoteDialog>
+      )}
+    </View>
+  );
+}

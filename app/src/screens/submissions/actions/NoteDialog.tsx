@@ -1,0 +1,57 @@
+import {LIMITS} from '@crewline/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {TextField} from '../../../components/TextField';
+import {useKeptText} from '../../../hooks/useKeptText';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+import {useAction} from './useAction';
+
+export type AskedAction = 'escalate' | 'close' | 'withdraw';
+
+interface NoteDialogProps {
+  action: AskedAction;
+  /** Names the note, which waits under it until the action is taken. */
+  subject: string;
+  records: readonly ShownRecord[];
+  onDone(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+/** Confirms an action that cannot be undone, and takes its note. */
+export function NoteDialog({
+  action,
+  subject,
+  records,
+  onDone,
+  onCancel,
+  children,
+}: NoteDialogProps): ReactNode {
+  const {t} = useTranslation('submissions');
+  const [note, setNote] = useKeptText(`${action}/${subject}`);
+  const save = useAction(records, action, () => {
+    setNote('');
+    onDone();
+  });
+  return (
+    <ConfirmDialog
+      title={t(`ask.${action}.title`, {count: records.length})}
+      confirmLabel={t(`action.${action}`)}
+      destructive={action === 'withdraw'}
+      busy={save.busy}
+      error={save.errorBeyond('note')}
+      onConfirm={() => save.submit({note})}
+      onCancel={onCancel}>
+      {children}
+      <TextField
+        multiline
+        label={t(`ask.${action}.note`)}
+        hint={t(`ask.${action}.hint`)}
+        value={note}
+        error={save.problemAt('note') && t('tooLong', {limit: LIMITS.comment})}
+        onChangeText={setNote}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,36 @@
+import {newEventSchema, type Action} from '@crewline/domain';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {showToast} from '../../../components/Toasts';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useSave, type Save} from '../../../hooks/useSave';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+
+const noteSchema = z.object({note: newEventSchema.shape.note});
+
+/** Puts an action in the outbox, for each record as the person saw it. */
+export function useAction(
+  records: readonly ShownRecord[],
+  action: Action,
+  onSaved?: () => void,
+): Save<z.input<typeof noteSchema>> {
+  const {t} = useTranslation('submissions');
+  const {outbox, live} = useWorkspace();
+  const words = useErrorWords();
+  return useSave({
+    schema: noteSchema,
+    onSaved,
+    async send({note}) {
+      try {
+        await Promise.all(
+          records.map(record => outbox.act(record, action, note ?? undefined)),
+        );
+      } catch (error) {
+        showToast(words.error(error), 'error');
+        throw error;
+      }
+      if (live.get() === 'offline') showToast(t('toast.saved'));
+    },
+  });
+}

@@ -1,0 +1,58 @@
+import {isBlank, LIMITS, newCommentSchema} from '@crewline/domain';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconButton} from '../../../components/Button';
+import {FieldError} from '../../../components/Labelled';
+import {TextBox} from '../../../components/TextField';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useKeptText} from '../../../hooks/useKeptText';
+import {useSave} from '../../../hooks/useSave';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+import {useRights} from '../actions/useRights';
+
+const textSchema = newCommentSchema.pick({text: true});
+
+/** If the record stops taking comments while one is being typed, the words stay in view. */
+export function CommentBox({record}: {record: ShownRecord}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const {outbox} = useWorkspace();
+  const allowed = useRights().mayComment(record);
+  const [text, setText] = useKeptText(`comment/${record.id}`);
+  const save = useSave({
+    schema: textSchema,
+    send: comment => outbox.comment(record, comment.text),
+    onSaved: () => setText(''),
+  });
+  if (!allowed && text === '') return null;
+
+  const failure = save.problemAt('text')
+    ? t('tooLong', {limit: LIMITS.comment})
+    : save.errorBeyond();
+  const error = allowed ? failure : t('comment.noLonger');
+  return (
+    <View className="gap-1.5 pt-1">
+      <TextBox
+        multiline
+        compact={text === ''}
+        label={t('comment.add')}
+        placeholder={t('comment.add')}
+        invalid={error !== undefined}
+        value={text}
+        onChangeText={setText}
+        trailing={
+          <IconButton
+            icon={SendHorizontal}
+            fill="none"
+            className="self-start"
+            label={t('comment.send')}
+            disabled={!allowed || isBlank(text) || save.busy}
+            onPress={() => save.submit({text})}
+          />
+        }
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type {SubmissionDetail} from '@crewline/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {isUnreachable} from '../../../api/http/apiError';
+import {useMarkAlertsRead} from '../../../hooks/alerts';
+import {useSelf} from '../../../hooks/organisation';
+
+/** Marks my alerts on the open record as read: those that come while it is open too, and on one that I am denied. */
+export function useReadAlerts(
+  id: string,
+  {data, error, isPending}: UseQueryResult<SubmissionDetail>,
+): void {
+  const markRead = useMarkAlertsRead();
+  const self = useSelf();
+  const answered = !isPending && !isUnreachable(error);
+  const myLatest = data?.deliveries.findLast(
+    ({memberId}) => memberId === self.id,
+  )?.occasion;
+
+  useEffect(() => {
+    if (answered) markRead(id);
+  }, [id, answered, myLatest, markRead]);
+}

@@ -1,0 +1,106 @@
+import type {Organisation, SubmissionDetail} from '@crewline/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Heading, Text} from '../../../components/Text';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useOrgChart} from '../../../hooks/organisation';
+import {dotted} from '../../../lib/lists';
+import {unitTrail} from '../../../lib/units';
+import {zonedTime} from '../../../lib/zonedTime';
+import {Answers} from '../answers/Answers';
+import type {Medium} from '../answers/answerViews';
+import {Fact} from '../answers/Fact';
+import {History} from '../history/History';
+import {PrintedDeliveries} from './PrintedDeliveries';
+
+function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View className="gap-3">
+      <Heading className="border-b border-line pb-1 web:break-after-avoid">
+        {title}
+      </Heading>
+      {children}
+    </View>
+  );
+}
+
+interface PrintedRecordProps extends Pick<Medium, 'show'> {
+  record: SubmissionDetail;
+  organisation: Organisation;
+}
+
+/** Paper is read years later and elsewhere, so every time is absolute and in the organisation's zone. */
+export function PrintedRecord({
+  record,
+  organisation: {name, timeZone},
+  show,
+}: PrintedRecordProps): ReactNode {
+  const {t, i18n} = useTranslation(['submissions', 'common']);
+  const {membership, now} = useWorkspace();
+  const chart = useOrgChart();
+  const when = (instant: string | number): string =>
+    zonedTime(instant, timeZone)
+      .locale(i18n.language)
+      .format('D MMM YYYY, HH:mm');
+  const facts = [
+    ['author', record.authorName],
+    [
+      'unit',
+      chart ? unitTrail(chart, record.originUnitId) : record.originUnitName,
+    ],
+    ['heldBy', record.unitName],
+    ['received', when(record.submittedAt)],
+    ['status', t(`common:status.${record.status}`)],
+    ['priority', t(`common:priority.${record.priority}`)],
+  ] as const;
+
+  return (
+    <View className="gap-6">
+      <View className="gap-1">
+        <Text tone="soft">{name}</Text>
+        <Heading level={1} variant="title">
+          {record.templateName}
+        </Heading>
+        <Text variant="caption" tone="soft">
+          {dotted(
+            t('filing.record', {id: record.id}),
+            t('filing.version', {version: record.templateVersion}),
+          )}
+        </Text>
+        <Text variant="caption" tone="soft">
+          {dotted(
+            t('filing.printed', {name: membership.name, time: when(now())}),
+            t('filing.zone', {zone: timeZone}),
+          )}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-y-3 rounded-xl border border-line p-4">
+        {facts.map(([fact, value]) => (
+          <Fact key={fact} label={t(`facts.${fact}`)} className="w-1/3 pr-2">
+            <Text>{value}</Text>
+          </Fact>
+        ))}
+      </View>
+      <Section title={t('filing.answers')}>
+        <Answers
+          fields={record.fields}
+          answers={record.answers}
+          medium={{isPaper: true, when, show}}
+        />
+      </Section>
+      <Section title={t('history.title')}>
+        <History record={{...record, nextAlert: null}} when={when} />
+      </Section>
+      <Section title={t('filing.deliveries')}>
+        <PrintedDeliveries deliveries={record.deliveries} when={when} />
+      </Section>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import type {Action, StatusEvent} from '@crewline/domain';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {dotted} from '../../../lib/lists';
+import {alertLine, nextAlertLine} from './alertLines';
+import type {HistoryEntry} from './entries';
+import type {Line, Wording} from './wording';
+
+const EVENT_LOOKS: Record<Action, Pick<Line, 'icon' | 'tone'>> = {
+  acknowledge: {icon: Check, tone: 'action'},
+  take: {icon: Check, tone: 'action'},
+  escalate: {icon: ArrowUp, tone: 'on-high'},
+  close: {icon: CircleCheck, tone: 'on-done'},
+  withdraw: {icon: Undo, tone: 'soft'},
+};
+
+function eventLine(event: StatusEvent, {t, chart, when}: Wording): Line {
+  // The arrival has entries of its own.
+  const action = event.action as Action;
+  const unitName = (id: string | null): string =>
+    (id && chart?.unit(id)?.name) ?? t('history.anotherUnit');
+  return {
+    ...EVENT_LOOKS[action],
+    title: t(`event.${action}`, {
+      name: event.byName,
+      from: unitName(event.fromUnitId),
+      to: unitName(event.toUnitId),
+    }),
+    quote: event.note,
+    detail: dotted(
+      when(event.at),
+      action === 'escalate' &&
+        t('history.priorityNow', {
+          priority: t(`common:priority.${event.priority}`),
+        }),
+    ),
+  };
+}
+
+export function lineOf(entry: HistoryEntry, wording: Wording): Line {
+  const {t, record, when} = wording;
+  const detail = when(entry.at);
+  const name = record.authorName;
+
+  switch (entry.kind) {
+    case 'written':
+      return {
+        icon: record.clockSuspect ? ClockAlert : Smartphone,
+        tone: record.clockSuspect ? 'on-high' : 'soft',
+        title: t('history.written', {name}),
+        detail: dotted(
+          detail,
+          record.clockSuspect && t('history.suspectClock'),
+        ),
+      };
+    case 'received':
+    case 'receivedAtOnce':
+      return {
+        icon: CloudCheck,
+        tone: 'on-done',
+        title: t(`history.${entry.kind}`, {name}),
+        detail,
+      };
+    case 'event':
+      return eventLine(entry.event, wording);
+    case 'alert':
+      return alertLine(entry.deliveries, wording);
+    case 'comment':
+      return {
+        icon: MessageSquare,
+        tone: 'soft',
+        title: t('history.commented', {name: entry.comment.authorName}),
+        quote: entry.comment.text,
+        detail,
+      };
+    case 'overdue':
+      return {
+        icon: ClockAlert,
+        tone: 'error',
+        title: t('standing.overdue'),
+        detail: t('history.overdue'),
+      };
+    case 'unsent': {
+      const {item} = entry;
+      return {
+        icon: CloudOff,
+        tone: 'on-medium',
+        title: t(`mine.${item.kind === 'action' ? item.action : 'comment'}`),
+        quote: item.kind === 'action' ? item.note : item.text,
+        detail: dotted(detail, t('standing.unsent')),
+      };
+    }
+    case 'next':
+      return nextAlertLine(entry.next, wording);
+  }
+}

@@ -1,0 +1,88 @@
+import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, IconButton} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
+import {Text} from '../../../components/Text';
+import {NoteDialog} from '../actions/NoteDialog';
+import {useAction} from '../actions/useAction';
+import type {Selection} from './useSelection';
+
+/** Acknowledges or closes several routine records together. */
+export function BulkBar({selection}: {selection: Selection}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const [closing, setClosing] = useState(false);
+  const toAcknowledge = selection.targets('acknowledge');
+  const toClose = selection.targets('close');
+  function finish(): void {
+    setClosing(false);
+    selection.choose(null);
+  }
+  const acknowledge = useAction(toAcknowledge, 'acknowledge', finish);
+
+  if (!selection.active) {
+    return (
+      selection.eligible.length > 1 && (
+        <Chip
+          on="gradient"
+          icon={ListChecks}
+          label={t('bulk.start')}
+          className="self-end border border-line shadow-lg"
+          onPress={() => selection.choose([])}
+        />
+      )
+    );
+  }
+  return (
+    <View className="gap-2 rounded-3xl border border-line bg-card p-2.5 shadow-lg">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
+        <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
+        <View className="min-w-[35%] flex-1">
+          <Text variant="label" aria-live="polite">
+            {t('bulk.chosen', {count: toClose.length})}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {t('bulk.hint')}
+          </Text>
+        </View>
+        <Button
+          fill="none"
+          shape="small"
+          label={t('bulk.all')}
+          onPress={() => selection.choose(selection.eligible.map(({id}) => id))}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          icon={Check}
+          shape="small"
+          className="grow"
+          label={t('bulk.acknowledge', {total: toAcknowledge.length})}
+          disabled={toAcknowledge.length === 0}
+          busy={acknowledge.busy}
+          onPress={() => acknowledge.submit({})}
+        />
+        <Button
+          fill="tint"
+          shape="small"
+          className="grow"
+          label={t('bulk.close', {total: toClose.length})}
+          disabled={toClose.length === 0}
+          onPress={() => setClosing(true)}
+        />
+      </View>
+      {closing && (
+        <NoteDialog
+          action="close"
+          subject="several"
+          records={toClose}
+          onDone={finish}
+          onCancel={() => setClosing(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import {coveredUnits, PRIORITIES, STATUSES} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {ChipGroup} from '../../../components/Chip';
+import {Dialog} from '../../../components/Dialog';
+import {SelectField} from '../../../components/SelectField';
+import {DateField} from '../../../components/wheel/DateField';
+import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {useFormNames} from '../../../hooks/shownRecords';
+import {unitChoices} from '../../../lib/units';
+import {useIsDesk} from '../../../themes/useIsDesk';
+import {ExportButton} from '../filing/ExportButton';
+import type {Filters, ListChoices} from './useListChoices';
+
+const HALF = 'min-w-[45%] grow basis-[9rem]';
+
+export function FilterDialog({
+  choices,
+  onDismiss,
+}: {
+  choices: ListChoices;
+  onDismiss(): void;
+}): ReactNode {
+  const {t} = useTranslation(['submissions', 'common']);
+  const isDesk = useIsDesk();
+  const chart = useOrgChart();
+  const self = useSelf();
+  const forms = [...useFormNames()]
+    .map(([value, label]) => ({value, label}))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  const units = chart ? unitChoices(chart, coveredUnits(chart, self)) : [];
+
+  const [filters, setFilters] = useState(choices.filters);
+  const change = (part: Filters): void => setFilters({...filters, ...part});
+  const {status, priority, from, to} = filters;
+  const backwards = Boolean(from && to && from > to);
+
+  function apply(chosen: Filters): void {
+    choices.setFilters(chosen);
+    onDismiss();
+  }
+
+  return (
+    <Dialog
+      title={t('filter.title')}
+      onDismiss={onDismiss}
+      footer={
+        <>
+          <Button
+            fill="tint"
+            className="grow"
+            label={t('filter.clear')}
+            onPress={() => apply({})}
+          />
+          <Button
+            className="grow"
+            label={t('filter.apply')}
+            disabled={backwards}
+            onPress={() => apply(filters)}
+          />
+        </>
+      }>
+      <ChipGroup
+        label={t('facts.status')}
+        values={STATUSES}
+        labelOf={value => t(`common:status.${value}`)}
+        chosen={status}
+        onPress={value =>
+          change({status: value === status ? undefined : value})
+        }
+      />
+      <ChipGroup
+        label={t('facts.priority')}
+        values={PRIORITIES}
+        labelOf={value => t(`common:priority.${value}`)}
+        chosen={priority}
+        onPress={value =>
+          change({priority: value === priority ? undefined : value})
+        }
+      />
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+        <SelectField
+          label={t('facts.form')}
+          className={HALF}
+          choices={[{value: undefined, label: t('filter.anyForm')}, ...forms]}
+          chosen={filters.templateId}
+          onPress={templateId => change({templateId})}
+        />
+        <SelectField
+          label={t('facts.unit')}
+          className={HALF}
+          choices={[{value: undefined, label: t('filter.anyUnit')}, ...units]}
+          chosen={filters.unitId}
+          onPress={unitId => change({unitId})}
+        />
+        <DateField
+          label={t('filter.from')}
+          className={HALF}
+          placeholder={t('filter.anyDay')}
+          value={from}
+          onChange={day => change({from: day})}
+        />
+        <DateField
+          label={t('filter.to')}
+          className={HALF}
+          placeholder={t('filter.anyDay')}
+          value={to}
+          error={backwards ? t('filter.backwards') : undefined}
+          onChange={day => change({to: day})}
+        />
+      </View>
+      {!isDesk && !backwards && (
+        <ExportButton filters={{...choices.scope, ...filters}} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,110 @@
+import {isSerious, type SubmissionFilters} from '@crewline/domain';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../../components/Button';
+import {COLUMN} from '../../../components/column';
+import {TAB_CONTENT} from '../../../components/TabScreen';
+import {useSelf} from '../../../hooks/organisation';
+import {useShownRecords} from '../../../hooks/shownRecords';
+import {useIsDesk} from '../../../themes/useIsDesk';
+import {BulkBar} from './BulkBar';
+import {DayHeading} from './DayHeading';
+import {ListEnd} from './ListEnd';
+import {RecordRow} from './RecordRow';
+import {useSelection} from './useSelection';
+import {useSteadyRows} from './useSteadyRows';
+
+const AT_TOP_PX = 8;
+const ABOVE_TAB_BAR_PX = 88;
+
+interface RecordListProps {
+  filters: SubmissionFilters;
+  openId: string | undefined;
+  empty: ReactElement;
+  onOpen(id: string): void;
+}
+
+/** Mount it under a new key for each set of filters. */
+export function RecordList({
+  filters,
+  openId,
+  empty,
+  onOpen,
+}: RecordListProps): ReactNode {
+  const {t} = useTranslation('submissions');
+  const self = useSelf();
+  const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
+  const scroller = useRef<FlatList>(null);
+  const [scrolled, setScrolled] = useState(false);
+  const [barHeight, setBarHeight] = useState(0);
+
+  const list = useShownRecords(filters);
+  const selection = useSelection(list.rows);
+  const {rows, withheld, justShifted, noteAim, catchUp} = useSteadyRows(
+    list,
+    scrolled || selection.active,
+  );
+
+  return (
+    <View className="flex-1" onPointerMove={noteAim} onTouchStart={noteAim}>
+      <FlatList
+        ref={scroller}
+        tabIndex={0}
+        contentContainerClassName={TAB_CONTENT}
+        data={rows}
+        windowSize={7}
+        renderItem={({item, index}) => (
+          <>
+            {filters.view !== 'needsAction' && (
+              <DayHeading row={item} above={rows[index - 1]} />
+            )}
+            <RecordRow
+              row={item}
+              isMine={item.authorId === self.id}
+              isOpen={item.id === openId}
+              choice={selection.choiceOf(item.id)}
+              onPress={selection.active ? selection.toggle : onOpen}
+            />
+          </>
+        )}
+        ListEmptyComponent={list.isKnown ? empty : null}
+        ListFooterComponent={<ListEnd list={list} />}
+        ListFooterComponentStyle={{paddingBottom: barHeight}}
+        onEndReached={list.loadMore}
+        scrollEventThrottle={50}
+        onScroll={({nativeEvent}) =>
+          setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX)
+        }
+      />
+      {justShifted && <View collapsable={false} className="absolute inset-0" />}
+      {withheld.length > 0 && (
+        <Button
+          shape="pill"
+          icon={ArrowUp}
+          fill={
+            withheld.some(row => isSerious(row.priority))
+              ? 'critical'
+              : 'action'
+          }
+          label={t('list.arrivals', {count: withheld.length})}
+          className="absolute top-1 self-center shadow-lg"
+          onPress={() => {
+            catchUp();
+            scroller.current?.scrollToOffset({offset: 0, animated: false});
+          }}
+        />
+      )}
+      <View
+        pointerEvents="box-none"
+        className={`absolute ${COLUMN}`}
+        style={{bottom: insets.bottom + (isDesk ? 16 : ABOVE_TAB_BAR_PX)}}
+        onLayout={({nativeEvent}) => setBarHeight(nativeEvent.layout.height)}>
+        <BulkBar selection={selection} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import {memo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge, PriorityBadge} from '../../../components/Badge';
+import {Icon} from '../../../components/Icon';
+import {StandingBadge} from '../../../components/Standing';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {dotted} from '../../../lib/lists';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {Steady} from './steadyRows';
+
+interface RecordRowProps {
+  row: Steady<ShownRecord>;
+  isMine: boolean;
+  isOpen: boolean;
+  /** Set while several are being chosen. */
+  choice?: 'chosen' | 'unchosen' | 'barred';
+  onPress(id: string): void;
+}
+
+/** After a live change it keeps its one line or two, so that the rows under it stay put. */
+function LastLine({
+  row,
+  isMine,
+}: Pick<RecordRowProps, 'row' | 'isMine'>): ReactNode {
+  const {t} = useTranslation('submissions');
+  const [firstSeen] = useState(row.updatedAt);
+  const [wrapped, setWrapped] = useState(false);
+  const changed = row.left || row.updatedAt !== firstSeen;
+
+  return (
+    <View
+      className={`flex-row items-center justify-end gap-x-2 gap-y-1 ${changed && !wrapped ? '' : 'flex-wrap'}`}>
+      <Text
+        variant="detail"
+        tone="soft"
+        numberOfLines={changed && !wrapped ? 1 : 2}
+        className={changed && wrapped ? 'w-full' : 'shrink grow'}>
+        {dotted(row.originUnitName, !isMine && row.authorName)}
+      </Text>
+      <View
+        className="max-w-full"
+        onLayout={({nativeEvent}) => setWrapped(nativeEvent.layout.y > 0)}>
+        {row.left ? (
+          <Badge label={t('list.left')} fill="low" />
+        ) : (
+          <StandingBadge record={row} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export const RecordRow = memo(function RecordRow({
+  row,
+  isMine,
+  isOpen,
+  choice,
+  onPress,
+}: RecordRowProps): ReactNode {
+  const chosen = choice === 'chosen';
+  const marked = choice ? chosen : isOpen;
+  const tone = row.left ? 'soft' : 'text';
+  return (
+    <Touchable
+      role={choice ? 'checkbox' : 'button'}
+      aria-checked={choice && chosen}
+      aria-current={isOpen}
+      disabled={choice === 'barred'}
+      className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3.5 py-3 ${marked ? 'border-action' : 'border-card'}`}
+      onPress={() => onPress(row.id)}>
+      {choice !== undefined && (
+        <Icon
+          as={chosen ? SquareCheck : Square}
+          tone={chosen ? 'action' : 'soft'}
+          size={26}
+        />
+      )}
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-start justify-end gap-x-2">
+          <Text
+            variant="heading"
+            tone={tone}
+            numberOfLines={2}
+            className="min-w-[58%] flex-1">
+            {row.templateName}
+          </Text>
+          <PriorityBadge priority={row.priority} />
+        </View>
+        {row.excerpt !== null && (
+          <Text tone={tone} numberOfLines={2}>
+            {row.excerpt}
+          </Text>
+        )}
+        <LastLine row={row} isMine={isMine} />
+      </View>
+    </Touchable>
+  );
+});

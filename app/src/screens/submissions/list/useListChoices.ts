@@ -1,0 +1,43 @@
+import {
+  holdsAnyRole,
+  READING_ROLES,
+  RESPONDING_ROLES,
+  type SubmissionFilters,
+} from '@crewline/domain';
+import {useState} from 'react';
+import {useSelf} from '../../../hooks/organisation';
+
+export type ListView = NonNullable<SubmissionFilters['view']>;
+export type Filters = Omit<SubmissionFilters, 'view' | 'authorId'>;
+
+export interface ListChoices {
+  /** Undefined for a worker, who has one list. */
+  view: ListView | undefined;
+  /** What the view asks of the server, before any filter. */
+  scope: SubmissionFilters;
+  filters: Filters;
+  isFiltered: boolean;
+  setView(view: ListView): void;
+  setFilters(filters: Filters): void;
+}
+
+export function useListChoices(): ListChoices {
+  const self = useSelf();
+  const [chosenView, setView] = useState<ListView>();
+  const [filters, setFilters] = useState<Filters>({});
+  const usualView = holdsAnyRole(self, RESPONDING_ROLES)
+    ? 'needsAction'
+    : 'all';
+  const view = holdsAnyRole(self, READING_ROLES)
+    ? (chosenView ?? usualView)
+    : undefined;
+
+  return {
+    view,
+    scope: view ? {view} : {authorId: self.id},
+    filters,
+    isFiltered: Object.values(filters).some(Boolean),
+    setView,
+    setFilters,
+  };
+}

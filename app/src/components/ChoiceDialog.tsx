@@ -14,7 +14,7 @@ import {SearchBox} from './SearchBox';
 import {Text} from './Text';
 
 const SEARCH_FROM = 9;
-const MARKS = {
+export const MARKS = {
   radio: [Circle, CircleCheck],
   checkbox: [Square, SquareCheck],
 } as const;

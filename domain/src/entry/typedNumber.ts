@@ -76,3 +76,8 @@ export function writeNumber(value: number, language: Language): string {
     .replace('.', DECIMAL_MARKS[language].mark);
   return 'readings' in readTypedNumber(text, language) ? `${text}0` : text;
 }
+
+export function switchSign(typed: string): string {
+  const text = inPlainCharacters(typed);
+  return text.startsWith('-') ? text.slice(1) : text.replace(/^\+?/, '-');
+}

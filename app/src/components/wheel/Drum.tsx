@@ -1,5 +1,10 @@
 import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import {Text} from '../Text';
 import {nearestRow, rowsFrom, type Column} from './columns';
 
@@ -78,8 +83,13 @@ export function TurningDrum({
     scroller.current?.scrollTo({y, animated: false});
   }, [y]);
 
-  function follow(offset: number): void {
-    const row = nearestRow(column, first + Math.round(offset / ROW_HEIGHT));
+  function follow({contentOffset, layoutMeasurement}: NativeScrollEvent): void {
+    // In a browser a last event can come after the drum is hidden or gone, and it reads as the first row.
+    if (layoutMeasurement.height === 0) return;
+    const row = nearestRow(
+      column,
+      first + Math.round(contentOffset.y / ROW_HEIGHT),
+    );
     const rowY = (row - first) * ROW_HEIGHT;
     if (scrolledTo.current === rowY) return;
     scrolledTo.current = rowY;
@@ -100,7 +110,7 @@ export function TurningDrum({
       onContentSizeChange={() =>
         scroller.current?.scrollTo({y, animated: false})
       }
-      onScroll={({nativeEvent}) => follow(nativeEvent.contentOffset.y)}>
+      onScroll={({nativeEvent}) => follow(nativeEvent)}>
       <View style={{paddingVertical: reach * ROW_HEIGHT}}>
         {rowsFrom(first, last).map(row => (
           <Row

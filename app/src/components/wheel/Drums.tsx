@@ -1,6 +1,7 @@
 import {dayNumberOf, type WallTime, type WheelMode} from '@crewline/domain';
-import {useRef, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {sameJson} from '../../api/json';
 import {columnsOf, lastDayFor, withinMonth, type Column} from './columns';
 import {ROW_HEIGHT} from './Drum';
 import {useWheelWords} from './useWheelWords';
@@ -32,16 +33,16 @@ export function Drums({
     heldLastDay,
   );
   if (lastDay !== heldLastDay) holdLastDay(lastDay);
-  // Rolling from 31 January to March passes February, which must not cost the day.
-  const day = useRef({wanted: wall.day, given: wall.day});
+
+  // Two drums can turn between renders. And rolling from 31 January to March passes February, which must not cost the day.
+  const wanted = useRef(wall);
+  useLayoutEffect(() => {
+    if (!sameJson(withinMonth(wanted.current), wall)) wanted.current = wall;
+  });
 
   function turn(column: Column, row: number): void {
-    const turned = column.turnTo(row);
-    const untouched = column.part !== 'day' && wall.day === day.current.given;
-    const wanted = untouched ? day.current.wanted : turned.day;
-    const next = withinMonth({...turned, day: wanted});
-    day.current = {wanted, given: next.day};
-    onChange(next);
+    wanted.current = column.turnTo(wanted.current, row);
+    onChange(withinMonth(wanted.current));
   }
 
   return (

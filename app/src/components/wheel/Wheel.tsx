@@ -76,7 +76,7 @@ export function Wheel({
     );
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       {jumping ? (
         <MonthJump
           wall={wall}
@@ -86,7 +86,7 @@ export function Wheel({
       ) : (
         drums
       )}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-4">
         {mode !== 'time' && (
           <Button
             label={month}

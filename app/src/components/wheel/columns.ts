@@ -19,7 +19,7 @@ export interface Column {
   wide?: boolean;
   labelOf(row: number): string;
   /** Where the wheel stands with this row chosen. */
-  turnTo(row: number): WallTime;
+  turnTo(from: WallTime, row: number): WallTime;
 }
 
 export interface ColumnWords {
@@ -55,7 +55,7 @@ export function columnsOf(
     last,
     labelOf,
     chosen: wall[part],
-    turnTo: row => ({...wall, [part]: row}),
+    turnTo: (from, row) => ({...from, [part]: row}),
   });
   if (mode === 'date') {
     return [
@@ -78,7 +78,7 @@ export function columnsOf(
     chosen: dayNumberOf(wall),
     wide: true,
     labelOf: row => words.day(onDayNumber(wall, row)),
-    turnTo: row => onDayNumber(wall, row),
+    turnTo: onDayNumber,
   };
   return [days, ...clock];
 }

@@ -1,6 +1,56 @@
-import type {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import {useCallback, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import type {RouteParams, ScreenProps} from '../../navigation/routes';
+import {OpenDraft} from './components/OpenDraft';
+import {useOpening} from './hooks/useOpening';
 
-export function FillForm(): ReactNode {
-  return <InnerScreen title="FillForm">{null}</InnerScreen>;
+type OpeningProps = RouteParams['FillForm'] & {onDraft(id: string): void};
+
+function Opening({templateId, draftId, onDraft}: OpeningProps): ReactNode {
+  const {t} = useTranslation(['forms', 'common']);
+  const navigation = useNavigation<ScreenProps<'FillForm'>['navigation']>();
+  const {open, awaited} = useOpening(templateId, draftId);
+
+  if (open) return <OpenDraft open={open} onDraft={onDraft} />;
+  return (
+    <InnerScreen title={t('common:tabs.NewForm')}>
+      {awaited ? (
+        <NotLoaded queries={awaited} />
+      ) : (
+        <EmptyState
+          icon={FileX}
+          title={t('unavailable.title')}
+          hint={t('unavailable.hint')}
+          action={{
+            label: t('unavailable.action'),
+            onPress: () => navigation.popTo('Tabs', {screen: 'NewForm'}),
+          }}
+        />
+      )}
+    </InnerScreen>
+  );
+}
+
+/** A draft's id goes into the address, so that a reload returns to it. That must not reopen the form, and a link to another must. */
+export function FillForm({
+  route: {params},
+  navigation,
+}: ScreenProps<'FillForm'>): ReactNode {
+  const keysByDraft = useRef(new Map<string | undefined, string>());
+  const key =
+    keysByDraft.current.get(params.draftId) ??
+    `${params.templateId}/${params.draftId}`;
+  const onDraft = useCallback(
+    (draftId: string) => {
+      keysByDraft.current.set(draftId, key);
+      navigation.setParams({draftId});
+    },
+    [key, navigation],
+  );
+  return <Opening key={key} {...params} onDraft={onDraft} />;
 }

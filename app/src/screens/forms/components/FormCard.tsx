@@ -1,0 +1,62 @@
+import type {Template} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Icon, IconDisc} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useWatchedPart} from '../../../hooks/useWatched';
+
+export function FormCard({
+  form,
+  onOpen,
+}: {
+  form: Template;
+  onOpen(): void;
+}): ReactNode {
+  const {t} = useTranslation('forms');
+  const navigation = useNavigation();
+  const lastDraftId = useWatchedPart(
+    useWorkspace().drafts,
+    ({drafts}) => drafts.find(draft => draft.form.id === form.id)?.id,
+  );
+
+  function open(draftId?: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('FillForm', {templateId: form.id, draftId});
+    onOpen();
+  }
+
+  return (
+    <View className="rounded-2xl bg-card">
+      <Touchable
+        className="flex-row items-center gap-3 rounded-2xl p-4"
+        onPress={() => open()}>
+        <IconDisc as={FilePlus} />
+        <View className="flex-1">
+          <Text variant="heading">{form.name}</Text>
+          <Text variant="detail" tone="soft" numberOfLines={2}>
+            {form.description || t('questions', {count: form.fields.length})}
+          </Text>
+        </View>
+        <Icon as={ChevronRight} />
+      </Touchable>
+      {lastDraftId !== undefined && (
+        <Button
+          label={t('continueDraft')}
+          icon={Pencil}
+          fill="tint"
+          shape="small"
+          className="mx-4 mb-4"
+          onPress={() => open(lastDraftId)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type {Problems} from '@crewline/domain';
+import {memo, useCallback, useRef, useState, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {createStore} from '../../../api/store';
+import {INNER_CONTENT} from '../../../components/InnerScreen';
+import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import {DiscardDraft} from './DiscardDraft';
+import {FormIntro} from './FormIntro';
+import {PageOffset} from './PageOffset';
+import {Questions} from './Questions';
+import {Readers} from './Readers';
+
+interface FormPageProps {
+  editor: DraftEditor;
+  problems: Problems;
+  refused: Problems | undefined;
+}
+
+export const FormPage = memo(function FormPage(
+  props: FormPageProps,
+): ReactNode {
+  const {editor} = props;
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const [offset] = useState(() => createStore(0));
+
+  const reveal = useCallback((card: View) => {
+    if (!page.current) return;
+    card.focus();
+    card.measureLayout(page.current, (_x, y) =>
+      scroller.current?.scrollTo({y, animated: false}),
+    );
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      className="flex-1"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) => offset.set(nativeEvent.contentOffset.y)}>
+      <View ref={page} collapsable={false} className={INNER_CONTENT}>
+        <FormIntro editor={editor} />
+        <PageOffset value={offset}>
+          <Questions {...props} reveal={reveal} />
+        </PageOffset>
+        <Readers editor={editor} />
+        <DiscardDraft editor={editor} />
+      </View>
+    </ScrollView>
+  );
+});

@@ -1,0 +1,74 @@
+import type {Field, Problem, Problems} from '@crewline/domain';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import type {View} from 'react-native';
+import {useWatchedPart} from '../../../hooks/useWatched';
+import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import {INPUTS} from '../inputs';
+
+/** A long form opens with this many questions, and the rest follow between taps and keystrokes. */
+const BATCH = 14;
+
+interface Shared {
+  editor: DraftEditor;
+  /** Why Submit was last refused. */
+  refused: Problems | undefined;
+  reveal(card: View): void;
+}
+
+/** Watches its own input, so a keystroke renders one question. */
+const Answerable = memo(function Answerable({
+  editor,
+  field,
+  problem,
+  refused,
+  reveal,
+}: Shared & {field: Field; problem: Problem | undefined}) {
+  const input = useWatchedPart(editor, ({draft}) => draft.inputs[field.key]);
+  const card = useRef<View>(null);
+  useEffect(() => {
+    if (refused && card.current) reveal(card.current);
+  }, [refused, reveal]);
+
+  const Input = INPUTS[field.type];
+  return (
+    <Input
+      question={{field, problem, card}}
+      editor={editor}
+      input={input}
+      refused={refused !== undefined}
+      onChange={next => editor.setInput(field.key, next)}
+    />
+  );
+});
+
+export function Questions({
+  problems,
+  refused,
+  ...shared
+}: Shared & {problems: Problems}): ReactNode {
+  const fields = useWatchedPart(shared.editor, ({draft}) => draft.form.fields);
+  const [drawn, setDrawn] = useState(BATCH);
+  useEffect(() => {
+    if (drawn < fields.length) startTransition(() => setDrawn(drawn + BATCH));
+  }, [drawn, fields.length]);
+
+  const firstRefused = refused && fields.find(({key}) => key in refused);
+  return fields
+    .slice(0, drawn)
+    .map(field => (
+      <Answerable
+        key={field.key}
+        field={field}
+        problem={problems[field.key]}
+        refused={field === firstRefused ? refused : undefined}
+        {...shared}
+      />
+    ));
+}

@@ -1,0 +1,92 @@
+import {
+  covers,
+  readersOf,
+  READING_ROLES,
+  type Contact,
+  type OrgChart,
+} from '@crewline/domain';
+import Eye from 'lucide-react-native/icons/eye';
+import {memo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../../components/Avatar';
+import {Dialog} from '../../../components/Dialog';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {useWatchedPart} from '../../../hooks/useWatched';
+import {dotted} from '../../../lib/lists';
+import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+
+interface ReaderProps {
+  chart: OrgChart;
+  reader: Contact;
+  unitId: string;
+}
+
+function Reader({
+  chart,
+  reader: {name, roles},
+  unitId,
+}: ReaderProps): ReactNode {
+  const {t} = useTranslation();
+  const [standing] = roles
+    .filter(held => covers(chart, {roles: [held]}, unitId, READING_ROLES))
+    .map(held =>
+      dotted(
+        t(`role.${held.role}`),
+        held.unitId ? chart.unit(held.unitId)?.name : t('wholeOrganisation'),
+      ),
+    );
+  return (
+    <ListRow title={name} detail={standing} leading={<Avatar name={name} />} />
+  );
+}
+
+/** Who will be able to read the report, nearest first. It needs no signal. */
+export const Readers = memo(function Readers({
+  editor,
+}: {
+  editor: DraftEditor;
+}): ReactNode {
+  const {t} = useTranslation('forms');
+  const chart = useOrgChart();
+  const authorId = useSelf().id;
+  const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
+  const [open, setOpen] = useState(false);
+  if (!chart?.unit(unitId)) return null;
+
+  const readers = [
+    ...readersOf(chart, {authorId, unitId, originUnitId: unitId}),
+  ].filter(({id}) => id !== authorId);
+
+  function summary(): string {
+    const [nearest, ...others] = readers;
+    if (!nearest) return t('readers.nobody');
+    return others.length === 0
+      ? t('readers.only', {name: nearest.name})
+      : t('readers.several', {name: nearest.name, count: others.length});
+  }
+
+  return (
+    <>
+      <Touchable
+        className="min-h-12 flex-row items-center gap-2 rounded-2xl px-4"
+        onPress={() => setOpen(true)}>
+        <Icon as={Eye} tone="soft" size={18} />
+        <Text variant="detail" tone="soft" className="flex-1">
+          {summary()}
+        </Text>
+      </Touchable>
+      {open && (
+        <Dialog title={t('readers.title')} onDismiss={() => setOpen(false)}>
+          <Text tone="soft">{t('readers.hint')}</Text>
+          {readers.map(reader => (
+            <Reader key={reader.id} {...{chart, reader, unitId}} />
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,91 @@
+import {carryOver} from '@crewline/domain';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ignore} from '../../../api/store';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {Icon} from '../../../components/Icon';
+import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useWatchedPart} from '../../../hooks/useWatched';
+import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {FormCopy} from '../../../outbox/storage/format';
+import {useFormUnits} from '../hooks/useFormUnits';
+import {useReadInputs} from '../hooks/useReadInputs';
+
+interface RestartProps {
+  editor: DraftEditor;
+  form: FormCopy;
+  newer: FormCopy;
+}
+
+function RestartDialog({
+  editor,
+  form,
+  newer,
+  onCancel,
+}: RestartProps & {onCancel(): void}): ReactNode {
+  const {t} = useTranslation('forms');
+  const {now} = useWorkspace();
+  const read = useReadInputs();
+  const {inputs, unitId} = useWatchedPart(editor, ({draft}) => draft);
+  const {units, usual} = useFormUnits(newer);
+  const newUnit = units.some(({id}) => id === unitId) ? undefined : usual;
+  const {lost} = carryOver(
+    {from: form.fields, to: newer.fields, inputs},
+    read,
+    now(),
+  );
+
+  function restart(): void {
+    if (newUnit) editor.setUnit(newUnit.id);
+    // A save that fails shows on the form, and is tried again.
+    editor.restartOn(newer, read).catch(ignore);
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('restart.title', {to: newer.version})}
+      message={
+        lost.length === 0
+          ? t('restart.allCarry')
+          : t('restart.lost', {count: lost.length})
+      }
+      confirmLabel={t('restart.confirm')}
+      cancelLabel={t('restart.keep', {from: form.version})}
+      onConfirm={restart}
+      onCancel={onCancel}>
+      {lost.map(({key, label}) => (
+        <View key={key} className="flex-row items-center gap-2">
+          <Icon as={X} tone="error" size={18} />
+          <Text variant="label" className="flex-1">
+            {label}
+          </Text>
+        </View>
+      ))}
+      {newUnit && <Text>{t('restart.newUnit', {name: newUnit.name})}</Text>}
+    </ConfirmDialog>
+  );
+}
+
+export function RestartOffer(props: RestartProps): ReactNode {
+  const {t} = useTranslation('forms');
+  const [asking, setAsking] = useState(false);
+  const versions = {from: props.form.version, to: props.newer.version};
+  return (
+    <>
+      <Notice
+        icon={RefreshCw}
+        message={t('restart.offer', versions)}
+        action={{
+          label: t('restart.action', versions),
+          onPress: () => setAsking(true),
+        }}
+      />
+      {asking && <RestartDialog {...props} onCancel={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type {Problems} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Keyboard} from 'react-native';
+import {showToast} from '../../../components/Toasts';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import type {ScreenProps} from '../../../navigation/routes';
+import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import {useReadInputs} from './useReadInputs';
+
+export interface Submitting {
+  submit(): Promise<void>;
+  /** `failed`: the device could not store the report. */
+  state: 'idle' | 'busy' | 'failed';
+  /** Why the last try was refused. A new object for each refusal. */
+  refused: Problems | undefined;
+}
+
+export function useSubmit(editor: DraftEditor): Submitting {
+  const {t} = useTranslation('forms');
+  const navigation = useNavigation<ScreenProps<'FillForm'>['navigation']>();
+  const {live} = useWorkspace();
+  const read = useReadInputs();
+  const [state, setState] = useState<Submitting['state']>('idle');
+  const [refused, setRefused] = useState<Problems>();
+
+  async function submit(): Promise<void> {
+    Keyboard.dismiss();
+    setState('busy');
+    const result = await editor.submit(read).catch(() => undefined);
+    if (!result) {
+      setState('failed');
+      AccessibilityInfo.announceForAccessibility(t('submit.failed'));
+    } else if ('problems' in result) {
+      setState('idle');
+      setRefused(result.problems);
+      AccessibilityInfo.announceForAccessibility(
+        t('submit.problems', {count: Object.keys(result.problems).length}),
+      );
+    } else {
+      showToast(t(live.get() === 'live' ? 'submit.sending' : 'submit.queued'));
+      if (navigation.isFocused()) navigation.popTo('Tabs', {screen: 'Home'});
+    }
+  }
+
+  return {submit, state, refused};
+}

@@ -1,0 +1,96 @@
+import {readTypedNumber, switchSign, writeNumber} from '@crewline/domain';
+import Diff from 'lucide-react-native/icons/diff';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type TextInput} from 'react-native';
+import {Button, IconButton} from '../../../components/Button';
+import {TextBox} from '../../../components/TextField';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {Question} from '../components/Question';
+import type {InputProps} from './inputProps';
+
+const TYPING_PAUSE_MS = 1200;
+
+export function NumberInput({
+  question,
+  input,
+  onChange,
+  refused,
+}: InputProps): ReactNode {
+  const {t} = useTranslation('forms');
+  const {language} = useWorkspace().membership;
+  const {label, min, max} = question.field;
+  const write = (value: number): string => writeNumber(value, language);
+  const text = typeof input === 'number' ? write(input) : String(input ?? '');
+  const typed = readTypedNumber(text, language);
+
+  const box = useRef<TextInput>(null);
+
+  // On the way to 15, a 1 is not too low. Waiting for blur instead would move the page under the next tap.
+  const [settled, settle] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => settle(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  const problem = refused || settled === text ? question.problem : undefined;
+
+  function range(): string {
+    if (min === null)
+      return max === null
+        ? t('number.any')
+        : t('number.atMost', {max: write(max)});
+    return max === null
+      ? t('number.atLeast', {min: write(min)})
+      : t('number.between', {min: write(min), max: write(max)});
+  }
+  const wanted = range();
+
+  return (
+    <Question
+      {...question}
+      problem={problem}
+      words={{
+        below_min: wanted,
+        above_max: wanted,
+        ambiguous_number: t('problems.ambiguous'),
+      }}>
+      <TextBox
+        ref={box}
+        label={label}
+        placeholder={wanted}
+        inputMode="decimal"
+        autoComplete="off"
+        invalid={problem !== undefined}
+        value={text}
+        onChangeText={onChange}
+        trailing={
+          // A phone's number pad has no minus key.
+          (min === null || min < 0) && (
+            <IconButton
+              icon={Diff}
+              fill="none"
+              label={t('number.sign')}
+              onPress={() => {
+                onChange(switchSign(text));
+                box.current?.focus();
+              }}
+            />
+          )
+        }
+      />
+      {problem && 'readings' in typed && (
+        <View className="flex-row flex-wrap gap-2">
+          {typed.readings.map(write).map(reading => (
+            <Button
+              key={reading}
+              label={reading}
+              fill="tint"
+              className="grow"
+              onPress={() => onChange(reading)}
+            />
+          ))}
+        </View>
+      )}
+    </Question>
+  );
+}

@@ -1,0 +1,63 @@
+import Signature from 'lucide-react-native/icons/signature';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Thumbnail} from '../../../components/Thumbnail';
+import {useFileUri} from '../../../hooks/media';
+import {ClearButton, Question} from '../components/Question';
+import type {InputProps} from './inputProps';
+import {SigningScreen} from './SigningScreen';
+
+function Signed({id, onPress}: {id: string; onPress(): void}): ReactNode {
+  const {t} = useTranslation('forms');
+  return (
+    <Thumbnail
+      image={useFileUri(id)}
+      label={t('signature.again')}
+      fit="contain"
+      className="h-36"
+      onPress={onPress}
+    />
+  );
+}
+
+export function SignatureInput({
+  question,
+  input,
+  onChange,
+  editor,
+}: InputProps): ReactNode {
+  const {t} = useTranslation('forms');
+  const [signing, setSigning] = useState(false);
+  const {key, label} = question.field;
+
+  function sign(): void {
+    Keyboard.dismiss();
+    setSigning(true);
+  }
+
+  return (
+    <Question
+      {...question}
+      aside={<ClearButton input={input} onPress={onChange} />}>
+      {typeof input === 'string' ? (
+        <Signed id={input} onPress={sign} />
+      ) : (
+        <Button
+          label={t('signature.sign')}
+          icon={Signature}
+          fill="tint"
+          onPress={sign}
+        />
+      )}
+      {signing && (
+        <SigningScreen
+          title={label}
+          keep={signature => editor.setSignature(key, signature)}
+          onDismiss={() => setSigning(false)}
+        />
+      )}
+    </Question>
+  );
+}

@@ -6,14 +6,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWorkspace} from '../contexts/WorkspaceContext';
 import {useIsDesk} from '../themes/useIsDesk';
 import {Avatar, initialsOf} from './Avatar';
-import {COLUMN} from './column';
+import {COLUMN, WIDE_COLUMN} from './column';
 import {Gradient} from './Gradient';
 import {LiveChip} from './LiveChip';
 import {Heading} from './Text';
 import {Touchable} from './Touchable';
 
+const SPACING = 'gap-2.5 pb-32';
+
 /** For the content container of a list that takes the place of the screen's own scrolling. It clears the tab bar. */
-export const TAB_CONTENT = `${COLUMN} gap-2.5 pb-32`;
+export const TAB_CONTENT = `${COLUMN} ${SPACING}`;
 
 interface TabScreenProps {
   title: string;
@@ -21,6 +23,8 @@ interface TabScreenProps {
   toolbar?: ReactNode;
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
+  /** Room for two columns of cards. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +32,7 @@ export function TabScreen({
   title,
   toolbar,
   scrolls = true,
+  wide = false,
   children,
 }: TabScreenProps): ReactNode {
   const {t} = useTranslation();
@@ -35,12 +40,13 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const {membership} = useWorkspace();
+  const column = wide ? WIDE_COLUMN : COLUMN;
 
   return (
     <View className="flex-1">
       {!isDesk && <Gradient />}
       <View
-        className={`${COLUMN} gap-2.5 pb-2.5 pt-4`}
+        className={`${column} gap-2.5 pb-2.5 pt-4`}
         style={{marginTop: insets.top}}>
         <View className="min-h-12 flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
@@ -64,7 +70,7 @@ export function TabScreen({
         <ScrollView
           tabIndex={0}
           className="flex-1"
-          contentContainerClassName={TAB_CONTENT}
+          contentContainerClassName={`${column} ${SPACING}`}
           keyboardShouldPersistTaps="handled">
           {children}
         </ScrollView>

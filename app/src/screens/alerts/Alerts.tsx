@@ -1,6 +1,16 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SteadyArea} from '../../components/SteadyArea';
 import {TabScreen} from '../../components/TabScreen';
+import {AlertList} from './components/AlertList';
 
 export function Alerts(): ReactNode {
-  return <TabScreen title="Alerts">{null}</TabScreen>;
+  const {t} = useTranslation();
+  return (
+    <TabScreen title={t('tabs.Alerts')} scrolls={false}>
+      <SteadyArea>
+        <AlertList />
+      </SteadyArea>
+    </TabScreen>
+  );
 }

@@ -1,6 +1,43 @@
+import {holdsAnyRole, READING_ROLES, RESPONDING_ROLES} from '@crewline/domain';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PushBanner} from '../../components/PushBanner';
+import {SteadyArea} from '../../components/SteadyArea';
 import {TabScreen} from '../../components/TabScreen';
+import {useSelf} from '../../hooks/organisation';
+import {useIsDesk} from '../../themes/useIsDesk';
+import {Drafts} from './components/Drafts';
+import {FailedDeliveries} from './components/FailedDeliveries';
+import {OutboxCard} from './components/OutboxCard';
+import {Recent} from './components/Recent';
+import {Shortcuts} from './components/Shortcuts';
+import {Waiting} from './components/Waiting';
 
 export function Home(): ReactNode {
-  return <TabScreen title="Home">{null}</TabScreen>;
+  const {t} = useTranslation();
+  const isDesk = useIsDesk();
+  const self = useSelf();
+  const oversees = holdsAnyRole(self, READING_ROLES);
+  const column = isDesk ? 'flex-1 gap-3' : 'gap-2.5';
+
+  return (
+    <SteadyArea>
+      <TabScreen title={t('tabs.Home')} wide={isDesk}>
+        <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
+          <View className={column}>
+            <OutboxCard />
+            <Waiting oversees={oversees} />
+            <FailedDeliveries />
+            {holdsAnyRole(self, RESPONDING_ROLES) && <PushBanner />}
+            <Shortcuts />
+            <Drafts />
+          </View>
+          <View className={column}>
+            <Recent ofMyUnits={oversees} />
+          </View>
+        </View>
+      </TabScreen>
+    </SteadyArea>
+  );
 }

@@ -1,0 +1,55 @@
+import type {Alert} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PriorityBadge} from '../../../components/Badge';
+import {StandingBadge} from '../../../components/Standing';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useQueuedResponses} from '../../../hooks/outbox';
+import {useAlertLine} from '../../../hooks/useAlertLine';
+
+const LINE = 'flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1';
+
+export const AlertCard = memo(function AlertCard({
+  alert,
+}: {
+  alert: Alert;
+}): ReactNode {
+  const {t} = useTranslation('alerts');
+  const navigation = useNavigation();
+  const line = useAlertLine(alert);
+  const unsent = useQueuedResponses(alert.submissionId).some(
+    ({item}) => item.kind === 'action' && !item.attention,
+  );
+  return (
+    <Touchable
+      className="gap-1 rounded-2xl bg-card px-4 py-3.5"
+      onPress={() =>
+        navigation.navigate('Submission', {id: alert.submissionId})
+      }>
+      <View className={LINE}>
+        <View className="min-w-[58%] flex-1 flex-row items-center gap-2">
+          {!alert.read && (
+            <View
+              role="img"
+              aria-label={t('unread')}
+              className="size-2.5 rounded-full bg-action"
+            />
+          )}
+          <Text variant="heading" numberOfLines={2} className="flex-1">
+            {alert.templateName}
+          </Text>
+        </View>
+        <PriorityBadge priority={alert.priority} />
+      </View>
+      <View className={LINE}>
+        <Text variant="detail" tone="soft" className="min-w-[50%] flex-1">
+          {line}
+        </Text>
+        <StandingBadge record={{...alert, unsent}} />
+      </View>
+    </Touchable>
+  );
+});

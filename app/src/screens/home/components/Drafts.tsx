@@ -1,0 +1,104 @@
+import {isBlank} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, IconButton} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {DamagedRow} from '../../../components/DamagedRow';
+import {DiscardDialog} from '../../../components/DiscardDialog';
+import {IconDisc} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useDrafts} from '../../../hooks/drafts';
+import {useTimeWords} from '../../../hooks/useTimeWords';
+import {dotted} from '../../../lib/lists';
+import type {Draft} from '../../../outbox/storage/format';
+
+const SHOWN_AT_FIRST = 3;
+
+function DraftRow({
+  draft: {id, form, inputs, updatedAt},
+}: {
+  draft: Draft;
+}): ReactNode {
+  const {t} = useTranslation(['home', 'forms']);
+  const navigation = useNavigation();
+  const {discard} = useWorkspace().drafts;
+  const {ago} = useTimeWords();
+  const [discarding, setDiscarding] = useState(false);
+  const done = form.fields.filter(({key}) => !isBlank(inputs[key])).length;
+
+  return (
+    <View className="-mr-3 flex-row items-center gap-1">
+      <ListRow
+        className="flex-1"
+        leading={<IconDisc as={Pencil} />}
+        title={form.name}
+        detail={dotted(
+          t('drafts.progress', {done, total: form.fields.length}),
+          ago(updatedAt),
+        )}
+        trailing={false}
+        onPress={() =>
+          navigation.navigate('FillForm', {templateId: form.id, draftId: id})
+        }
+      />
+      <IconButton
+        icon={Trash}
+        fill="none"
+        tone="soft"
+        label={t('drafts.discard', {form: form.name})}
+        onPress={() => setDiscarding(true)}
+      />
+      {discarding && (
+        <DiscardDialog
+          title={t('forms:discard.title')}
+          message={t('forms:discard.message')}
+          done={t('forms:discard.done')}
+          discard={() => discard(id)}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function Drafts(): ReactNode {
+  const {t} = useTranslation(['home', 'common']);
+  const {discard, reload} = useWorkspace().drafts;
+  const {status, drafts, damaged} = useDrafts();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+
+  if (status !== 'failed' && drafts.length + damaged.length === 0) return null;
+  return (
+    <Card title={t('drafts.title')}>
+      {status === 'failed' && (
+        <Notice
+          icon={HardDrive}
+          fill="high"
+          message={t('drafts.unreadable')}
+          action={{label: t('common:actions.retry'), onPress: reload}}
+        />
+      )}
+      {drafts.slice(0, shown).map(draft => (
+        <DraftRow key={draft.id} draft={draft} />
+      ))}
+      {damaged.map(entry => (
+        <DamagedRow key={entry.id} entry={entry} discard={discard} />
+      ))}
+      {drafts.length > shown && (
+        <Button
+          fill="none"
+          shape="small"
+          label={t('drafts.showAll', {total: drafts.length})}
+          onPress={() => setShown(Infinity)}
+        />
+      )}
+    </Card>
+  );
+}

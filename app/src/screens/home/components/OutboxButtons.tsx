@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useOrgChart} from '../../../hooks/organisation';
+import {useOutbox} from '../../../hooks/outbox';
+import {useOpenLink} from '../../../hooks/useOpenLink';
+import {useSendNow} from '../../../hooks/useSendNow';
+import {personToCall, type OutboxNews} from '../outboxNews';
+
+export function OutboxButtons({news}: {news: OutboxNews}): ReactNode {
+  const {t} = useTranslation(['home', 'outbox', 'common']);
+  const navigation = useNavigation();
+  const {membership} = useWorkspace();
+  const chart = useOrgChart();
+  const outbox = useOutbox();
+  const openLink = useOpenLink();
+  const sendNow = useSendNow();
+  const leader =
+    news.worthACall && chart
+      ? personToCall(chart, outbox, membership)
+      : undefined;
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {leader && (
+        <Button
+          icon={Phone}
+          shape="snug"
+          label={t('outbox.call', {name: leader.name})}
+          className="grow-[3]"
+          onPress={() => openLink(`tel:${leader.phone}`)}
+        />
+      )}
+      {news.state === 'stuck' ? (
+        <Button
+          fill="tint"
+          shape="snug"
+          label={t('outbox.open')}
+          className="grow"
+          onPress={() => navigation.navigate('Outbox')}
+        />
+      ) : (
+        <Button
+          icon={RefreshCw}
+          fill="tint"
+          shape="snug"
+          label={t(
+            news.state === 'unreadable'
+              ? 'common:actions.retry'
+              : 'outbox:sendNow',
+          )}
+          className="grow"
+          {...sendNow}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBadge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {NotLoaded} from '../../../components/NotLoaded';
+import {useStanding} from '../../../components/Standing';
+import {useSteadyItems} from '../../../components/SteadyArea';
+import {Text} from '../../../components/Text';
+import {useSelf} from '../../../hooks/organisation';
+import {useShownRecords} from '../../../hooks/shownRecords';
+import {useTimeWords} from '../../../hooks/useTimeWords';
+import {dotted} from '../../../lib/lists';
+import type {ShownRecord} from '../../../lib/records/shownRecord';
+import {useIsDesk} from '../../../themes/useIsDesk';
+
+const SHOWN = {phone: 5, desk: 8};
+
+function RecentRow({record}: {record: ShownRecord}): ReactNode {
+  const navigation = useNavigation();
+  const {ago} = useTimeWords();
+  const {label, waited} = useStanding(record);
+  const isMine = useSelf().id === record.authorId;
+  return (
+    <ListRow
+      title={dotted(record.templateName, !isMine && record.originUnitName)}
+      detail={dotted(label, record.waiting ? waited : ago(record.filledAt))}
+      badge={<StatusBadge status={record.status} />}
+      onPress={() => navigation.navigate('Submission', {id: record.id})}
+    />
+  );
+}
+
+/** My own reports, or with `ofMyUnits` all that I may read. */
+export function Recent({ofMyUnits}: {ofMyUnits: boolean}): ReactNode {
+  const {t} = useTranslation('home');
+  const authorId = useSelf().id;
+  const list = useShownRecords(ofMyUnits ? {} : {authorId}, useIsFocused());
+  const latest = list.rows.slice(0, SHOWN[useIsDesk() ? 'desk' : 'phone']);
+  const rows = useSteadyItems(
+    list.isKnown || latest.length > 0 ? latest : undefined,
+  );
+
+  if (!rows) return <NotLoaded queries={[list]} />;
+  return (
+    <Card title={t('recent.title')}>
+      {rows.map(record => (
+        <RecentRow key={record.id} record={record} />
+      ))}
+      {rows.length === 0 && (
+        <Text tone="soft">
+          {t(ofMyUnits ? 'recent.noneInUnits' : 'recent.none')}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import {priorityRank, type Alert} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {formatCount, PriorityBadge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {FILLS} from '../../../components/fills';
+import {ListRow} from '../../../components/ListRow';
+import {useSteadyItems} from '../../../components/SteadyArea';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useAlerts, useUnacknowledgedAlertCount} from '../../../hooks/alerts';
+import {useNeedsActionCount} from '../../../hooks/submissions';
+import {useAlertLine} from '../../../hooks/useAlertLine';
+
+const SHOWN = 3;
+
+function CountTile({
+  count,
+  screen,
+}: {
+  count: number | undefined;
+  screen: 'Submissions' | 'Alerts';
+}): ReactNode {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  const {background, tone} = FILLS[count ? 'high' : 'page'];
+  return (
+    <Touchable
+      className={`min-h-16 max-w-full grow basis-[8.5rem] rounded-xl px-3.5 py-2.5 ${background}`}
+      onPress={() => navigation.navigate('Tabs', {screen})}>
+      <Text variant="title" tone={tone}>
+        {count === undefined ? '–' : formatCount(count)}
+      </Text>
+      <Text variant="detail" tone={tone}>
+        {t(`waiting.${screen}`, {count: count ?? 0})}
+      </Text>
+    </Touchable>
+  );
+}
+
+function AlertRow({alert}: {alert: Alert}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={alert.templateName}
+      detail={useAlertLine(alert)}
+      badge={<PriorityBadge priority={alert.priority} />}
+      onPress={() =>
+        navigation.navigate('Submission', {id: alert.submissionId})
+      }
+    />
+  );
+}
+
+/** What waits for me, with the most urgent of my alerts. A worker has it only while a rule has alerted them. */
+export function Waiting({oversees}: {oversees: boolean}): ReactNode {
+  const {t} = useTranslation('home');
+  const needingAction = useNeedsActionCount(oversees).data;
+  const unacknowledged = useUnacknowledgedAlertCount().data;
+  const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
+    (a, b) => priorityRank(b.priority) - priorityRank(a.priority),
+  );
+  const alerts = useSteadyItems(urgentFirst.slice(0, SHOWN)) ?? [];
+
+  if (!oversees && alerts.length === 0) return null;
+  return (
+    <Card title={t('waiting.title')}>
+      <View className="flex-row flex-wrap gap-2">
+        {oversees && <CountTile screen="Submissions" count={needingAction} />}
+        <CountTile screen="Alerts" count={unacknowledged} />
+      </View>
+      {alerts.map(alert => (
+        <AlertRow key={alert.id} alert={alert} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  chainLevels,
+  priorityRank,
+  type Contact,
+  type Membership,
+  type OrgChart,
+} from '@crewline/domain';
+import type {TFunction} from 'i18next';
+import type {OutboxView} from '../../outbox/outboxView';
+
+export interface OutboxNews {
+  /** `stuck` will not clear without its owner. */
+  state: 'unreadable' | 'stuck' | 'waiting' | 'sending' | 'empty';
+  title: string;
+  message: string;
+  /** There is, or may be, a report that nobody knows of. */
+  worthACall: boolean;
+}
+
+/** What Home says of the outbox. `receivedIds` are reports that the server lists, though its reply was lost. */
+export function outboxNews(
+  {status, entries, reports, damaged, count}: OutboxView,
+  receivedIds: readonly string[],
+  t: TFunction<'home'>,
+): OutboxNews {
+  if (status === 'failed') {
+    return {
+      state: 'unreadable',
+      title: t('outbox.unreadableTitle'),
+      message: t('outbox.unreadable'),
+      worthACall: true,
+    };
+  }
+  if (count === 0) {
+    return {
+      state: 'empty',
+      title: t('outbox.emptyTitle'),
+      message: t('outbox.empty'),
+      worthACall: false,
+    };
+  }
+
+  const title = t(
+    reports.length === count ? 'outbox.reports' : 'outbox.items',
+    {count},
+  );
+  const untold = reports.some(
+    ({item}) => item.attention || !receivedIds.includes(item.id),
+  );
+  const stuck =
+    damaged.length + entries.filter(({item}) => item.attention).length;
+  const news = (state: OutboxNews['state'], sentence: string): OutboxNews => ({
+    state,
+    title,
+    message: untold ? `${t('outbox.untold')} ${sentence}` : sentence,
+    worthACall: untold || damaged.length > 0,
+  });
+
+  if (stuck > 0) return news('stuck', t('outbox.stuck', {count: stuck}));
+  if (entries.some(({state}) => state === 'sending'))
+    return news('sending', t('outbox.sending'));
+  if (untold) return news('waiting', t('outbox.saved', {count}));
+  return news(
+    'waiting',
+    t(reports.length === count ? 'outbox.unconfirmed' : 'outbox.responses'),
+  );
+}
+
+/** The nearest leader with a phone, going up from the unit of the most urgent queued report. */
+export function personToCall(
+  chart: OrgChart,
+  {reports}: OutboxView,
+  me: Pick<Membership, 'memberId' | 'primaryUnitId'>,
+): Contact | undefined {
+  const [mostUrgent] = reports
+    .map(({item}) => item)
+    .sort(
+      (a, b) =>
+        priorityRank(b.form.defaultPriority) -
+        priorityRank(a.form.defaultPriority),
+    );
+  const unitId = mostUrgent?.unitId ?? me.primaryUnitId;
+  if (unitId === null) return undefined;
+  const [nearest] = chainLevels(
+    chart,
+    unitId,
+    ({id, phone}) => id !== me.memberId && phone !== null,
+  );
+  return nearest?.people[0];
+}

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text} from '../../../components/Text';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useRefusalWords} from '../../../hooks/useRefusalWords';
+import type {Attention, OutboxItem} from '../../../outbox/storage/format';
+import {idsIn} from '../../../outbox/storage/imageIds';
+
+export interface StuckItem {
+  item: OutboxItem;
+  attention: Attention;
+}
+
+/** Why an item was not sent, and the questions at fault. */
+export function Reason({item, attention}: StuckItem): ReactNode {
+  const {t} = useTranslation('outbox');
+  const refusalWords = useRefusalWords();
+  const {problem} = useErrorWords();
+  const {code, fields, fileIds} = attention;
+  const faults =
+    item.kind === 'report'
+      ? item.form.fields.flatMap(({key, label}) => {
+          const count = idsIn(item.answers[key]).filter(id =>
+            fileIds.includes(id),
+          ).length;
+          const fault =
+            count > 0 ? t('reason.pictures', {count}) : problem(fields[key]);
+          return fault
+            ? [{key, text: t('reason.question', {label, fault})}]
+            : [];
+        })
+      : [];
+
+  return (
+    <View className="gap-1 rounded-xl bg-high p-3">
+      <Text variant="detailLabel" tone="on-high">
+        {code === 'image_lost'
+          ? t('reason.lost', {count: fileIds.length})
+          : refusalWords(attention)}
+      </Text>
+      {faults.map(({key, text}) => (
+        <Text key={key} variant="detail" tone="on-high">
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import {isBlank} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {DiscardDialog} from '../../../components/DiscardDialog';
+import {FieldError} from '../../../components/Labelled';
+import {useRepairs} from '../../../hooks/useRepairs';
+import type {QueuedReport} from '../../../outbox/storage/format';
+import {withoutImages} from '../../../outbox/storage/imageIds';
+import {Reason, type StuckItem} from './Reason';
+
+/** The server would refuse a report whose required photo or signature is left out. */
+function canSpare({form, answers}: QueuedReport, fileIds: string[]): boolean {
+  const rest = withoutImages(form.fields, answers, fileIds);
+  return (
+    fileIds.length > 0 &&
+    form.fields.every(({key, required}) => !required || !isBlank(rest[key]))
+  );
+}
+
+export function Repairs({item, attention}: StuckItem): ReactNode {
+  const {t} = useTranslation(['outbox', 'common']);
+  const navigation = useNavigation();
+  const repairs = useRepairs(item.id);
+  const [discarding, setDiscarding] = useState(false);
+  const report = item.kind === 'report' ? item : undefined;
+  const sparing = report !== undefined && canSpare(report, attention.fileIds);
+  const subject = report ? 'report' : 'response';
+  const button = {
+    shape: 'small',
+    className: 'grow',
+    disabled: repairs.busy,
+  } as const;
+
+  return (
+    <>
+      <Reason item={item} attention={attention} />
+      {sparing && (
+        <Button
+          {...button}
+          label={t('repair.sendWithout', {count: attention.fileIds.length})}
+          onPress={repairs.sendWithoutImages}
+        />
+      )}
+      {report && (
+        <Button
+          {...button}
+          fill={sparing ? 'tint' : 'action'}
+          label={t('repair.reopen')}
+          onPress={() =>
+            repairs.reopenAsDraft(draftId =>
+              navigation.navigate('FillForm', {
+                templateId: report.form.id,
+                draftId,
+              }),
+            )
+          }
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          {...button}
+          fill="tint"
+          label={t('common:actions.retry')}
+          onPress={repairs.retry}
+        />
+        <Button
+          {...button}
+          fill="page"
+          tone="error"
+          label={t('repair.discard')}
+          onPress={() => setDiscarding(true)}
+        />
+      </View>
+      <FieldError message={repairs.error} />
+      {discarding && (
+        <DiscardDialog
+          title={t(`discard.${subject}.title`)}
+          message={t(`discard.${subject}.message`)}
+          done={t('discard.done')}
+          discard={repairs.discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}

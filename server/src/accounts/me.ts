@@ -1,6 +1,7 @@
 import type {Me, Membership, PasswordChange} from '@crewline/domain';
 import type {Db} from '../db/database';
 import {ApiError, refuseFields} from '../http/errors';
+import {withPrimaryUnit} from '../organisations/primaryUnit';
 import type {Services} from '../services';
 import type {SignIn} from './accessTokens';
 import {withCode} from './oneTimeCodes';
@@ -36,7 +37,11 @@ export async function readMe(
     const directory = await directories.atLeast(orgId, revision);
     const member = directory.memberOfUser(userId);
     if (member?.active)
-      memberships.push({...member, orgName, memberId: member.id});
+      memberships.push({
+        ...withPrimaryUnit(directory.chart, member),
+        orgName,
+        memberId: member.id,
+      });
   }
   return {...(await readAccount(db, userId)), memberships};
 }

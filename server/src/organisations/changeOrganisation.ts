@@ -14,13 +14,36 @@ export function changeOrganisation<Result>(
   change: (transaction: Db, caller: Caller) => Promise<Result>,
 ): Promise<Result> {
   const orgId = caller.member.orgId;
-  return db.transaction().execute(async transaction => {
-    const revision = await raiseRevision(transaction, orgId);
+  return inNextRevision(db, orgId, async (transaction, revision) => {
     const directory =
       revision === caller.directory.revision + 1
         ? caller.directory
-        : await readDirectory(transaction, orgId);
+        : await readDirectory(transaction, orgId, caller.directory);
     return change(transaction, callerIn(directory, caller));
+  });
+}
+
+/** For each pool, the end of each organisation's line of changes. */
+const lines = new WeakMap<Db, Map<string, Promise<unknown>>>();
+
+/** Changes wait in line here before they take a connection, so a burst of them leaves the pool free for reports. */
+export function inNextRevision<Result>(
+  db: Db,
+  orgId: string,
+  change: (transaction: Db, revision: number) => Promise<Result>,
+): Promise<Result> {
+  const run = (): Promise<Result> =>
+    db
+      .transaction()
+      .execute(async transaction =>
+        change(transaction, await raiseRevision(transaction, orgId)),
+      );
+
+  const last = lines.get(db) ?? new Map<string, Promise<unknown>>();
+  const turn = last.get(orgId)?.then(run, run) ?? run();
+  lines.set(db, last.set(orgId, turn));
+  return turn.finally(() => {
+    if (last.get(orgId) === turn) last.delete(orgId);
   });
 }
 

@@ -19,11 +19,11 @@ export function createDirectories(db: Db): Directories {
   const copies = new LRUCache<string, Directory>({
     max: 1000,
     ignoreFetchAbort: true,
-    fetchMethod: orgId =>
+    fetchMethod: (orgId, older) =>
       db
         .transaction()
         .setIsolationLevel('repeatable read')
-        .execute(transaction => readDirectory(transaction, orgId)),
+        .execute(transaction => readDirectory(transaction, orgId, older)),
   });
 
   async function atLeast(orgId: string, revision: number): Promise<Directory> {

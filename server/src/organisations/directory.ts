@@ -6,7 +6,7 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {Db} from '../db/database';
-import {primaryUnitOf} from './primaryUnit';
+import {readMembers} from './readMembers';
 
 /** An organisation's settings, tree, people and alert rules at one revision. Shared, so never mutated. */
 export interface Directory {
@@ -17,43 +17,31 @@ export interface Directory {
   memberOfUser(userId: string): Member | undefined;
 }
 
-async function readMembers(db: Db, orgId: string): Promise<Member[]> {
-  const rows = await db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'userId')
-    .select([
-      'members.id',
-      'orgId',
-      'userId as authUserId',
-      'name',
-      'email',
-      'phone',
-      'active',
-      'language',
-      'optIn',
-      'primaryUnitId',
-    ])
-    .where('orgId', '=', orgId)
-    .orderBy('name')
-    .execute();
-  const roles = await db
-    .selectFrom('roleAssignments')
-    .select(['memberId', 'unitId', 'role'])
-    .where('orgId', '=', orgId)
-    .where('endedAt', 'is', null)
-    .orderBy('id')
-    .execute();
+const collator = new Intl.Collator('en');
 
-  const members = new Map(
-    rows.map((row): [string, Member] => [row.id, {...row, roles: []}]),
-  );
-  for (const {memberId, unitId, role} of roles)
-    members.get(memberId)?.roles.push({unitId, role});
-  return [...members.values()];
+/** Members are never deleted, so an older copy only lacks those that have changed. */
+async function currentMembers(
+  db: Db,
+  orgId: string,
+  older?: Directory,
+): Promise<Member[]> {
+  const changed = await readMembers(db, orgId, older?.revision ?? 0);
+  const changedIds = new Set(changed.map(({id}) => id));
+  return (older?.chart.people ?? [])
+    .filter(({id}) => !changedIds.has(id))
+    .concat(changed)
+    .sort(
+      (a, b) =>
+        collator.compare(a.name, b.name) || collator.compare(a.id, b.id),
+    );
 }
 
 /** Several queries: call it in a repeatable-read transaction, or with the organisation's row locked. */
-export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
+export async function readDirectory(
+  db: Db,
+  orgId: string,
+  older?: Directory,
+): Promise<Directory> {
   const {revision, chaseHighSeconds, chaseCriticalSeconds, ...settings} =
     await db
       .selectFrom('organisations')
@@ -66,7 +54,7 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
     .where('orgId', '=', orgId)
     .orderBy('name')
     .execute();
-  const members = await readMembers(db, orgId);
+  const members = await currentMembers(db, orgId, older);
   const rules = await db
     .selectFrom('alertRules')
     .selectAll()
@@ -74,9 +62,6 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
     .orderBy('position')
     .execute();
 
-  const chart = createOrgChart(units, members);
-  for (const member of members)
-    member.primaryUnitId = primaryUnitOf(chart, member);
   const membersByUser = new Map(
     members.map(member => [member.authUserId, member]),
   );
@@ -86,7 +71,7 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
       ...settings,
       chaseSeconds: {high: chaseHighSeconds, critical: chaseCriticalSeconds},
     },
-    chart,
+    chart: createOrgChart(units, members),
     rules,
     memberOfUser: userId => membersByUser.get(userId),
   };

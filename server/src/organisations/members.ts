@@ -10,6 +10,7 @@ import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError} from '../http/errors';
 import {changeOrganisation} from './changeOrganisation';
 import {refuseLastAdmin, requireLiveUnit, requireMember} from './guards';
+import {withPrimaryUnit} from './primaryUnit';
 import {readPhone} from './regional';
 
 function checkChange(
@@ -68,6 +69,6 @@ export function changeMember(
         orgId: member.orgId,
         email: member.email,
       });
-    return {...member, ...change, phone, optIn};
+    return withPrimaryUnit(chart, {...member, ...change, phone, optIn});
   });
 }

@@ -10,6 +10,7 @@ import {
   type Member,
   type OrgChart,
 } from '@crewline/domain';
+import {withPrimaryUnit} from './primaryUnit';
 
 /** Oneself, and the people of the units that one leads, manages or runs. */
 export function membersSeenBy(
@@ -17,15 +18,17 @@ export function membersSeenBy(
   viewer: Member,
 ): Member[] {
   const seesAll = runsWholeOrganisation(chart, viewer);
-  return chart.people.filter(
-    person =>
-      seesAll ||
-      person.id === viewer.id ||
-      canManageMember(chart, viewer, person) ||
-      person.roles.some(({unitId}) =>
-        covers(chart, viewer, unitId, READING_ROLES),
-      ),
-  );
+  return chart.people
+    .filter(
+      person =>
+        seesAll ||
+        person.id === viewer.id ||
+        canManageMember(chart, viewer, person) ||
+        person.roles.some(({unitId}) =>
+          covers(chart, viewer, unitId, READING_ROLES),
+        ),
+    )
+    .map(person => withPrimaryUnit(chart, person));
 }
 
 /** Who reads reports above and within the viewer's units. Only those who respond to them show a phone number. */

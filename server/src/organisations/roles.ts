@@ -10,7 +10,7 @@ import {
   requireLiveUnit,
   requireMember,
 } from './guards';
-import {primaryUnitOf} from './primaryUnit';
+import {withPrimaryUnit} from './primaryUnit';
 import {assignRole} from './roleAssignments';
 
 interface RoleChange {
@@ -51,7 +51,7 @@ export function changeRole(
     const member = requireMember(chart, memberId);
     checkChange(caller, change);
     const held = member.roles.find(seat => seat.unitId === unitId);
-    if ((held?.role ?? null) === role) return member;
+    if ((held?.role ?? null) === role) return withPrimaryUnit(chart, member);
 
     const {orgId, email} = member;
     await assignRole(transaction, {orgId, memberId, unitId}, role, clock.now());
@@ -61,12 +61,12 @@ export function changeRole(
     const roles = member.roles
       .filter(seat => seat !== held)
       .concat(role ? {unitId, role} : []);
-    const primaryUnitId = primaryUnitOf(chart, {...member, roles});
+    const changed = withPrimaryUnit(chart, {...member, roles});
     await transaction
       .updateTable('members')
-      .set({primaryUnitId})
+      .set({primaryUnitId: changed.primaryUnitId})
       .where('id', '=', memberId)
       .execute();
-    return {...member, roles, primaryUnitId};
+    return changed;
   });
 }

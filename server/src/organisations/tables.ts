@@ -31,6 +31,7 @@ export interface OrganisationTables {
     language: Generated<Language>;
     optIn: ColumnType<OptIn, string | undefined, string>;
     primaryUnitId: string | null;
+    writtenIn: Generated<number>;
   };
   roleAssignments: {
     id: Generated<number>;
@@ -40,6 +41,7 @@ export interface OrganisationTables {
     role: Role;
     startedAt: Timestamp;
     endedAt: Timestamp | null;
+    writtenIn: Generated<number>;
   };
   invites: {
     id: Generated<string>;

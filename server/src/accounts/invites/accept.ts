@@ -1,7 +1,7 @@
 import type {InviteAcceptance, Tokens} from '@crewline/domain';
 import type {Db} from '../../db/database';
 import {accessDenied, ApiError} from '../../http/errors';
-import {raiseRevision} from '../../organisations/changeOrganisation';
+import {inNextRevision} from '../../organisations/changeOrganisation';
 import {readPhone} from '../../organisations/regional';
 import {assignRole} from '../../organisations/roleAssignments';
 import type {Services} from '../../services';
@@ -101,8 +101,7 @@ export async function acceptInvite(
       ? await hashPassword(acceptance.password)
       : null;
 
-  return services.db.transaction().execute(async transaction => {
-    await raiseRevision(transaction, orgId);
+  return inNextRevision(services.db, orgId, async transaction => {
     // Read again under the lock, so that of two requests with one code, one wins.
     const invite = await openInvite(transaction, code, now);
     const userId =

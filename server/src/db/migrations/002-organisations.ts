@@ -31,6 +31,7 @@ create table members (
   language text not null default 'en',
   opt_in jsonb not null default '{"email": true, "sms": true, "push": true}',
   primary_unit_id uuid references units,
+  written_in integer not null,
   unique (org_id, user_id)
 );
 create index on members (user_id);
@@ -44,10 +45,22 @@ create table role_assignments (
   role text not null,
   started_at timestamptz not null,
   ended_at timestamptz,
+  written_in integer not null,
   check (unit_id is not null or role = 'admin')
 );
 create unique index on role_assignments (member_id, unit_id) nulls not distinct where ended_at is null;
 create index on role_assignments (org_id, member_id);
+
+-- Each write carries the organisation's revision, so a stale directory reloads only the members who changed.
+create function stamp_revision() returns trigger language plpgsql as $$
+begin
+  select revision into new.written_in from organisations where id = new.org_id;
+  return new;
+end $$;
+create trigger stamp_revision before insert or update on members
+  for each row execute function stamp_revision();
+create trigger stamp_revision before insert or update on role_assignments
+  for each row execute function stamp_revision();
 
 create table invites (
   id uuid primary key default gen_random_uuid(),

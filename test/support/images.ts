@@ -30,7 +30,7 @@ export function makePhoto(seed = 'photo'): Promise<Buffer> {
     .digest();
   return sharp(blotches, {raw})
     .resize(1600, 1200)
-    .jpeg({quality: 82})
+    .jpeg({quality: 84})
     .toBuffer();
 }
 

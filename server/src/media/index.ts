@@ -49,11 +49,8 @@ function addRoutes(api: Api, services: Services): void {
       await checkMediaAccess(services, request.signIn, request.params.key);
       const image = await store.get(request.params.key);
       if (!image) throw notFound('image');
-      // A cached copy would still open after the reader has lost access.
-      return reply
-        .header('cache-control', 'private, no-store')
-        .type(image.contentType)
-        .send(image.bytes);
+      // It keeps the API's `no-store`: a cached copy would outlive the reader's access.
+      return reply.type(image.contentType).send(image.bytes);
     },
   );
 }

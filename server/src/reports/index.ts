@@ -1,4 +1,3 @@
-import type {ServerResponse} from 'node:http';
 import {
   submissionFiltersSchema,
   trendsQuerySchema,
@@ -9,15 +8,7 @@ import type {Services} from '../services';
 import {exportSubmissions} from './csv/export';
 import {readTrends} from './trends';
 
-const STALLED_READER_MS = 5 * 60_000;
-
 export function registerReports(api: Api, services: Services): void {
-  const downloads = new Set<ServerResponse>();
-  // A download that is cut off fails visibly. One that is waited for could hold up a restart for good.
-  api.addHook('preClose', async () => {
-    for (const download of downloads) download.destroy();
-  });
-
   api.get(
     '/orgs/:orgId/submissions.csv',
     {
@@ -30,16 +21,10 @@ export function registerReports(api: Api, services: Services): void {
       },
     },
     async ({caller, query}, reply) => {
-      const download = reply.raw;
-      downloads.add(download);
-      download.on('close', () => downloads.delete(download));
-      download.setTimeout(STALLED_READER_MS, () => download.destroy());
-
       const csv = await exportSubmissions(services, caller, query);
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="submissions.csv"')
-        .header('cache-control', 'private, no-store')
         .send(csv);
     },
   );

@@ -6,6 +6,10 @@ import {allOf, isListed} from '../../submissions/read/conditions';
 import {orderOf, type Position} from '../../submissions/read/order';
 import type {SubmissionRow} from '../../submissions/tables';
 
+export const FIRST_BATCH_ROWS = 25;
+const MOST_BATCH_ROWS = 1000;
+const BATCH_BYTES = 512 * 1024;
+
 const STORED_COLUMNS = [
   'id',
   'templateId',
@@ -17,12 +21,13 @@ const STORED_COLUMNS = [
   'authorId',
   'handlerId',
   'submittedAt',
-  'answers',
 ] as const;
 
 /** The four times are on the organisation's clocks. */
 export type ExportRow = Pick<SubmissionRow, (typeof STORED_COLUMNS)[number]> &
-  Record<'written' | 'received' | 'responded' | 'closed', string | null>;
+  Record<'written' | 'received' | 'responded' | 'closed', string | null> & {
+    answersJson: string;
+  };
 
 /** Each batch is a short query of its own, so no connection waits on the reader. */
 export function readBatch(
@@ -41,6 +46,7 @@ export function readBatch(
     .selectFrom('submissions')
     .select(STORED_COLUMNS)
     .select([
+      sql<string>`answers::text`.as('answersJson'),
       local('filledAt').as('written'),
       local('submittedAt').as('received'),
       local('respondedAt').as('responded'),
@@ -50,4 +56,13 @@ export function readBatch(
     .orderBy(descending)
     .limit(size)
     .execute();
+}
+
+/** A record can be a few bytes or a megabyte, so a batch is sized by what the last one weighed. */
+export function sizeAfter(rows: ExportRow[]): number {
+  const bytes = rows.reduce((sum, row) => sum + row.answersJson.length, 0);
+  return Math.min(
+    Math.ceil((BATCH_BYTES * rows.length) / bytes),
+    MOST_BATCH_ROWS,
+  );
 }

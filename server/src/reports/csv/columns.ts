@@ -7,7 +7,7 @@ import {readPublishedForms, type PublishedForm} from '../publishedForms';
 import {answerHeadings} from './answerCells';
 
 interface PlacedField extends Pick<Field, 'key' | 'type'> {
-  /** Of its first cell. */
+  /** Of its first cell, within the form's block. */
   column: number;
 }
 
@@ -15,9 +15,11 @@ interface PlacedField extends Pick<Field, 'key' | 'type'> {
 export interface Layout {
   formName: string;
   fields: PlacedField[];
+  /** How many answer columns are this form's, and how many of other forms lie on each side. */
+  block: {before: number; width: number; after: number};
 }
 
-interface Columns {
+export interface Columns {
   headings: string[];
   /** Undefined for a form version that had no row in the list when the export began. */
   layoutOf(templateId: string, version: number): Layout | undefined;
@@ -38,58 +40,79 @@ async function listedForms(
   return listed;
 }
 
-/**
- * After the record's own columns, one for each field of each version of the listed forms.
- * The newest version gives the wording and the order.
- */
+/** A column for each field of any version. The newest version gives the wording and the order. */
+async function planForm(
+  services: Services,
+  orgId: string,
+  form: PublishedForm,
+): Promise<{labels: string[]; versions: Omit<Layout, 'block'>[]}> {
+  const labels: string[] = [];
+  const columns = new Map<string, number>();
+  const versions = [];
+
+  function place({key, type, label}: Field): PlacedField {
+    const column = columns.get(`${key}/${type}`) ?? labels.length;
+    if (column === labels.length) labels.push(...answerHeadings(type, label));
+    columns.set(`${key}/${type}`, column);
+    return {key, type, column};
+  }
+
+  for (
+    let templateVersion = form.version;
+    templateVersion > 0;
+    templateVersion--
+  ) {
+    const {name, fields} = await formOf(services, {
+      orgId,
+      templateId: form.id,
+      templateVersion,
+    });
+    versions.unshift({formName: name, fields: fields.map(place)});
+  }
+  return {labels, versions};
+}
+
+function numberRepeats(wordings: string[]): string[] {
+  const headings = new Set<string>();
+  for (const wording of wordings) {
+    let heading = wording;
+    for (let copy = 2; headings.has(heading); copy++)
+      heading = `${wording} (${copy})`;
+    headings.add(heading);
+  }
+  return [...headings];
+}
+
+/** The record's own columns, then a block for each form that has a row in the list. */
 export async function planColumns(
   services: Services,
   caller: Caller,
   filters: SubmissionFilters,
   recordHeadings: string[],
 ): Promise<Columns> {
-  const {orgId} = caller.member;
-  const forms = await listedForms(services, caller, filters);
-  const headings = new Set(recordHeadings);
-  const columns = new Map<string, number>();
-  const versions = new Map<string, Layout>();
+  const forms = [];
+  for (const form of await listedForms(services, caller, filters))
+    forms.push({
+      ...form,
+      ...(await planForm(services, caller.member.orgId, form)),
+    });
+  const formHeadings = forms.flatMap(({name, labels}, _index, all) =>
+    all.length > 1 ? labels.map(label => `${name}: ${label}`) : labels,
+  );
 
-  function addHeading(wording: string): void {
-    let heading = wording;
-    for (let copy = 2; headings.has(heading); copy++)
-      heading = `${wording} (${copy})`;
-    headings.add(heading);
-  }
-
-  function place(form: PublishedForm, {key, type, label}: Field): PlacedField {
-    const identity = `${form.id}/${key}/${type}`;
-    let column = columns.get(identity);
-    if (column === undefined) {
-      column = headings.size;
-      columns.set(identity, column);
-      answerHeadings(
-        type,
-        forms.length > 1 ? `${form.name}: ${label}` : label,
-      ).forEach(addHeading);
-    }
-    return {key, type, column};
-  }
-
-  for (const form of forms) {
-    for (let version = form.version; version >= 1; version--) {
-      const {name, fields} = await formOf(services, {
-        orgId,
-        templateId: form.id,
-        templateVersion: version,
-      });
-      versions.set(`${form.id}/${version}`, {
-        formName: name,
-        fields: fields.map(field => place(form, field)),
-      });
-    }
+  const layouts = new Map<string, Layout[]>();
+  let before = 0;
+  for (const {id, labels, versions} of forms) {
+    const width = labels.length;
+    const block = {before, width, after: formHeadings.length - before - width};
+    layouts.set(
+      id,
+      versions.map(version => ({...version, block})),
+    );
+    before += width;
   }
   return {
-    headings: [...headings],
-    layoutOf: (templateId, version) => versions.get(`${templateId}/${version}`),
+    headings: numberRepeats([...recordHeadings, ...formHeadings]),
+    layoutOf: (templateId, version) => layouts.get(templateId)?.[version - 1],
   };
 }

@@ -1,69 +1,19 @@
 import {Readable} from 'node:stream';
 import type {OrgChart, SubmissionFilters} from '@crewline/domain';
-import {stringify, type Options} from 'csv-stringify/sync';
 import {findCaller, type Caller} from '../../http/authentication';
 import type {Services} from '../../services';
 import {localTimeWriter} from '../localTime';
-import {answerCells, type Cell, type WriteTime} from './answerCells';
-import {readBatch, type ExportRow} from './batch';
-import {planColumns, type Layout} from './columns';
+import {FIRST_BATCH_ROWS, readBatch, sizeAfter, type ExportRow} from './batch';
+import {planColumns} from './columns';
+import {recordHeadings, writeHeadings, writeLines} from './lines';
 
-// One record can be a few bytes or a megabyte, so batches are sized by what the last one weighed.
-const BATCH = {firstRows: 25, mostRows: 1000, bytes: 1024 * 1024};
-
-const FOR_SPREADSHEETS: Options = {
-  record_delimiter: 'windows',
-  quoted_string: true,
-  escape_formulas: true,
-};
+// Small enough that the CSV writer's scraps are collected young.
+const ROWS_PER_CHUNK = 25;
 
 interface Batch {
   chart: OrgChart;
   rows: ExportRow[];
   isLast: boolean;
-}
-
-function recordHeadings(timeZone: string): string[] {
-  return [
-    ...['ID', 'Form', 'Version', 'Status', 'Priority'],
-    ...['Unit', 'Origin unit', 'Author', 'Handled by'],
-    ...['Written', 'Received', 'First response', 'Closed'].map(
-      moment => `${moment} (${timeZone})`,
-    ),
-  ];
-}
-
-function cellsOf(
-  chart: OrgChart,
-  row: ExportRow,
-  layout: Layout,
-  width: number,
-  writeTime: WriteTime,
-): Cell[] {
-  const cells: Cell[] = [
-    row.id,
-    layout.formName,
-    row.templateVersion,
-    row.status,
-    row.priority,
-    chart.unit(row.unitId)?.name,
-    chart.unit(row.originUnitId)?.name,
-    chart.person(row.authorId)?.name,
-    row.handlerId && chart.person(row.handlerId)?.name,
-    row.written,
-    row.received,
-    row.responded,
-    row.closed,
-  ];
-  cells.length = width;
-  for (const {key, type, column} of layout.fields) {
-    const answer = row.answers[key];
-    if (answer === undefined) continue;
-    answerCells(type, answer, writeTime).forEach((cell, part) => {
-      cells[column + part] = cell;
-    });
-  }
-  return cells;
 }
 
 /** Every row of a list as CSV, made only as fast as it is read. */
@@ -74,50 +24,55 @@ export async function exportSubmissions(
 ): Promise<Readable> {
   const {id: orgId, timeZone} = caller.directory.organisation;
   const writeTime = localTimeWriter(timeZone);
-  const {headings, layoutOf} = await planColumns(
+  const columns = await planColumns(
     services,
     caller,
     filters,
     recordHeadings(timeZone),
   );
 
-  async function fetchBatch(size: number, after?: ExportRow): Promise<Batch> {
-    // A long download ends when its reader loses access.
-    const reader = await findCaller(services, caller, orgId);
+  // A long download ends when its reader loses access.
+  const currentReader = (): Promise<Caller> =>
+    findCaller(services, caller, orgId);
+
+  async function fetchBatch(
+    reader: Caller,
+    size: number,
+    after?: ExportRow,
+  ): Promise<Batch> {
     const rows = await readBatch(services.db, reader, filters, size, after);
     return {chart: reader.directory.chart, rows, isLast: rows.length < size};
   }
 
-  function write({chart, rows}: Batch): Buffer {
-    const records = rows.flatMap(row => {
-      const layout = layoutOf(row.templateId, row.templateVersion);
-      return layout
-        ? [cellsOf(chart, row, layout, headings.length, writeTime)]
-        : [];
-    });
-    return Buffer.from(stringify(records, FOR_SPREADSHEETS));
+  function* write({chart, rows}: Batch): Generator<string> {
+    // Rows are let go as they are written.
+    while (rows.length > 0)
+      yield writeLines(
+        rows.splice(0, ROWS_PER_CHUNK),
+        columns,
+        chart,
+        writeTime,
+      );
   }
 
-  async function* chunks(batch: Batch): AsyncGenerator<Buffer> {
-    yield Buffer.from(stringify([headings], {...FOR_SPREADSHEETS, bom: true}));
-    let size = BATCH.firstRows;
+  async function* chunks(batch: Batch): AsyncGenerator<string> {
+    yield writeHeadings(columns);
     while (!batch.isLast) {
       // PostgreSQL works on the next batch while this one is written.
-      const next = fetchBatch(size, batch.rows.at(-1));
+      const next = fetchBatch(
+        await currentReader(),
+        sizeAfter(batch.rows),
+        batch.rows.at(-1),
+      );
       // A reader who leaves never awaits it.
       next.catch(() => undefined);
-      const chunk = write(batch);
-      const fitting = Math.ceil(
-        (BATCH.bytes * batch.rows.length) / chunk.length,
-      );
-      size = Math.min(fitting, size * 2, BATCH.mostRows);
-      yield chunk;
+      yield* write(batch);
       batch = await next;
     }
-    yield write(batch);
+    yield* write(batch);
   }
 
   // Read before the answer starts, so that a bad filter still gets its error.
-  const opening = await fetchBatch(BATCH.firstRows);
+  const opening = await fetchBatch(caller, FIRST_BATCH_ROWS);
   return Readable.from(chunks(opening), {objectMode: false});
 }

@@ -1,6 +1,42 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import type {ScreenProps} from '../../navigation/routes';
+import {RuleEditor} from './components/RuleEditor';
+import {useRuleScene} from './useRuleScene';
 
-export function AlertRule(): ReactNode {
-  return <InnerScreen title="AlertRule">{null}</InnerScreen>;
+export function AlertRule({
+  route,
+  navigation,
+}: ScreenProps<'AlertRule'>): ReactNode {
+  const {t} = useTranslation(['rules', 'common']);
+  const {scene, queries} = useRuleScene();
+  const {id} = route.params;
+  const saved = scene?.rules.find(rule => rule.id === id);
+
+  if (scene && (saved || id === 'new'))
+    return (
+      <RuleEditor
+        key={id}
+        scene={scene}
+        saved={saved}
+        onDone={() => navigation.popTo('AlertRules')}
+      />
+    );
+  return (
+    <InnerScreen title={t('editor.title')}>
+      {scene ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('editor.missing')}
+          hint={t('common:errors.not_found')}
+        />
+      ) : (
+        <NotLoaded queries={queries} />
+      )}
+    </InnerScreen>
+  );
 }

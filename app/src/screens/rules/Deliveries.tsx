@@ -1,6 +1,41 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isRefusal} from '../../api/http/apiError';
+import {EmptyState} from '../../components/EmptyState';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import {useChannels, useFailureGroups} from '../../hooks/deliveries';
+import {ChannelsCard} from './components/ChannelsCard';
+import {Failures} from './components/Failures';
 
 export function Deliveries(): ReactNode {
-  return <InnerScreen title="Deliveries">{null}</InnerScreen>;
+  const {t} = useTranslation('rules');
+  const failures = useFailureGroups();
+  const channels = useChannels();
+  const denied = isRefusal(failures.error, 'access_denied');
+
+  return (
+    <InnerScreen
+      title={t('deliveries.title')}
+      subtitle={t('deliveries.subtitle')}>
+      {failures.data && channels.data && !denied ? (
+        <>
+          <ChannelsCard channels={channels.data} />
+          {failures.data.length > 0 ? (
+            <Failures groups={failures.data} />
+          ) : (
+            <EmptyState
+              icon={CircleCheck}
+              fill="done"
+              title={t('deliveries.noneTitle')}
+              hint={t('deliveries.noneHint')}
+            />
+          )}
+        </>
+      ) : (
+        <NotLoaded queries={[failures, channels]} />
+      )}
+    </InnerScreen>
+  );
 }

@@ -1,0 +1,80 @@
+import type {ChannelStatus} from '@crewline/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconDisc} from '../../../components/Icon';
+import {FieldError} from '../../../components/Labelled';
+import {ListRow} from '../../../components/ListRow';
+import {PushBanner} from '../../../components/PushBanner';
+import {Text} from '../../../components/Text';
+import {useChannelTest} from '../../../hooks/deliveries';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+
+const ICONS = {email: Mail, sms: MessageSquareText, push: Bell};
+
+function ChannelRow({channel, setUp}: ChannelStatus): ReactNode {
+  const {t} = useTranslation(['rules', 'submissions', 'common']);
+  const words = useErrorWords();
+  const {mutate, isPending, data: result, error} = useChannelTest();
+  const name = t(`common:channel.${channel}`);
+
+  return (
+    <View role="group" aria-label={name} className="gap-1.5">
+      <ListRow
+        leading={
+          <IconDisc as={ICONS[channel]} fill={setUp ? 'done' : 'high'} />
+        }
+        title={name}
+        detail={t(setUp ? 'deliveries.setUp' : 'deliveries.notSetUp')}
+        badge={
+          setUp && (
+            <Button
+              fill="tint"
+              shape="small"
+              label={t('deliveries.test')}
+              busy={isPending}
+              onPress={() => mutate(channel)}
+            />
+          )
+        }
+      />
+      {result?.sent && (
+        <Text role="status" variant="detail" tone="on-done">
+          {t(`deliveries.testSent.${channel}`)}
+        </Text>
+      )}
+      {result?.cause && (
+        <FieldError
+          message={t('deliveries.testFailed', {
+            cause: t(`submissions:cause.${result.cause}`),
+          })}
+        />
+      )}
+      {channel === 'push' && result?.sent === false && <PushBanner />}
+      {error && <FieldError message={words.error(error)} />}
+    </View>
+  );
+}
+
+export function ChannelsCard({
+  channels,
+}: {
+  channels: ChannelStatus[];
+}): ReactNode {
+  const {t} = useTranslation('rules');
+  return (
+    <Card title={t('channels.label')}>
+      {channels.map(status => (
+        <ChannelRow key={status.channel} {...status} />
+      ))}
+      <Text variant="detail" tone="soft">
+        {t('deliveries.testHint')}
+      </Text>
+    </Card>
+  );
+}

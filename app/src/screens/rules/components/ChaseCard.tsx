@@ -1,0 +1,55 @@
+import {CHANNELS} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PriorityBadge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {NotLoaded} from '../../../components/NotLoaded';
+import {Text} from '../../../components/Text';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useOrganisation} from '../../../hooks/organisation';
+import {listed} from '../../../lib/ruleSentence';
+import {CHASED, typedChase} from '../ruleForm';
+import {ChaseDialog} from './ChaseDialog';
+
+export function ChaseCard(): ReactNode {
+  const {t} = useTranslation('rules');
+  const {language} = useWorkspace().membership;
+  const organisation = useOrganisation();
+  const [editing, setEditing] = useState(false);
+
+  if (!organisation.data) return <NotLoaded queries={[organisation]} />;
+  const chase = typedChase(organisation.data, language);
+  const channels = CHANNELS.filter(channel =>
+    chase.channels.includes(channel),
+  ).map(channel => t(`sentence.channel.${channel}`));
+  return (
+    <Card title={t('chase.title')}>
+      <Text variant="detail" tone="soft">
+        {t('chase.summary', {channels: listed(channels, t)})}
+      </Text>
+      {CHASED.map(priority => (
+        <View
+          key={priority}
+          className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <PriorityBadge priority={priority} />
+          <Text>
+            {chase[priority] === null
+              ? t('chase.never')
+              : t('chase.every', {minutes: chase[priority]})}
+          </Text>
+        </View>
+      ))}
+      <Button
+        fill="tint"
+        shape="small"
+        label={t('chase.change')}
+        onPress={() => setEditing(true)}
+      />
+      {editing && (
+        <ChaseDialog saved={chase} onClose={() => setEditing(false)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {TextField} from '../../../components/TextField';
+import {showToast} from '../../../components/Toasts';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useAlertingChanges} from '../../../hooks/alertRules';
+import {useSave} from '../../../hooks/useSave';
+import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';
+import {ChannelChips} from './ChannelChips';
+
+export function ChaseDialog({
+  saved,
+  onClose,
+}: {
+  saved: TypedChase;
+  onClose(): void;
+}): ReactNode {
+  const {t} = useTranslation(['rules', 'common']);
+  const [chase, setChase] = useState(saved);
+  const save = useSave({
+    schema: typedChaseSchema(useWorkspace().membership.language),
+    send: useAlertingChanges().changeChase,
+    onSaved() {
+      onClose();
+      showToast(t('chase.saved'));
+    },
+  });
+
+  return (
+    <ConfirmDialog
+      title={t('chase.title')}
+      confirmLabel={t('common:actions.save')}
+      busy={save.busy}
+      error={save.errorBeyond(
+        'chainChannels',
+        ...CHASED.map(priority => `chaseSeconds.${priority}`),
+      )}
+      onConfirm={() => save.submit(chase)}
+      onCancel={onClose}>
+      {CHASED.map(priority => (
+        <View key={priority} className="gap-1">
+          <SwitchRow
+            title={t(`chase.${priority}.on`)}
+            detail={
+              chase[priority] === null ? t('chase.offWarning') : undefined
+            }
+            value={chase[priority] !== null}
+            onChange={on =>
+              setChase({
+                ...chase,
+                [priority]: on ? (saved[priority] ?? '') : null,
+              })
+            }
+          />
+          {chase[priority] !== null && (
+            <TextField
+              label={t(`chase.${priority}.minutes`)}
+              hint={
+                save.problemAt(`chaseSeconds.${priority}`) && t('chase.limit')
+              }
+              error={save.problemAt(`chaseSeconds.${priority}`)}
+              inputMode="decimal"
+              value={chase[priority]}
+              onChangeText={minutes =>
+                setChase({...chase, [priority]: minutes})
+              }
+            />
+          )}
+        </View>
+      ))}
+      <ChannelChips
+        chosen={chase.channels}
+        refused={Boolean(save.problemAt('chainChannels'))}
+        onChange={channels => setChase({...chase, channels})}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,99 @@
+import type {FailureCause, FailureGroup} from '@crewline/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge, formatCount} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {FieldError} from '../../../components/Labelled';
+import {ListRow} from '../../../components/ListRow';
+import {Heading, Text} from '../../../components/Text';
+import {showToast} from '../../../components/Toasts';
+import {useSettleFailures} from '../../../hooks/deliveries';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useTimeWords} from '../../../hooks/useTimeWords';
+import {dotted} from '../../../lib/lists';
+
+/** For these the server's own words add a status code, which its operator will want. */
+const SERVICE_FAULTS: readonly FailureCause[] = ['refused', 'unreachable'];
+
+function FailureRow({group}: {group: FailureGroup}): ReactNode {
+  const {t} = useTranslation(['rules', 'submissions', 'common']);
+  const {dayAndTime} = useTimeWords();
+  const words = useErrorWords();
+  const settle = useSettleFailures(group, (how, count) =>
+    showToast(t(`deliveries.settled.${how}`, {count})),
+  );
+  const {channel, cause, count, latestAt, lastError, memberName} = group;
+  const title = dotted(
+    t(`common:channel.${channel}`),
+    t(`submissions:cause.${cause}`),
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={dotted(memberName, title)}
+      className="gap-2 border-t border-line pt-2">
+      <ListRow
+        title={title}
+        detail={dayAndTime(latestAt)}
+        badge={
+          <Badge
+            fill="high"
+            label={t('deliveries.failed', {count, total: formatCount(count)})}
+          />
+        }
+      />
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="max-w-full grow basis-[20rem]">
+          <Text variant="detail">{t(`deliveries.remedy.${cause}`)}</Text>
+          {SERVICE_FAULTS.includes(cause) && (
+            <Text selectable variant="detail" tone="soft">
+              {lastError}
+            </Text>
+          )}
+        </View>
+        {(['dismiss', 'resend'] as const).map(how => (
+          <Button
+            key={how}
+            fill={how === 'resend' ? 'tint' : 'none'}
+            shape="small"
+            label={t(`deliveries.${how}`)}
+            disabled={settle.isPending}
+            onPress={() => settle.mutate(how)}
+          />
+        ))}
+      </View>
+      {settle.error && <FieldError message={words.error(settle.error)} />}
+    </View>
+  );
+}
+
+const keyOf = ({memberName, memberId, channel, cause}: FailureGroup): string =>
+  [memberName, memberId, channel, cause].join();
+
+/** A card for each member. By name, so that a further failure moves nothing. */
+export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
+  const {t} = useTranslation('rules');
+  const sorted = groups.toSorted((a, b) => keyOf(a).localeCompare(keyOf(b)));
+  const members = new Map(
+    sorted.map(({memberId, memberName}) => [memberId, memberName]),
+  );
+  return (
+    <>
+      <Heading variant="label" className="px-4 pt-2">
+        {t('deliveries.failures')}
+      </Heading>
+      {[...members].map(([id, name]) => (
+        <Card key={id} title={name}>
+          {sorted
+            .filter(({memberId}) => memberId === id)
+            .map(group => (
+              <FailureRow key={keyOf(group)} group={group} />
+            ))}
+        </Card>
+      ))}
+    </>
+  );
+}

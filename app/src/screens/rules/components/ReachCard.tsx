@@ -1,0 +1,122 @@
+import type {AlertRuleContent, RuleReach} from '@crewline/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {PriorityBadge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {SelectField} from '../../../components/SelectField';
+import {Text} from '../../../components/Text';
+import {dotted} from '../../../lib/lists';
+import {listed} from '../../../lib/ruleSentence';
+import {unitChoices} from '../../../lib/units';
+import {previewFrom, unitsOf, type RuleScene} from '../ruleScene';
+
+const PEOPLE_SHOWN = 20;
+const UNITS_NAMED = 5;
+
+function Recipient({
+  reach: {member, channels, skipped, canOpen},
+}: {
+  reach: RuleReach;
+}): ReactNode {
+  const {t} = useTranslation(['rules', 'common']);
+  const warnings = [
+    ...skipped.map(({channel, reason}) =>
+      t(`reach.skipped.${reason}`, {channel: t(`sentence.channel.${channel}`)}),
+    ),
+    ...(canOpen ? [] : [t('reach.cannotOpen')]),
+  ];
+  return (
+    <View role="group" aria-label={member.name} className="flex-row gap-3">
+      <Avatar name={member.name} />
+      <View className="flex-1 justify-center">
+        <Text>{member.name}</Text>
+        <Text variant="detail" tone="soft">
+          {dotted(...channels.map(channel => t(`common:channel.${channel}`))) ||
+            t('reach.nothing')}
+        </Text>
+        {warnings.map(warning => (
+          <Text key={warning} variant="detail" tone="on-high">
+            {warning}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Worked out by the same code that sends. */
+export function ReachCard({
+  scene,
+  rule,
+}: {
+  scene: RuleScene;
+  rule: AlertRuleContent;
+}): ReactNode {
+  const {t} = useTranslation('rules');
+  const [chosenId, setChosenId] = useState<string>();
+  const {units, unreached} = useMemo(() => {
+    const all = unitsOf(scene, rule);
+    return {
+      units: all,
+      unreached: all.filter(
+        ({id}) => previewFrom(scene, rule, id).reachesNobody,
+      ),
+    };
+  }, [scene, rule]);
+  // Reports mostly come from the bottom of the tree.
+  const unit =
+    units.find(({id}) => id === chosenId) ??
+    units.find(({id}) =>
+      scene.chart.childrenOf(id).every(({archived}) => archived),
+    );
+
+  if (!unit)
+    return (
+      <Notice icon={TriangleAlert} fill="high" message={t('reach.noUnits')} />
+    );
+  const {priority, recipients, reachesNobody} = previewFrom(
+    scene,
+    rule,
+    unit.id,
+  );
+  const names = unreached.slice(0, UNITS_NAMED).map(({name}) => name);
+  if (unreached.length > UNITS_NAMED)
+    names.push(t('reach.moreUnits', {total: unreached.length - UNITS_NAMED}));
+
+  return (
+    <Card
+      title={t('reach.title')}
+      aside={<PriorityBadge priority={priority} />}>
+      <SelectField<string>
+        label={t('reach.unit')}
+        choices={unitChoices(scene.chart, units)}
+        chosen={unit.id}
+        onPress={setChosenId}
+      />
+      {reachesNobody && (
+        <Notice
+          icon={TriangleAlert}
+          fill="high"
+          message={t('reach.nobody', {units: unit.name})}
+        />
+      )}
+      {recipients.slice(0, PEOPLE_SHOWN).map(reach => (
+        <Recipient key={reach.member.id} reach={reach} />
+      ))}
+      {recipients.length > PEOPLE_SHOWN && (
+        <Text tone="soft">
+          {t('reach.morePeople', {total: recipients.length - PEOPLE_SHOWN})}
+        </Text>
+      )}
+      {!reachesNobody && names.length > 0 && (
+        <Text variant="detail" tone="soft">
+          {t('reach.nobody', {units: listed(names, t)})}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type {AlertRule} from '@crewline/domain';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {InnerScreen} from '../../../components/InnerScreen';
+import {FieldError} from '../../../components/Labelled';
+import {LeaveGuard} from '../../../components/LeaveGuard';
+import {Notice} from '../../../components/Notice';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {showToast} from '../../../components/Toasts';
+import {useRuleSentence} from '../../../hooks/useRuleSentence';
+import type {RuleScene} from '../ruleScene';
+import {useRuleDraft} from '../useRuleDraft';
+import {ReachCard} from './ReachCard';
+import {ThenCard} from './ThenCard';
+import {WhenCard} from './WhenCard';
+
+interface RuleEditorProps {
+  scene: RuleScene;
+  /** Undefined for a new rule. */
+  saved: AlertRule | undefined;
+  onDone(): void;
+}
+
+export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
+  const {t} = useTranslation('rules');
+  const sentenceOf = useRuleSentence();
+  const draft = useRuleDraft(scene, saved, () => {
+    showToast(t('editor.saved'));
+    onDone();
+  });
+  const {rule, change, save} = draft;
+
+  return (
+    <InnerScreen
+      title={t(saved ? 'editor.title' : 'list.add')}
+      footer={
+        <View className="flex-1 gap-2">
+          <FieldError message={save.errorBeyond()} />
+          <Button
+            label={t('editor.save')}
+            busy={save.busy}
+            onPress={() => save.submit(rule)}
+          />
+        </View>
+      }>
+      <WhenCard {...draft} />
+      <ThenCard {...draft} />
+      {/* Under the choices, which it would move as it grows. */}
+      <Notice icon={BellRing} message={sentenceOf(rule)} />
+      <ReachCard scene={scene} rule={rule} />
+      <Card>
+        <SwitchRow
+          title={t('editor.active')}
+          detail={t('editor.activeHint')}
+          value={rule.active}
+          onChange={active => change({active})}
+        />
+      </Card>
+      <LeaveGuard unsaved={draft.unsaved} />
+    </InnerScreen>
+  );
+}

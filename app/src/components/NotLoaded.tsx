@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +6,7 @@ import {ActivityIndicator} from 'react-native';
 import {isRefusal, isUnreachable} from '../api/http/apiError';
 import {useErrorWords} from '../hooks/useErrorWords';
 import {useTheme} from '../themes/ThemeProvider';
+import {AccessDenied} from './AccessDenied';
 import {Card} from './Card';
 import {EmptyState} from './EmptyState';
 
@@ -37,16 +37,7 @@ export function NotLoaded({queries}: {queries: Loadable[]}): ReactNode {
       </Card>
     );
   }
-  if (isRefusal(error, 'access_denied')) {
-    return (
-      <EmptyState
-        icon={Lock}
-        fill="high"
-        title={t('states.deniedTitle')}
-        hint={t('states.deniedHint')}
-      />
-    );
-  }
+  if (isRefusal(error, 'access_denied')) return <AccessDenied />;
   if (isUnreachable(error) && error.status === null) {
     return (
       <EmptyState

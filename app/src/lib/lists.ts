@@ -7,6 +7,16 @@ export function toggled<Value>(
     : [...values, value];
 }
 
+/** Replaces the item with this id, or adds it at the end. */
+export function withItem<Item extends {id: string}>(
+  items: readonly Item[],
+  item: Item,
+): Item[] {
+  return items.some(({id}) => id === item.id)
+    ? items.map(other => (other.id === item.id ? item : other))
+    : [...items, item];
+}
+
 /** "Crew 4 • Tama Reed", leaving out what is absent. */
 export function dotted(
   ...parts: (string | false | null | undefined)[]

@@ -6,6 +6,7 @@ import {SignIn} from '../screens/account/SignIn';
 import {Admin} from '../screens/admin/Admin';
 import {Member} from '../screens/admin/Member';
 import {Members} from '../screens/admin/Members';
+import {Unit} from '../screens/admin/Unit';
 import {Units} from '../screens/admin/Units';
 import {FormBuilder} from '../screens/builder/FormBuilder';
 import {Forms} from '../screens/builder/Forms';
@@ -52,6 +53,7 @@ export function RootStack({
           <Stack.Screen name="Trends" component={Trends} />
           <Stack.Screen name="Admin" component={Admin} />
           <Stack.Screen name="Units" component={Units} />
+          <Stack.Screen name="Unit" component={Unit} />
           <Stack.Screen name="Members" component={Members} />
           <Stack.Screen name="Member" component={Member} />
           <Stack.Screen name="Forms" component={Forms} />

@@ -27,6 +27,7 @@ const PATHS: PathConfigMap<RouteParams> = {
   Trends: 'trends',
   Admin: 'admin',
   Units: 'admin/units',
+  Unit: 'admin/units/:id',
   Members: 'admin/members',
   Member: 'admin/members/:id',
   Forms: 'admin/forms',

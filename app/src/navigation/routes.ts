@@ -21,6 +21,7 @@ export type RouteParams = {
   Trends: undefined;
   Admin: undefined;
   Units: undefined;
+  Unit: {id: string};
   Members: undefined;
   Member: {id: string};
   Forms: undefined;

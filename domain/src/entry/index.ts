@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './inputs';
 export * from './typedNumber';
 export * from './wallTime';

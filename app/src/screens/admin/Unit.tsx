@@ -1,0 +1,1 @@
+export {Units as Unit} from './Units';

@@ -21,3 +21,6 @@ for (const [owner, names] of MISSING)
 // React Native's own, which has no `timeout`, `any`, `reason` or `throwIfAborted`.
 const {AbortController, AbortSignal} = require('abort-controller');
 Object.assign(globalThis, {AbortController, AbortSignal});
+
+// Without it, react-native-get-random-values takes Jest for a remote debugger.
+globalThis.nativeCallSyncHook = () => {};

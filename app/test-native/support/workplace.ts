@@ -1,0 +1,32 @@
+import {fork, type ChildProcess} from 'node:child_process';
+import {once} from 'node:events';
+import {join} from 'node:path';
+
+/** The real server with the usual company, and its worker's login. */
+export interface Workplace {
+  serverUrl: string;
+  email: string;
+  password: string;
+}
+
+/** Serves for the length of the test file. The result is filled in before its first test. */
+export function serveWorkplace(): Workplace {
+  const workplace = {} as Workplace;
+  let child: ChildProcess;
+  let exited: Promise<unknown[]>;
+
+  beforeAll(async () => {
+    child = fork(join(__dirname, '../../../test/support/serveForPhone.ts'), {
+      execArgv: ['--import', 'tsx'],
+    });
+    exited = once(child, 'exit');
+    const [message] = await Promise.race([once(child, 'message'), exited]);
+    if (!child.connected) throw new Error('The test server did not start');
+    Object.assign(workplace, message);
+  });
+  afterAll(async () => {
+    if (child.connected) child.disconnect();
+    await exited;
+  });
+  return workplace;
+}

@@ -37,5 +37,21 @@ export function createStore<Value>(
   };
 }
 
+/** Resolves with the value once it passes the test. */
+export function until<Value>(
+  watched: Watched<Value>,
+  test: (value: Value) => boolean,
+): Promise<Value> {
+  return new Promise(resolve => {
+    const stop = watched.subscribe(check);
+    function check(): void {
+      if (!test(watched.get())) return;
+      stop();
+      resolve(watched.get());
+    }
+    check();
+  });
+}
+
 /** For work whose failure changes nothing, because it is tried again later. */
 export function ignore(): void {}

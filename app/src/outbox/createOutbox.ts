@@ -80,6 +80,8 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
   const scheduler = createScheduler(runtime, attempt, show);
   const {report, act, comment} = createQueue(storage, runtime, now);
   let cancelReread: Cancel = ignore;
+  let started = false;
+  let reads = 0;
 
   function show(id: string, progress: UploadProgress | null = null): void {
     const item = items.get(id);
@@ -108,13 +110,17 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
     show(id);
   }
 
+  /** Nothing starts while storage is being read, or a later item could overtake an earlier one. */
   async function load(unread: typeof shelves): Promise<void> {
+    reads++;
+    scheduler.setRunning(false);
     await Promise.all(unread.map(shelf => shelf.load()));
-    for (const item of items.all()) {
-      schedule(item.id);
-      if (item.kind === 'report' && storage.drafts.get(item.id))
+    for (const {id} of storage.drafts.all()) {
+      const item = items.get(id);
+      if (item?.kind === 'report')
         storage.dropLeftoverDraft(item).catch(ignore);
     }
+    scheduler.setRunning(--reads === 0 && started);
     scheduler.reset();
   }
 
@@ -127,10 +133,7 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
     cancelReread = runtime.after(REREAD_MS, rereadNowAndThen);
   }
 
-  // Nothing starts until all has been read, or a later item could overtake an earlier one.
-  items.onChange(id =>
-    (items.status.get() === 'loading' ? show : schedule)(id),
-  );
+  items.onChange(schedule);
   items.status.subscribe(view.outdate);
   receipts.on(({itemId}) => {
     accepted.add(itemId);
@@ -149,12 +152,13 @@ export function createOutbox({device, owner, api, runtime, now}: OutboxParts): {
       sendNow: () => load(unreadShelves()),
       start() {
         const stops = [...shelves, receipts].map(part => part.followSiblings());
-        scheduler.setRunning(true);
+        started = true;
         rereadNowAndThen();
         void load(shelves);
         return () => {
           stops.forEach(stop => stop());
           cancelReread();
+          started = false;
           scheduler.setRunning(false);
         };
       },

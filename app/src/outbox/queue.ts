@@ -1,12 +1,13 @@
 import type {Action, Answers, Submission} from '@crewline/domain';
 import {sameJson} from '../api/json';
 import type {Runtime} from '../api/runtime';
-import {ignore} from '../api/store';
+import {ignore, until} from '../api/store';
 import {
   recordLabelSchema,
   type Draft,
   type OutboxItem,
   type QueuedReport,
+  type QueuedResponse,
 } from './storage/format';
 import type {MemberStorage} from './storage/memberStorage';
 
@@ -67,23 +68,25 @@ export function createQueue(
     return queuedId;
   }
 
+  /** The clock may have gone back, so a response's place is known only once earlier items are read. */
+  async function responseTo(
+    record: Target,
+  ): Promise<Envelope & Pick<QueuedResponse, 'record'>> {
+    await until(items.status, status => status !== 'loading');
+    return {...envelope(), record: recordLabelSchema.parse(record)};
+  }
+
   return {
     report,
     act: async (record, action, note) =>
       add({
-        ...envelope(),
+        ...(await responseTo(record)),
         kind: 'action',
-        record: recordLabelSchema.parse(record),
         action,
         note: note?.trim() || null,
         fromUnitId: record.unitId,
       }),
     comment: async (record, text) =>
-      add({
-        ...envelope(),
-        kind: 'comment',
-        record: recordLabelSchema.parse(record),
-        text,
-      }),
+      add({...(await responseTo(record)), kind: 'comment', text}),
   };
 }

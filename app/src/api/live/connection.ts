@@ -9,8 +9,8 @@ import type {Cancel, Runtime} from '../runtime';
 import type {SignIn} from '../session/sessionState';
 import {ignore} from '../store';
 
-export const HEARTBEAT_MS = 20_000;
-export const ANSWER_WITHIN_MS = 10_000;
+const HEARTBEAT_MS = 20_000;
+const ANSWER_WITHIN_MS = 10_000;
 
 export interface Connection {
   send(message: ClientMessage): void;

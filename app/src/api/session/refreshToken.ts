@@ -14,10 +14,6 @@ export interface RefreshToken {
   revoke(): Promise<void>;
 }
 
-function isDefinite(error: unknown): boolean {
-  return isRefusal(error) && error.status !== 429;
-}
-
 export function createRefreshToken(
   {id, serverUrl}: Issued,
   {secrets, siblings}: Pick<Device, 'secrets' | 'siblings'>,
@@ -39,7 +35,7 @@ export function createRefreshToken(
           await secrets.set(key, next.refreshToken).catch(ignore);
           return next.accessToken;
         } catch (error) {
-          if (isDefinite(error)) return null;
+          if (isRefusal(error, 'unauthenticated')) return null;
           throw unreachable();
         }
       }),
@@ -48,9 +44,7 @@ export function createRefreshToken(
       siblings.exclusive(key, async () => {
         const token = await secrets.get(key);
         if (token === null) return;
-        await auth.logout(token).catch((error: unknown) => {
-          if (!isDefinite(error)) throw error;
-        });
+        await auth.logout(token);
         await secrets.remove(key);
       }),
   };

@@ -11,7 +11,7 @@ export type ServerAddress = {url: string} | {problem: 'invalid' | 'insecure'};
  */
 export function readServerAddress(typed: string): ServerAddress {
   const match = ADDRESS.exec(typed.trim());
-  if (!match) return {problem: 'invalid'};
+  if (!match || Number(match[3]) > 65535) return {problem: 'invalid'};
   const [, typedScheme = 'https', typedHost = '', port, path = ''] = match;
   const scheme = typedScheme.toLowerCase();
   const host = typedHost.toLowerCase();

@@ -38,7 +38,7 @@ export function dropUnreadable(
       void queryClient.resetQueries({queryKey});
     }
     if (!dropped) return;
-    queryClient.removeQueries({queryKey: mediaKeys.all});
+    queryClient.removeQueries({queryKey: mediaKeys.all, type: 'inactive'});
     // Roles and tree arrive apart, so the server has the last word.
     refresh({queryKey: submissionKeys.lists});
   }

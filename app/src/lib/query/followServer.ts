@@ -12,7 +12,7 @@ import {
 } from './keys';
 import type {Refresh} from './refresher';
 
-export const POLL_MS = 30_000;
+const POLL_MS = 30_000;
 const DELIVERIES_SETTLE_MS = 3000;
 
 function allBut(...roots: string[]): QueryFilters {

@@ -8,7 +8,7 @@ import type {Api} from '../../api/createApi';
 import {ignore} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
 import {meKey, submissionKeys} from './keys';
-import {rowsOf} from './pages';
+import {editCached, firstPageOnly, rowsOf} from './pages';
 import {
   contactsQuery,
   organisationQuery,
@@ -57,6 +57,15 @@ export function keepEssentials(
     ...plain.map(query =>
       new QueryObserver(queryClient, query).subscribe(ignore),
     ),
+    // Once its screen has gone, the pages that were scrolled to need not be kept fresh.
+    queryClient.getQueryCache().subscribe(({type, query}) => {
+      if (
+        type === 'observerRemoved' &&
+        query === own.getCurrentQuery() &&
+        query.getObserversCount() === 1
+      )
+        editCached(queryClient, query, firstPageOnly);
+    }),
     own.subscribe(({data, isSuccess, isFetching}) => {
       if (!isSuccess || isFetching) return;
       const rows = (newest = rowsOf(data).slice(0, OWN_RECORDS_IN_FULL));

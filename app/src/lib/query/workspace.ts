@@ -19,7 +19,7 @@ import {persistCache} from './persistCache';
 import {createQueryClient} from './queryClient';
 import {createRefresher} from './refresher';
 
-export type WorkspaceDevice = Pick<
+type WorkspaceDevice = Pick<
   Device,
   'storage' | 'cache' | 'files' | 'photos' | 'siblings' | 'network' | 'upload'
 >;

@@ -1,9 +1,9 @@
 import {
+  carryOver,
   LIMITS,
   type Answers,
-  type CheckedAnswers,
-  type Field,
   type Problems,
+  type ReadInputs,
 } from '@crewline/domain';
 import type {Runtime} from '../../api/runtime';
 import {ignore, type Watched} from '../../api/store';
@@ -12,13 +12,6 @@ import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
 import {idsIn, withoutImages} from '../storage/imageIds';
 import {shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
-
-/** Turns what was entered into checked answers, as `checkAnswers` does. */
-export type ReadInputs = (
-  fields: readonly Field[],
-  inputs: Draft['inputs'],
-  nowMs: number,
-) => CheckedAnswers;
 
 export type SubmitResult = {id: string} | {problems: Problems};
 
@@ -150,15 +143,9 @@ export function createDraftEditor({
     },
     restartOn(newer, read) {
       const {form, inputs} = draft();
-      const types = new Map(form.fields.map(({key, type}) => [key, type]));
-      const {answers} = read(newer.fields, inputs, now());
-      const carried = newer.fields
-        .filter(({key, type}) => key in answers && types.get(key) === type)
-        .map(({key}) => [key, inputs[key]] as const);
-      copy.edit({
-        form: formCopySchema.parse(newer),
-        inputs: Object.fromEntries(carried),
-      });
+      const restart = {from: form.fields, to: newer.fields, inputs};
+      const {carried} = carryOver(restart, read, now());
+      copy.edit({form: formCopySchema.parse(newer), inputs: carried});
       return copy.save();
     },
     discard: () => copy.finish(({id}) => discard(id)),

@@ -92,21 +92,25 @@ export async function sendReport(
     });
   }
 
-  try {
-    return await uploadAndPut();
-  } catch (error) {
-    if (isRefusal(error, 'media_missing')) {
-      const named = images.filter(({fieldKey}) => fieldKey in error.fields);
-      for (const {fileId} of named.length > 0 ? named : images)
-        delete uploads[fileId];
-      await onUploads({...uploads});
-      return uploadAndPut();
-    }
-    if (isRefusal(error, 'id_taken')) {
-      // With storage full, an earlier try may have arrived under media keys that were never noted.
-      const record = await api.submissions.get(id);
-      if (Date.parse(record.filledAt) === Date.parse(queuedAt)) return record;
-    }
-    throw error;
+  async function uploadAgainIfMissing(error: unknown): Promise<Submission> {
+    if (!isRefusal(error, 'media_missing')) throw error;
+    const named = images.filter(({fieldKey}) => fieldKey in error.fields);
+    for (const {fileId} of named.length > 0 ? named : images)
+      delete uploads[fileId];
+    await onUploads({...uploads});
+    return uploadAndPut();
   }
+
+  /** If storage failed to note its media keys, a report that has arrived can look like one that cannot go. */
+  async function findEarlierArrival(error: unknown): Promise<Submission> {
+    if (!isRefusal(error, 'id_taken') && !(error instanceof UnsendableImages))
+      throw error;
+    const record = await api.submissions.get(id).catch((lookup: unknown) => {
+      throw isRefusal(lookup, 'not_found') ? error : lookup;
+    });
+    if (Date.parse(record.filledAt) !== Date.parse(queuedAt)) throw error;
+    return record;
+  }
+
+  return uploadAndPut().catch(uploadAgainIfMissing).catch(findEarlierArrival);
 }

@@ -25,7 +25,7 @@ export interface NodeDisk extends Record<StoreName, Map<string, string>> {
 
 export interface DiskAccess {
   store: StoreName | 'files';
-  writes: boolean;
+  kind: 'read' | 'write' | 'remove';
   key: string;
 }
 
@@ -87,30 +87,28 @@ export function createNodeDevice(
   const death = createEmitter();
   let alive = true;
 
-  async function access<Result>(
-    what: DiskAccess,
-    act: () => Result,
-  ): Promise<Result> {
-    await new Promise(setImmediate);
-    if (alive) device.beforeAccess(what);
-    return alive ? act() : never();
+  function accessTo(store: DiskAccess['store']) {
+    return async <Result>(
+      kind: DiskAccess['kind'],
+      key: string,
+      act: () => Result,
+    ): Promise<Result> => {
+      await new Promise(setImmediate);
+      if (alive) device.beforeAccess({store, kind, key});
+      return alive ? act() : never();
+    };
   }
-
-  const read = <Result>(
-    store: DiskAccess['store'],
-    key: string,
-    act: () => Result,
-  ) => access({store, key, writes: false}, act);
-  const write = (store: DiskAccess['store'], key: string, act: () => unknown) =>
-    access({store, key, writes: true}, () => void act());
+  const accessFile = accessTo('files');
 
   function storeOf(name: StoreName): KeyValueStore {
     const values = disk[name];
+    const access = accessTo(name);
     return {
-      get: key => read(name, key, () => values.get(key) ?? null),
-      keys: () => read(name, '', () => [...values.keys()]),
-      set: (key, value) => write(name, key, () => values.set(key, value)),
-      remove: key => write(name, key, () => values.delete(key)),
+      get: key => access('read', key, () => values.get(key) ?? null),
+      keys: () => access('read', '', () => [...values.keys()]),
+      set: (key, value) =>
+        access('write', key, () => void values.set(key, value)),
+      remove: key => access('remove', key, () => void values.delete(key)),
     };
   }
 
@@ -136,11 +134,17 @@ export function createNodeDevice(
     secrets: storeOf('secrets'),
     files: {
       keep: (id, {uri}) =>
-        write('files', id, () => disk.files.set(id, bytesIn(disk.loose, uri))),
-      has: id => read('files', id, () => disk.files.has(id)),
+        accessFile(
+          'write',
+          id,
+          () => void disk.files.set(id, bytesIn(disk.loose, uri)),
+        ),
+      has: id => accessFile('read', id, () => disk.files.has(id)),
       uri: id =>
-        read('files', id, () => (disk.files.has(id) ? `file:///${id}` : null)),
-      remove: id => write('files', id, () => disk.files.delete(id)),
+        accessFile('read', id, () =>
+          disk.files.has(id) ? `file:///${id}` : null,
+        ),
+      remove: id => accessFile('remove', id, () => void disk.files.delete(id)),
     },
     network: {
       watch(_serverUrl, onChange) {

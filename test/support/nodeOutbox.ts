@@ -1,11 +1,17 @@
+import {WebSocket as NodeSocket} from 'ws';
 import {createApi, type Api} from '../../app/src/api/createApi';
-import type {Runtime} from '../../app/src/api/runtime';
+import {systemRuntime, type Runtime} from '../../app/src/api/runtime';
 import type {Session} from '../../app/src/api/session/createSession';
 import type {SignedIn} from '../../app/src/api/session/sessionState';
-import type {Watched} from '../../app/src/api/store';
 import {createOutbox, type Outbox} from '../../app/src/outbox/createOutbox';
 import type {Drafts} from '../../app/src/outbox/drafts/createDrafts';
 import type {NodeDevice} from './nodeDevice';
+
+/** Node 20 has no `WebSocket` of its own. */
+export const nodeRuntime: Runtime = {
+  ...systemRuntime,
+  openSocket: url => new NodeSocket(url) as unknown as WebSocket,
+};
 
 export interface NodeOutbox {
   api: Api;
@@ -34,20 +40,4 @@ export function createNodeOutbox(
     api,
     ...createOutbox({device, owner, api, runtime, now: session.now}),
   };
-}
-
-/** Resolves with the value once it passes the test. */
-export function until<Value>(
-  watched: Watched<Value>,
-  test: (value: Value) => boolean,
-): Promise<Value> {
-  return new Promise(resolve => {
-    const stop = watched.subscribe(check);
-    function check(): void {
-      if (!test(watched.get())) return;
-      stop();
-      resolve(watched.get());
-    }
-    check();
-  });
 }

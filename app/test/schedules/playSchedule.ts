@@ -78,9 +78,9 @@ export async function playSchedule(
     };
     app.link.carrier = exchange =>
       carriers[faults.fates.shift() ?? 'arrives'](exchange);
-    app.device.beforeAccess = ({writes}) => {
+    app.device.beforeAccess = ({kind}) => {
       const [next] = faults.storageFaults;
-      if (!writes || !next || next.afterWrites-- > 0) return;
+      if (kind === 'read' || !next || next.afterWrites-- > 0) return;
       faults.storageFaults.shift();
       if (next.kind === 'writeFails') throw new WriteFailure();
       end(app);

@@ -1,5 +1,6 @@
 import axios, {type AxiosAdapter} from 'axios';
 import {WebSocket as NodeSocket} from 'ws';
+import {never} from '../../../test/support/nodeDevice';
 import type {Upload, UploadRequest} from '../../src/device/ports';
 
 export interface Exchange {
@@ -35,6 +36,23 @@ export function refuses(status: number, code: string): Carrier {
   return answers(status, {error: {code, message: 'Refused.'}});
 }
 
+/** Lets requests reach the server, and keeps their replies until they are released. */
+export function holdReplies(): {
+  carrier: Carrier;
+  answered: Promise<void>;
+  release(): void;
+} {
+  let release = (): void => {};
+  let onAnswer = (): void => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  const answered = new Promise<void>(resolve => (onAnswer = resolve));
+  const carrier: Carrier = ({pass}) =>
+    pass()
+      .finally(onAnswer)
+      .finally(() => released);
+  return {carrier, answered, release};
+}
+
 /** Gives the requests whose line holds this text to the carrier, and the rest to `others`. */
 export function only(
   text: string,
@@ -51,21 +69,27 @@ export interface Link {
   /** `silent` sockets stay open and bring nothing. */
   sockets: 'working' | 'silent';
   seen: Exchange[];
+  /** What the sockets brought. */
+  heard: string[];
   lines(text?: string): string[];
   httpAdapter: AxiosAdapter;
   upload: Upload;
   openSocket(url: string): WebSocket;
   dropSockets(): void;
+  /** Nothing more gets out. */
+  close(): void;
 }
 
 export function createLink(realUpload: Upload): Link {
   const realAdapter = axios.getAdapter('http');
   const opened: NodeSocket[] = [];
+  let closed = false;
 
   function carry(
     method: string,
     exchange: Omit<Exchange, 'line'>,
   ): Promise<Answer> {
+    if (closed) return never();
     const line = `${method.toUpperCase()} ${new URL(exchange.url).pathname}`;
     link.seen.push({...exchange, line});
     return link.carrier({...exchange, line});
@@ -74,6 +98,7 @@ export function createLink(realUpload: Upload): Link {
   class LinkedSocket extends NodeSocket {
     override emit(event: string, ...details: unknown[]): boolean {
       if (event === 'message' && link.sockets === 'silent') return false;
+      if (event === 'message') link.heard.push(String(details[0]));
       return super.emit(event, ...details);
     }
   }
@@ -82,6 +107,7 @@ export function createLink(realUpload: Upload): Link {
     carrier: working,
     sockets: 'working',
     seen: [],
+    heard: [],
     lines: (text = '') =>
       link.seen.map(({line}) => line).filter(line => line.includes(text)),
     async httpAdapter(config) {
@@ -108,6 +134,10 @@ export function createLink(realUpload: Upload): Link {
       return socket as unknown as WebSocket;
     },
     dropSockets: () => opened.splice(0).forEach(socket => socket.terminate()),
+    close() {
+      closed = true;
+      link.dropSockets();
+    },
   };
   return link;
 }

@@ -3,7 +3,6 @@ import {givePassword, PASSWORD} from '../../../test/support/browser/signIn';
 import {
   createNodeDevice,
   looseImage,
-  never,
   type NodeDevice,
   type NodeDisk,
 } from '../../../test/support/nodeDevice';
@@ -100,8 +99,7 @@ export function launchApp(
     kill() {
       device.kill();
       time.stop();
-      link.carrier = never;
-      link.dropSockets();
+      link.close();
     },
   };
 }

@@ -1,0 +1,225 @@
+import {expect, test} from 'vitest';
+import {issueInvite} from '../../../server/src/accounts/invites/queries';
+import {addCompany, type Company} from '../../../test/support/company';
+import {ok} from '../../../test/support/http';
+import {signedIn} from '../../../test/support/nodeOutbox';
+import {until} from '../../src/api/store';
+import {cut, holdReplies, losesReply, only, working} from '../support/link';
+import {launchApp} from '../support/runningApp';
+import {drained, mendStorage, setScene, settled} from '../support/scene';
+import {MINUTE} from '../support/steeredTime';
+
+const scene = setScene();
+
+async function invite(company: Company, email: string): Promise<string> {
+  const {database, clock} = scene.server;
+  const place = {email, role: 'worker', unitId: company.units.crew} as const;
+  return (await issueInvite(database.db, company.id, place, clock.now())).code;
+}
+
+test('a token that expires under five requests is refreshed once', async () => {
+  const {api, link} = await scene.open();
+  scene.server.clock.advance({minutes: 16});
+  const lists = await Promise.all([1, 2, 3, 4, 5].map(api.units.list));
+  expect(lists.map(units => units.length)).toEqual([3, 3, 3, 3, 3]);
+  expect(link.lines('/auth/refresh')).toHaveLength(1);
+});
+
+test('lost refresh replies, in two tabs at once, sign nobody out', async () => {
+  const one = await scene.open();
+  const tabs = [one, await scene.reopen(one)];
+  for (const carrier of [
+    losesReply,
+    working,
+    losesReply,
+    losesReply,
+    working,
+  ]) {
+    scene.server.clock.advance({minutes: 16});
+    for (const {link} of tabs) link.carrier = only('/auth/refresh', carrier);
+    const outcomes = await Promise.all(
+      tabs.map(({api}) =>
+        api.units.list().then(
+          () => 'answered',
+          error => error.kind,
+        ),
+      ),
+    );
+    expect(outcomes).toEqual(
+      Array(2).fill(carrier === working ? 'answered' : 'unreachable'),
+    );
+  }
+});
+
+test('a sign-in that the server has ended returns to Sign in, and its outbox waits', async () => {
+  const app = await scene.open();
+  scene.server.clock.advance({days: 91});
+  await scene.queue(app.drafts, 'Washout');
+  await expect
+    .poll(app.session.get)
+    .toMatchObject({status: 'signedOut', expired: true});
+
+  await app.signIn(scene.company.worker);
+  await drained(app.startOutbox().outbox);
+  expect(await scene.arrived()).toHaveLength(1);
+});
+
+test('failed reads of storage and of the keystore are not a sign-out', async () => {
+  const first = await scene.open();
+  first.kill();
+  const app = launchApp(scene.server, first.disk);
+  let failing = 'storage';
+  app.device.beforeAccess = ({store}) => {
+    if (store === failing) throw new Error('Locked');
+  };
+  await app.session.reload();
+  expect(app.session.get().status).toBe('storageFailed');
+
+  failing = 'secrets';
+  await app.session.reload();
+  await expect(app.session.refreshMe()).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
+  mendStorage(app);
+  await app.session.refreshMe();
+  expect(app.session.get().status).toBe('signedIn');
+  app.kill();
+});
+
+test('the next person sees and sends nothing of the last, whose report goes on their return', async () => {
+  const {worker, leader} = scene.company;
+  const app = await scene.open();
+  app.link.carrier = cut;
+  await scene.fill(app.drafts, 'A draft').save();
+  await scene.queue(app.drafts, 'Washout');
+  await app.session.signOut();
+
+  app.link.carrier = working;
+  await app.signIn(leader);
+  const theirs = app.startOutbox();
+  await app.outbox.sendNow();
+  app.time.advance(5 * MINUTE);
+  await drained(theirs.outbox);
+  expect(theirs.drafts.get().drafts).toEqual([]);
+  expect(await scene.arrived()).toEqual([]);
+
+  await app.session.signOut();
+  await app.signIn(worker);
+  const mine = app.startOutbox();
+  await drained(mine.outbox);
+  expect(mine.drafts.get().drafts).toHaveLength(1);
+  expect(await scene.arrived()).toMatchObject([{authorId: worker.id}]);
+});
+
+test('a request begun for one person is never repeated with the next one’s token', async () => {
+  const app = await scene.open();
+  const held = holdReplies();
+  app.link.carrier = only('PUT', held.carrier);
+  scene.server.clock.advance({minutes: 16});
+  await scene.queue(app.drafts, 'Washout');
+  await held.answered;
+  await app.session.signOut();
+  await app.signIn(scene.company.leader);
+
+  held.release();
+  expect((await settled(app.outbox)).entries).toMatchObject([
+    {state: 'waiting'},
+  ]);
+  expect(app.link.lines('PUT')).toHaveLength(1);
+  expect(signedIn(app.session).me.email).toBe(scene.company.leader.email);
+});
+
+test('sign-out works offline, and the token is revoked later, at its own server only', async () => {
+  const app = await scene.launch(undefined, null);
+  await app.session.setServerUrl(scene.server.url);
+  await app.signIn(scene.company.worker);
+  const [refreshToken] = app.disk.secrets.values();
+  app.link.carrier = cut;
+  await app.session.signOut();
+  const elsewhere = `${scene.server.url}/elsewhere`;
+  await app.session.setServerUrl(elsewhere);
+  expect(app.session.get()).toEqual({
+    status: 'signedOut',
+    serverUrl: elsewhere,
+    expired: false,
+  });
+  app.kill();
+
+  const {link, disk} = await scene.launch(app.disk, null);
+  await expect.poll(() => disk.secrets.size).toBe(0);
+  expect(link.lines()).toEqual(['POST /auth/logout']);
+  const reply = await scene.server.anonymous.post('/auth/refresh', {
+    refreshToken,
+  });
+  expect(reply.status).toBe(401);
+});
+
+test('a tab follows another tab’s sign-out and sign-in', async () => {
+  const one = await scene.open();
+  const other = await scene.reopen(one);
+  await one.session.signOut();
+  await until(other.session, ({status}) => status === 'signedOut');
+  await one.signIn(scene.company.leader);
+  await until(other.session, ({status}) => status === 'signedIn');
+
+  await other.session.refreshMe();
+  expect(signedIn(other.session).membership.memberId).toBe(
+    scene.company.leader.id,
+  );
+  await expect(other.api.units.list()).rejects.toMatchObject({status: 401});
+});
+
+test('a wrong password is a refusal, and no signal is not', async () => {
+  const {session, link} = await scene.launch();
+  const attempt = () =>
+    session.signInWithPassword(scene.company.worker.email, 'wrong');
+  await expect(attempt()).rejects.toMatchObject({
+    kind: 'refused',
+    code: 'bad_credentials',
+  });
+  link.carrier = cut;
+  await expect(attempt()).rejects.toMatchObject({kind: 'unreachable'});
+});
+
+test('a one-time code survives a link that drops half way through signing in', async () => {
+  const {email} = scene.company.worker;
+  const {session, link} = await scene.launch();
+  await session.requestCode(email);
+  const mail = () => scene.server.mailer.sent.find(({to}) => to === email);
+  await expect.poll(mail).toBeDefined();
+  const [code] = /\b\d{6}\b/.exec(mail()!.text)!;
+
+  link.carrier = only('GET /me', cut);
+  await expect(session.signInWithCode(email, code)).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
+  link.carrier = working;
+  await session.signInWithCode(email, code);
+  expect(signedIn(session).me.email).toBe(email);
+});
+
+test('an invite signs a new person in, and a second one adds a membership', async () => {
+  const {session} = await scene.launch();
+  const email = `new-${scene.company.id}@example.com`;
+  await session.acceptInvite(await invite(scene.company, email), {
+    name: 'Ana Silva',
+  });
+  const {signIn} = signedIn(session);
+
+  const second = await addCompany(scene.server);
+  const code = await invite(second, email);
+  scene.server.clock.advance({minutes: 16});
+  expect((await session.previewInvite(code)).hasAccount).toBe(true);
+  const {memberships} = await session.acceptInvite(code, {name: 'Ana Silva'});
+  expect(memberships).toHaveLength(2);
+  expect(signedIn(session)).toMatchObject({
+    signIn,
+    membership: {orgId: scene.company.id},
+  });
+
+  await session.chooseOrganisation(second.id);
+  const {memberId} = signedIn(session).membership;
+  await ok(second.admin.org.patch(`/members/${memberId}`, {active: false}));
+  await session.refreshMe();
+  expect(session.get().status).toBe('choosingOrganisation');
+});

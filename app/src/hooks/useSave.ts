@@ -1,5 +1,6 @@
 import {problemsOf} from '@crewline/domain';
 import {useMutation} from '@tanstack/react-query';
+import {useRef} from 'react';
 import * as z from 'zod';
 import {isRefusal} from '../api/http/apiError';
 import {useErrorWords} from './useErrorWords';
@@ -34,15 +35,20 @@ export function useSave<Schema extends z.ZodType, Result>({
   onSaved,
 }: SaveOptions<Schema, Result>): Save<z.input<Schema>> {
   const words = useErrorWords();
+  // The second tap of a double tap comes before `isPending` has rendered.
+  const underWay = useRef(false);
   const {mutate, isPending, error, reset} = useMutation({
     mutationFn: async (values: z.input<Schema>) => send(schema.parse(values)),
     onSuccess: result => onSaved?.(result),
+    onSettled: () => void (underWay.current = false),
   });
   const problems = problemsIn(error);
 
   return {
     submit(values) {
-      if (!isPending) mutate(values);
+      if (underWay.current) return;
+      underWay.current = true;
+      mutate(values);
     },
     busy: isPending,
     problemAt: path => words.problem(problems[path]),

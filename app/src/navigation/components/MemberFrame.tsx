@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Gradient} from '../../components/Gradient';
 import {PushNotifier} from '../../screens/alerts/PushNotifier';
-import {RefusalToasts} from '../../screens/submissions/actions/RefusalToasts';
+import {OutcomeToasts} from '../../screens/submissions/actions/OutcomeToasts';
 import {SubmissionList} from '../../screens/submissions/SubmissionList';
 import {useIsDesk} from '../../themes/useIsDesk';
 import type {RouteName, RouteParams} from '../routes';
@@ -20,6 +20,7 @@ const SECTIONS: Partial<Record<RouteName, string>> = {
   Trends: 'Trends',
   Admin: 'Admin',
   Units: 'Admin',
+  Unit: 'Admin',
   Members: 'Admin',
   Member: 'Admin',
   Forms: 'Admin',
@@ -51,14 +52,14 @@ export function MemberFrame({state, children}: MemberFrameProps): ReactNode {
   return (
     <View className={`flex-1 flex-row bg-page ${isDesk ? 'gap-0.5 px-4' : ''}`}>
       <PushNotifier />
-      <RefusalToasts />
+      <OutcomeToasts />
       {isDesk && <Gradient />}
       {isDesk && <SideRail current={section} />}
       <View
         role="main"
         className={`flex-1 flex-row ${isDesk && section !== 'Submissions' ? 'pl-3' : ''}`}>
         {isDesk && section === 'Submissions' && (
-          <View className="w-[43%] max-w-[480px]">
+          <View className="w-[43%] min-w-[300px] max-w-[480px]">
             <SubmissionList openId={openId} />
           </View>
         )}

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {PriorityBadge} from '../../components/Badge';
 import {InnerScreen} from '../../components/InnerScreen';
 import {NotLoaded} from '../../components/NotLoaded';
@@ -19,10 +20,12 @@ import {QueuedNotice} from './detail/QueuedNotice';
 import {RefusedResponse} from './detail/RefusedResponse';
 import {useReadAlerts} from './detail/useReadAlerts';
 import {PrintButton} from './filing/PrintButton';
+import {useIsWideDesk} from './useIsWideDesk';
 
 function OpenRecord({id}: {id: string}): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
   const isDesk = useIsDesk();
+  const isWideDesk = useIsWideDesk();
   const chart = useOrgChart();
   const self = useSelf();
   const offline = useLiveState() === 'offline';
@@ -38,9 +41,11 @@ function OpenRecord({id}: {id: string}): ReactNode {
   }
 
   const queued = record.status === 'queued';
-  const print = !queued && <PrintButton record={query.data} />;
+  const print = !queued && (
+    <PrintButton record={query.data} round={isWideDesk} />
+  );
   const origin =
-    isDesk && chart
+    isWideDesk && chart
       ? unitTrail(chart, record.originUnitId)
       : record.originUnitName;
   return (
@@ -49,10 +54,10 @@ function OpenRecord({id}: {id: string}): ReactNode {
       subtitle={dotted(t(`common:status.${record.status}`), origin)}
       asPane={isDesk}
       aside={
-        <>
+        <View className="flex-row items-center gap-2">
           <PriorityBadge priority={record.priority} />
-          {isDesk && print}
-        </>
+          {isWideDesk && print}
+        </View>
       }
       footer={<ActionBar record={record} />}>
       {queued && <QueuedNotice refused={Boolean(record.needsAttention)} />}
@@ -66,7 +71,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
         responses={responses}
         outOfTouch={!queued && (offline || query.isError)}
       />
-      {!isDesk && print}
+      {!isWideDesk && print}
     </InnerScreen>
   );
 }

@@ -15,14 +15,18 @@ import {NoteDialog, type AskedAction} from './NoteDialog';
 import {useAction} from './useAction';
 import {useRights} from './useRights';
 
-const MAIN_PLACE = 'grow basis-[156px] web:basis-[9.75rem]';
-const ROOM_FOR_ICONS_PX = 390;
+/** Room for "Acknowledge" at the usual text size. */
+const MAIN_PLACE_PX = 156;
+const ROOM_FOR_ICONS_PX = 360;
+const GUTTERS_PX = 24;
 
 /** The main action, or in its place where the record stands, so the buttons beside it never move. */
 function MainPlace({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
   const {may} = useRights();
-  const {label, waited, fill} = useStanding(record);
+  // A refused action has a card of its own.
+  const needsAttention = record.status === 'queued' && record.needsAttention;
+  const {label, waited, fill} = useStanding({...record, needsAttention});
   const action = record.status === 'escalated' ? 'take' : 'acknowledge';
   const save = useAction([record], action);
 
@@ -31,7 +35,6 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
       <Button
         icon={Check}
         shape="snug"
-        className={MAIN_PLACE}
         label={t(`action.${action}`)}
         busy={save.busy}
         onPress={() => save.submit({})}
@@ -43,7 +46,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   return (
     <View
       role="status"
-      className={`min-h-14 max-w-full justify-center rounded-2xl px-3 py-1 ${MAIN_PLACE} ${background}`}>
+      className={`min-h-14 justify-center rounded-2xl px-3 py-1 ${background}`}>
       <Text
         variant="detailLabel"
         tone={tone}
@@ -60,7 +63,8 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
   const {verdict, may} = useRights();
   const isDesk = useIsDesk();
-  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS_PX;
+  const {width, fontScale} = useWindowDimensions();
+  const [roomy, setRoomy] = useState(width > ROOM_FOR_ICONS_PX + GUTTERS_PX);
   // The record as it was when the dialog opened: if someone else moves it meanwhile, mine must not move it again.
   const [asking, setAsking] = useState<{
     action: AskedAction;
@@ -72,16 +76,24 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const asks = (action: AskedAction) =>
     ({
       fill: 'tint',
-      shape: isDesk ? 'main' : 'snug',
+      shape: 'snug',
+      className: 'grow',
       label: t(`action.${action}`),
       onPress: () => setAsking({action, seen: record}),
     }) as const;
 
   return (
     <View
-      className={`flex-1 gap-1.5 ${isDesk ? 'flex-col' : 'flex-col-reverse'}`}>
+      className={`flex-1 gap-1.5 ${isDesk ? 'flex-col' : 'flex-col-reverse'}`}
+      onLayout={({nativeEvent}) =>
+        setRoomy(nativeEvent.layout.width >= ROOM_FOR_ICONS_PX)
+      }>
       <View className="flex-row flex-wrap gap-2">
-        <MainPlace record={record} />
+        <View
+          className="max-w-full grow-[20] web:min-w-[min(9.75rem,100%)]"
+          style={{flexBasis: MAIN_PLACE_PX * fontScale}}>
+          <MainPlace record={record} />
+        </View>
         {(atTop || may(record, 'escalate')) && (
           <Button
             icon={roomy ? ArrowUp : undefined}

@@ -18,13 +18,29 @@ export function useAction(
   const {t} = useTranslation('submissions');
   const {outbox, live} = useWorkspace();
   const words = useErrorWords();
+
+  // A screen can lag the outbox by a moment, and still offer what has just been done.
+  const isNew = ({id, unitId}: ShownRecord): boolean =>
+    !outbox
+      .get()
+      .responses.some(
+        ({item}) =>
+          item.kind === 'action' &&
+          !item.attention &&
+          item.record.id === id &&
+          item.action === action &&
+          item.fromUnitId === unitId,
+      );
+
   return useSave({
     schema: noteSchema,
     onSaved,
     async send({note}) {
       try {
         await Promise.all(
-          records.map(record => outbox.act(record, action, note ?? undefined)),
+          records
+            .filter(isNew)
+            .map(record => outbox.act(record, action, note ?? undefined)),
         );
       } catch (error) {
         showToast(words.error(error), 'error');

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/Button';
-import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import type {ShownDetail} from '../../../lib/records/shownRecord';
 
@@ -15,32 +15,34 @@ export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const name = record.authorName;
   const {phone, email} = record.authorContact;
   return (
-    <View className="rounded-2xl bg-card px-4 py-2.5">
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        detail={phone ?? email}
-        badge={
-          <View className="flex-row gap-2">
-            {phone !== null && (
-              <IconButton
-                icon={Phone}
-                fill="tint"
-                label={t('author.call', {name})}
-                onPress={() => openLink(`tel:${phone}`)}
-              />
-            )}
-            {email !== '' && (
-              <IconButton
-                icon={Mail}
-                fill="tint"
-                label={t('author.email', {name})}
-                onPress={() => openLink(`mailto:${email}`)}
-              />
-            )}
-          </View>
-        }
-      />
+    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-2xl bg-card px-4 py-2.5">
+      <View className="shrink grow basis-[11rem] flex-row items-center gap-3">
+        <Avatar name={name} />
+        <View className="flex-1">
+          <Text>{name}</Text>
+          <Text selectable variant="detail" tone="soft">
+            {phone ?? email}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        {phone !== null && (
+          <IconButton
+            icon={Phone}
+            fill="tint"
+            label={t('author.call', {name})}
+            onPress={() => openLink(`tel:${phone}`)}
+          />
+        )}
+        {email !== '' && (
+          <IconButton
+            icon={Mail}
+            fill="tint"
+            label={t('author.email', {name})}
+            onPress={() => openLink(`mailto:${email}`)}
+          />
+        )}
+      </View>
     </View>
   );
 }

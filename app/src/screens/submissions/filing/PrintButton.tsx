@@ -13,7 +13,6 @@ import type {Filing} from '../../../device/ports';
 import {useOrganisation} from '../../../hooks/organisation';
 import {zonedTime} from '../../../lib/zonedTime';
 import {ThemeProvider, ThemeScope} from '../../../themes/ThemeProvider';
-import {useIsDesk} from '../../../themes/useIsDesk';
 import {PrintedPictures} from './PrintedPictures';
 import {PrintedRecord} from './PrintedRecord';
 
@@ -71,12 +70,13 @@ function PrintJob({
 /** Prints the record as the server holds it, so it waits for the history. */
 export function PrintButton({
   record,
+  round,
 }: {
   record: SubmissionDetail | undefined;
+  round: boolean;
 }): ReactNode {
   const {t} = useTranslation('submissions');
   const {filing} = useDevice();
-  const isDesk = useIsDesk();
   const organisation = useOrganisation().data;
   const [printing, setPrinting] = useState<SubmissionDetail>();
   if (!filing) return null;
@@ -89,7 +89,7 @@ export function PrintButton({
 
   return (
     <>
-      {isDesk ? (
+      {round ? (
         <IconButton {...button} />
       ) : (
         <Button fill="card" shape="small" {...button} />

@@ -44,11 +44,18 @@ export function alertLine(
   const {t, when} = wording;
   const [first] = deliveries;
   const name = placedName(first, wording);
-  const detail = dotted(
-    when(first.at),
-    ...deliveries.map(delivery => deliveryResult(delivery, t)),
-    deliveries.some(({state}) => state === 'read') && t('delivery.opened'),
-  );
+  const opened = deliveries.some(({state}) => state === 'read');
+  const results = (failed: boolean): string[] =>
+    deliveries
+      .filter(({state}) => (state === 'failed') === failed)
+      .map(delivery => deliveryResult(delivery, t));
+  const detail = [
+    dotted(when(first.at), opened && t('delivery.opened')),
+    dotted(...results(false)),
+    ...results(true),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   if (deliveries.some(({state}) => state === 'sent' || state === 'read')) {
     const told = first.kind === 'reminder' ? 'reminded' : 'alerted';

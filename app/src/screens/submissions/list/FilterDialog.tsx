@@ -10,8 +10,8 @@ import {DateField} from '../../../components/wheel/DateField';
 import {useOrgChart, useSelf} from '../../../hooks/organisation';
 import {useFormNames} from '../../../hooks/shownRecords';
 import {unitChoices} from '../../../lib/units';
-import {useIsDesk} from '../../../themes/useIsDesk';
 import {ExportButton} from '../filing/ExportButton';
+import {useIsWideDesk} from '../useIsWideDesk';
 import type {Filters, ListChoices} from './useListChoices';
 
 const HALF = 'min-w-[45%] grow basis-[9rem]';
@@ -24,7 +24,7 @@ export function FilterDialog({
   onDismiss(): void;
 }): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
-  const isDesk = useIsDesk();
+  const isWideDesk = useIsWideDesk();
   const chart = useOrgChart();
   const self = useSelf();
   const forms = [...useFormNames()]
@@ -111,7 +111,7 @@ export function FilterDialog({
           onChange={day => change({to: day})}
         />
       </View>
-      {!isDesk && !backwards && (
+      {!isWideDesk && !backwards && (
         <ExportButton filters={{...choices.scope, ...filters}} />
       )}
     </Dialog>

@@ -1,19 +1,23 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {formatCount} from '../../../components/Badge';
+import {IconButton} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Notice} from '../../../components/Notice';
 import {useOrgChart} from '../../../hooks/organisation';
+import {useFormNames} from '../../../hooks/shownRecords';
 import {useNeedsActionCount} from '../../../hooks/submissions';
 import {useTimeWords} from '../../../hooks/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import {useIsDesk} from '../../../themes/useIsDesk';
 import {ExportButton} from '../filing/ExportButton';
+import {useIsWideDesk} from '../useIsWideDesk';
 import {FilterDialog} from './FilterDialog';
 import type {ListChoices} from './useListChoices';
-import {useFormNames} from '../../../hooks/shownRecords';
+
+/** The toolbar's width over its height, so that large text counts as less room. */
+const ROOM_FOR_FILTER_WORD = 7.25;
 
 function ViewChips({view, setView}: ListChoices): ReactNode {
   const {t} = useTranslation('submissions');
@@ -22,7 +26,7 @@ function ViewChips({view, setView}: ListChoices): ReactNode {
     <View
       role="radiogroup"
       aria-label={t('list.views')}
-      className="max-w-full grow flex-row flex-wrap gap-2">
+      className="flex-row gap-2">
       <Chip
         role="radio"
         on="gradient"
@@ -67,29 +71,41 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
   );
 }
 
+/** Always one line, so a changing count never pushes the list down. */
 export function ListToolbar({choices}: {choices: ListChoices}): ReactNode {
   const {t} = useTranslation('submissions');
-  const isDesk = useIsDesk();
+  const isWideDesk = useIsWideDesk();
+  const [roomy, setRoomy] = useState(true);
   const [filtering, setFiltering] = useState(false);
+  const filter = {
+    icon: SlidersHorizontal,
+    label: t('filter.title'),
+    onPress: () => setFiltering(true),
+  };
   return (
     <>
-      <View className="flex-row flex-wrap justify-end gap-2">
-        {choices.view !== undefined && <ViewChips {...choices} />}
-        <View className="flex-row items-center gap-2">
-          {isDesk && (
-            <ExportButton
-              round
-              filters={{...choices.scope, ...choices.filters}}
-            />
-          )}
-          <Chip
-            on="gradient"
-            icon={SlidersHorizontal}
-            label={t('filter.title')}
-            selected={choices.isFiltered}
-            onPress={() => setFiltering(true)}
+      <View
+        className="flex-row items-center gap-2"
+        onLayout={({nativeEvent: {layout}}) =>
+          setRoomy(layout.width >= layout.height * ROOM_FOR_FILTER_WORD)
+        }>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="flex-1 rounded-3xl">
+          {choices.view !== undefined && <ViewChips {...choices} />}
+        </ScrollView>
+        {isWideDesk && (
+          <ExportButton
+            round
+            filters={{...choices.scope, ...choices.filters}}
           />
-        </View>
+        )}
+        {roomy ? (
+          <Chip on="gradient" {...filter} />
+        ) : (
+          <IconButton fill="card" tone="text" {...filter} />
+        )}
       </View>
       {choices.isFiltered && <FilterSummary {...choices} />}
       {filtering && (

@@ -1,14 +1,8 @@
 import {canRead} from '@crewline/domain';
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useReducer,
-  useRef,
-  useState,
-} from 'react';
+import {useLayoutEffect, useReducer, useRef} from 'react';
 import {useOrgChart, useSelf} from '../../../hooks/organisation';
 import type {PagedList} from '../../../hooks/usePagedList';
+import {useSteadiness, type Steadiness} from '../../../hooks/useSteadiness';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {
   hasShifted,
@@ -17,27 +11,8 @@ import {
   type SteadyRows,
 } from './steadyRows';
 
-const IDLE_AFTER_MS = 1500;
-/** Nobody aims at a row this soon after it moves, so such a tap was meant for the one before. */
-const REACTION_MS = 350;
-
-/** True for a while after each call. */
-function useRecently(spanMs: number): [boolean, () => void] {
-  const [recent, setRecent] = useState(false);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
-  const note = useCallback(() => {
-    setRecent(true);
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => setRecent(false), spanMs);
-  }, [spanMs]);
-  return [recent, note];
-}
-
-interface SteadyList extends SteadyRows<ShownRecord> {
-  justShifted: boolean;
-  /** A finger or a pointer is on the list. */
-  noteAim(): void;
+interface SteadyList
+  extends SteadyRows<ShownRecord>, Pick<Steadiness, 'justShifted' | 'noteAim'> {
   /** Lets the withheld rows in. */
   catchUp(): void;
 }
@@ -49,23 +24,17 @@ export function useSteadyRows(
 ): SteadyList {
   const chart = useOrgChart();
   const self = useSelf();
-  const [aiming, noteAim] = useRecently(IDLE_AFTER_MS);
-  const [justShifted, noteShift] = useRecently(REACTION_MS);
+  const {aiming, justShifted, noteAim, noteShift} = useSteadiness();
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const onScreen = useRef<Steady<ShownRecord>[]>([]);
 
+  // A row that I may no longer read goes at once, whatever that moves. So does a discarded report.
+  const mayStay = (row: ShownRecord): boolean =>
+    (row.status !== 'queued' && chart && canRead(chart, self, row)) ||
+    rows.some(({id}) => id === row.id);
   const steady =
     busy || aiming
-      ? holdOrder(
-          // A row that I may no longer read goes at once, whatever that moves.
-          onScreen.current.filter(
-            row =>
-              (chart && canRead(chart, self, row)) ||
-              rows.some(({id}) => id === row.id),
-          ),
-          rows,
-          hasMore,
-        )
+      ? holdOrder(onScreen.current.filter(mayStay), rows, hasMore)
       : {rows, withheld: []};
 
   useLayoutEffect(() => {

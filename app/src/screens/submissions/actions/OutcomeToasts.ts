@@ -1,0 +1,60 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../../../components/Toasts';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useRefusalWords} from '../../../hooks/useRefusalWords';
+import type {Outbox} from '../../../outbox/createOutbox';
+import type {Attention} from '../../../outbox/storage/format';
+
+function idsUnderWay(outbox: Outbox): Set<string> {
+  const {responses} = outbox.get();
+  return new Set(
+    responses.flatMap(({item}) => (item.attention ? [] : item.id)),
+  );
+}
+
+/** Says what the server made of my actions, on whichever screen I have moved on to. */
+export function OutcomeToasts(): null {
+  const {t} = useTranslation('submissions');
+  const {outbox} = useWorkspace();
+  const refusalWords = useRefusalWords();
+  const tellAccepted = useEffectEvent((count: number) =>
+    showToast(t('toast.updated', {count})),
+  );
+  const tellRefused = useEffectEvent((form: string, attention: Attention) =>
+    showToast(`${form}: ${refusalWords(attention)}`, 'error'),
+  );
+
+  useEffect(() => {
+    let underWay = idsUnderWay(outbox);
+    // A run of actions gets one toast, and good news never covers a refusal.
+    let run = {updated: new Set<string>(), refused: false};
+
+    function review(): void {
+      for (const {item} of outbox.get().responses) {
+        if (!item.attention || !underWay.has(item.id)) continue;
+        run.refused = true;
+        tellRefused(item.record.templateName, item.attention);
+      }
+      underWay = idsUnderWay(outbox);
+    }
+
+    const stops = [
+      outbox.subscribe(() => {
+        if (underWay.size === 0 && idsUnderWay(outbox).size > 0)
+          run = {updated: new Set(), refused: false};
+        review();
+      }),
+      outbox.onReceipt(receipt => {
+        if (receipt.kind === 'report') return;
+        if (receipt.kind === 'action') run.updated.add(receipt.record.id);
+        review();
+        if (underWay.size > 0 || run.refused || run.updated.size === 0) return;
+        tellAccepted(run.updated.size);
+        run.updated.clear();
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [outbox]);
+  return null;
+}

@@ -1,0 +1,128 @@
+import type {SubmissionFilters, Template} from '@crewline/domain';
+import {expect, test} from 'vitest';
+import {createI18n} from '../../src/i18n';
+import {bestKnown, withoutHistory} from '../../src/lib/records/bestKnown';
+import {
+  withUnsentActions,
+  type ShownRecord,
+} from '../../src/lib/records/shownRecord';
+import {shownRows} from '../../src/lib/records/shownRows';
+import {standingOf} from '../../src/lib/records/standing';
+import {zonedTime} from '../../src/lib/zonedTime';
+import {toOutboxView} from '../../src/outbox/outboxView';
+import type {OutboxItem} from '../../src/outbox/storage/format';
+import {
+  at,
+  queuedAction,
+  queuedReport,
+  receivedRecord,
+  REFUSAL,
+  viewerWith,
+} from './scene';
+
+const manager = viewerWith('manager', 'hq');
+const record = receivedRecord('a');
+
+function listed(
+  items: OutboxItem[],
+  filters: SubmissionFilters = {},
+): ShownRecord[] {
+  const entries = items.map(
+    item =>
+      ({item, state: 'waiting', progress: null, nextTryAtMs: null}) as const,
+  );
+  return shownRows([record], toOutboxView('ready', entries, []), filters, {
+    ...manager,
+    timeZone: 'Pacific/Auckland',
+  });
+}
+
+test('unsent actions apply in order', () => {
+  const actions = [queuedAction('escalate'), queuedAction('take', 'region')];
+  expect(listed(actions)).toMatchObject([
+    {
+      status: 'escalated',
+      unitName: 'North Region',
+      priority: 'medium',
+      waiting: false,
+      handlerName: 'The manager',
+      unsent: true,
+    },
+  ]);
+});
+
+test('a hop that the server has already made is not shown twice', () => {
+  const moved = receivedRecord('a', {status: 'escalated', unitId: 'region'});
+  expect(withUnsentActions(moved, [queuedAction('escalate')], manager)).toBe(
+    moved,
+  );
+});
+
+test('a refused action marks the record and changes nothing else', () => {
+  expect(listed([{...queuedAction('close'), attention: REFUSAL}])).toEqual([
+    {...record, needsAttention: true},
+  ]);
+});
+
+test('queued reports lead the list, and one whose reply was lost shows once', () => {
+  const rows = listed(['a', 'b', 'c'].map(queuedReport));
+  expect(rows.map(({id, status}) => `${id} ${status}`)).toEqual([
+    'c queued',
+    'b queued',
+    'a submitted',
+  ]);
+});
+
+test.each<[SubmissionFilters, boolean]>([
+  [{unitId: 'region', templateId: 'hazard', priority: 'low'}, true],
+  [{from: '2027-03-02', to: '2027-03-02'}, true],
+  [{to: '2027-03-01'}, false],
+  [{from: '2027-03-03'}, false],
+  [{unitId: 'yard'}, false],
+  [{templateId: 'injury'}, false],
+  [{priority: 'high'}, false],
+  [{status: 'submitted'}, false],
+  [{view: 'needsAction'}, false],
+])('a report queued at 00:10 is in the list %j: %s', (filters, expected) => {
+  expect(listed([queuedReport('b')], filters)[0]?.id === 'b').toBe(expected);
+});
+
+test('a list row opens only under the wording of its own version', () => {
+  const form = queuedReport('a').form as Template;
+  expect(bestKnown(undefined, [record], [form])?.fields).toBe(form.fields);
+  expect(
+    bestKnown(undefined, [record], [{...form, version: 2}])?.fields,
+  ).toEqual([]);
+});
+
+test('the newer of a detail and its rows gives the status', () => {
+  const closed = receivedRecord('a', {status: 'closed', updatedAt: at(20)});
+  expect(
+    bestKnown({...record, ...withoutHistory([])}, [record, closed], [])?.status,
+  ).toBe('closed');
+  expect(
+    bestKnown({...closed, ...withoutHistory([])}, [record], [])?.status,
+  ).toBe('closed');
+});
+
+test.each<[Partial<ShownRecord>, string]>([
+  [{}, 'Waiting 3 min'],
+  [{status: 'escalated', unitName: 'HQ'}, 'With HQ'],
+  [{status: 'escalated', overdue: true}, 'Overdue'],
+  [{status: 'escalated', waiting: false, handlerName: 'Jo'}, 'Jo has it'],
+  [{status: 'closed', waiting: false, handlerName: 'Jo'}, 'Closed by Jo'],
+  [{status: 'closed', unsent: true}, 'Not sent yet'],
+  [{status: 'withdrawn', waiting: false}, 'Withdrawn'],
+])('%j stands as "%s"', (changes, label) => {
+  const t = createI18n('en').getFixedT(null, 'submissions');
+  expect(standingOf({...record, ...changes}, t, () => '3 min').label).toBe(
+    label,
+  );
+});
+
+test("times follow the organisation's zone across a clock change", () => {
+  const clock = (instant: string): string =>
+    zonedTime(instant, 'Pacific/Auckland').format('D MMM HH:mm');
+  expect(clock('2026-09-26T13:59:00Z')).toBe('27 Sep 01:59');
+  expect(clock('2026-09-26T14:00:00Z')).toBe('27 Sep 03:00');
+});

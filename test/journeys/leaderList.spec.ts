@@ -1,0 +1,99 @@
+import {expect, expectAccessible, test} from '../support/browser';
+import {ok} from '../support/http';
+import {
+  actElsewhere,
+  buttonOf,
+  expectConnection,
+  openList,
+  rowOf,
+  showAll,
+} from '../support/steps/submissions';
+
+test('a long list scrolls on, and live changes move nothing that the reader is looking at', async ({
+  company,
+  openAs,
+}) => {
+  const submit = (what: string) => company.submit({answers: {what}});
+  const records = [];
+  for (let number = 0; number < 55; number++)
+    records.push(await submit(`Rut ${number}.`));
+  const page = await openAs(company.leader);
+  await openList(page);
+  await expectConnection(page, 'Live');
+
+  const reading = rowOf(page, 'Rut 50.');
+  await rowOf(page, 'Rut 53.').hover();
+  await page.mouse.wheel(0, 200);
+  await expect(rowOf(page, 'Rut 54.')).not.toBeInViewport();
+  await reading.hover();
+  const place = await reading.boundingBox();
+
+  await actElsewhere(company.regionManager, records[51]!, 'acknowledge');
+  await submit('Fresh slip');
+  await expect(rowOf(page, 'Rut 51.')).toContainText('Handled');
+  await expect(buttonOf(page, '1 new submission')).toBeVisible();
+  expect(await reading.boundingBox()).toEqual(place);
+
+  await buttonOf(page, '1 new submission').click();
+  await expect(rowOf(page, 'Fresh slip')).toBeInViewport();
+  await expect(rowOf(page, 'Rut 51.')).toBeHidden();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(rowOf(page, 'Rut 0.')).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [0]});
+});
+
+test('routine records are acknowledged and closed together, and serious ones are left out', async ({
+  company,
+  openAs,
+}) => {
+  const injury = await company.addForm({
+    name: 'Injury',
+    unitIds: [company.units.hq],
+    defaultPriority: 'high',
+    fields: [{key: 'what', label: 'What happened?', type: 'text'}],
+  });
+  await company.submit({form: injury, answers: {what: 'Cut hand'}});
+  for (const what of ['Rut 1', 'Rut 2', 'Rut 3'])
+    await company.submit({answers: {what}});
+  const page = await openAs(company.leader);
+  await openList(page);
+  const choice = (name: string) => page.getByRole('checkbox', {name});
+
+  await buttonOf(page, 'Select').click();
+  await expect(choice('Cut hand')).toBeDisabled();
+  await choice('Rut 1').click();
+  await choice('Rut 2').click();
+  await expectAccessible(page);
+  await buttonOf(page, 'Acknowledge 2').click();
+  await expect(page.getByRole('radio', {name: 'Needs action 2'})).toBeVisible();
+
+  await showAll(page);
+  await expect(rowOf(page, 'Rut')).toHaveText([
+    /Waiting/,
+    /Jo Park has it/,
+    /Jo Park has it/,
+  ]);
+  await buttonOf(page, 'Select').click();
+  await buttonOf(page, 'Select all').click();
+  await buttonOf(page, 'Close 3').click();
+  const note = page.getByLabel('What was done?');
+  await note.fill('x'.repeat(2001));
+  await buttonOf(page, 'Close').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Use 2,000 characters or fewer',
+  );
+  await note.fill('Road graded');
+  await buttonOf(page, 'Close').click();
+
+  await expect(rowOf(page, 'Closed by Jo Park')).toHaveCount(3);
+  await expect(rowOf(page, 'Cut hand')).toContainText('Waiting');
+  const {items} = await ok(
+    company.leader.org.get('/submissions?status=closed'),
+  );
+  for (const {id} of items) {
+    const {events} = await ok(company.leader.org.get(`/submissions/${id}`));
+    expect(events.at(-1).note).toBe('Road graded');
+  }
+});

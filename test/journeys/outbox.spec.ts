@@ -1,0 +1,204 @@
+import type {Locator, Page} from '@playwright/test';
+import {
+  cutNetwork,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  test,
+} from '../support/browser';
+import {callStore} from '../support/browser/storedData';
+import {ok} from '../support/http';
+import {makeJpeg} from '../support/images';
+import {
+  answerBox,
+  attachPhotos,
+  onlyReportOf,
+  submitForm,
+  tap,
+} from '../support/steps/forms';
+import {
+  actElsewhere,
+  actWithNote,
+  buttonOf,
+  rowOf,
+} from '../support/steps/submissions';
+
+const heading = (page: Page, name: string): Locator =>
+  page.getByRole('heading', {name, exact: true});
+const entry = (page: Page, text: string): Locator =>
+  page.getByRole('group').filter({hasText: text});
+
+async function loseSignal(page: Page): Promise<void> {
+  await buttonOf(page, 'Hazard').waitFor();
+  await cutNetwork(page);
+}
+
+async function reportHazard(
+  page: Page,
+  text: string,
+  photos: Buffer[] = [],
+): Promise<void> {
+  await tap(page, 'Hazard');
+  await answerBox(page, 'What is the hazard?').fill(text);
+  if (photos.length > 0) await attachPhotos(page, photos);
+  await submitForm(page);
+}
+
+test('a worker follows a report from the outbox to the person who has it', async ({
+  company,
+  openAs,
+}) => {
+  const {leader, worker} = company;
+  await ok(leader.org.patch(`/members/${leader.id}`, {phone: null}));
+  const page = await openAs(worker);
+  await loseSignal(page);
+  await reportHazard(page, 'Slip above the landing', [
+    await makeJpeg(),
+    await makeJpeg(),
+  ]);
+
+  const card = rowOf(page, '1 report in your outbox');
+  await expect(card).toContainText('Nobody has been told yet');
+  await expect(buttonOf(page, 'Call Ravi Nair')).toBeVisible();
+  await expect(rowOf(page, 'Not sent yet')).toContainText('Queued');
+  await expectAccessible(page);
+  await tap(page, 'Send now');
+  await expect(page.getByText('That try did not get through')).toBeVisible();
+
+  await card.click();
+  await expect(entry(page, 'Slip above')).toContainText(
+    /Queued.*Next try in <?1 min/,
+  );
+  await expectAccessible(page);
+
+  let uploads = 0;
+  const secondUpload = new Promise<() => unknown>(resolve =>
+    page.route('**/media?*', route =>
+      ++uploads === 2 ? resolve(() => route.continue()) : route.continue(),
+    ),
+  );
+  await restoreNetwork(page);
+  const letThrough = await secondUpload;
+  await expect(
+    page.getByRole('progressbar', {name: 'Picture 2 of 2'}),
+  ).toHaveAttribute('aria-valuenow', '50');
+  await expectAccessible(page);
+
+  await tap(page, 'Back');
+  await expect(card).toContainText('Sending now');
+  const shortcutWas = await buttonOf(page, 'Hazard').boundingBox();
+  await letThrough();
+  await expect(heading(page, 'Your outbox is empty')).toBeVisible();
+  expect(await buttonOf(page, 'Hazard').boundingBox()).toEqual(shortcutWas);
+
+  await actElsewhere(leader, await onlyReportOf(worker), 'acknowledge');
+  await expect(rowOf(page, 'Jo Park has it')).toContainText('Acknowledged');
+  await expectAccessible(page);
+});
+
+test('a lost photo, a refusal and a damaged entry each have a way out', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.worker);
+  await loseSignal(page);
+  await reportHazard(page, 'Cut short');
+  const key = (await callStore<string[]>(page, 'storage', 'getAllKeys')).find(
+    stored => stored.includes('/outbox/'),
+  )!;
+  const whole = await callStore<string>(page, 'storage', 'get', key);
+  await callStore(page, 'storage', 'put', whole.slice(0, -5), key);
+  await reportHazard(page, 'Photo gone', [await makeJpeg(), await makeJpeg()]);
+  const [fileId] = await callStore<string[]>(page, 'files', 'getAllKeys');
+  await callStore(page, 'files', 'delete', fileId!);
+  await reportHazard(page, 'Turned down');
+  const error = {
+    code: 'invalid_answers',
+    message: 'Invalid',
+    fields: {what: 'too_long'},
+  };
+  await page.route('**/submissions/*', route =>
+    route.request().postData()?.includes('Turned down')
+      ? route.fulfill({status: 422, json: {error}})
+      : route.continue(),
+  );
+  await restoreNetwork(page);
+
+  await expect(rowOf(page, '3 items in your outbox')).toContainText(
+    'Nobody has been told yet. 3 need your attention',
+  );
+  await expectAccessible(page);
+  await tap(page, 'Open outbox');
+  await expect(entry(page, 'Photo gone')).toContainText(
+    '“Photos”: 1 picture cannot be sent',
+  );
+  await expect(entry(page, 'Turned down')).toContainText(
+    '“What is the hazard?”: This is too long',
+  );
+  await expectAccessible(page);
+
+  await tap(page, 'Send without that picture');
+  expect((await onlyReportOf(company.worker)).photoKeys).toHaveLength(1);
+  await expect(entry(page, 'Photo gone')).toBeHidden();
+
+  await rowOf(page, 'Damaged entry: Hazard').click();
+  await expect(page.getByRole('dialog')).toContainText('Cut short');
+  await expectAccessible(page);
+  await tap(page.getByRole('dialog'), 'Discard');
+
+  const refusedAgain = page.waitForResponse(reply => reply.status() === 422);
+  await tap(page, 'Try again');
+  await refusedAgain;
+  await tap(page, 'Reopen as a draft');
+  await expect(answerBox(page, 'What is the hazard?')).toHaveValue(
+    'Turned down',
+  );
+  await answerBox(page, 'What is the hazard?').fill('Mended');
+  await submitForm(page);
+  await expect(rowOf(page, 'Submitted')).toHaveCount(2);
+});
+
+test('an unsent action is not called a report, and an unreadable outbox is not called empty', async ({
+  company,
+  openAs,
+}) => {
+  const report = await company.submit();
+  const page = await openAs(company.leader, {path: `submissions/${report.id}`});
+  await buttonOf(page, 'Close').waitFor();
+  await cutNetwork(page);
+  await actWithNote(page, 'Close', 'Filled it in');
+  await tap(page, 'Back');
+  await expect(rowOf(page, '1 item in your outbox')).toContainText(
+    'Nobody else can see your actions',
+  );
+  await expect(rowOf(page, 'Call')).toBeHidden();
+  await expectAccessible(page);
+
+  await actElsewhere(company.regionManager, report, 'close', 'Road closed');
+  await page.addInitScript(() => {
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (String(key).includes('/outbox/') && !sessionStorage.mended)
+        throw new Error('Read failed');
+      return get.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(heading(page, 'Your outbox cannot be read')).toBeVisible();
+  await expectAccessible(page);
+  await restoreNetwork(page);
+  await rowOf(page, 'Closed by Ravi Nair').waitFor();
+  await heading(page, 'Your outbox cannot be read').click();
+  await tap(page, 'Try again');
+  await expect(page.getByText('still cannot be read')).toBeVisible();
+  await page.evaluate(() => (sessionStorage.mended = 'yes'));
+  await page.reload();
+
+  await expect(entry(page, 'Filled it in')).toContainText(
+    'Ravi Nair closed this first',
+  );
+  await tap(page, 'Discard');
+  await expectAccessible(page);
+  await tap(page.getByRole('dialog'), 'Discard');
+  await expect(heading(page, 'Your outbox is empty')).toBeVisible();
+});

@@ -5,7 +5,8 @@ export function createQueryClient(): QueryClient {
   const networkMode = 'always';
   return new QueryClient({
     defaultOptions: {
-      mutations: {networkMode},
+      // A finished mutation holds what was typed, passwords included.
+      mutations: {networkMode, gcTime: 1000},
       queries: {
         networkMode,
         staleTime: 30_000,

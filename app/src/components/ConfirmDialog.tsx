@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {FieldError} from './Labelled';
@@ -39,6 +40,11 @@ export function ConfirmDialog({
       onDismiss={onCancel}
       footer={
         <>
+          {Boolean(error) && (
+            <View className="w-full">
+              <FieldError message={error} />
+            </View>
+          )}
           <Button
             label={cancelLabel ?? t('actions.cancel')}
             fill="tint"
@@ -56,7 +62,6 @@ export function ConfirmDialog({
       }>
       {message !== undefined && <Text>{message}</Text>}
       {children}
-      <FieldError message={error} />
     </Dialog>
   );
 }

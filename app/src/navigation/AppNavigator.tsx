@@ -1,5 +1,5 @@
 import {NavigationContainer, type InitialState} from '@react-navigation/native';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHeldLink} from '../contexts/HeldLinkContext';
 import {createLinking} from './linking';
@@ -26,12 +26,16 @@ export function AppNavigator({
   const theme = useNavigationTheme();
   const held = useHeldLink();
 
-  const linking = useMemo(
-    () =>
-      createLinking(firstScreen, destination => {
-        held.destination = destination;
-      }),
-    [firstScreen, held],
+  // After a sign-out the address bar still holds the last person's screen, which is not a link to follow.
+  const holdsLinks = useRef(!held.launched);
+  const [linking] = useState(() =>
+    createLinking(
+      firstScreen,
+      destination => {
+        if (holdsLinks.current) held.destination = destination;
+      },
+      !held.launched,
+    ),
   );
   // An invite opens even for an account that has no organisation left.
   const [destination] = useState(
@@ -51,6 +55,7 @@ export function AppNavigator({
       documentTitle={{formatter: () => t('appName')}}
       onReady={() => {
         held.launched = true;
+        holdsLinks.current = true;
         if (destination) held.destination = undefined;
       }}>
       <RootStack firstScreen={firstScreen} />

@@ -4,6 +4,7 @@ import {AcceptInvite} from '../screens/account/AcceptInvite';
 import {ChooseOrganisation} from '../screens/account/ChooseOrganisation';
 import {SignIn} from '../screens/account/SignIn';
 import {Admin} from '../screens/admin/Admin';
+import {AdminsOnly} from '../screens/admin/components/AdminsOnly';
 import {Member} from '../screens/admin/Member';
 import {Members} from '../screens/admin/Members';
 import {Unit} from '../screens/admin/Unit';
@@ -51,16 +52,19 @@ export function RootStack({
           <Stack.Screen name="Outbox" component={Outbox} />
           <Stack.Screen name="Profile" component={Profile} />
           <Stack.Screen name="Trends" component={Trends} />
-          <Stack.Screen name="Admin" component={Admin} />
-          <Stack.Screen name="Units" component={Units} />
-          <Stack.Screen name="Unit" component={Unit} />
-          <Stack.Screen name="Members" component={Members} />
-          <Stack.Screen name="Member" component={Member} />
-          <Stack.Screen name="Forms" component={Forms} />
-          <Stack.Screen name="FormBuilder" component={FormBuilder} />
-          <Stack.Screen name="AlertRules" component={AlertRules} />
-          <Stack.Screen name="AlertRule" component={AlertRule} />
-          <Stack.Screen name="Deliveries" component={Deliveries} />
+          <Stack.Group
+            screenLayout={({children}) => <AdminsOnly>{children}</AdminsOnly>}>
+            <Stack.Screen name="Admin" component={Admin} />
+            <Stack.Screen name="Units" component={Units} />
+            <Stack.Screen name="Unit" component={Unit} />
+            <Stack.Screen name="Members" component={Members} />
+            <Stack.Screen name="Member" component={Member} />
+            <Stack.Screen name="Forms" component={Forms} />
+            <Stack.Screen name="FormBuilder" component={FormBuilder} />
+            <Stack.Screen name="AlertRules" component={AlertRules} />
+            <Stack.Screen name="AlertRule" component={AlertRule} />
+            <Stack.Screen name="Deliveries" component={Deliveries} />
+          </Stack.Group>
         </>
       )}
       {firstScreen === 'SignIn' ? (

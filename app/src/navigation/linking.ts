@@ -57,6 +57,7 @@ function asAppLink(url: string): string {
 export function createLinking(
   firstScreen: RouteName,
   hold: (destination: Destination) => void,
+  isLaunch: boolean,
 ): LinkingOptions<RouteParams> {
   return {
     prefixes: [SCHEME],
@@ -74,7 +75,7 @@ export function createLinking(
 
     // Phones only: in a browser React Navigation reads the address bar.
     async getInitialURL() {
-      const url = await Linking.getInitialURL();
+      const url = isLaunch ? await Linking.getInitialURL() : null;
       return url && asAppLink(url);
     },
     subscribe(open) {

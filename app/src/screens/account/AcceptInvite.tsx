@@ -1,6 +1,82 @@
-import type {ReactNode} from 'react';
-import {InnerScreen} from '../../components/InnerScreen';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Server from 'lucide-react-native/icons/server';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CentredScreen} from '../../components/CentredScreen';
+import {EmptyState} from '../../components/EmptyState';
+import {useDevice} from '../../contexts/DeviceContext';
+import {useMe, useServerUrl} from '../../hooks/account';
+import {judgeServer, serverName} from '../../lib/inviteLinks';
+import type {RouteParams, ScreenProps} from '../../navigation/routes';
+import {Masthead} from './components/Masthead';
+import {QuietButton} from './components/QuietButton';
+import {CodeEntry} from './invite/CodeEntry';
+import {OpenInvite} from './invite/OpenInvite';
 
-export function AcceptInvite(): ReactNode {
-  return <InnerScreen title="AcceptInvite">{null}</InnerScreen>;
+/** Nothing goes to a server that a link names until it is known to be safe and the person has agreed. */
+function InviteSteps({
+  code,
+  server,
+}: NonNullable<RouteParams['AcceptInvite']>): ReactNode {
+  const {t} = useTranslation('account');
+  const {fixedServerUrl} = useDevice();
+  const present = useServerUrl();
+  const [confirmed, setConfirmed] = useState<string>();
+  const linked = judgeServer(fixedServerUrl ?? server, present);
+  const url = linked.kind === 'other' ? linked.url : present;
+
+  if (linked.kind === 'unsafe') {
+    return (
+      <>
+        <Masthead title={t('invite.title')} />
+        <EmptyState
+          icon={ShieldAlert}
+          fill="high"
+          title={t('invite.unsafe.title')}
+          hint={t('invite.unsafe.hint')}
+        />
+      </>
+    );
+  }
+  if (!code || !url) return <CodeEntry key={code} tried={code} />;
+  if (url !== present && url !== confirmed) {
+    return (
+      <>
+        <Masthead title={t('invite.title')} />
+        <EmptyState
+          icon={Server}
+          title={t('invite.confirm.title', {server: serverName(url)})}
+          hint={t('invite.confirm.hint')}
+          action={{
+            label: t('invite.confirm.go'),
+            onPress: () => setConfirmed(url),
+          }}
+        />
+      </>
+    );
+  }
+  return (
+    <OpenInvite
+      key={`${url}/${code}`}
+      code={code}
+      server={url === present ? undefined : url}
+    />
+  );
+}
+
+export function AcceptInvite({
+  navigation,
+  route,
+}: ScreenProps<'AcceptInvite'>): ReactNode {
+  const {t} = useTranslation(['account', 'common']);
+  const me = useMe();
+  return (
+    <CentredScreen>
+      <InviteSteps code={route.params?.code} server={route.params?.server} />
+      <QuietButton
+        label={t(me ? 'common:actions.back' : 'invite.back')}
+        onPress={navigation.goBack}
+      />
+    </CentredScreen>
+  );
 }

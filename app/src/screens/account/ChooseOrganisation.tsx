@@ -1,6 +1,86 @@
-import type {ReactNode} from 'react';
-import {InnerScreen} from '../../components/InnerScreen';
+import {ROLES, holdsAnyRole, type Membership} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../components/Avatar';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {CentredScreen} from '../../components/CentredScreen';
+import {FieldError} from '../../components/Labelled';
+import {ListRow} from '../../components/ListRow';
+import {useSession} from '../../contexts/SessionContext';
+import {useChooseOrganisation, useMe} from '../../hooks/account';
+import {useErrorWords} from '../../hooks/useErrorWords';
+import {dotted} from '../../lib/lists';
+import type {ScreenProps} from '../../navigation/routes';
+import {Masthead} from './components/Masthead';
+import {NoMembership} from './components/NoMembership';
+import {QuietButton} from './components/QuietButton';
+import {SignOutDialog} from './components/SignOutDialog';
 
-export function ChooseOrganisation(): ReactNode {
-  return <InnerScreen title="ChooseOrganisation">{null}</InnerScreen>;
+export function ChooseOrganisation({
+  navigation,
+}: ScreenProps<'ChooseOrganisation'>): ReactNode {
+  const {t} = useTranslation(['account', 'common']);
+  const words = useErrorWords();
+  const {state} = useSession();
+  const me = useMe();
+  const choice = useChooseOrganisation();
+  const [signingOut, setSigningOut] = useState(false);
+  const presentId =
+    state.status === 'signedIn' ? state.membership.orgId : undefined;
+
+  function rowOf(membership: Membership): ReactNode {
+    const {orgId, orgName} = membership;
+    const roles = ROLES.filter(role => holdsAnyRole(membership, [role]));
+    return (
+      <ListRow
+        key={orgId}
+        leading={<Avatar name={orgName} />}
+        title={orgName}
+        detail={dotted(...roles.map(role => t(`common:role.${role}`)))}
+        badge={
+          orgId === presentId && (
+            <Badge fill="done" label={t('organisations.present')} />
+          )
+        }
+        onPress={
+          orgId === presentId ? navigation.goBack : () => choice.mutate(orgId)
+        }
+      />
+    );
+  }
+
+  return (
+    <CentredScreen>
+      <Masthead title={t('organisations.title')} line={me?.email} />
+      {me?.memberships.length ? (
+        <Card>
+          {me.memberships.map(rowOf)}
+          {choice.error && <FieldError message={words.error(choice.error)} />}
+        </Card>
+      ) : (
+        <NoMembership />
+      )}
+      <Button
+        shape="pill"
+        fill="card"
+        className="border border-line"
+        label={t('invite.have')}
+        onPress={() => navigation.navigate('AcceptInvite')}
+      />
+      {presentId ? (
+        <QuietButton
+          label={t('common:actions.back')}
+          onPress={navigation.goBack}
+        />
+      ) : (
+        <QuietButton
+          label={t('signOut.label')}
+          onPress={() => setSigningOut(true)}
+        />
+      )}
+      {signingOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
+    </CentredScreen>
+  );
 }

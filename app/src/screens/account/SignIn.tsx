@@ -1,62 +1,52 @@
-import {loginSchema} from '@crewline/domain';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
+import Clock from 'lucide-react-native/icons/clock';
+import Ticket from 'lucide-react-native/icons/ticket';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Button} from '../../components/Button';
 import {CentredScreen} from '../../components/CentredScreen';
-import {Icon} from '../../components/Icon';
-import {FieldError} from '../../components/Labelled';
-import {Heading, Text} from '../../components/Text';
-import {TextBox} from '../../components/TextField';
+import {Notice} from '../../components/Notice';
 import {useSession} from '../../contexts/SessionContext';
-import {useSave} from '../../hooks/useSave';
+import type {ScreenProps} from '../../navigation/routes';
+import {Masthead} from './components/Masthead';
+import {QuietButton} from './components/QuietButton';
+import {useServerSetting} from './components/useServerSetting';
+import {CodeStep} from './signIn/CodeStep';
+import {PasswordStep} from './signIn/PasswordStep';
 
-export function SignIn(): ReactNode {
-  const {t} = useTranslation(['account', 'common']);
-  const {session} = useSession();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const signIn = useSave({
-    schema: loginSchema,
-    send: login => session.signInWithPassword(login.email, login.password),
-  });
+export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
+  const {t} = useTranslation('account');
+  const {state} = useSession();
+  const {setting, withServer} = useServerSetting();
+  const invited = route.params?.email;
+  const [email, setEmail] = useState(invited ?? '');
+  const [codeSentTo, setCodeSentTo] = useState<string>();
 
+  if (codeSentTo) {
+    return (
+      <CentredScreen>
+        <CodeStep email={codeSentTo} onBack={() => setCodeSentTo(undefined)} />
+      </CentredScreen>
+    );
+  }
   return (
     <CentredScreen>
-      <View className="mb-6 items-center gap-3">
-        <Icon as={HardHat} tone="action" size={60} />
-        <Heading level={1} variant="brand">
-          {t('common:appName')}
-        </Heading>
-        <Text>{t('tagline')}</Text>
-      </View>
-      <TextBox
-        on="gradient"
-        icon={Mail}
-        label={t('email')}
-        placeholder={t('email')}
-        value={email}
-        onChangeText={setEmail}
+      <Masthead line={t('tagline')} />
+      {state.status === 'signedOut' && state.expired && (
+        <Notice icon={Clock} message={t('expired')} />
+      )}
+      {invited !== undefined && (
+        <Notice icon={Ticket} message={t('invite.signInFirst')} />
+      )}
+      <PasswordStep
+        email={email}
+        onChangeEmail={setEmail}
+        withServer={withServer}
+        onCodeSent={setCodeSentTo}
       />
-      <TextBox
-        on="gradient"
-        icon={Lock}
-        label={t('password')}
-        placeholder={t('password')}
-        secureTextEntry
-        value={password}
-        onChangeText={setPassword}
+      <QuietButton
+        label={t('invite.have')}
+        onPress={() => navigation.navigate('AcceptInvite')}
       />
-      <FieldError message={signIn.errorBeyond()} />
-      <Button
-        shape="pill"
-        label={t('signIn')}
-        busy={signIn.busy}
-        onPress={() => signIn.submit({email, password})}
-      />
+      {setting}
     </CentredScreen>
   );
 }

@@ -1,6 +1,31 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import {useInvites} from '../../hooks/invites';
+import {useMemberChart} from '../../hooks/members';
+import {InviteButton} from './invites/InviteButton';
+import {PeopleList} from './members/PeopleList';
 
 export function Members(): ReactNode {
-  return <InnerScreen title="Members">{null}</InnerScreen>;
+  const {t} = useTranslation('admin');
+  const {chart, queries} = useMemberChart();
+  const invites = useInvites();
+  const title = t('menu.Members.title');
+
+  if (!chart || !invites.data) {
+    return (
+      <InnerScreen title={title}>
+        <NotLoaded queries={[...queries, invites]} />
+      </InnerScreen>
+    );
+  }
+  return (
+    <InnerScreen
+      title={title}
+      scrolls={false}
+      footer={<InviteButton chart={chart} />}>
+      <PeopleList chart={chart} invites={invites.data} />
+    </InnerScreen>
+  );
 }

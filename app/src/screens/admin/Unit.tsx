@@ -1,1 +1,83 @@
-export {Units as Unit} from './Units';
+import {administers, ROLES} from '@crewline/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessDenied} from '../../components/AccessDenied';
+import {EmptyState} from '../../components/EmptyState';
+import {InnerScreen} from '../../components/InnerScreen';
+import {Notice} from '../../components/Notice';
+import {NotLoaded} from '../../components/NotLoaded';
+import {Heading} from '../../components/Text';
+import {useMemberChart} from '../../hooks/members';
+import {useSelf} from '../../hooks/organisation';
+import {unitTrail} from '../../lib/units';
+import type {ScreenProps} from '../../navigation/routes';
+import {CardList} from './components/CardList';
+import {InviteButton} from './invites/InviteButton';
+import {MemberRow} from './members/MemberRow';
+import {UnitActions} from './units/UnitActions';
+import {useIsLeaderless} from './units/useIsLeaderless';
+
+const SENIOR_FIRST = [...ROLES].reverse();
+
+export function Unit({route}: ScreenProps<'Unit'>): ReactNode {
+  const {t} = useTranslation('admin');
+  const self = useSelf();
+  const isLeaderless = useIsLeaderless();
+  const {chart, queries} = useMemberChart();
+  const unit = chart?.unit(route.params.id);
+
+  if (!chart || !unit || !administers(chart, self, unit.id)) {
+    return (
+      <InnerScreen title={t('menu.Units.title')}>
+        {chart ? <AccessDenied /> : <NotLoaded queries={queries} />}
+      </InnerScreen>
+    );
+  }
+  const members = SENIOR_FIRST.flatMap(role => chart.holders(unit.id, [role]));
+  return (
+    <InnerScreen
+      title={unit.name}
+      subtitle={unit.parentId ? unitTrail(chart, unit.parentId) : t('unit.top')}
+      scrolls={false}
+      footer={
+        !unit.archived && <InviteButton chart={chart} unitId={unit.id} />
+      }>
+      <CardList
+        header={
+          <>
+            {unit.archived && (
+              <Notice icon={Archive} message={t('unit.isArchived')} />
+            )}
+            {isLeaderless(unit) && (
+              <Notice
+                fill="high"
+                icon={TriangleAlert}
+                message={t('unit.leaderless')}
+              />
+            )}
+            <UnitActions chart={chart} unit={unit} />
+            {members.length > 0 && (
+              <Heading className="px-4 pt-2">
+                {t('members.count', {count: members.length})}
+              </Heading>
+            )}
+          </>
+        }
+        items={members}
+        renderRow={member => (
+          <MemberRow chart={chart} member={member} unitId={unit.id} />
+        )}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t('unit.empty.title')}
+            hint={t(unit.archived ? 'unit.empty.archived' : 'unit.empty.hint')}
+          />
+        }
+      />
+    </InnerScreen>
+  );
+}

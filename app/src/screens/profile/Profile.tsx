@@ -1,6 +1,58 @@
-import type {ReactNode} from 'react';
+import LogOut from 'lucide-react-native/icons/log-out';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {IconDisc} from '../../components/Icon';
 import {InnerScreen} from '../../components/InnerScreen';
+import {ListRow} from '../../components/ListRow';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useMenu} from '../../navigation/useMenu';
+import {SignOutDialog} from '../account/components/SignOutDialog';
+import {AccountCard} from './components/AccountCard';
+import {DetailsCard} from './components/DetailsCard';
+import {LanguageCard} from './components/LanguageCard';
+import {OptInCard} from './components/OptInCard';
+import {RolesCard} from './components/RolesCard';
 
 export function Profile(): ReactNode {
-  return <InnerScreen title="Profile">{null}</InnerScreen>;
+  const {t} = useTranslation(['common', 'account']);
+  const {membership} = useWorkspace();
+  const {extras} = useMenu();
+  const [signingOut, setSigningOut] = useState(false);
+  return (
+    <InnerScreen
+      title={t('profile')}
+      subtitle={membership.orgName}
+      footer={
+        <Button
+          fill="page"
+          className="grow"
+          tone="error"
+          icon={LogOut}
+          label={t('account:signOut.label')}
+          onPress={() => setSigningOut(true)}
+        />
+      }>
+      <DetailsCard />
+      {extras.length > 0 && (
+        <Card>
+          {extras.map(({name, icon, label, open}) => (
+            <ListRow
+              key={name}
+              leading={<IconDisc as={icon} />}
+              title={label}
+              onPress={open}
+            />
+          ))}
+        </Card>
+      )}
+      <OptInCard />
+      <LanguageCard />
+      <RolesCard />
+      <AccountCard />
+
+      {signingOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
+    </InnerScreen>
+  );
 }

@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {isUnreachable} from '../../../api/http/apiError';
+import {Notice} from '../../../components/Notice';
+
+interface FailureProps {
+  failure: unknown;
+  message: string | undefined;
+  onRetry(): void;
+}
+
+/** Why a step failed, with a retry when the server was not reached. */
+export function Failure({failure, message, onRetry}: FailureProps): ReactNode {
+  const {t} = useTranslation();
+  if (!message) return null;
+  const unreachable = isUnreachable(failure);
+  return (
+    <View role="alert" aria-live="assertive">
+      <Notice
+        fill="high"
+        icon={unreachable ? CloudOff : CircleAlert}
+        message={message}
+        action={
+          unreachable
+            ? {label: t('actions.retry'), onPress: onRetry}
+            : undefined
+        }
+      />
+    </View>
+  );
+}

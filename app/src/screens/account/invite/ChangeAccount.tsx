@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import LogIn from 'lucide-react-native/icons/log-in';
+import Users from 'lucide-react-native/icons/users';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/EmptyState';
+import {showToast} from '../../../components/Toasts';
+import {useHeldLink} from '../../../contexts/HeldLinkContext';
+import {useMe, useSetServerUrl} from '../../../hooks/account';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+import type {InviteAddress} from '../../../lib/inviteLinks';
+import {SignOutDialog} from '../components/SignOutDialog';
+
+/** Gets the invited person signed in, or someone else signed out, and holds the invite meanwhile. */
+export function ChangeAccount({
+  address,
+  email,
+}: {
+  address: InviteAddress;
+  email: string;
+}): ReactNode {
+  const {t} = useTranslation('account');
+  const navigation = useNavigation();
+  const words = useErrorWords();
+  const held = useHeldLink();
+  const me = useMe();
+  const setServerUrl = useSetServerUrl();
+  const [signingOut, setSigningOut] = useState(false);
+
+  function hold(): void {
+    held.destination = {name: 'AcceptInvite', params: address};
+  }
+  async function goToSignIn(): Promise<void> {
+    if (address.server) await setServerUrl.mutateAsync(address.server);
+    hold();
+    navigation.reset({routes: [{name: 'SignIn', params: {email}}]});
+  }
+
+  if (!me) {
+    return (
+      <EmptyState
+        icon={LogIn}
+        title={t('invite.hasAccount.title')}
+        hint={t('invite.hasAccount.hint', {email})}
+        action={{
+          label: t('invite.hasAccount.go'),
+          onPress: () =>
+            goToSignIn().catch((error: unknown) =>
+              showToast(words.error(error), 'error'),
+            ),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        icon={Users}
+        fill="high"
+        title={t('invite.otherAccount.title')}
+        hint={t(
+          address.server
+            ? 'invite.otherAccount.otherServer'
+            : 'invite.otherAccount.hint',
+          {email, present: me.email},
+        )}
+        action={{
+          label: t('invite.otherAccount.go'),
+          onPress: () => setSigningOut(true),
+        }}
+      />
+      {signingOut && (
+        <SignOutDialog onConfirm={hold} onClose={() => setSigningOut(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type TextInput} from 'react-native';
+import {isRefusal} from '../../../api/http/apiError';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {VERBATIM} from '../../../components/typing';
+import {useCodeRequest, usePasswordSignIn} from '../../../hooks/account';
+import {Failure} from '../components/Failure';
+import {PillField} from '../components/PillField';
+import {usePasswordBox} from '../components/usePasswordBox';
+import type {ServerSetting} from '../components/useServerSetting';
+
+const ANSWERED_BY_A_CODE = ['bad_credentials', 'too_many_tries'] as const;
+
+interface PasswordStepProps extends Pick<ServerSetting, 'withServer'> {
+  email: string;
+  onChangeEmail(email: string): void;
+  onCodeSent(email: string): void;
+}
+
+export function PasswordStep({
+  email,
+  onChangeEmail,
+  withServer,
+  onCodeSent,
+}: PasswordStepProps): ReactNode {
+  const {t} = useTranslation('account');
+  const [password, setPassword] = useState('');
+  const passwordRef = useRef<TextInput>(null);
+  const passwordBox = usePasswordBox('current-password');
+  const signIn = usePasswordSignIn();
+  const request = useCodeRequest(onCodeSent);
+  const refusal = ANSWERED_BY_A_CODE.find(code =>
+    isRefusal(signIn.failure, code),
+  );
+
+  function submit(): void {
+    request.reset();
+    withServer(() => signIn.submit({email, password}));
+  }
+  function askForCode(): void {
+    signIn.reset();
+    withServer(() => request.submit({email}));
+  }
+
+  return (
+    <View role="form" className="gap-3">
+      <PillField
+        {...VERBATIM}
+        icon={Mail}
+        label={t('email')}
+        inputMode="email"
+        autoComplete="username"
+        enterKeyHint="next"
+        error={signIn.problemAt('email') ?? request.problemAt('email')}
+        value={email}
+        onChangeText={onChangeEmail}
+        onSubmitEditing={password ? submit : () => passwordRef.current?.focus()}
+      />
+      <PillField
+        {...passwordBox}
+        ref={passwordRef}
+        icon={Lock}
+        label={t('password')}
+        enterKeyHint="go"
+        error={refusal ? t(`refused.${refusal}`) : signIn.problemAt('password')}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={submit}
+      />
+      {!refusal && (
+        <Failure
+          failure={signIn.failure}
+          message={signIn.errorBeyond('email', 'password')}
+          onRetry={submit}
+        />
+      )}
+      <Button
+        shape="pill"
+        label={t('signIn')}
+        busy={signIn.busy}
+        onPress={submit}
+      />
+      <Button
+        shape="pill"
+        fill="card"
+        className="border border-line"
+        label={t('code.ask')}
+        busy={request.busy}
+        onPress={askForCode}
+      />
+      {isRefusal(request.failure, 'too_many_tries') ? (
+        <Notice
+          fill="high"
+          icon={KeyRound}
+          message={t('code.tooMany')}
+          action={{
+            label: t('code.enter'),
+            onPress: () => onCodeSent(email.trim()),
+          }}
+        />
+      ) : (
+        <Failure
+          failure={request.failure}
+          message={request.errorBeyond('email')}
+          onRetry={askForCode}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import type {Invite} from '@crewline/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Icon} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {useInvites, useResendInvite} from '../../../hooks/invites';
+import type {InviteOutcome} from '../../../lib/inviteEach';
+import {useReason} from '../components/useReason';
+
+export interface Results {
+  outcomes: InviteOutcome[];
+  unreadable: string[];
+}
+
+interface Result {
+  email: string;
+  invite?: Invite;
+  /** Why there is no invite. */
+  reason?: string;
+}
+
+function ResultRow({email, invite, reason}: Result): ReactNode {
+  const {t} = useTranslation('admin');
+  const reasonOf = useReason();
+  const resend = useResendInvite();
+  const emailed = invite?.emailed;
+  const notEmailed =
+    reasonOf(resend.error) ??
+    t(resend.isSuccess ? 'invites.stillNotEmailed' : 'invite.notEmailed');
+  return (
+    <View role="group" aria-label={email}>
+      <ListRow
+        leading={
+          <Icon
+            as={emailed ? CircleCheck : CircleAlert}
+            tone={emailed ? 'on-done' : 'error'}
+          />
+        }
+        title={email}
+        detail={invite ? (emailed ? t('invite.sent') : notEmailed) : reason}
+        badge={
+          invite &&
+          !emailed && (
+            <Button
+              fill="tint"
+              shape="small"
+              label={t('invites.resend')}
+              busy={resend.isPending}
+              onPress={() => resend.mutate(invite.id)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const rank = ({invite}: Result): number =>
+  invite ? 1 + Number(invite.emailed) : 0;
+
+/** What became of each address, problems first. */
+export function InviteResults({
+  outcomes,
+  unreadable,
+  onEdit,
+  onDone,
+}: Results & {onEdit(): void; onDone(): void}): ReactNode {
+  const {t} = useTranslation(['admin', 'common']);
+  const reasonOf = useReason();
+  const latest = new Map(useInvites().data?.map(invite => [invite.id, invite]));
+  const results: Result[] = [
+    ...unreadable.map(email => ({email, reason: t('invite.unreadable')})),
+    ...outcomes
+      .toSorted((a, b) => rank(a) - rank(b))
+      .map(({email, invite, error}) => ({
+        email,
+        invite: invite && (latest.get(invite.id) ?? invite),
+        reason: reasonOf(error) ?? t('invite.stopped'),
+      })),
+  ];
+
+  return (
+    <Dialog
+      title={t('invite.results', {
+        sent: results.filter(({invite}) => invite?.emailed).length,
+        count: results.length,
+      })}
+      scrolls={false}
+      onDismiss={onDone}
+      footer={
+        <>
+          {results.some(({invite}) => !invite) && (
+            <Button
+              fill="tint"
+              label={t('invite.editRest')}
+              className="grow"
+              onPress={onEdit}
+            />
+          )}
+          <Button
+            label={t('common:actions.done')}
+            className="grow"
+            onPress={onDone}
+          />
+        </>
+      }>
+      <FlatList
+        tabIndex={0}
+        className="grow-0"
+        contentContainerClassName="gap-2"
+        data={results}
+        keyExtractor={({email}) => email}
+        renderItem={({item}) => <ResultRow {...item} />}
+      />
+    </Dialog>
+  );
+}

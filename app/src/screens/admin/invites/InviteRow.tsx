@@ -1,0 +1,93 @@
+import type {Invite, OrgChart} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {FieldError} from '../../../components/Labelled';
+import {ListRow} from '../../../components/ListRow';
+import {showToast} from '../../../components/Toasts';
+import {useResendInvite, useRevokeInvite} from '../../../hooks/invites';
+import {useTimeWords} from '../../../hooks/useTimeWords';
+import {dotted} from '../../../lib/lists';
+import {ChangeDialog} from '../components/ChangeDialog';
+import {useReason} from '../components/useReason';
+import {useRoleWords} from '../members/useRoleWords';
+
+export function InviteRow({
+  chart,
+  invite,
+}: {
+  chart: OrgChart;
+  invite: Invite;
+}): ReactNode {
+  const {t} = useTranslation('admin');
+  const {date, nowMs} = useTimeWords();
+  const roleWords = useRoleWords(chart);
+  const reasonOf = useReason();
+  const resend = useResendInvite();
+  const revoke = useRevokeInvite();
+  const [revoking, setRevoking] = useState(false);
+  const {id, email, emailed, expiresAt} = invite;
+  const expired = Date.parse(expiresAt) <= nowMs;
+  const waiting = emailed && !expired;
+
+  return (
+    <View role="group" aria-label={email} className="gap-1.5 py-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="min-w-[260px] flex-1">
+          <ListRow
+            title={email}
+            detail={dotted(
+              roleWords(invite),
+              waiting && t('invites.until', {date: date(expiresAt)}),
+            )}
+            badge={
+              !waiting && (
+                <Badge
+                  fill="high"
+                  label={t(emailed ? 'invites.expired' : 'invites.notEmailed')}
+                />
+              )
+            }
+          />
+        </View>
+        <View className="max-w-full flex-row flex-wrap gap-2">
+          <Button
+            fill="tint"
+            shape="small"
+            label={t('invites.resend')}
+            busy={resend.isPending}
+            onPress={() =>
+              resend.mutate(id, {
+                onSuccess: sent =>
+                  sent.emailed && showToast(t('invites.resent', {email})),
+              })
+            }
+          />
+          <Button
+            fill="page"
+            shape="small"
+            label={t('invites.revoke.confirm')}
+            onPress={() => setRevoking(true)}
+          />
+        </View>
+      </View>
+      <FieldError
+        message={
+          resend.isSuccess && !emailed
+            ? t('invites.stillNotEmailed')
+            : reasonOf(resend.error)
+        }
+      />
+      {revoking && (
+        <ChangeDialog
+          destructive
+          words={t('invites.revoke', {email, returnObjects: true})}
+          make={() => revoke(id)}
+          onClose={() => setRevoking(false)}
+        />
+      )}
+    </View>
+  );
+}

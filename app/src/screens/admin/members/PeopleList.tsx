@@ -1,0 +1,124 @@
+import {
+  matchesSearch,
+  type Invite,
+  type Member,
+  type OrgChart,
+} from '@crewline/domain';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import Users from 'lucide-react-native/icons/users';
+import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {COLUMN} from '../../../components/column';
+import {EmptyState} from '../../../components/EmptyState';
+import {Notice} from '../../../components/Notice';
+import {SearchBox} from '../../../components/SearchBox';
+import {CardList} from '../components/CardList';
+import {NoMatches} from '../components/NoMatches';
+import {InviteRow} from '../invites/InviteRow';
+import {MemberRow} from './MemberRow';
+import {useRoleWords} from './useRoleWords';
+
+const VIEWS = ['active', 'invited', 'deactivated'] as const;
+
+interface PeopleListProps {
+  chart: OrgChart<Member>;
+  invites: Invite[];
+}
+
+export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
+  const {t} = useTranslation('admin');
+  const roleWords = useRoleWords(chart);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('active');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+
+  const found = useMemo(() => {
+    const members = chart.people.filter(
+      ({name, email, roles}) =>
+        !query || matchesSearch(query, name, email, ...roles.map(roleWords)),
+    );
+    return {
+      active: members.filter(({active}) => active),
+      deactivated: members.filter(({active}) => !active),
+      invited: invites.filter(invite =>
+        matchesSearch(query, invite.email, roleWords(invite)),
+      ),
+    };
+  }, [chart, invites, query, roleWords]);
+  const notEmailed = invites.filter(({emailed}) => !emailed).length;
+  const views = VIEWS.filter(
+    each =>
+      each !== 'deactivated' || each === view || found.deactivated.length > 0,
+  );
+
+  return (
+    <>
+      <View className={`${COLUMN} pb-2.5`}>
+        <SearchBox
+          on="gradient"
+          label={t('members.search')}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </View>
+      <CardList<Member | Invite>
+        key={query}
+        header={
+          <>
+            <View
+              role="radiogroup"
+              aria-label={t('members.show')}
+              className="flex-row flex-wrap gap-2">
+              {views.map(each => (
+                <Chip
+                  key={each}
+                  role="radio"
+                  on="gradient"
+                  label={t(`members.${each}.chip`, {total: found[each].length})}
+                  selected={each === view}
+                  onPress={() => setView(each)}
+                />
+              ))}
+            </View>
+            {notEmailed > 0 && (
+              <Notice
+                fill="high"
+                icon={MailWarning}
+                message={t('invites.notEmailedCount', {count: notEmailed})}
+                action={
+                  view === 'invited'
+                    ? undefined
+                    : {
+                        label: t('members.show'),
+                        onPress: () => setView('invited'),
+                      }
+                }
+              />
+            )}
+          </>
+        }
+        items={found[view]}
+        renderRow={item =>
+          'roles' in item ? (
+            <MemberRow chart={chart} member={item} />
+          ) : (
+            <InviteRow chart={chart} invite={item} />
+          )
+        }
+        empty={
+          query ? (
+            <NoMatches query={query} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title={t(`members.${view}.none`)}
+              hint={t(`members.${view}.hint`)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

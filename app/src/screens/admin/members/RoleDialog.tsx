@@ -1,0 +1,102 @@
+import type {Member, OrgChart, RoleAssignment} from '@crewline/domain';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {Notice} from '../../../components/Notice';
+import {showToast} from '../../../components/Toasts';
+import {useMemberChanges} from '../../../hooks/members';
+import {useSelf} from '../../../hooks/organisation';
+import {useSave} from '../../../hooks/useSave';
+import {useReason} from '../components/useReason';
+import {
+  chosenRoleSchema,
+  RoleChips,
+  RoleFields,
+  type ChosenRole,
+} from './RoleFields';
+import {useRoleWords} from './useRoleWords';
+
+interface RoleDialogProps {
+  chart: OrgChart;
+  member: Member;
+  /** The role to change. Without one, a role is added. */
+  held: RoleAssignment | undefined;
+  onRemove(held: RoleAssignment): void;
+  onClose(): void;
+}
+
+export function RoleDialog({
+  chart,
+  member,
+  held,
+  onRemove,
+  onClose,
+}: RoleDialogProps): ReactNode {
+  const {t} = useTranslation(['admin', 'common']);
+  const isMe = useSelf().id === member.id;
+  const roleWords = useRoleWords(chart);
+  const reasonOf = useReason();
+  const [chosen, setChosen] = useState<ChosenRole>(
+    held ?? {role: 'worker', unitId: undefined},
+  );
+  const replaced = member.roles.find(
+    ({unitId, role}) => unitId === chosen.unitId && role !== chosen.role,
+  );
+  const save = useSave({
+    schema: chosenRoleSchema,
+    send: useMemberChanges(member.id).setRole,
+    onSaved() {
+      onClose();
+      showToast(t('role.saved'));
+    },
+  });
+  function choose(next: ChosenRole): void {
+    setChosen(next);
+    if (save.failure) save.reset();
+  }
+
+  return (
+    <ConfirmDialog
+      title={held ? roleWords(held) : t('role.add')}
+      confirmLabel={t('common:actions.save')}
+      busy={save.busy}
+      error={held ? reasonOf(save.failure) : save.errorBeyond('unitId')}
+      onConfirm={() => save.submit(chosen)}
+      onCancel={onClose}>
+      {held ? (
+        <RoleChips
+          role={chosen.role}
+          onChange={role => choose({...held, role})}
+        />
+      ) : (
+        <RoleFields
+          chart={chart}
+          value={chosen}
+          unitError={save.problemAt('unitId')}
+          onChange={choose}
+        />
+      )}
+      {replaced && !held && (
+        <Notice
+          icon={Info}
+          message={t('role.replaces', {role: roleWords(replaced)})}
+        />
+      )}
+      {isMe && replaced?.role === 'admin' && (
+        <Notice fill="high" icon={TriangleAlert} message={t('role.ownAdmin')} />
+      )}
+      {held && (
+        <Button
+          fill="page"
+          tone="error"
+          shape="small"
+          label={t('role.removeThis')}
+          onPress={() => onRemove(held)}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  administers,
+  newUnitSchema,
+  placementProblem,
+  type NewUnit,
+  type OrgChart,
+  type Unit,
+} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {SelectField} from '../../../components/SelectField';
+import {TextField} from '../../../components/TextField';
+import {showToast} from '../../../components/Toasts';
+import {useSelf} from '../../../hooks/organisation';
+import {useUnitChanges} from '../../../hooks/organisationChanges';
+import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useSave} from '../../../hooks/useSave';
+import {usePlaceChoices} from '../components/usePlaceChoices';
+
+interface UnitDialogProps {
+  chart: OrgChart;
+  /** Without an id, a new one. */
+  unit: NewUnit & {id?: string};
+  onSaved?(unit: Unit): void;
+  onClose(): void;
+}
+
+export function UnitDialog({
+  chart,
+  unit,
+  onSaved,
+  onClose,
+}: UnitDialogProps): ReactNode {
+  const {t} = useTranslation(['admin', 'common']);
+  const words = useErrorWords();
+  const self = useSelf();
+  const units = useUnitChanges();
+  const parents = usePlaceChoices(chart, t('unit.top'));
+  const [{id, ...opened}] = useState(unit);
+  const [name, setName] = useState(unit.name);
+  const [parentId, setParentId] = useState(unit.parentId);
+  const moved = parentId !== opened.parentId;
+  const misplaced =
+    (!id || moved) && placementProblem(chart, id ?? null, parentId);
+
+  const save = useSave({
+    schema: newUnitSchema,
+    // Only what was edited goes, so another admin's rename or move stands.
+    send: values =>
+      id
+        ? units.change(id, {
+            name: name === opened.name ? undefined : values.name,
+            parentId: moved ? parentId : undefined,
+          })
+        : units.add(values),
+    onSaved(saved) {
+      onClose();
+      onSaved?.(saved);
+      showToast(t(id ? 'unit.saved' : 'unit.added', {name: saved.name}));
+    },
+  });
+  const submit = (): void => save.submit({name, parentId});
+
+  return (
+    <ConfirmDialog
+      title={t(id ? 'unit.edit' : 'units.add')}
+      confirmLabel={t('common:actions.save')}
+      busy={save.busy}
+      error={save.errorBeyond('name', 'parentId')}
+      onConfirm={submit}
+      onCancel={onClose}>
+      <TextField
+        autoFocus
+        label={t('unit.name')}
+        error={save.problemAt('name')}
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submit}
+      />
+      {administers(chart, self, opened.parentId) && (
+        <SelectField
+          label={t('unit.parent')}
+          hint={t(id && moved ? 'unit.moveHint' : 'unit.parentHint')}
+          error={
+            misplaced ? words.problem(misplaced) : save.problemAt('parentId')
+          }
+          choices={parents}
+          chosen={parentId}
+          placeholder={parentId ? chart.unit(parentId)?.name : undefined}
+          onPress={chosen => {
+            setParentId(chosen);
+            save.reset();
+          }}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

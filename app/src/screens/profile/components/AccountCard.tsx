@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {IconDisc} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {useMe} from '../../../hooks/account';
+import {PasswordDialog} from './PasswordDialog';
+
+export function AccountCard(): ReactNode {
+  const {t} = useTranslation(['profile', 'account']);
+  const navigation = useNavigation();
+  const me = useMe();
+  const [changing, setChanging] = useState(false);
+  if (!me) return null;
+  const title = t(me.hasPassword ? 'password.change' : 'password.set');
+  return (
+    <Card title={t('account')}>
+      <ListRow
+        leading={<IconDisc as={KeyRound} />}
+        title={title}
+        onPress={() => setChanging(true)}
+      />
+      {me.memberships.length > 1 && (
+        <ListRow
+          leading={<IconDisc as={ArrowLeftRight} />}
+          title={t('switch')}
+          onPress={() => navigation.navigate('ChooseOrganisation')}
+        />
+      )}
+      <ListRow
+        leading={<IconDisc as={Ticket} />}
+        title={t('account:invite.have')}
+        onPress={() => navigation.navigate('AcceptInvite')}
+      />
+      {changing && (
+        <PasswordDialog
+          title={title}
+          me={me}
+          onClose={() => setChanging(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import {memberChangeSchema} from '@crewline/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components/Button';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {PersonCard} from '../../../components/PersonCard';
+import {showToast} from '../../../components/Toasts';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useMe} from '../../../hooks/account';
+import {useMemberChanges} from '../../../hooks/members';
+import {useSave} from '../../../hooks/useSave';
+import {ContactFields} from '../../account/components/ContactFields';
+
+function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
+  const {t} = useTranslation(['profile', 'common']);
+  const {memberId, name, phone} = useWorkspace().membership;
+  const [contact, setContact] = useState({name, phone: phone ?? ''});
+  const save = useSave({
+    schema: memberChangeSchema,
+    send: useMemberChanges(memberId).change,
+    onSaved() {
+      onClose();
+      showToast(t('details.saved'));
+    },
+  });
+  const submit = (): void => save.submit(contact);
+  return (
+    <ConfirmDialog
+      title={t('details.edit')}
+      confirmLabel={t('common:actions.save')}
+      busy={save.busy}
+      error={save.errorBeyond('name', 'phone')}
+      onConfirm={submit}
+      onCancel={onClose}>
+      <ContactFields
+        value={contact}
+        problemAt={save.problemAt}
+        onChange={setContact}
+        onSubmit={submit}
+      />
+    </ConfirmDialog>
+  );
+}
+
+export function DetailsCard(): ReactNode {
+  const {t} = useTranslation('profile');
+  const {membership} = useWorkspace();
+  const email = useMe()?.email;
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <PersonCard
+        person={{...membership, email}}
+        aside={
+          <IconButton
+            icon={Pencil}
+            fill="tint"
+            label={t('details.edit')}
+            onPress={() => setEditing(true)}
+          />
+        }
+      />
+      {editing && <DetailsDialog onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import {CHANNELS, type Channel} from '@crewline/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {FieldError} from '../../../components/Labelled';
+import {PushBanner} from '../../../components/PushBanner';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {Text} from '../../../components/Text';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useMemberSetting} from '../../../hooks/useMemberSetting';
+
+function OptIn({channel}: {channel: Channel}): ReactNode {
+  const {t} = useTranslation(['profile', 'common']);
+  const {memberId, optIn, phone} = useWorkspace().membership;
+  const {save, saving, error} = useMemberSetting(memberId);
+  return (
+    <>
+      <SwitchRow
+        title={t(`common:channel.${channel}`)}
+        detail={t(
+          `optIn.${channel === 'sms' && !phone ? 'needsPhone' : channel}`,
+        )}
+        value={saving?.optIn?.[channel] ?? optIn[channel]}
+        onChange={on => save({optIn: {[channel]: on}})}
+      />
+      <FieldError message={error} />
+    </>
+  );
+}
+
+export function OptInCard(): ReactNode {
+  const {t} = useTranslation('profile');
+  return (
+    <Card title={t('optIn.title')}>
+      <Text variant="detail" tone="soft">
+        {t('optIn.critical')}
+      </Text>
+      {CHANNELS.map(channel => (
+        <OptIn key={channel} channel={channel} />
+      ))}
+      <PushBanner />
+    </Card>
+  );
+}

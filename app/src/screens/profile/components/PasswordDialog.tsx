@@ -1,0 +1,120 @@
+import type {Me} from '@crewline/domain';
+import Mail from 'lucide-react-native/icons/mail';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isRefusal} from '../../../api/http/apiError';
+import {Button} from '../../../components/Button';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {FieldError} from '../../../components/Labelled';
+import {TextField} from '../../../components/TextField';
+import {showToast} from '../../../components/Toasts';
+import {ONE_TIME_CODE} from '../../../components/typing';
+import {useCodeRequest, usePasswordChange} from '../../../hooks/account';
+import {usePasswordBox} from '../../account/components/usePasswordBox';
+
+interface PasswordDialogProps {
+  title: string;
+  me: Me;
+  onClose(): void;
+}
+
+export function PasswordDialog({
+  title,
+  me: {email, hasPassword},
+  onClose,
+}: PasswordDialogProps): ReactNode {
+  const {t} = useTranslation(['profile', 'account', 'common']);
+  const [codesSent, setCodesSent] = useState(0);
+  const [proof, setProof] = useState('');
+  const [password, setPassword] = useState('');
+  const currentBox = usePasswordBox('current-password');
+  const newBox = usePasswordBox('new-password');
+  const save = usePasswordChange(() => {
+    onClose();
+    showToast(t('password.saved'));
+  });
+  const request = useCodeRequest(() => {
+    setCodesSent(codesSent + 1);
+    setProof('');
+    save.reset();
+  });
+  const byCode = codesSent > 0;
+  const isWrongCode = isRefusal(save.failure, 'bad_code');
+  const askForCode = (): void => request.submit({email});
+  const submit = (): void =>
+    save.submit(
+      byCode ? {password, code: proof} : {password, currentPassword: proof},
+    );
+
+  if (!hasPassword && !byCode) {
+    return (
+      <ConfirmDialog
+        title={title}
+        message={t('password.codeFirst', {email})}
+        confirmLabel={t('account:code.ask')}
+        busy={request.busy}
+        error={request.errorBeyond()}
+        onConfirm={askForCode}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      title={title}
+      confirmLabel={t('common:actions.save')}
+      busy={save.busy}
+      error={
+        isWrongCode
+          ? undefined
+          : save.errorBeyond('password', 'currentPassword', 'code')
+      }
+      onConfirm={submit}
+      onCancel={onClose}>
+      {byCode ? (
+        <TextField
+          key="code"
+          {...ONE_TIME_CODE}
+          autoFocus
+          label={t('account:code.label')}
+          hint={
+            codesSent > 1
+              ? t('account:code.resent')
+              : t('password.codeSent', {email})
+          }
+          error={
+            isWrongCode ? t('common:errors.bad_code') : save.problemAt('code')
+          }
+          value={proof}
+          onChangeText={setProof}
+        />
+      ) : (
+        <TextField
+          {...currentBox}
+          label={t('password.current')}
+          error={save.problemAt('currentPassword')}
+          value={proof}
+          onChangeText={setProof}
+        />
+      )}
+      <Button
+        fill="tint"
+        shape="small"
+        icon={Mail}
+        label={t(byCode ? 'account:code.askAgain' : 'password.forgot')}
+        busy={request.busy}
+        onPress={askForCode}
+      />
+      <FieldError message={request.errorBeyond()} />
+      <TextField
+        {...newBox}
+        label={t('password.new')}
+        hint={t('password.hint')}
+        error={save.problemAt('password')}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={submit}
+      />
+    </ConfirmDialog>
+  );
+}

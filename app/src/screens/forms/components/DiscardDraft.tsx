@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {DiscardDialog} from '../../../components/DiscardDialog';
 import {showToast} from '../../../components/Toasts';
 import {useWatchedPart} from '../../../hooks/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
@@ -15,18 +14,10 @@ export const DiscardDraft = memo(function DiscardDraft({
 }: {
   editor: DraftEditor;
 }): ReactNode {
-  const {t} = useTranslation(['forms', 'common']);
+  const {t} = useTranslation('forms');
   const navigation = useNavigation();
   const begun = useWatchedPart(editor, isBegun);
   const [asking, setAsking] = useState(false);
-  const discard = useMutation({
-    mutationFn: editor.discard,
-    onSuccess() {
-      setAsking(false);
-      showToast(t('discard.done'));
-      navigation.goBack();
-    },
-  });
 
   return (
     <>
@@ -42,15 +33,12 @@ export const DiscardDraft = memo(function DiscardDraft({
         />
       )}
       {asking && (
-        <ConfirmDialog
-          destructive
+        <DiscardDialog
           title={t('discard.title')}
           message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          busy={discard.isPending}
-          error={discard.isError ? t('common:errors.unknown') : undefined}
-          onConfirm={() => discard.mutate()}
-          onCancel={() => setAsking(false)}
+          done={t('discard.done')}
+          discard={() => editor.discard().then(navigation.goBack)}
+          onClose={() => setAsking(false)}
         />
       )}
     </>

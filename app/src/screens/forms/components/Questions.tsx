@@ -7,13 +7,13 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import type {View} from 'react-native';
+import {View} from 'react-native';
 import {useWatchedPart} from '../../../hooks/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {INPUTS} from '../inputs';
 
 /** A long form opens with this many questions, and the rest follow between taps and keystrokes. */
-const BATCH = 14;
+const BATCH = 10;
 
 interface Shared {
   editor: DraftEditor;
@@ -54,21 +54,25 @@ export function Questions({
   ...shared
 }: Shared & {problems: Problems}): ReactNode {
   const fields = useWatchedPart(shared.editor, ({draft}) => draft.form.fields);
-  const [drawn, setDrawn] = useState(BATCH);
+  const [batches, setBatches] = useState(1);
+  const needed = Math.ceil(fields.length / BATCH);
   useEffect(() => {
-    if (drawn < fields.length) startTransition(() => setDrawn(drawn + BATCH));
-  }, [drawn, fields.length]);
+    if (batches < needed) startTransition(() => setBatches(batches + 1));
+  }, [batches, needed]);
 
   const firstRefused = refused && fields.find(({key}) => key in refused);
-  return fields
-    .slice(0, drawn)
-    .map(field => (
-      <Answerable
-        key={field.key}
-        field={field}
-        problem={problems[field.key]}
-        refused={field === firstRefused ? refused : undefined}
-        {...shared}
-      />
-    ));
+  // Containment spares a browser from laying out the other batches at each keystroke.
+  return Array.from({length: Math.min(batches, needed)}, (_, batch) => (
+    <View key={batch} className="gap-2.5 web:[contain:content]">
+      {fields.slice(batch * BATCH, (batch + 1) * BATCH).map(field => (
+        <Answerable
+          key={field.key}
+          field={field}
+          problem={problems[field.key]}
+          refused={field === firstRefused ? refused : undefined}
+          {...shared}
+        />
+      ))}
+    </View>
+  ));
 }

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -29,11 +30,15 @@ export function SubmitBar({
   return (
     <View className="flex-1 gap-2">
       <FieldError message={obstacle()} />
-      <Button
-        label={t('submit.action')}
-        busy={state === 'busy'}
-        onPress={submit}
-      />
+      {state === 'saved' ? (
+        <Button label={t('submit.saved')} icon={Check} fill="done" />
+      ) : (
+        <Button
+          label={t('submit.action')}
+          busy={state === 'busy'}
+          onPress={submit}
+        />
+      )}
     </View>
   );
 }

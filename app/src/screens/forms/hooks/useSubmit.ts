@@ -1,6 +1,6 @@
 import type {Problems} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {showToast} from '../../../components/Toasts';
@@ -9,10 +9,13 @@ import type {ScreenProps} from '../../../navigation/routes';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {useReadInputs} from './useReadInputs';
 
+/** Long enough that the second half of a double tap does not land on the tab bar. */
+const LINGER_MS = 300;
+
 export interface Submitting {
   submit(): Promise<void>;
   /** `failed`: the device could not store the report. */
-  state: 'idle' | 'busy' | 'failed';
+  state: 'idle' | 'busy' | 'failed' | 'saved';
   /** Why the last try was refused. A new object for each refusal. */
   refused: Problems | undefined;
 }
@@ -24,6 +27,15 @@ export function useSubmit(editor: DraftEditor): Submitting {
   const read = useReadInputs();
   const [state, setState] = useState<Submitting['state']>('idle');
   const [refused, setRefused] = useState<Problems>();
+
+  useEffect(() => {
+    if (state !== 'saved') return undefined;
+    const timer = setTimeout(
+      () => navigation.popTo('Tabs', {screen: 'Home'}),
+      LINGER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [state, navigation]);
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();
@@ -40,7 +52,7 @@ export function useSubmit(editor: DraftEditor): Submitting {
       );
     } else {
       showToast(t(live.get() === 'live' ? 'submit.sending' : 'submit.queued'));
-      if (navigation.isFocused()) navigation.popTo('Tabs', {screen: 'Home'});
+      setState('saved');
     }
   }
 

@@ -34,6 +34,24 @@ describe('the list', () => {
     expect(seen).toEqual(ids.toSorted().toReversed());
   });
 
+  test('a record held in one region, whose crew is now in another, is found through either', async () => {
+    const south = await company.addUnit('South Region', company.units.hq);
+    const southManager = await company.addPerson('Sam Okoro', [
+      ['manager', south],
+    ]);
+    const [split] = await add(
+      {status: 'escalated', unitId: south},
+      {},
+      {originUnitId: south},
+    );
+    expect(await listedIds(company.regionManager, {unitId: south})).toEqual([
+      split,
+    ]);
+    expect(await listedIds(southManager, {unitId: company.units.crew})).toEqual(
+      [split],
+    );
+  });
+
   test('a full last page has no cursor', async () => {
     await add({}, {});
     const page = await ok(company.leader.org.get('/submissions?limit=2'));

@@ -12,8 +12,10 @@ create index submissions_by_origin_priority on submissions (origin_unit_id, prio
 
 create index submissions_by_author on submissions (author_id, submitted_at, id) include (status, priority, template_id);
 
-create index submissions_moved on submissions (unit_id, submitted_at, id)
+create index submissions_moved_by_unit on submissions (unit_id, submitted_at, id)
   include (status, priority, template_id, origin_unit_id) where unit_id <> origin_unit_id;
+create index submissions_moved_by_origin on submissions (origin_unit_id, submitted_at, id)
+  include (status, priority, template_id, unit_id) where unit_id <> origin_unit_id;
 
 create index submissions_waiting_by_org on submissions (org_id, priority, submitted_at, id) where waiting_since is not null;
 create index submissions_waiting_by_unit on submissions (unit_id, priority, submitted_at, id) where waiting_since is not null;

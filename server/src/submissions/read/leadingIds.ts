@@ -7,6 +7,7 @@ import {
   HAS_MOVED,
   inOrganisation,
   IS_WAITING,
+  isAmong,
   isReadable,
   passesFilters,
   touches,
@@ -53,11 +54,14 @@ function branchesOf(caller: Caller, filters: SubmissionFilters): Branch[] {
     return both.length === 0 ? [own] : [byOrigin, byHolder, own];
 
   // A moved record can be read through one of its two units and pass the filter through the other.
-  const crossing = allOf(HAS_MOVED, touches(reads), touches(named));
+  const [fewer, more] =
+    reads.length < named.length ? [reads, named] : [named, reads];
   return [
     byOrigin,
-    by('unitId', [...new Set([...reads, ...named])], crossing),
+    byHolder,
     own,
+    by('unitId', fewer, allOf(HAS_MOVED, isAmong('originUnitId', more))),
+    by('originUnitId', fewer, allOf(HAS_MOVED, isAmong('unitId', more))),
   ];
 }
 

@@ -4,7 +4,10 @@ import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import {rnw} from 'vite-plugin-rnw';
-import {finishClient} from '../scripts/finishClient.ts';
+import {checkScripts, precompress} from '../scripts/clientPlugins.ts';
+
+/** Gzipped, and 600 kB together: a first visit may be on one bar of signal. */
+const MOST_KB = {app: 590, serviceWorker: 10};
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -28,7 +31,7 @@ export default defineConfig(({command}) => ({
   build: {
     outDir: here('dist'),
     emptyOutDir: true,
-    // finishClient weighs the script against the real limit.
+    // checkScripts weighs the script against the real limit.
     chunkSizeWarningLimit: Infinity,
     // One script, so that an open page never asks for a part of a release that has been replaced.
     rolldownOptions: {
@@ -44,13 +47,15 @@ export default defineConfig(({command}) => ({
       }),
     }),
     command === 'build' && [
-      finishClient(),
+      checkScripts(MOST_KB.app),
+      precompress(),
       VitePWA({
         strategies: 'injectManifest',
         srcDir: 'worker',
         filename: 'serviceWorker.ts',
         injectRegister: false,
         injectManifest: {
+          buildPlugins: {vite: [checkScripts(MOST_KB.serviceWorker)]},
           rollupFormat: 'iife',
           globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
           maximumFileSizeToCacheInBytes: 5_000_000,

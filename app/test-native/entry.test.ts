@@ -1,23 +1,44 @@
 import {launch} from './support/launch';
 import '../index';
-import {act, configure, screen} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {systemRuntime} from '../src/api/runtime';
-import {createSession} from '../src/api/session/createSession';
-import {createNativeDevice} from '../src/device/native';
+import {uploads} from './phone/blobUtil';
+import {purgeCache} from './phone/disk';
 import {changeLink} from './phone/network';
-import {stores} from './phone/stores';
 import {system} from './phone/system';
 import {serveWorkplace} from './support/workplace';
 
 const workplace = serveWorkplace();
 configure({asyncUtilTimeout: 60_000});
+// The server's answers come when they come, outside React's `act`.
+beforeAll(
+  () => void Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false}),
+);
+
+async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  await fireEventAsync.press(
+    await screen.findByRole(role, {name, disabled: false}),
+  );
+}
+
+async function type(label: string, text: string): Promise<void> {
+  const labelled = await screen.findAllByLabelText(label);
+  await fireEventAsync.changeText(labelled.at(-1)!, text);
+}
 
 async function signIn(): Promise<void> {
-  const session = createSession(createNativeDevice(), systemRuntime);
-  const stop = session.start();
-  await session.setServerUrl(workplace.serverUrl);
-  await session.signInWithPassword(workplace.email, workplace.password);
-  stop();
+  await press("Set the server's address");
+  await type('Server address', workplace.serverUrl);
+  await press('Save');
+  await type('Email address', workplace.email);
+  await type('Password', workplace.password);
+  await press('Sign in');
 }
 
 test('the entry makes up for what Hermes lacks', () => {
@@ -38,11 +59,32 @@ test.each([
   expect(await screen.findByRole('button', {name})).toBeOnTheScreen();
 });
 
-test('a worker who has signed in starts at Home with no signal', async () => {
-  await signIn();
-  expect(stores.keystore.size).toBe(1);
-  act(() => changeLink({isConnected: false}));
-
+test('a worker signs in and queues a report, which outlives the app', async () => {
   await launch();
-  expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+  await signIn();
+  await press('New form', 'tab');
+  await press(/^Hazard/);
+  await type('What is the hazard?', 'Washout on the access road');
+
+  act(() => changeLink({isConnected: false}));
+  await press('Camera');
+  await press('Take photo');
+  await screen.findByRole('button', {name: 'Photo 1'});
+  await press('Submit');
+  await screen.findByText('1 report in your outbox');
+
+  await screen.unmountAsync();
+  purgeCache();
+  await launch();
+  expect(await screen.findByText('1 report in your outbox')).toBeOnTheScreen();
+
+  act(() => changeLink({isConnected: true}));
+  await waitFor(() =>
+    expect([...uploads.byTask.values()]).toMatchObject([
+      {
+        url: expect.stringContaining(`${workplace.serverUrl}/media`),
+        parts: [{data: expect.stringContaining('photo, flash off')}],
+      },
+    ]),
+  );
 });

@@ -1,6 +1,7 @@
 import {DeviceEventEmitter, Platform} from 'react-native';
 import type {ReactNativeBlobUtilConfig} from 'react-native-blob-util';
 import {CACHE_DIR, disk} from './disk';
+import {link} from './network';
 import {phoneState} from './state';
 
 type Done = (error: string | null, ...results: unknown[]) => void;
@@ -69,6 +70,7 @@ export const ReactNativeBlobUtil = {
     form: Part[],
     done: Done,
   ) {
+    if (!link.isConnected) return done('Unable to resolve host');
     uploads.byTask.set(taskId, {
       options,
       method,

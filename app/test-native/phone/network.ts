@@ -2,7 +2,10 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 import {WebSocket as NodeSocket} from 'ws';
 import {phoneState} from './state';
 
-const link = phoneState(() => ({isConnected: true, reachesInternet: true}));
+export const link = phoneState(() => ({
+  isConnected: true,
+  reachesInternet: true,
+}));
 
 function currentState(): object {
   return {

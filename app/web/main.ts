@@ -1,3 +1,4 @@
+import './styles';
 import './withoutEval';
 import {createBrowserDevice} from '../src/device/browser';
 import {mount} from './mount';

@@ -1,3 +1,4 @@
+import '../../app/web/styles';
 import {createBrowserDevice} from '../../app/src/device/browser';
 import {mount} from '../../app/web/mount';
 import {withFakePushGateway} from '../fakePushGateway';

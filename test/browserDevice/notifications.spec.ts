@@ -1,5 +1,6 @@
 import type {PushMessage} from '@crewline/domain';
 import type {Page, Worker} from '@playwright/test';
+import {queryOfTap} from '../../app/src/device/browser/notificationTaps';
 import {expect, waitUntilInstalled} from '../support/browser';
 import {test} from './fixtures';
 
@@ -73,6 +74,17 @@ test('a push shows once, and a tap reaches an open app or starts a closed one', 
   await show(page);
   await page.evaluate(() => device.notifications.dismissAll());
   await expect.poll(() => countShown(worker)).toBe(0);
+});
+
+test('the app that a tap starts opens the submission', async ({
+  openAs,
+  company,
+}) => {
+  const {id} = await company.submit({answers: {what: 'Hung-up tree'}});
+  const page = await openAs(company.leader, {
+    path: queryOfTap({orgId: company.id, submissionId: id}),
+  });
+  await expect(page).toHaveURL(`submissions/${id}`);
 });
 
 test('without permission there is no push token, and showing rejects', async ({

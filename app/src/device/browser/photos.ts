@@ -30,8 +30,8 @@ export const photos: Photos = {
   capture: async () =>
     (await chooseImages({capture: 'environment'}))[0] ?? null,
 
-  pick: async limit =>
-    (await chooseImages({multiple: limit > 1})).slice(0, limit),
+  // A file input has no limit. Every choice is passed on, so that the form can say how many did not fit.
+  pick: limit => chooseImages({multiple: limit > 1}),
 
   async shrink(image, {longEdgePx, quality}) {
     // Decoding applies the EXIF orientation, and a canvas writes no metadata.

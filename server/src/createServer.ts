@@ -14,7 +14,7 @@ import {drainOnClose} from './http/draining';
 import {handleError} from './http/errorHandler';
 import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
-import {acceptEmptyJsonBodies} from './http/jsonBodies';
+import {parseJsonBodies} from './http/jsonBodies';
 import {RequestLog} from './http/requestLog';
 import {compileValidator} from './http/validation';
 import {registerLive} from './live';
@@ -73,7 +73,7 @@ export async function createServer(
     return503OnClosing: false,
     frameworkErrors: handleError,
   });
-  acceptEmptyJsonBodies(app);
+  parseJsonBodies(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -25,7 +25,7 @@ export interface NodeProcess {
 /** Runs Node from the project's root, with these settings and no others. */
 export function runNode(args: string[], settings: Settings): NodeProcess {
   const inherited = Object.entries(process.env).filter(([name]) =>
-    /^(PATH|HOME|SystemRoot|PG\w+)$/i.test(name),
+    /^(PATH|HOME|USER(NAME)?|SystemRoot|PG\w+)$/i.test(name),
   );
   const child = spawn(process.execPath, args, {
     cwd: ROOT,

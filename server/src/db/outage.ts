@@ -6,7 +6,7 @@ const NETWORK_CODES =
 const SQL_STATES = /^(08|28|3D000|55000|53|57P)/;
 /** The driver gives these no code. */
 const DRIVER_MESSAGES =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^SASL|^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** True when the database could not be reached or used, whatever was asked of it. */
 export function isDatabaseOutage(error: NodeJS.ErrnoException): boolean {

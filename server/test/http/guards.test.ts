@@ -154,6 +154,26 @@ test('a malformed body is 400', async () => {
     await expectEach(takeBodies, {body}, 400);
 });
 
+test.each(['application/x-www-form-urlencoded', 'text/plain'])(
+  'as %s, only an empty body passes',
+  async type => {
+    const archive = (body: string) =>
+      server.app.inject({
+        method: 'POST',
+        url: `/orgs/${company.id}/templates/${company.hazard.id}/archive`,
+        headers: {
+          authorization: `Bearer ${tokens.admin}`,
+          'content-type': type,
+        },
+        body,
+      });
+    expect((await archive('a=1')).json().error.message).toContain(
+      'application/json',
+    );
+    expect((await archive('')).statusCode).toBe(200);
+  },
+);
+
 test('an oversized body or image is 413', async () => {
   await expectEach(
     writes(),

@@ -85,7 +85,7 @@ export function momentsOf(
     });
   }
 
-  function take(step: Step): Promise<unknown> {
+  async function take(step: Step): Promise<unknown> {
     if (step[1] === 'chased') {
       return until(async () => {
         const {deliveries} = await stage.call<SubmissionDetail>(
@@ -97,6 +97,10 @@ export function momentsOf(
       });
     }
     const [, who, action, text] = step;
+    if (action !== 'close')
+      await stage.call(who, 'POST', `/orgs/${orgId}/alerts/read`, {
+        submissionId: id,
+      });
     return action === 'comment'
       ? stage.call(who, 'POST', `${record}/comments`, {id: randomUUID(), text})
       : stage.call(who, 'POST', `${record}/events`, {

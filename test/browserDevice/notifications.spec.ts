@@ -1,6 +1,5 @@
 import type {PushMessage} from '@crewline/domain';
 import type {Page, Worker} from '@playwright/test';
-import {queryOfTap} from '../../app/src/device/browser/notificationTaps';
 import {expect, waitUntilInstalled} from '../support/browser';
 import {test} from './fixtures';
 
@@ -76,14 +75,29 @@ test('a push shows once, and a tap reaches an open app or starts a closed one', 
   await expect.poll(() => countShown(worker)).toBe(0);
 });
 
-test('the app that a tap starts opens the submission', async ({
+test('a real alert, tapped after the app has closed, opens its submission', async ({
   openAs,
   company,
+  server,
 }) => {
-  const {id} = await company.submit({answers: {what: 'Hung-up tree'}});
-  const page = await openAs(company.leader, {
-    path: queryOfTap({orgId: company.id, submissionId: id}),
+  await company.addRule({
+    condition: {kind: 'always'},
+    priority: 'low',
+    channels: ['push'],
+    recipientRoles: ['leader'],
   });
+  const page = await openAs(company.leader, {permissions: ['notifications']});
+  const worker = page.context().serviceWorkers()[0]!;
+  const tokens = server.database.db
+    .selectFrom('pushTokens')
+    .select('token')
+    .where('userId', '=', company.leader.userId);
+  await expect.poll(() => tokens.execute()).toHaveLength(1);
+  const {id} = await company.submit();
+  await expect.poll(() => countShown(worker)).toBe(1);
+
+  await page.goto('about:blank');
+  await page.goto((await tap(worker))!);
   await expect(page).toHaveURL(`submissions/${id}`);
 });
 

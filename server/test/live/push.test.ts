@@ -95,3 +95,29 @@ test('a push reaches a device that has its other organisation open, and events d
   });
   expect(phone.received('submission.created')).toEqual([]);
 });
+
+test('a device that stops reading is dropped, and one that reads goes on', async () => {
+  const [stuck, reading] = [
+    await device(company.leader),
+    await device(company.leader),
+  ];
+  const {id} = await company.submit();
+  const message = {...(await reading.next('push')), body: 'x'.repeat(7000)};
+  const push = () =>
+    server.pushSender.send({memberId: company.leader.id, message});
+
+  stuck.socket.pause();
+  // A paused socket learns that it was dropped only when it writes.
+  for (
+    let round = 0;
+    round < 500 && stuck.socket.readyState === stuck.socket.OPEN;
+    round++
+  ) {
+    await Promise.all(Array.from({length: 10}, push));
+    stuck.send({type: 'ping'});
+  }
+  stuck.socket.resume();
+  expect((await stuck.closed).code).toBe(1006);
+  await reading.flush();
+  expect(await pushState(id)).toBe('pending');
+});

@@ -13,7 +13,7 @@ import {useSession} from './SessionContext';
 
 interface WorkspaceValue extends Pick<
   Workspace,
-  'api' | 'outbox' | 'drafts' | 'live'
+  'api' | 'outbox' | 'outboxes' | 'drafts' | 'live'
 > {
   membership: Membership;
   /** The device's time in milliseconds, corrected by the last known server offset. */
@@ -71,8 +71,8 @@ export function WorkspaceProvider({
   const membership = state.status === 'signedIn' ? state.membership : null;
   const value = useMemo(() => {
     if (!workspace || !membership) return null;
-    const {api, outbox, drafts, live} = workspace;
-    return {membership, api, outbox, drafts, live, now: session.now};
+    const {api, outbox, outboxes, drafts, live} = workspace;
+    return {membership, api, outbox, outboxes, drafts, live, now: session.now};
   }, [workspace, membership, session]);
 
   return (

@@ -28,6 +28,8 @@ type WorkspaceDevice = Pick<
 export interface Workspace {
   api: Api;
   outbox: Outbox;
+  /** This one, and those of the person's other organisations. */
+  outboxes: Outbox[];
   drafts: Drafts;
   live: Live;
   queryClient: QueryClient;
@@ -151,6 +153,7 @@ export function createWorkspace(
   return {
     api,
     outbox,
+    outboxes,
     drafts,
     live,
     queryClient,

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {salvage} from '../outbox/storage/salvage';
 import type {Damaged} from '../outbox/storage/shelf';
 import {DiscardDialog} from './DiscardDialog';
 import {IconDisc} from './Icon';
@@ -20,7 +21,7 @@ export function DamagedRow({
 }: DamagedRowProps): ReactNode {
   const {t} = useTranslation('outbox');
   const [open, setOpen] = useState(false);
-  const form = /"(?:name|templateName)":"([^"\\]+)"/.exec(text)?.[1];
+  const {form, words} = salvage(text);
   return (
     <>
       <ListRow
@@ -41,7 +42,7 @@ export function DamagedRow({
               selectable
               variant="detail"
               className="rounded-xl bg-page p-3">
-              {text}
+              {words}
             </Text>
           </Labelled>
         </DiscardDialog>

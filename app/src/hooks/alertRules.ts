@@ -1,15 +1,8 @@
-import type {
-  AlertRule,
-  AlertRuleContent,
-  OrganisationChange,
-} from '@crewline/domain';
-import {
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type {AlertRule, AlertRuleContent} from '@crewline/domain';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useWorkspace} from '../contexts/WorkspaceContext';
-import {organisationKeys} from '../lib/query/keys';
+import {withItem} from '../lib/lists';
+import {useEditList} from './useEditList';
 
 const keys = {all: ['alertRules']} as const;
 
@@ -23,33 +16,18 @@ export function useAlertRules(): UseQueryResult<AlertRule[]> {
   });
 }
 
-interface AlertingChanges {
+interface RuleChanges {
   addRule(rule: AlertRuleContent): Promise<void>;
   changeRule(id: string, change: Partial<AlertRuleContent>): Promise<void>;
-  changeChase(
-    change: Pick<OrganisationChange, 'chaseSeconds' | 'chainChannels'>,
-  ): Promise<void>;
 }
 
-export function useAlertingChanges(): AlertingChanges {
+export function useRuleChanges(): RuleChanges {
   const {api} = useWorkspace();
-  const queryClient = useQueryClient();
-
-  function keep(saved: AlertRule): void {
-    queryClient.setQueryData<AlertRule[]>(keys.all, (rules = []) =>
-      rules.some(({id}) => id === saved.id)
-        ? rules.map(rule => (rule.id === saved.id ? saved : rule))
-        : [...rules, saved],
-    );
-  }
+  const editList = useEditList<AlertRule>(keys.all);
+  const keep = (saved: AlertRule): void =>
+    editList(rules => withItem(rules, saved));
   return {
     addRule: rule => api.alertRules.create(rule).then(keep),
     changeRule: (id, change) => api.alertRules.update(id, change).then(keep),
-    async changeChase(change) {
-      queryClient.setQueryData(
-        organisationKeys.settings,
-        await api.organisation.update(change),
-      );
-    },
   };
 }

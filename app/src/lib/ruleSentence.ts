@@ -69,7 +69,7 @@ function valueWords(
     return t(answer ? 'sentence.yes' : 'sentence.no');
   return typeof value === 'number'
     ? writeNumber(value, language)
-    : String(value);
+    : String(value).trim();
 }
 
 function whenWords(

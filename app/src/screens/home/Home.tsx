@@ -1,4 +1,4 @@
-import {holdsAnyRole, READING_ROLES, RESPONDING_ROLES} from '@crewline/domain';
+import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,8 +17,7 @@ import {Waiting} from './components/Waiting';
 export function Home(): ReactNode {
   const {t} = useTranslation();
   const isDesk = useIsDesk();
-  const self = useSelf();
-  const oversees = holdsAnyRole(self, READING_ROLES);
+  const responds = holdsAnyRole(useSelf(), RESPONDING_ROLES);
   const column = isDesk ? 'flex-1 gap-3' : 'gap-2.5';
 
   return (
@@ -27,14 +26,14 @@ export function Home(): ReactNode {
         <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
           <View className={column}>
             <OutboxCard />
-            <Waiting oversees={oversees} />
+            <Waiting />
             <FailedDeliveries />
-            {holdsAnyRole(self, RESPONDING_ROLES) && <PushBanner />}
+            {responds && <PushBanner />}
             <Shortcuts />
             <Drafts />
           </View>
           <View className={column}>
-            <Recent ofMyUnits={oversees} />
+            <Recent />
           </View>
         </View>
       </TabScreen>

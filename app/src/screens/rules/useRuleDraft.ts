@@ -2,7 +2,7 @@ import type {AlertRule, AlertRuleContent} from '@crewline/domain';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {sameJson} from '../../api/json';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {useAlertingChanges} from '../../hooks/alertRules';
+import {useRuleChanges} from '../../hooks/alertRules';
 import {useSave, type Save} from '../../hooks/useSave';
 import {editsTo, NEW_RULE, typedRuleSchema} from './ruleForm';
 import type {RuleScene} from './ruleScene';
@@ -21,7 +21,7 @@ export function useRuleDraft(
   onSaved: () => void,
 ): RuleDraft {
   const {language} = useWorkspace().membership;
-  const {addRule, changeRule} = useAlertingChanges();
+  const {addRule, changeRule} = useRuleChanges();
   const [opened] = useState(saved ?? NEW_RULE);
   const [rule, setRule] = useState(opened);
   const [done, setDone] = useState(false);

@@ -1,10 +1,9 @@
-import {createOrgChart, type AlertRule} from '@crewline/domain';
+import type {AlertRule} from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {isRefusal} from '../../api/http/apiError';
 import {useAlertRules} from '../../hooks/alertRules';
-import {useMembers} from '../../hooks/members';
-import {useUnits} from '../../hooks/organisation';
+import {useMemberChart} from '../../hooks/members';
 import {useTemplates} from '../../hooks/templates';
 import type {RuleScene} from './ruleScene';
 
@@ -15,24 +14,18 @@ interface LoadedRules {
 }
 
 export function useRuleScene(): LoadedRules {
-  const queries = [
-    useAlertRules(),
-    useTemplates(),
-    useUnits(),
-    useMembers(),
-  ] as const;
-  const [{data: rules, error}, {data: forms}, {data: units}, {data: members}] =
-    queries;
+  const rules = useAlertRules();
+  const forms = useTemplates();
+  const {chart, queries} = useMemberChart();
   const scene = useMemo(
     () =>
-      rules &&
-      forms &&
-      units &&
-      members && {rules, forms, chart: createOrgChart(units, members)},
-    [rules, forms, units, members],
+      rules.data &&
+      forms.data &&
+      chart && {rules: rules.data, forms: forms.data, chart},
+    [rules.data, forms.data, chart],
   );
   return {
-    scene: isRefusal(error, 'access_denied') ? undefined : scene,
-    queries: [...queries],
+    scene: isRefusal(rules.error, 'access_denied') ? undefined : scene,
+    queries: [rules, forms, ...queries],
   };
 }

@@ -1,7 +1,8 @@
+import {holdsAnyRole, READING_ROLES} from '@crewline/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBadge} from '../../../components/Badge';
+import {Badge, StatusBadge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {NotLoaded} from '../../../components/NotLoaded';
@@ -20,23 +21,36 @@ const SHOWN = {phone: 5, desk: 8};
 function RecentRow({record}: {record: ShownRecord}): ReactNode {
   const navigation = useNavigation();
   const {ago} = useTimeWords();
-  const {label, waited} = useStanding(record);
+  const {label, waited, fill} = useStanding(record);
   const isMine = useSelf().id === record.authorId;
   return (
     <ListRow
       title={dotted(record.templateName, !isMine && record.originUnitName)}
-      detail={dotted(label, record.waiting ? waited : ago(record.filledAt))}
-      badge={<StatusBadge status={record.status} />}
+      detail={dotted(
+        !record.needsAttention && label,
+        record.waiting ? waited : ago(record.filledAt),
+      )}
+      badge={
+        record.needsAttention ? (
+          <Badge label={label} fill={fill} />
+        ) : (
+          <StatusBadge status={record.status} />
+        )
+      }
       onPress={() => navigation.navigate('Submission', {id: record.id})}
     />
   );
 }
 
-/** My own reports, or with `ofMyUnits` all that I may read. */
-export function Recent({ofMyUnits}: {ofMyUnits: boolean}): ReactNode {
+/** A worker's own reports, and for anyone else all that they may read. */
+export function Recent(): ReactNode {
   const {t} = useTranslation('home');
-  const authorId = useSelf().id;
-  const list = useShownRecords(ofMyUnits ? {} : {authorId}, useIsFocused());
+  const self = useSelf();
+  const ofMyUnits = holdsAnyRole(self, READING_ROLES);
+  const list = useShownRecords(
+    ofMyUnits ? {} : {authorId: self.id},
+    useIsFocused(),
+  );
   const latest = list.rows.slice(0, SHOWN[useIsDesk() ? 'desk' : 'phone']);
   const rows = useSteadyItems(
     list.isKnown || latest.length > 0 ? latest : undefined,

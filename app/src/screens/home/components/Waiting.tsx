@@ -1,4 +1,10 @@
-import {priorityRank, type Alert} from '@crewline/domain';
+import {
+  holdsAnyRole,
+  priorityRank,
+  READING_ROLES,
+  RESPONDING_ROLES,
+  type Alert,
+} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,10 +13,14 @@ import {formatCount, PriorityBadge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {FILLS} from '../../../components/fills';
 import {ListRow} from '../../../components/ListRow';
-import {useSteadyItems} from '../../../components/SteadyArea';
+import {
+  useSteadyItems,
+  useSteadyPresence,
+} from '../../../components/SteadyArea';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useAlerts, useUnacknowledgedAlertCount} from '../../../hooks/alerts';
+import {useSelf} from '../../../hooks/organisation';
 import {useNeedsActionCount} from '../../../hooks/submissions';
 import {useAlertLine} from '../../../hooks/useAlertLine';
 
@@ -54,17 +64,24 @@ function AlertRow({alert}: {alert: Alert}): ReactNode {
   );
 }
 
-/** What waits for me, with the most urgent of my alerts. A worker has it only while a rule has alerted them. */
-export function Waiting({oversees}: {oversees: boolean}): ReactNode {
+/** What waits for me, with the most urgent of my alerts. Leaders and managers see it even when nothing does. */
+export function Waiting(): ReactNode {
   const {t} = useTranslation('home');
+  const self = useSelf();
+  const oversees = holdsAnyRole(self, READING_ROLES);
   const needingAction = useNeedsActionCount(oversees).data;
   const unacknowledged = useUnacknowledgedAlertCount().data;
   const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
     (a, b) => priorityRank(b.priority) - priorityRank(a.priority),
   );
   const alerts = useSteadyItems(urgentFirst.slice(0, SHOWN)) ?? [];
+  const shown = useSteadyPresence(
+    holdsAnyRole(self, RESPONDING_ROLES) ||
+      Boolean(needingAction) ||
+      alerts.length > 0,
+  );
 
-  if (!oversees && alerts.length === 0) return null;
+  if (!shown) return null;
   return (
     <Card title={t('waiting.title')}>
       <View className="flex-row flex-wrap gap-2">

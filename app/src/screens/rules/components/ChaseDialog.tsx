@@ -6,7 +6,7 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import {TextField} from '../../../components/TextField';
 import {showToast} from '../../../components/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useAlertingChanges} from '../../../hooks/alertRules';
+import {useChangeSettings} from '../../../hooks/organisationChanges';
 import {useSave} from '../../../hooks/useSave';
 import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';
 import {ChannelChips} from './ChannelChips';
@@ -22,7 +22,7 @@ export function ChaseDialog({
   const [chase, setChase] = useState(saved);
   const save = useSave({
     schema: typedChaseSchema(useWorkspace().membership.language),
-    send: useAlertingChanges().changeChase,
+    send: useChangeSettings(),
     onSaved() {
       onClose();
       showToast(t('chase.saved'));

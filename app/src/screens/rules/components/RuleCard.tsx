@@ -9,7 +9,7 @@ import {FieldError} from '../../../components/Labelled';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {SwitchRow} from '../../../components/SwitchRow';
-import {useAlertingChanges} from '../../../hooks/alertRules';
+import {useRuleChanges} from '../../../hooks/alertRules';
 import {useRuleSentence} from '../../../hooks/useRuleSentence';
 import {useSave} from '../../../hooks/useSave';
 import {flawOf, formOf, type RuleScene} from '../ruleScene';
@@ -23,7 +23,7 @@ interface RuleCardProps {
 export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
   const {t} = useTranslation('rules');
   const sentence = useRuleSentence()(rule);
-  const {changeRule} = useAlertingChanges();
+  const {changeRule} = useRuleChanges();
   const save = useSave({
     schema: alertRuleChangeSchema,
     send: change => changeRule(rule.id, change),

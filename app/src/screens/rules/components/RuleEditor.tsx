@@ -12,6 +12,7 @@ import {Notice} from '../../../components/Notice';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {showToast} from '../../../components/Toasts';
 import {useRuleSentence} from '../../../hooks/useRuleSentence';
+import {useIsDesk} from '../../../themes/useIsDesk';
 import type {RuleScene} from '../ruleScene';
 import {useRuleDraft} from '../useRuleDraft';
 import {ReachCard} from './ReachCard';
@@ -27,6 +28,7 @@ interface RuleEditorProps {
 
 export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
   const {t} = useTranslation('rules');
+  const isDesk = useIsDesk();
   const sentenceOf = useRuleSentence();
   const draft = useRuleDraft(scene, saved, () => {
     showToast(t('editor.saved'));
@@ -47,19 +49,24 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
           />
         </View>
       }>
-      <WhenCard {...draft} />
-      <ThenCard {...draft} />
-      {/* Under the choices, which it would move as it grows. */}
-      <Notice icon={BellRing} message={sentenceOf(rule)} />
-      <ReachCard scene={scene} rule={rule} />
-      <Card>
-        <SwitchRow
-          title={t('editor.active')}
-          detail={t('editor.activeHint')}
-          value={rule.active}
-          onChange={active => change({active})}
-        />
-      </Card>
+      <View className={isDesk ? 'flex-row gap-2.5' : 'gap-2.5'}>
+        <View className={isDesk ? 'w-3/5 gap-2.5' : 'gap-2.5'}>
+          <WhenCard {...draft} />
+          <ThenCard {...draft} />
+        </View>
+        <View className={isDesk ? 'flex-1 gap-2.5' : 'gap-2.5'}>
+          <Notice icon={BellRing} message={sentenceOf(rule)} />
+          <ReachCard scene={scene} rule={rule} />
+          <Card>
+            <SwitchRow
+              title={t('editor.active')}
+              detail={t('editor.activeHint')}
+              value={rule.active}
+              onChange={active => change({active})}
+            />
+          </Card>
+        </View>
+      </View>
       <LeaveGuard unsaved={draft.unsaved} />
     </InnerScreen>
   );

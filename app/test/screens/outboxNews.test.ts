@@ -1,0 +1,130 @@
+import {
+  createOrgChart,
+  exampleForm,
+  type Contact,
+  type Priority,
+  type Role,
+} from '@crewline/domain';
+import {expect, test} from 'vitest';
+import {createI18n} from '../../src/i18n';
+import {toOutboxView, type OutboxView} from '../../src/outbox/outboxView';
+import type {QueuedReport} from '../../src/outbox/storage/format';
+import {salvage} from '../../src/outbox/storage/salvage';
+import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
+
+const t = createI18n('en').getFixedT('en', 'home');
+const at = '2027-03-01T00:00:00Z';
+
+const reportFor = (
+  unitId: string,
+  defaultPriority: Priority = 'low',
+): QueuedReport => ({
+  v: 1,
+  id: `from ${unitId}`,
+  order: 1,
+  queuedAt: at,
+  attention: null,
+  kind: 'report',
+  form: {
+    id: 'form',
+    version: 1,
+    ...exampleForm('wellbeing', 'en'),
+    defaultPriority,
+  },
+  unitId,
+  answers: {feeling: 2, notes: 'Slept in the "ute",\nagain'},
+  uploads: {},
+  createdAt: at,
+  draftRevision: 1,
+});
+
+const holding = (...items: QueuedReport[]): OutboxView =>
+  toOutboxView(
+    'ready',
+    items.map(item => ({
+      item,
+      state: 'waiting',
+      progress: null,
+      nextTryAtMs: null,
+    })),
+    [],
+  );
+
+test('a report whose reply was lost is not said to be unknown to everyone', () => {
+  const outbox = holding(reportFor('crew'), reportFor('yard'));
+  expect(outboxNews(outbox, ['from crew'], t)).toMatchObject({
+    title: '2 reports in your outbox',
+    message: expect.stringMatching(/^Nobody has been told yet/),
+    worthACall: true,
+  });
+  expect(outboxNews(outbox, ['from crew', 'from yard'], t)).toMatchObject({
+    message: expect.stringMatching(/^The server has what you sent/),
+    worthACall: false,
+  });
+});
+
+test('the call goes to the nearest other leader with a phone, for the most urgent report', () => {
+  const unit = (id: string, parentId: string | null) => ({
+    id,
+    parentId,
+    name: id,
+    orgId: 'org',
+    archived: false,
+  });
+  const person = (
+    id: string,
+    role: Role,
+    unitId: string | null,
+    phone: string | null = '+6421555012',
+  ): Contact => ({
+    id,
+    name: id,
+    phone,
+    active: true,
+    roles: [{role, unitId}],
+  });
+  const chart = createOrgChart(
+    [
+      unit('region', null),
+      unit('crew', 'region'),
+      unit('yard', 'region'),
+      unit('depot', null),
+    ],
+    [
+      person('jo', 'leader', 'crew'),
+      person('priya', 'leader', 'yard', null),
+      person('ravi', 'manager', 'region'),
+      person('alex', 'admin', null),
+    ],
+  );
+  const callOf = (
+    memberId: string,
+    ...reports: QueuedReport[]
+  ): string | undefined =>
+    personToCall(chart, holding(...reports), {memberId, primaryUnitId: 'crew'})
+      ?.id;
+
+  expect(callOf('tama')).toBe('jo');
+  expect(callOf('jo', reportFor('crew'))).toBe('ravi');
+  expect(callOf('tama', reportFor('crew'), reportFor('yard', 'high'))).toBe(
+    'ravi',
+  );
+  expect(callOf('tama', reportFor('depot'))).toBe('alex');
+});
+
+test('a damaged entry gives up its answers under their questions', () => {
+  const whole = JSON.stringify(reportFor('crew'));
+  const start =
+    'How are you feeling today?\n2\n\nAnything else?\nSlept in the "ute",\n';
+  expect(salvage(whole.slice(0, -1))).toEqual({
+    form: 'Wellbeing check-in',
+    words: `${start}again`,
+  });
+  expect(salvage(whole.slice(0, whole.indexOf('ain"}'))).words).toBe(
+    `${start}ag`,
+  );
+  expect(salvage('\0\0 the ute')).toEqual({
+    form: undefined,
+    words: '\0\0 the ute',
+  });
+});

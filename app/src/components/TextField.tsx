@@ -46,7 +46,7 @@ export function TextBox({
         numberOfLines={compact ? 1 : undefined}
         placeholderTextColor={colors.soft}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'}`}
+        className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'} ${input.multiline ? 'web:max-h-72 web:[field-sizing:content]' : ''}`}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -1,6 +1,6 @@
 import type {Language} from '../wire/common';
 
-export type TypedNumber =
+type TypedNumber =
   | {value: number}
   | {problem: 'not_a_number' | 'too_many_digits'}
   | {problem: 'ambiguous_number'; readings: number[]};

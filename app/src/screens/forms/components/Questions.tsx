@@ -61,9 +61,8 @@ export function Questions({
   }, [batches, needed]);
 
   const firstRefused = refused && fields.find(({key}) => key in refused);
-  // Containment spares a browser from laying out the other batches at each keystroke.
-  return Array.from({length: Math.min(batches, needed)}, (_, batch) => (
-    <View key={batch} className="gap-2.5 web:[contain:content]">
+  const drawn = Array.from({length: Math.min(batches, needed)}, (_, batch) => (
+    <View key={batch} className="gap-2.5 pb-2.5 web:[contain:content]">
       {fields.slice(batch * BATCH, (batch + 1) * BATCH).map(field => (
         <Answerable
           key={field.key}
@@ -75,4 +74,6 @@ export function Questions({
       ))}
     </View>
   ));
+  // As contained blocks, and not flex items, a browser leaves the other batches alone at each keystroke.
+  return <View className="-mb-2.5 web:!block">{drawn}</View>;
 }

@@ -8,7 +8,7 @@ const WAIT_MS = 15_000;
 /** An older fix may be from somewhere else. */
 const FRESH_MS = 60_000;
 
-export type LocateState = 'idle' | 'searching' | 'off' | 'noFix';
+type LocateState = 'idle' | 'searching' | 'off' | 'noFix';
 
 /** Asks for permission only on a tap, so opening a form records nothing about where someone is. */
 export function useLocate(onFix: (position: Position) => void): {

@@ -47,6 +47,14 @@ function tap(worker: Worker): Promise<string | undefined> {
   });
 }
 
+async function closeThenTap(page: Page, worker: Worker): Promise<void> {
+  await page.goto('about:blank');
+  const countWindows = async () =>
+    (await self.clients.matchAll({includeUncontrolled: true})).length;
+  await expect.poll(() => worker.evaluate(countWindows)).toBe(0);
+  await page.goto((await tap(worker))!);
+}
+
 test('a push shows once, and a tap reaches an open app or starts a closed one', async ({
   openDevice,
 }) => {
@@ -63,8 +71,7 @@ test('a push shows once, and a tap reaches an open app or starts a closed one', 
   await expect.poll(() => countShown(worker)).toBe(0);
 
   await show(page);
-  await page.goto('about:blank');
-  await page.goto((await tap(worker))!);
+  await closeThenTap(page, worker);
   expect(await nextOpened(page)).toEqual(opened);
   expect(page.url()).not.toContain('?');
   expect(token).toBeTruthy();
@@ -96,8 +103,7 @@ test('a real alert, tapped after the app has closed, opens its submission', asyn
   const {id} = await company.submit();
   await expect.poll(() => countShown(worker)).toBe(1);
 
-  await page.goto('about:blank');
-  await page.goto((await tap(worker))!);
+  await closeThenTap(page, worker);
   await expect(page).toHaveURL(`submissions/${id}`);
 });
 

@@ -4,7 +4,6 @@ import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {DiscardDialog} from '../../../components/DiscardDialog';
-import {showToast} from '../../../components/Toasts';
 import {useWatchedPart} from '../../../hooks/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {isBegun} from '../hooks/useKeepDraft';

@@ -1,4 +1,9 @@
-import {LIMITS, positionIn, type LocationAnswer} from '@crewline/domain';
+import {
+  LIMITS,
+  positionIn,
+  type LocationAnswer,
+  type Position,
+} from '@crewline/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -10,10 +15,24 @@ import {Button} from '../../../components/Button';
 import {IconDisc} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useDevice} from '../../../contexts/DeviceContext';
+import {usePositionWords} from '../../../hooks/usePositionWords';
 import {ClearButton, Question} from '../components/Question';
 import {useLocate} from '../hooks/useLocate';
 import type {InputProps} from './inputProps';
 import {LimitedText} from './LimitedText';
+
+function Fix({position}: {position: Position}): ReactNode {
+  const {coordinates, accuracy} = usePositionWords(position);
+  return (
+    <View role="status">
+      <ListRow
+        leading={<IconDisc as={MapPin} fill="done" />}
+        title={coordinates}
+        detail={accuracy}
+      />
+    </View>
+  );
+}
 
 export function LocationInput({
   question,
@@ -44,17 +63,7 @@ export function LocationInput({
       {...question}
       words={{too_long: t('problems.tooLong', {limit: LIMITS.text})}}
       aside={<ClearButton input={input} onPress={onChange} />}>
-      {position && (
-        <View role="status">
-          <ListRow
-            leading={<IconDisc as={MapPin} fill="done" />}
-            title={`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}
-            detail={t('location.accuracy', {
-              metres: Math.ceil(position.accuracyM),
-            })}
-          />
-        </View>
-      )}
+      {position && <Fix position={position} />}
       {failed && (
         <View role="status">
           <ListRow

@@ -29,9 +29,12 @@ export function WheelInput({question, input, onChange}: InputProps): ReactNode {
     onChange(next);
   }
 
-  const now = (
-    <AsideButton label={present.label} onPress={() => change(present.read())} />
-  );
+  function takePresent(): void {
+    setResting(true);
+    onChange(present.read());
+  }
+
+  const now = <AsideButton label={present.label} onPress={takePresent} />;
   if (dateInput === 'popup') {
     return (
       <Question {...question} aside={now}>

@@ -1,5 +1,10 @@
 import {fileURLToPath} from 'node:url';
-import {createServer, type ViteDevServer} from 'vite';
+import {
+  createLogger,
+  createServer,
+  type Logger,
+  type ViteDevServer,
+} from 'vite';
 import {SetupError} from './setupError';
 
 export const DEV_PORT = 5173;
@@ -7,13 +12,24 @@ export const DEV_PORT = 5173;
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
 
+/** Closing a tab resets its `/live` socket, which Vite would print as two errors among the mail and texts. */
+function quietLogger(): Logger {
+  const logger = createLogger('warn', {allowClearScreen: false});
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message))
+        logger.error(message, options);
+    },
+  };
+}
+
 /** Vite serves the dev entry under `/app/`, and passes everything else to the API. */
 export async function serveClient(apiUrl: string): Promise<ViteDevServer> {
   const vite = await createServer({
     configFile: here('../app/vite.config.mts'),
     root: here('browser'),
-    clearScreen: false,
-    logLevel: 'warn',
+    customLogger: quietLogger(),
     server: {
       host: process.env.HOST || '127.0.0.1',
       port: DEV_PORT,

@@ -3,7 +3,7 @@ import {fileURLToPath} from 'node:url';
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../dev/logins.ts';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const TOOLING = /^(dev|bench|((app|domain|server)[\\/])?test)[\\/]/;
+const TOOLING = /^(dev|bench|((app|domain|server)[\\/])?test(-native)?)[\\/]/;
 const TEST_LOGINS = [DEMO_PASSWORD, ...Object.values(DEMO_LOGINS)];
 
 interface Bundle {

@@ -17,7 +17,8 @@ export function checkScripts(mostGzippedKb: number): Plugin {
         checkBundle({name, code: file.code, sources: file.moduleIds});
         kb += gzipSync(file.code).length / 1000;
       }
-      if (kb > mostGzippedKb)
+      // An unminified build is for debugging, and may weigh what it likes.
+      if (kb > mostGzippedKb && this.environment.config.build.minify)
         this.error(
           `The script is ${kb} kB gzipped, and may be ${mostGzippedKb} kB at most.`,
         );

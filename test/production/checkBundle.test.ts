@@ -13,6 +13,7 @@ test.each([
   'dev/fakePushGateway.ts',
   'test/support/recordingSenders.ts',
   'app/test/fake.ts',
+  'app/test-native/fake.ts',
   'bench/main.ts',
 ])('a bundle that holds %s is refused', source =>
   expect(check(source)).toThrow(join(source)),

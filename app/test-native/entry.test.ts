@@ -32,11 +32,11 @@ async function type(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(labelled.at(-1)!, text);
 }
 
-async function signIn(): Promise<void> {
+async function signIn(email = workplace.email): Promise<void> {
   await press("Set the server's address");
   await type('Server address', workplace.serverUrl);
   await press('Save');
-  await type('Email address', workplace.email);
+  await type('Email address', email);
   await type('Password', workplace.password);
   await press('Sign in');
 }
@@ -87,4 +87,25 @@ test('a worker signs in and queues a report, which outlives the app', async () =
       },
     ]),
   );
+});
+
+test('a leader acknowledges one report from the list and escalates another', async () => {
+  await launch();
+  await signIn(workplace.leaderEmail);
+  await press('Submissions', 'tab');
+  await press('Select');
+  await press(/Frayed strop/, 'checkbox');
+  await press('Acknowledge 1');
+  await screen.findByText('Needs action 1');
+
+  await press(/Hung-up tree/);
+  await press('Escalate');
+  await screen.findByText('Ravi Nair');
+  await type('What do they need to know?', 'Needs the big winch');
+  await fireEventAsync.press(
+    screen.getAllByRole('button', {name: 'Escalate'}).at(-1)!,
+  );
+  expect(
+    await screen.findByText('Jo Park escalated it from Crew 4 to North Region'),
+  ).toBeOnTheScreen();
 });

@@ -6,6 +6,13 @@ import {startTestServer} from './server';
 const server = await startTestServer();
 process.once('disconnect', () => void server.stop());
 
-const {worker} = await addCompany(server);
-await givePassword(server, worker);
-process.send!({serverUrl: server.url, email: worker.email, password: PASSWORD});
+const {worker, leader, submit} = await addCompany(server);
+for (const person of [worker, leader]) await givePassword(server, person);
+for (const what of ['Frayed strop', 'Hung-up tree'])
+  await submit({answers: {what}});
+process.send!({
+  serverUrl: server.url,
+  email: worker.email,
+  leaderEmail: leader.email,
+  password: PASSWORD,
+});

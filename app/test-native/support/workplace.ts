@@ -2,10 +2,11 @@ import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 
-/** The real server with the usual company, and its worker's login. */
+/** The real server with the usual company, two waiting reports, and the worker's and the leader's logins. */
 export interface Workplace {
   serverUrl: string;
   email: string;
+  leaderEmail: string;
   password: string;
 }
 

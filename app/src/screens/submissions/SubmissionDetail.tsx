@@ -8,6 +8,7 @@ import {NotLoaded} from '../../components/NotLoaded';
 import {useLiveState} from '../../hooks/live';
 import {useOrgChart, useSelf} from '../../hooks/organisation';
 import {useShownRecord} from '../../hooks/shownRecords';
+import {useOpenElsewhere} from '../../hooks/useOpenElsewhere';
 import {dotted} from '../../lib/lists';
 import {unitTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';
@@ -31,6 +32,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
   const offline = useLiveState() === 'offline';
   const {record, responses, query} = useShownRecord(id);
   useReadAlerts(id, query);
+  useOpenElsewhere(id, query.error);
 
   if (!record) {
     return (

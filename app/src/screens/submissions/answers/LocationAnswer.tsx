@@ -12,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {useOpenLink} from '../../../hooks/useOpenLink';
+import {usePositionWords} from '../../../hooks/usePositionWords';
 import {dotted} from '../../../lib/lists';
 import type {AnswerProps} from './answerViews';
 
@@ -33,10 +34,7 @@ function Pin({
   const {t} = useTranslation('submissions');
   const {MapPin} = useDevice().views;
   const openLink = useOpenLink();
-  const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
-  const accuracy = t('answers.accuracy', {
-    metres: Math.ceil(position.accuracyM),
-  });
+  const {coordinates, accuracy} = usePositionWords(position);
 
   if (isPaper) return <Text>{dotted(coordinates, accuracy)}</Text>;
   return (

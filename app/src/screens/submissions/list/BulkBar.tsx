@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Text} from '../../../components/Text';
@@ -37,7 +37,11 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
     );
   }
   return (
-    <View className="gap-2 rounded-3xl border border-line bg-card p-2.5 shadow-lg">
+    // With large text it scrolls, and leaves room for the rows.
+    <ScrollView
+      className="max-h-52 rounded-3xl border border-line bg-card"
+      contentContainerClassName="gap-2 p-2.5"
+      keyboardShouldPersistTaps="handled">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
         <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
         <View className="min-w-[35%] flex-1">
@@ -83,6 +87,6 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
           onCancel={() => setClosing(false)}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

@@ -101,7 +101,7 @@ export function ListToolbar({choices}: {choices: ListChoices}): ReactNode {
             filters={{...choices.scope, ...choices.filters}}
           />
         )}
-        {roomy ? (
+        {roomy || !choices.view ? (
           <Chip on="gradient" {...filter} />
         ) : (
           <IconButton fill="card" tone="text" {...filter} />

@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {sameJson} from '../../../api/json';
 import {Badge, PriorityBadge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
 import {StandingBadge} from '../../../components/Standing';
@@ -54,7 +55,7 @@ function LastLine({
   );
 }
 
-export const RecordRow = memo(function RecordRow({
+function RecordCard({
   row,
   isMine,
   isOpen,
@@ -99,4 +100,11 @@ export const RecordRow = memo(function RecordRow({
       </View>
     </Touchable>
   );
-});
+}
+
+/** One arrival gives every row under it a new identity, so they are compared by content. */
+export const RecordRow = memo(
+  RecordCard,
+  (before, after) =>
+    before.onPress === after.onPress && sameJson(before, after),
+);

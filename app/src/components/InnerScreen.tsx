@@ -6,11 +6,13 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsDesk} from '../themes/useIsDesk';
 import {IconButton} from './Button';
-import {COLUMN} from './column';
+import {COLUMN, WIDE_COLUMN} from './column';
 import {Heading, Text} from './Text';
 
+const SPACING = 'gap-2.5 pb-6';
+
 /** For the content container of a list that takes the place of the screen's own scrolling. */
-export const INNER_CONTENT = `${COLUMN} gap-2.5 pb-6`;
+export const INNER_CONTENT = `${COLUMN} ${SPACING}`;
 
 interface InnerScreenProps {
   title: string;
@@ -24,6 +26,8 @@ interface InnerScreenProps {
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Room for two columns of cards. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -35,12 +39,14 @@ export function InnerScreen({
   asPane = false,
   scrolls = true,
   scrollRef,
+  wide = false,
   children,
 }: InnerScreenProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  const column = wide ? WIDE_COLUMN : COLUMN;
   const actions = footer && (
     <View className="flex-row flex-wrap gap-2">{footer}</View>
   );
@@ -49,7 +55,7 @@ export function InnerScreen({
     <KeyboardAvoidingView
       behavior="padding"
       className={`flex-1 overflow-hidden bg-page ${isDesk ? 'my-4 rounded-3xl' : ''}`}>
-      <View className={`${COLUMN} pb-2.5 pt-3`} style={{marginTop: insets.top}}>
+      <View className={`${column} pb-2.5 pt-3`} style={{marginTop: insets.top}}>
         <View className="gap-2.5 rounded-2xl bg-card p-2.5">
           <View className="flex-row flex-wrap items-center justify-end gap-2">
             <View className="min-h-12 min-w-[58%] flex-1 flex-row items-center gap-2.5">
@@ -82,7 +88,7 @@ export function InnerScreen({
           ref={scrollRef}
           tabIndex={0}
           className="flex-1"
-          contentContainerClassName={INNER_CONTENT}
+          contentContainerClassName={`${column} ${SPACING}`}
           keyboardShouldPersistTaps="handled">
           {children}
         </ScrollView>
@@ -94,7 +100,7 @@ export function InnerScreen({
         <View
           className="border-t border-line bg-card"
           style={{paddingBottom: insets.bottom}}>
-          <View className={`${COLUMN} py-3`}>{actions}</View>
+          <View className={`${column} py-3`}>{actions}</View>
         </View>
       ) : (
         <View style={{height: insets.bottom}} />

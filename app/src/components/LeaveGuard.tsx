@@ -3,18 +3,18 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDevice} from '../contexts/DeviceContext';
 import {ConfirmDialog} from './ConfirmDialog';
 
-/** Asks before a screen with unsaved changes is left. */
-export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+interface LeaveDialogProps {
+  onLeave(): void;
+  onStay(): void;
+}
 
-  if (!leaving) return null;
+export function LeaveDialog({onLeave, onStay}: LeaveDialogProps): ReactNode {
+  const {t} = useTranslation();
   return (
     <ConfirmDialog
       destructive
@@ -22,8 +22,28 @@ export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactNode {
       message={t('leave.message')}
       confirmLabel={t('leave.confirm')}
       cancelLabel={t('leave.stay')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(undefined)}
+      onConfirm={onLeave}
+      onCancel={onStay}
+    />
+  );
+}
+
+/** Asks before a screen with unsaved changes is left. */
+export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactNode {
+  const navigation = useNavigation();
+  const {askBeforeClosing} = useDevice();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  useEffect(
+    () => (unsaved ? askBeforeClosing?.() : undefined),
+    [unsaved, askBeforeClosing],
+  );
+
+  if (!leaving) return null;
+  return (
+    <LeaveDialog
+      onLeave={() => navigation.dispatch(leaving)}
+      onStay={() => setLeaving(undefined)}
     />
   );
 }

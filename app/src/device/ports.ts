@@ -176,4 +176,6 @@ export interface Device {
   createPushGateway(source: PushSource): PushGateway;
   views: DeviceViews;
   filing?: Filing;
+  /** Until it is undone, a browser asks before its tab is closed or reloaded. */
+  askBeforeClosing?(): Unsubscribe;
 }

@@ -1,5 +1,6 @@
 import {createLivePushGateway} from '../livePushGateway';
 import type {Device} from '../ports';
+import {askBeforeClosing} from './askBeforeClosing';
 import {download} from './download';
 import {createFileStore} from './files';
 import {locator} from './locator';
@@ -37,5 +38,6 @@ export function createBrowserDevice(): Device {
       createLivePushGateway({storage, permissions}, source),
     views: {SignaturePad},
     filing: {download, PrintSheet},
+    askBeforeClosing,
   };
 }

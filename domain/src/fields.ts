@@ -24,6 +24,10 @@ export function hasOptions(type: FieldType): boolean {
   return type === 'singleChoice' || type === 'multiChoice';
 }
 
+export function hasWheel(type: FieldType): boolean {
+  return type === 'date' || type === 'time' || type === 'dateTime';
+}
+
 /** Keys index plain objects, so the names that every object inherits are refused. */
 export const fieldKeySchema = z
   .string()

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {alertRuleSchema} from './alerts';
 
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUS = {
@@ -42,6 +43,8 @@ export const errorDetailsSchema = z.object({
     .optional(),
   /** With `breaks_rules`. */
   ruleIds: z.array(z.string()).optional(),
+  /** The same rules whole, since the admin of one unit cannot list them. */
+  rules: z.array(alertRuleSchema).optional(),
 });
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 

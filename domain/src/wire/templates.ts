@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {fieldListSchema} from '../fields';
 import {LIMITS} from '../limits';
+import type {Problems} from '../problems';
 import {
   idSchema,
   instantSchema,
@@ -48,6 +49,14 @@ export const templateSchema = templateContentSchema.extend({
   unpublished: templateContentSchema.nullable(),
 });
 export type Template = z.infer<typeof templateSchema>;
+
+/** A draft may be empty. A published form must reach someone and ask something. */
+export function publishProblems({fields, unitIds}: TemplateContent): Problems {
+  const problems: Problems = {};
+  if (fields.length === 0) problems.fields = 'required';
+  if (unitIds.length === 0) problems.unitIds = 'required';
+  return problems;
+}
 
 export const publishSchema = z.object({
   /** Rules named by a `breaks_rules` refusal that the admin confirms the new version does not need. */

@@ -1,5 +1,6 @@
 import {
   canEditForm,
+  publishProblems,
   rulesBrokenBy,
   type AlertRule,
   type Field,
@@ -43,12 +44,8 @@ export function checkKeys(
   refuseAny(problems);
 }
 
-/** A draft may be empty. A published form must reach someone and ask something. */
-export function checkComplete({fields, unitIds}: TemplateContent): void {
-  const problems: Problems = {};
-  if (fields.length === 0) problems.fields = 'required';
-  if (unitIds.length === 0) problems.unitIds = 'required';
-  refuseAny(problems);
+export function checkComplete(content: TemplateContent): void {
+  refuseAny(publishProblems(content));
 }
 
 function ruleInWords(
@@ -77,6 +74,6 @@ export function checkRules(
   throw new ApiError(
     'breaks_rules',
     `Reports on the new version could no longer raise ${named}.`,
-    {details: {ruleIds: broken.map(({id}) => id)}},
+    {details: {ruleIds: broken.map(({id}) => id), rules: broken}},
   );
 }

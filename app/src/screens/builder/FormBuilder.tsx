@@ -1,6 +1,68 @@
-import type {ReactNode} from 'react';
+import {EXAMPLE_IDS, exampleForm, type TemplateContent} from '@crewline/domain';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
 import {InnerScreen} from '../../components/InnerScreen';
+import {NotLoaded} from '../../components/NotLoaded';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import type {ScreenProps} from '../../navigation/routes';
+import {FormEditor} from './components/FormEditor';
+import {useEditableForms} from './hooks/useEditableForms';
 
-export function FormBuilder(): ReactNode {
-  return <InnerScreen title="FormBuilder">{null}</InnerScreen>;
+const BLANK: TemplateContent = {
+  name: '',
+  description: '',
+  unitIds: [],
+  defaultPriority: 'low',
+  fields: [],
+};
+
+export function FormBuilder({
+  route,
+  navigation,
+}: ScreenProps<'FormBuilder'>): ReactNode {
+  const {t} = useTranslation('builder');
+  const {language} = useWorkspace().membership;
+  const {known, queries} = useEditableForms();
+  const [createdId, setCreatedId] = useState<string>();
+  const {id} = route.params;
+  const form = known?.forms.find(other => other.id === id);
+  const example = EXAMPLE_IDS.find(name => name === route.params.example);
+  const start = useMemo(
+    () => (example ? exampleForm(example, language) : BLANK),
+    [example, language],
+  );
+
+  if (known && (form || id === 'new')) {
+    return (
+      <FormEditor
+        // A new form keeps its editor when its first save gives it an id.
+        key={id === createdId ? 'new' : id}
+        chart={known.chart}
+        form={form}
+        start={start}
+        onCreated={newId => {
+          setCreatedId(newId);
+          navigation.replaceParams({id: newId});
+        }}
+        onPublished={() => {
+          if (navigation.isFocused()) navigation.popTo('Forms');
+        }}
+      />
+    );
+  }
+  return (
+    <InnerScreen title={t('form.title')}>
+      {known ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('form.missing')}
+          hint={t('form.missingHint')}
+        />
+      ) : (
+        <NotLoaded queries={queries} />
+      )}
+    </InnerScreen>
+  );
 }

@@ -1,0 +1,55 @@
+import {EXAMPLE_IDS, exampleForm, type ExampleId} from '@crewline/domain';
+import type {LucideIcon} from 'lucide-react-native';
+import Bandage from 'lucide-react-native/icons/bandage';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Dialog} from '../../../components/Dialog';
+import {IconDisc} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+
+const ICONS: Record<ExampleId, LucideIcon> = {
+  nearMiss: TriangleAlert,
+  hazard: TrafficCone,
+  injury: Bandage,
+  preStart: ClipboardCheck,
+  wellbeing: HeartPulse,
+};
+
+interface ExampleDialogProps {
+  onChoose(id: ExampleId): void;
+  onDismiss(): void;
+}
+
+export function ExampleDialog({
+  onChoose,
+  onDismiss,
+}: ExampleDialogProps): ReactNode {
+  const {t} = useTranslation('builder');
+  const {language} = useWorkspace().membership;
+  return (
+    <Dialog title={t('list.fromExample')} onDismiss={onDismiss}>
+      <Text tone="soft">{t('list.exampleHint')}</Text>
+      {EXAMPLE_IDS.map(id => {
+        const {name, fields} = exampleForm(id, language);
+        return (
+          <ListRow
+            key={id}
+            leading={<IconDisc as={ICONS[id]} />}
+            title={name}
+            detail={t('list.questions', {count: fields.length})}
+            onPress={() => {
+              onDismiss();
+              onChoose(id);
+            }}
+          />
+        );
+      })}
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import type {OrgChart, Template, TemplateContent} from '@crewline/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import Info from 'lucide-react-native/icons/info';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type ScrollView} from 'react-native';
+import {useAnimatedRef} from 'react-native-reanimated';
+import {InnerScreen} from '../../../components/InnerScreen';
+import {LeaveGuard} from '../../../components/LeaveGuard';
+import {Notice} from '../../../components/Notice';
+import {dotted} from '../../../lib/lists';
+import {latestContent, useFormEdits} from '../hooks/useFormEdits';
+import {useFormSaving, type SavingEvents} from '../hooks/useFormSaving';
+import {useProblemInView} from '../hooks/useProblemInView';
+import {QuestionsCard} from '../questions/QuestionsCard';
+import {ArchiveButton} from './ArchiveButton';
+import {BrokenRulesDialog} from './BrokenRulesDialog';
+import {DetailsCard} from './DetailsCard';
+import {SaveBar} from './SaveBar';
+
+interface FormEditorProps extends SavingEvents {
+  chart: OrgChart;
+  /** Undefined until a new form is first saved. */
+  form: Template | undefined;
+  /** What a new form starts with. */
+  start: TemplateContent;
+}
+
+export function FormEditor({
+  chart,
+  form,
+  start,
+  ...events
+}: FormEditorProps): ReactNode {
+  const {t} = useTranslation('builder');
+  const scroll = useAnimatedRef<ScrollView>();
+  const edits = useFormEdits(form ? latestContent(form) : start);
+  const saving = useFormSaving(form, edits, events);
+  const anchor = useProblemInView(scroll, saving);
+  const {status = 'draft', version = 0, unpublished} = form ?? {};
+  const edited = edits.unsaved.length > 0;
+
+  return (
+    <InnerScreen
+      title={form?.name ?? t('form.title')}
+      subtitle={dotted(
+        t(`state.${status}`, {version}),
+        edited || !form
+          ? t('state.unsaved')
+          : unpublished && t('state.unpublished'),
+      )}
+      aside={form && <ArchiveButton form={form} />}
+      footer={<SaveBar form={form} edits={edits} saving={saving} />}
+      scrollRef={scroll}>
+      <View ref={anchor('page')} collapsable={false} className="gap-2.5">
+        {status === 'published' && (
+          <Notice icon={Info} message={t('notice.live', {version})} />
+        )}
+        {status === 'archived' && (
+          <Notice icon={Archive} fill="high" message={t('notice.archived')} />
+        )}
+        <DetailsCard
+          chart={chart}
+          edits={edits}
+          problemAt={saving.problemAt}
+          anchor={anchor}
+        />
+        <View ref={anchor('fields')}>
+          <QuestionsCard
+            fields={edits.content.fields}
+            liveFields={form && version > 0 ? form.fields : []}
+            error={saving.problemAt('fields') && t('form.needsQuestion')}
+            scroll={scroll}
+            onChange={fields => edits.change({fields})}
+          />
+        </View>
+      </View>
+      {form && saving.brokenRules.length > 0 && (
+        <BrokenRulesDialog form={form} saving={saving} />
+      )}
+      <LeaveGuard unsaved={edited} />
+    </InnerScreen>
+  );
+}

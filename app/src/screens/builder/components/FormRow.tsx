@@ -1,0 +1,47 @@
+import type {OrgChart, Template} from '@crewline/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {ListRow} from '../../../components/ListRow';
+import {dotted} from '../../../lib/lists';
+
+const STATE_FILLS = {
+  draft: 'medium',
+  published: 'done',
+  archived: 'low',
+} as const;
+const MOST_UNITS_NAMED = 2;
+
+interface FormRowProps {
+  chart: OrgChart;
+  form: Template;
+  onPress(): void;
+}
+
+export function FormRow({chart, form, onPress}: FormRowProps): ReactNode {
+  const {t} = useTranslation('builder');
+  const {status, version, unitIds} = form;
+  const units =
+    unitIds.length > MOST_UNITS_NAMED
+      ? t('list.units', {count: unitIds.length})
+      : unitIds.map(id => chart.unit(id)?.name).join(', ');
+  return (
+    <ListRow
+      title={form.name}
+      detail={dotted(t('list.questions', {count: form.fields.length}), units)}
+      badge={
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          {form.unpublished && status === 'published' && (
+            <Badge label={t('state.unpublished')} fill="medium" />
+          )}
+          <Badge
+            label={t(`state.${status}`, {version})}
+            fill={STATE_FILLS[status]}
+          />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type {Template} from '@crewline/domain';
+import Users from 'lucide-react-native/icons/users';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {FieldError} from '../../../components/Labelled';
+import {Notice} from '../../../components/Notice';
+import type {FormEdits} from '../hooks/useFormEdits';
+import type {FormSaving} from '../hooks/useFormSaving';
+
+interface SaveBarProps {
+  form: Template | undefined;
+  edits: FormEdits;
+  saving: FormSaving;
+}
+
+export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
+  const {t} = useTranslation('builder');
+  const isSaved = form !== undefined && edits.unsaved.length === 0;
+  const isLive = isSaved && form.status === 'published' && !form.unpublished;
+  return (
+    <View className="flex-1 gap-2">
+      {edits.overtaken && (
+        <Notice icon={Users} fill="high" message={t('notice.overtaken')} />
+      )}
+      {saving.brokenRules.length === 0 && <FieldError message={saving.error} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          fill="tint"
+          className="grow"
+          label={t('form.save')}
+          busy={saving.busy === 'draft'}
+          disabled={isSaved || Boolean(saving.busy)}
+          onPress={saving.saveDraft}
+        />
+        <Button
+          className="grow"
+          label={t('form.publish')}
+          busy={saving.busy === 'publish'}
+          disabled={isLive || Boolean(saving.busy)}
+          onPress={saving.publish}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  publishProblems,
+  publishSchema,
+  templateContentSchema,
+  type AlertRule,
+  type Template,
+  type TemplateContent,
+} from '@crewline/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isRefusal} from '../../../api/http/apiError';
+import {showToast} from '../../../components/Toasts';
+import {useTemplateChanges} from '../../../hooks/templateChanges';
+import {useSave} from '../../../hooks/useSave';
+import {withoutSpentKeys} from '../fieldKeys';
+import {pickParts, type FormEdits, type Part} from './useFormEdits';
+
+/** In the screen's order. */
+export const CHECKED_PARTS: Part[] = [
+  'name',
+  'description',
+  'unitIds',
+  'fields',
+];
+
+const savingSchema = templateContentSchema
+  .extend({publishing: publishSchema.optional()})
+  .superRefine(({publishing, ...content}, context) => {
+    if (!publishing) return;
+    for (const [part, message] of Object.entries(publishProblems(content)))
+      context.addIssue({code: 'custom', path: [part], message});
+  });
+
+export interface SavingEvents {
+  onCreated(id: string): void;
+  onPublished(): void;
+}
+
+export interface FormSaving {
+  saveDraft(): void;
+  /** Confirms the broken rules that are on show. */
+  publish(): void;
+  busy: false | 'draft' | 'publish';
+  /** A part's problem shows until that part is edited. */
+  problemAt(part: Part): string | undefined;
+  error: string | undefined;
+  failure: unknown;
+  brokenRules: AlertRule[];
+  keepRules(): void;
+}
+
+export function useFormSaving(
+  form: Template | undefined,
+  {content, unsaved, settle}: FormEdits,
+  {onCreated, onPublished}: SavingEvents,
+): FormSaving {
+  const {t} = useTranslation('builder');
+  const templates = useTemplateChanges();
+  const [tried, setTried] = useState<{
+    content: TemplateContent;
+    as: 'draft' | 'publish';
+  }>();
+  const [brokenRules, setBrokenRules] = useState<AlertRule[]>([]);
+
+  async function store(checked: TemplateContent): Promise<Template> {
+    if (!form) {
+      const created = await templates.create(checked);
+      onCreated(created.id);
+      return created;
+    }
+    const change = pickParts(checked, unsaved);
+    return templates.update(form.id, change).catch(error => {
+      if (
+        !isRefusal(error) ||
+        !Object.values(error.fields).includes('key_reused')
+      )
+        throw error;
+      const fields = withoutSpentKeys(checked.fields, error.fields);
+      return templates.update(form.id, {...change, fields});
+    });
+  }
+
+  async function publish(id: string, confirmRuleIds: string[]): Promise<void> {
+    try {
+      const {version} = await templates.publish(id, confirmRuleIds);
+      setBrokenRules([]);
+      showToast(t('form.published', {version}));
+      onPublished();
+    } catch (error) {
+      if (!isRefusal(error) || !error.details.rules) throw error;
+      setBrokenRules(error.details.rules);
+    }
+  }
+
+  const save = useSave({
+    schema: savingSchema,
+    async send({publishing, ...checked}) {
+      const saved = await store(checked);
+      settle(saved);
+      if (publishing) await publish(saved.id, publishing.confirmRuleIds);
+      else showToast(t('form.saved'));
+    },
+  });
+
+  return {
+    saveDraft() {
+      setTried({content, as: 'draft'});
+      save.submit(content);
+    },
+    publish() {
+      setTried({content, as: 'publish'});
+      save.submit({
+        ...content,
+        publishing: {confirmRuleIds: brokenRules.map(({id}) => id)},
+      });
+    },
+    busy: save.busy && tried !== undefined && tried.as,
+    problemAt: part =>
+      content[part] === tried?.content[part] ? save.problemAt(part) : undefined,
+    error: save.errorBeyond(...CHECKED_PARTS),
+    failure: save.failure,
+    brokenRules,
+    keepRules: () => setBrokenRules([]),
+  };
+}

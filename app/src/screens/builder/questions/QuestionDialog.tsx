@@ -1,0 +1,106 @@
+import {FIELD_TYPES, type Field, type FieldType} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {Dialog} from '../../../components/Dialog';
+import {LeaveDialog} from '../../../components/LeaveGuard';
+import {SelectField} from '../../../components/SelectField';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {TextField} from '../../../components/TextField';
+import {TypeSettings} from './TypeSettings';
+import {useTypedField} from './useTypedField';
+
+interface QuestionDialogProps {
+  field: Field;
+  /** Its type in the version in use, if it is there. */
+  liveType: FieldType | undefined;
+  onDone(field: Field): void;
+  /** Undefined for a question that is not on the form yet. */
+  onRemove: (() => void) | undefined;
+  onClose(): void;
+}
+
+export function QuestionDialog({
+  field,
+  liveType,
+  onDone,
+  onRemove,
+  onClose,
+}: QuestionDialogProps): ReactNode {
+  const {t} = useTranslation(['builder', 'common']);
+  const typing = useTypedField(field);
+  const {typed, change} = typing;
+  const [asking, setAsking] = useState<'leave' | 'remove'>();
+
+  function finish(): void {
+    const finished = typing.finish();
+    if (!finished) return;
+    if (typing.edited) onDone(finished);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t(onRemove ? 'question.edit' : 'question.new')}
+      onDismiss={typing.edited ? () => setAsking('leave') : onClose}
+      footer={
+        <>
+          {onRemove && (
+            <Button
+              fill="page"
+              tone="error"
+              className="grow"
+              label={t('common:actions.remove')}
+              onPress={() => setAsking('remove')}
+            />
+          )}
+          <Button
+            className="grow"
+            label={t(onRemove ? 'common:actions.done' : 'question.add')}
+            onPress={finish}
+          />
+        </>
+      }>
+      <TextField
+        autoFocus={!onRemove}
+        placeholder={t('question.labelPlaceholder')}
+        {...typing.box('label')}
+      />
+      <SelectField
+        label={t('question.type')}
+        hint={
+          liveType && liveType !== typed.type
+            ? t('question.retyped')
+            : undefined
+        }
+        choices={FIELD_TYPES.map(value => ({value, label: t(`type.${value}`)}))}
+        chosen={typed.type}
+        onPress={type => change({type})}
+      />
+      <TypeSettings {...typing} />
+      <SwitchRow
+        title={t('question.required')}
+        detail={t('question.requiredHint')}
+        value={typed.required}
+        onChange={required => change({required})}
+      />
+      {asking === 'leave' && (
+        <LeaveDialog onLeave={onClose} onStay={() => setAsking(undefined)} />
+      )}
+      {asking === 'remove' && (
+        <ConfirmDialog
+          destructive
+          title={t('question.removeTitle', {label: field.label})}
+          message={t('question.removeMessage')}
+          confirmLabel={t('common:actions.remove')}
+          onConfirm={() => {
+            onRemove?.();
+            onClose();
+          }}
+          onCancel={() => setAsking(undefined)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,93 @@
+import {useLayoutEffect, useMemo, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import {
+  useScrollOffset,
+  useSharedValue,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {landingPlace} from './places';
+
+/** A row in the air. */
+export interface Lift {
+  from: number;
+  to: number;
+  heights: number[];
+}
+
+/** Stays the same between renders, so that rows which hold it need not render again. */
+export interface Reorder {
+  scroll: AnimatedRef<ScrollView>;
+  scrolledPx: SharedValue<number>;
+  /** The handle that is held, and the pointer's height plus the scroll at that moment. */
+  grip: SharedValue<{key: string; startY: number} | null>;
+  pointerY: SharedValue<number>;
+  setHeight(key: string, height: number): void;
+  lift(key: string): void;
+  hover(to: number): void;
+  drop(key: string, travelPx: number): void;
+  /** One place up or down. The page follows, so the row stays under the pointer and in view. */
+  step(key: string, by: -1 | 1): void;
+}
+
+export function useReorder(
+  keys: readonly string[],
+  scroll: AnimatedRef<ScrollView>,
+  onMove: (from: number, to: number) => void,
+): [Reorder, Lift | undefined] {
+  const scrolledPx = useScrollOffset(scroll);
+  const grip = useSharedValue<Reorder['grip']['value']>(null);
+  const pointerY = useSharedValue(0);
+  const [heightOf] = useState(() => new Map<string, number>());
+  const [lift, setLift] = useState<Lift>();
+  const latest = useRef({keys, onMove});
+  useLayoutEffect(() => {
+    latest.current = {keys, onMove};
+  });
+
+  const reorder = useMemo((): Reorder => {
+    const locate = (key: string): Omit<Lift, 'to'> => ({
+      from: latest.current.keys.indexOf(key),
+      heights: latest.current.keys.map(other => heightOf.get(other) ?? 0),
+    });
+    return {
+      scroll,
+      scrolledPx,
+      grip,
+      pointerY,
+      setHeight: (key, height) => void heightOf.set(key, height),
+      lift(key) {
+        const {from, heights} = locate(key);
+        setLift({from, to: from, heights});
+      },
+      hover: to => setLift(now => now && {...now, to}),
+      drop(key, travelPx) {
+        const {from, heights} = locate(key);
+        const to = landingPlace(heights, from, travelPx);
+        setLift(undefined);
+        if (from >= 0 && to !== from) latest.current.onMove(from, to);
+      },
+      step(key, by) {
+        const {from, heights} = locate(key);
+        const passedPx = heights[from + by];
+        if (passedPx === undefined) return;
+        latest.current.onMove(from, from + by);
+        scroll.current?.scrollTo({
+          y: scrolledPx.get() + by * passedPx,
+          animated: false,
+        });
+      },
+    };
+  }, [scroll, scrolledPx, grip, pointerY, heightOf]);
+
+  return [reorder, lift];
+}
+
+/** How far a row stands aside for the one in the air. */
+export function shiftOf(place: number, lift: Lift | undefined): number {
+  if (!lift) return 0;
+  const {from, to, heights} = lift;
+  const height = heights[from] ?? 0;
+  if (place > from && place <= to) return -height;
+  return place < from && place >= to ? height : 0;
+}

@@ -1,0 +1,114 @@
+import type {Trends} from '@crewline/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {BarChartProps} from 'react-native-chart-kit/v2';
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {Text} from '../../../components/Text';
+import {useTheme} from '../../../themes/ThemeProvider';
+import {useFigureWords} from '../useFigureWords';
+
+const CHART_HEIGHT = 220;
+
+type Week = Trends['weeks'][number];
+type ChartBasics = Pick<
+  BarChartProps<Week>,
+  | 'data'
+  | 'xKey'
+  | 'width'
+  | 'height'
+  | 'theme'
+  | 'formatXLabel'
+  | 'accessibilityLabel'
+>;
+
+interface WeeklyCardProps {
+  title: string;
+  weeks: Week[];
+  figureOf(week: Week): string;
+  /** Undefined when there is nothing to draw. */
+  renderChart: ((basics: ChartBasics) => ReactNode) | undefined;
+  /** Notes under the chart. */
+  children: ReactNode;
+}
+
+/** A chart that fits its card, and turns into a list of the same numbers. */
+export function WeeklyCard({
+  title,
+  weeks,
+  figureOf,
+  renderChart,
+  children,
+}: WeeklyCardProps): ReactNode {
+  const {t} = useTranslation('trends');
+  const {colors} = useTheme();
+  const words = useFigureWords();
+  const [asNumbers, setAsNumbers] = useState(false);
+  const [width, setWidth] = useState(0);
+  const nameOf = ({week}: Week): string =>
+    t('weeks.weekOf', {date: words.week(week)});
+
+  const basics: ChartBasics = {
+    data: weeks,
+    xKey: 'week',
+    width,
+    height: CHART_HEIGHT,
+    formatXLabel: words.week,
+    accessibilityLabel: [
+      title,
+      ...weeks.map(week => `${nameOf(week)}: ${figureOf(week)}`),
+    ].join('. '),
+    theme: {
+      background: colors.card,
+      plotBackground: colors.card,
+      grid: colors.line,
+      axis: colors.line,
+      text: colors.text,
+      mutedText: colors.soft,
+      series: [colors.action],
+      typography: {fontFamily: 'Rubik-Regular', axisLabelSize: 12},
+    },
+  };
+
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      className="shrink grow basis-[22rem]"
+      aside={
+        renderChart && (
+          <Chip
+            role="checkbox"
+            label={t('weeks.numbers')}
+            selected={asNumbers}
+            onPress={() => setAsNumbers(!asNumbers)}
+          />
+        )
+      }>
+      {renderChart && asNumbers && (
+        <View role="list">
+          {weeks.map(week => (
+            <View
+              key={week.week}
+              role="listitem"
+              accessible
+              className="flex-row gap-3 border-b border-line py-2">
+              <Text className="flex-1">{nameOf(week)}</Text>
+              <Text variant="label">{figureOf(week)}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {renderChart && !asNumbers && (
+        <View
+          style={{height: CHART_HEIGHT}}
+          onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+          {width > 0 && renderChart(basics)}
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}

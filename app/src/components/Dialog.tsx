@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ interface DialogProps {
   footer?: ReactNode;
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export function Dialog({
   onDismiss,
   footer,
   scrolls = true,
+  scrollRef,
   children,
 }: DialogProps): ReactNode {
   const {t} = useTranslation();
@@ -54,6 +56,7 @@ export function Dialog({
               </View>
               {scrolls ? (
                 <ScrollView
+                  ref={scrollRef}
                   tabIndex={0}
                   className="grow-0"
                   contentContainerClassName="gap-4"

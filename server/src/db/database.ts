@@ -2,10 +2,10 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  type RawBuilder,
+  type PostgresPool,
+  type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type {Tables} from './tables';
 
 /** The pool or a transaction. */
@@ -15,13 +15,13 @@ export interface Database {
   url: string;
   db: Db;
   /**
-   * Runs a statement that each connection plans only once, and counts its rows. For hot statements
+   * The same pool, but each connection parses and plans a statement only once. For hot statements
    * that take a few fixed shapes: every distinct text is kept.
    */
-  runPrepared(statement: RawBuilder<unknown>): Promise<number>;
+  prepared: Db;
 }
 
-const POOL_SIZE = 16;
+export const POOL_SIZE = 16;
 
 const {builtins, getTypeParser} = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (
@@ -36,6 +36,30 @@ types.setTypeParser(builtins.TIMESTAMPTZ, text =>
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
+function queryThrough(pool: PostgresPool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({pool}),
+    // Keys inside JSON columns are the organisation's own field keys.
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+}
+
+/** `pg` prepares the statements that have a name. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  return {
+    async connect() {
+      const client = await pool.connect();
+      function query(text: string, values: unknown[]): Promise<unknown> {
+        if (!names.has(text)) names.set(text, `crewline_${names.size}`);
+        return client.query({name: names.get(text), text, values});
+      }
+      return {query, release: client.release} as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
+
 export function openDatabase(url: string): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -48,21 +72,5 @@ export function openDatabase(url: string): Database {
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
 
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({pool, cursor: Cursor}),
-    // Keys inside JSON columns are the organisation's own field keys.
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
-  });
-  const compiler = db.withoutPlugins();
-  const names = new Map<string, string>();
-
-  async function runPrepared(statement: RawBuilder<unknown>): Promise<number> {
-    const {sql: text, parameters} = statement.compile(compiler);
-    const name = names.get(text) ?? `crewline_${names.size}`;
-    names.set(text, name);
-    const {rowCount} = await pool.query({name, text, values: [...parameters]});
-    return rowCount ?? 0;
-  }
-
-  return {url, db, runPrepared};
+  return {url, db: queryThrough(pool), prepared: queryThrough(preparing(pool))};
 }

@@ -26,7 +26,7 @@ export function ownUploads({
  * False, with nothing written, when the id is taken, an image is missing or `guard` does not hold.
  */
 export async function storeRecord(
-  database: Database,
+  {prepared}: Database,
   plan: PlannedRecord,
   guard: RawBuilder<unknown> = sql`true`,
 ): Promise<boolean> {
@@ -71,8 +71,8 @@ export async function storeRecord(
     queries.push(sql`chased as (${startChaseQuery(arrival.number)})`);
 
   const signal = recordSignal('submission.created', row, arrival);
-  const stored = await database.runPrepared(
-    sql`with ${sql.join(queries)} select ${signalExpression(signal)} from record`,
-  );
-  return stored > 0;
+  const statement = sql`with ${sql.join(queries)} select ${signalExpression(signal)} from record`;
+  // It has no names to turn into snake case, and walking it for them would slow every report.
+  const {rows} = await statement.execute(prepared.withoutPlugins());
+  return rows.length > 0;
 }

@@ -40,12 +40,15 @@ export function contactsOf(chart: OrgChart, viewer: Member): Contact[] {
     null,
     ...[...above, ...coveredUnits(chart, viewer)].map(unit => unit.id),
   ]);
+  const readers = new Set(
+    [...inLine].flatMap(unitId => chart.holders(unitId, READING_ROLES)),
+  );
+  const byName = chart.people.filter(person => readers.has(person));
 
-  return chart.people.flatMap(({id, name, phone, active, roles: held}) => {
+  return byName.map(({id, name, phone, active, roles: held}) => {
     const roles = held.filter(
       ({role, unitId}) => READING_ROLES.includes(role) && inLine.has(unitId),
     );
-    if (!active || roles.length === 0) return [];
     const responds = holdsAnyRole({roles}, RESPONDING_ROLES);
     return {id, name, phone: responds ? phone : null, active, roles};
   });

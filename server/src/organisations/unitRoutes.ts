@@ -3,10 +3,23 @@ import {
   pageOf,
   unitChangeSchema,
   unitSchema,
+  type OrgChart,
 } from '@crewline/domain';
+import type {FastifyReply} from 'fastify';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
 import {addUnit, changeUnit} from './units';
+
+// After a restart or a change, every device asks for the same large tree.
+const unitLists = new WeakMap<OrgChart, Buffer>();
+
+function sendUnits(reply: FastifyReply, chart: OrgChart): void {
+  if (!unitLists.has(chart)) {
+    const json = reply.serialize({items: chart.units, nextCursor: null});
+    unitLists.set(chart, Buffer.from(json as string));
+  }
+  void reply.type('application/json; charset=utf-8').send(unitLists.get(chart));
+}
 
 export function registerUnitRoutes(api: Api, {db}: Services): void {
   api.get(
@@ -19,10 +32,7 @@ export function registerUnitRoutes(api: Api, {db}: Services): void {
         response: {200: pageOf(unitSchema)},
       },
     },
-    ({caller}) => ({
-      items: [...caller.directory.chart.units],
-      nextCursor: null,
-    }),
+    ({caller}, reply) => sendUnits(reply, caller.directory.chart),
   );
 
   api.post(

@@ -9,6 +9,7 @@ import {
 import {callStore} from '../support/browser/storedData';
 import {ok} from '../support/http';
 import {makeJpeg} from '../support/images';
+import {headingOf} from '../support/steps/account';
 import {
   answerBox,
   attachPhotos,
@@ -23,8 +24,6 @@ import {
   rowOf,
 } from '../support/steps/submissions';
 
-const heading = (page: Page, name: string): Locator =>
-  page.getByRole('heading', {name, exact: true});
 const entry = (page: Page, text: string): Locator =>
   page.getByRole('group').filter({hasText: text});
 
@@ -88,7 +87,7 @@ test('a worker follows a report from the outbox to the person who has it', async
   await expect(card).toContainText('Sending now');
   const shortcutWas = await buttonOf(page, 'Hazard').boundingBox();
   await letThrough();
-  await expect(heading(page, 'Your outbox is empty')).toBeVisible();
+  await expect(headingOf(page, 'Your outbox is empty')).toBeVisible();
   expect(await buttonOf(page, 'Hazard').boundingBox()).toEqual(shortcutWas);
 
   await actElsewhere(leader, await onlyReportOf(worker), 'acknowledge');
@@ -184,11 +183,11 @@ test('an unsent action is not called a report, and an unreadable outbox is not c
     };
   });
   await page.reload();
-  await expect(heading(page, 'Your outbox cannot be read')).toBeVisible();
+  await expect(headingOf(page, 'Your outbox cannot be read')).toBeVisible();
   await expectAccessible(page);
   await restoreNetwork(page);
   await rowOf(page, 'Closed by Ravi Nair').waitFor();
-  await heading(page, 'Your outbox cannot be read').click();
+  await headingOf(page, 'Your outbox cannot be read').click();
   await tap(page, 'Try again');
   await expect(page.getByText('still cannot be read')).toBeVisible();
   await page.evaluate(() => (sessionStorage.mended = 'yes'));
@@ -200,5 +199,5 @@ test('an unsent action is not called a report, and an unreadable outbox is not c
   await tap(page, 'Discard');
   await expectAccessible(page);
   await tap(page.getByRole('dialog'), 'Discard');
-  await expect(heading(page, 'Your outbox is empty')).toBeVisible();
+  await expect(headingOf(page, 'Your outbox is empty')).toBeVisible();
 });

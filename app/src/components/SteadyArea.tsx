@@ -5,6 +5,7 @@ import {useSteadiness, type Steadiness} from '../hooks/useSteadiness';
 
 const [SteadyContext, useSteadyArea] =
   createRequiredContext<Steadiness>('steady area');
+export {useSteadyArea};
 
 /** Within it, live changes wait for a moving hand, and a tap aimed at what has just moved is dropped. */
 export function SteadyArea({children}: {children: ReactNode}): ReactNode {

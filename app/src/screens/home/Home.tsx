@@ -14,10 +14,17 @@ import {Recent} from './components/Recent';
 import {Shortcuts} from './components/Shortcuts';
 import {Waiting} from './components/Waiting';
 
+/** One column on a phone. On a desk, what waits for a leader has a column to itself. */
 export function Home(): ReactNode {
   const {t} = useTranslation();
   const isDesk = useIsDesk();
   const responds = holdsAnyRole(useSelf(), RESPONDING_ROLES);
+  const reporting = (
+    <>
+      <Shortcuts />
+      <Drafts />
+    </>
+  );
   const column = isDesk ? 'flex-1 gap-3' : 'gap-2.5';
 
   return (
@@ -28,11 +35,10 @@ export function Home(): ReactNode {
             <OutboxCard />
             <Waiting />
             <FailedDeliveries />
-            {responds && <PushBanner />}
-            <Shortcuts />
-            <Drafts />
+            {responds ? <PushBanner /> : reporting}
           </View>
           <View className={column}>
+            {responds && reporting}
             <Recent />
           </View>
         </View>

@@ -56,7 +56,9 @@ export const EntryCard = memo(function EntryCard({
           </Text>
           <Badge label={t(`state.${state}`)} fill={STATE_FILLS[state]} />
         </View>
-        {Boolean(words) && <Text numberOfLines={2}>{words}</Text>}
+        {Boolean(words) && (
+          <Text numberOfLines={item.attention ? undefined : 2}>{words}</Text>
+        )}
         <Text variant="detail" tone="soft">
           {dotted(
             t(`kind.${item.kind === 'action' ? item.action : item.kind}`),

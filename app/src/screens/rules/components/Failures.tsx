@@ -1,5 +1,5 @@
 import type {FailureCause, FailureGroup} from '@crewline/domain';
-import type {ReactNode} from 'react';
+import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, formatCount} from '../../../components/Badge';
@@ -11,6 +11,7 @@ import {Heading, Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toasts';
 import {useSettleFailures} from '../../../hooks/deliveries';
 import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useSteadiness} from '../../../hooks/useSteadiness';
 import {useTimeWords} from '../../../hooks/useTimeWords';
 import {dotted} from '../../../lib/lists';
 
@@ -80,8 +81,12 @@ export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
   const members = new Map(
     sorted.map(({memberId, memberName}) => [memberId, memberName]),
   );
+  // The second half of a double click must not dismiss the group that moves up.
+  const {justShifted, noteShift} = useSteadiness();
+  useLayoutEffect(noteShift, [noteShift, groups.length]);
+
   return (
-    <>
+    <View className="gap-2.5">
       <Heading variant="label" className="px-4 pt-2">
         {t('deliveries.failures')}
       </Heading>
@@ -94,6 +99,7 @@ export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
             ))}
         </Card>
       ))}
-    </>
+      {justShifted && <View collapsable={false} className="absolute inset-0" />}
+    </View>
   );
 }

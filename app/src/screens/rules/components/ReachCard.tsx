@@ -1,8 +1,13 @@
-import type {AlertRuleContent, RuleReach} from '@crewline/domain';
+import {
+  conditionLevel,
+  type AlertRuleContent,
+  type RuleReach,
+} from '@crewline/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useMemo, useState, type ReactNode} from 'react';
+import {memo, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {sameJson} from '../../../api/json';
 import {Avatar} from '../../../components/Avatar';
 import {PriorityBadge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
@@ -48,14 +53,27 @@ function Recipient({
   );
 }
 
-/** Worked out by the same code that sends. */
-export function ReachCard({
-  scene,
-  rule,
-}: {
+interface ReachProps {
   scene: RuleScene;
   rule: AlertRuleContent;
-}): ReactNode {
+}
+
+/** Every unit is tried, which a large tree cannot afford on each keystroke of an answer. */
+function reachesTheSame(before: ReachProps, after: ReachProps): boolean {
+  const deciding = ({rule}: ReachProps): unknown => ({
+    ...rule,
+    condition: conditionLevel(rule.condition),
+  });
+  return (
+    before.scene === after.scene && sameJson(deciding(before), deciding(after))
+  );
+}
+
+/** Worked out by the same code that sends. */
+export const ReachCard = memo(function ReachCard({
+  scene,
+  rule,
+}: ReachProps): ReactNode {
   const {t} = useTranslation('rules');
   const [chosenId, setChosenId] = useState<string>();
   const {units, unreached} = useMemo(() => {
@@ -119,4 +137,4 @@ export function ReachCard({
       )}
     </Card>
   );
-}
+}, reachesTheSame);

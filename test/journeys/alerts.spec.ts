@@ -1,0 +1,183 @@
+import {raiseRevision} from '../../server/src/organisations/changeOrganisation';
+import {DESK, expect, expectAccessible, signIn} from '../support/browser';
+import {testWithSmtp as test} from '../support/browser/withSmtp';
+import {addCompany, type Company} from '../support/company';
+import {openProfile, signOut} from '../support/steps/account';
+import {
+  deliveriesOf,
+  notificationsOn,
+  tapNotification,
+  waitUntilRegistered,
+  WITH_PUSH,
+} from '../support/steps/alerts';
+import {tap} from '../support/steps/forms';
+import {historyOf, rowOf} from '../support/steps/submissions';
+
+const pushToLeaders = (company: Company): Promise<string> =>
+  company.addRule({
+    condition: {kind: 'always'},
+    priority: 'medium',
+    channels: ['push'],
+    recipientRoles: ['leader'],
+  });
+
+test('silence climbs the tree on screen, until someone takes the report', async ({
+  server,
+  smtp,
+  company,
+  openAs,
+}) => {
+  await company.addRule({
+    condition: {kind: 'always'},
+    priority: 'critical',
+    channels: ['email'],
+    recipientRoles: ['leader'],
+  });
+  const base = await openAs(company.baseManager, {
+    path: 'alerts',
+    viewport: DESK,
+  });
+  const report = await company.submit();
+  const worker = await openAs(company.worker, {
+    path: `submissions/${report.id}`,
+  });
+  await expect(historyOf(worker)).toContainText(
+    /Jo Park \(Crew 4\) alerted.*North Region\) will be alerted/s,
+  );
+
+  server.clock.advance({minutes: 5});
+  await expect(historyOf(worker)).toContainText(
+    /Ravi Nair \(North Region\) alerted.*HQ\) will be alerted/s,
+  );
+  await expect(
+    base.getByRole('heading', {name: 'No alerts yet'}),
+  ).toBeVisible();
+  await expectAccessible(base);
+
+  server.clock.advance({minutes: 5});
+  const alert = rowOf(base, 'No response at Crew 4');
+  await expect(alert).toHaveAccessibleName(/Unread Hazard Critical.*Waiting/);
+  await expect
+    .poll(() => smtp.received.map(({to}) => to))
+    .toContain(company.baseManager.email);
+  await tap(worker, 'Back');
+  await expect(rowOf(worker, 'Overdue')).toBeVisible();
+  await expectAccessible(base);
+
+  await alert.click();
+  await tap(base, 'Acknowledge');
+  await expect(rowOf(worker, 'Mere Hall has it')).toContainText('Acknowledged');
+  await base.goBack();
+  await expect(alert).toHaveAccessibleName(
+    /^Hazard Critical.*Mere Hall has it/,
+  );
+});
+
+test('a banner stays until push is allowed, and only a push that was shown counts as sent', async ({
+  server,
+  company,
+  openAs,
+}) => {
+  await pushToLeaders(company);
+  const page = await openAs(company.leader, {permissions: [], path: 'alerts'});
+  const banner = page
+    .getByRole('status')
+    .filter({hasText: 'Email and text alerts still apply'});
+  await tap(banner, 'Turn on');
+  await expect(page.getByRole('dialog')).toContainText(
+    'This browser blocks them',
+  );
+  await expectAccessible(page);
+
+  await page.context().grantPermissions(['notifications']);
+  await tap(page, 'Done');
+  await expect(banner).toBeHidden();
+  await expect(
+    page.getByText('When it is closed, text and email reach you'),
+  ).toBeVisible();
+  await waitUntilRegistered(server, company.leader);
+
+  const display = await page.evaluateHandle(() => {
+    const state = {refused: false};
+    ServiceWorkerRegistration.prototype.showNotification = async () => {
+      state.refused = true;
+      throw new Error('Not shown');
+    };
+    return state;
+  });
+  const {id} = await company.submit();
+  await expect.poll(() => display.evaluate(({refused}) => refused)).toBe(true);
+  await expect(rowOf(page, 'New at Crew 4')).toBeVisible();
+  await expectAccessible(page);
+  expect(await deliveriesOf(company.leader, id)).toEqual(['push pending']);
+
+  await page.reload();
+  await expect
+    .poll(() => deliveriesOf(company.leader, id))
+    .toEqual(['push sent']);
+});
+
+test('a tapped push opens its report, also from a closed app and in another organisation', async ({
+  server,
+  company,
+  openAs,
+}) => {
+  const {db} = server.database;
+  const other = await addCompany(server);
+  await db
+    .updateTable('members')
+    .set({userId: company.leader.userId})
+    .where('id', '=', other.leader.id)
+    .execute();
+  await raiseRevision(db, other.id);
+  await Promise.all([company, other].map(pushToLeaders));
+  let page = await openAs(company.leader, WITH_PUSH);
+  const device = page.context();
+  await rowOf(page, 'Kauri Forestry').first().click();
+  await waitUntilRegistered(server, company.leader);
+
+  for (const [organisation, what, closed] of [
+    [company, 'Loose rock', false],
+    [other, 'Oil on the ramp', false],
+    [other, 'Frayed rope', true],
+    [company, 'Wasp nest', true],
+  ] as const) {
+    const {id} = await organisation.submit({answers: {what}});
+    await expect
+      .poll(() => deliveriesOf(organisation.admin, id))
+      .toEqual(['push sent']);
+    if (closed) await page.close();
+    page = await tapNotification(device);
+    await expect(
+      page.getByRole('group', {name: 'What is the hazard?'}),
+    ).toContainText(what);
+  }
+});
+
+test("the next person on a device sees none of the last one's pushes", async ({
+  server,
+  company,
+  openAs,
+}) => {
+  const {leader, worker} = company;
+  await pushToLeaders(company);
+  const page = await openAs(leader, WITH_PUSH);
+  await waitUntilRegistered(server, leader);
+  const first = await company.submit();
+  await expect
+    .poll(() => deliveriesOf(leader, first.id))
+    .toEqual(['push sent']);
+  expect(await notificationsOn(page)).toHaveLength(1);
+
+  await openProfile(page);
+  await signOut(page);
+  await expect.poll(() => notificationsOn(page)).toEqual([]);
+  await signIn(page, server, worker);
+  await waitUntilRegistered(server, worker);
+
+  const second = await company.submit();
+  await expect
+    .poll(() => deliveriesOf(leader, second.id))
+    .toContain('push failed');
+  expect(await notificationsOn(page)).toEqual([]);
+});

@@ -49,6 +49,7 @@ export function readTypedField(
 
   const {data, error} = fieldSchema.safeParse({
     ...typed,
+    label: typed.label.replace(/\s+/g, ' '),
     options: hasOptions(typed.type) ? readOptions(typed.options) : [],
     min: readLimit('min'),
     max: readLimit('max'),

@@ -59,7 +59,7 @@ describe('publishing a form that an alert rule tests', () => {
           message: expect.stringContaining(
             'the critical alert for when “Care needed” is “Hospital”',
           ),
-          details: {ruleIds: [ruleId]},
+          details: {ruleIds: [ruleId], rules: [{id: ruleId}]},
         },
       },
     });

@@ -75,3 +75,7 @@ export async function publishForm(page: Page): Promise<void> {
   await tap(page, 'Publish');
   await headingOf(page, 'Forms').waitFor();
 }
+
+export function openQuestion(page: Page, label: string): Promise<void> {
+  return questionRows(page, label).getByRole('button').first().click();
+}

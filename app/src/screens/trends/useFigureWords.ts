@@ -10,7 +10,7 @@ interface FigureWords {
   count(value: number): string;
   /** To one decimal place. */
   score(value: number): string;
-  /** "1 h 50 min": a single unit would hide a near doubling. */
+  /** "26 h", but "1 h 50 min", where one unit would hide a near doubling. */
   duration(seconds: number): string;
   /** "1 Mar" */
   week(monday: ConfigType): string;
@@ -31,7 +31,9 @@ export function useFigureWords(): FigureWords {
         seconds < 2 * DAY_S ? [HOUR_S, MINUTE_S] : [DAY_S, HOUR_S];
       const rest = seconds % unit;
       const parts =
-        seconds > unit && rest >= smaller ? [seconds, rest] : [seconds];
+        seconds > unit && seconds < 10 * unit && rest >= smaller
+          ? [seconds, rest]
+          : [seconds];
       return parts.map(part => span(part * 1000)).join(' ');
     },
     week: monday => dayjs(monday).locale(language).format('D MMM'),

@@ -1,7 +1,6 @@
 import type {OrgChart, Template} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
 import {dotted} from '../../../lib/lists';
@@ -29,17 +28,16 @@ export function FormRow({chart, form, onPress}: FormRowProps): ReactNode {
   return (
     <ListRow
       title={form.name}
-      detail={dotted(t('list.questions', {count: form.fields.length}), units)}
+      detail={dotted(
+        t('list.questions', {count: form.fields.length}),
+        units,
+        form.unpublished && t('state.unpublished'),
+      )}
       badge={
-        <View className="max-w-full flex-row flex-wrap gap-1.5">
-          {form.unpublished && status === 'published' && (
-            <Badge label={t('state.unpublished')} fill="medium" />
-          )}
-          <Badge
-            label={t(`state.${status}`, {version})}
-            fill={STATE_FILLS[status]}
-          />
-        </View>
+        <Badge
+          label={t(`state.${status}`, {version})}
+          fill={STATE_FILLS[status]}
+        />
       }
       onPress={onPress}
     />

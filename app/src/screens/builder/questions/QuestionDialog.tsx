@@ -44,6 +44,7 @@ export function QuestionDialog({
     <Dialog
       title={t(onRemove ? 'question.edit' : 'question.new')}
       onDismiss={typing.edited ? () => setAsking('leave') : onClose}
+      scrollRef={typing.scrollRef}
       footer={
         <>
           {onRemove && (
@@ -63,6 +64,8 @@ export function QuestionDialog({
         </>
       }>
       <TextField
+        multiline
+        compact
         autoFocus={!onRemove}
         placeholder={t('question.labelPlaceholder')}
         {...typing.box('label')}

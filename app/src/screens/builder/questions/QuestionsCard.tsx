@@ -3,7 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
+import {AccessibilityInfo, Platform, type ScrollView} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -54,9 +54,14 @@ export function QuestionsCard({
 
   const [reorder, lift] = useReorder(keys, scroll, (from, to) => {
     onChange(moved(fields, from, to));
-    setLastMove(
-      t('questions.moved', {label: fields[from]?.label, place: to + 1, total}),
-    );
+    const news = t('questions.moved', {
+      label: fields[from]?.label,
+      place: to + 1,
+      total,
+    });
+    setLastMove(news);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(news);
   });
 
   function keep(field: Field): void {

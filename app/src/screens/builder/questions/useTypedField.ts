@@ -6,9 +6,9 @@ import {
   type Field,
   type TypedField,
 } from '@crewline/domain';
-import {useRef, useState, type RefCallback} from 'react';
+import {useEffect, useRef, useState, type Ref, type RefCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import type {ScrollView, TextInput} from 'react-native';
 import {sameJson} from '../../../api/json';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/useErrorWords';
@@ -27,6 +27,7 @@ interface BoxProps {
 export interface FieldTyping {
   typed: TypedField;
   edited: boolean;
+  scrollRef: Ref<ScrollView>;
   change(part: Partial<TypedField>): void;
   box(name: Box): BoxProps;
   /** The field, or undefined after going to the first box with a problem. */
@@ -39,11 +40,20 @@ export function useTypedField(opened: Field): FieldTyping {
   const {language} = useWorkspace().membership;
   const [start] = useState(() => writeField(opened, language));
   const [typed, setTyped] = useState(start);
-  const [tried, setTried] = useState(false);
+  const [refusal, setRefusal] = useState<{at: Box}>();
+  const scrollRef = useRef<ScrollView>(null);
   const inputs = useRef<Partial<Record<Box, TextInput | null>>>({});
   const {field, problems} = readTypedField(typed, language);
   const change = (part: Partial<TypedField>): void =>
     setTyped(now => ({...now, ...part}));
+
+  // A problem shows under its box, and a list of options can be longer than the screen.
+  useEffect(() => {
+    if (!refusal) return;
+    inputs.current[refusal.at]?.focus();
+    if (refusal.at === 'label') scrollRef.current?.scrollTo({y: 0});
+    else scrollRef.current?.scrollToEnd();
+  }, [refusal]);
 
   function wordsFor(box: Box): string | undefined {
     switch (problems[box]) {
@@ -65,18 +75,18 @@ export function useTypedField(opened: Field): FieldTyping {
   return {
     typed,
     edited: !sameJson(typed, start),
+    scrollRef,
     change,
     box: name => ({
       ref: input => void (inputs.current[name] = input),
       label: t(`question.${name}`),
       value: typed[name],
-      error: tried ? wordsFor(name) : undefined,
+      error: refusal && wordsFor(name),
       onChangeText: text => change({[name]: text}),
     }),
     finish() {
       const first = BOXES.find(box => box in problems);
-      setTried(true);
-      if (first) inputs.current[first]?.focus();
+      if (first) setRefusal({at: first});
       return field;
     },
   };

@@ -1,0 +1,207 @@
+import type {Template} from '@crewline/domain';
+import {
+  cutNetwork,
+  DESK,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  SMALL_PHONE,
+  test,
+} from '../support/browser';
+import {ok} from '../support/http';
+import type {TestPerson} from '../support/organisation';
+import {boxOf, errorBeside} from '../support/steps/account';
+import {confirm, rowTitled, selectOf} from '../support/steps/admin';
+import {
+  addQuestion,
+  chooseType,
+  giveToUnit,
+  openQuestion,
+  publishForm,
+  questionRows,
+  startFromExample,
+} from '../support/steps/builder';
+import {tap} from '../support/steps/forms';
+
+async function formNamed(admin: TestPerson, name: string): Promise<Template> {
+  const {items} = await ok(admin.org.get('/templates'));
+  const forms = items.filter((form: Template) => form.name === name);
+  expect(forms).toHaveLength(1);
+  return forms[0];
+}
+
+test('each bad value gets a message beside its cause, and nothing typed is lost', async ({
+  openAs,
+  company,
+}) => {
+  const page = await openAs(company.admin, {
+    viewport: SMALL_PHONE,
+    path: 'admin/forms',
+  });
+  async function expectProblem(
+    box: string,
+    message: string | RegExp,
+  ): Promise<void> {
+    await expect(errorBeside(boxOf(page, box))).toHaveText(message);
+    await expect(errorBeside(boxOf(page, box))).toBeInViewport();
+  }
+  await tap(page, 'Build a form');
+
+  await test.step('no name, no unit, no question', async () => {
+    await tap(page, 'Publish');
+    await expectProblem('Form name', 'This is required');
+    await boxOf(page, 'Form name').fill('Cold store');
+    await expect(errorBeside(selectOf(page, 'Units'))).toHaveText(
+      'Choose at least one unit to publish',
+    );
+    await giveToUnit(page, 'HQ');
+    await tap(page, 'Publish');
+    await expect(page.getByText('Add at least one question')).toBeInViewport();
+  });
+
+  await test.step('no label, no options, then a pasted list', async () => {
+    await addQuestion(page, {label: ' ', type: 'Multi choice'});
+    await expectProblem('Question', 'This is required');
+    await expectProblem('Options', 'Add at least one option');
+    await expectAccessible(page);
+    await boxOf(page, 'Question').fill('Gear worn');
+    await boxOf(page, 'Options').fill('• Hat\n\n•\tGloves, lined \n• Hat');
+    await expectProblem('Options', '“Hat” is in the list twice');
+    await tap(page, 'Dismiss');
+    await tap(page, 'Keep editing');
+    await boxOf(page, 'Options').fill('• Hat\n\n•\tGloves, lined \n');
+    await tap(page, 'Add');
+  });
+
+  await test.step('limits that are no numbers, or the wrong way round', async () => {
+    await tap(page, 'Add a question');
+    await boxOf(page, 'Question').fill('Temperature');
+    await chooseType(page, 'Number');
+    await boxOf(page, 'Minimum').fill('30');
+    await boxOf(page, 'Maximum').fill('4 degrees');
+    await tap(page, 'Add');
+    await expectProblem('Maximum', /Enter a number/);
+    await boxOf(page, 'Maximum').fill('4,5');
+    await expectProblem('Minimum', 'The minimum cannot be above the maximum');
+    await boxOf(page, 'Minimum').fill(' −30');
+    await tap(page, 'Add');
+  });
+
+  await test.step('going back, reloading and saving with no signal', async () => {
+    await tap(page, 'Back');
+    await tap(page, 'Keep editing');
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
+    await cutNetwork(page);
+    await tap(page, 'Save draft');
+    await expect(page.getByRole('alert')).toContainText(
+      'cannot reach the server',
+    );
+    await restoreNetwork(page);
+    await tap(page, 'Save draft');
+    await expect(page.getByText('Draft saved')).toBeVisible();
+    await tap(page, 'Back');
+  });
+
+  await expect(rowTitled(page, 'Cold store')).toContainText(
+    '2 questions • HQDraft',
+  );
+  expect((await formNamed(company.admin, 'Cold store')).fields).toMatchObject([
+    {label: 'Gear worn', options: ['Hat', 'Gloves, lined']},
+    {label: 'Temperature', min: -30, max: 4.5},
+  ]);
+});
+
+test("a unit's admin is told which rule an edit would break, then confirms and archives", async ({
+  openAs,
+  company,
+}) => {
+  const admin = await company.addPerson('Sam Okoro', [
+    ['admin', company.units.region],
+  ]);
+  const page = await openAs(admin, {path: 'admin/forms'});
+  const row = rowTitled(page, 'Pre-start check');
+  await expect(
+    page.getByRole('heading', {name: 'Build your first form'}),
+  ).toBeVisible();
+  await startFromExample(page, 'Pre-start check');
+  await giveToUnit(page, 'North Region');
+  await publishForm(page);
+
+  const first = await formNamed(admin, 'Pre-start check');
+  const {label} = first.fields.find(({key}) => key === 'safe')!;
+  await company.addRule({
+    templateId: first.id,
+    condition: {kind: 'equals', fieldKey: 'safe', value: 'no'},
+    priority: 'high',
+    channels: ['email'],
+    recipientMemberIds: [company.leader.id, company.baseManager.id],
+  });
+  await row.click();
+  await openQuestion(page, label);
+  await chooseType(page, 'Text');
+  await expect(page.getByText('this becomes a new question')).toBeVisible();
+  await tap(page, 'Done');
+  await tap(page, 'Publish');
+  const sentence = page.getByRole('dialog').getByRole('status');
+  await expect(sentence).toContainText(label);
+  await expect(sentence).toContainText(
+    'alert Jo Park and 1 person outside your units by email',
+  );
+  await expectAccessible(page);
+
+  await tap(page, 'Go back');
+  await tap(page, 'Back');
+  await expect(row).toContainText('Unpublished editsVersion 1');
+  await expectAccessible(page);
+  await row.click();
+  await tap(page, 'Publish');
+  await tap(page, 'Publish anyway');
+  await expect(row).toContainText('Version 2');
+  const {fields} = await formNamed(admin, 'Pre-start check');
+  expect(
+    fields.filter(({key}, place) => key !== first.fields[place]!.key),
+  ).toMatchObject([{label, type: 'text'}]);
+
+  await row.click();
+  await tap(page, 'Archive');
+  await confirm(page, 'Archive');
+  await tap(page, 'Back');
+  await expect(row).toContainText('Archived');
+});
+
+test("another admin's publish keeps what is typed here, and what only they changed", async ({
+  openAs,
+  company,
+}) => {
+  const {admin, hazard} = company;
+  const page = await openAs(admin, {
+    viewport: DESK,
+    path: `admin/forms/${hazard.id}`,
+  });
+  await addQuestion(page, {label: 'Who saw it?'});
+  await boxOf(page, 'Description').fill('Anything that could hurt');
+
+  const fields = [{key: 'what', label: 'What is it?', type: 'longText'}];
+  await ok(
+    admin.org.patch(`/templates/${hazard.id}`, {name: 'Danger', fields}),
+  );
+  await ok(admin.org.post(`/templates/${hazard.id}/publish`, {}));
+  await expect(boxOf(page, 'Form name')).toHaveValue('Danger');
+  await expect(
+    page.getByText('Someone else has just changed'),
+  ).toBeInViewport();
+  await expect(questionRows(page)).toHaveCount(3);
+
+  await publishForm(page);
+  expect(await formNamed(admin, 'Danger')).toMatchObject({
+    version: 3,
+    description: 'Anything that could hurt',
+    fields: [
+      {key: 'what'},
+      {label: 'Photos', key: expect.not.stringMatching('photos')},
+      {label: 'Who saw it?'},
+    ],
+  });
+});

@@ -1,10 +1,9 @@
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useCallback, useSyncExternalStore} from 'react';
 import {useWorkspace} from '../contexts/WorkspaceContext';
 
 /** What I have queued on this device, in all my organisations. Null while an outbox has not been read. */
 export function useUnsentCount(): number | null {
-  const {outbox} = useWorkspace();
-  const outboxes = useMemo(() => [outbox], [outbox]);
+  const {outboxes} = useWorkspace();
   const subscribe = useCallback(
     (onChange: () => void) => {
       const stops = outboxes.map(each => each.subscribe(onChange));

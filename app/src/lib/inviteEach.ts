@@ -15,6 +15,17 @@ export interface InviteRun {
   isStopped(): boolean;
 }
 
+function isAboutAddress(error: unknown): boolean {
+  return isRefusal(error) && 'email' in error.fields;
+}
+
+/** The addresses that another try could still invite. */
+export function leftToRetry(outcomes: readonly InviteOutcome[]): string[] {
+  return outcomes
+    .filter(({invite, error}) => !invite && !isAboutAddress(error))
+    .map(({email}) => email);
+}
+
 /** A failure that is not about the address would meet the rest too, so they are not tried. */
 export async function inviteEach(
   emails: readonly string[],
@@ -34,7 +45,7 @@ export async function inviteEach(
         outcome.invite = await send(outcome.email);
       } catch (error) {
         outcome.error = error;
-        if (!(isRefusal(error) && error.fields.email)) commonError = error;
+        if (!isAboutAddress(error)) commonError = error;
       }
       onProgress(++done);
     }

@@ -1,10 +1,15 @@
-import {NavigationContainer, type InitialState} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHeldLink} from '../contexts/HeldLinkContext';
 import {createLinking} from './linking';
 import {RootStack, type FirstScreen} from './RootStack';
-import type {Destination} from './routes';
+import type {Destination, RouteParams} from './routes';
+import {useHoldOnExpiry} from './useHoldOnExpiry';
 import {useNavigationTheme} from './useNavigationTheme';
 
 function stackOf(
@@ -25,6 +30,8 @@ export function AppNavigator({
   const {t} = useTranslation();
   const theme = useNavigationTheme();
   const held = useHeldLink();
+  const navigator = useNavigationContainerRef<RouteParams>();
+  useHoldOnExpiry(navigator);
 
   // After a sign-out the address bar still holds the last person's screen, which is not a link to follow.
   const holdsLinks = useRef(!held.launched);
@@ -49,6 +56,7 @@ export function AppNavigator({
 
   return (
     <NavigationContainer
+      ref={navigator}
       theme={theme}
       linking={linking}
       initialState={initialState}

@@ -8,6 +8,7 @@ import {VERBATIM} from '../../../components/typing';
 import {useSendInvites} from '../../../hooks/invites';
 import {useKeptText} from '../../../hooks/useKeptText';
 import {useSave} from '../../../hooks/useSave';
+import {leftToRetry} from '../../../lib/inviteEach';
 import {
   chosenRoleSchema,
   RoleFields,
@@ -66,7 +67,7 @@ export function InviteDialog({
         {...results}
         onEdit={() => setResults(undefined)}
         onDone={() => {
-          setText('');
+          setText(leftToRetry(results.outcomes).join('\n'));
           onClose();
         }}
       />

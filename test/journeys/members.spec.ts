@@ -1,0 +1,154 @@
+import {
+  cutNetwork,
+  DESK,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  test,
+} from '../support/browser';
+import {ok} from '../support/http';
+import {
+  boxOf,
+  errorBeside,
+  headingOf,
+  inviteCodeFor,
+  newAddress,
+} from '../support/steps/account';
+import {
+  choose,
+  confirm,
+  openAdmin,
+  rowTitled,
+  selectOf,
+} from '../support/steps/admin';
+import {tap} from '../support/steps/forms';
+
+test('a pasted list of addresses gets a result for each', async ({
+  company: {admin, worker},
+  server: {mailer, anonymous},
+  openAs,
+}) => {
+  const [ana, li, sam] = [
+    newAddress('ana'),
+    newAddress('li'),
+    newAddress('sam'),
+  ];
+  const pasted = `Ruiz, Ana <${ana}>; ${ana.toUpperCase()}\n${li}\t${worker.email}, sam.example.com`;
+  const page = await openAs(admin, {viewport: DESK});
+  const box = boxOf(page, 'Email addresses');
+  const results = page.getByRole('dialog').getByRole('group');
+  await openAdmin(page, 'Members');
+  await tap(page, 'Invite people');
+  await box.fill(pasted);
+  await tap(page, 'Send 3 invites');
+  await expect(errorBeside(selectOf(page, 'Unit'))).toHaveText(
+    'This is required',
+  );
+  await expectAccessible(page);
+  await choose(page, 'Unit', 'Crew 4');
+
+  const {handOver} = mailer;
+  mailer.handOver = ({to}) =>
+    to === li ? Promise.reject(new Error('Mailbox full')) : Promise.resolve();
+  await tap(page, 'Send 3 invites');
+  await expect(results).toHaveText([
+    'sam.example.comThis is not an email address',
+    `${worker.email}This person already has that role there`,
+    `${li}The email did not go outResend`,
+    `${ana}Invite sent`,
+  ]);
+  await expectAccessible(page);
+  await tap(results, 'Resend');
+  await expect(results.nth(2)).toContainText('still has not taken it');
+  mailer.handOver = handOver;
+
+  await test.step('what was not sent stays in the box, through a lost signal too', async () => {
+    await tap(page, 'Edit the rest');
+    await expect(box).toHaveValue(`sam.example.com\n${worker.email}`);
+    await box.fill(sam);
+    await cutNetwork(page);
+    await tap(page, 'Send invite');
+    await expect(results).toContainText('cannot reach');
+    await restoreNetwork(page);
+    await tap(page, 'Edit the rest');
+    await tap(page, 'Send invite');
+    await confirm(page, 'Done');
+  });
+
+  await expect(
+    page.getByText('The email for 1 invite did not go out'),
+  ).toBeVisible();
+  await page.getByRole('radio', {name: 'Invited 3'}).click();
+  const unsent = page.getByRole('group', {name: li});
+  await expect(unsent).toContainText('Not emailed');
+  await expectAccessible(page);
+  await tap(unsent, 'Resend');
+  await expect(unsent).toContainText('Expires');
+  for (const email of [ana, li, sam])
+    expect(mailer.sent.filter(({to}) => to === email)).toHaveLength(1);
+
+  await tap(page.getByRole('group', {name: sam}), 'Revoke');
+  await confirm(page, 'Revoke');
+  await expect(page.getByRole('radio', {name: 'Invited 2'})).toBeVisible();
+  const revoked = await inviteCodeFor(mailer.sent, sam);
+  expect((await anonymous.get(`/invites/${revoked}`)).status).toBe(404);
+});
+
+test('an admin changes roles, deactivates and reactivates, and cannot remove the last admin', async ({
+  company: {admin, worker, units},
+  openAs,
+}) => {
+  const page = await openAs(admin, {viewport: DESK});
+  const search = boxOf(page, 'Search name, email, role or unit');
+  await openAdmin(page, 'Members');
+  await search.fill('WORKER crew');
+  await expect(page.getByRole('radio', {name: 'Active 1'})).toBeVisible();
+  await rowTitled(page, 'Tama Reed').click();
+
+  await tap(page, 'Add a role');
+  await choose(page, 'Unit', 'HQ');
+  await confirm(page, 'Save');
+  await rowTitled(page, 'HQ').click();
+  await page.getByRole('radio', {name: 'Leader'}).click();
+  await expectAccessible(page);
+  await confirm(page, 'Save');
+  await rowTitled(page, 'Crew 4').click();
+  await tap(page, 'Remove this role');
+  await confirm(page, 'Remove');
+  await choose(page, 'Primary unit', 'North Region');
+  await expect
+    .poll(async () => (await ok(worker.http.get('/me'))).memberships[0])
+    .toMatchObject({
+      roles: [{role: 'leader', unitId: units.hq}],
+      primaryUnitId: units.region,
+    });
+  await expectAccessible(page);
+
+  await test.step('the member’s open app follows', async () => {
+    const phone = await openAs(worker);
+    await tap(page, 'Deactivate');
+    await confirm(page, 'Deactivate');
+    await expect(headingOf(phone, 'No active membership')).toBeVisible();
+    await expectAccessible(phone);
+    await tap(page, 'Reactivate');
+    await confirm(page, 'Reactivate');
+    await tap(phone, 'Check again');
+    await expect(headingOf(phone, 'Home')).toBeVisible();
+  });
+
+  await tap(page, 'Back');
+  await search.fill('alex');
+  await rowTitled(page, 'Alex Moore').click();
+  const dialog = page.getByRole('dialog');
+  for (const [way, button] of [
+    ['Whole organisation', 'Remove'],
+    ['Deactivate', 'Deactivate'],
+  ] as const) {
+    await rowTitled(page, way).click();
+    await tap(dialog, button);
+    await expect(dialog.getByRole('alert')).toContainText(
+      'needs at least one admin',
+    );
+    await confirm(page, 'Cancel');
+  }
+});

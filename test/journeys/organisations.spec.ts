@@ -1,0 +1,98 @@
+import {expect, expectAccessible, signIn, test} from '../support/browser';
+import {ok} from '../support/http';
+import {addOrganisation} from '../support/organisation';
+import {
+  boxOf,
+  headingOf,
+  inviteLinkFor,
+  openProfile,
+} from '../support/steps/account';
+import {rowTitled} from '../support/steps/admin';
+import {answerBox, openForm, submitForm, tap} from '../support/steps/forms';
+import {buttonOf} from '../support/steps/submissions';
+
+test('a contractor joins a second organisation and moves between the two', async ({
+  company,
+  server,
+  openAs,
+}) => {
+  const {worker, leader} = company;
+  const quarry = await addOrganisation(server, 'Rimu Quarry');
+  const quarryAdmin = await quarry.addPerson('Sam Okoro', [['admin', null]]);
+  await ok(
+    quarryAdmin.org.post('/invites', {
+      email: worker.email,
+      role: 'leader',
+      unitId: await quarry.addUnit('Pit 2'),
+    }),
+  );
+  const page = await openAs(leader, {
+    path: await inviteLinkFor(server.mailer.sent, worker.email),
+  });
+
+  await test.step('the invite waits while one person signs out and its owner in', async () => {
+    await expect(
+      headingOf(page, 'This invite is for another account'),
+    ).toBeVisible();
+    await tap(page, 'Sign out and continue');
+    await tap(page.getByRole('dialog'), 'Sign out');
+    await tap(page, 'Sign in to accept');
+    await expect(boxOf(page, 'Email address')).toHaveValue(worker.email);
+    await signIn(page, server, worker);
+    await expect(boxOf(page, 'Your name')).toHaveValue('Tama Reed');
+    await expect(boxOf(page, 'Choose a password')).toBeHidden();
+    await tap(page, 'Accept invite');
+    await expect(headingOf(page, 'No forms assigned yet')).toBeVisible();
+  });
+
+  await test.step('a link to a record opens in its own organisation', async () => {
+    await page.goto(`submissions/${(await company.submit()).id}`);
+    await expect(
+      page.getByRole('group', {name: 'What is the hazard?'}),
+    ).toContainText('Washout');
+    await tap(page, 'Back');
+  });
+
+  await test.step('signing out of one warns of what is queued in the other', async () => {
+    await page.route(`${server.url}/submissions/*`, route => route.abort());
+    await openForm(page, 'Hazard');
+    await answerBox(page, 'What is the hazard?').fill('Loose rock');
+    await submitForm(page);
+    await openProfile(page);
+    await tap(page, 'Switch organisation');
+    await expect(rowTitled(page, 'Kauri Forestry')).toContainText('Current');
+    await rowTitled(page, 'Rimu Quarry').click();
+    await openProfile(page);
+    await tap(page, 'Sign out');
+    await expect(page.getByRole('dialog')).toContainText(
+      '1 item in your outbox',
+    );
+    await tap(page, 'Sign out anyway');
+  });
+
+  await signIn(page, server, worker);
+  await expect(rowTitled(page, 'Rimu Quarry')).toContainText('Leader');
+  await expectAccessible(page);
+  await rowTitled(page, 'Kauri Forestry').click();
+  await expect(headingOf(page, '1 report in your outbox')).toBeVisible();
+});
+
+test('a member accepts a further role where they already are', async ({
+  company: {admin, worker, units},
+  server,
+  openAs,
+}) => {
+  await ok(
+    admin.org.post('/invites', {
+      email: worker.email,
+      role: 'manager',
+      unitId: units.region,
+    }),
+  );
+  const page = await openAs(worker, {
+    path: await inviteLinkFor(server.mailer.sent, worker.email),
+  });
+  await tap(page, 'Accept invite');
+  await openProfile(page);
+  await expect(buttonOf(page, 'Trends')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SteadyArea} from '../../components/SteadyArea';
 import {TabScreen} from '../../components/TabScreen';
 import {EmptyList} from './list/EmptyList';
 import {ListToolbar} from './list/ListToolbar';
@@ -29,13 +30,14 @@ export function SubmissionList({openId}: {openId?: string}): ReactNode {
       title={t('tabs.Submissions')}
       toolbar={<ListToolbar choices={choices} />}
       scrolls={false}>
-      <RecordList
-        key={JSON.stringify(filters)}
-        filters={filters}
-        openId={openId}
-        empty={<EmptyList choices={choices} />}
-        onOpen={open}
-      />
+      <SteadyArea key={JSON.stringify(filters)}>
+        <RecordList
+          filters={filters}
+          openId={openId}
+          empty={<EmptyList choices={choices} />}
+          onOpen={open}
+        />
+      </SteadyArea>
     </TabScreen>
   );
 }

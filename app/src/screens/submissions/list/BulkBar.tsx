@@ -39,7 +39,7 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
   return (
     // With large text it scrolls, and leaves room for the rows.
     <ScrollView
-      className="max-h-52 rounded-3xl border border-line bg-card"
+      className="max-h-52 rounded-3xl border border-soft bg-card web:shadow-lg"
       contentContainerClassName="gap-2 p-2.5"
       keyboardShouldPersistTaps="handled">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">

@@ -27,7 +27,7 @@ interface RecordListProps {
   onOpen(id: string): void;
 }
 
-/** Mount it under a new key for each set of filters. */
+/** Mount it in a `SteadyArea`, under a new key for each set of filters. */
 export function RecordList({
   filters,
   openId,
@@ -44,13 +44,13 @@ export function RecordList({
 
   const list = useShownRecords(filters);
   const selection = useSelection(list.rows);
-  const {rows, withheld, justShifted, noteAim, catchUp} = useSteadyRows(
+  const {rows, withheld, catchUp} = useSteadyRows(
     list,
     scrolled || selection.active,
   );
 
   return (
-    <View className="flex-1" onPointerMove={noteAim} onTouchStart={noteAim}>
+    <>
       <FlatList
         ref={scroller}
         tabIndex={0}
@@ -80,7 +80,6 @@ export function RecordList({
           setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX)
         }
       />
-      {justShifted && <View collapsable={false} className="absolute inset-0" />}
       {withheld.length > 0 && (
         <Button
           shape="pill"
@@ -105,6 +104,6 @@ export function RecordList({
         onLayout={({nativeEvent}) => setBarHeight(nativeEvent.layout.height)}>
         <BulkBar selection={selection} />
       </View>
-    </View>
+    </>
   );
 }

@@ -1,8 +1,8 @@
 import {canRead} from '@crewline/domain';
 import {useLayoutEffect, useReducer, useRef} from 'react';
+import {useSteadyArea} from '../../../components/SteadyArea';
 import {useOrgChart, useSelf} from '../../../hooks/organisation';
 import type {PagedList} from '../../../hooks/usePagedList';
-import {useSteadiness, type Steadiness} from '../../../hooks/useSteadiness';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {
   hasShifted,
@@ -11,8 +11,7 @@ import {
   type SteadyRows,
 } from './steadyRows';
 
-interface SteadyList
-  extends SteadyRows<ShownRecord>, Pick<Steadiness, 'justShifted' | 'noteAim'> {
+interface SteadyList extends SteadyRows<ShownRecord> {
   /** Lets the withheld rows in. */
   catchUp(): void;
 }
@@ -24,7 +23,7 @@ export function useSteadyRows(
 ): SteadyList {
   const chart = useOrgChart();
   const self = useSelf();
-  const {aiming, justShifted, noteAim, noteShift} = useSteadiness();
+  const {aiming, noteShift} = useSteadyArea();
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const onScreen = useRef<Steady<ShownRecord>[]>([]);
 
@@ -46,5 +45,5 @@ export function useSteadyRows(
     onScreen.current = rows;
     renderAgain();
   }
-  return {...steady, justShifted, noteAim, catchUp};
+  return {...steady, catchUp};
 }

@@ -152,20 +152,22 @@ export async function addOrganisation(
 
     async addForm(content) {
       const id = randomUUID();
-      await db
-        .insertInto('templates')
-        .values({id, orgId, status: 'published', version: 1, updatedAt: now})
-        .execute();
-      await db
-        .insertInto('templateVersions')
-        .values({
-          templateId: id,
-          version: 1,
-          content: JSON.stringify(newTemplateSchema.parse(content)),
-          publishedAt: now,
-        })
-        .execute();
-      await raiseRevision(db, orgId);
+      await db.transaction().execute(async transaction => {
+        await transaction
+          .insertInto('templates')
+          .values({id, orgId, status: 'published', version: 1, updatedAt: now})
+          .execute();
+        await transaction
+          .insertInto('templateVersions')
+          .values({
+            templateId: id,
+            version: 1,
+            content: JSON.stringify(newTemplateSchema.parse(content)),
+            publishedAt: now,
+          })
+          .execute();
+        await raiseRevision(transaction, orgId);
+      });
       return {id, orgId, name: content.name};
     },
 

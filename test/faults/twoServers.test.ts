@@ -46,6 +46,24 @@ async function startScene({expect, onTestFinished}: TestContext) {
       await expect.poll(() => traffic.accepted.length).toBeGreaterThan(enough);
     },
 
+    /** After a gap a socket is told to refetch, or closed with "try again later". Either way, events then flow. */
+    recover: (sockets: LiveClient[]) =>
+      Promise.all(
+        sockets.map(async (old, index) => {
+          const socket = await old.next('refetch').then(
+            () => old,
+            async () => {
+              expect(old.socket.readyState).toBe(old.socket.CLOSED);
+              expect((await old.closed).code).toBe(1013);
+              return connectLive(servers[index]!, company.id, company.leader);
+            },
+          );
+          socket.messages.length = 0;
+          await socket.next('submission.created');
+          return socket;
+        }),
+      ),
+
     /** The report goes to the first server, and one of the sockets is on the second. */
     async expectLiveEvents(sockets: LiveClient[]) {
       const {id} = await company.submit();
@@ -120,7 +138,7 @@ describe.concurrent('two servers under load', {timeout: 180_000}, () => {
   test('both lose the database, answer 503, and carry on when it is back', async context => {
     const {expect} = context;
     const scene = await startScene(context);
-    const sockets = await scene.watchBoth();
+    let sockets = await scene.watchBoth();
     await scene.expectLiveEvents(sockets);
 
     const {rows} = await sql<{
@@ -137,7 +155,7 @@ describe.concurrent('two servers under load', {timeout: 180_000}, () => {
     await scene.moreAreAccepted();
     await cutConnections();
     await scene.moreAreAccepted();
-    for (const socket of sockets) await socket.next('refetch');
+    sockets = await scene.recover(sockets);
 
     await fromOutside(`alter database ${name} allow_connections false`);
     await cutConnections();
@@ -149,7 +167,7 @@ describe.concurrent('two servers under load', {timeout: 180_000}, () => {
     await fromOutside(`alter database ${name} allow_connections true`);
 
     await scene.moreAreAccepted();
-    for (const socket of sockets) await socket.next('refetch');
+    sockets = await scene.recover(sockets);
     await scene.expectLiveEvents(sockets);
     await scene.expectNothingLost();
     expect([200, 201, 503]).toEqual(

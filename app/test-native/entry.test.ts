@@ -1,5 +1,7 @@
 import {launch} from './support/launch';
 import '../index';
+import {once} from 'node:events';
+import {createServer, type AddressInfo} from 'node:net';
 import {
   act,
   configure,
@@ -7,6 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {systemRuntime} from '../src/api/runtime';
 import {uploads} from './phone/blobUtil';
 import {purgeCache} from './phone/disk';
@@ -108,4 +111,40 @@ test('a leader acknowledges one report from the list and escalates another', asy
   expect(
     await screen.findByText('Jo Park escalated it from Crew 4 to North Region'),
   ).toBeOnTheScreen();
+});
+
+test('an invite link reaches another server only over HTTPS, once confirmed', async () => {
+  let connections = 0;
+  const other = createServer(socket => {
+    connections += 1;
+    socket.end();
+  });
+  await once(other.listen(0, '127.0.0.1').unref(), 'listening');
+  const host = `127.0.0.1:${(other.address() as AddressInfo).port}`;
+  const launchFrom = (scheme: string): Promise<void> => {
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockResolvedValueOnce(`${scheme}://${host}/app/invite/ABCD`);
+    return launch();
+  };
+
+  await launchFrom('http');
+  await screen.findByText('This link is not secure');
+  await screen.unmountAsync();
+  await launchFrom('https');
+  await screen.findByText(`Connect to ${host}?`);
+  expect(connections).toBe(0);
+  await press('Connect');
+  await screen.findByText(/cannot reach the server/);
+  expect(connections).toBe(1);
+
+  // The link has not become the phone's server, so signing in asks for one.
+  await press('Back to Sign in');
+  await type('Email address', workplace.email);
+  await type('Password', workplace.password);
+  await press('Sign in');
+  await type('Server address', `${workplace.serverUrl}/app/home`);
+  await press('Save');
+  expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
+  other.close();
 });

@@ -1,6 +1,6 @@
 import {DESK, expect, expectAccessible, test} from '../support/browser';
 import {ok} from '../support/http';
-import {boxOf, errorBeside, headingOf} from '../support/steps/account';
+import {boxOf, errorBeside} from '../support/steps/account';
 import {
   addUnit,
   choose,

@@ -1,9 +1,30 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from './Avatar';
 import {Card} from './Card';
+import {Icon} from './Icon';
 import {Heading, Text} from './Text';
+
+function ContactLine({
+  icon,
+  text,
+}: {
+  icon: LucideIcon;
+  text: string | undefined;
+}): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Icon as={icon} tone="soft" size={18} />
+      <Text selectable variant="detail" className="min-w-0 flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface PersonCardProps {
   person: {name: string; email: string | undefined; phone: string | null};
@@ -19,17 +40,11 @@ export function PersonCard({
     <Card>
       <View className="flex-row items-center gap-3">
         <Avatar name={name} />
-        <View className="flex-1">
-          <Heading>{name}</Heading>
-          <Text selectable variant="detail" tone="soft">
-            {email}
-          </Text>
-          <Text selectable variant="detail" tone="soft">
-            {phone ?? t('noPhone')}
-          </Text>
-        </View>
+        <Heading className="min-w-0 flex-1">{name}</Heading>
         {aside}
       </View>
+      <ContactLine icon={Mail} text={email} />
+      <ContactLine icon={Phone} text={phone ?? t('noPhone')} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type {OrgChart, RoleAssignment} from '@crewline/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {unitTrail} from '../lib/units';
+import {shortTrail} from '../lib/units';
 import {Badge} from './Badge';
 import {Icon} from './Icon';
 import {ListRow} from './ListRow';
@@ -27,7 +27,7 @@ export function RoleRow({
   return (
     <ListRow
       title={unit.name}
-      detail={unit.parentId ? unitTrail(chart, unit.parentId) : undefined}
+      detail={unit.parentId ? shortTrail(chart, unit.parentId) : undefined}
       badge={<Badge fill="tint" label={t(`role.${role}`)} />}
       trailing={onPress && <Icon as={ChevronRight} />}
       onPress={onPress}

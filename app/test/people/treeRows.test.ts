@@ -44,6 +44,11 @@ test('lists parents first, and numbers in their order', () => {
 test('a search finds what a closed branch hides', () => {
   const isOpen = (): boolean => false;
   expect(outline({isOpen})).toEqual(['HQ']);
+  expect(outline({isOpen, query: 're'})).toEqual([
+    'Crew 2',
+    'Crew 10',
+    'Whangārei',
+  ]);
   expect(outline({isOpen, query: ' WHANGAREI'})).toEqual(['Whangārei']);
 });
 

@@ -16,7 +16,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
 import {NoMembership} from './components/NoMembership';
 import {QuietButton} from './components/QuietButton';
-import {SignOutDialog} from './components/SignOutDialog';
+import {SignOutDialog} from '../../components/SignOutDialog';
 
 export function ChooseOrganisation({
   navigation,

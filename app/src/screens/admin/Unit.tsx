@@ -12,7 +12,7 @@ import {NotLoaded} from '../../components/NotLoaded';
 import {Heading} from '../../components/Text';
 import {useMemberChart} from '../../hooks/members';
 import {useSelf} from '../../hooks/organisation';
-import {unitTrail} from '../../lib/units';
+import {shortTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';
 import {CardList} from './components/CardList';
 import {InviteButton} from './invites/InviteButton';
@@ -40,7 +40,9 @@ export function Unit({route}: ScreenProps<'Unit'>): ReactNode {
   return (
     <InnerScreen
       title={unit.name}
-      subtitle={unit.parentId ? unitTrail(chart, unit.parentId) : t('unit.top')}
+      subtitle={
+        unit.parentId ? shortTrail(chart, unit.parentId) : t('unit.top')
+      }
       scrolls={false}
       footer={
         !unit.archived && <InviteButton chart={chart} unitId={unit.id} />

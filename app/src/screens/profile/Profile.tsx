@@ -3,12 +3,12 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {IconDisc} from '../../components/Icon';
+import {Icon} from '../../components/Icon';
 import {InnerScreen} from '../../components/InnerScreen';
 import {ListRow} from '../../components/ListRow';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {useMenu} from '../../navigation/useMenu';
-import {SignOutDialog} from '../account/components/SignOutDialog';
+import {SignOutDialog} from '../../components/SignOutDialog';
 import {AccountCard} from './components/AccountCard';
 import {DetailsCard} from './components/DetailsCard';
 import {LanguageCard} from './components/LanguageCard';
@@ -40,7 +40,7 @@ export function Profile(): ReactNode {
           {extras.map(({name, icon, label, open}) => (
             <ListRow
               key={name}
-              leading={<IconDisc as={icon} />}
+              leading={<Icon as={icon} tone="action" />}
               title={label}
               onPress={open}
             />

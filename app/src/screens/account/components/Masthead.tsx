@@ -17,12 +17,20 @@ export function Masthead({
   return (
     <View className={`items-center gap-3 ${title ? 'mb-2' : 'mb-6'}`}>
       <Icon as={HardHat} tone="action" size={title ? 44 : 64} />
-      <Heading
-        level={1}
-        variant={title ? 'title' : 'brand'}
-        className="max-w-full text-center">
-        {title ?? t('appName')}
-      </Heading>
+      {title ? (
+        <Heading level={1} variant="title" className="max-w-full text-center">
+          {title}
+        </Heading>
+      ) : (
+        // Already large, and any larger it would break in two.
+        <Heading
+          level={1}
+          variant="brand"
+          maxFontSizeMultiplier={1.5}
+          className="web:!text-[length:min(2.25rem,54px)]">
+          {t('appName')}
+        </Heading>
+      )}
       {line !== undefined && (
         <Text className="max-w-full text-center">{line}</Text>
       )}

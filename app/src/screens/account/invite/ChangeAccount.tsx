@@ -9,7 +9,7 @@ import {useHeldLink} from '../../../contexts/HeldLinkContext';
 import {useMe, useSetServerUrl} from '../../../hooks/account';
 import {useErrorWords} from '../../../hooks/useErrorWords';
 import type {InviteAddress} from '../../../lib/inviteLinks';
-import {SignOutDialog} from '../components/SignOutDialog';
+import {SignOutDialog} from '../../../components/SignOutDialog';
 
 /** Gets the invited person signed in, or someone else signed out, and holds the invite meanwhile. */
 export function ChangeAccount({

@@ -9,9 +9,9 @@ import {showToast} from '../../../components/Toasts';
 import {useAcceptInvite, useMe} from '../../../hooks/account';
 import {preferredLanguage} from '../../../i18n';
 import type {InviteAddress} from '../../../lib/inviteLinks';
-import {ContactFields} from '../components/ContactFields';
+import {ContactFields} from '../../../components/ContactFields';
 import {Failure} from '../components/Failure';
-import {usePasswordBox} from '../components/usePasswordBox';
+import {usePasswordBox} from '../../../components/usePasswordBox';
 
 export function JoinForm({
   address,

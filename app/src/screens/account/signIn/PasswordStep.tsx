@@ -11,7 +11,7 @@ import {VERBATIM} from '../../../components/typing';
 import {useCodeRequest, usePasswordSignIn} from '../../../hooks/account';
 import {Failure} from '../components/Failure';
 import {PillField} from '../components/PillField';
-import {usePasswordBox} from '../components/usePasswordBox';
+import {usePasswordBox} from '../../../components/usePasswordBox';
 import type {ServerSetting} from '../components/useServerSetting';
 
 const ANSWERED_BY_A_CODE = ['bad_credentials', 'too_many_tries'] as const;

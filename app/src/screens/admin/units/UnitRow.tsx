@@ -2,19 +2,21 @@ import {ROLES, type OrgChart} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/Button';
+import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {dotted} from '../../../lib/lists';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import type {TreeRow} from './treeRows';
 
 const INDENT_PX = 18;
-const PHONE_INDENTS = 5;
+const PHONE_INDENTS = 3;
 
 interface UnitRowProps {
   chart: OrgChart;
@@ -32,6 +34,7 @@ export function UnitRow({
   const {t} = useTranslation('admin');
   const navigation = useNavigation();
   const {id, name, parentId, archived, depth, open} = row;
+  const count = chart.holders(id, ROLES).length;
   const indents = useIsDesk() ? depth : Math.min(depth, PHONE_INDENTS);
   // Words say where it sits when its indent cannot.
   const parent =
@@ -60,7 +63,7 @@ export function UnitRow({
         title={name}
         detail={dotted(
           parent && t('units.under', {name: parent.name}),
-          t('members.count', {count: chart.holders(id, ROLES).length}),
+          count > 0 && t('members.count', {count}),
         )}
         badge={
           archived ? (
@@ -75,6 +78,7 @@ export function UnitRow({
             )
           )
         }
+        trailing={<Icon as={EllipsisVertical} tone="soft" size={18} />}
         onPress={() => navigation.navigate('Unit', {id})}
       />
     </View>

@@ -57,5 +57,9 @@ export function treeRows(
       });
   }
   const rows = rowsOf(tops, 0);
-  return searching ? rows.filter(({name}) => matchesSearch(query, name)) : rows;
+  if (!searching) return rows;
+  // Of names that hold the same words, the shortest is the closest.
+  return rows
+    .filter(({name}) => matchesSearch(query, name))
+    .sort((a, b) => a.name.length - b.name.length);
 }

@@ -5,7 +5,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
-import {IconDisc} from '../../../components/Icon';
+import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useMe} from '../../../hooks/account';
 import {PasswordDialog} from './PasswordDialog';
@@ -20,19 +20,19 @@ export function AccountCard(): ReactNode {
   return (
     <Card title={t('account')}>
       <ListRow
-        leading={<IconDisc as={KeyRound} />}
+        leading={<Icon as={KeyRound} tone="action" />}
         title={title}
         onPress={() => setChanging(true)}
       />
       {me.memberships.length > 1 && (
         <ListRow
-          leading={<IconDisc as={ArrowLeftRight} />}
+          leading={<Icon as={ArrowLeftRight} tone="action" />}
           title={t('switch')}
           onPress={() => navigation.navigate('ChooseOrganisation')}
         />
       )}
       <ListRow
-        leading={<IconDisc as={Ticket} />}
+        leading={<Icon as={Ticket} tone="action" />}
         title={t('account:invite.have')}
         onPress={() => navigation.navigate('AcceptInvite')}
       />

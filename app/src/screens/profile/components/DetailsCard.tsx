@@ -10,7 +10,7 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useMe} from '../../../hooks/account';
 import {useMemberChanges} from '../../../hooks/members';
 import {useSave} from '../../../hooks/useSave';
-import {ContactFields} from '../../account/components/ContactFields';
+import {ContactFields} from '../../../components/ContactFields';
 
 function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);

@@ -10,7 +10,7 @@ import {TextField} from '../../../components/TextField';
 import {showToast} from '../../../components/Toasts';
 import {ONE_TIME_CODE} from '../../../components/typing';
 import {useCodeRequest, usePasswordChange} from '../../../hooks/account';
-import {usePasswordBox} from '../../account/components/usePasswordBox';
+import {usePasswordBox} from '../../../components/usePasswordBox';
 
 interface PasswordDialogProps {
   title: string;

@@ -2,9 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/Button';
-import type {TextBoxProps} from '../../../components/TextField';
-import {VERBATIM} from '../../../components/typing';
+import {IconButton} from './Button';
+import type {TextBoxProps} from './TextField';
+import {VERBATIM} from './typing';
 
 /** Makes a text box a password box, with show and hide, and the hint that password managers read. */
 export function usePasswordBox(

@@ -1,7 +1,7 @@
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import {TextField} from '../../../components/TextField';
+import {TextField} from './TextField';
 
 type Contact = Record<'name' | 'phone', string>;
 

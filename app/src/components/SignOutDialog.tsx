@@ -1,13 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
-import {useSession} from '../../../contexts/SessionContext';
-import {useSignOut} from '../../../hooks/account';
-import {useErrorWords} from '../../../hooks/useErrorWords';
-import {useUnsentCount} from '../../../hooks/useUnsentCount';
+import {ConfirmDialog} from './ConfirmDialog';
+import {Notice} from './Notice';
+import {Text} from './Text';
+import {useSession} from '../contexts/SessionContext';
+import {useSignOut} from '../hooks/account';
+import {useErrorWords} from '../hooks/useErrorWords';
+import {useUnsentCount} from '../hooks/useUnsentCount';
 
 interface SignOutDialogProps {
   /** Runs just before the sign-in ends. */

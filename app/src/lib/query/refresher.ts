@@ -4,17 +4,18 @@ import {ignore} from '../../api/store';
 import {isPaged} from './pages';
 
 const PAUSE_PER_CHANGE_MS = 80;
-const LONGEST_BURST_PAUSE_MS = 2000;
 const PAUSE_PER_FURTHER_PAGE_MS = 1000;
+/** Leaves time for the fetch itself, so that a change shows within 5 s. */
+const LONGEST_PAUSE_MS = 2000;
 
 export type Refresh = (filters: QueryFilters) => void;
 
 /** The busier the organisation and the longer the list, the longer the pause. */
 function pauseMs({state: {data}}: Query, changes: number): number {
   const furtherPages = isPaged(data) ? data.pages.length - 1 : 0;
-  return (
-    Math.min(changes * PAUSE_PER_CHANGE_MS, LONGEST_BURST_PAUSE_MS) +
-    furtherPages * PAUSE_PER_FURTHER_PAGE_MS
+  return Math.min(
+    changes * PAUSE_PER_CHANGE_MS + furtherPages * PAUSE_PER_FURTHER_PAGE_MS,
+    LONGEST_PAUSE_MS,
   );
 }
 

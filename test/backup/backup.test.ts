@@ -1,21 +1,15 @@
 import {execFile} from 'node:child_process';
-import {createHash} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
-import type {SubmissionDetail} from '@crewline/domain';
 import {expect, onTestFinished, test} from 'vitest';
 import {seedDemo} from '../../dev/demo/seed';
 import {DEMO_LOGINS} from '../../dev/logins';
 import {migrate} from '../../server/src/db/migrate';
-import {signInToDemo} from '../support/demo';
+import {readEverything, signInToDemo} from '../support/demo';
 import {ok} from '../support/http';
-import {
-  createDeployment,
-  type Deployment,
-  type ServerProcess,
-} from '../support/serverProcess';
+import {createDeployment, type Deployment} from '../support/serverProcess';
 
 const run = promisify(execFile);
 
@@ -23,40 +17,6 @@ async function deploy(): Promise<Deployment> {
   const deployment = await createDeployment();
   onTestFinished(() => deployment.stop());
   return deployment;
-}
-
-function imageKeysOf({fields, answers}: SubmissionDetail): string[] {
-  return fields
-    .filter(({type}) => type === 'photo' || type === 'signature')
-    .flatMap(({key}) => (answers[key] as string | string[] | undefined) ?? []);
-}
-
-/** All that an admin can read through the API. */
-async function readEverything(server: ServerProcess) {
-  const {http, org} = await signInToDemo(server, DEMO_LOGINS.admin);
-  const setUp = await Promise.all(
-    ['', '/units', '/members', '/templates', '/alert-rules'].map(path =>
-      ok(org.get(path)),
-    ),
-  );
-
-  const records: SubmissionDetail[] = [];
-  for (let query: string | null = ''; query !== null;) {
-    const {items, nextCursor} = await ok(org.get(`/submissions${query}`));
-    for (const {id} of items)
-      records.push(await ok(org.get(`/submissions/${id}`)));
-    query = nextCursor && `?cursor=${encodeURIComponent(nextCursor)}`;
-  }
-
-  const images: string[] = [];
-  for (const key of records.flatMap(imageKeysOf)) {
-    images.push(
-      createHash('sha256')
-        .update(await ok(http.get(`/media/${key}`)))
-        .digest('hex'),
-    );
-  }
-  return {setUp, records, images};
 }
 
 test('a dump restored into an empty database gives back every record and image, and work goes on', async () => {

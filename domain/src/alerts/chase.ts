@@ -24,14 +24,24 @@ export interface ChaseStep {
   notices: Notice[];
   /** After this step, nobody on the path is left to tell. */
   everyoneTold: boolean;
-  /** The final reminder. */
-  endsChase: boolean;
+}
+
+/** Counted by who had them, so that a new top of the chain gets its own. */
+function remindersTo(
+  {people}: ChainLevel<Member>,
+  past: readonly PastDelivery[],
+): number {
+  const reminders = past.filter(
+    ({kind, memberId}) =>
+      kind === 'reminder' && people.some(({id}) => id === memberId),
+  );
+  return new Set(reminders.map(({occasion}) => occasion)).size;
 }
 
 /**
- * The next step for a waiting record, or null when there is nobody to tell. `past` holds the
- * deliveries since it arrived or last hopped. A failed one counts, or the chase would never get
- * past someone who cannot be reached.
+ * The next step for a waiting record, or null when nobody is left to tell or remind.
+ * `past` holds the deliveries since it arrived or last hopped. A failed one counts, or the chase
+ * would never get past someone who cannot be reached.
  */
 export function planChaseStep(
   {chart, organisation}: Chain,
@@ -52,7 +62,8 @@ export function planChaseStep(
     people.some(({id}) => !told.has(id)),
   );
   const reached = untold ?? levels[levels.length - 1];
-  if (!reached) return null;
+  if (!reached || (!untold && remindersTo(reached, past) >= REMINDERS))
+    return null;
 
   const had = new Set(past.map(({memberId, channel}) => memberId + channel));
   const notYetHad = levels
@@ -63,9 +74,6 @@ export function planChaseStep(
   const notices = oncePerChannel([...notYetHad, ...reminded]);
 
   for (const {memberId} of notices) told.add(memberId);
-  const reminders = new Set(
-    past.filter(({kind}) => kind === 'reminder').map(({occasion}) => occasion),
-  );
   return {
     kind: untold ? 'chase' : 'reminder',
     level: reached,
@@ -73,7 +81,6 @@ export function planChaseStep(
     everyoneTold: levels.every(({people}) =>
       people.every(({id}) => told.has(id)),
     ),
-    endsChase: !untold && reminders.size + 1 >= REMINDERS,
   };
 }
 

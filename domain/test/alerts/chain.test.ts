@@ -40,8 +40,11 @@ describe('a hop to the region', () => {
 });
 
 describe('a chase', () => {
-  function wholeChase(chain: Chain, authorId = 'author'): string[] {
-    const past: PastDelivery[] = [];
+  function wholeChase(
+    chain: Chain,
+    authorId = 'author',
+    past: PastDelivery[] = [],
+  ): string[] {
     const steps: string[] = [];
     for (;;) {
       const step = planChaseStep(
@@ -55,9 +58,8 @@ describe('a chase', () => {
         [kind, ...new Set(notices.map(({memberId}) => memberId))].join(' '),
       );
       past.push(
-        ...notices.map(notice => ({...notice, kind, occasion: steps.length})),
+        ...notices.map(notice => ({...notice, kind, occasion: past.length})),
       );
-      if (step.endsChase) return steps;
     }
   }
   const reminders = (id: string) => Array(3).fill(`reminder ${id}`);
@@ -66,6 +68,16 @@ describe('a chase', () => {
     expect(wholeChase(chainOf(jo, ravi, mere, alex))).toEqual([
       'chase jo',
       'chase ravi',
+      'chase mere',
+      ...reminders('mere'),
+    ]);
+  });
+
+  it('goes on for people who are appointed after its last reminder', () => {
+    const past: PastDelivery[] = [];
+    wholeChase(chainOf(ravi), 'author', past);
+    expect(wholeChase(chainOf(jo, ravi), 'author', past)).toEqual(['chase jo']);
+    expect(wholeChase(chainOf(jo, ravi, mere), 'author', past)).toEqual([
       'chase mere',
       ...reminders('mere'),
     ]);

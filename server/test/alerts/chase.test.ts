@@ -66,6 +66,26 @@ describe('a waiting record', () => {
     });
   });
 
+  it('reaches a leader who is appointed after nobody was left to tell', async () => {
+    const {admin, leader, regionManager, baseManager, worker, units} = company;
+    await addRule(company);
+    for (const person of [leader, regionManager, baseManager])
+      await deactivate(person);
+    const record = await company.submit({by: admin});
+    server.clock.advance({minutes: 5});
+    await expect
+      .poll(() => detailOf(company, record))
+      .toMatchObject({overdue: true, deliveries: []});
+
+    await ok(
+      admin.org.put(`/members/${worker.id}/roles/${units.crew}`, {
+        role: 'leader',
+      }),
+    );
+    server.clock.advance({minutes: 5});
+    await expectTold(record, ['chase Tama Reed: email push sms']);
+  });
+
   it('is chased no more once it is acknowledged', async () => {
     await addRule(company);
     const [acknowledged, ignored] = [

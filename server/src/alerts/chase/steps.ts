@@ -81,7 +81,7 @@ async function takeTimedStep(
     // No row means that someone responded, or another process took this step, in the meantime.
     const chase = await transaction
       .updateTable('chases')
-      .set({since: now})
+      .set({since: now, stalledIn: null})
       .where('submissionId', '=', submissionId)
       .where('since', '=', since)
       .returning('firstOccasion')
@@ -99,33 +99,35 @@ async function takeTimedStep(
         .where('id', '=', submissionId)
         .execute();
     }
-    if (step?.endsChase ?? true) {
-      await transaction
-        .deleteFrom('chases')
-        .where('submissionId', '=', submissionId)
-        .execute();
-    }
-    if (step) await alertStep(transaction, record, step, now);
-    else
+    if (step) return alertStep(transaction, record, step, now);
+
+    await transaction
+      .updateTable('chases')
+      .set({stalledIn: directory.revision})
+      .where('submissionId', '=', submissionId)
+      .execute();
+    if (!record.overdue)
       await sendSignal(transaction, recordSignal('submission.alerts', record));
   });
 }
 
-/** Takes the steps whose time has come, critical first. True when there may be more. */
+/** Takes the steps whose time has come, critical first and stalled chases last. True when there may be more. */
 export async function takeDueSteps(services: Services): Promise<boolean> {
+  const timeHasCome = sql`
+    select submission_id, since, stalled_in from chases
+    where org_id = organisations.id and priority = setting.priority
+      and since <= ${services.clock.now()}::timestamptz - seconds * interval '1 second'`;
   const {rows} = await sql<DueChase>`
     select submission_id, organisations.id as org_id, revision, since
     from organisations,
       lateral (values ('critical'::priority, chase_critical_seconds), ('high', chase_high_seconds))
         setting (priority, seconds),
       lateral (
-        select submission_id, since from chases
-        where org_id = organisations.id and priority = setting.priority
-          and since <= ${services.clock.now()}::timestamptz - seconds * interval '1 second'
-        order by since
-        limit ${BATCH}
+        (${timeHasCome} and stalled_in is null order by since limit ${BATCH})
+        union all
+        (${timeHasCome} and stalled_in < revision order by stalled_in limit ${BATCH})
       ) due
-    order by setting.priority desc, since
+    order by stalled_in is not null, setting.priority desc, since
     limit ${BATCH}`.execute(services.db);
 
   const inTurn = pLimit(STEPS_AT_ONCE);

@@ -75,7 +75,10 @@ create table chases (
   since timestamptz(3) not null,
   priority priority not null,
   -- The arrival or the latest hop. Only deliveries from then on count as having told someone.
-  first_occasion integer not null
+  first_occasion integer not null,
+  -- The organisation's revision in which nobody was left to tell. A later one may bring someone.
+  stalled_in integer
 );
-create index on chases (org_id, priority, since);
+create index on chases (org_id, priority, since) where stalled_in is null;
+create index on chases (org_id, priority, stalled_in, since) where stalled_in is not null;
 `;

@@ -1,7 +1,7 @@
 import type {Example} from './example';
 
 export const injury: Example = say => ({
-  name: say('Injury report', 'Reporte de lesión'),
+  name: say('Injury report', 'Informe de lesión'),
   description: say(
     'Someone was hurt or taken ill at work. Get help first.',
     'Alguien se lesionó o se enfermó en el trabajo. Primero pide ayuda.',

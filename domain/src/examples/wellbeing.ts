@@ -4,7 +4,7 @@ export const wellbeing: Example = say => ({
   name: say('Wellbeing check-in', 'Chequeo de bienestar'),
   description: say(
     'Tell us how you are. Your leaders, managers and admins can read it.',
-    'Cuéntanos cómo estás. Pueden leerlo tus líderes, responsables y administradores.',
+    'Cuéntanos cómo estás. Pueden leerlo tus líderes, gerentes y administradores.',
   ),
   defaultPriority: 'low',
   fields: [

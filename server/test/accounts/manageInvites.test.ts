@@ -124,7 +124,7 @@ describe('the invite email', () => {
     const {email} = await ok(invite({}, admin));
     await ok(invite({email: company.leader.email}, admin));
     expect(mailsTo(server, email)[0]?.text).toContain(
-      'Tu rol: trabajador de campo, Crew 4.',
+      'Tu rol: trabajador, Crew 4.',
     );
     expect(mailsTo(server, company.leader.email)[0]?.subject).toBe(
       'Join Kauri Forestry on Crewline',

@@ -114,7 +114,8 @@ export const memberChangeSchema = z
     language: languageSchema,
     optIn: optInSchema.partial(),
     active: z.boolean(),
-    primaryUnitId: idSchema,
+    /** Null goes back to the unit of the oldest role. */
+    primaryUnitId: idSchema.nullable(),
   })
   .partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
   canManageMember,
   covers,
@@ -13,6 +14,15 @@ import {refuseLastAdmin, requireLiveUnit, requireMember} from './guards';
 import {withPrimaryUnit} from './primaryUnit';
 import {readPhone} from './regional';
 
+/** A client may send back the whole member. Only what differs needs a right. */
+function differences(shown: Member, given: MemberChange): MemberChange {
+  return Object.fromEntries(
+    Object.entries(given).filter(
+      ([key, value]) => !isDeepStrictEqual(value, shown[key as keyof Member]),
+    ),
+  );
+}
+
 function checkChange(
   caller: Caller,
   member: Member,
@@ -22,17 +32,17 @@ function checkChange(
   const isSelf = member.id === caller.member.id;
   const needsAdmin =
     !isSelf || active !== undefined || primaryUnitId !== undefined;
-  if (!isSelf && Object.keys(profile).length > 0)
-    throw accessDenied(
-      'Only members themselves change their name, phone, language and opt-ins.',
-    );
   if (needsAdmin && !canManageMember(chart, caller.member, member))
     throw accessDenied(
       'This needs an admin of every unit where the member has a role.',
     );
+  if (!isSelf && Object.keys(profile).length > 0)
+    throw accessDenied(
+      'Only members themselves change their name, phone, language and opt-ins.',
+    );
 
   if (active === false) refuseLastAdmin(chart, member.id, 'active');
-  if (primaryUnitId === undefined) return;
+  if (!primaryUnitId) return;
   requireLiveUnit(chart, primaryUnitId, 'primaryUnitId');
   if (!covers(chart, member, primaryUnitId)) {
     throw new ApiError(
@@ -47,11 +57,12 @@ export function changeMember(
   db: Db,
   by: Caller,
   id: string,
-  change: MemberChange,
+  given: MemberChange,
 ): Promise<Member> {
   return changeOrganisation(db, by, async (transaction, caller) => {
     const {chart, organisation} = caller.directory;
     const member = requireMember(chart, id);
+    const change = differences(withPrimaryUnit(chart, member), given);
     checkChange(caller, member, change);
 
     const phone =

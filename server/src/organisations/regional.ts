@@ -3,6 +3,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js';
 import type {Db} from '../db/database';
 import {ApiError, refuseFields} from '../http/errors';
@@ -20,6 +21,16 @@ export function readCountry(typed: string): CountryCode {
 /** No +1 number starts this way. Another country's ten digits, read as +1, pass the check of length. */
 const MISREAD_AS_NORTH_AMERICAN = /^\+1[01]/;
 
+/** A range that the library does not know may be new, so it passes at an ordinary length. */
+function isPlausible(phone: PhoneNumber): boolean {
+  return (
+    phone.isValid() ||
+    (phone.isPossible() &&
+      /^\d{8,11}$/.test(phone.nationalNumber) &&
+      !MISREAD_AS_NORTH_AMERICAN.test(phone.number))
+  );
+}
+
 /** Gives E.164, or null for a blank. An extension is refused, since a text cannot reach one. */
 export function readPhone(
   typed: string | null,
@@ -31,11 +42,7 @@ export function readPhone(
     defaultCountry: readCountry(country),
     extract: false,
   });
-  if (
-    !phone?.isPossible() ||
-    phone.ext ||
-    MISREAD_AS_NORTH_AMERICAN.test(phone.number)
-  )
+  if (!phone || phone.ext || !isPlausible(phone))
     throw refuseFields({phone: 'invalid_phone'});
   return phone.number;
 }

@@ -40,12 +40,26 @@ describe('a profile', () => {
     expect((await ok(worker.org.get('/members'))).items).toEqual([changed]);
   });
 
+  it('can be sent back whole, by the member or by an admin', async () => {
+    const {worker, admin} = company;
+    for (const [member, edit, by] of [
+      [worker, {name: 'Tama R'}, worker],
+      [admin, {language: 'es'}, admin],
+      [worker, {active: false}, admin],
+    ] as const) {
+      const whole = {...(await ok(change(member, {}))), ...edit};
+      expect(await ok(change(member, whole, by))).toEqual(whole);
+    }
+  });
+
   it('stores a phone number as E.164, however it is typed', async () => {
     for (const [typed, phone] of [
       ['(021) 555-0199', '+64215550199'],
       ['+64 (0)21 555 0199', '+64215550199'],
       ['\u202a+64\u00a021\u00a0555\u20110199\u202c', '+64215550199'],
       ['0034 612.34.56.78', '+34612345678'],
+      ['+1 555 555 0100', '+15555550100'],
+      ['+683 4002', '+6834002'],
       [' ', null],
     ]) {
       expect(await ok(change(company.worker, {phone: typed}))).toMatchObject({
@@ -59,6 +73,8 @@ describe('a profile', () => {
     for (const phone of [
       '12',
       'ask Jo',
+      '+64 21 555',
+      '+64 21 555 0101 0101',
       '+64 21 555 0199 0199 0199',
       '202 555 0143 ext. 4',
       '021 555 0199',
@@ -74,7 +90,7 @@ describe('a profile', () => {
     for (const reply of [
       await change(worker, {phone: '021 555 0199'}, admin),
       await change(worker, {active: false}, leader),
-      await change(worker, {primaryUnitId: units.crew}),
+      await change(worker, {primaryUnitId: units.region}),
       await change(leader, {}, worker),
     ]) {
       expect(reply.status).toBe(403);

@@ -120,6 +120,19 @@ test('a number is read as it was typed, and text that looks like one is left alo
   expect(read('notes', '1,5')).toBe('1,5');
 });
 
+test('the editor asks for every missing part at once', () => {
+  const {error} = typedRuleSchema(forms, 'en').safeParse({
+    ...ruleWith('equals', 'notes', ' '),
+    channels: [],
+    recipientRoles: [],
+  });
+  expect(problemsOf(error?.issues ?? [])).toEqual({
+    'condition.value': 'required',
+    channels: 'required',
+    recipientRoles: 'required',
+  });
+});
+
 test('a change of form keeps the question only where it is still asked', () => {
   const rule = ruleWith('equals', 'talk', 'yes');
   expect(onForm(rule, null, forms).condition).toEqual(rule.condition);

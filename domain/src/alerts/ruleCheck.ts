@@ -48,21 +48,26 @@ function valueProblem(
   }
 }
 
-/** What stops a rule from working, keyed by its path. `fields` is null for a rule on any form. */
-export function checkRule(
-  chart: OrgChart,
-  rule: AlertRuleContent,
+/** What stops a condition from matching, keyed by its path. `fields` is null for a rule on any form. */
+export function checkCondition(
+  condition: Condition,
   fields: readonly Field[] | null,
 ): Problems {
-  const {condition, channels, recipientMemberIds, recipientRoles} = rule;
   const problems: Problems = {};
   const ofField = fieldProblem(condition, fields);
   const ofValue = valueProblem(condition, fields);
   if (ofField) problems['condition.fieldKey'] = ofField;
   if (ofValue) problems['condition.value'] = ofValue;
-  if (channels.length === 0) problems.channels = 'required';
-  if (recipientMemberIds.length + recipientRoles.length === 0)
-    problems.recipientRoles = 'required';
+  return problems;
+}
+
+/** A rule with no channel or no recipient passes, since it still raises the priority. */
+export function checkRule(
+  chart: OrgChart,
+  {condition, recipientMemberIds}: AlertRuleContent,
+  fields: readonly Field[] | null,
+): Problems {
+  const problems = checkCondition(condition, fields);
   if (recipientMemberIds.some(id => !chart.person(id)))
     problems.recipientMemberIds = 'not_found';
   return problems;

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
   checkRule,
   type AlertRule,
@@ -8,6 +9,7 @@ import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {notFound, refuseFields} from '../http/errors';
 import {changeOrganisation} from '../organisations/changeOrganisation';
+import {readTemplates} from '../templates/queries';
 
 /** The live version's fields, then those of edits not yet published, so a rule can be ready for them. */
 async function readFieldSets(
@@ -15,21 +17,9 @@ async function readFieldSets(
   orgId: string,
   templateId: string,
 ): Promise<Field[][]> {
-  const template = await db
-    .selectFrom('templates')
-    .leftJoin('templateVersions', join =>
-      join
-        .onRef('templateId', '=', 'id')
-        .onRef('templateVersions.version', '=', 'templates.version'),
-    )
-    .select(['content', 'draft'])
-    .where('id', '=', templateId)
-    .where('orgId', '=', orgId)
-    .executeTakeFirst();
+  const [template] = await readTemplates(db, {orgId, id: templateId});
   if (!template) throw refuseFields({templateId: 'not_found'});
-  return [template.content, template.draft]
-    .filter(form => form !== null)
-    .map(form => form.fields);
+  return [template, template.unpublished ?? template].map(form => form.fields);
 }
 
 async function requireWorkable(
@@ -92,8 +82,10 @@ export function changeRule(
     if (!present) throw notFound('alert rule');
     const rule = {...present, ...change};
     // A rule that its form has outgrown can always be switched off.
-    const onlySwitchesOff =
-      change.active === false && Object.keys(change).length === 1;
+    const onlySwitchesOff = isDeepStrictEqual(rule, {
+      ...present,
+      active: false,
+    });
     if (!onlySwitchesOff) await requireWorkable(transaction, caller, rule);
     return saveRule(transaction, rule);
   });

@@ -44,6 +44,21 @@ describe('alert rules', () => {
     ]);
   });
 
+  it('raise the priority even with no channel or recipient', async () => {
+    await ok(post({channels: [], recipientRoles: []}));
+    expect(await priorityOfFire()).toBe('critical');
+  });
+
+  it('can be sent back whole and switched off, though their form has outgrown them', async () => {
+    const rule = await ok(post());
+    const {org} = company.admin;
+    const form = `/templates/${company.hazard.id}`;
+    await ok(org.patch(form, {fields: [{key: 'a', label: 'A', type: 'text'}]}));
+    await ok(org.post(`${form}/publish`, {confirmRuleIds: [rule.id]}));
+    const off = {...rule, active: false};
+    expect(await ok(org.patch(`/alert-rules/${rule.id}`, off))).toEqual(off);
+  });
+
   it('are refused when they could never work', async () => {
     const other = await addCompany(server);
     const problemsOf = async (change: object) =>

@@ -1,4 +1,5 @@
 import {
+  checkCondition,
   isBlank,
   newAlertRuleSchema,
   organisationChangeSchema,
@@ -82,6 +83,18 @@ function readNumber(
   return z.NEVER;
 }
 
+function requireEveryPart(
+  rule: AlertRuleContent,
+  context: z.RefinementCtx,
+): void {
+  const problems = checkCondition(rule.condition, null);
+  if (rule.channels.length === 0) problems.channels = 'required';
+  if (rule.recipientMemberIds.length + rule.recipientRoles.length === 0)
+    problems.recipientRoles = 'required';
+  for (const [path, message] of Object.entries(problems))
+    context.addIssue({code: 'custom', path: path.split('.'), message});
+}
+
 /** The server's schema, after reading a number as it was typed. */
 export function typedRuleSchema(
   forms: readonly Template[],
@@ -104,7 +117,7 @@ export function typedRuleSchema(
       );
       return {...rule, condition: {...condition, value}};
     })
-    .pipe(newAlertRuleSchema);
+    .pipe(newAlertRuleSchema.superRefine(requireEveryPart));
 }
 
 export const CHASED = ['critical', 'high'] as const;

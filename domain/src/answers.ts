@@ -131,14 +131,17 @@ const READERS: {[Type in FieldType]: Reader<AnswerByType[Type]>} = {
   },
   photo: readWith(z.array(idSchema).transform(keys => [...new Set(keys)])),
   location: raw => {
-    const reading = readLocation(raw);
+    if (typeof raw !== 'object') return {problem: 'invalid'};
+    const parts = Object.entries(raw ?? {}).filter(
+      ([, part]) => !isBlank(part),
+    );
+    if (parts.length === 0) return {value: undefined};
+    const reading = readLocation(Object.fromEntries(parts));
     if ('problem' in reading) return reading;
     if (reading.value?.lat !== undefined || reading.value?.description)
       return reading;
     // A position under other names is a mistake, not a blank.
-    return Object.values(raw as object).every(isBlank)
-      ? {value: undefined}
-      : {problem: 'invalid'};
+    return {problem: 'invalid'};
   },
   signature: readWith(idSchema),
   scale: raw =>

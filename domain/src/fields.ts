@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {LIMITS} from './limits';
 import type {Problem} from './problems';
+import {cleanText} from './text';
 import {requiredText} from './wire/common';
 
 export const FIELD_TYPES = [
@@ -31,8 +32,13 @@ export function hasWheel(type: FieldType): boolean {
 /** Keys index plain objects, so the names that every object inherits are refused. */
 export const fieldKeySchema = z
   .string()
-  .regex(/^[A-Za-z0-9][\w.-]{0,63}$/)
-  .refine(key => !(key in Object.prototype));
+  .max(LIMITS.name)
+  .regex(/\S/, 'required')
+  .refine(
+    key => key === cleanText(key),
+    'Holds a character that cannot be stored',
+  )
+  .refine(key => !(key in Object.prototype), 'This name is reserved');
 
 export const fieldSchema = z
   .object({

@@ -189,6 +189,15 @@ describe('a filled form', () => {
     ).toBe('not_an_option');
   });
 
+  it('takes a location whose unused parts are null', () => {
+    const unused = {lat: null, lng: null, accuracyM: null, description: null};
+    for (const given of [
+      {lat: 0, lng: 176, accuracyM: 8},
+      {description: 'Gate 3'},
+    ])
+      expect(check('location', {...unused, ...given}).answers.a).toEqual(given);
+  });
+
   it('has no location when there is neither a position nor a description', () => {
     for (const blank of [{}, {description: ' '}]) {
       expect(check('location', blank, {required: true}).problems.a).toBe(

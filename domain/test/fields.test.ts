@@ -29,7 +29,10 @@ describe('a field', () => {
   it.each([
     [{label: ' '}, {'0.label': 'required'}],
     [{type: 'video'}, {'0.type': 'invalid'}],
-    [{key: 'two words'}, {'0.key': 'invalid'}],
+    [{key: 'Final Narrative'}, {}],
+    [{key: '_lesión'}, {}],
+    [{key: ' '}, {'0.key': 'required'}],
+    [{key: 'a\0'}, {'0.key': 'invalid'}],
     [{key: 'constructor'}, {'0.key': 'invalid'}],
     [{key: '__proto__'}, {'0.key': 'invalid'}],
     [{min: 1, max: 0}, {'0.min': 'min_above_max'}],

@@ -21,9 +21,16 @@ export const CONDITION_KINDS = [
 
 export const conditionSchema = z.object({
   kind: z.enum(CONDITION_KINDS),
-  fieldKey: fieldKeySchema.nullable().default(null),
+  fieldKey: fieldKeySchema
+    .or(z.literal(''))
+    .nullable()
+    .default(null)
+    .overwrite(key => key || null),
   value: z
-    .union([typedText(LIMITS.text), z.number()])
+    .union(
+      [typedText(LIMITS.text), z.number()],
+      'Expected text or a number. A yes/no takes "yes" or "no"',
+    )
     .nullable()
     .default(null),
 });
@@ -137,6 +144,7 @@ export const alertSchema = z.object({
   /** These three describe the record as it now stands. */
   status: z.enum(STATUSES),
   waiting: z.boolean(),
+  /** Null also for someone who cannot read the record. */
   handlerName: z.string().nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;

@@ -35,9 +35,11 @@ export function notFound(thing: string): ApiError {
 export function refuseFields(
   fields: Problems,
   code: ErrorCode = 'invalid_values',
+  hints?: ReadonlyMap<string, string>,
 ): ApiError {
-  const causes = Object.entries(fields).map(
-    ([key, problem]) => `${key} ${PROBLEMS[problem]}`,
-  );
+  const causes = Object.entries(fields).map(([key, problem]) => {
+    const hint = hints?.get(key);
+    return `${key} ${PROBLEMS[problem]}${hint ? ` (${hint})` : ''}`;
+  });
   return new ApiError(code, `${causes.slice(0, 10).join('; ')}.`, {fields});
 }

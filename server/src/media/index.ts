@@ -1,5 +1,6 @@
-import {mediaKeySchema} from '@crewline/domain';
+import {idSchema, mediaKeySchema} from '@crewline/domain';
 import multipart from '@fastify/multipart';
+import * as z from 'zod';
 import {orgParams, type Api} from '../http/api';
 import {findCaller} from '../http/authentication';
 import {notFound} from '../http/errors';
@@ -42,12 +43,14 @@ function addRoutes(api: Api, services: Services): void {
       config: {access: 'token'},
       schema: {
         summary: 'Download a photo or signature',
-        params: mediaKeySchema,
+        params: z.object({key: z.string()}),
       },
     },
     async (request, reply) => {
-      await checkMediaAccess(services, request.signIn, request.params.key);
-      const image = await store.get(request.params.key);
+      const key = idSchema.safeParse(request.params.key).data;
+      if (!key) throw notFound('image');
+      await checkMediaAccess(services, request.signIn, key);
+      const image = await store.get(key);
       if (!image) throw notFound('image');
       // It keeps the API's `no-store`: a cached copy would outlive the reader's access.
       return reply.type(image.contentType).send(image.bytes);

@@ -66,6 +66,27 @@ describe('a new report', () => {
     expect((await put()).status).toBe(201);
   });
 
+  it('is told what each refused field takes', async () => {
+    const form = await company.addForm({
+      name: 'Check',
+      fields: [
+        {key: 'Final note', label: 'Note', type: 'text'},
+        {key: 'depth', label: 'Depth', type: 'number', min: 0, max: 9},
+        {key: 'mood', label: 'Mood', type: 'scale'},
+      ],
+    });
+    const answers = {'Final note': 'x'.repeat(501), depth: 10, mood: '2'};
+    const {body} = await put({templateId: form.id, answers});
+    expect(body.error.message).toMatch(
+      /^Final note .*500 characters.*; depth .*9 or less.*; mood .*1 to 5/,
+    );
+  });
+
+  it('is marked when it was filled in the future, though the clock is right again', async () => {
+    const filledAt = new Date(Date.parse(report.filledAt) + 3600_000);
+    expect(await ok(put({filledAt}))).toMatchObject({clockSuspect: true});
+  });
+
   it('needs a published version, a unit of the author’s and a storable time', async () => {
     const other = await addCompany(server);
     const refusals = await Promise.all([
@@ -96,6 +117,7 @@ describe('a new report', () => {
     const {body} = await put({answers: {what: 'Spill', photos: [mine]}});
     expect(body.photoKeys).toEqual([mine]);
     expect((await company.leader.http.get(`/media/${mine}`)).status).toBe(200);
+    expect((await company.leader.http.get('/media/a.jpg')).status).toBe(404);
   });
 
   it('keeps the mean of its scales for trends', async () => {

@@ -74,7 +74,12 @@ async function acceptAfterChecks(
   const resent = await findResent(db, caller, form, id, report);
   if (resent) return resent;
 
-  if (!form) throw refuseFields({templateVersion: 'not_found'});
+  if (!form)
+    throw new ApiError(
+      'invalid_values',
+      'This organisation has published no form with that templateId and templateVersion.',
+      {fields: {templateVersion: 'not_found'}},
+    );
   await requireUnit(db, caller, report.unitId);
   const plan = planRecord(caller, form, id, report, clock.now());
   if (await storeRecord(database, plan)) {

@@ -14,6 +14,7 @@ import type {Caller} from '../../http/authentication';
 import {refuseFields} from '../../http/errors';
 import type {SubmissionRow} from '../tables';
 import {contentHash} from './contentHash';
+import {refuseAnswers} from './refuseAnswers';
 
 /** Everything that accepting a report will write. */
 export interface PlannedRecord {
@@ -49,13 +50,17 @@ export function planRecord(
 ): PlannedRecord {
   const {fields, defaultPriority} = form;
   const deviceNowMs = Date.parse(report.deviceNow);
-  const {answers, problems} = checkAnswers(
-    fields,
-    report.answers,
-    Math.max(now.getTime(), Date.parse(report.filledAt), deviceNowMs),
+  const latestMs = Math.max(
+    now.getTime(),
+    Date.parse(report.filledAt),
+    deviceNowMs,
   );
-  if (Object.keys(problems).length > 0)
-    throw refuseFields(problems, 'invalid_answers');
+  const clockErrorMs = Math.max(
+    latestMs - now.getTime(),
+    now.getTime() - deviceNowMs,
+  );
+  const {answers, problems} = checkAnswers(fields, report.answers, latestMs);
+  if (Object.keys(problems).length > 0) throw refuseAnswers(fields, problems);
 
   const liveUnit = directory.chart
     .pathUp(report.unitId)
@@ -88,8 +93,7 @@ export function planRecord(
       priority,
       status: 'submitted',
       overdue: false,
-      clockSuspect:
-        Math.abs(deviceNowMs - now.getTime()) > LIMITS.futureToleranceMs,
+      clockSuspect: clockErrorMs > LIMITS.futureToleranceMs,
       wellbeing: meanScale(fields, answers),
       contentHash: contentHash(report, answers),
       answers,

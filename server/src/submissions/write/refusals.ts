@@ -72,7 +72,12 @@ export function refuseAction(
       action === 'escalate'
         ? sawItElsewhere
         : hopOutOfReach?.byMemberId !== member.id;
-    if (!hopOutOfReach || !lostRace) return accessDenied();
+    if (!hopOutOfReach || !lostRace)
+      return accessDenied(
+        action === 'withdraw'
+          ? 'Only its author can withdraw a record.'
+          : 'This needs a leader or manager at or above the unit that holds the record.',
+      );
     return overtakenBy(caller, hopOutOfReach, 'The record has moved.');
   }
   if (verdict === 'wrong_status')

@@ -1,5 +1,5 @@
 import js from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from '@react-native/eslint-config/flat';
 import {defineConfig} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
@@ -17,7 +17,7 @@ const TYPED_SOURCE = [
 
 const ban = (regex, message) => ({regex, message});
 const noTooling = ban(
-  '(^|/)(dev|test|bench)/',
+  '(^|/)(dev|test|test-native|bench)/',
   'Nothing shipped imports dev/, test/ or bench/.',
 );
 const noAdapters = ban(
@@ -91,11 +91,14 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/src/**'],
-    plugins: {'react-hooks': reactHooks},
+    files: ['app/src/**/*.{ts,tsx}'],
+    extends: [reactNative],
     rules: {
-      'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      // `void` marks a promise that is left to run.
+      'no-void': 'off',
+      // `const Row = memo(function Row` is how a memoised component keeps its name.
+      '@typescript-eslint/no-shadow': 'off',
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },
   },
   {

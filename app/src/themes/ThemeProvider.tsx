@@ -4,7 +4,7 @@ import {useColorScheme, View, type ViewProps} from 'react-native';
 import palettes from './palettes.json';
 
 type Scheme = keyof typeof palettes;
-export type ColorName = keyof typeof palettes.light;
+type ColorName = keyof typeof palettes.light;
 
 export interface Theme {
   scheme: Scheme;

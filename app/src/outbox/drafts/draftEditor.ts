@@ -13,7 +13,7 @@ import {idsIn, withoutImages} from '../storage/imageIds';
 import {shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
 
-export type SubmitResult = {id: string} | {problems: Problems};
+type SubmitResult = {id: string} | {problems: Problems};
 
 /** How many of the chosen files were left out, and why. */
 export interface PhotosLeftOut {

@@ -111,6 +111,7 @@ test.each<[Partial<ShownRecord>, string]>([
   [{status: 'escalated', overdue: true}, 'Overdue'],
   [{status: 'escalated', waiting: false, handlerName: 'Jo'}, 'Jo has it'],
   [{status: 'closed', waiting: false, handlerName: 'Jo'}, 'Closed by Jo'],
+  [{status: 'closed', waiting: false, handlerName: null}, 'Someone responded'],
   [{status: 'closed', unsent: true}, 'Not sent yet'],
   [{status: 'withdrawn', waiting: false}, 'Withdrawn'],
 ])('%j stands as "%s"', (changes, label) => {

@@ -1,4 +1,5 @@
 import {
+  canRead,
   COUNT_CAP,
   type Alert,
   type AlertQuery,
@@ -35,6 +36,7 @@ export async function listAlerts(
     .selectAll('mine')
     .select(['orgId', 'templateId', 'templateVersion'])
     .select(['status', 'waitingSince', 'handlerId'])
+    .select(['authorId', 'originUnitId', 'submissions.unitId as heldByUnitId'])
     .orderBy('at', 'desc')
     .orderBy('mine.id', 'desc')
     .execute();
@@ -51,7 +53,11 @@ export async function listAlerts(
     read: row.read,
     status: row.status,
     waiting: row.waitingSince !== null,
-    handlerName: row.handlerId && (chart.person(row.handlerId)?.name ?? ''),
+    handlerName:
+      row.handlerId &&
+      canRead(chart, member, {...row, unitId: row.heldByUnitId})
+        ? (chart.person(row.handlerId)?.name ?? '')
+        : null,
   }));
   return {items: await Promise.all(alerts), nextCursor};
 }

@@ -80,4 +80,12 @@ it('alerts a named member without letting them open the record', async () => {
   expect((await firstAider.org.get(`/submissions/${record.id}`)).status).toBe(
     403,
   );
+
+  await ok(act(company.leader, record, 'acknowledge'));
+  expect(await readAllPages(firstAider, '/alerts')).toMatchObject([
+    {waiting: false, handlerName: null},
+  ]);
+  expect(await readAllPages(company.regionManager, '/alerts')).toMatchObject([
+    {handlerName: 'Jo Park'},
+  ]);
 });

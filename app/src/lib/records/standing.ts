@@ -31,6 +31,8 @@ export function standingOf(
   if (record.unsent) return {label: t('standing.unsent'), fill: 'medium'};
   if (status === 'withdrawn')
     return {label: t('standing.withdrawn'), fill: 'low'};
+  if (!record.waiting && name === null)
+    return {label: t('standing.answered'), fill: 'tint'};
   if (status === 'closed')
     return {label: t('standing.closedBy', {name}), fill: 'done'};
   if (!record.waiting)

@@ -65,8 +65,11 @@ export function actElsewhere(
   return ok(person.org.post(`/submissions/${id}/events`, event));
 }
 
-/** The open record's print view, as a PDF. */
-export async function printRecord(page: Page): Promise<Buffer> {
+/** The open record's print view, as a PDF. Printing closes the view, so `inspect` runs first. */
+export async function printRecord(
+  page: Page,
+  inspect?: () => Promise<void>,
+): Promise<Buffer> {
   // Headless Chromium has no print dialog to wait in.
   const dialog = await page.evaluateHandle(() => {
     const state = {open: false};
@@ -75,6 +78,7 @@ export async function printRecord(page: Page): Promise<Buffer> {
   });
   await buttonOf(page, 'Print').click();
   await expect.poll(() => dialog.evaluate(({open}) => open)).toBe(true);
+  await inspect?.();
   return page.pdf({format: 'A4'});
 }
 

@@ -1,10 +1,15 @@
 import type {Field} from '@crewline/domain';
-import {memo, useMemo, type ReactNode} from 'react';
+import {memo, useDeferredValue, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LiftedRow} from '../reorder/LiftedRow';
-import {shiftOf, type Lift, type Reorder} from '../reorder/useReorder';
+import {makeWay, type Lift, type Reorder} from '../reorder/useReorder';
 import {HeldQuestion, QuestionRow} from './QuestionRow';
+
+/** A long form opens with these, and the rest follow without holding up the screen. */
+const FIRST_ROWS = 12;
+/** Only the rows this near a drag glide, since restyling all of them would stall it. */
+const GLIDING_ROWS = 3;
 
 interface QuestionListProps {
   fields: readonly Field[];
@@ -21,25 +26,26 @@ export const QuestionList = memo(function QuestionList({
 }: QuestionListProps): ReactNode {
   const {t} = useTranslation('builder');
   const {arrows, reorder} = row;
+  const shown = useDeferredValue(Infinity, FIRST_ROWS);
   const held = lift && fields[lift.from];
   const copy = useMemo(
     () => held && <HeldQuestion field={held} arrows={arrows} />,
     [held, arrows],
   );
   return (
-    <View className="-mb-2 web:[overflow-anchor:none]">
-      <View
-        role="list"
-        aria-label={t('questions.title')}
-        className={lift ? 'web:[&>*]:transition-transform' : ''}>
-        {fields.map((field, place) => (
+    <View className="-mb-2 web:block web:[overflow-anchor:none]">
+      <View role="list" aria-label={t('questions.title')} className="web:block">
+        {fields.slice(0, shown).map((field, place) => (
           <View
             key={field.key}
             role="listitem"
-            style={{
-              opacity: field === held ? 0 : 1,
-              transform: [{translateY: shiftOf(place, lift)}],
-            }}>
+            collapsable={false}
+            className={
+              lift && Math.abs(place - lift.to) <= GLIDING_ROWS
+                ? 'web:transition-transform'
+                : ''
+            }
+            style={makeWay(place, lift)}>
             <QuestionRow
               field={field}
               isFirst={place === 0}

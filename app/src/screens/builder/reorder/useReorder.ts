@@ -1,5 +1,5 @@
 import {useLayoutEffect, useMemo, useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import type {ScrollView, ViewStyle} from 'react-native';
 import {
   useScrollOffset,
   useSharedValue,
@@ -46,16 +46,22 @@ export function useReorder(
   });
 
   const reorder = useMemo((): Reorder => {
+    const allHeights = (): number[] =>
+      latest.current.keys.map(key => heightOf.get(key) ?? 0);
     const locate = (key: string): Omit<Lift, 'to'> => ({
       from: latest.current.keys.indexOf(key),
-      heights: latest.current.keys.map(other => heightOf.get(other) ?? 0),
+      heights: allHeights(),
     });
     return {
       scroll,
       scrolledPx,
       grip,
       pointerY,
-      setHeight: (key, height) => void heightOf.set(key, height),
+      setHeight(key, height) {
+        heightOf.set(key, height);
+        // A drag can start before the end of a long list has been laid out.
+        setLift(now => now && {...now, heights: allHeights()});
+      },
       lift(key) {
         const {from, heights} = locate(key);
         setLift({from, to: from, heights});
@@ -83,11 +89,17 @@ export function useReorder(
   return [reorder, lift];
 }
 
-/** How far a row stands aside for the one in the air. */
-export function shiftOf(place: number, lift: Lift | undefined): number {
-  if (!lift) return 0;
+/** The lifted row leaves a gap, and the rows that it has passed stand aside. */
+export function makeWay(
+  place: number,
+  lift: Lift | undefined,
+): ViewStyle | undefined {
+  if (!lift) return undefined;
   const {from, to, heights} = lift;
-  const height = heights[from] ?? 0;
-  if (place > from && place <= to) return -height;
-  return place < from && place >= to ? height : 0;
+  if (place === from) return {opacity: 0};
+  if (place < Math.min(from, to) || place > Math.max(from, to))
+    return undefined;
+  return {
+    transform: [{translateY: Math.sign(from - to) * (heights[from] ?? 0)}],
+  };
 }

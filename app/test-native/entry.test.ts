@@ -148,3 +148,33 @@ test('an invite link reaches another server only over HTTPS, once confirmed', as
   expect(await screen.findByRole('tab', {name: 'Home'})).toBeSelected();
   other.close();
 });
+
+test('an admin adds a question, moves it up, publishes, and reads Trends', async () => {
+  await launch();
+  await signIn(workplace.adminEmail);
+  await press(/^Profile/);
+  await press('Admin');
+  await press(/^Forms/);
+  await press(/^Hazard/);
+  await press('Add a question');
+  await type('Question', 'Who saw it?');
+  await press('Add');
+  await press('Arrows', 'checkbox');
+  await press('Move up: Who saw it?');
+  await screen.findByText('“Who saw it?” is now question 2 of 3');
+  await press('Publish');
+  await screen.findByRole('button', {name: 'Version 2'});
+
+  await press('Back');
+  await press('Back');
+  await press('Trends');
+  const card = await screen.findByLabelText('Reports by week');
+  await fireEventAsync(
+    card.findAll(({props}) => props.onLayout)[0]!,
+    'layout',
+    {nativeEvent: {layout: {width: 320}}},
+  );
+  expect(
+    screen.getByRole('image', {name: /^Reports by week\. Week of/}),
+  ).toBeOnTheScreen();
+});

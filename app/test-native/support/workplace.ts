@@ -2,11 +2,12 @@ import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 
-/** The real server with the usual company, two waiting reports, and the worker's and the leader's logins. */
+/** The real server with the usual company, two waiting reports, and logins for its worker, leader and admin. */
 export interface Workplace {
   serverUrl: string;
   email: string;
   leaderEmail: string;
+  adminEmail: string;
   password: string;
 }
 

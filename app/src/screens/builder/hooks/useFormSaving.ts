@@ -6,7 +6,7 @@ import {
   type Template,
   type TemplateContent,
 } from '@crewline/domain';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRefusal} from '../../../api/http/apiError';
 import {showToast} from '../../../components/Toasts';
@@ -61,6 +61,13 @@ export function useFormSaving(
     as: 'draft' | 'publish';
   }>();
   const [brokenRules, setBrokenRules] = useState<AlertRule[]>([]);
+  const [published, setPublished] = useState<number>();
+
+  // A render later, when the leave guard knows that the edits are saved.
+  const finish = useEffectEvent(onPublished);
+  useEffect(() => {
+    if (published) finish();
+  }, [published]);
 
   async function store(checked: TemplateContent): Promise<Template> {
     if (!form) {
@@ -85,7 +92,7 @@ export function useFormSaving(
       const {version} = await templates.publish(id, confirmRuleIds);
       setBrokenRules([]);
       showToast(t('form.published', {version}));
-      onPublished();
+      setPublished(version);
     } catch (error) {
       if (!isRefusal(error) || !error.details.rules) throw error;
       setBrokenRules(error.details.rules);

@@ -1,5 +1,7 @@
 const path = require('node:path');
+const {fontScale} = require('nativewind/theme');
 const defaultTheme = require('tailwindcss/defaultTheme');
+const plugin = require('tailwindcss/plugin');
 const palettes = require('./src/themes/palettes.json');
 
 // Only type is sized in rem, so a browser's large text behaves like a phone's.
@@ -10,10 +12,22 @@ const spacingInPixels = Object.fromEntries(
   ]),
 );
 
+const isPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+
+// `basis-text-[8rem]` grows with the reader's text size, so a row wraps before its words break. A phone's rem is fixed.
+const textBasis = plugin(({matchUtilities}) =>
+  matchUtilities({
+    'basis-text': size => ({
+      flexBasis: isPhone ? fontScale(parseFloat(size) * 16) : size,
+    }),
+  }),
+);
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
+  plugins: [textBasis],
   theme: {
     // ThemeScope gives the variables their light or dark values.
     colors: {
@@ -39,6 +53,9 @@ module.exports = {
       'rubik-semibold': ['Rubik-SemiBold', 'sans-serif'],
       'rubik-bold': ['Rubik-Bold', 'sans-serif'],
     },
-    extend: {maxWidth: {form: '420px', dialog: '520px', page: '760px'}},
+    extend: {
+      maxWidth: {form: '420px', dialog: '520px', page: '760px'},
+      boxShadow: {lg: '0px 4px 14px rgba(0, 0, 0, 0.18)'},
+    },
   },
 };

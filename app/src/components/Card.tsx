@@ -6,17 +6,22 @@ interface CardProps extends ViewProps {
   title?: string;
   /** Sits across from the title. */
   aside?: ReactNode;
+  /** Labelled fields need more room between them than rows do. */
+  holdsFields?: boolean;
 }
 
 export function Card({
   title,
   aside,
+  holdsFields = false,
   className = '',
   children,
   ...rest
 }: CardProps): ReactNode {
   return (
-    <View className={`gap-2.5 rounded-2xl bg-card p-4 ${className}`} {...rest}>
+    <View
+      className={`rounded-2xl bg-card p-4 ${holdsFields ? 'gap-4' : 'gap-2.5'}  ${className}`}
+      {...rest}>
       {title !== undefined && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Heading className="shrink">{title}</Heading>

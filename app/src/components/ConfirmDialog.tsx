@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {FieldError} from './Labelled';
@@ -34,6 +35,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const {t} = useTranslation();
+  useAnnouncement(error);
   return (
     <Dialog
       title={title}

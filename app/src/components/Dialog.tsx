@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ThemeScope} from '../themes/ThemeProvider';
 import {useIsDesk} from '../themes/useIsDesk';
 import {IconButton} from './Button';
+import {Overlay} from './Overlay';
 import {Heading} from './Text';
 
 interface DialogProps {
@@ -32,47 +32,40 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <ThemeScope className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <View
-            className={`flex-1 items-center p-3 ${isDesk ? 'justify-center' : 'justify-end'}`}
-            style={{marginTop: insets.top, marginBottom: insets.bottom}}>
-            <View className="max-h-[760px] w-full max-w-dialog shrink gap-3 rounded-3xl bg-card p-4">
-              <View className="flex-row items-center gap-3">
-                <Heading className="flex-1" numberOfLines={3}>
-                  {title}
-                </Heading>
-                <IconButton
-                  icon={X}
-                  label={t('actions.dismiss')}
-                  onPress={onDismiss}
-                />
-              </View>
-              {scrolls ? (
-                <ScrollView
-                  ref={scrollRef}
-                  tabIndex={0}
-                  className="grow-0"
-                  contentContainerClassName="gap-4"
-                  keyboardShouldPersistTaps="handled">
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
-              {footer && (
-                <View className="flex-row flex-wrap gap-2">{footer}</View>
-              )}
+    <Overlay title={title} className="bg-scrim" onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View
+          className={`flex-1 items-center p-3 ${isDesk ? 'justify-center' : 'justify-end'}`}
+          style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+          <View className="max-h-[760px] w-full max-w-dialog shrink gap-3 rounded-3xl bg-card p-4">
+            <View className="flex-row items-center gap-3">
+              <Heading className="flex-1" numberOfLines={3}>
+                {title}
+              </Heading>
+              <IconButton
+                icon={X}
+                label={t('actions.dismiss')}
+                onPress={onDismiss}
+              />
             </View>
+            {scrolls ? (
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                className="grow-0"
+                contentContainerClassName="gap-4"
+                keyboardShouldPersistTaps="handled">
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && (
+              <View className="flex-row flex-wrap gap-2">{footer}</View>
+            )}
           </View>
-        </KeyboardAvoidingView>
-      </ThemeScope>
-    </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }

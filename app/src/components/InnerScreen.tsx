@@ -67,11 +67,21 @@ export function InnerScreen({
                 />
               )}
               <View className={`flex-1 ${asPane ? 'pl-1.5' : ''}`}>
-                <Heading level={1} numberOfLines={2}>
+                {/* The header never scrolls away, so it grows less than other text. */}
+                <Heading
+                  level={1}
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.5}
+                  className="web:!text-[length:min(1.125rem,27px)] web:!leading-[1.3333]">
                   {title}
                 </Heading>
                 {Boolean(subtitle) && (
-                  <Text variant="detail" tone="soft" numberOfLines={2}>
+                  <Text
+                    variant="detail"
+                    tone="soft"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.5}
+                    className="web:!text-[length:min(0.875rem,21px)] web:!leading-[1.4286]">
                     {subtitle}
                   </Text>
                 )}

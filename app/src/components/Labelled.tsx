@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -36,6 +37,7 @@ export function Labelled({
   className = '',
   children,
 }: LabelledProps & {children: ReactNode}): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="detailLabel">{label}</Text>

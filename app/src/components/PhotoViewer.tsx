@@ -7,13 +7,14 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, Modal, ScrollView, View} from 'react-native';
+import {Image, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {dotted} from '../lib/lists';
-import {ThemeProvider, ThemeScope} from '../themes/ThemeProvider';
+import {ThemeProvider} from '../themes/ThemeProvider';
 import {IconButton} from './Button';
 import {EmptyState} from './EmptyState';
 import {NotLoaded} from './NotLoaded';
+import {Overlay} from './Overlay';
 import {Heading, Text} from './Text';
 
 const ZOOM = 2.5;
@@ -111,63 +112,57 @@ export function PhotoViewer({
     show({index: (index + by + ids.length) % ids.length, zoomed: false});
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <ThemeProvider scheme="dark">
-        <ThemeScope className="flex-1 bg-black">
-          <View
-            className="flex-row items-center gap-2 p-3 pl-5"
-            style={{marginTop: insets.top}}>
-            <Heading className="flex-1" numberOfLines={2}>
-              {title}
-            </Heading>
-            <IconButton
-              icon={zoomed ? ZoomOut : ZoomIn}
-              fill="low"
-              label={t(zoomed ? 'viewer.zoomOut' : 'viewer.zoomIn')}
-              onPress={() => show({index, zoomed: !zoomed})}
-            />
-            <IconButton
-              icon={X}
-              fill="low"
-              label={t('common:actions.dismiss')}
-              onPress={onDismiss}
-            />
-          </View>
-          {id !== undefined && (
-            <Picture
-              id={id}
-              useImage={useImage}
-              label={dotted(title, position)}
-              scale={zoomed ? ZOOM : 1}
-            />
+    <ThemeProvider scheme="dark">
+      <Overlay title={title} className="bg-black" onDismiss={onDismiss}>
+        <View
+          className="flex-row items-center gap-2 p-3 pl-5"
+          style={{marginTop: insets.top}}>
+          <Heading className="flex-1" numberOfLines={2}>
+            {title}
+          </Heading>
+          <IconButton
+            icon={zoomed ? ZoomOut : ZoomIn}
+            fill="low"
+            label={t(zoomed ? 'viewer.zoomOut' : 'viewer.zoomIn')}
+            onPress={() => show({index, zoomed: !zoomed})}
+          />
+          <IconButton
+            icon={X}
+            fill="low"
+            label={t('common:actions.dismiss')}
+            onPress={onDismiss}
+          />
+        </View>
+        {id !== undefined && (
+          <Picture
+            id={id}
+            useImage={useImage}
+            label={dotted(title, position)}
+            scale={zoomed ? ZOOM : 1}
+          />
+        )}
+        <View
+          className="flex-row items-center justify-center gap-6 p-3"
+          style={{marginBottom: insets.bottom}}>
+          {position !== false && (
+            <>
+              <IconButton
+                icon={ChevronLeft}
+                fill="low"
+                label={t('viewer.previous')}
+                onPress={() => step(-1)}
+              />
+              <Text aria-live="polite">{position}</Text>
+              <IconButton
+                icon={ChevronRight}
+                fill="low"
+                label={t('viewer.next')}
+                onPress={() => step(1)}
+              />
+            </>
           )}
-          <View
-            className="flex-row items-center justify-center gap-6 p-3"
-            style={{marginBottom: insets.bottom}}>
-            {position !== false && (
-              <>
-                <IconButton
-                  icon={ChevronLeft}
-                  fill="low"
-                  label={t('viewer.previous')}
-                  onPress={() => step(-1)}
-                />
-                <Text aria-live="polite">{position}</Text>
-                <IconButton
-                  icon={ChevronRight}
-                  fill="low"
-                  label={t('viewer.next')}
-                  onPress={() => step(1)}
-                />
-              </>
-            )}
-          </View>
-        </ThemeScope>
-      </ThemeProvider>
-    </Modal>
+        </View>
+      </Overlay>
+    </ThemeProvider>
   );
 }

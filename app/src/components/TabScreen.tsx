@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWorkspace} from '../contexts/WorkspaceContext';
 import {useIsDesk} from '../themes/useIsDesk';
@@ -43,7 +43,7 @@ export function TabScreen({
   const column = wide ? WIDE_COLUMN : COLUMN;
 
   return (
-    <View className="flex-1">
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
       {!isDesk && <Gradient />}
       <View
         className={`${column} gap-2.5 pb-2.5 pt-4`}
@@ -77,6 +77,6 @@ export function TabScreen({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }

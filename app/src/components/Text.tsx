@@ -29,6 +29,9 @@ const TONES = {
   'on-done': 'text-on-done',
 };
 
+/** As on a phone, a word that is wider than its room breaks. */
+const MAY_BREAK = 'web:![overflow-wrap:anywhere]';
+
 /** A colour for text and icons. */
 export type Tone = keyof typeof TONES;
 
@@ -45,7 +48,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${MAY_BREAK} ${className}`}
       {...rest}
     />
   );

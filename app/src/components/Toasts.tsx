@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,25 +9,31 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import {FILLS} from './fills';
 import {Notice} from './Notice';
 
 function toastOf(icon: LucideIcon, fill: 'done' | 'high') {
   return ({text1, isVisible}: ToastConfigParams<unknown>): ReactNode =>
     isVisible && (
-      <View className="w-[92%] max-w-form rounded-2xl shadow-lg">
-        <Notice icon={icon} fill={fill} message={text1 ?? ''} />
+      <View className="w-full max-w-dialog px-3">
+        {/* As tall as a screen's header, so that no half line shows from under it. */}
+        <View
+          className={`min-h-[68px] justify-center rounded-2xl shadow-lg ${FILLS[fill].background}`}>
+          <Notice icon={icon} fill={fill} message={text1 ?? ''} />
+        </View>
       </View>
     );
 }
 
 const CONFIG: ToastConfig = {
   success: toastOf(CircleCheck, 'done'),
+  unsent: toastOf(CloudOff, 'high'),
   error: toastOf(CircleAlert, 'high'),
 };
 
 export function showToast(
   message: string,
-  type: 'success' | 'error' = 'success',
+  type: 'success' | 'unsent' | 'error' = 'success',
 ): void {
   Toast.show({
     type,

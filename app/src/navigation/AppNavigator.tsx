@@ -2,13 +2,16 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
   type InitialState,
+  type Route,
 } from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHeldLink} from '../contexts/HeldLinkContext';
+import {dotted} from '../lib/lists';
 import {createLinking} from './linking';
 import {RootStack, type FirstScreen} from './RootStack';
 import type {Destination, RouteParams} from './routes';
+import {sectionOf} from './sections';
 import {useHoldOnExpiry} from './useHoldOnExpiry';
 import {useNavigationTheme} from './useNavigationTheme';
 
@@ -54,13 +57,19 @@ export function AppNavigator({
     held.launched ? stackOf(firstScreen, destination) : undefined,
   );
 
+  // Only the section: a shared browser's history must not name anyone's reports.
+  function titleOf(route: Route<string> | undefined): string {
+    const section = route && sectionOf(route);
+    return dotted(section && t(`tabs.${section}`), t('appName'));
+  }
+
   return (
     <NavigationContainer
       ref={navigator}
       theme={theme}
       linking={linking}
       initialState={initialState}
-      documentTitle={{formatter: () => t('appName')}}
+      documentTitle={{formatter: (_options, route) => titleOf(route)}}
       onReady={() => {
         held.launched = true;
         holdsLinks.current = true;

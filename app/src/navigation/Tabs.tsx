@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
+import {Platform} from 'react-native';
 import {Alerts} from '../screens/alerts/Alerts';
 import {NewForm} from '../screens/forms/NewForm';
 import {Home} from '../screens/home/Home';
@@ -15,7 +16,8 @@ export function Tabs(): ReactNode {
   const isDesk = useIsDesk();
   return (
     <Tab.Navigator
-      backBehavior="fullHistory"
+      // A browser's Back retraces every step. Android's leads to Home, and then out.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{headerShown: false}}
       screenLayout={({children}) => <WhileFocused>{children}</WhileFocused>}
       tabBar={({state}) =>

@@ -66,7 +66,7 @@ export const injury: Example = say => ({
     {
       key: 'signature',
       type: 'signature',
-      label: say('Your signature', 'Tu firma'),
+      label: say('Signature', 'Firma'),
     },
   ],
 });

@@ -1,34 +1,17 @@
-import {
-  getFocusedRouteNameFromRoute,
-  type StackNavigationState,
-} from '@react-navigation/native';
+import type {StackNavigationState} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Gradient} from '../../components/Gradient';
 import {PushNotifier} from '../../screens/alerts/PushNotifier';
 import {OutcomeToasts} from '../../screens/submissions/actions/OutcomeToasts';
 import {SubmissionList} from '../../screens/submissions/SubmissionList';
 import {useIsDesk} from '../../themes/useIsDesk';
-import type {RouteName, RouteParams} from '../routes';
+import type {RouteParams} from '../routes';
+import {sectionOf} from '../sections';
 import {SideRail} from './SideRail';
 
-/** The rail's item for each screen that is not a tab. */
-const SECTIONS: Partial<Record<RouteName, string>> = {
-  Outbox: 'Home',
-  FillForm: 'NewForm',
-  Submission: 'Submissions',
-  Trends: 'Trends',
-  Admin: 'Admin',
-  Units: 'Admin',
-  Unit: 'Admin',
-  Members: 'Admin',
-  Member: 'Admin',
-  Forms: 'Admin',
-  FormBuilder: 'Admin',
-  AlertRules: 'Admin',
-  AlertRule: 'Admin',
-  Deliveries: 'Admin',
-};
+const DESK_GUTTER_PX = 16;
 
 interface MemberFrameProps {
   state: StackNavigationState<RouteParams>;
@@ -38,19 +21,23 @@ interface MemberFrameProps {
 /** What surrounds a member's screens. On a desk the list lives here, so it keeps its place while records open beside it. */
 export function MemberFrame({state, children}: MemberFrameProps): ReactNode {
   const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
+  const gutter = isDesk ? DESK_GUTTER_PX : 0;
   const route = state.routes[state.index];
   if (!route) return children;
-  const section =
-    route.name === 'Tabs'
-      ? (getFocusedRouteNameFromRoute(route) ?? 'Home')
-      : SECTIONS[route.name];
+  const section = sectionOf(route);
   const openId =
     route.name === 'Submission'
       ? (route.params as RouteParams['Submission']).id
       : undefined;
 
   return (
-    <View className={`flex-1 flex-row bg-page ${isDesk ? 'gap-0.5 px-4' : ''}`}>
+    <View
+      className={`flex-1 flex-row bg-page ${isDesk ? 'gap-0.5' : ''}`}
+      style={{
+        paddingLeft: insets.left + gutter,
+        paddingRight: insets.right + gutter,
+      }}>
       <PushNotifier />
       <OutcomeToasts />
       {isDesk && <Gradient />}

@@ -4,13 +4,13 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar, initialsOf} from '../../components/Avatar';
 import {CountBadge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {dotted} from '../../lib/lists';
 import {useMenu, type MenuItem} from '../useMenu';
 
 function RailItem({
@@ -44,21 +44,24 @@ function RailItem({
 export function SideRail({current}: {current: string | undefined}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const {membership} = useWorkspace();
   const {tabs, extras} = useMenu();
   const highestRole = ROLES.filter(role =>
     membership.roles.some(held => held.role === role),
   ).pop();
-  const standing = dotted(
-    highestRole && t(`role.${highestRole}`),
+  const details = [
+    ...(highestRole ? [t(`role.${highestRole}`)] : []),
     membership.orgName,
-  );
+  ];
 
   return (
     <View
       role="navigation"
       className="my-4 w-[14.5rem] max-w-[27%] rounded-2xl bg-card p-2.5">
-      <View className="flex-row items-center gap-2.5 p-2.5 pb-4">
+      <View
+        className="flex-row items-center gap-2.5 p-2.5 pb-4"
+        style={{marginTop: insets.top}}>
         <Icon as={HardHat} tone="action" size={28} />
         <Text variant="title" numberOfLines={1}>
           {t('appName')}
@@ -76,15 +79,18 @@ export function SideRail({current}: {current: string | undefined}): ReactNode {
         </View>
       </ScrollView>
       <Touchable
-        aria-label={`${t('profile')}, ${initialsOf(membership.name)}, ${membership.name}, ${standing}`}
+        aria-label={`${t('profile')}, ${initialsOf(membership.name)}, ${membership.name}, ${details.join(', ')}`}
         className="flex-row items-center gap-2.5 py-1.5"
+        style={{marginBottom: insets.bottom}}
         onPress={() => navigation.navigate('Profile', undefined, {pop: true})}>
         <Avatar name={membership.name} />
         <View className="flex-1">
           <Text numberOfLines={1}>{membership.name}</Text>
-          <Text variant="detail" tone="soft" numberOfLines={2}>
-            {standing}
-          </Text>
+          {details.map((detail, line) => (
+            <Text key={line} variant="detail" tone="soft" numberOfLines={1}>
+              {detail}
+            </Text>
+          ))}
         </View>
       </Touchable>
     </View>

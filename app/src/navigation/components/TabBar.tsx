@@ -16,7 +16,7 @@ export function TabBar({current}: {current: string | undefined}): ReactNode {
     <View
       role="tablist"
       aria-label={t('tabs.menu')}
-      className="absolute w-[92%] max-w-dialog flex-row self-center rounded-full border border-line bg-card px-2"
+      className="absolute w-[92%] max-w-dialog flex-row self-center rounded-full border border-line bg-card px-2 shadow-lg"
       style={{bottom: Math.max(insets.bottom, 14)}}>
       {tabs.map(({name, icon, label, spokenLabel, count, open}) => {
         const selected = name === current;

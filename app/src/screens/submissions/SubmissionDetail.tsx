@@ -66,8 +66,8 @@ function OpenRecord({id}: {id: string}): ReactNode {
       {responses.map(item => (
         <RefusedResponse key={item.id} record={record} item={item} />
       ))}
-      <AnswersCard record={record} />
       {record.authorId !== self.id && <AuthorCard record={record} />}
+      <AnswersCard record={record} />
       <HistoryCard
         record={record}
         responses={responses}

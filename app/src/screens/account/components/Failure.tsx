@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isUnreachable} from '../../../api/http/apiError';
 import {Notice} from '../../../components/Notice';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 
 interface FailureProps {
   failure: unknown;
@@ -15,6 +16,7 @@ interface FailureProps {
 /** Why a step failed, with a retry when the server was not reached. */
 export function Failure({failure, message, onRetry}: FailureProps): ReactNode {
   const {t} = useTranslation();
+  useAnnouncement(message);
   if (!message) return null;
   const unreachable = isUnreachable(failure);
   return (

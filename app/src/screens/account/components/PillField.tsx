@@ -2,12 +2,14 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {FieldError} from '../../../components/Labelled';
 import {TextBox, type TextBoxProps} from '../../../components/TextField';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 
 /** A text box on the gradient. Its error gets a ground of its own, to keep its contrast. */
 export function PillField({
   error,
   ...box
 }: TextBoxProps & {error: string | undefined}): ReactNode {
+  useAnnouncement(error && `${box.label}: ${error}`);
   return (
     <View className="gap-1.5">
       <TextBox

@@ -53,7 +53,7 @@ export function JoinForm({
 
   return (
     <>
-      <Card role="form">
+      <Card holdsFields role="form">
         {/* A text box, so that a password manager saves the address too. */}
         <TextField
           readOnly

@@ -6,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {showToast} from '../../../components/Toasts';
 import {ONE_TIME_CODE} from '../../../components/typing';
 import {useCodeRequest, useCodeSignIn} from '../../../hooks/account';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {Failure} from '../components/Failure';
 import {Masthead} from '../components/Masthead';
 import {PillField} from '../components/PillField';
@@ -26,6 +27,7 @@ export function CodeStep({
     signIn.reset();
     showToast(t('code.resent'));
   });
+  useBackButton(true, onBack);
   const submit = (): void => signIn.submit({email, code});
   const askAgain = (): void => request.submit({email});
   const isWrong = isRefusal(signIn.failure, 'bad_code');

@@ -1,9 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Fact} from '../../../components/Fact';
 import {NotLoaded} from '../../../components/NotLoaded';
 import {Text} from '../../../components/Text';
 import {useOrganisation} from '../../../hooks/organisation';
@@ -27,12 +27,9 @@ export function SettingsCard(): ReactNode {
         />
       }>
       {SETTINGS.map(setting => (
-        <View key={setting}>
-          <Text variant="detail" tone="soft">
-            {t(`settings.${setting}.label`)}
-          </Text>
+        <Fact key={setting} label={t(`settings.${setting}.label`)}>
           <Text>{organisation[setting]}</Text>
-        </View>
+        </Fact>
       ))}
       {editing && (
         <SettingsDialog

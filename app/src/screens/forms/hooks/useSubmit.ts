@@ -51,7 +51,8 @@ export function useSubmit(editor: DraftEditor): Submitting {
         t('submit.problems', {count: Object.keys(result.problems).length}),
       );
     } else {
-      showToast(t(live.get() === 'live' ? 'submit.sending' : 'submit.queued'));
+      if (live.get() === 'live') showToast(t('submit.sending'));
+      else showToast(t('submit.queued'), 'unsent');
       setState('saved');
     }
   }

@@ -60,7 +60,7 @@ export function NumberInput({
         placeholder={wanted}
         inputMode="decimal"
         autoComplete="off"
-        invalid={problem !== undefined}
+        aria-invalid={problem !== undefined}
         value={text}
         onChangeText={onChange}
         trailing={

@@ -2,15 +2,15 @@ import {useMutation} from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../../components/Button';
 import {COLUMN} from '../../../components/column';
 import {FieldError} from '../../../components/Labelled';
+import {Overlay} from '../../../components/Overlay';
 import {Heading, Text} from '../../../components/Text';
 import {useDevice} from '../../../contexts/DeviceContext';
 import type {LooseImage, SignaturePadHandle} from '../../../device/ports';
-import {ThemeScope} from '../../../themes/ThemeProvider';
 
 interface SigningScreenProps {
   title: string;
@@ -39,61 +39,54 @@ export function SigningScreen({
   });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <ThemeScope className="flex-1 bg-page">
-        <View
-          className={`${COLUMN} flex-1 gap-2.5 py-3`}
-          style={{marginTop: insets.top, marginBottom: insets.bottom}}>
-          <View className="flex-row items-center gap-2.5 rounded-2xl bg-card p-2.5">
-            <IconButton
-              icon={X}
-              label={t('common:actions.cancel')}
-              onPress={onDismiss}
-            />
-            <Heading className="flex-1" numberOfLines={3}>
-              {title}
-            </Heading>
-          </View>
-          <View className="flex-1 justify-center gap-2.5">
-            <View className="max-h-[360px] flex-1 overflow-hidden rounded-2xl border-2 border-action bg-white">
-              <SignaturePad
-                ref={pad}
-                label={t('signature.pad')}
-                onStroke={finish.reset}
-              />
-            </View>
-            <Text tone="soft" className="text-center">
-              {t('signature.hint')}
-            </Text>
-          </View>
-          {/* Keeps its room, so the pad does not move between two strokes. */}
-          <View className="min-h-10 justify-end">
-            {finish.data === 'empty' && (
-              <FieldError message={t('signature.empty')} />
-            )}
-            {finish.isError && <FieldError message={t('signature.failed')} />}
-          </View>
-          <View className="flex-row gap-2">
-            <Button
-              label={t('common:actions.clear')}
-              fill="card"
-              className="flex-1"
-              onPress={() => pad.current?.clear()}
-            />
-            <Button
-              label={t('common:actions.done')}
-              className="flex-1"
-              busy={finish.isPending}
-              onPress={() => finish.mutate()}
-            />
-          </View>
+    <Overlay title={title} className="bg-page" onDismiss={onDismiss}>
+      <View
+        className={`${COLUMN} flex-1 gap-2.5 py-3`}
+        style={{marginTop: insets.top, marginBottom: insets.bottom}}>
+        <View className="flex-row items-center gap-2.5 rounded-2xl bg-card p-2.5">
+          <IconButton
+            icon={X}
+            label={t('common:actions.cancel')}
+            onPress={onDismiss}
+          />
+          <Heading className="flex-1" numberOfLines={3}>
+            {title}
+          </Heading>
         </View>
-      </ThemeScope>
-    </Modal>
+        <View className="flex-1 justify-center gap-2.5">
+          <View className="max-h-[360px] flex-1 overflow-hidden rounded-2xl border-2 border-action bg-white">
+            <SignaturePad
+              ref={pad}
+              label={t('signature.pad')}
+              onStroke={finish.reset}
+            />
+          </View>
+          <Text tone="soft" className="text-center">
+            {t('signature.hint')}
+          </Text>
+        </View>
+        {/* Keeps its room, so the pad does not move between two strokes. */}
+        <View className="min-h-10 justify-end">
+          {finish.data === 'empty' && (
+            <FieldError message={t('signature.empty')} />
+          )}
+          {finish.isError && <FieldError message={t('signature.failed')} />}
+        </View>
+        <View className="flex-row gap-2">
+          <Button
+            label={t('common:actions.clear')}
+            fill="card"
+            className="flex-1"
+            onPress={() => pad.current?.clear()}
+          />
+          <Button
+            label={t('common:actions.done')}
+            className="flex-1"
+            busy={finish.isPending}
+            onPress={() => finish.mutate()}
+          />
+        </View>
+      </View>
+    </Overlay>
   );
 }

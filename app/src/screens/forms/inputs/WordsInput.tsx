@@ -16,7 +16,7 @@ export function WordsInput({question, input, onChange}: InputProps): ReactNode {
         placeholder={t(isLong ? 'text.long' : 'text.short')}
         multiline={isLong}
         limit={limit}
-        invalid={question.problem !== undefined}
+        aria-invalid={question.problem !== undefined}
         value={typeof input === 'string' ? input : ''}
         onChangeText={onChange}
       />

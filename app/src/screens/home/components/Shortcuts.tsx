@@ -44,7 +44,7 @@ export function Shortcuts(): ReactNode {
         {shown.map(({id, name}) => (
           <Touchable
             key={id}
-            className="min-h-20 max-w-full grow basis-[5.75rem] items-center gap-1 rounded-xl bg-tint px-1.5 pb-3 pt-4"
+            className="min-h-20 max-w-full grow basis-text-[5.75rem] items-center gap-1 rounded-xl bg-tint px-1.5 pb-3 pt-4"
             onPress={() => navigation.navigate('FillForm', {templateId: id})}>
             <Icon as={FilePlus} tone="action" size={26} />
             <Text

@@ -38,7 +38,7 @@ function CountTile({
   const {background, tone} = FILLS[count ? 'high' : 'page'];
   return (
     <Touchable
-      className={`min-h-16 max-w-full grow basis-[8.5rem] rounded-xl px-3.5 py-2.5 ${background}`}
+      className={`min-h-16 max-w-full grow basis-text-[8.5rem] rounded-xl px-3.5 py-2.5 ${background}`}
       onPress={() => navigation.navigate('Tabs', {screen})}>
       <Text variant="title" tone={tone}>
         {count === undefined ? '–' : formatCount(count)}

@@ -47,7 +47,7 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
         }
       />
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="max-w-full grow basis-[20rem]">
+        <View className="max-w-full grow basis-text-[20rem]">
           <Text variant="detail">{t(`deliveries.remedy.${cause}`)}</Text>
           {SERVICE_FAULTS.includes(cause) && (
             <Text selectable variant="detail" tone="soft">

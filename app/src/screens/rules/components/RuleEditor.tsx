@@ -38,6 +38,7 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
 
   return (
     <InnerScreen
+      wide={isDesk}
       title={t(saved ? 'editor.title' : 'list.add')}
       footer={
         <View className="flex-1 gap-2">

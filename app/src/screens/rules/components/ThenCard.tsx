@@ -20,7 +20,7 @@ export function ThenCard({scene, rule, change, save}: RuleDraft): ReactNode {
     }));
 
   return (
-    <Card title={t('then.title')}>
+    <Card holdsFields title={t('then.title')}>
       <ChipGroup
         label={t('then.roles')}
         hint={t('then.rolesHint')}

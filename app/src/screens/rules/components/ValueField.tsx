@@ -10,12 +10,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../../components/Chip';
 import {Labelled} from '../../../components/Labelled';
+import {SCORES, type Score} from '../../../components/ScaleFace';
 import {SelectField} from '../../../components/SelectField';
 import {TextField} from '../../../components/TextField';
 import {PopupWheel} from '../../../components/wheel/PopupWheel';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 
-const SCORES = [1, 2, 3, 4, 5] as const;
 const YES_NO = ['yes', 'no'] as const;
 
 interface ValueFieldProps {
@@ -57,7 +57,7 @@ export function ValueField({
       return null;
     case 'scale':
       return (
-        <ChipGroup<(typeof SCORES)[number]>
+        <ChipGroup<Score>
           {...labelled}
           values={SCORES}
           labelOf={score => `${score} ${t(`common:scale.${score}`)}`}

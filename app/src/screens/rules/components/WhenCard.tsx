@@ -83,7 +83,7 @@ export function WhenCard(draft: RuleDraft): ReactNode {
   const {scene, rule, change, save} = draft;
   const {condition} = rule;
   return (
-    <Card title={t('when.title')}>
+    <Card holdsFields title={t('when.title')}>
       <FormField {...draft} />
       <ChipGroup
         label={t('when.condition')}

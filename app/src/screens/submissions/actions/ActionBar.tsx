@@ -7,6 +7,7 @@ import {Button} from '../../../components/Button';
 import {FILLS} from '../../../components/fills';
 import {useStanding} from '../../../components/Standing';
 import {Text} from '../../../components/Text';
+import {useSelf} from '../../../hooks/organisation';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
@@ -15,8 +16,6 @@ import {NoteDialog, type AskedAction} from './NoteDialog';
 import {useAction} from './useAction';
 import {useRights} from './useRights';
 
-/** Room for "Acknowledge" at the usual text size. */
-const MAIN_PLACE_PX = 156;
 const ROOM_FOR_ICONS_PX = 360;
 const GUTTERS_PX = 24;
 
@@ -29,6 +28,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   const {label, waited, fill} = useStanding({...record, needsAttention});
   const action = record.status === 'escalated' ? 'take' : 'acknowledge';
   const save = useAction([record], action);
+  const isMine = useSelf().id === record.handlerId && fill === 'tint';
 
   if (may(record, action)) {
     return (
@@ -52,7 +52,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
         tone={tone}
         numberOfLines={2}
         className="text-center">
-        {dotted(label, waited)}
+        {isMine ? t('standing.mine') : dotted(label, waited)}
       </Text>
     </View>
   );
@@ -63,7 +63,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
   const {verdict, may} = useRights();
   const isDesk = useIsDesk();
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const [roomy, setRoomy] = useState(width > ROOM_FOR_ICONS_PX + GUTTERS_PX);
   // The record as it was when the dialog opened: if someone else moves it meanwhile, mine must not move it again.
   const [asking, setAsking] = useState<{
@@ -89,9 +89,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
         setRoomy(nativeEvent.layout.width >= ROOM_FOR_ICONS_PX)
       }>
       <View className="flex-row flex-wrap gap-2">
-        <View
-          className="max-w-full grow-[20] web:min-w-[min(9.75rem,100%)]"
-          style={{flexBasis: MAIN_PLACE_PX * fontScale}}>
+        <View className="max-w-full grow-[20] basis-text-[9.75rem]">
           <MainPlace record={record} />
         </View>
         {(atTop || may(record, 'escalate')) && (

@@ -4,11 +4,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PriorityBadge} from '../../../components/Badge';
+import {Fact} from '../../../components/Fact';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useOrgChart, useSelf} from '../../../hooks/organisation';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
-import {Fact} from '../answers/Fact';
 
 /** Where Escalate sends a record, who is told, and at what priority. */
 export function HopPreview({record}: {record: ShownRecord}): ReactNode {

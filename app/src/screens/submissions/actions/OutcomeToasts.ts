@@ -4,6 +4,7 @@ import {showToast} from '../../../components/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useRefusalWords} from '../../../hooks/useRefusalWords';
 import type {Outbox} from '../../../outbox/createOutbox';
+import type {Receipt} from '../../../outbox/sending/receipt';
 import type {Attention} from '../../../outbox/storage/format';
 
 function idsUnderWay(outbox: Outbox): Set<string> {
@@ -18,9 +19,16 @@ export function OutcomeToasts(): null {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
   const refusalWords = useRefusalWords();
-  const tellAccepted = useEffectEvent((count: number) =>
-    showToast(t('toast.updated', {count})),
-  );
+  const tellAccepted = useEffectEvent((count: number, last: Receipt) => {
+    const record =
+      count === 1 && last.kind === 'action' ? last.record : undefined;
+    const action = record?.events.find(({id}) => id === last.itemId)?.action;
+    showToast(
+      record && action && action !== 'submit'
+        ? t(`toast.${action}`, {form: record.templateName})
+        : t('toast.updated', {count}),
+    );
+  });
   const tellRefused = useEffectEvent((form: string, attention: Attention) =>
     showToast(`${form}: ${refusalWords(attention)}`, 'error'),
   );
@@ -50,7 +58,7 @@ export function OutcomeToasts(): null {
         if (receipt.kind === 'action') run.updated.add(receipt.record.id);
         review();
         if (underWay.size > 0 || run.refused || run.updated.size === 0) return;
-        tellAccepted(run.updated.size);
+        tellAccepted(run.updated.size, receipt);
         run.updated.clear();
       }),
     ];

@@ -46,7 +46,7 @@ export function useAction(
         showToast(words.error(error), 'error');
         throw error;
       }
-      if (live.get() === 'offline') showToast(t('toast.saved'));
+      if (live.get() === 'offline') showToast(t('toast.saved'), 'unsent');
     },
   });
 }

@@ -2,11 +2,11 @@ import type {Answer, SubmissionDetail} from '@crewline/domain';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Fact} from '../../../components/Fact';
 import {Text} from '../../../components/Text';
 import {ANSWER_VIEWS, type AnswerProps, type Medium} from './answerViews';
-import {Fact} from './Fact';
 
-const HALF_LINE = 'min-w-[45%] max-w-full grow basis-[8rem]';
+const HALF_LINE = 'min-w-[45%] max-w-full grow basis-text-[8rem]';
 
 type AnswersProps = Pick<SubmissionDetail, 'fields' | 'answers'> & {
   medium: Medium;

@@ -16,7 +16,7 @@ export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const {phone, email} = record.authorContact;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-2xl bg-card px-4 py-2.5">
-      <View className="shrink grow basis-[11rem] flex-row items-center gap-3">
+      <View className="shrink grow basis-text-[11rem] flex-row items-center gap-3">
         <Avatar name={name} />
         <View className="flex-1">
           <Text>{name}</Text>

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {Fact} from '../../../components/Fact';
 import {Icon} from '../../../components/Icon';
 import {FieldError} from '../../../components/Labelled';
 import {Text} from '../../../components/Text';
@@ -13,7 +14,6 @@ import {useRefusalWords} from '../../../hooks/useRefusalWords';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import type {QueuedResponse} from '../../../outbox/storage/format';
 import {useRights} from '../actions/useRights';
-import {Fact} from '../answers/Fact';
 
 /** An action or comment of mine that came too late: who got there first, and what I had written. */
 export function RefusedResponse({

@@ -2,6 +2,7 @@ import type {Organisation, SubmissionDetail} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Fact} from '../../../components/Fact';
 import {Heading, Text} from '../../../components/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useOrgChart} from '../../../hooks/organisation';
@@ -10,7 +11,6 @@ import {unitTrail} from '../../../lib/units';
 import {zonedTime} from '../../../lib/zonedTime';
 import {Answers} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
-import {Fact} from '../answers/Fact';
 import {History} from '../history/History';
 import {PrintedDeliveries} from './PrintedDeliveries';
 

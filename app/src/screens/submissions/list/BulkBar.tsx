@@ -7,6 +7,7 @@ import {ScrollView, View} from 'react-native';
 import {Button, IconButton} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Text} from '../../../components/Text';
+import {useBackButton} from '../../../hooks/useBackButton';
 import {NoteDialog} from '../actions/NoteDialog';
 import {useAction} from '../actions/useAction';
 import type {Selection} from './useSelection';
@@ -22,6 +23,7 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
     selection.choose(null);
   }
   const acknowledge = useAction(toAcknowledge, 'acknowledge', finish);
+  useBackButton(selection.active, finish);
 
   if (!selection.active) {
     return (

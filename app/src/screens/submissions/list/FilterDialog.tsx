@@ -14,7 +14,7 @@ import {ExportButton} from '../filing/ExportButton';
 import {useIsWideDesk} from '../useIsWideDesk';
 import type {Filters, ListChoices} from './useListChoices';
 
-const HALF = 'min-w-[45%] grow basis-[9rem]';
+const HALF = 'min-w-[45%] max-w-full grow basis-text-[9rem]';
 
 export function FilterDialog({
   choices,

@@ -6,6 +6,7 @@ import {formatCount} from '../../../components/Badge';
 import {IconButton} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
 import {useOrgChart} from '../../../hooks/organisation';
 import {useFormNames} from '../../../hooks/shownRecords';
 import {useNeedsActionCount} from '../../../hooks/submissions';
@@ -93,7 +94,11 @@ export function ListToolbar({choices}: {choices: ListChoices}): ReactNode {
           horizontal
           showsHorizontalScrollIndicator={false}
           className="flex-1 rounded-3xl">
-          {choices.view !== undefined && <ViewChips {...choices} />}
+          {choices.view ? (
+            <ViewChips {...choices} />
+          ) : (
+            <Text className="px-3">{t('list.own')}</Text>
+          )}
         </ScrollView>
         {isWideDesk && (
           <ExportButton

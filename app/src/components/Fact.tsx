@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../../components/Text';
+import {Text} from './Text';
 
 /** A value under its label. */
 export function Fact({

@@ -9,8 +9,8 @@ import {Dialog} from '../../../components/Dialog';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useInvites, useResendInvite} from '../../../hooks/invites';
+import {useReason} from '../../../hooks/useReason';
 import type {InviteOutcome} from '../../../lib/inviteEach';
-import {useReason} from '../components/useReason';
 
 export interface Results {
   outcomes: InviteOutcome[];

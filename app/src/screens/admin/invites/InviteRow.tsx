@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
+import {ChangeDialog} from '../../../components/ChangeDialog';
 import {FieldError} from '../../../components/Labelled';
 import {ListRow} from '../../../components/ListRow';
 import {showToast} from '../../../components/Toasts';
 import {useResendInvite, useRevokeInvite} from '../../../hooks/invites';
+import {useReason} from '../../../hooks/useReason';
 import {useTimeWords} from '../../../hooks/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import {ChangeDialog} from '../components/ChangeDialog';
-import {useReason} from '../components/useReason';
 import {useRoleWords} from '../members/useRoleWords';
 
 export function InviteRow({

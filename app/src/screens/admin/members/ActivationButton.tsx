@@ -4,8 +4,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {ChangeDialog} from '../../../components/ChangeDialog';
 import {useMemberChanges} from '../../../hooks/members';
-import {ChangeDialog} from '../components/ChangeDialog';
 
 export function ActivationButton({
   member: {id, name, active},

@@ -9,11 +9,11 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {ChangeDialog} from '../../../components/ChangeDialog';
 import {RoleRow} from '../../../components/RoleRow';
 import {Text} from '../../../components/Text';
 import {useMemberChanges} from '../../../hooks/members';
 import {useSelf} from '../../../hooks/organisation';
-import {ChangeDialog} from '../components/ChangeDialog';
 import {RoleDialog} from './RoleDialog';
 import {useRoleWords} from './useRoleWords';
 

@@ -9,8 +9,8 @@ import {Notice} from '../../../components/Notice';
 import {showToast} from '../../../components/Toasts';
 import {useMemberChanges} from '../../../hooks/members';
 import {useSelf} from '../../../hooks/organisation';
+import {useReason} from '../../../hooks/useReason';
 import {useSave} from '../../../hooks/useSave';
-import {useReason} from '../components/useReason';
 import {
   chosenRoleSchema,
   RoleChips,

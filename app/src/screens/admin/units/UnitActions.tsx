@@ -6,11 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
+import {ChangeDialog} from '../../../components/ChangeDialog';
 import {IconDisc} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useSelf} from '../../../hooks/organisation';
 import {useUnitChanges} from '../../../hooks/organisationChanges';
-import {ChangeDialog} from '../components/ChangeDialog';
 import {UnitDialog} from './UnitDialog';
 
 export function UnitActions({

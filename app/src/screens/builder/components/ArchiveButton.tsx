@@ -3,8 +3,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/Button';
+import {ChangeDialog} from '../../../components/ChangeDialog';
 import {useTemplateChanges} from '../../../hooks/templateChanges';
-import {ChangeDialog} from '../../admin/components/ChangeDialog';
 
 export function ArchiveButton({form}: {form: Template}): ReactNode {
   const {t} = useTranslation('builder');

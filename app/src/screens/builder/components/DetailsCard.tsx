@@ -54,46 +54,44 @@ export function DetailsCard({
       : t('tooLong', {limit});
 
   return (
-    <Card>
-      <View className="gap-4">
-        <View ref={anchor('name')}>
-          <TextField
-            label={t('form.name')}
-            value={content.name}
-            error={textProblem('name', LIMITS.name)}
-            onChangeText={name => change({name})}
-          />
-        </View>
-        <View ref={anchor('description')}>
-          <TextField
-            multiline
-            label={t('form.description')}
-            placeholder={t('form.descriptionPlaceholder')}
-            value={content.description}
-            error={textProblem('description', LIMITS.comment)}
-            onChangeText={description => change({description})}
-          />
-        </View>
-        <View ref={anchor('unitIds')}>
-          <SelectField
-            label={t('form.units')}
-            placeholder={t('form.unitsPlaceholder')}
-            hint={t(units.length > 0 ? 'form.unitsHint' : 'form.noUnitsYet')}
-            error={problemAt('unitIds') && t('form.needsUnit')}
-            choices={units}
-            chosen={unitIds}
-            onPress={id => change({unitIds: toggled(unitIds, id)})}
-          />
-        </View>
-        <ChipGroup
-          label={t('form.priority')}
-          hint={t('form.priorityHint')}
-          values={PRIORITIES}
-          labelOf={priority => t(`common:priority.${priority}`)}
-          chosen={content.defaultPriority}
-          onPress={defaultPriority => change({defaultPriority})}
+    <Card holdsFields>
+      <View ref={anchor('name')}>
+        <TextField
+          label={t('form.name')}
+          value={content.name}
+          error={textProblem('name', LIMITS.name)}
+          onChangeText={name => change({name})}
         />
       </View>
+      <View ref={anchor('description')}>
+        <TextField
+          multiline
+          label={t('form.description')}
+          placeholder={t('form.descriptionPlaceholder')}
+          value={content.description}
+          error={textProblem('description', LIMITS.comment)}
+          onChangeText={description => change({description})}
+        />
+      </View>
+      <View ref={anchor('unitIds')}>
+        <SelectField
+          label={t('form.units')}
+          placeholder={t('form.unitsPlaceholder')}
+          hint={t(units.length > 0 ? 'form.unitsHint' : 'form.noUnitsYet')}
+          error={problemAt('unitIds') && t('form.needsUnit')}
+          choices={units}
+          chosen={unitIds}
+          onPress={id => change({unitIds: toggled(unitIds, id)})}
+        />
+      </View>
+      <ChipGroup
+        label={t('form.priority')}
+        hint={t('form.priorityHint')}
+        values={PRIORITIES}
+        labelOf={priority => t(`common:priority.${priority}`)}
+        chosen={content.defaultPriority}
+        onPress={defaultPriority => change({defaultPriority})}
+      />
     </Card>
   );
 }

@@ -36,7 +36,7 @@ export function TypeSettings({typed, change, box}: FieldTyping): ReactNode {
         {(['min', 'max'] as const).map(limit => (
           <TextField
             key={limit}
-            className="min-w-[45%] grow basis-[8rem]"
+            className="min-w-[45%] max-w-full grow basis-text-[8rem]"
             placeholder={t('question.noLimit')}
             keyboardType={SIGNED_KEYPAD}
             {...VERBATIM}

@@ -21,7 +21,7 @@ export function Breakdown({title, rows}: BreakdownProps): ReactNode {
   const [shown, setShown] = useState(FIRST_ROWS);
   const most = Math.max(1, ...rows.map(({count}) => count));
   return (
-    <Card title={title} className="shrink grow basis-[17rem]">
+    <Card title={title} className="shrink grow basis-text-[17rem]">
       <View role="list" aria-label={title} className="gap-3">
         {rows.slice(0, shown).map(({id, name, count}) => (
           <View key={id} role="listitem" accessible className="gap-1">

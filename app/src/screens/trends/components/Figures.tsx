@@ -1,24 +1,21 @@
 import type {Trends} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {useFigureWords} from '../useFigureWords';
 
 /** Pairs wrap together, so the four never split three and one. */
-const PAIR = 'shrink grow basis-[22rem] flex-row flex-wrap gap-2.5';
-
-const LARGE_TEXT_FROM = 1.3;
+const PAIR = 'shrink grow basis-text-[22rem] flex-row flex-wrap gap-2.5';
 
 type FigureProps = Record<'label' | 'value' | 'detail', string>;
 
 function Figure({label, value, detail}: FigureProps): ReactNode {
-  const {fontScale} = useWindowDimensions();
   return (
     <View
       role="group"
       aria-label={label}
-      className={`shrink grow gap-0.5 rounded-2xl bg-card p-4 ${fontScale < LARGE_TEXT_FROM ? 'basis-[9rem]' : 'basis-full'}`}>
+      className="shrink grow basis-text-[9rem] gap-0.5 rounded-2xl bg-card p-4">
       <Text variant="detailLabel" className="grow">
         {label}
       </Text>

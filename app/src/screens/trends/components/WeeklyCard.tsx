@@ -76,7 +76,7 @@ export function WeeklyCard({
       role="group"
       aria-label={title}
       title={title}
-      className="shrink grow basis-[22rem]"
+      className="shrink grow basis-text-[22rem]"
       aside={
         renderChart && (
           <Chip

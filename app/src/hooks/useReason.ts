@@ -1,5 +1,5 @@
-import {isRefusal} from '../../../api/http/apiError';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {isRefusal} from '../api/http/apiError';
+import {useErrorWords} from './useErrorWords';
 
 /** The most exact words for a failure, where there is no field to show them beside. */
 export function useReason(): (error: unknown) => string | undefined {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Card} from './Card';
+import {Text} from './Text';
 
 export function NoMatches({query}: {query: string}): ReactNode {
   const {t} = useTranslation();

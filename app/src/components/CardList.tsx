@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
-import {COLUMN} from '../../../components/column';
+import {COLUMN} from './column';
 
 interface CardListProps<Item> {
   items: readonly Item[];

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {showToast} from '../../../components/Toasts';
-import {useReason} from './useReason';
+import {useReason} from '../hooks/useReason';
+import {ConfirmDialog} from './ConfirmDialog';
+import {showToast} from './Toasts';
 
 interface ChangeDialogProps {
   words: Record<'title' | 'message' | 'confirm' | 'done', string>;

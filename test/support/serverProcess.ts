@@ -1,6 +1,7 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
+import manifest from '../../package.json' with {type: 'json'};
 import {systemClock} from '../../server/src/clock';
 import {openDatabase, type Database} from '../../server/src/db/database';
 import {buildServer, ROOT} from './builds';
@@ -9,6 +10,9 @@ import {freePort} from './freePort';
 import {createHttpClient, type HttpClient} from './http';
 import type {ServerAccess} from './organisation';
 import {startSmtpServer, type TestSmtpServer} from './smtp';
+
+/** What follows `exec node` in `npm start`. */
+const START_ARGUMENTS = manifest.scripts.start.split(' ').slice(2);
 
 type Settings = Record<string, string | undefined>;
 
@@ -98,7 +102,7 @@ export async function createDeployment(purpose = 'test'): Promise<Deployment> {
       const port = await freePort();
       const url = `http://127.0.0.1:${port}`;
       const run = (): NodeProcess =>
-        runNode(['server/dist/main.js'], {
+        runNode(START_ARGUMENTS, {
           ...shared,
           PORT: String(port),
           ...settings,

@@ -1,9 +1,6 @@
 import {LIMITS} from '@crewline/domain';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {registerAccounts} from './accounts';
 import {createAccessTokens} from './accounts/accessTokens';
 import {registerAlerts} from './alerts';
@@ -15,7 +12,9 @@ import {handleError} from './http/errorHandler';
 import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
 import {parseJsonBodies} from './http/jsonBodies';
+import {makeReadsTakeTurns} from './http/readTurns';
 import {RequestLog} from './http/requestLog';
+import {compileSerializer} from './http/serialization';
 import {compileValidator} from './http/validation';
 import {registerLive} from './live';
 import {registerMedia} from './media';
@@ -75,7 +74,7 @@ export async function createServer(
   });
   parseJsonBodies(app);
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw notFound('address');
@@ -89,6 +88,7 @@ export async function createServer(
       void reply.headers(API_HEADERS);
       done();
     });
+    makeReadsTakeTurns(api);
     guardRoutes(api, services);
     for (const register of AREAS)
       await register(api.withTypeProvider<ZodTypeProvider>(), services);

@@ -19,11 +19,11 @@ export function bearerToken(request: FastifyRequest): string {
 
 /** Checks that the sign-in has not been ended, and reads the organisation's revision in the same trip. */
 export async function confirmSignIn(
-  {db}: Services,
+  {database}: Services,
   {sessionId}: SignIn,
   orgId: string | null = null,
 ): Promise<number | null> {
-  const session = await db
+  const session = await database.prepared
     .selectFrom('sessions')
     .select(query =>
       query

@@ -1,0 +1,34 @@
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import pLimit from 'p-limit';
+import {POOL_SIZE} from '../db/database';
+
+/**
+ * After a restart every app reloads at once. Reads take turns at half of the pool, so that a
+ * report, an alert or a hello never queues behind them.
+ */
+export function makeReadsTakeTurns(app: FastifyInstance): void {
+  const inTurn = pLimit(POOL_SIZE / 2);
+  const turnEnders = new WeakMap<FastifyReply, () => void>();
+
+  app.addHook('onRequest', (request, reply, proceed) => {
+    const isRead =
+      request.method === 'GET' &&
+      request.routeOptions.config.access !== 'public';
+    if (!isRead) return proceed();
+
+    const ended = new Promise<void>(end => {
+      turnEnders.set(reply, end);
+      reply.raw.once('close', end);
+    });
+    void inTurn(() => {
+      proceed();
+      return ended;
+    });
+  });
+
+  // A turn ends as the answer starts, so a slow download holds up nobody.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    turnEnders.get(reply)?.();
+    done();
+  });
+}

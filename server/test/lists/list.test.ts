@@ -34,6 +34,15 @@ describe('the list', () => {
     expect(seen).toEqual(ids.toSorted().toReversed());
   });
 
+  test('someone who reads most units gets every record, also past a long run from elsewhere', async () => {
+    const older = await add({}, {}, {});
+    await add(...Array(30).fill({originUnitId: company.units.hq}));
+    const newer = await add({}, {}, {});
+    expect(await listedIds(company.regionManager, {limit: '2'})).toEqual(
+      [...older, ...newer].toReversed(),
+    );
+  });
+
   test('a record held in one region, whose crew is now in another, is found through either', async () => {
     const south = await company.addUnit('South Region', company.units.hq);
     const southManager = await company.addPerson('Sam Okoro', [

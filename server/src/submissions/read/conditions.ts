@@ -9,6 +9,8 @@ export type Condition = RawBuilder<SqlBool>;
 export type UnitColumn = 'originUnitId' | 'unitId';
 
 const ALWAYS: Condition = sql`true`;
+/** PostgreSQL weighs each id that it can see, which for a long list takes longer than the query. */
+const MOST_UNITS_TO_PLAN_FOR = 300;
 
 // Worded as in the partial indexes, or PostgreSQL would not use them.
 export const IS_WAITING: Condition = sql`waiting_since is not null`;
@@ -19,7 +21,11 @@ export function allOf(...parts: (Condition | undefined | '')[]): Condition {
 }
 
 export function isAmong(column: UnitColumn, units: Units): Condition {
-  return units === 'all' ? ALWAYS : sql`${sql.ref(column)} = any(${units})`;
+  if (units === 'all') return ALWAYS;
+  // "is true" keeps the long form a look-up in a hash table, and not a join.
+  return units.length <= MOST_UNITS_TO_PLAN_FOR
+    ? sql`${sql.ref(column)} = any(${units})`
+    : sql`(${sql.ref(column)} in (select unnest(${units}::uuid[]))) is true`;
 }
 
 /** The record came from one of the units, or one of them holds it now. */

@@ -9,6 +9,7 @@ import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
 import type {Services} from '../../services';
 import {formOf, presentSubmission} from '../present';
+import {findAmongNewest} from './amongNewest';
 import {leadingIds} from './leadingIds';
 import {cursorAt, orderOf, positionOf} from './order';
 
@@ -19,13 +20,16 @@ export async function listSubmissions(
   caller: Caller,
   {limit, cursor, ...filters}: ListQuery,
 ): Promise<Page<Submission>> {
+  const {db} = services;
   const after = cursor ? positionOf(cursor) : undefined;
   // One row more than asked for tells whether there is a next page.
-  const ids = leadingIds(caller, filters, limit + 1, after);
-  const rows = await services.db
+  const ids =
+    (await findAmongNewest(db, caller, filters, limit + 1, after)) ??
+    sql`array(${leadingIds(caller, filters, limit + 1, after)})`;
+  const rows = await db
     .selectFrom('submissions')
     .selectAll()
-    .where('id', '=', sql<string>`any(array(${ids}))`)
+    .where('id', '=', sql<string>`any(${ids})`)
     .orderBy(orderOf(filters).descending)
     .execute();
 

@@ -45,6 +45,15 @@ test('text stays text and a number a number, across two versions of a form', asy
   expect(body.toString()).toMatch(/^\uFEFF"ID",.*,-5\r\n$/s);
 });
 
+test('the names of units and people stay text too', async () => {
+  const originUnitId = await company.addUnit('=Pit, "B"', company.units.crew);
+  const author = await company.addPerson('@Li', [['worker', originUnitId]]);
+  await addRecords(server, company, [{originUnitId, authorId: author.id}]);
+  expect(await exported(company.leader)).toMatchObject([
+    {Unit: `'=Pit, "B"`, 'Origin unit': `'=Pit, "B"`, Author: "'@Li"},
+  ]);
+});
+
 test("every kind of answer has its cells, and times are on the organisation's clocks", async () => {
   const [first, second] = [
     await uploadImage(company.worker, company.id),

@@ -3,7 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
 import {allOf, isListed} from '../../submissions/read/conditions';
-import {orderOf, type Position} from '../../submissions/read/order';
+import {orderOf} from '../../submissions/read/order';
 import type {SubmissionRow} from '../../submissions/tables';
 
 export const FIRST_BATCH_ROWS = 25;
@@ -20,12 +20,12 @@ const STORED_COLUMNS = [
   'originUnitId',
   'authorId',
   'handlerId',
-  'submittedAt',
 ] as const;
 
 /** The four times are on the organisation's clocks. */
 export type ExportRow = Pick<SubmissionRow, (typeof STORED_COLUMNS)[number]> &
   Record<'written' | 'received' | 'responded' | 'closed', string | null> & {
+    position: string;
     answersJson: string;
   };
 
@@ -35,7 +35,7 @@ export function readBatch(
   caller: Caller,
   filters: SubmissionFilters,
   size: number,
-  after?: Position,
+  after?: ExportRow,
 ): Promise<ExportRow[]> {
   const {timeZone} = caller.directory.organisation;
   const {descending, follows} = orderOf(filters);
@@ -46,13 +46,20 @@ export function readBatch(
     .selectFrom('submissions')
     .select(STORED_COLUMNS)
     .select([
+      // It only goes back to PostgreSQL, as the start of the next batch, so it is not parsed.
+      sql<string>`submitted_at::text`.as('position'),
       sql<string>`answers::text`.as('answersJson'),
       local('filledAt').as('written'),
       local('submittedAt').as('received'),
       local('respondedAt').as('responded'),
       local('closedAt').as('closed'),
     ])
-    .where(allOf(isListed(caller, filters), after && follows(after)))
+    .where(
+      allOf(
+        isListed(caller, filters),
+        after && follows({...after, submittedAt: after.position}),
+      ),
+    )
     .orderBy(descending)
     .limit(size)
     .execute();

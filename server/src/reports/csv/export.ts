@@ -1,4 +1,5 @@
 import {Readable} from 'node:stream';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {OrgChart, SubmissionFilters} from '@crewline/domain';
 import {findCaller, type Caller} from '../../http/authentication';
 import type {Services} from '../../services';
@@ -44,15 +45,14 @@ export async function exportSubmissions(
     return {chart: reader.directory.chart, rows, isLast: rows.length < size};
   }
 
-  function* write({chart, rows}: Batch): Generator<string> {
+  async function* write({chart, rows}: Batch): AsyncGenerator<string> {
     // Rows are let go as they are written.
-    while (rows.length > 0)
-      yield writeLines(
-        rows.splice(0, ROWS_PER_CHUNK),
-        columns,
-        chart,
-        writeTime,
-      );
+    while (rows.length > 0) {
+      const chunk = rows.splice(0, ROWS_PER_CHUNK);
+      yield writeLines(chunk, columns, chart, writeTime);
+      // A fast reader never makes us wait, which would stall the next batch and every other request.
+      await nextTurn();
+    }
   }
 
   async function* chunks(batch: Batch): AsyncGenerator<string> {

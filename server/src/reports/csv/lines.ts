@@ -1,12 +1,13 @@
 import type {Answers, OrgChart} from '@crewline/domain';
 import {stringify, type Options} from 'csv-stringify/sync';
+import {LRUCache} from 'lru-cache';
 import {answerCells, type Cell, type WriteTime} from './answerCells';
 import type {ExportRow} from './batch';
 import type {Columns, Layout} from './columns';
 
 const LINE_END = '\r\n';
 /** PostgreSQL cannot store it, so no cell holds it. */
-const PIECE_END = '\0';
+const BLOCK_END = '\0';
 const FOR_SPREADSHEETS: Options = {quoted_string: true, escape_formulas: true};
 
 export function recordHeadings(timeZone: string): string[] {
@@ -19,22 +20,33 @@ export function recordHeadings(timeZone: string): string[] {
   ];
 }
 
-function recordCells(chart: OrgChart, row: ExportRow, layout: Layout): Cell[] {
+/** The same few names fill every row, so each goes through the CSV writer once. */
+const writtenNames = new LRUCache<string, string>({
+  max: 20_000,
+  memoMethod: name => stringify([[name]], {...FOR_SPREADSHEETS, eof: false}),
+});
+
+function writeName(name: string | undefined): string | undefined {
+  return name && writtenNames.memo(name);
+}
+
+/** Only names are typed by people. The other cells never need quoting. */
+function writeRecord(chart: OrgChart, row: ExportRow, layout: Layout): string {
   return [
     row.id,
-    layout.formName,
+    writeName(layout.formName),
     row.templateVersion,
     row.status,
     row.priority,
-    chart.unit(row.unitId)?.name,
-    chart.unit(row.originUnitId)?.name,
-    chart.person(row.authorId)?.name,
-    row.handlerId && chart.person(row.handlerId)?.name,
+    writeName(chart.unit(row.unitId)?.name),
+    writeName(chart.unit(row.originUnitId)?.name),
+    writeName(chart.person(row.authorId)?.name),
+    row.handlerId && writeName(chart.person(row.handlerId)?.name),
     row.written,
     row.received,
     row.responded,
     row.closed,
-  ];
+  ].join();
 }
 
 function formCells(
@@ -63,33 +75,27 @@ export function writeHeadings({headings}: Columns): string {
   });
 }
 
-/** With many forms nearly every cell is empty. Only a row's two filled pieces go through the CSV writer. */
+/** With many forms nearly every cell is empty, so only a row's own block goes through the CSV writer. */
 export function writeLines(
   rows: ExportRow[],
   {layoutOf}: Columns,
   chart: OrgChart,
   writeTime: WriteTime,
 ): string {
-  const blocks: Layout['block'][] = [];
-  const cells: Cell[][] = [];
-  for (const row of rows) {
+  const lines = rows.flatMap(row => {
     const layout = layoutOf(row.templateId, row.templateVersion);
-    if (!layout) continue;
-    blocks.push(layout.block);
-    cells.push(
-      recordCells(chart, row, layout),
-      formCells(row, layout, writeTime),
-    );
-  }
+    return layout ? {row, layout} : [];
+  });
+  const blocks = stringify(
+    lines.map(({row, layout}) => formCells(row, layout, writeTime)),
+    {...FOR_SPREADSHEETS, record_delimiter: BLOCK_END},
+  ).split(BLOCK_END);
 
-  const pieces = stringify(cells, {
-    ...FOR_SPREADSHEETS,
-    record_delimiter: PIECE_END,
-  }).split(PIECE_END);
-  return blocks
-    .map(({before, width, after}, index) => {
-      const answers = width > 0 ? `,${pieces[2 * index + 1]}` : '';
-      return `${pieces[2 * index]}${','.repeat(before)}${answers}${','.repeat(after)}${LINE_END}`;
+  return lines
+    .map(({row, layout}, index) => {
+      const {before, width, after} = layout.block;
+      const answers = width > 0 ? `,${blocks[index]}` : '';
+      return `${writeRecord(chart, row, layout)}${','.repeat(before)}${answers}${','.repeat(after)}${LINE_END}`;
     })
     .join('');
 }

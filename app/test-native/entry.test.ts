@@ -9,7 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {DeviceEventEmitter, Linking, Platform} from 'react-native';
 import {systemRuntime} from '../src/api/runtime';
 import {uploads} from './phone/blobUtil';
 import {purgeCache} from './phone/disk';
@@ -97,6 +97,11 @@ test('a leader acknowledges one report from the list and escalates another', asy
   await signIn(workplace.leaderEmail);
   await press('Submissions', 'tab');
   await press('Select');
+  if (Platform.OS === 'android') {
+    // Back ends the selection, and stays on the list.
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await press('Select');
+  }
   await press(/Frayed strop/, 'checkbox');
   await press('Acknowledge 1');
   await screen.findByText('Needs action 1');

@@ -97,3 +97,21 @@ test('routine records are acknowledged and closed together, and serious ones are
     expect(events.at(-1).note).toBe('Road graded');
   }
 });
+
+test('a dialog stays with its screen through Back and Forward', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.leader);
+  const critical = page.getByRole('radio', {name: 'Critical'});
+  await openList(page);
+  await buttonOf(page, 'Filter').click();
+  await critical.click();
+
+  await page.goBack();
+  await expect(page).toHaveTitle('Home • Crewline');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
+  await expect(page).toHaveTitle('Submissions • Crewline');
+  await expect(critical).toBeChecked();
+});

@@ -7,7 +7,6 @@ import type {RouteName, TabParams} from './routes';
 type Section = keyof TabParams | 'Trends' | 'Admin';
 
 const SECTIONS: Record<string, Section> = {
-  Tabs: 'Home',
   Home: 'Home',
   NewForm: 'NewForm',
   Submissions: 'Submissions',

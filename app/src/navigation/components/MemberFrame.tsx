@@ -25,7 +25,8 @@ export function MemberFrame({state, children}: MemberFrameProps): ReactNode {
   const gutter = isDesk ? DESK_GUTTER_PX : 0;
   const route = state.routes[state.index];
   if (!route) return children;
-  const section = sectionOf(route);
+  const section =
+    sectionOf(route) ?? (route.name === 'Tabs' ? 'Home' : undefined);
   const openId =
     route.name === 'Submission'
       ? (route.params as RouteParams['Submission']).id

@@ -24,6 +24,7 @@ import {registerReports} from './reports';
 import type {ServerParts, Services} from './services';
 import {registerSubmissionReads} from './submissions/read';
 import {registerSubmissionWrites} from './submissions/write';
+import {createRecordWriter} from './submissions/write/recordWriter';
 import {registerTemplates} from './templates';
 import {createTemplateVersions} from './templates/versions';
 
@@ -58,6 +59,7 @@ export async function createServer(
     accessTokens: createAccessTokens(parts.jwtSecret, parts.clock),
     directories: createDirectories(db),
     templateVersions: createTemplateVersions(db),
+    recordWriter: createRecordWriter(parts.database),
     listener: await startListener(url, parts.log),
   };
 

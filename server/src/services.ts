@@ -9,6 +9,7 @@ import type {Database, Db} from './db/database';
 import type {Listener} from './db/listener';
 import type {Directories} from './organisations/directories';
 import type {Mailer, PushSender, SmsSender} from './senders';
+import type {RecordWriter} from './submissions/write/recordWriter';
 import type {TemplateVersions} from './templates/versions';
 
 /** What an entry point hands in. */
@@ -36,5 +37,6 @@ export interface Services extends ServerParts {
   accessTokens: AccessTokens;
   directories: Directories;
   templateVersions: TemplateVersions;
+  recordWriter: RecordWriter;
   listener: Listener;
 }

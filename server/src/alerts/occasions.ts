@@ -1,5 +1,5 @@
 import type {Notice, OccasionKind, RecordEvent} from '@crewline/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Signal} from '../db/signals';
 import type {SubmissionRow} from '../submissions/tables';
@@ -19,24 +19,22 @@ export interface Occasion {
   notices: Notice[];
 }
 
-/** Two `with` queries that queue an occasion, for a statement whose `record` query gives the submission. */
-export function occasionQueries(occasion: Occasion): RawBuilder<unknown> {
-  const {number, kind, unitId, at, notices} = occasion;
-  return sql`
-    queued as (
-      insert into deliveries
-        (id, org_id, submission_id, member_id, rule_id, channel, priority, unit_id, occasion, kind, at, due_at)
-      select gen_random_uuid(), record.org_id, record.id, "memberId", "ruleId", channel, record.priority,
-        ${unitId}, ${number}, ${kind}, ${at}, ${at}
-      from record, json_to_recordset(${JSON.stringify(notices)})
-        as notice ("memberId" uuid, "ruleId" uuid, channel text)
-      returning submission_id, member_id, unit_id, occasion, kind, priority, at
-    ),
-    listed as (
-      insert into alerts (submission_id, member_id, unit_id, occasion, kind, priority, at)
-      select distinct * from queued
-    )`;
-}
+/** Two `with` queries that queue occasions, for a statement whose `record` query gives submissions, each with its `occasion` as JSON. */
+export const OCCASION_QUERIES = sql`
+  queued as (
+    insert into deliveries
+      (id, org_id, submission_id, member_id, rule_id, channel, priority, unit_id, occasion, kind, at, due_at)
+    select gen_random_uuid(), record.org_id, record.id, "memberId", "ruleId", channel, record.priority,
+      "unitId", number, kind, at, at
+    from record,
+      json_to_record(record.occasion) as occasion (number integer, kind text, "unitId" uuid, at timestamptz, notices json),
+      json_to_recordset(notices) as notice ("memberId" uuid, "ruleId" uuid, channel text)
+    returning submission_id, member_id, unit_id, occasion, kind, priority, at
+  ),
+  listed as (
+    insert into alerts (submission_id, member_id, unit_id, occasion, kind, priority, at)
+    select distinct * from queued
+  )`;
 
 /** Queues a hop or a chase step. The transaction must hold the record's lock. */
 export async function addOccasion(
@@ -51,8 +49,10 @@ export async function addOccasion(
     .executeTakeFirstOrThrow();
   const occasion = {...content, number: (latest ?? ARRIVAL) + 1};
   await sql`
-    with record as (select id, org_id, priority from submissions where id = ${submissionId}),
-    ${occasionQueries(occasion)}
+    with record as (
+      select id, org_id, priority, ${JSON.stringify(occasion)}::json as occasion
+      from submissions where id = ${submissionId}
+    ), ${OCCASION_QUERIES}
     select`.execute(transaction);
   return occasion;
 }

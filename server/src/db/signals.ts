@@ -26,18 +26,20 @@ export type Signal =
   | {type: 'pushConfirmed'; userId: string; deliveryId: string};
 
 /** As an expression, for a statement that signals without a round trip of its own. */
-export function signalExpression(signal: Signal): RawBuilder<void> {
-  return sql`pg_notify(${sql.lit(SIGNAL_CHANNEL)}, ${JSON.stringify(signal)})`;
+export function signalExpression(
+  json: string | RawBuilder<unknown>,
+): RawBuilder<void> {
+  return sql`pg_notify(${sql.lit(SIGNAL_CHANNEL)}, ${json})`;
 }
 
 /** Inside a transaction, the signal goes out when it commits. */
 export async function sendSignal(db: Db, signal: Signal): Promise<void> {
-  await sql`select ${signalExpression(signal)}`.execute(db);
+  await sql`select ${signalExpression(JSON.stringify(signal))}`.execute(db);
 }
 
 export async function sendSignals(db: Db, signals: Signal[]): Promise<void> {
   const payloads = signals.map(signal => JSON.stringify(signal));
   await sql`
-    select pg_notify(${sql.lit(SIGNAL_CHANNEL)}, payload)
+    select ${signalExpression(sql`payload`)}
     from unnest(${payloads}::text[]) payload`.execute(db);
 }

@@ -7,7 +7,6 @@ import {
   type Submission,
   type TemplateContent,
 } from '@crewline/domain';
-import {sql} from 'kysely';
 import type {SignIn} from '../../accounts/accessTokens';
 import type {Db} from '../../db/database';
 import {callerIn, findCaller, type Caller} from '../../http/authentication';
@@ -17,7 +16,7 @@ import {presentSubmission} from '../present';
 import {contentHash} from './contentHash';
 import {onceCovered} from './pastScope';
 import {planRecord, type PlannedRecord} from './planRecord';
-import {ownUploads, storeRecord} from './storeRecord';
+import {ownUploads} from './storeRecords';
 
 interface Acceptance {
   isNew: boolean;
@@ -43,7 +42,7 @@ export async function acceptReport(
 
 /** The usual case: plans from the directory in memory, and lets the insert prove that it was current. */
 async function acceptInOneTrip(
-  {database, directories, templateVersions, clock}: Services,
+  {recordWriter, directories, templateVersions, clock}: Services,
   signIn: SignIn,
   id: string,
   report: NewSubmission,
@@ -56,16 +55,14 @@ async function acceptInOneTrip(
     return undefined;
 
   const plan = planRecord(caller, form, id, report, clock.now());
-  const stillCurrent = sql`
-    (select revision from organisations where id = ${report.orgId}) = ${directory.revision}
-    and exists (select from sessions where id = ${signIn.sessionId})`;
-  return (await storeRecord(database, plan, stillCurrent))
+  const assuming = {revision: directory.revision, sessionId: signIn.sessionId};
+  return (await recordWriter.store({...plan, assuming}))
     ? presentSubmission(directory, form, plan.row)
     : undefined;
 }
 
 async function acceptAfterChecks(
-  {db, database, templateVersions, clock}: Services,
+  {db, recordWriter, templateVersions, clock}: Services,
   caller: Caller,
   id: string,
   report: NewSubmission,
@@ -82,7 +79,7 @@ async function acceptAfterChecks(
     );
   await requireUnit(db, caller, report.unitId);
   const plan = planRecord(caller, form, id, report, clock.now());
-  if (await storeRecord(database, plan)) {
+  if (await recordWriter.store(plan)) {
     const submission = presentSubmission(caller.directory, form, plan.row);
     return {isNew: true, submission};
   }
@@ -140,12 +137,13 @@ async function requireUnit(
 async function missingMedia(
   db: Db,
   {fields}: TemplateContent,
-  plan: PlannedRecord,
+  {row, mediaKeys}: PlannedRecord,
 ): Promise<Problems> {
-  const {rows} = await ownUploads(plan).execute(db);
+  const uploads = ownUploads(mediaKeys, row.orgId, row.authorId);
+  const {rows} = await uploads.execute(db);
   const uploaded = new Set(rows.map(({key}) => key));
   const lacking = fields.filter(field =>
-    mediaKeysOf([field], plan.row.answers).some(key => !uploaded.has(key)),
+    mediaKeysOf([field], row.answers).some(key => !uploaded.has(key)),
   );
   return Object.fromEntries(lacking.map(({key}) => [key, 'media_missing']));
 }

@@ -1,0 +1,97 @@
+import {isSerious} from '@crewline/domain';
+import {sql, type RawBuilder} from 'kysely';
+import {startChaseQuery} from '../../alerts/chase/startChase';
+import {ARRIVAL, OCCASION_QUERIES, recordSignal} from '../../alerts/occasions';
+import type {Database} from '../../db/database';
+import {signalExpression} from '../../db/signals';
+import type {PlannedRecord} from './planRecord';
+
+export interface Arrival extends PlannedRecord {
+  /** What the plan took on trust. It is stored only if the revision and the sign-in still stand. */
+  assuming?: {revision: number; sessionId: string};
+}
+
+/** Those of the images that the member has uploaded. Each part is a value, or a reference to one. */
+export function ownUploads(
+  mediaKeys: unknown,
+  orgId: unknown,
+  memberId: unknown,
+): RawBuilder<{key: string}> {
+  // Looked up key by key, so that a plan made while the table was small still uses its index.
+  // The lock keeps the purge of unused uploads off them.
+  return sql`
+    select upload.key from unnest(${mediaKeys}::uuid[]) wanted, lateral (
+      select key from media
+      where key = wanted and org_id = ${orgId} and uploader_id = ${memberId}
+      for key share
+    ) upload`;
+}
+
+// Inserted in the order of their ids, so that two statements with the same reports cannot deadlock.
+const WRITES = sql`
+  inserted as (
+    insert into submissions (
+      id, org_id, template_id, template_version, unit_id, origin_unit_id, author_id,
+      created_at, filled_at, submitted_at, updated_at, waiting_since,
+      priority, status, clock_suspect, wellbeing, content_hash, answers
+    )
+    select id, "orgId", "templateId", "templateVersion", "unitId", "originUnitId", "authorId",
+      "createdAt", "filledAt", "submittedAt", "submittedAt", "submittedAt",
+      priority, 'submitted', "clockSuspect", wellbeing, decode("contentHash", 'hex'), answers
+    from plan
+    where ("sessionId" is null or (
+        revision = (select revision from organisations where id = "orgId")
+        and (select true from sessions where id = "sessionId")
+      ))
+      and cardinality("mediaKeys") =
+        (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
+    order by id
+    on conflict (id) do nothing
+    returning id, org_id, author_id, priority, waiting_since
+  ),
+  record as (
+    select inserted.*, "mediaKeys", occasion, "isChased", signal from inserted join plan using (id)
+  ),
+  logged as (
+    insert into status_events (id, submission_id, action, from_status, to_status, priority, by_member_id, at)
+    select id, id, 'submit', 'queued', 'submitted', priority, author_id, waiting_since from record
+  ),
+  linked as (
+    insert into submission_media (media_key, submission_id) select unnest("mediaKeys"), id from record
+  ),
+  ${OCCASION_QUERIES},
+  chased as (${startChaseQuery(ARRIVAL)} where "isChased")`;
+
+/**
+ * Writes each record with its first event, image links, alerts and signal, all in one statement, and
+ * gives their ids. One is left out when its id is taken, an image is missing or it assumed wrongly.
+ * No two may share an id.
+ */
+export async function storeRecords(
+  {prepared}: Database,
+  arrivals: readonly Arrival[],
+): Promise<string[]> {
+  const plans = arrivals.map(({row, mediaKeys, arrival, assuming}) => ({
+    ...row,
+    contentHash: row.contentHash.toString('hex'),
+    mediaKeys,
+    occasion: arrival.notices.length > 0 ? arrival : null,
+    isChased: isSerious(row.priority),
+    signal: recordSignal('submission.created', row, arrival),
+    ...assuming,
+  }));
+  const statement = sql<{id: string}>`
+    with plan as (
+      select * from json_to_recordset(${JSON.stringify(plans)}) as plan (
+        id uuid, "orgId" uuid, "templateId" uuid, "templateVersion" integer,
+        "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
+        "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
+        priority priority, "clockSuspect" boolean, wellbeing real, "contentHash" text, answers jsonb,
+        "mediaKeys" uuid[], occasion json, "isChased" boolean, signal text, revision integer, "sessionId" uuid
+      )
+    ), ${WRITES}
+    select id, ${signalExpression(sql`signal`)} from record`;
+  // It has no names to turn into snake case, and walking it for them would slow every report.
+  const {rows} = await statement.execute(prepared.withoutPlugins());
+  return rows.map(({id}) => id);
+}

@@ -1,3 +1,4 @@
+import {setImmediate as nextPass} from 'node:timers/promises';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import pLimit from 'p-limit';
 import {POOL_SIZE} from '../db/database';
@@ -8,6 +9,7 @@ import {POOL_SIZE} from '../db/database';
  */
 export function makeReadsTakeTurns(app: FastifyInstance): void {
   const inTurn = pLimit(POOL_SIZE / 2);
+  const oneByOne = pLimit(1);
   const turnEnders = new WeakMap<FastifyReply, () => void>();
 
   app.addHook('onRequest', (request, reply, proceed) => {
@@ -20,9 +22,11 @@ export function makeReadsTakeTurns(app: FastifyInstance): void {
       turnEnders.set(reply, end);
       reply.raw.once('close', end);
     });
-    void inTurn(() => {
+    void inTurn(async () => {
+      // Node accepts one new connection for each pass of its event loop, so each pass starts only one read.
+      await oneByOne(nextPass);
       proceed();
-      return ended;
+      await ended;
     });
   });
 

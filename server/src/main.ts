@@ -41,7 +41,7 @@ await runCommand(async () => {
     smsSender: settings.KANNEL_URL
       ? createKannelSender(settings.KANNEL_URL)
       : null,
-    pushSender: createLivePushSender(database.db),
+    pushSender: createLivePushSender(database.prepared),
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,

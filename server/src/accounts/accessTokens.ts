@@ -1,4 +1,5 @@
 import {createSigner, createVerifier} from 'fast-jwt';
+import {LRUCache} from 'lru-cache';
 import type {Clock} from '../clock';
 import {ApiError} from '../http/errors';
 
@@ -29,10 +30,15 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
+  // A device sends the same token for 15 minutes.
+  const verified = new LRUCache<string, Claims>({
+    max: 10_000,
+    memoMethod: token => verifySignature(token) as Claims,
+  });
 
   function readClaims(token: string): Claims {
     try {
-      return verifySignature(token) as Claims;
+      return verified.memo(token);
     } catch {
       throw new ApiError('unauthenticated', 'Send a valid access token.');
     }

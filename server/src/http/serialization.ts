@@ -1,11 +1,9 @@
 import type {FastifySerializerCompiler} from 'fastify';
-import * as z from 'zod';
+import type * as z from 'zod';
+import {compiled} from './compiled';
 
 /** Only the fields that a route's schema lists cross the wire. */
-export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
-  schema,
-}) => {
-  // Compiled on first use, since most routes are seldom called.
-  let compiled: z.ZodType | undefined;
-  return data => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
-};
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> =
+  ({schema}) =>
+  data =>
+    JSON.stringify(compiled(schema).parse(data));

@@ -1,6 +1,7 @@
 import {isProblem, PROBLEMS, problemsOf, type Problem} from '@crewline/domain';
 import type {FastifySchemaCompiler} from 'fastify';
 import type * as z from 'zod';
+import {compiled} from './compiled';
 import {ApiError} from './errors';
 
 const MOST_ISSUES = 50;
@@ -46,7 +47,7 @@ function plainCause(
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({schema, method, url, httpPart = 'body'}) =>
   (data: unknown) => {
-    const asSent = schema.safeParse(data ?? {});
+    const asSent = compiled(schema).safeParse(data ?? {});
     if (asSent.success) return {value: asSent.data};
 
     const isUnset = unsetIn(httpPart, method);

@@ -11,7 +11,7 @@ import {receiveFile, UPLOAD_LIMITS} from './receiveFile';
 import {createDatabaseMediaStore} from './store';
 
 function addRoutes(api: Api, services: Services): void {
-  const store = createDatabaseMediaStore(services.db);
+  const store = createDatabaseMediaStore(services.database.prepared);
 
   api.post(
     '/media',

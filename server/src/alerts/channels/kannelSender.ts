@@ -1,8 +1,19 @@
+import http from 'node:http';
+import https from 'node:https';
 import type {SmsSender} from '../../senders';
 import {SEND_TIMEOUT_MS, SendFailure} from './sendFailure';
 
 /** Printable ASCII, less the backtick, fits the GSM alphabet. Kannel turns what does not into "?". */
 const FITS_GSM = /^[ -_a-~]*$/;
+
+/** Not `fetch`, which costs several times as much for each text. */
+function statusOf(url: URL, signal: AbortSignal): Promise<number> {
+  return new Promise((resolve, reject) => {
+    (url.protocol === 'https:' ? https : http)
+      .get(url, {signal}, answer => resolve(answer.resume().statusCode ?? 500))
+      .on('error', reject);
+  });
+}
 
 /** `sendSmsUrl` is Kannel's sendsms address, with its user name and password. */
 export function createKannelSender(sendSmsUrl: string): SmsSender {
@@ -15,10 +26,7 @@ export function createKannelSender(sendSmsUrl: string): SmsSender {
       url.searchParams.set('coding', FITS_GSM.test(text) ? '0' : '2');
 
       const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
-      const {ok, status, body} = await fetch(url, {
-        signal,
-        redirect: 'manual',
-      }).catch(() => {
+      const status = await statusOf(url, signal).catch(() => {
         throw signal.aborted
           ? new SendFailure(
               'timed_out',
@@ -29,9 +37,7 @@ export function createKannelSender(sendSmsUrl: string): SmsSender {
               'The text gateway could not be reached.',
             );
       });
-      // The status says it all. The body is drained only to free the connection.
-      await body?.pipeTo(new WritableStream()).catch(() => undefined);
-      if (!ok) {
+      if (status >= 300) {
         const refused =
           status === 403 ? 'the user name or password' : 'the text';
         throw new SendFailure(

@@ -64,7 +64,8 @@ export function createQueue(
       sameJson([held.unitId, held.answers], [unitId, answers]);
     // A queued report is frozen, so other answers from a second tab become a report of their own.
     const queuedId = same ? id : await add({...item, id: runtime.newId()});
-    await dropLeftoverDraft(item).catch(ignore);
+    // The report is safe now, so the confirmation does not wait for a second write to the disk.
+    dropLeftoverDraft(item).catch(ignore);
     return queuedId;
   }
 

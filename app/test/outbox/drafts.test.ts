@@ -48,7 +48,7 @@ test('a double tap on Submit as autosave fires leaves one report and no draft', 
   await editor.save();
 
   expect(other).toBe(one);
-  expect(storedKeys(app, 'draft')).toEqual([]);
+  await expect.poll(() => storedKeys(app, 'draft')).toEqual([]);
   expect(app.outbox.get().reports).toMatchObject([
     {item: {answers: {what: 'Washout'}}},
   ]);

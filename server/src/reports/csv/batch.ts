@@ -8,7 +8,7 @@ import type {SubmissionRow} from '../../submissions/tables';
 
 export const FIRST_BATCH_ROWS = 25;
 const MOST_BATCH_ROWS = 1000;
-const BATCH_BYTES = 512 * 1024;
+const BATCH_BYTES = 1024 * 1024;
 
 const STORED_COLUMNS = [
   'id',

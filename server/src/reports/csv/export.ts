@@ -9,7 +9,7 @@ import {planColumns} from './columns';
 import {recordHeadings, writeHeadings, writeLines} from './lines';
 
 // Small enough that the CSV writer's scraps are collected young.
-const ROWS_PER_CHUNK = 25;
+const ROWS_PER_CHUNK = 50;
 
 interface Batch {
   chart: OrgChart;

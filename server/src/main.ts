@@ -17,11 +17,13 @@ await runCommand(async () => {
   const settings = readSettings(process.env);
   const log = createLog();
   const database = await openMigratedDatabase(settings.DATABASE_URL);
+  // Left to the exit itself, the flush would retry for ever once the log's reader has gone.
+  const exit = (code: number): void => log.flush(() => process.exit(code));
 
   // Node's own report would print every property of the error, and a database error holds whole rows.
   process.on('uncaughtException', err => {
     log.fatal({err}, 'Crashed');
-    process.exit(1);
+    exit(1);
   });
 
   const hasClient = existsSync(CLIENT_FOLDER);
@@ -64,12 +66,12 @@ await runCommand(async () => {
   log.info('Stopping');
   setTimeout(() => {
     log.warn('Stopped with work unfinished');
-    process.exit(1);
+    exit(1);
   }, LONGEST_SHUTDOWN_MS);
 
   await Promise.all([app.close(), stopPurging()]);
   await database.db.destroy();
   log.info('Stopped');
   // Idle connections to the mail server would hold the process open.
-  process.exit(0);
+  exit(0);
 });

@@ -151,3 +151,9 @@ test('the purge clears expired codes and unused uploads, and keeps a record’s 
   expect((await worker.http.get(`/media/${used}`)).status).toBe(200);
   expect(await codes()).toEqual([]);
 });
+
+test('it still stops when the reader of its log has gone', async () => {
+  const {process, stop} = await deployment.startServer();
+  process.child.stdout?.destroy();
+  expect(await stop()).toBe(0);
+});

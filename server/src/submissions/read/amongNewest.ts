@@ -5,16 +5,19 @@ import {allOf, inOrganisation, passesFilters} from './conditions';
 import {orderOf, type Position} from './order';
 import {reachOf} from './units';
 
-const PAGES_TO_LOOK_THROUGH = 4;
+const LEAST_SHARE = 0.25;
+/** Looks through this many times the records that should hold the page. */
+const MARGIN = 2;
 
-function readsMostUnits(caller: Caller): boolean {
+/** Nought for someone who reads it all, since their list needs no short cut. */
+function shareOfTree(caller: Caller): number {
   const {reads} = reachOf(caller);
   const {units} = caller.directory.chart;
-  return reads !== 'all' && reads.length > units.length / 2;
+  return reads === 'all' ? 0 : reads.length / Math.max(units.length, 1);
 }
 
 /**
- * A short cut to `leadingIds` for someone who reads most of the tree: their page is nearly always
+ * A short cut to `leadingIds` for someone who reads much of the tree: their page is nearly always
  * among the organisation's newest few. Undefined when it is not, and each unit must be asked.
  */
 export async function findAmongNewest(
@@ -25,11 +28,12 @@ export async function findAmongNewest(
   after?: Position,
 ): Promise<string[] | undefined> {
   const {view, unitId, authorId} = filters;
-  if (view === 'needsAction' || unitId || authorId || !readsMostUnits(caller))
+  const share = shareOfTree(caller);
+  if (view === 'needsAction' || unitId || authorId || share < LEAST_SHARE)
     return undefined;
 
   const {descending, follows} = orderOf(filters);
-  const most = count * PAGES_TO_LOOK_THROUGH;
+  const most = Math.ceil((count * MARGIN) / share);
   const newest = await db
     .selectFrom('submissions')
     .select(['id', 'authorId', 'originUnitId', 'unitId'])

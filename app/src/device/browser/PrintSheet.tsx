@@ -13,9 +13,11 @@ export const PrintSheet: Filing['PrintSheet'] = ({
 
   useEffect(() => {
     if (!ready) return;
-    // The title heads each page, and names a saved PDF.
+    // The title names a saved PDF, and stands at the foot of each page.
     const screenTitle = document.title;
     document.title = title;
+    const {style} = document.documentElement;
+    style.setProperty('--sheet-title', `"${CSS.escape(title)}"`);
     const afterPrint = (): void => finish();
     window.addEventListener('afterprint', afterPrint);
     // The dialog blocks the page, so React finishes its work first.
@@ -24,6 +26,7 @@ export const PrintSheet: Filing['PrintSheet'] = ({
       clearTimeout(opening);
       window.removeEventListener('afterprint', afterPrint);
       document.title = screenTitle;
+      style.removeProperty('--sheet-title');
     };
   }, [ready, title]);
 

@@ -8,8 +8,20 @@
   }
 }
 
+/* A page that strays from the others still says which record it belongs to. */
 @page {
   margin: 15mm;
+  font:
+    8pt Rubik-Regular,
+    sans-serif;
+
+  @bottom-left {
+    content: var(--sheet-title);
+  }
+
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+  }
 }
 
 @media print {

@@ -5,6 +5,9 @@ export default defineConfig({
     include: ['{app,domain,server}/test/**/*.test.ts', 'test/**/*.test.ts'],
     // These two need programs that `npm test` does not ask for.
     exclude: ['test/kannel/**', 'test/backup/**'],
+    // No module holds state, and loading the server anew for each file would take a third of the run.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 10_000, interval: 20}},

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
@@ -8,6 +9,8 @@ export default defineConfig({
     // No module holds state, and loading the server anew for each file would take a third of the run.
     isolate: false,
     unstubEnvs: true,
+    // Each worker's servers take their share of PostgreSQL's 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 10_000, interval: 20}},

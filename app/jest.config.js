@@ -30,6 +30,8 @@ const onPlatform = platform => ({
 
 module.exports = {
   projects: [onPlatform('android'), onPlatform('ios')],
+  // One for each platform's entry test, which is nearly all of the run.
+  maxWorkers: 2,
   // With a cold cache, Babel's work falls inside the first render.
   testTimeout: 240_000,
 };

@@ -18,6 +18,25 @@ const PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** This list takes the place of Playwright's own. */
+const FEATURES_OFF = [
+  // They look for other hosts.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // They get in the way of automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+  // They start processes for each window that no test uses.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromium(): string {
   const {CHROMIUM_PATH, PATH = ''} = process.env;
   const onPath = NAMES.flatMap(name =>
@@ -39,6 +58,8 @@ export function chromiumOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
+      '--disable-gpu',
+      `--disable-features=${FEATURES_OFF.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };

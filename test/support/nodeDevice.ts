@@ -23,7 +23,7 @@ export interface NodeDisk extends Record<StoreName, Map<string, string>> {
   announcements: Emitter<{from: NodeDevice; message: string}>;
 }
 
-export interface DiskAccess {
+interface DiskAccess {
   store: StoreName | 'files';
   kind: 'read' | 'write' | 'remove';
   key: string;

@@ -4,7 +4,7 @@ import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import type {Mail} from '../../server/src/senders';
 
-export interface ReceivedMail extends Mail {
+interface ReceivedMail extends Mail {
   headers: ParsedMail['headers'];
 }
 

@@ -3,7 +3,7 @@ import {WebSocket as NodeSocket} from 'ws';
 import {never} from '../../../test/support/nodeDevice';
 import type {Upload, UploadRequest} from '../../src/device/ports';
 
-export interface Exchange {
+interface Exchange {
   /** Such as `PUT /submissions/…`, without the query. */
   line: string;
   url: string;

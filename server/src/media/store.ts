@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Db} from '../db/database';
 import type {Image} from './prepareImage';
 
-export interface Upload {
+interface Upload {
   orgId: string;
   uploaderId: string;
   createdAt: Date;

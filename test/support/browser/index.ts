@@ -9,4 +9,4 @@ export {
   waitUntilInstalled,
 } from './devices';
 export {test} from './fixtures';
-export {givePassword, PASSWORD, signIn} from './signIn';
+export {PASSWORD, signIn} from './signIn';

@@ -7,7 +7,7 @@ import {
 import {useState} from 'react';
 import {useSelf} from '../../../hooks/organisation';
 
-export type ListView = NonNullable<SubmissionFilters['view']>;
+type ListView = NonNullable<SubmissionFilters['view']>;
 export type Filters = Omit<SubmissionFilters, 'view' | 'authorId'>;
 
 export interface ListChoices {

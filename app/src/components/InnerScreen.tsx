@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsDesk} from '../themes/useIsDesk';
 import {IconButton} from './Button';
 import {COLUMN, WIDE_COLUMN} from './column';
+import {ScreenBody} from './ScreenBody';
 import {Heading, Text} from './Text';
 
 const SPACING = 'gap-2.5 pb-6';
@@ -93,18 +94,12 @@ export function InnerScreen({
         </View>
       </View>
 
-      {scrolls ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          className="flex-1"
-          contentContainerClassName={`${column} ${SPACING}`}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      <ScreenBody
+        scrolls={scrolls}
+        scrollRef={scrollRef}
+        contentClassName={`${column} ${SPACING}`}>
+        {children}
+      </ScreenBody>
 
       {actions && !asPane ? (
         <View

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWorkspace} from '../contexts/WorkspaceContext';
 import {useIsDesk} from '../themes/useIsDesk';
@@ -9,6 +9,7 @@ import {Avatar, initialsOf} from './Avatar';
 import {COLUMN, WIDE_COLUMN} from './column';
 import {Gradient} from './Gradient';
 import {LiveChip} from './LiveChip';
+import {ScreenBody} from './ScreenBody';
 import {Heading} from './Text';
 import {Touchable} from './Touchable';
 
@@ -66,17 +67,9 @@ export function TabScreen({
         </View>
         {toolbar}
       </View>
-      {scrolls ? (
-        <ScrollView
-          tabIndex={0}
-          className="flex-1"
-          contentContainerClassName={`${column} ${SPACING}`}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      <ScreenBody scrolls={scrolls} contentClassName={`${column} ${SPACING}`}>
+        {children}
+      </ScreenBody>
     </KeyboardAvoidingView>
   );
 }

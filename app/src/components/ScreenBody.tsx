@@ -1,0 +1,29 @@
+import type {ReactNode, Ref} from 'react';
+import {ScrollView, View} from 'react-native';
+
+interface ScreenBodyProps {
+  scrolls: boolean;
+  scrollRef?: Ref<ScrollView>;
+  contentClassName: string;
+  children: ReactNode;
+}
+
+/** The room under a screen's header. */
+export function ScreenBody({
+  scrolls,
+  scrollRef,
+  contentClassName,
+  children,
+}: ScreenBodyProps): ReactNode {
+  if (!scrolls) return <View className="flex-1">{children}</View>;
+  return (
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      className="flex-1"
+      contentContainerClassName={contentClassName}
+      keyboardShouldPersistTaps="handled">
+      {children}
+    </ScrollView>
+  );
+}

@@ -6,7 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {Toasts} from './components/Toasts';
+import {Toasts} from './components/feedback/Toasts';
 import {DeviceContext} from './contexts/DeviceContext';
 import {SessionProvider} from './contexts/SessionContext';
 import {WorkspaceProvider} from './contexts/WorkspaceContext';

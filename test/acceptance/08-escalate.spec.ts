@@ -5,7 +5,7 @@ import {
   historyOf,
   openList,
   rowOf,
-  standingOf,
+  progressOf,
 } from '../support/steps/submissions';
 
 test('Acceptance check 8: Escalate moves a record up a unit and a priority, and is logged', async ({
@@ -31,7 +31,7 @@ test('Acceptance check 8: Escalate moves a record up a unit and a priority, and 
   await expect(historyOf(page)).toContainText(
     'Jo Park escalated it from Crew 4 to North Region',
   );
-  await expect(standingOf(page, 'With North Region')).toBeVisible();
+  await expect(progressOf(page, 'With North Region')).toBeVisible();
   await expect(buttonOf(page, 'Escalate')).toBeHidden();
   expect(await ok(leader.org.get(`/submissions/${id}`))).toMatchObject({
     status: 'escalated',

@@ -9,7 +9,7 @@ import {
   openList,
   rowOf,
   showAll,
-  standingOf,
+  progressOf,
 } from '../support/steps/submissions';
 
 test('on a desk each record has an address, Back retraces them, and covered ones cost nothing', async ({
@@ -48,7 +48,7 @@ test('on a desk each record has an address, Back retraces them, and covered ones
   page.on('request', request => asked.push(request.url()));
   await actElsewhere(company.leader, ford, 'acknowledge');
   await actElsewhere(company.leader, gate, 'acknowledge');
-  await expect(standingOf(page, 'Jo Park has it')).toBeVisible();
+  await expect(progressOf(page, 'Jo Park has it')).toBeVisible();
   await expect(rowOf(page, 'Flooded ford')).toContainText('Jo Park has it');
   expect(asked.filter(url => url.includes(ford.id))).toEqual([]);
   await expect(page.getByText('What is the hazard?')).toHaveCount(1);

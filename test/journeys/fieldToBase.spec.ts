@@ -20,7 +20,7 @@ import {
   historyOf,
   openList,
   rowOf,
-  standingOf,
+  progressOf,
 } from '../support/steps/submissions';
 
 const WHAT = 'Power line down across the skid';
@@ -58,7 +58,7 @@ test('a report made with no signal goes from the field to the leader and on to t
     await expect(rowOf(worker, WHAT)).toContainText('Not sent yet');
     await rowOf(worker, WHAT).click();
     await expect(
-      standingOf(worker, 'Nobody has been told yet. It is saved'),
+      progressOf(worker, 'Nobody has been told yet. It is saved'),
     ).toBeVisible();
     await expect(buttonOf(worker, 'Photo 1')).toBeVisible();
     await expectAccessible(worker);
@@ -86,7 +86,7 @@ test('a report made with no signal goes from the field to the leader and on to t
     await rowOf(leader, WHAT).click();
     await expect(buttonOf(leader, 'Photo 1')).toBeVisible();
     await buttonOf(leader, 'Acknowledge').click();
-    await expect(standingOf(worker, 'Jo Park has it')).toBeVisible();
+    await expect(progressOf(worker, 'Jo Park has it')).toBeVisible();
     await expect(buttonOf(worker, 'Withdraw')).toBeHidden();
     await expect(worker.getByLabel('Add a comment')).toBeHidden();
     await actWithNote(leader, 'Escalate', 'The lines company must isolate it');
@@ -98,7 +98,7 @@ test('a report made with no signal goes from the field to the leader and on to t
     );
     await rowOf(manager, WHAT).click();
     await actWithNote(manager, 'Close', 'Line isolated and lifted');
-    await expect(standingOf(worker, 'Closed by Ravi Nair')).toBeVisible();
+    await expect(progressOf(worker, 'Closed by Ravi Nair')).toBeVisible();
     await expect(historyOf(worker)).toContainText('Line isolated and lifted');
   });
 

@@ -15,7 +15,7 @@ import {
   historyOf,
   openList,
   rowOf,
-  standingOf,
+  progressOf,
 } from '../support/steps/submissions';
 
 test('a leader with no signal acts in order, and keeps their note when they lose a race', async ({
@@ -59,7 +59,7 @@ test('a leader with no signal acts in order, and keeps their note when they lose
   await expect(refusal).toHaveText(
     /Ravi Nair escalated this first.*Needs the big winch/,
   );
-  await expect(standingOf(page, 'With North Region')).toBeVisible();
+  await expect(progressOf(page, 'With North Region')).toBeVisible();
   await expectAccessible(page);
   await buttonOf(refusal, 'Add as a comment').click();
   await expect(historyOf(page)).toContainText(

@@ -7,7 +7,7 @@ import {
   historyOf,
   openList,
   rowOf,
-  standingOf,
+  progressOf,
 } from '../support/steps/submissions';
 
 test('a record climbs from crew to region to HQ, and three windows follow by themselves', async ({
@@ -44,13 +44,13 @@ test('a record climbs from crew to region to HQ, and three windows follow by the
       )
       .toMatchObject([{kind: 'hop', read: true}]);
     await buttonOf(region, 'I have this').click();
-    await expect(standingOf(crew, 'Ravi Nair has it')).toBeVisible();
+    await expect(progressOf(crew, 'Ravi Nair has it')).toBeVisible();
     await expect(rowOf(base, 'Washout')).toBeHidden();
   });
 
   await test.step('the region hands it to HQ, where it can go no higher', async () => {
     await actWithNote(region, 'Escalate');
-    await expect(standingOf(crew, 'With HQ')).toBeVisible();
+    await expect(progressOf(crew, 'With HQ')).toBeVisible();
     await expect(rowOf(base, 'Washout')).toHaveText(/High.*With HQ/);
     await rowOf(base, 'Washout').click();
     await expect(buttonOf(base, 'Escalate')).toBeDisabled();
@@ -69,7 +69,7 @@ test('a record climbs from crew to region to HQ, and three windows follow by the
     await comment.fill('One more thing');
     await actWithNote(base, 'Close', 'Culvert replaced');
     for (const page of windows)
-      await expect(standingOf(page, 'Closed by Mere Hall')).toBeVisible();
+      await expect(progressOf(page, 'Closed by Mere Hall')).toBeVisible();
     await expect(comment).toHaveValue('One more thing');
     await expect(buttonOf(crew, 'Send comment')).toBeDisabled();
   });

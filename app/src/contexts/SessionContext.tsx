@@ -3,7 +3,7 @@ import {systemRuntime} from '../api/runtime';
 import {createSession, type Session} from '../api/session/createSession';
 import type {SessionState} from '../api/session/sessionState';
 import {ignore} from '../api/store';
-import {useWatched} from '../hooks/useWatched';
+import {useWatched} from '../hooks/data/useWatched';
 import {clearOtherCaches} from '../lib/query/cachePersister';
 import {useDevice} from './DeviceContext';
 import {createRequiredContext} from './requiredContext';

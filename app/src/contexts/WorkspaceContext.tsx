@@ -4,7 +4,7 @@ import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {AppState} from 'react-native';
 import {systemRuntime} from '../api/runtime';
 import {createStore} from '../api/store';
-import {useWatched} from '../hooks/useWatched';
+import {useWatched} from '../hooks/data/useWatched';
 import {createQueryClient} from '../lib/query/queryClient';
 import {createWorkspace, type Workspace} from '../lib/query/workspace';
 import {useDevice} from './DeviceContext';

@@ -1,5 +1,5 @@
 import type {OrgChart, Unit} from '@crewline/domain';
-import type {Choice} from '../components/ChoiceDialog';
+import type {Choice} from '../components/dialogs/ChoiceDialog';
 
 /** "HQ › North Region › Crew 4" */
 export function unitTrail(chart: OrgChart, unitId: string): string {

@@ -8,10 +8,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
-import {formatCount} from '../components/Badge';
+import {formatCount} from '../components/basics/Badge';
 import {useWorkspace} from '../contexts/WorkspaceContext';
-import {useUnacknowledgedAlertCount} from '../hooks/alerts';
-import {useOutbox} from '../hooks/outbox';
+import {useUnacknowledgedAlertCount} from '../hooks/data/useAlerts';
+import {useOutbox} from '../hooks/data/useOutbox';
 import type {TabParams} from './routes';
 
 export interface MenuItem {

@@ -7,7 +7,7 @@ import {
   type ShownRecord,
 } from '../../src/lib/records/shownRecord';
 import {shownRows} from '../../src/lib/records/shownRows';
-import {standingOf} from '../../src/lib/records/standing';
+import {progressOf} from '../../src/components/records/progress';
 import {zonedTime} from '../../src/lib/zonedTime';
 import {toOutboxView} from '../../src/outbox/outboxView';
 import type {OutboxItem} from '../../src/outbox/storage/format';
@@ -116,7 +116,7 @@ test.each<[Partial<ShownRecord>, string]>([
   [{status: 'withdrawn', waiting: false}, 'Withdrawn'],
 ])('%j stands as "%s"', (changes, label) => {
   const t = createI18n('en').getFixedT(null, 'submissions');
-  expect(standingOf({...record, ...changes}, t, () => '3 min').label).toBe(
+  expect(progressOf({...record, ...changes}, t, () => '3 min').label).toBe(
     label,
   );
 });

@@ -19,7 +19,7 @@ export function historyOf(page: Page): Locator {
 }
 
 /** Where the open record stands, when it is not mine to pick up. */
-export function standingOf(page: Page, text: string): Locator {
+export function progressOf(page: Page, text: string): Locator {
   return page.getByRole('status').filter({hasText: text});
 }
 

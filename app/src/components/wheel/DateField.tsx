@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Labelled, type LabelledProps} from '../Labelled';
+import {Labelled, type LabelledProps} from '../inputs/Labelled';
 import {PopupWheel, type PopupWheelProps} from './PopupWheel';
 
 type DateFieldProps = LabelledProps &

@@ -5,7 +5,7 @@ import {
   View,
   type NativeScrollEvent,
 } from 'react-native';
-import {Text} from '../Text';
+import {Text} from '../basics/Text';
 import {nearestRow, rowsFrom, type Column} from './columns';
 
 export const ROW_HEIGHT = 48;

@@ -4,9 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton} from '../Button';
-import {Chip} from '../Chip';
-import {Text} from '../Text';
+import {IconButton} from '../basics/Button';
+import {Chip} from '../basics/Chip';
+import {Text} from '../basics/Text';
 import {FIRST_YEAR, LAST_YEAR, rowsFrom, withinMonth} from './columns';
 import {useWheelWords} from './useWheelWords';
 

@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {Button} from '../Button';
+import {Button} from '../basics/Button';
 import {Drums} from './Drums';
 import {MonthJump} from './MonthJump';
 import {useWheelWords} from './useWheelWords';

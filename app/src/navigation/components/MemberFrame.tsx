@@ -2,7 +2,7 @@ import type {StackNavigationState} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Gradient} from '../../components/Gradient';
+import {Gradient} from '../../components/basics/Gradient';
 import {PushNotifier} from '../../screens/alerts/PushNotifier';
 import {OutcomeToasts} from '../../screens/submissions/actions/OutcomeToasts';
 import {SubmissionList} from '../../screens/submissions/SubmissionList';

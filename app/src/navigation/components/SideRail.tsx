@@ -5,11 +5,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Avatar, initialsOf} from '../../components/Avatar';
-import {CountBadge} from '../../components/Badge';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Avatar, initialsOf} from '../../components/people/Avatar';
+import {CountBadge} from '../../components/basics/Badge';
+import {Icon} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Touchable} from '../../components/basics/Touchable';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {useMenu, type MenuItem} from '../useMenu';
 

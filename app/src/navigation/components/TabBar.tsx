@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CountBadge} from '../../components/Badge';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {CountBadge} from '../../components/basics/Badge';
+import {Icon} from '../../components/basics/Icon';
+import {Text} from '../../components/basics/Text';
+import {Touchable} from '../../components/basics/Touchable';
 import {useMenu} from '../useMenu';
 
 export function TabBar({current}: {current: string | undefined}): ReactNode {

@@ -1,22 +1,22 @@
 import {ROLES, holdsAnyRole, type Membership} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../components/Avatar';
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {CentredScreen} from '../../components/CentredScreen';
-import {FieldError} from '../../components/Labelled';
-import {ListRow} from '../../components/ListRow';
+import {Avatar} from '../../components/people/Avatar';
+import {Badge} from '../../components/basics/Badge';
+import {Button} from '../../components/basics/Button';
+import {Card} from '../../components/layout/Card';
+import {CentredScreen} from '../../components/layout/CentredScreen';
+import {FieldError} from '../../components/inputs/Labelled';
+import {ListRow} from '../../components/layout/ListRow';
 import {useSession} from '../../contexts/SessionContext';
-import {useChooseOrganisation, useMe} from '../../hooks/account';
-import {useErrorWords} from '../../hooks/useErrorWords';
+import {useChooseOrganisation, useMe} from '../../hooks/data/useAccount';
+import {useErrorWords} from '../../hooks/words/useErrorWords';
 import {dotted} from '../../lib/lists';
 import type {ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
 import {NoMembership} from './components/NoMembership';
 import {QuietButton} from './components/QuietButton';
-import {SignOutDialog} from '../../components/SignOutDialog';
+import {SignOutDialog} from '../../components/dialogs/SignOutDialog';
 
 export function ChooseOrganisation({
   navigation,

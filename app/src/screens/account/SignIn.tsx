@@ -2,8 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CentredScreen} from '../../components/CentredScreen';
-import {Notice} from '../../components/Notice';
+import {CentredScreen} from '../../components/layout/CentredScreen';
+import {Banner} from '../../components/feedback/Banner';
 import {useSession} from '../../contexts/SessionContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
@@ -31,10 +31,10 @@ export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
     <CentredScreen>
       <Masthead line={t('tagline')} />
       {state.status === 'signedOut' && state.expired && (
-        <Notice icon={Clock} message={t('expired')} />
+        <Banner icon={Clock} message={t('expired')} />
       )}
       {invited !== undefined && (
-        <Notice icon={Ticket} message={t('invite.signInFirst')} />
+        <Banner icon={Ticket} message={t('invite.signInFirst')} />
       )}
       <PasswordStep
         email={email}

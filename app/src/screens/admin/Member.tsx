@@ -3,13 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserX from 'lucide-react-native/icons/user-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessDenied} from '../../components/AccessDenied';
-import {InnerScreen} from '../../components/InnerScreen';
-import {Notice} from '../../components/Notice';
-import {NotLoaded} from '../../components/NotLoaded';
-import {PersonCard} from '../../components/PersonCard';
-import {useMemberChart} from '../../hooks/members';
-import {useSelf} from '../../hooks/organisation';
+import {AccessDenied} from '../../components/feedback/AccessDenied';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {Banner} from '../../components/feedback/Banner';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {PersonCard} from '../../components/people/PersonCard';
+import {useMemberChart} from '../../hooks/data/useMembers';
+import {useSelf} from '../../hooks/data/useOrganisation';
 import type {ScreenProps} from '../../navigation/routes';
 import {ActivationButton} from './members/ActivationButton';
 import {MemberRoles} from './members/MemberRoles';
@@ -32,7 +32,7 @@ export function Member({route}: ScreenProps<'Member'>): ReactNode {
     <InnerScreen title={t('member.title')}>
       <PersonCard person={member} />
       {!member.active && (
-        <Notice fill="high" icon={UserX} message={t('member.isDeactivated')} />
+        <Banner fill="high" icon={UserX} message={t('member.isDeactivated')} />
       )}
       <MemberRoles chart={chart} member={member} />
       {canManageMember(chart, self, member) ? (
@@ -41,7 +41,7 @@ export function Member({route}: ScreenProps<'Member'>): ReactNode {
           <ActivationButton member={member} />
         </>
       ) : (
-        <Notice icon={Lock} message={t('member.beyondMe')} />
+        <Banner icon={Lock} message={t('member.beyondMe')} />
       )}
     </InnerScreen>
   );

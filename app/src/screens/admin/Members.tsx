@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InnerScreen} from '../../components/InnerScreen';
-import {NotLoaded} from '../../components/NotLoaded';
-import {useInvites} from '../../hooks/invites';
-import {useMemberChart} from '../../hooks/members';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {useInvites} from '../../hooks/data/useInvites';
+import {useMemberChart} from '../../hooks/data/useMembers';
 import {InviteButton} from './invites/InviteButton';
 import {PeopleList} from './members/PeopleList';
 

@@ -4,15 +4,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessDenied} from '../../components/AccessDenied';
-import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {InnerScreen} from '../../components/InnerScreen';
-import {Notice} from '../../components/Notice';
-import {NotLoaded} from '../../components/NotLoaded';
-import {Heading} from '../../components/Text';
-import {useMemberChart} from '../../hooks/members';
-import {useSelf} from '../../hooks/organisation';
+import {AccessDenied} from '../../components/feedback/AccessDenied';
+import {CardList} from '../../components/layout/CardList';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {Banner} from '../../components/feedback/Banner';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {Heading} from '../../components/basics/Text';
+import {useMemberChart} from '../../hooks/data/useMembers';
+import {useSelf} from '../../hooks/data/useOrganisation';
 import {shortTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';
 import {InviteButton} from './invites/InviteButton';
@@ -51,10 +51,10 @@ export function Unit({route}: ScreenProps<'Unit'>): ReactNode {
         header={
           <>
             {unit.archived && (
-              <Notice icon={Archive} message={t('unit.isArchived')} />
+              <Banner icon={Archive} message={t('unit.isArchived')} />
             )}
             {isLeaderless(unit) && (
-              <Notice
+              <Banner
                 fill="high"
                 icon={TriangleAlert}
                 message={t('unit.leaderless')}

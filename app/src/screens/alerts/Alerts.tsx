@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SteadyArea} from '../../components/SteadyArea';
-import {TabScreen} from '../../components/TabScreen';
+import {SteadyArea} from '../../components/layout/SteadyArea';
+import {TabScreen} from '../../components/layout/TabScreen';
 import {AlertList} from './components/AlertList';
 
 export function Alerts(): ReactNode {

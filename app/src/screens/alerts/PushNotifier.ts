@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
-import {showToast} from '../../components/Toasts';
+import {showToast} from '../../components/feedback/Toasts';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useHeldLink} from '../../contexts/HeldLinkContext';
 import {useSession} from '../../contexts/SessionContext';
 import type {OpenedNotification} from '../../device/ports';
-import {useReceivePushes} from '../../hooks/push';
-import {useErrorWords} from '../../hooks/useErrorWords';
+import {useReceivePushes} from '../../hooks/data/usePush';
+import {useErrorWords} from '../../hooks/words/useErrorWords';
 
 /** Mounted once inside the navigator while someone is signed in. */
 export function PushNotifier(): null {

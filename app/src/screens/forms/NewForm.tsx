@@ -5,12 +5,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
-import {NotLoaded} from '../../components/NotLoaded';
-import {SearchBox} from '../../components/SearchBox';
-import {TAB_CONTENT, TabScreen} from '../../components/TabScreen';
-import {useFillableForms} from '../../hooks/forms';
-import {useSelf} from '../../hooks/organisation';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {SearchBox} from '../../components/inputs/SearchBox';
+import {TAB_CONTENT, TabScreen} from '../../components/layout/TabScreen';
+import {useFillableForms} from '../../hooks/data/useForms';
+import {useSelf} from '../../hooks/data/useOrganisation';
 import {FormCard} from './components/FormCard';
 
 function NoForms({query}: {query: string}): ReactNode {

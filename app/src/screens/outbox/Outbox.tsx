@@ -5,17 +5,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {DamagedRow} from '../../components/DamagedRow';
-import {EmptyState} from '../../components/EmptyState';
-import {INNER_CONTENT, InnerScreen} from '../../components/InnerScreen';
-import {LiveChip} from '../../components/LiveChip';
-import {Notice} from '../../components/Notice';
-import {NotLoaded} from '../../components/NotLoaded';
+import {Button} from '../../components/basics/Button';
+import {Card} from '../../components/layout/Card';
+import {DamagedRow} from '../../components/feedback/DamagedRow';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {INNER_CONTENT, InnerScreen} from '../../components/layout/InnerScreen';
+import {LiveChip} from '../../components/basics/LiveChip';
+import {Banner} from '../../components/feedback/Banner';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {useOutbox} from '../../hooks/outbox';
-import {useSendNow} from '../../hooks/useSendNow';
+import {useOutbox} from '../../hooks/data/useOutbox';
+import {useSendNow} from '../../hooks/data/useSendNow';
 import {EntryCard} from './components/EntryCard';
 
 function Overview(): ReactNode {
@@ -43,7 +43,7 @@ function Overview(): ReactNode {
       hint={t('emptyHint')}
     />
   ) : (
-    <Notice icon={Info} message={t('kept')} />
+    <Banner icon={Info} message={t('kept')} />
   );
 }
 

@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {InnerScreen} from '../../components/InnerScreen';
-import {NotLoaded} from '../../components/NotLoaded';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
 import type {ScreenProps} from '../../navigation/routes';
 import {RuleEditor} from './components/RuleEditor';
 import {useRuleScene} from './useRuleScene';

@@ -2,10 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRefusal} from '../../api/http/apiError';
-import {EmptyState} from '../../components/EmptyState';
-import {InnerScreen} from '../../components/InnerScreen';
-import {NotLoaded} from '../../components/NotLoaded';
-import {useChannels, useFailureGroups} from '../../hooks/deliveries';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {useChannels, useFailureGroups} from '../../hooks/data/useDeliveries';
 import {ChannelsCard} from './components/ChannelsCard';
 import {Failures} from './components/Failures';
 

@@ -2,8 +2,8 @@ import type {AlertRule, AlertRuleContent} from '@crewline/domain';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {sameJson} from '../../api/json';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {useRuleChanges} from '../../hooks/alertRules';
-import {useSave, type Save} from '../../hooks/useSave';
+import {useRuleChanges} from '../../hooks/data/useAlertRules';
+import {useSave, type Save} from '../../hooks/ui/useSave';
 import {editsTo, NEW_RULE, typedRuleSchema} from './ruleForm';
 import type {RuleScene} from './ruleScene';
 

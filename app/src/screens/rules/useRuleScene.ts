@@ -2,9 +2,9 @@ import type {AlertRule} from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {isRefusal} from '../../api/http/apiError';
-import {useAlertRules} from '../../hooks/alertRules';
-import {useMemberChart} from '../../hooks/members';
-import {useTemplates} from '../../hooks/templates';
+import {useAlertRules} from '../../hooks/data/useAlertRules';
+import {useMemberChart} from '../../hooks/data/useMembers';
+import {useTemplates} from '../../hooks/data/useTemplates';
 import type {RuleScene} from './ruleScene';
 
 interface LoadedRules {

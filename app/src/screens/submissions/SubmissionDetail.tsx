@@ -2,13 +2,13 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PriorityBadge} from '../../components/Badge';
-import {InnerScreen} from '../../components/InnerScreen';
-import {NotLoaded} from '../../components/NotLoaded';
-import {useLiveState} from '../../hooks/live';
-import {useOrgChart, useSelf} from '../../hooks/organisation';
-import {useShownRecord} from '../../hooks/shownRecords';
-import {useOpenElsewhere} from '../../hooks/useOpenElsewhere';
+import {PriorityBadge} from '../../components/basics/Badge';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {useLiveState} from '../../hooks/data/useLive';
+import {useOrgChart, useSelf} from '../../hooks/data/useOrganisation';
+import {useShownRecord} from '../../hooks/data/useShownRecords';
+import {useOpenElsewhere} from '../../hooks/ui/useOpenElsewhere';
 import {dotted} from '../../lib/lists';
 import {unitTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';
@@ -17,7 +17,7 @@ import {ActionBar} from './actions/ActionBar';
 import {AnswersCard} from './detail/AnswersCard';
 import {AuthorCard} from './detail/AuthorCard';
 import {HistoryCard} from './detail/HistoryCard';
-import {QueuedNotice} from './detail/QueuedNotice';
+import {QueuedBanner} from './detail/QueuedBanner';
 import {RefusedResponse} from './detail/RefusedResponse';
 import {useReadAlerts} from './detail/useReadAlerts';
 import {PrintButton} from './filing/PrintButton';
@@ -62,7 +62,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
         </View>
       }
       footer={<ActionBar record={record} />}>
-      {queued && <QueuedNotice refused={Boolean(record.needsAttention)} />}
+      {queued && <QueuedBanner refused={Boolean(record.needsAttention)} />}
       {responses.map(item => (
         <RefusedResponse key={item.id} record={record} item={item} />
       ))}

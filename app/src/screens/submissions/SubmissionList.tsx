@@ -1,8 +1,8 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SteadyArea} from '../../components/SteadyArea';
-import {TabScreen} from '../../components/TabScreen';
+import {SteadyArea} from '../../components/layout/SteadyArea';
+import {TabScreen} from '../../components/layout/TabScreen';
 import {EmptyList} from './list/EmptyList';
 import {ListToolbar} from './list/ListToolbar';
 import {RecordList} from './list/RecordList';

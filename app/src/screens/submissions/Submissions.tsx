@@ -2,7 +2,7 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {SubmissionList} from './SubmissionList';
 

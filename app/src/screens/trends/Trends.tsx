@@ -3,15 +3,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessDenied} from '../../components/AccessDenied';
-import {IconButton} from '../../components/Button';
-import {InnerScreen} from '../../components/InnerScreen';
-import {Notice} from '../../components/Notice';
-import {NotLoaded} from '../../components/NotLoaded';
-import {Text} from '../../components/Text';
-import {useSelf} from '../../hooks/organisation';
-import {useTrends} from '../../hooks/trends';
-import {useTimeWords} from '../../hooks/useTimeWords';
+import {AccessDenied} from '../../components/feedback/AccessDenied';
+import {IconButton} from '../../components/basics/Button';
+import {InnerScreen} from '../../components/layout/InnerScreen';
+import {Banner} from '../../components/feedback/Banner';
+import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {Text} from '../../components/basics/Text';
+import {useSelf} from '../../hooks/data/useOrganisation';
+import {useTrends} from '../../hooks/data/useTrends';
+import {useTimeWords} from '../../hooks/words/useTimeWords';
 import {Charts} from './components/Charts';
 import {Figures} from './components/Figures';
 import {UnitFilter} from './components/UnitFilter';
@@ -42,7 +42,7 @@ function MyTrends(): ReactNode {
       {trends ? (
         <>
           {query.isError && (
-            <Notice
+            <Banner
               icon={CloudOff}
               fill="high"
               message={t('stale', {time: dayAndTime(query.dataUpdatedAt)})}

@@ -1,6 +1,6 @@
 import dayjs, {type ConfigType} from 'dayjs';
 import {useTranslation} from 'react-i18next';
-import {useTimeWords} from '../../hooks/useTimeWords';
+import {useTimeWords} from '../../hooks/words/useTimeWords';
 
 const MINUTE_S = 60;
 const HOUR_S = 60 * MINUTE_S;

@@ -10,9 +10,9 @@ import {
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
-import {Button, IconButton} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {Notice} from '../../../components/Notice';
+import {Button, IconButton} from '../../../components/basics/Button';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Banner} from '../../../components/feedback/Banner';
 import type {LooseImage} from '../../ports';
 
 interface ViewfinderProps {
@@ -69,7 +69,7 @@ export function Viewfinder({isActive, onPhoto}: ViewfinderProps): ReactNode {
         />
       </View>
       {step === 'failed' && (
-        <Notice icon={CameraOff} fill="high" message={t('failed')} />
+        <Banner icon={CameraOff} fill="high" message={t('failed')} />
       )}
       <View className="flex-row items-center gap-3">
         <Button

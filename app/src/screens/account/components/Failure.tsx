@@ -4,8 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isUnreachable} from '../../../api/http/apiError';
-import {Notice} from '../../../components/Notice';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {Banner} from '../../../components/feedback/Banner';
+import {useAnnouncement} from '../../../hooks/ui/useAnnouncement';
 
 interface FailureProps {
   failure: unknown;
@@ -21,7 +21,7 @@ export function Failure({failure, message, onRetry}: FailureProps): ReactNode {
   const unreachable = isUnreachable(failure);
   return (
     <View role="alert" aria-live="assertive">
-      <Notice
+      <Banner
         fill="high"
         icon={unreachable ? CloudOff : CircleAlert}
         message={message}

@@ -2,8 +2,8 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Heading, Text} from '../../../components/Text';
+import {Icon} from '../../../components/basics/Icon';
+import {Heading, Text} from '../../../components/basics/Text';
 
 /** The mark over a title, which is the app's name unless one is given. */
 export function Masthead({

@@ -1,10 +1,10 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {Text} from '../../../components/Text';
-import {useRefreshMe} from '../../../hooks/account';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Text} from '../../../components/basics/Text';
+import {useRefreshMe} from '../../../hooks/data/useAccount';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {Failure} from './Failure';
 
 export function NoMembership(): ReactNode {

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {FieldError} from '../../../components/Labelled';
-import {TextBox, type TextBoxProps} from '../../../components/TextField';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {TextBox, type TextBoxProps} from '../../../components/inputs/TextField';
+import {useAnnouncement} from '../../../hooks/ui/useAnnouncement';
 
 /** A text box on the gradient. Its error gets a ground of its own, to keep its contrast. */
 export function PillField({

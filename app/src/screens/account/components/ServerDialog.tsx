@@ -1,11 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readServerAddress} from '../../../api/session/serverAddress';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {TextField} from '../../../components/TextField';
-import {VERBATIM} from '../../../components/typing';
-import {useServerUrl, useSetServerUrl} from '../../../hooks/account';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {TextField} from '../../../components/inputs/TextField';
+import {VERBATIM} from '../../../components/inputs/typing';
+import {useServerUrl, useSetServerUrl} from '../../../hooks/data/useAccount';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {serverName} from '../../../lib/inviteLinks';
 
 export function ServerDialog({

@@ -1,11 +1,11 @@
 import Server from 'lucide-react-native/icons/server';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {useDevice} from '../../../contexts/DeviceContext';
-import {useServerUrl} from '../../../hooks/account';
+import {useServerUrl} from '../../../hooks/data/useAccount';
 import {serverName} from '../../../lib/inviteLinks';
 import {ServerDialog} from './ServerDialog';
 

@@ -3,13 +3,13 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
-import {showToast} from '../../../components/Toasts';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useHeldLink} from '../../../contexts/HeldLinkContext';
-import {useMe, useSetServerUrl} from '../../../hooks/account';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useMe, useSetServerUrl} from '../../../hooks/data/useAccount';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import type {InviteAddress} from '../../../lib/inviteLinks';
-import {SignOutDialog} from '../../../components/SignOutDialog';
+import {SignOutDialog} from '../../../components/dialogs/SignOutDialog';
 
 /** Gets the invited person signed in, or someone else signed out, and holds the invite meanwhile. */
 export function ChangeAccount({

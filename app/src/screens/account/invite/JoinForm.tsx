@@ -2,16 +2,16 @@ import type {InvitePreview} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {TextField} from '../../../components/TextField';
-import {showToast} from '../../../components/Toasts';
-import {useAcceptInvite, useMe} from '../../../hooks/account';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {TextField} from '../../../components/inputs/TextField';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useAcceptInvite, useMe} from '../../../hooks/data/useAccount';
 import {preferredLanguage} from '../../../i18n';
 import type {InviteAddress} from '../../../lib/inviteLinks';
-import {ContactFields} from '../../../components/ContactFields';
+import {ContactFields} from '../../../components/inputs/ContactFields';
 import {Failure} from '../components/Failure';
-import {usePasswordBox} from '../../../components/usePasswordBox';
+import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 
 export function JoinForm({
   address,

@@ -5,13 +5,16 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {isRefusal} from '../../../api/http/apiError';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {VERBATIM} from '../../../components/typing';
-import {useCodeRequest, usePasswordSignIn} from '../../../hooks/account';
+import {Button} from '../../../components/basics/Button';
+import {Banner} from '../../../components/feedback/Banner';
+import {VERBATIM} from '../../../components/inputs/typing';
+import {
+  useCodeRequest,
+  usePasswordSignIn,
+} from '../../../hooks/data/useAccount';
 import {Failure} from '../components/Failure';
 import {PillField} from '../components/PillField';
-import {usePasswordBox} from '../../../components/usePasswordBox';
+import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 import type {ServerSetting} from '../components/useServerSetting';
 
 const ANSWERED_BY_A_CODE = ['bad_credentials', 'too_many_tries'] as const;
@@ -94,7 +97,7 @@ export function PasswordStep({
         onPress={askForCode}
       />
       {isRefusal(request.failure, 'too_many_tries') ? (
-        <Notice
+        <Banner
           fill="high"
           icon={KeyRound}
           message={t('code.tooMany')}

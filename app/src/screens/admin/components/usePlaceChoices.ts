@@ -1,7 +1,7 @@
 import {administers, coveredUnits, type OrgChart} from '@crewline/domain';
 import {useMemo} from 'react';
-import type {Choice} from '../../../components/ChoiceDialog';
-import {useSelf} from '../../../hooks/organisation';
+import type {Choice} from '../../../components/dialogs/ChoiceDialog';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 import {unitChoices} from '../../../lib/units';
 
 /** The live units that I run. With a label for it, the place above the tree comes first, if I run that. */

@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/basics/Button';
 import {InviteDialog, type InviteDialogProps} from './InviteDialog';
 
 export function InviteButton(

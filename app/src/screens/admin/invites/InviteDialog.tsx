@@ -2,12 +2,12 @@ import {readAddresses, type OrgChart} from '@crewline/domain';
 import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {TextField} from '../../../components/TextField';
-import {VERBATIM} from '../../../components/typing';
-import {useSendInvites} from '../../../hooks/invites';
-import {useKeptText} from '../../../hooks/useKeptText';
-import {useSave} from '../../../hooks/useSave';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {TextField} from '../../../components/inputs/TextField';
+import {VERBATIM} from '../../../components/inputs/typing';
+import {useSendInvites} from '../../../hooks/data/useInvites';
+import {useKeptText} from '../../../hooks/data/useKeptText';
+import {useSave} from '../../../hooks/ui/useSave';
 import {leftToRetry} from '../../../lib/inviteEach';
 import {
   chosenRoleSchema,

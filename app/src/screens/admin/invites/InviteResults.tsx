@@ -4,12 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {useInvites, useResendInvite} from '../../../hooks/invites';
-import {useReason} from '../../../hooks/useReason';
+import {Button} from '../../../components/basics/Button';
+import {Dialog} from '../../../components/dialogs/Dialog';
+import {Icon} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {useInvites, useResendInvite} from '../../../hooks/data/useInvites';
+import {useReason} from '../../../hooks/words/useReason';
 import type {InviteOutcome} from '../../../lib/inviteEach';
 
 export interface Results {

@@ -3,9 +3,9 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ChangeDialog} from '../../../components/ChangeDialog';
-import {useMemberChanges} from '../../../hooks/members';
+import {Button} from '../../../components/basics/Button';
+import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
+import {useMemberChanges} from '../../../hooks/data/useMembers';
 
 export function ActivationButton({
   member: {id, name, active},

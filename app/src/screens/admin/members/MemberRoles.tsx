@@ -7,13 +7,13 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {ChangeDialog} from '../../../components/ChangeDialog';
-import {RoleRow} from '../../../components/RoleRow';
-import {Text} from '../../../components/Text';
-import {useMemberChanges} from '../../../hooks/members';
-import {useSelf} from '../../../hooks/organisation';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
+import {RoleRow} from '../../../components/people/RoleRow';
+import {Text} from '../../../components/basics/Text';
+import {useMemberChanges} from '../../../hooks/data/useMembers';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 import {RoleDialog} from './RoleDialog';
 import {useRoleWords} from './useRoleWords';
 

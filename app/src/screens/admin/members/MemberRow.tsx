@@ -2,8 +2,8 @@ import type {Member, OrgChart} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar';
-import {ListRow} from '../../../components/ListRow';
+import {Avatar} from '../../../components/people/Avatar';
+import {ListRow} from '../../../components/layout/ListRow';
 import {dotted} from '../../../lib/lists';
 import {useRoleWords} from './useRoleWords';
 

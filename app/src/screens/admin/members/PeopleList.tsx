@@ -9,13 +9,13 @@ import Users from 'lucide-react-native/icons/users';
 import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {CardList} from '../../../components/CardList';
-import {Chip} from '../../../components/Chip';
-import {COLUMN} from '../../../components/column';
-import {EmptyState} from '../../../components/EmptyState';
-import {NoMatches} from '../../../components/NoMatches';
-import {Notice} from '../../../components/Notice';
-import {SearchBox} from '../../../components/SearchBox';
+import {CardList} from '../../../components/layout/CardList';
+import {Chip} from '../../../components/basics/Chip';
+import {COLUMN} from '../../../components/layout/column';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {NoMatches} from '../../../components/feedback/NoMatches';
+import {Banner} from '../../../components/feedback/Banner';
+import {SearchBox} from '../../../components/inputs/SearchBox';
 import {InviteRow} from '../invites/InviteRow';
 import {MemberRow} from './MemberRow';
 import {useRoleWords} from './useRoleWords';
@@ -83,7 +83,7 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
               ))}
             </View>
             {notEmailed > 0 && (
-              <Notice
+              <Banner
                 fill="high"
                 icon={MailWarning}
                 message={t('invites.notEmailedCount', {count: notEmailed})}

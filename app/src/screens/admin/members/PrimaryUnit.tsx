@@ -1,9 +1,9 @@
 import {coveredUnits, type Member, type OrgChart} from '@crewline/domain';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {SelectField} from '../../../components/SelectField';
-import {useMemberSetting} from '../../../hooks/useMemberSetting';
+import {Card} from '../../../components/layout/Card';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
 import {unitChoices} from '../../../lib/units';
 
 export function PrimaryUnit({

@@ -3,14 +3,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Notice} from '../../../components/Notice';
-import {showToast} from '../../../components/Toasts';
-import {useMemberChanges} from '../../../hooks/members';
-import {useSelf} from '../../../hooks/organisation';
-import {useReason} from '../../../hooks/useReason';
-import {useSave} from '../../../hooks/useSave';
+import {Button} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {Banner} from '../../../components/feedback/Banner';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useMemberChanges} from '../../../hooks/data/useMembers';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useReason} from '../../../hooks/words/useReason';
+import {useSave} from '../../../hooks/ui/useSave';
 import {
   chosenRoleSchema,
   RoleChips,
@@ -80,13 +80,13 @@ export function RoleDialog({
         />
       )}
       {replaced && !held && (
-        <Notice
+        <Banner
           icon={Info}
           message={t('role.replaces', {role: roleWords(replaced)})}
         />
       )}
       {isMe && replaced?.role === 'admin' && (
-        <Notice fill="high" icon={TriangleAlert} message={t('role.ownAdmin')} />
+        <Banner fill="high" icon={TriangleAlert} message={t('role.ownAdmin')} />
       )}
       {held && (
         <Button

@@ -7,8 +7,8 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {ChipGroup} from '../../../components/Chip';
-import {SelectField} from '../../../components/SelectField';
+import {ChipGroup} from '../../../components/basics/Chip';
+import {SelectField} from '../../../components/inputs/SelectField';
 import {usePlaceChoices} from '../components/usePlaceChoices';
 
 /** A null unit is the whole organisation, so one that is not chosen yet is undefined. */

@@ -1,12 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Fact} from '../../../components/Fact';
-import {NotLoaded} from '../../../components/NotLoaded';
-import {Text} from '../../../components/Text';
-import {useOrganisation} from '../../../hooks/organisation';
+import {IconButton} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {Fact} from '../../../components/layout/Fact';
+import {NotLoaded} from '../../../components/feedback/NotLoaded';
+import {Text} from '../../../components/basics/Text';
+import {useOrganisation} from '../../../hooks/data/useOrganisation';
 import {SETTINGS, SettingsDialog} from './SettingsDialog';
 
 export function SettingsCard(): ReactNode {

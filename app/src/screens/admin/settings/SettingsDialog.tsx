@@ -1,13 +1,16 @@
 import {organisationChangeSchema, type Organisation} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {TextField, type TextBoxProps} from '../../../components/TextField';
-import {showToast} from '../../../components/Toasts';
-import {VERBATIM} from '../../../components/typing';
-import {useChangeSettings} from '../../../hooks/organisationChanges';
-import {useSave} from '../../../hooks/useSave';
+import {Button} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {
+  TextField,
+  type TextBoxProps,
+} from '../../../components/inputs/TextField';
+import {showToast} from '../../../components/feedback/Toasts';
+import {VERBATIM} from '../../../components/inputs/typing';
+import {useChangeSettings} from '../../../hooks/data/useOrganisationChanges';
+import {useSave} from '../../../hooks/ui/useSave';
 
 export const SETTINGS = ['name', 'timeZone', 'country'] as const;
 

@@ -5,12 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {ChangeDialog} from '../../../components/ChangeDialog';
-import {IconDisc} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {useSelf} from '../../../hooks/organisation';
-import {useUnitChanges} from '../../../hooks/organisationChanges';
+import {Card} from '../../../components/layout/Card';
+import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
+import {IconDisc} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useUnitChanges} from '../../../hooks/data/useOrganisationChanges';
 import {UnitDialog} from './UnitDialog';
 
 export function UnitActions({

@@ -8,14 +8,14 @@ import {
 } from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {SelectField} from '../../../components/SelectField';
-import {TextField} from '../../../components/TextField';
-import {showToast} from '../../../components/Toasts';
-import {useSelf} from '../../../hooks/organisation';
-import {useUnitChanges} from '../../../hooks/organisationChanges';
-import {useErrorWords} from '../../../hooks/useErrorWords';
-import {useSave} from '../../../hooks/useSave';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {TextField} from '../../../components/inputs/TextField';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useUnitChanges} from '../../../hooks/data/useOrganisationChanges';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useSave} from '../../../hooks/ui/useSave';
 import {usePlaceChoices} from '../components/usePlaceChoices';
 
 interface UnitDialogProps {

@@ -1,5 +1,5 @@
 import {isLeaderless, type Unit} from '@crewline/domain';
-import {useOrgChart} from '../../../hooks/organisation';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
 
 /** Goes by my contacts, since a unit's admin does not see the members above it. */
 export function useIsLeaderless(): (unit: Unit) => boolean {

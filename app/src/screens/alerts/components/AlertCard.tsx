@@ -3,12 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PriorityBadge} from '../../../components/Badge';
-import {StandingBadge} from '../../../components/Standing';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useQueuedResponses} from '../../../hooks/outbox';
-import {useAlertLine} from '../../../hooks/useAlertLine';
+import {PriorityBadge} from '../../../components/basics/Badge';
+import {ProgressBadge} from '../../../components/records/ProgressBadge';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
+import {useQueuedResponses} from '../../../hooks/data/useOutbox';
+import {useAlertLine} from '../../../hooks/words/useAlertLine';
 
 const LINE = 'flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1';
 
@@ -48,7 +48,7 @@ export const AlertCard = memo(function AlertCard({
         <Text variant="detail" tone="soft" className="min-w-[50%] flex-1">
           {line}
         </Text>
-        <StandingBadge record={{...alert, unsent}} />
+        <ProgressBadge record={{...alert, unsent}} />
       </View>
     </Touchable>
   );

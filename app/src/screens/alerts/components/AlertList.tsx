@@ -2,13 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {EmptyState} from '../../../components/EmptyState';
-import {ListEnd} from '../../../components/ListEnd';
-import {useSteadyItems} from '../../../components/SteadyArea';
-import {TAB_CONTENT} from '../../../components/TabScreen';
-import {useAlerts} from '../../../hooks/alerts';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {ListEnd} from '../../../components/layout/ListEnd';
+import {useSteadyItems} from '../../../components/layout/SteadyArea';
+import {TAB_CONTENT} from '../../../components/layout/TabScreen';
+import {useAlerts} from '../../../hooks/data/useAlerts';
 import {AlertCard} from './AlertCard';
-import {ReachNotices} from './ReachNotices';
+import {ReachBanners} from './ReachBanners';
 
 const KEEP_PLACE = {minIndexForVisible: 0, autoscrollToTopThreshold: 8};
 
@@ -31,7 +31,7 @@ export function AlertList(): ReactNode {
       maintainVisibleContentPosition={KEEP_PLACE}
       ListHeaderComponent={
         <View className="gap-2.5">
-          <ReachNotices />
+          <ReachBanners />
         </View>
       }
       ListEmptyComponent={

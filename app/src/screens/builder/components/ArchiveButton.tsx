@@ -2,9 +2,9 @@ import type {Template} from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/Button';
-import {ChangeDialog} from '../../../components/ChangeDialog';
-import {useTemplateChanges} from '../../../hooks/templateChanges';
+import {IconButton} from '../../../components/basics/Button';
+import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
+import {useTemplateChanges} from '../../../hooks/data/useTemplateChanges';
 
 export function ArchiveButton({form}: {form: Template}): ReactNode {
   const {t} = useTranslation('builder');

@@ -2,12 +2,12 @@ import type {AlertRule, Template} from '@crewline/domain';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Notice} from '../../../components/Notice';
-import {NotLoaded} from '../../../components/NotLoaded';
-import {Text} from '../../../components/Text';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {Banner} from '../../../components/feedback/Banner';
+import {NotLoaded} from '../../../components/feedback/NotLoaded';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMembers} from '../../../hooks/members';
+import {useMembers} from '../../../hooks/data/useMembers';
 import {ruleSentence} from '../../../lib/ruleSentence';
 import type {FormSaving} from '../hooks/useFormSaving';
 
@@ -61,7 +61,7 @@ export function BrokenRulesDialog({
         <NotLoaded queries={[membersQuery]} />
       ) : (
         saving.brokenRules.map(rule => (
-          <Notice
+          <Banner
             key={rule.id}
             icon={BellOff}
             fill="high"

@@ -8,11 +8,11 @@ import {
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {ChipGroup} from '../../../components/Chip';
-import {SelectField} from '../../../components/SelectField';
-import {TextField} from '../../../components/TextField';
-import {useSelf} from '../../../hooks/organisation';
+import {Card} from '../../../components/layout/Card';
+import {ChipGroup} from '../../../components/basics/Chip';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {TextField} from '../../../components/inputs/TextField';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 import {toggled} from '../../../lib/lists';
 import {unitChoices} from '../../../lib/units';
 import type {FormEdits} from '../hooks/useFormEdits';

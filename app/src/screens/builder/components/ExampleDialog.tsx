@@ -7,10 +7,10 @@ import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../../components/Dialog';
-import {IconDisc} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
+import {Dialog} from '../../../components/dialogs/Dialog';
+import {IconDisc} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 
 const ICONS: Record<ExampleId, LucideIcon> = {

@@ -5,9 +5,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {useAnimatedRef} from 'react-native-reanimated';
-import {InnerScreen} from '../../../components/InnerScreen';
-import {LeaveGuard} from '../../../components/LeaveGuard';
-import {Notice} from '../../../components/Notice';
+import {InnerScreen} from '../../../components/layout/InnerScreen';
+import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
+import {Banner} from '../../../components/feedback/Banner';
 import {dotted} from '../../../lib/lists';
 import {latestContent, useFormEdits} from '../hooks/useFormEdits';
 import {useFormSaving, type SavingEvents} from '../hooks/useFormSaving';
@@ -54,10 +54,10 @@ export function FormEditor({
       scrollRef={scroll}>
       <View ref={anchor('page')} collapsable={false} className="gap-2.5">
         {status === 'published' && (
-          <Notice icon={Info} message={t('notice.live', {version})} />
+          <Banner icon={Info} message={t('notice.live', {version})} />
         )}
         {status === 'archived' && (
-          <Notice icon={Archive} fill="high" message={t('notice.archived')} />
+          <Banner icon={Archive} fill="high" message={t('notice.archived')} />
         )}
         <DetailsCard
           chart={chart}

@@ -1,8 +1,8 @@
 import type {OrgChart, Template} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../../../components/Badge';
-import {ListRow} from '../../../components/ListRow';
+import {Badge} from '../../../components/basics/Badge';
+import {ListRow} from '../../../components/layout/ListRow';
 import {dotted} from '../../../lib/lists';
 
 const STATE_FILLS = {

@@ -3,9 +3,9 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FieldError} from '../../../components/Labelled';
-import {Notice} from '../../../components/Notice';
+import {Button} from '../../../components/basics/Button';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {Banner} from '../../../components/feedback/Banner';
 import type {FormEdits} from '../hooks/useFormEdits';
 import type {FormSaving} from '../hooks/useFormSaving';
 
@@ -22,7 +22,7 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   return (
     <View className="flex-1 gap-2">
       {edits.overtaken && (
-        <Notice icon={Users} fill="high" message={t('notice.overtaken')} />
+        <Banner icon={Users} fill="high" message={t('notice.overtaken')} />
       )}
       {saving.brokenRules.length === 0 && <FieldError message={saving.error} />}
       <View className="flex-row flex-wrap gap-2">

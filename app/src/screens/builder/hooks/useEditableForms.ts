@@ -5,8 +5,8 @@ import {
   useOrgChart,
   useSelf,
   useUnits,
-} from '../../../hooks/organisation';
-import {useTemplates} from '../../../hooks/templates';
+} from '../../../hooks/data/useOrganisation';
+import {useTemplates} from '../../../hooks/data/useTemplates';
 
 interface EditableForms {
   /** Undefined until all of it is known. */

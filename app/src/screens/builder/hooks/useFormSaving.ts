@@ -9,9 +9,9 @@ import {
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRefusal} from '../../../api/http/apiError';
-import {showToast} from '../../../components/Toasts';
-import {useTemplateChanges} from '../../../hooks/templateChanges';
-import {useSave} from '../../../hooks/useSave';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useTemplateChanges} from '../../../hooks/data/useTemplateChanges';
+import {useSave} from '../../../hooks/ui/useSave';
 import {withoutSpentKeys} from '../fieldKeys';
 import {pickParts, type FormEdits, type Part} from './useFormEdits';
 

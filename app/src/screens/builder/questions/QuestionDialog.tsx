@@ -1,13 +1,13 @@
 import {FIELD_TYPES, type Field, type FieldType} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Dialog} from '../../../components/Dialog';
-import {LeaveDialog} from '../../../components/LeaveGuard';
-import {SelectField} from '../../../components/SelectField';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {TextField} from '../../../components/TextField';
+import {Button} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {Dialog} from '../../../components/dialogs/Dialog';
+import {LeaveDialog} from '../../../components/dialogs/LeaveGuard';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {SwitchRow} from '../../../components/inputs/SwitchRow';
+import {TextField} from '../../../components/inputs/TextField';
 import {TypeSettings} from './TypeSettings';
 import {useTypedField} from './useTypedField';
 

@@ -16,8 +16,8 @@ import Type from 'lucide-react-native/icons/type';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
 import {dotted} from '../../../lib/lists';
 
 const ICONS: Record<FieldType, LucideIcon> = {

@@ -2,9 +2,9 @@ import {hasOptions, hasWheel, readOptions} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {ChipGroup} from '../../../components/Chip';
-import {TextField} from '../../../components/TextField';
-import {VERBATIM} from '../../../components/typing';
+import {ChipGroup} from '../../../components/basics/Chip';
+import {TextField} from '../../../components/inputs/TextField';
+import {VERBATIM} from '../../../components/inputs/typing';
 import type {FieldTyping} from './useTypedField';
 
 /** Keypads that have a minus sign. A browser offers none that is sure to. */

@@ -11,7 +11,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollView, TextInput} from 'react-native';
 import {sameJson} from '../../../api/json';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 
 const BOXES = ['label', 'options', 'min', 'max'] as const;
 type Box = (typeof BOXES)[number];

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {DiscardDialog} from '../../../components/DiscardDialog';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {Button} from '../../../components/basics/Button';
+import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {isBegun} from '../hooks/useKeepDraft';
 

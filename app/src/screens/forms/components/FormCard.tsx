@@ -6,12 +6,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Icon, IconDisc} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {Button} from '../../../components/basics/Button';
+import {Icon, IconDisc} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 
 export function FormCard({
   form,

@@ -2,10 +2,10 @@ import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
-import {useFillableForms} from '../../../hooks/forms';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {Banner} from '../../../components/feedback/Banner';
+import {Text} from '../../../components/basics/Text';
+import {useFillableForms} from '../../../hooks/data/useForms';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {RestartOffer} from './RestartOffer';
 
@@ -23,9 +23,9 @@ export const FormIntro = memo(function FormIntro({
   return (
     <>
       {isCopy && (
-        <Notice icon={Copy} fill="high" message={t('finishedElsewhere')} />
+        <Banner icon={Copy} fill="high" message={t('finishedElsewhere')} />
       )}
-      {forms && !live && <Notice icon={Archive} message={t('retired')} />}
+      {forms && !live && <Banner icon={Archive} message={t('retired')} />}
       {live && live.version > form.version && (
         <RestartOffer editor={editor} form={form} newer={live} />
       )}

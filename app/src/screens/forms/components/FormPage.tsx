@@ -2,7 +2,7 @@ import type {Problems} from '@crewline/domain';
 import {memo, useCallback, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createStore} from '../../../api/store';
-import {INNER_CONTENT} from '../../../components/InnerScreen';
+import {INNER_CONTENT} from '../../../components/layout/InnerScreen';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {DiscardDraft} from './DiscardDraft';
 import {FormIntro} from './FormIntro';

@@ -1,9 +1,9 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {InnerScreen} from '../../../components/InnerScreen';
-import {LeaveGuard} from '../../../components/LeaveGuard';
-import {useDraftEditor} from '../../../hooks/drafts';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {InnerScreen} from '../../../components/layout/InnerScreen';
+import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
+import {useDraftEditor} from '../../../hooks/data/useDrafts';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {EditorState} from '../../../outbox/drafts/workingCopy';
 import {useKeepDraft} from '../hooks/useKeepDraft';
 import type {OpenEditor} from '../hooks/useOpening';

@@ -2,9 +2,9 @@ import {isBlank, LIMITS, type Field, type Problem} from '@crewline/domain';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FieldError} from '../../../components/Labelled';
-import {Heading} from '../../../components/Text';
+import {Button} from '../../../components/basics/Button';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {Heading} from '../../../components/basics/Text';
 
 export interface QuestionProps {
   field: Field;

@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {INPUTS} from '../inputs';
 

@@ -8,14 +8,14 @@ import {
 import Eye from 'lucide-react-native/icons/eye';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar';
-import {Dialog} from '../../../components/Dialog';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {Avatar} from '../../../components/people/Avatar';
+import {Dialog} from '../../../components/dialogs/Dialog';
+import {Icon} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 
@@ -31,7 +31,7 @@ function Reader({
   unitId,
 }: ReaderProps): ReactNode {
   const {t} = useTranslation();
-  const [standing] = roles
+  const [nearestRole] = roles
     .filter(held => covers(chart, {roles: [held]}, unitId, READING_ROLES))
     .map(held =>
       dotted(
@@ -40,7 +40,11 @@ function Reader({
       ),
     );
   return (
-    <ListRow title={name} detail={standing} leading={<Avatar name={name} />} />
+    <ListRow
+      title={name}
+      detail={nearestRole}
+      leading={<Avatar name={name} />}
+    />
   );
 }
 

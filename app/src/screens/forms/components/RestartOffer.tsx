@@ -5,12 +5,12 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ignore} from '../../../api/store';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Icon} from '../../../components/Icon';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {Icon} from '../../../components/basics/Icon';
+import {Banner} from '../../../components/feedback/Banner';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import type {FormCopy} from '../../../outbox/storage/format';
 import {useFormUnits} from '../hooks/useFormUnits';
@@ -77,7 +77,7 @@ export function RestartOffer(props: RestartProps): ReactNode {
   const versions = {from: props.form.version, to: props.newer.version};
   return (
     <>
-      <Notice
+      <Banner
         icon={RefreshCw}
         message={t('restart.offer', versions)}
         action={{

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FieldError} from '../../../components/Labelled';
+import {Button} from '../../../components/basics/Button';
+import {FieldError} from '../../../components/inputs/Labelled';
 import type {Submitting} from '../hooks/useSubmit';
 
 interface SubmitBarProps extends Pick<Submitting, 'submit' | 'state'> {

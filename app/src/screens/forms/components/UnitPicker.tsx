@@ -1,8 +1,8 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SelectChip} from '../../../components/SelectChip';
-import {useOrgChart} from '../../../hooks/organisation';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {SelectChip} from '../../../components/inputs/SelectChip';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {unitChoices} from '../../../lib/units';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {useFormUnits} from '../hooks/useFormUnits';

@@ -1,7 +1,7 @@
 import {fillableUnits, type Unit} from '@crewline/domain';
 import {useMemo} from 'react';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 
 interface FormUnits {
   /** Those that I can fill the form for. */

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ignore} from '../../../api/store';
-import {showToast} from '../../../components/Toasts';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import type {EditorState} from '../../../outbox/drafts/workingCopy';
 

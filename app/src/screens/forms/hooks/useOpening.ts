@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useFillableForms} from '../../../hooks/forms';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {useFillableForms} from '../../../hooks/data/useForms';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {Drafts} from '../../../outbox/drafts/createDrafts';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import {useFormUnits} from './useFormUnits';

@@ -2,7 +2,7 @@ import type {Problems} from '@crewline/domain';
 import {useMemo} from 'react';
 import {sameJson} from '../../../api/json';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useWatchedPart} from '../../../hooks/useWatched';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
 import type {Draft} from '../../../outbox/storage/format';
 import {useReadInputs} from './useReadInputs';

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
-import {showToast} from '../../../components/Toasts';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import type {ScreenProps} from '../../../navigation/routes';
 import type {DraftEditor} from '../../../outbox/drafts/draftEditor';

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceDialog} from '../../../components/ChoiceDialog';
-import {SelectBox} from '../../../components/SelectField';
-import {Text} from '../../../components/Text';
+import {ChoiceDialog} from '../../../components/dialogs/ChoiceDialog';
+import {SelectBox} from '../../../components/inputs/SelectField';
+import {Text} from '../../../components/basics/Text';
 import {toggled} from '../../../lib/lists';
 import {ClearButton, Question} from '../components/Question';
 import type {InputProps} from './inputProps';

@@ -1,8 +1,8 @@
 import {cleanText, countCodePoints} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
-import {TextBox, type TextBoxProps} from '../../../components/TextField';
+import {Text} from '../../../components/basics/Text';
+import {TextBox, type TextBoxProps} from '../../../components/inputs/TextField';
 
 const COUNT_FROM = 0.8;
 

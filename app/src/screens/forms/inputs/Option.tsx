@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {MARKS} from '../../../components/ChoiceDialog';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {MARKS} from '../../../components/dialogs/ChoiceDialog';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 
 interface OptionProps {
   role: 'radio' | 'checkbox';

@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {Icon} from '../../../components/Icon';
-import {PhotoViewer} from '../../../components/PhotoViewer';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {Touchable} from '../../../components/Touchable';
-import {useFileUri} from '../../../hooks/media';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {Icon} from '../../../components/basics/Icon';
+import {PhotoViewer} from '../../../components/records/PhotoViewer';
+import {Thumbnail} from '../../../components/records/Thumbnail';
+import {Touchable} from '../../../components/basics/Touchable';
+import {useFileUri} from '../../../hooks/data/useMedia';
 
 interface PhotoTileProps {
   id: string;

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ScaleFace, SCORES} from '../../../components/ScaleFace';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {ScaleFace, SCORES} from '../../../components/basics/ScaleFace';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {ClearButton, Question} from '../components/Question';
 import type {InputProps} from './inputProps';
 

@@ -4,11 +4,11 @@ import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button, IconButton} from '../../../components/Button';
-import {COLUMN} from '../../../components/column';
-import {FieldError} from '../../../components/Labelled';
-import {Overlay} from '../../../components/Overlay';
-import {Heading, Text} from '../../../components/Text';
+import {Button, IconButton} from '../../../components/basics/Button';
+import {COLUMN} from '../../../components/layout/column';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {Overlay} from '../../../components/dialogs/Overlay';
+import {Heading, Text} from '../../../components/basics/Text';
 import {useDevice} from '../../../contexts/DeviceContext';
 import type {LooseImage, SignaturePadHandle} from '../../../device/ports';
 

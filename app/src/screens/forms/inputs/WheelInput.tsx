@@ -1,7 +1,7 @@
 import type {WheelMode} from '@crewline/domain';
 import {useContext, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {PopupWheel} from '../../../components/wheel/PopupWheel';
 import {usePresent} from '../../../components/wheel/usePresent';
 import {Wheel} from '../../../components/wheel/Wheel';

@@ -6,16 +6,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, IconButton} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {DamagedRow} from '../../../components/DamagedRow';
-import {DiscardDialog} from '../../../components/DiscardDialog';
-import {IconDisc} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
+import {Button, IconButton} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {DamagedRow} from '../../../components/feedback/DamagedRow';
+import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
+import {IconDisc} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Banner} from '../../../components/feedback/Banner';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useDrafts} from '../../../hooks/drafts';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {useDrafts} from '../../../hooks/data/useDrafts';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import type {Draft} from '../../../outbox/storage/format';
 
@@ -78,7 +78,7 @@ export function Drafts(): ReactNode {
   return (
     <Card title={t('drafts.title')}>
       {status === 'failed' && (
-        <Notice
+        <Banner
           icon={HardDrive}
           fill="high"
           message={t('drafts.unreadable')}

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatCount} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {IconDisc} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {useSteadyPresence} from '../../../components/SteadyArea';
-import {useFailedDeliveryCount} from '../../../hooks/deliveries';
+import {formatCount} from '../../../components/basics/Badge';
+import {Card} from '../../../components/layout/Card';
+import {IconDisc} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {useSteadyPresence} from '../../../components/layout/SteadyArea';
+import {useFailedDeliveryCount} from '../../../hooks/data/useDeliveries';
 
 export function FailedDeliveries(): ReactNode {
   const {t} = useTranslation('home');

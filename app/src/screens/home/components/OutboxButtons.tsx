@@ -4,12 +4,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button} from '../../../components/basics/Button';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useOrgChart} from '../../../hooks/organisation';
-import {useOutbox} from '../../../hooks/outbox';
-import {useOpenLink} from '../../../hooks/useOpenLink';
-import {useSendNow} from '../../../hooks/useSendNow';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useOutbox} from '../../../hooks/data/useOutbox';
+import {useOpenLink} from '../../../hooks/ui/useOpenLink';
+import {useSendNow} from '../../../hooks/data/useSendNow';
 import {personToCall, type OutboxNews} from '../outboxNews';
 
 export function OutboxButtons({news}: {news: OutboxNews}): ReactNode {

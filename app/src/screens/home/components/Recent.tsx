@@ -2,16 +2,16 @@ import {holdsAnyRole, READING_ROLES} from '@crewline/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, StatusBadge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {ListRow} from '../../../components/ListRow';
-import {NotLoaded} from '../../../components/NotLoaded';
-import {useStanding} from '../../../components/Standing';
-import {useSteadyItems} from '../../../components/SteadyArea';
-import {Text} from '../../../components/Text';
-import {useSelf} from '../../../hooks/organisation';
-import {useShownRecords} from '../../../hooks/shownRecords';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Badge, StatusBadge} from '../../../components/basics/Badge';
+import {Card} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/layout/ListRow';
+import {NotLoaded} from '../../../components/feedback/NotLoaded';
+import {useProgress} from '../../../components/records/ProgressBadge';
+import {useSteadyItems} from '../../../components/layout/SteadyArea';
+import {Text} from '../../../components/basics/Text';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useShownRecords} from '../../../hooks/data/useShownRecords';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
@@ -21,7 +21,7 @@ const SHOWN = {phone: 5, desk: 8};
 function RecentRow({record}: {record: ShownRecord}): ReactNode {
   const navigation = useNavigation();
   const {ago} = useTimeWords();
-  const {label, waited, fill} = useStanding(record);
+  const {label, waited, fill} = useProgress(record);
   const isMine = useSelf().id === record.authorId;
   return (
     <ListRow

@@ -4,12 +4,12 @@ import Network from 'lucide-react-native/icons/network';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {IconDisc} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
+import {Card} from '../../../components/layout/Card';
+import {IconDisc} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useUnits} from '../../../hooks/organisation';
-import {useTemplates} from '../../../hooks/templates';
+import {useUnits} from '../../../hooks/data/useOrganisation';
+import {useTemplates} from '../../../hooks/data/useTemplates';
 
 /** What an admin has left to do before anyone can report. */
 export function SetUp(): ReactNode {

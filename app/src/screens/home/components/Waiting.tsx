@@ -9,20 +9,23 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatCount, PriorityBadge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {FILLS} from '../../../components/fills';
-import {ListRow} from '../../../components/ListRow';
+import {formatCount, PriorityBadge} from '../../../components/basics/Badge';
+import {Card} from '../../../components/layout/Card';
+import {FILLS} from '../../../components/basics/fills';
+import {ListRow} from '../../../components/layout/ListRow';
 import {
   useSteadyItems,
   useSteadyPresence,
-} from '../../../components/SteadyArea';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useAlerts, useUnacknowledgedAlertCount} from '../../../hooks/alerts';
-import {useSelf} from '../../../hooks/organisation';
-import {useNeedsActionCount} from '../../../hooks/submissions';
-import {useAlertLine} from '../../../hooks/useAlertLine';
+} from '../../../components/layout/SteadyArea';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
+import {
+  useAlerts,
+  useUnacknowledgedAlertCount,
+} from '../../../hooks/data/useAlerts';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useNeedsActionCount} from '../../../hooks/data/useSubmissions';
+import {useAlertLine} from '../../../hooks/words/useAlertLine';
 
 const SHOWN = 3;
 

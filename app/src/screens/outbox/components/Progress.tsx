@@ -2,9 +2,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {UploadProgress} from '../../../outbox/sending/sendReport';
 
 const MINUTE_MS = 60_000;

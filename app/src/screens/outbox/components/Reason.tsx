@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../../components/Text';
-import {useErrorWords} from '../../../hooks/useErrorWords';
-import {useRefusalWords} from '../../../hooks/useRefusalWords';
+import {Text} from '../../../components/basics/Text';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import type {Attention, OutboxItem} from '../../../outbox/storage/format';
 import {idsIn} from '../../../outbox/storage/imageIds';
 

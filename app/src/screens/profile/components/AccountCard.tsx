@@ -4,10 +4,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {useMe} from '../../../hooks/account';
+import {Card} from '../../../components/layout/Card';
+import {Icon} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
+import {useMe} from '../../../hooks/data/useAccount';
 import {PasswordDialog} from './PasswordDialog';
 
 export function AccountCard(): ReactNode {

@@ -2,15 +2,15 @@ import {memberChangeSchema} from '@crewline/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {PersonCard} from '../../../components/PersonCard';
-import {showToast} from '../../../components/Toasts';
+import {IconButton} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {PersonCard} from '../../../components/people/PersonCard';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMe} from '../../../hooks/account';
-import {useMemberChanges} from '../../../hooks/members';
-import {useSave} from '../../../hooks/useSave';
-import {ContactFields} from '../../../components/ContactFields';
+import {useMe} from '../../../hooks/data/useAccount';
+import {useMemberChanges} from '../../../hooks/data/useMembers';
+import {useSave} from '../../../hooks/ui/useSave';
+import {ContactFields} from '../../../components/inputs/ContactFields';
 
 function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);

@@ -2,12 +2,12 @@ import {LANGUAGES} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
-import {FieldError} from '../../../components/Labelled';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {Chip} from '../../../components/basics/Chip';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMemberSetting} from '../../../hooks/useMemberSetting';
+import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
 
 export function LanguageCard(): ReactNode {
   const {t} = useTranslation('profile');

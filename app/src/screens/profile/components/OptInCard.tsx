@@ -1,13 +1,13 @@
 import {CHANNELS, type Channel} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {FieldError} from '../../../components/Labelled';
-import {PushBanner} from '../../../components/PushBanner';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {PushBanner} from '../../../components/feedback/PushBanner';
+import {SwitchRow} from '../../../components/inputs/SwitchRow';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMemberSetting} from '../../../hooks/useMemberSetting';
+import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
 
 function OptIn({channel}: {channel: Channel}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);

@@ -3,14 +3,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRefusal} from '../../../api/http/apiError';
-import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {FieldError} from '../../../components/Labelled';
-import {TextField} from '../../../components/TextField';
-import {showToast} from '../../../components/Toasts';
-import {ONE_TIME_CODE} from '../../../components/typing';
-import {useCodeRequest, usePasswordChange} from '../../../hooks/account';
-import {usePasswordBox} from '../../../components/usePasswordBox';
+import {Button} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {TextField} from '../../../components/inputs/TextField';
+import {showToast} from '../../../components/feedback/Toasts';
+import {ONE_TIME_CODE} from '../../../components/inputs/typing';
+import {
+  useCodeRequest,
+  usePasswordChange,
+} from '../../../hooks/data/useAccount';
+import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 
 interface PasswordDialogProps {
   title: string;

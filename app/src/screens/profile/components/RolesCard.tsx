@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {RoleRow} from '../../../components/RoleRow';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {RoleRow} from '../../../components/people/RoleRow';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useOrgChart} from '../../../hooks/organisation';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
 
 export function RolesCard(): ReactNode {
   const {t} = useTranslation('profile');

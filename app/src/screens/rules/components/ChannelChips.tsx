@@ -1,7 +1,7 @@
 import {CHANNELS, type Channel} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup} from '../../../components/Chip';
+import {ChipGroup} from '../../../components/basics/Chip';
 import {toggled} from '../../../lib/lists';
 
 interface ChannelChipsProps {

@@ -5,15 +5,15 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {IconDisc} from '../../../components/Icon';
-import {FieldError} from '../../../components/Labelled';
-import {ListRow} from '../../../components/ListRow';
-import {PushBanner} from '../../../components/PushBanner';
-import {Text} from '../../../components/Text';
-import {useChannelTest} from '../../../hooks/deliveries';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {IconDisc} from '../../../components/basics/Icon';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {ListRow} from '../../../components/layout/ListRow';
+import {PushBanner} from '../../../components/feedback/PushBanner';
+import {Text} from '../../../components/basics/Text';
+import {useChannelTest} from '../../../hooks/data/useDeliveries';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 
 const ICONS = {email: Mail, sms: MessageSquareText, push: Bell};
 

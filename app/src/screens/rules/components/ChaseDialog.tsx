@@ -1,13 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {TextField} from '../../../components/TextField';
-import {showToast} from '../../../components/Toasts';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {SwitchRow} from '../../../components/inputs/SwitchRow';
+import {TextField} from '../../../components/inputs/TextField';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useChangeSettings} from '../../../hooks/organisationChanges';
-import {useSave} from '../../../hooks/useSave';
+import {useChangeSettings} from '../../../hooks/data/useOrganisationChanges';
+import {useSave} from '../../../hooks/ui/useSave';
 import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';
 import {ChannelChips} from './ChannelChips';
 

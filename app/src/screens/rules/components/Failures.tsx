@@ -2,17 +2,17 @@ import type {FailureCause, FailureGroup} from '@crewline/domain';
 import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, formatCount} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {FieldError} from '../../../components/Labelled';
-import {ListRow} from '../../../components/ListRow';
-import {Heading, Text} from '../../../components/Text';
-import {showToast} from '../../../components/Toasts';
-import {useSettleFailures} from '../../../hooks/deliveries';
-import {useErrorWords} from '../../../hooks/useErrorWords';
-import {useSteadiness} from '../../../hooks/useSteadiness';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Badge, formatCount} from '../../../components/basics/Badge';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Heading, Text} from '../../../components/basics/Text';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useSettleFailures} from '../../../hooks/data/useDeliveries';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useSteadiness} from '../../../hooks/ui/useSteadiness';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 
 /** For these the server's own words add a status code, which its operator will want. */

@@ -8,12 +8,12 @@ import {memo, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sameJson} from '../../../api/json';
-import {Avatar} from '../../../components/Avatar';
-import {PriorityBadge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {SelectField} from '../../../components/SelectField';
-import {Text} from '../../../components/Text';
+import {Avatar} from '../../../components/people/Avatar';
+import {PriorityBadge} from '../../../components/basics/Badge';
+import {Card} from '../../../components/layout/Card';
+import {Banner} from '../../../components/feedback/Banner';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {Text} from '../../../components/basics/Text';
 import {dotted} from '../../../lib/lists';
 import {listed} from '../../../lib/ruleSentence';
 import {unitChoices} from '../../../lib/units';
@@ -94,7 +94,7 @@ export const ReachCard = memo(function ReachCard({
 
   if (!unit)
     return (
-      <Notice icon={TriangleAlert} fill="high" message={t('reach.noUnits')} />
+      <Banner icon={TriangleAlert} fill="high" message={t('reach.noUnits')} />
     );
   const {priority, recipients, reachesNobody} = previewFrom(
     scene,
@@ -116,7 +116,7 @@ export const ReachCard = memo(function ReachCard({
         onPress={setChosenId}
       />
       {reachesNobody && (
-        <Notice
+        <Banner
           icon={TriangleAlert}
           fill="high"
           message={t('reach.nobody', {units: unit.name})}

@@ -3,15 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PriorityBadge} from '../../../components/Badge';
-import {Card} from '../../../components/Card';
-import {FieldError} from '../../../components/Labelled';
-import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {useRuleChanges} from '../../../hooks/alertRules';
-import {useRuleSentence} from '../../../hooks/useRuleSentence';
-import {useSave} from '../../../hooks/useSave';
+import {PriorityBadge} from '../../../components/basics/Badge';
+import {Card} from '../../../components/layout/Card';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Banner} from '../../../components/feedback/Banner';
+import {SwitchRow} from '../../../components/inputs/SwitchRow';
+import {useRuleChanges} from '../../../hooks/data/useAlertRules';
+import {useRuleSentence} from '../../../hooks/words/useRuleSentence';
+import {useSave} from '../../../hooks/ui/useSave';
 import {flawOf, formOf, type RuleScene} from '../ruleScene';
 
 interface RuleCardProps {
@@ -41,7 +41,7 @@ export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
       aside={<PriorityBadge priority={rule.priority} />}>
       <ListRow title={sentence} onPress={onOpen} />
       {flaw && (
-        <Notice icon={TriangleAlert} fill="high" message={t(`flaw.${flaw}`)} />
+        <Banner icon={TriangleAlert} fill="high" message={t(`flaw.${flaw}`)} />
       )}
       <View className="-mb-2 border-t border-line pt-1">
         <SwitchRow

@@ -3,15 +3,15 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {InnerScreen} from '../../../components/InnerScreen';
-import {FieldError} from '../../../components/Labelled';
-import {LeaveGuard} from '../../../components/LeaveGuard';
-import {Notice} from '../../../components/Notice';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {showToast} from '../../../components/Toasts';
-import {useRuleSentence} from '../../../hooks/useRuleSentence';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {InnerScreen} from '../../../components/layout/InnerScreen';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
+import {Banner} from '../../../components/feedback/Banner';
+import {SwitchRow} from '../../../components/inputs/SwitchRow';
+import {showToast} from '../../../components/feedback/Toasts';
+import {useRuleSentence} from '../../../hooks/words/useRuleSentence';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import type {RuleScene} from '../ruleScene';
 import {useRuleDraft} from '../useRuleDraft';
@@ -56,7 +56,7 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
           <ThenCard {...draft} />
         </View>
         <View className={isDesk ? 'flex-1 gap-2.5' : 'gap-2.5'}>
-          <Notice icon={BellRing} message={sentenceOf(rule)} />
+          <Banner icon={BellRing} message={sentenceOf(rule)} />
           <ReachCard scene={scene} rule={rule} />
           <Card>
             <SwitchRow

@@ -8,11 +8,11 @@ import {
 } from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup} from '../../../components/Chip';
-import {Labelled} from '../../../components/Labelled';
-import {SCORES, type Score} from '../../../components/ScaleFace';
-import {SelectField} from '../../../components/SelectField';
-import {TextField} from '../../../components/TextField';
+import {ChipGroup} from '../../../components/basics/Chip';
+import {Labelled} from '../../../components/inputs/Labelled';
+import {SCORES, type Score} from '../../../components/basics/ScaleFace';
+import {SelectField} from '../../../components/inputs/SelectField';
+import {TextField} from '../../../components/inputs/TextField';
 import {PopupWheel} from '../../../components/wheel/PopupWheel';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 

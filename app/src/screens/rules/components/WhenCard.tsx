@@ -1,9 +1,9 @@
 import {CONDITION_KINDS, testableFields} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {ChipGroup} from '../../../components/Chip';
-import {SelectField} from '../../../components/SelectField';
+import {Card} from '../../../components/layout/Card';
+import {ChipGroup} from '../../../components/basics/Chip';
+import {SelectField} from '../../../components/inputs/SelectField';
 import {ruleFields} from '../../../lib/ruleSentence';
 import {freshCondition, onForm} from '../ruleForm';
 import type {RuleDraft} from '../useRuleDraft';

@@ -3,11 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FILLS} from '../../../components/fills';
-import {useStanding} from '../../../components/Standing';
-import {Text} from '../../../components/Text';
-import {useSelf} from '../../../hooks/organisation';
+import {Button} from '../../../components/basics/Button';
+import {FILLS} from '../../../components/basics/fills';
+import {useProgress} from '../../../components/records/ProgressBadge';
+import {Text} from '../../../components/basics/Text';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
@@ -25,7 +25,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   const {may} = useRights();
   // A refused action has a card of its own.
   const needsAttention = record.status === 'queued' && record.needsAttention;
-  const {label, waited, fill} = useStanding({...record, needsAttention});
+  const {label, waited, fill} = useProgress({...record, needsAttention});
   const action = record.status === 'escalated' ? 'take' : 'acknowledge';
   const save = useAction([record], action);
   const isMine = useSelf().id === record.handlerId && fill === 'tint';
@@ -52,7 +52,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
         tone={tone}
         numberOfLines={2}
         className="text-center">
-        {isMine ? t('standing.mine') : dotted(label, waited)}
+        {isMine ? t('progress.mine') : dotted(label, waited)}
       </Text>
     </View>
   );

@@ -3,11 +3,11 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PriorityBadge} from '../../../components/Badge';
-import {Fact} from '../../../components/Fact';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {PriorityBadge} from '../../../components/basics/Badge';
+import {Fact} from '../../../components/layout/Fact';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 
 /** Where Escalate sends a record, who is told, and at what priority. */

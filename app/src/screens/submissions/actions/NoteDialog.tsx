@@ -1,9 +1,9 @@
 import {LIMITS} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {TextField} from '../../../components/TextField';
-import {useKeptText} from '../../../hooks/useKeptText';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {TextField} from '../../../components/inputs/TextField';
+import {useKeptText} from '../../../hooks/data/useKeptText';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {useAction} from './useAction';
 

@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../../components/Toasts';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useRefusalWords} from '../../../hooks/useRefusalWords';
+import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import type {Outbox} from '../../../outbox/createOutbox';
 import type {Receipt} from '../../../outbox/sending/receipt';
 import type {Attention} from '../../../outbox/storage/format';

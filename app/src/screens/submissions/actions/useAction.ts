@@ -1,10 +1,10 @@
 import {newEventSchema, type Action} from '@crewline/domain';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {showToast} from '../../../components/Toasts';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useErrorWords} from '../../../hooks/useErrorWords';
-import {useSave, type Save} from '../../../hooks/useSave';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useSave, type Save} from '../../../hooks/ui/useSave';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 
 const noteSchema = z.object({note: newEventSchema.shape.note});

@@ -4,7 +4,7 @@ import {
   type Action,
   type ActionVerdict,
 } from '@crewline/domain';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 
 interface Rights {

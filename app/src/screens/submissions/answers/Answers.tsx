@@ -2,8 +2,8 @@ import type {Answer, SubmissionDetail} from '@crewline/domain';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Fact} from '../../../components/Fact';
-import {Text} from '../../../components/Text';
+import {Fact} from '../../../components/layout/Fact';
+import {Text} from '../../../components/basics/Text';
 import {ANSWER_VIEWS, type AnswerProps, type Medium} from './answerViews';
 
 const HALF_LINE = 'min-w-[45%] max-w-full grow basis-text-[8rem]';

@@ -7,12 +7,12 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {IconDisc} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {IconDisc} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {useDevice} from '../../../contexts/DeviceContext';
-import {useOpenLink} from '../../../hooks/useOpenLink';
-import {usePositionWords} from '../../../hooks/usePositionWords';
+import {useOpenLink} from '../../../hooks/ui/useOpenLink';
+import {usePositionWords} from '../../../hooks/words/usePositionWords';
 import {dotted} from '../../../lib/lists';
 import type {AnswerProps} from './answerViews';
 

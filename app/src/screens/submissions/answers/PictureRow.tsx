@@ -1,8 +1,11 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PhotoViewer, type UseImage} from '../../../components/PhotoViewer';
-import {Thumbnail} from '../../../components/Thumbnail';
+import {
+  PhotoViewer,
+  type UseImage,
+} from '../../../components/records/PhotoViewer';
+import {Thumbnail} from '../../../components/records/Thumbnail';
 import type {Pictures} from './answerViews';
 
 const LOOKS = {

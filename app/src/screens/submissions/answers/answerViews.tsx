@@ -2,10 +2,10 @@ import {writeNumber, type AnswerByType, type FieldType} from '@crewline/domain';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ScaleFace, type Score} from '../../../components/ScaleFace';
-import {Text} from '../../../components/Text';
+import {ScaleFace, type Score} from '../../../components/basics/ScaleFace';
+import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {LocationAnswer} from './LocationAnswer';
 
 export interface Pictures {

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
-import {useFileUri, useMediaUri} from '../../../hooks/media';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/basics/Text';
+import {useFileUri, useMediaUri} from '../../../hooks/data/useMedia';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../lib/records/shownRecord';
 import {Answers} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';

@@ -3,10 +3,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
-import {IconButton} from '../../../components/Button';
-import {Text} from '../../../components/Text';
-import {useOpenLink} from '../../../hooks/useOpenLink';
+import {Avatar} from '../../../components/people/Avatar';
+import {IconButton} from '../../../components/basics/Button';
+import {Text} from '../../../components/basics/Text';
+import {useOpenLink} from '../../../hooks/ui/useOpenLink';
 import type {ShownDetail} from '../../../lib/records/shownRecord';
 
 export function AuthorCard({record}: {record: ShownDetail}): ReactNode {

@@ -3,12 +3,12 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {FieldError} from '../../../components/Labelled';
-import {TextBox} from '../../../components/TextField';
+import {IconButton} from '../../../components/basics/Button';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {TextBox} from '../../../components/inputs/TextField';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useKeptText} from '../../../hooks/useKeptText';
-import {useSave} from '../../../hooks/useSave';
+import {useKeptText} from '../../../hooks/data/useKeptText';
+import {useSave} from '../../../hooks/ui/useSave';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {useRights} from '../actions/useRights';
 

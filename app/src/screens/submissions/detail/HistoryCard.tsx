@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/basics/Text';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../lib/records/shownRecord';
 import type {QueuedResponse} from '../../../outbox/storage/format';
 import {History} from '../history/History';

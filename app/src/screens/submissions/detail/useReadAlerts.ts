@@ -2,8 +2,8 @@ import type {SubmissionDetail} from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {isUnreachable} from '../../../api/http/apiError';
-import {useMarkAlertsRead} from '../../../hooks/alerts';
-import {useSelf} from '../../../hooks/organisation';
+import {useMarkAlertsRead} from '../../../hooks/data/useAlerts';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 
 /** Marks my alerts on the open record as read: those that come while it is open too, and on one that I am denied. */
 export function useReadAlerts(

@@ -2,12 +2,12 @@ import type {SubmissionFilters} from '@crewline/domain';
 import Download from 'lucide-react-native/icons/download';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton} from '../../../components/Button';
-import {FieldError} from '../../../components/Labelled';
-import {showToast} from '../../../components/Toasts';
+import {Button, IconButton} from '../../../components/basics/Button';
+import {FieldError} from '../../../components/inputs/Labelled';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useDevice} from '../../../contexts/DeviceContext';
-import {useCsvExport} from '../../../hooks/useCsvExport';
-import {useErrorWords} from '../../../hooks/useErrorWords';
+import {useCsvExport} from '../../../hooks/data/useCsvExport';
+import {useErrorWords} from '../../../hooks/words/useErrorWords';
 
 /** Saves every row that the filters match. Round in a desk's toolbar; on a narrow screen it sits with the filters. */
 export function ExportButton({

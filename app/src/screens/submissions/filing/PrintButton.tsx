@@ -6,11 +6,11 @@ import {
 import Printer from 'lucide-react-native/icons/printer';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton} from '../../../components/Button';
-import {showToast} from '../../../components/Toasts';
+import {Button, IconButton} from '../../../components/basics/Button';
+import {showToast} from '../../../components/feedback/Toasts';
 import {useDevice} from '../../../contexts/DeviceContext';
 import type {Filing} from '../../../device/ports';
-import {useOrganisation} from '../../../hooks/organisation';
+import {useOrganisation} from '../../../hooks/data/useOrganisation';
 import {zonedTime} from '../../../lib/zonedTime';
 import {ThemeProvider, ThemeScope} from '../../../themes/ThemeProvider';
 import {PrintedPictures} from './PrintedPictures';

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {useMediaUri} from '../../../hooks/media';
+import {useMediaUri} from '../../../hooks/data/useMedia';
 import type {Pictures} from '../answers/answerViews';
 
 const FRAMES = {photo: 'h-64 w-[49%]', signature: 'h-28 w-72'};

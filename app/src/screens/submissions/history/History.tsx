@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {useOrgChart} from '../../../hooks/organisation';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../lib/records/shownRecord';
 import type {QueuedResponse} from '../../../outbox/storage/format';
 import {historyOf} from './entries';

@@ -84,7 +84,7 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
       return {
         icon: ClockAlert,
         tone: 'error',
-        title: t('standing.overdue'),
+        title: t('progress.overdue'),
         detail: t('history.overdue'),
       };
     case 'unsent': {
@@ -94,7 +94,7 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
         tone: 'on-medium',
         title: t(`mine.${item.kind === 'action' ? item.action : 'comment'}`),
         quote: item.kind === 'action' ? item.note : item.text,
-        detail: dotted(detail, t('standing.unsent')),
+        detail: dotted(detail, t('progress.unsent')),
       };
     }
     case 'next':

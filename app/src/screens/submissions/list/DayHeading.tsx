@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Heading} from '../../../components/Text';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {Heading} from '../../../components/basics/Text';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 
 function groupOf({status, submittedAt}: ShownRecord): string {

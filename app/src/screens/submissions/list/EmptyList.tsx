@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyState} from '../../../components/feedback/EmptyState';
 import type {ListChoices} from './useListChoices';
 
 export function EmptyList({choices}: {choices: ListChoices}): ReactNode {

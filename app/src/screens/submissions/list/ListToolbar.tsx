@@ -2,15 +2,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {formatCount} from '../../../components/Badge';
-import {IconButton} from '../../../components/Button';
-import {Chip} from '../../../components/Chip';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
-import {useOrgChart} from '../../../hooks/organisation';
-import {useFormNames} from '../../../hooks/shownRecords';
-import {useNeedsActionCount} from '../../../hooks/submissions';
-import {useTimeWords} from '../../../hooks/useTimeWords';
+import {formatCount} from '../../../components/basics/Badge';
+import {IconButton} from '../../../components/basics/Button';
+import {Chip} from '../../../components/basics/Chip';
+import {Banner} from '../../../components/feedback/Banner';
+import {Text} from '../../../components/basics/Text';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useFormNames} from '../../../hooks/data/useShownRecords';
+import {useNeedsActionCount} from '../../../hooks/data/useSubmissions';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import {ExportButton} from '../filing/ExportButton';
 import {useIsWideDesk} from '../useIsWideDesk';
@@ -57,7 +57,7 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
   const formNames = useFormNames();
   const {status, priority, templateId, unitId, from, to} = filters;
   return (
-    <Notice
+    <Banner
       icon={SlidersHorizontal}
       message={dotted(
         status && t(`common:status.${status}`),

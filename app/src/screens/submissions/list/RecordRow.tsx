@@ -4,11 +4,11 @@ import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sameJson} from '../../../api/json';
-import {Badge, PriorityBadge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {StandingBadge} from '../../../components/Standing';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {Badge, PriorityBadge} from '../../../components/basics/Badge';
+import {Icon} from '../../../components/basics/Icon';
+import {ProgressBadge} from '../../../components/records/ProgressBadge';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import type {Steady} from './steadyRows';
@@ -48,7 +48,7 @@ function LastLine({
         {row.left ? (
           <Badge label={t('list.left')} fill="low" />
         ) : (
-          <StandingBadge record={row} />
+          <ProgressBadge record={row} />
         )}
       </View>
     </View>

@@ -5,7 +5,7 @@ import {
   type SubmissionFilters,
 } from '@crewline/domain';
 import {useState} from 'react';
-import {useSelf} from '../../../hooks/organisation';
+import {useSelf} from '../../../hooks/data/useOrganisation';
 
 type ListView = NonNullable<SubmissionFilters['view']>;
 export type Filters = Omit<SubmissionFilters, 'view' | 'authorId'>;

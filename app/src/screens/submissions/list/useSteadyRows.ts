@@ -1,8 +1,8 @@
 import {canRead} from '@crewline/domain';
 import {useLayoutEffect, useReducer, useRef} from 'react';
-import {useSteadyArea} from '../../../components/SteadyArea';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
-import type {PagedList} from '../../../hooks/usePagedList';
+import {useSteadyArea} from '../../../components/layout/SteadyArea';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
+import type {PagedList} from '../../../hooks/data/usePagedList';
 import type {ShownRecord} from '../../../lib/records/shownRecord';
 import {
   hasShifted,

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import {Button} from '../../../components/basics/Button';
+import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
 
 const FIRST_ROWS = 6;

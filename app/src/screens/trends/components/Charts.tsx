@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Breakdown} from './Breakdown';
 import {ReportsByWeek} from './ReportsByWeek';
 import {WellbeingByWeek} from './WellbeingByWeek';

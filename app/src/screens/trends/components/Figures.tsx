@@ -2,7 +2,7 @@ import type {Trends} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
 
 /** Pairs wrap together, so the four never split three and one. */

@@ -2,7 +2,7 @@ import type {Trends} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BarChart} from 'react-native-chart-kit/v2';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
 import {WeeklyCard} from './WeeklyCard';
 

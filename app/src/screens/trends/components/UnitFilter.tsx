@@ -1,8 +1,8 @@
 import {coveredUnits} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SelectChip} from '../../../components/SelectChip';
-import {useOrgChart, useSelf} from '../../../hooks/organisation';
+import {SelectChip} from '../../../components/inputs/SelectChip';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {unitChoices} from '../../../lib/units';
 
 interface UnitFilterProps {

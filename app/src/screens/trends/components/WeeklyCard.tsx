@@ -3,9 +3,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {BarChartProps} from 'react-native-chart-kit/v2';
-import {Card} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
-import {Text} from '../../../components/Text';
+import {Card} from '../../../components/layout/Card';
+import {Chip} from '../../../components/basics/Chip';
+import {Text} from '../../../components/basics/Text';
 import {useTheme} from '../../../themes/ThemeProvider';
 import {useFigureWords} from '../useFigureWords';
 

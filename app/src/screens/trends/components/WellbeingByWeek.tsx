@@ -3,8 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
+import {Banner} from '../../../components/feedback/Banner';
+import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
 import {WeeklyCard} from './WeeklyCard';
 
@@ -39,7 +39,7 @@ export function WellbeingByWeek({weeks}: Pick<Trends, 'weeks'>): ReactNode {
         {t('weeks.wellbeingNote')}
       </Text>
       {hidden > 0 && (
-        <Notice
+        <Banner
           icon={EyeOff}
           message={t('weeks.hiddenNote', {
             hidden,

@@ -1,0 +1,81 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {Labelled, type LabelledProps} from '../inputs/Labelled';
+import {Text} from './Text';
+import {Touchable, type TouchableProps} from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
+  label: string;
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  icon?: LucideIcon;
+  /** What it lies on, so that it stands out from it. */
+  on?: 'card' | 'gradient';
+}
+
+export function Chip({
+  label,
+  role = 'button',
+  selected = false,
+  icon,
+  on = 'card',
+  className = '',
+  ...rest
+}: ChipProps): ReactNode {
+  const tone = selected ? 'on-action' : 'text';
+  const resting = on === 'card' ? 'bg-page' : 'bg-card';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-2 ${selected ? 'bg-action' : resting} ${className}`}
+      {...rest}>
+      {icon && <Icon as={icon} tone={tone} size={18} />}
+      <Text
+        variant={selected ? 'label' : 'body'}
+        tone={tone}
+        className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value> extends LabelledProps {
+  values: readonly Value[];
+  labelOf(value: Value): string;
+  /** A list makes them checkboxes. */
+  chosen: Value | readonly Value[] | undefined;
+  onPress(value: Value): void;
+}
+
+/** A short list of choices, all in view. */
+export function ChipGroup<Value extends string | number>({
+  values,
+  labelOf,
+  chosen,
+  onPress,
+  ...labelled
+}: ChipGroupProps<Value>): ReactNode {
+  const several = Array.isArray(chosen);
+  return (
+    <Labelled {...labelled}>
+      <View
+        role={several ? 'group' : 'radiogroup'}
+        aria-label={labelled.label}
+        className="flex-row flex-wrap gap-2">
+        {values.map(value => (
+          <Chip
+            key={value}
+            role={several ? 'checkbox' : 'radio'}
+            label={labelOf(value)}
+            selected={several ? chosen.includes(value) : chosen === value}
+            onPress={() => onPress(value)}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,39 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button} from '../basics/Button';
+import {FILLS} from '../basics/fills';
+import {Icon} from '../basics/Icon';
+import {Text} from '../basics/Text';
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  fill?: 'tint' | 'high' | 'done';
+  action?: {label: string; onPress(): unknown};
+}
+
+/** A banner: `tint` informs, `high` warns, `done` confirms. */
+export function Banner({
+  icon,
+  message,
+  fill = 'tint',
+  action,
+}: BannerProps): ReactNode {
+  const tone = fill === 'tint' ? 'text' : FILLS[fill].tone;
+  return (
+    <View
+      role="status"
+      className={`flex-row flex-wrap items-center justify-end rounded-2xl ${FILLS[fill].background}`}>
+      <View className="min-w-[66%] flex-1 flex-row items-center gap-3 px-4 py-3">
+        <Icon as={icon} tone={tone} />
+        <Text variant="detail" tone={tone} className="flex-1">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button fill="none" tone={FILLS[fill].tone} shape="small" {...action} />
+      )}
+    </View>
+  );
+}

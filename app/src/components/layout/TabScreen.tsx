@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useIsDesk} from '../../themes/useIsDesk';
+import {Avatar, initialsOf} from '../people/Avatar';
+import {COLUMN, WIDE_COLUMN} from './column';
+import {Gradient} from '../basics/Gradient';
+import {LiveChip} from '../basics/LiveChip';
+import {ScreenBody} from './ScreenBody';
+import {Heading} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+
+const SPACING = 'gap-2.5 pb-32';
+
+/** For the content container of a list that takes the place of the screen's own scrolling. It clears the tab bar. */
+export const TAB_CONTENT = `${COLUMN} ${SPACING}`;
+
+interface TabScreenProps {
+  title: string;
+  /** Stays in view under the title. */
+  toolbar?: ReactNode;
+  /** False when the children scroll by themselves. */
+  scrolls?: boolean;
+  /** Room for two columns of cards. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  toolbar,
+  scrolls = true,
+  wide = false,
+  children,
+}: TabScreenProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const {membership} = useWorkspace();
+  const column = wide ? WIDE_COLUMN : COLUMN;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      {!isDesk && <Gradient />}
+      <View
+        className={`${column} gap-2.5 pb-2.5 pt-4`}
+        style={{marginTop: insets.top}}>
+        <View className="min-h-12 flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
+            <Heading level={1} variant="title" className="max-w-full">
+              {title}
+            </Heading>
+            <LiveChip />
+          </View>
+          {!isDesk && (
+            <Touchable
+              aria-label={`${t('profile')}, ${initialsOf(membership.name)}`}
+              className="rounded-full"
+              onPress={() => navigation.navigate('Profile')}>
+              <Avatar name={membership.name} on="gradient" />
+            </Touchable>
+          )}
+        </View>
+        {toolbar}
+      </View>
+      <ScreenBody scrolls={scrolls} contentClassName={`${column} ${SPACING}`}>
+        {children}
+      </ScreenBody>
+    </KeyboardAvoidingView>
+  );
+}

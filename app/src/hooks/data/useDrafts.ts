@@ -1,0 +1,28 @@
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {ignore} from '../../api/store';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import type {Drafts, DraftsView} from '../../outbox/drafts/createDrafts';
+import type {DraftEditor} from '../../outbox/drafts/draftEditor';
+import {useWatched} from './useWatched';
+
+export function useDrafts(): DraftsView {
+  return useWatched(useWorkspace().drafts);
+}
+
+/** One editor for the life of a screen. It saves on leaving, and when the app goes to the background. */
+export function useDraftEditor(
+  open: (drafts: Drafts) => DraftEditor,
+): DraftEditor {
+  const {drafts} = useWorkspace();
+  const [editor] = useState(() => open(drafts));
+
+  useEffect(() => editor.open(), [editor]);
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') editor.save().catch(ignore);
+    });
+    return () => watch.remove();
+  }, [editor]);
+  return editor;
+}

@@ -1,0 +1,21 @@
+import {ACTIONS} from '@crewline/domain';
+import {useTranslation} from 'react-i18next';
+import type {Attention} from '../../outbox/storage/format';
+import {useErrorWords} from './useErrorWords';
+import {useTimeWords} from './useTimeWords';
+
+/** Why the server refused an item of the outbox. The loser of a race learns who did what. */
+export function useRefusalWords(): (attention: Attention) => string {
+  const {t} = useTranslation('submissions');
+  const {refusal} = useErrorWords();
+  const {dayAndTime} = useTimeWords();
+  return ({code, details: {actedFirst}}) => {
+    const action = ACTIONS.find(known => known === actedFirst?.action);
+    return actedFirst && action
+      ? t(`actedFirst.${action}`, {
+          name: actedFirst.byName,
+          time: dayAndTime(actedFirst.at),
+        })
+      : refusal(code);
+  };
+}

@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/feedback/Banner';
+import {PushBanner} from '../../../components/feedback/PushBanner';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {usePushPermission} from '../../../hooks/data/usePush';
+
+/** How alerts reach me, and what stands in their way. */
+export function ReachBanners(): ReactNode {
+  const {t} = useTranslation('alerts');
+  const navigation = useNavigation();
+  const {phone, optIn} = useWorkspace().membership;
+  const granted = usePushPermission().data === 'granted';
+  const onPress = (): void => navigation.navigate('Profile');
+  return (
+    <>
+      <PushBanner />
+      {granted && optIn.push && (
+        <Banner icon={BellRing} message={t('push.whileOpen')} />
+      )}
+      {granted && !optIn.push && (
+        <Banner
+          icon={BellOff}
+          message={t('push.optedOut')}
+          action={{label: t('push.change'), onPress}}
+        />
+      )}
+      {phone === null && (
+        <Banner
+          icon={PhoneOff}
+          fill="high"
+          message={t('phone.missing')}
+          action={{label: t('phone.add'), onPress}}
+        />
+      )}
+    </>
+  );
+}

@@ -17,6 +17,7 @@ import {RequestLog} from './http/requestLog';
 import {compileSerializer} from './http/serialization';
 import {compileValidator} from './http/validation';
 import {registerLive} from './live';
+import {createLoops} from './loops';
 import {registerMedia} from './media';
 import {registerOrganisations} from './organisations';
 import {createDirectories} from './organisations/directories';
@@ -61,6 +62,7 @@ export async function createServer(
     templateVersions: createTemplateVersions(db),
     recordWriter: createRecordWriter(parts.database),
     listener: await startListener(url, parts.log),
+    loops: createLoops(parts.log),
   };
 
   const app = Fastify({
@@ -83,6 +85,8 @@ export async function createServer(
   });
   drainOnClose(app);
   app.addHook('onClose', () => services.listener.stop());
+  app.addHook('onReady', async () => services.loops.start());
+  app.addHook('onClose', () => services.loops.stop());
   await parts.beforeRoutes?.(app);
 
   void app.register(async api => {

@@ -7,6 +7,7 @@ import type {AccessTokens} from './accounts/accessTokens';
 import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
 import type {Listener} from './db/listener';
+import type {Loops} from './loops';
 import type {Directories} from './organisations/directories';
 import type {Mailer, PushSender, SmsSender} from './senders';
 import type {RecordWriter} from './submissions/write/recordWriter';
@@ -39,4 +40,5 @@ export interface Services extends ServerParts {
   templateVersions: TemplateVersions;
   recordWriter: RecordWriter;
   listener: Listener;
+  loops: Loops;
 }

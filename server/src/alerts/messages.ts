@@ -5,7 +5,7 @@ import {composeMail} from '../messages/composeMail';
 import {translate} from '../messages/translate';
 import type {Mail} from '../senders';
 import type {Services} from '../services';
-import {formOf} from '../submissions/present';
+import {formOf} from '../templates/formOf';
 import type {SubmissionRow} from '../submissions/tables';
 import type {DeliveryRow} from './tables';
 

@@ -9,7 +9,7 @@ import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import type {Services} from '../services';
-import {formOf} from '../submissions/present';
+import {formOf} from '../templates/formOf';
 import {signalHistories} from './history';
 import {olderThan, takePage} from './newestFirst';
 

@@ -1,5 +1,5 @@
 import type {Services} from '../services';
-import {formOf} from '../submissions/present';
+import {formOf} from '../templates/formOf';
 
 export interface PublishedForm {
   id: string;

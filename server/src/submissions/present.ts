@@ -9,29 +9,12 @@ import {
 } from '@crewline/domain';
 import type {Selectable} from 'kysely';
 import type {Directory} from '../organisations/directory';
-import type {Services} from '../services';
-import type {VersionKey} from '../templates/versions';
 import type {SubmissionRow, SubmissionTables} from './tables';
 
 type Row<Table extends keyof SubmissionTables> = Omit<
   Selectable<SubmissionTables[Table]>,
   'position'
 >;
-
-/** The form version that a stored record was filled with. */
-export async function formOf(
-  {templateVersions}: Pick<Services, 'templateVersions'>,
-  {orgId, templateId, templateVersion}: VersionKey,
-): Promise<TemplateContent> {
-  const form = await templateVersions.find({
-    orgId,
-    templateId,
-    templateVersion,
-  });
-  if (!form)
-    throw new Error(`Form ${templateId} has no version ${templateVersion}`);
-  return form;
-}
 
 /** A stored record as it crosses the wire. */
 export function presentSubmission(

@@ -5,7 +5,7 @@ import {reportOf} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {callerIn} from '../../src/http/authentication';
 import {readDirectory} from '../../src/organisations/directory';
-import {formOf} from '../../src/submissions/present';
+import {formOf} from '../../src/templates/formOf';
 import {planRecord} from '../../src/submissions/write/planRecord';
 import {createRecordWriter} from '../../src/submissions/write/recordWriter';
 import type {Arrival} from '../../src/submissions/write/storeRecords';

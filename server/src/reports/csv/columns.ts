@@ -1,7 +1,7 @@
 import type {Field, SubmissionFilters} from '@crewline/domain';
 import type {Caller} from '../../http/authentication';
 import type {Services} from '../../services';
-import {formOf} from '../../submissions/present';
+import {formOf} from '../../templates/formOf';
 import {countSubmissions} from '../../submissions/read/list';
 import {readPublishedForms, type PublishedForm} from '../publishedForms';
 import {answerHeadings} from './answerCells';

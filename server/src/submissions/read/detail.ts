@@ -5,12 +5,8 @@ import type {Caller} from '../../http/authentication';
 import {accessDenied, notFound} from '../../http/errors';
 import type {Directory} from '../../organisations/directory';
 import type {Services} from '../../services';
-import {
-  formOf,
-  presentComment,
-  presentEvent,
-  presentSubmission,
-} from '../present';
+import {formOf} from '../../templates/formOf';
+import {presentComment, presentEvent, presentSubmission} from '../present';
 import type {SubmissionRow} from '../tables';
 
 /** Another organisation's record is unknown here, so an id tells nothing about it. */

@@ -1,8 +1,10 @@
 export const PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
+/** A priority from a newer server ranks highest, so that an older app never plays it down. */
 export function priorityRank(priority: Priority): number {
-  return PRIORITIES.indexOf(priority);
+  const rank = PRIORITIES.indexOf(priority);
+  return rank < 0 ? PRIORITIES.length : rank;
 }
 
 export function isAtLeast(priority: Priority, level: Priority): boolean {
@@ -10,7 +12,7 @@ export function isAtLeast(priority: Priority, level: Priority): boolean {
 }
 
 export function raiseOneLevel(priority: Priority): Priority {
-  return PRIORITIES[priorityRank(priority) + 1] ?? 'critical';
+  return PRIORITIES[priorityRank(priority) + 1] ?? priority;
 }
 
 /** Serious records are texted and chased, and are never handled in bulk. */

@@ -36,13 +36,13 @@ export function covers(
   );
 }
 
-/** Every unit, archived ones too, that these roles of the person cover. */
+/** Every unit, archived ones too, that these roles of the person cover, or else any role. */
 export function coveredUnits(
   chart: OrgChart,
   person: Pick<RoleHolder, 'roles'>,
-  roles: readonly Role[] = ROLES,
+  roles?: readonly Role[],
 ): Unit[] {
-  const held = person.roles.filter(({role}) => roles.includes(role));
+  const held = person.roles.filter(({role}) => roles?.includes(role) ?? true);
   return [...new Set(held.flatMap(({unitId}) => chart.subtree(unitId)))];
 }
 

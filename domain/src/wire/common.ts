@@ -20,6 +20,11 @@ export const LANGUAGES = ['en', 'es'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
+/** False for a value that a newer server has added to the list. */
+export function isKnown(values: readonly string[], value: string): boolean {
+  return values.includes(value);
+}
+
 /** Typed text: cleaned, trimmed and limited in code points. May be empty. */
 export function typedText(limit: number): z.ZodString {
   return z

@@ -5,6 +5,7 @@ import {
   type ErrorDetails,
 } from '@crewline/domain';
 import {parseJson} from '../json';
+import {loose} from './loose';
 
 /**
  * `refused`: Crewline itself said no, with a 4xx and its own error body. `unreachable`: anything
@@ -50,7 +51,7 @@ export function signInEnded(): ApiError {
 
 export function failureOf(status: number, body: string): ApiError {
   const refusal =
-    status >= 400 && status < 500 && parseJson(errorBodySchema, body);
+    status >= 400 && status < 500 && parseJson(loose(errorBodySchema), body);
   return refusal
     ? new ApiError('refused', status, refusal.error)
     : unreachable(status);

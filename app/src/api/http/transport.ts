@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {parseJson} from '../json';
 import type {Runtime} from '../runtime';
 import {failureOf, unreachable} from './apiError';
+import {loose} from './loose';
 import {cancelIfStalled} from './watchdog';
 
 export type Query = Record<string, string | number | undefined>;
@@ -27,14 +28,14 @@ export interface Transport {
 /** The schema of a 204. */
 export const noContent = z.void();
 
-/** A success that does not fit its schema came from something else on the way, so it is not data. */
+/** A success that does not fit its schema even loosely came from something else on the way, so it is not data. */
 export function readReply<Reply>(
   schema: z.ZodType<Reply>,
   {status, body}: {status: number; body: string},
 ): Reply {
   if (status < 200 || status >= 300) throw failureOf(status, body);
   const value = status === 204 ? undefined : (parseJson(z.any(), body) ?? null);
-  const parsed = schema.safeParse(value);
+  const parsed = loose(schema).safeParse(value);
   if (!parsed.success) throw unreachable(status);
   return parsed.data;
 }

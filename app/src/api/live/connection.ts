@@ -4,6 +4,7 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@crewline/domain';
+import {loose} from '../http/loose';
 import {parseJson, sameJson} from '../json';
 import type {Cancel, Runtime} from '../runtime';
 import type {SignIn} from '../session/sessionState';
@@ -89,7 +90,7 @@ export function openConnection({
   socket.onerror = () => lose();
   socket.onmessage = ({data}) => {
     // A newer server may send kinds of message that this app does not know.
-    const message = parseJson(serverMessageSchema, String(data));
+    const message = parseJson(loose(serverMessageSchema), String(data));
     if (closed || !message) return;
     if (cancelDeadline) {
       cancelDeadline();

@@ -1,6 +1,7 @@
 import {meSchema, type Me} from '@crewline/domain';
 import * as z from 'zod';
 import type {Device, Unsubscribe} from '../../device/ports';
+import {loose} from '../http/loose';
 import {parseJson, sameJson} from '../json';
 import {ignore} from '../store';
 import {clockReadingSchema} from './serverClock';
@@ -12,7 +13,7 @@ const issuedSchema = z.object({id: z.string(), serverUrl: z.string()});
 export type Issued = z.infer<typeof issuedSchema>;
 
 const accountSchema = issuedSchema.extend({
-  me: meSchema,
+  me: loose(meSchema),
   orgId: z.string().nullable(),
 });
 export type StoredAccount = z.infer<typeof accountSchema>;

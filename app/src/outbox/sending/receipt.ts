@@ -5,6 +5,7 @@ import {
   submissionSchema,
 } from '@crewline/domain';
 import * as z from 'zod';
+import {loose} from '../../api/http/loose';
 import {parseJson} from '../../api/json';
 import {createEmitter, type Emitter} from '../../api/store';
 import type {Siblings, Unsubscribe} from '../../device/ports';
@@ -50,7 +51,10 @@ export function createReceipts(
     followSiblings: () =>
       siblings.onAnnounce(message => {
         if (!message.startsWith(prefix)) return;
-        const receipt = parseJson(receiptSchema, message.slice(prefix.length));
+        const receipt = parseJson(
+          loose(receiptSchema),
+          message.slice(prefix.length),
+        );
         if (receipt) receipts.emit(receipt);
       }),
   };

@@ -6,6 +6,7 @@ import {
   prioritySchema,
 } from '@crewline/domain';
 import * as z from 'zod';
+import {loose} from '../../api/http/loose';
 
 // Whatever one release stores must open in every later one. Add optional fields, or add a `v`
 // with its own schema and keep reading this one.
@@ -18,8 +19,8 @@ export const formCopySchema = z.object({
   name: z.string(),
   description: z.string(),
   unitIds: z.array(z.string()),
-  defaultPriority: prioritySchema,
-  fields: z.array(fieldSchema),
+  defaultPriority: loose(prioritySchema),
+  fields: z.array(loose(fieldSchema)),
 });
 export type FormCopy = z.infer<typeof formCopySchema>;
 
@@ -40,7 +41,7 @@ const attentionSchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()),
-  details: errorDetailsSchema,
+  details: loose(errorDetailsSchema),
   /** Images that have gone or were refused. The report can be sent without them. */
   fileIds: z.array(z.string()),
 });
@@ -70,7 +71,7 @@ export type QueuedReport = z.infer<typeof reportSchema>;
 export const recordLabelSchema = z.object({
   id: z.string(),
   templateName: z.string(),
-  priority: prioritySchema,
+  priority: loose(prioritySchema),
 });
 
 const actionSchema = queued.extend({

@@ -1,4 +1,4 @@
-import {raiseRevision} from '../../server/src/organisations/changeOrganisation';
+import {renewRevision} from '../../server/src/organisations/changeOrganisation';
 import {DESK, expect, expectAccessible, signIn} from '../support/browser';
 import {testWithSmtp as test} from '../support/browser/withSmtp';
 import {addCompany, type Company} from '../support/company';
@@ -129,7 +129,7 @@ test('a tapped push opens its report, also from a closed app and in another orga
     .set({userId: company.leader.userId})
     .where('id', '=', other.leader.id)
     .execute();
-  await raiseRevision(db, other.id);
+  await renewRevision(db, other.id);
   await Promise.all([company, other].map(pushToLeaders));
   let page = await openAs(company.leader, WITH_PUSH);
   const device = page.context();

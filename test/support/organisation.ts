@@ -10,7 +10,7 @@ import {
   type Role,
 } from '@crewline/domain';
 import {createAccessTokens} from '../../server/src/accounts/accessTokens';
-import {raiseRevision} from '../../server/src/organisations/changeOrganisation';
+import {renewRevision} from '../../server/src/organisations/changeOrganisation';
 import type {ServerParts} from '../../server/src/services';
 import {createHttpClient, type HttpClient} from './http';
 
@@ -89,7 +89,7 @@ export async function addOrganisation(
         .insertInto('units')
         .values({id, orgId, parentId, name: unitName})
         .execute();
-      await raiseRevision(db, orgId);
+      await renewRevision(db, orgId);
       return id;
     },
 
@@ -135,7 +135,7 @@ export async function addOrganisation(
           .values({orgId, memberId: id, unitId, role, startedAt: now})
           .execute();
       }
-      await raiseRevision(db, orgId);
+      await renewRevision(db, orgId);
 
       const accessToken = (): string => accessTokens.issue({userId, sessionId});
       return {
@@ -166,7 +166,7 @@ export async function addOrganisation(
             publishedAt: now,
           })
           .execute();
-        await raiseRevision(transaction, orgId);
+        await renewRevision(transaction, orgId);
       });
       return {id, orgId, name: content.name};
     },
@@ -178,7 +178,7 @@ export async function addOrganisation(
         .insertInto('alertRules')
         .values({...rule, id, orgId, condition: JSON.stringify(rule.condition)})
         .execute();
-      await raiseRevision(db, orgId);
+      await renewRevision(db, orgId);
       return id;
     },
   };

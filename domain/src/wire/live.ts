@@ -38,13 +38,17 @@ export const RECORD_EVENTS = [
 ] as const;
 export type RecordEvent = (typeof RECORD_EVENTS)[number];
 
+/** While it stays the same, so do the organisation's settings, units, members, forms and rules. It has no order. */
+const revision = z.string().optional();
+
 export const serverMessageSchema = z.discriminatedUnion('type', [
-  z.object({type: z.enum(['ready', 'pong'])}),
+  z.object({type: z.literal('ready'), revision}),
+  z.object({type: z.literal('pong')}),
   z.object({type: z.enum(RECORD_EVENTS), submissionId: idSchema}),
   /** Sent to the member who was alerted. */
   z.object({type: z.literal('alert.delivered'), submissionId: idSchema}),
   /** Units, roles, forms or settings changed, and with them perhaps what I may read. */
-  z.object({type: z.literal('organisation.changed')}),
+  z.object({type: z.literal('organisation.changed'), revision}),
   /** Events may have been missed. */
   z.object({type: z.literal('refetch')}),
   pushMessageSchema,

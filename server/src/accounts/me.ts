@@ -34,7 +34,7 @@ export async function readMe(
 
   const memberships: Membership[] = [];
   for (const {orgId, orgName, revision} of organisations) {
-    const directory = await directories.atLeast(orgId, revision);
+    const directory = await directories.at(orgId, revision);
     const member = directory.memberOfUser(userId);
     if (member?.active)
       memberships.push({

@@ -30,7 +30,7 @@ type Unqualified<Column> = Column extends `${string}.${infer Name}`
   ? Name
   : Column;
 export type MessageSource = Pick<
-  DeliveryRow & SubmissionRow & {revision: number},
+  DeliveryRow & SubmissionRow & {revision: string},
   Unqualified<(typeof MESSAGE_COLUMNS)[number]>
 >;
 
@@ -69,7 +69,7 @@ export async function writeAlert(
   services: Services,
   source: MessageSource,
 ): Promise<AlertMessage> {
-  const {chart, organisation} = await services.directories.atLeast(
+  const {chart, organisation} = await services.directories.at(
     source.orgId,
     source.revision,
   );

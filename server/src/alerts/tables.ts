@@ -62,7 +62,7 @@ export interface AlertTables {
     priority: 'high' | 'critical';
     since: Timestamp;
     firstOccasion: number;
-    stalledIn: number | null;
+    stalledIn: string | null;
   };
 }
 

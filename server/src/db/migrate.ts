@@ -7,6 +7,7 @@ import {submissions} from './migrations/004-submissions';
 import {listIndexes} from './migrations/005-list-indexes';
 import {media} from './migrations/006-media';
 import {alerts} from './migrations/007-alerts';
+import {revisionTokens} from './migrations/008-revision-tokens';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const STATEMENTS: Record<string, string> = {
@@ -17,6 +18,7 @@ const STATEMENTS: Record<string, string> = {
   '005-list-indexes': listIndexes,
   '006-media': media,
   '007-alerts': alerts,
+  '008-revision-tokens': revisionTokens,
 };
 
 /** Kysely holds an advisory lock, so several processes can start at once. */

@@ -19,7 +19,7 @@ export type Signal =
         memberIds: string[] | null;
       };
     } & RecordPlace)
-  | {type: 'organisation'; orgId: string; revision: number}
+  | {type: 'organisation'; orgId: string; revision: string}
   | {type: 'sessionsEnded'; userId: string}
   | ({type: 'push'} & Push)
   /** A device confirmed a push that is not a stored delivery: an admin's test message. */

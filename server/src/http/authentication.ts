@@ -22,7 +22,7 @@ export async function confirmSignIn(
   {database}: Services,
   {sessionId}: SignIn,
   orgId: string | null = null,
-): Promise<number | null> {
+): Promise<string | null> {
   const session = await database.prepared
     .selectFrom('sessions')
     .select(query =>
@@ -55,5 +55,5 @@ export async function findCaller(
 ): Promise<Caller> {
   const revision = await confirmSignIn(services, signIn, orgId);
   if (revision === null) throw accessDenied();
-  return callerIn(await services.directories.atLeast(orgId, revision), signIn);
+  return callerIn(await services.directories.at(orgId, revision), signIn);
 }

@@ -71,7 +71,7 @@ export function createConversation(services: Services, hub: Hub): Conversation {
       );
     }
     peer.identify(identity, expiresAt);
-    const room = hub.join(peer, identity);
+    const sockets = hub.join(peer, identity);
 
     await sparingly(async () => {
       if (!peer.isOpen) return;
@@ -80,7 +80,7 @@ export function createConversation(services: Services, hub: Hub): Conversation {
         await registerPushToken(services.db, signIn, pushToken);
         peer.pushToken = pushToken;
       }
-      await room.admit(peer, signIn.userId, caller.directory.revision);
+      await sockets.admit(peer, signIn.userId);
       if (pushToken) await sendPendingPushes(peer, caller);
     });
   }

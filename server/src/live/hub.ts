@@ -2,25 +2,28 @@ import {sql} from 'kysely';
 import type {Signal} from '../db/signals';
 import type {Push} from '../senders';
 import type {Services} from '../services';
-import {startPacer} from './pacer';
+import {startReloadQueue} from './reloadQueue';
 import type {Identity, Peer} from './peer';
 import {PeerGroups} from './peerGroups';
 import {pushTokensOf} from './pushTokens';
-import {openRoom, type Room} from './room';
+import {
+  createOrganisationSockets,
+  type OrganisationSockets,
+} from './organisationSockets';
 
 /** Carries the database's signals to this process's sockets. */
 export interface Hub {
   /** Called before a hello is checked, so that no signal can slip between the check and `ready`. */
-  join(peer: Peer, identity: Identity): Room;
+  join(peer: Peer, identity: Identity): OrganisationSockets;
   leave(peer: Peer): void;
   stop(): void;
 }
 
 export function startHub(services: Services): Hub {
   const {db, listener, log} = services;
-  const pacer = startPacer();
+  const reloads = startReloadQueue();
   const peers = new PeerGroups();
-  const rooms = new Map<string, Room>();
+  const organisations = new Map<string, OrganisationSockets>();
 
   async function closeEndedSessions(suspects: Peer[]): Promise<void> {
     if (suspects.length === 0) return;
@@ -54,9 +57,9 @@ export function startHub(services: Services): Hub {
 
   function onSignal(signal: Signal): void {
     if (signal.type === 'record') {
-      void rooms.get(signal.orgId)?.announce(signal);
+      void organisations.get(signal.orgId)?.announce(signal);
     } else if (signal.type === 'organisation') {
-      void rooms.get(signal.orgId)?.revise(signal.revision);
+      void organisations.get(signal.orgId)?.revise(signal.revision);
     } else if (signal.type === 'sessionsEnded') {
       void closeEndedSessions(peers.of(signal.userId));
     } else if (signal.type === 'push') {
@@ -68,32 +71,34 @@ export function startHub(services: Services): Hub {
 
   function onResumed(): void {
     void closeEndedSessions(peers.all());
-    for (const room of rooms.values()) void room.resume();
+    for (const sockets of organisations.values()) void sockets.resume();
   }
 
   listener.events.on('signal', onSignal).on('resumed', onResumed);
 
   return {
     join(peer, {orgId, userId}) {
-      const room = rooms.get(orgId) ?? openRoom(services, pacer, orgId);
-      rooms.set(orgId, room);
-      room.peers.add(userId, peer);
+      const sockets =
+        organisations.get(orgId) ??
+        createOrganisationSockets(services, reloads, orgId);
+      organisations.set(orgId, sockets);
+      sockets.peers.add(userId, peer);
       peers.add(userId, peer);
-      return room;
+      return sockets;
     },
 
     leave(peer) {
       if (!peer.identity) return;
       const {orgId, userId} = peer.identity;
-      const room = rooms.get(orgId);
+      const sockets = organisations.get(orgId);
       peers.remove(userId, peer);
-      room?.peers.remove(userId, peer);
-      if (room?.peers.isEmpty) rooms.delete(orgId);
+      sockets?.peers.remove(userId, peer);
+      if (sockets?.peers.isEmpty) organisations.delete(orgId);
     },
 
     stop() {
       listener.events.off('signal', onSignal).off('resumed', onResumed);
-      pacer.stop();
+      reloads.stop();
     },
   };
 }

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {sendSignal} from '../db/signals';
 import {callerIn, type Caller} from '../http/authentication';
@@ -14,11 +15,11 @@ export function changeOrganisation<Result>(
   change: (transaction: Db, caller: Caller) => Promise<Result>,
 ): Promise<Result> {
   const orgId = caller.member.orgId;
-  return inNextRevision(db, orgId, async (transaction, revision) => {
+  return inNextRevision(db, orgId, async (transaction, previous) => {
     const directory =
-      revision === caller.directory.revision + 1
+      previous === caller.directory.revision
         ? caller.directory
-        : await readDirectory(transaction, orgId, caller.directory);
+        : await readDirectory(transaction, orgId);
     return change(transaction, callerIn(directory, caller));
   });
 }
@@ -30,14 +31,19 @@ const lines = new WeakMap<Db, Map<string, Promise<unknown>>>();
 export function inNextRevision<Result>(
   db: Db,
   orgId: string,
-  change: (transaction: Db, revision: number) => Promise<Result>,
+  change: (transaction: Db, previousRevision: string) => Promise<Result>,
 ): Promise<Result> {
   const run = (): Promise<Result> =>
-    db
-      .transaction()
-      .execute(async transaction =>
-        change(transaction, await raiseRevision(transaction, orgId)),
-      );
+    db.transaction().execute(async transaction => {
+      const {revision} = await transaction
+        .selectFrom('organisations')
+        .select('revision')
+        .where('id', '=', orgId)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow();
+      await renewRevision(transaction, orgId);
+      return change(transaction, revision);
+    });
 
   const last = lines.get(db) ?? new Map<string, Promise<unknown>>();
   const turn = last.get(orgId)?.then(run, run) ?? run();
@@ -48,16 +54,15 @@ export function inNextRevision<Result>(
 }
 
 /** Locks the organisation until the transaction ends, and then makes every process reload its directory. */
-export async function raiseRevision(
+export async function renewRevision(
   transaction: Db,
   orgId: string,
-): Promise<number> {
+): Promise<void> {
   const {revision} = await transaction
     .updateTable('organisations')
-    .set(row => ({revision: row('revision', '+', 1)}))
+    .set({revision: sql`default`})
     .where('id', '=', orgId)
     .returning('revision')
     .executeTakeFirstOrThrow();
   await sendSignal(transaction, {type: 'organisation', orgId, revision});
-  return revision;
 }

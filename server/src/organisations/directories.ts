@@ -9,8 +9,8 @@ import {readDirectory, type Directory} from './directory';
 export interface Directories {
   /** The copy in memory, which may be stale. */
   peek(orgId: string): Directory | undefined;
-  /** A copy at least as new as a revision that the caller has read. */
-  atLeast(orgId: string, revision: number): Promise<Directory>;
+  /** The directory at a revision that the caller has read, or as it is now if it has changed since. */
+  at(orgId: string, revision: string): Promise<Directory>;
   /** Asks the database for the revision first. */
   current(orgId: string): Promise<Directory>;
 }
@@ -19,32 +19,37 @@ export function createDirectories(db: Db): Directories {
   const copies = new LRUCache<string, Directory>({
     max: 1000,
     ignoreFetchAbort: true,
-    fetchMethod: (orgId, older) =>
+    fetchMethod: orgId =>
       db
         .transaction()
         .setIsolationLevel('repeatable read')
-        .execute(transaction => readDirectory(transaction, orgId, older)),
+        .execute(transaction => readDirectory(transaction, orgId)),
   });
 
-  async function atLeast(orgId: string, revision: number): Promise<Directory> {
-    let copy = copies.get(orgId);
-    // A reload that was already under way may have begun before this revision.
-    while (!copy || copy.revision < revision) {
-      copy = await copies.forceFetch(orgId, {forceRefresh: true});
-    }
-    return copy;
+  function copyAt(orgId: string, revision: string): Directory | undefined {
+    const copy = copies.get(orgId);
+    return copy?.revision === revision ? copy : undefined;
+  }
+
+  async function reload(orgId: string, revision: string): Promise<Directory> {
+    const read = () => copies.forceFetch(orgId, {forceRefresh: true});
+    // Callers share a read, so the first may have begun before the revision was seen. The second cannot have.
+    const first = await read();
+    return first.revision === revision ? first : read();
+  }
+
+  async function current(orgId: string): Promise<Directory> {
+    const {revision} = await db
+      .selectFrom('organisations')
+      .select('revision')
+      .where('id', '=', orgId)
+      .executeTakeFirstOrThrow();
+    return copyAt(orgId, revision) ?? reload(orgId, revision);
   }
 
   return {
     peek: orgId => copies.get(orgId),
-    atLeast,
-    async current(orgId) {
-      const {revision} = await db
-        .selectFrom('organisations')
-        .select('revision')
-        .where('id', '=', orgId)
-        .executeTakeFirstOrThrow();
-      return atLeast(orgId, revision);
-    },
+    at: async (orgId, revision) => copyAt(orgId, revision) ?? current(orgId),
+    current,
   };
 }

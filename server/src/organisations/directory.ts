@@ -10,38 +10,16 @@ import {readMembers} from './readMembers';
 
 /** An organisation's settings, tree, people and alert rules at one revision. Shared, so never mutated. */
 export interface Directory {
-  revision: number;
+  /** Random and new at every change. Two are either equal or not: neither is the later one. */
+  revision: string;
   organisation: Organisation;
   chart: OrgChart<Member>;
   rules: AlertRule[];
   memberOfUser(userId: string): Member | undefined;
 }
 
-const collator = new Intl.Collator('en');
-
-/** Members are never deleted, so an older copy only lacks those that have changed. */
-async function currentMembers(
-  db: Db,
-  orgId: string,
-  older?: Directory,
-): Promise<Member[]> {
-  const changed = await readMembers(db, orgId, older?.revision ?? 0);
-  const changedIds = new Set(changed.map(({id}) => id));
-  return (older?.chart.people ?? [])
-    .filter(({id}) => !changedIds.has(id))
-    .concat(changed)
-    .sort(
-      (a, b) =>
-        collator.compare(a.name, b.name) || collator.compare(a.id, b.id),
-    );
-}
-
 /** Several queries: call it in a repeatable-read transaction, or with the organisation's row locked. */
-export async function readDirectory(
-  db: Db,
-  orgId: string,
-  older?: Directory,
-): Promise<Directory> {
+export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
   const {revision, chaseHighSeconds, chaseCriticalSeconds, ...settings} =
     await db
       .selectFrom('organisations')
@@ -53,8 +31,9 @@ export async function readDirectory(
     .selectAll()
     .where('orgId', '=', orgId)
     .orderBy('name')
+    .orderBy('id')
     .execute();
-  const members = await currentMembers(db, orgId, older);
+  const members = await readMembers(db, orgId);
   const rules = await db
     .selectFrom('alertRules')
     .selectAll()

@@ -8,13 +8,11 @@ const presentRoles = sql<Member['roles']>`(
   where member_id = members.id and ended_at is null
 )`;
 
-/** The members whose row or roles were written in this revision or a later one. */
-export function readMembers(
-  db: Db,
-  orgId: string,
-  sinceRevision: number,
-): Promise<Member[]> {
-  return db
+const collator = new Intl.Collator('en');
+
+/** By name. */
+export async function readMembers(db: Db, orgId: string): Promise<Member[]> {
+  const members = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'userId')
     .select([
@@ -31,16 +29,8 @@ export function readMembers(
     ])
     .select(presentRoles.as('roles'))
     .where('orgId', '=', orgId)
-    .where(row =>
-      row('writtenIn', '>=', sinceRevision).or(
-        'members.id',
-        'in',
-        row
-          .selectFrom('roleAssignments as roles')
-          .select('memberId')
-          .where('roles.orgId', '=', orgId)
-          .where('roles.writtenIn', '>=', sinceRevision),
-      ),
-    )
     .execute();
+  return members.sort(
+    (a, b) => collator.compare(a.name, b.name) || collator.compare(a.id, b.id),
+  );
 }

@@ -11,7 +11,7 @@ export interface OrganisationTables {
     chaseHighSeconds: Generated<number | null>;
     chaseCriticalSeconds: Generated<number | null>;
     chainChannels: Generated<Channel[]>;
-    revision: Generated<number>;
+    revision: Generated<string>;
     createdAt: Timestamp;
   };
   units: {
@@ -31,7 +31,6 @@ export interface OrganisationTables {
     language: Generated<Language>;
     optIn: ColumnType<OptIn, string | undefined, string>;
     primaryUnitId: string | null;
-    writtenIn: Generated<number>;
   };
   roleAssignments: {
     id: Generated<number>;
@@ -41,7 +40,6 @@ export interface OrganisationTables {
     role: Role;
     startedAt: Timestamp;
     endedAt: Timestamp | null;
-    writtenIn: Generated<number>;
   };
   invites: {
     id: Generated<string>;

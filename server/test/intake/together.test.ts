@@ -50,7 +50,7 @@ async function rowsOf({row}: Arrival, table: 'deliveries' | 'chases') {
 test('reports that share a statement each keep their own outcome and alerts', async () => {
   const [low, high] = [await plan('low'), await plan('high')];
   const noPhoto = {...(await plan('high')), mediaKeys: [randomUUID()]};
-  const assuming = {revision: 0, sessionId: randomUUID()};
+  const assuming = {revision: randomUUID(), sessionId: randomUUID()};
   const stale = {...(await plan('high')), assuming};
 
   const stored = await storeAtOnce([low, noPhoto, high, stale]);

@@ -180,7 +180,9 @@ async function checkRival({orgId, records}: World): Promise<void> {
   expect((await admin.http.get(`/media/${photo}`)).status).toBe(403);
   expect((await ok(admin.org.get(`/trends?to=${DAYS.at(-1)}`))).total).toBe(0);
   await rivalSocket.flush();
-  expect(rivalSocket.messages).toEqual([{type: 'ready'}]);
+  expect(rivalSocket.messages).toEqual([
+    {type: 'ready', revision: expect.any(String)},
+  ]);
 }
 
 test(

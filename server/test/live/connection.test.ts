@@ -120,7 +120,10 @@ test('a burst of messages is answered in order', async () => {
   client.send(helloFrom(company.leader));
   for (let count = 0; count < 200; count++) client.send({type: 'ping'});
   await expect.poll(() => client.messages.length).toBe(201);
-  expect(client.messages[0]).toEqual({type: 'ready'});
+  expect(client.messages[0]).toEqual({
+    type: 'ready',
+    revision: expect.any(String),
+  });
   client.send({type: 'ping'});
   await expect.poll(() => client.messages.length).toBe(202);
 });

@@ -10,7 +10,7 @@ import type {TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {recordSignal} from '../../src/alerts/occasions';
 import {sendSignal} from '../../src/db/signals';
-import {raiseRevision} from '../../src/organisations/changeOrganisation';
+import {renewRevision} from '../../src/organisations/changeOrganisation';
 import {listedIds} from '../lists/records';
 
 let server: TestServer;
@@ -45,7 +45,7 @@ test('a leader follows a record after escalating it, and only the receiver is al
   expect(
     crew.messages.filter(({type}) => type !== 'submission.alerts'),
   ).toEqual([
-    {type: 'ready'},
+    {type: 'ready', revision: expect.any(String)},
     {type: 'submission.created', submissionId},
     {type: 'submission.status', submissionId},
     {type: 'submission.comment', submissionId},
@@ -90,7 +90,9 @@ test('a deactivated member is cut off at once', async () => {
   );
   await company.submit();
   expect((await client.closed).code).toBe(LIVE_CLOSE.accessDenied);
-  expect(client.messages).toEqual([{type: 'ready'}]);
+  expect(client.messages).toEqual([
+    {type: 'ready', revision: expect.any(String)},
+  ]);
 });
 
 test('an event right behind a role change goes by the new roles', async () => {
@@ -105,7 +107,7 @@ test('an event right behind a role change goes by the new roles', async () => {
       .set({role: 'worker'})
       .where('memberId', '=', company.leader.id)
       .execute();
-    await raiseRevision(transaction, company.id);
+    await renewRevision(transaction, company.id);
     await sendSignal(transaction, recordSignal('submission.comment', record));
   });
 
@@ -160,7 +162,7 @@ test('after a gap in the signals, clients refetch and missed changes take effect
     .set({active: false})
     .where('id', '=', leader.id)
     .execute();
-  await sql`update organisations set revision = revision + 1 where id = ${company.id}`.execute(
+  await sql`update organisations set revision = default where id = ${company.id}`.execute(
     db,
   );
   await db

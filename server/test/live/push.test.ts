@@ -5,7 +5,7 @@ import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import type {TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
-import {raiseRevision} from '../../src/organisations/changeOrganisation';
+import {renewRevision} from '../../src/organisations/changeOrganisation';
 
 let server: TestServer;
 let company: Company;
@@ -85,7 +85,7 @@ test('a push reaches a device that has its other organisation open, and events d
     .insertInto('members')
     .values({orgId, userId: company.leader.userId, name: 'Jo Park'})
     .execute();
-  await raiseRevision(db, orgId);
+  await renewRevision(db, orgId);
   const phone = await connectLive(server, orgId, company.leader, randomUUID());
 
   const {id} = await company.submit();

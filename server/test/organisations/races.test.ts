@@ -5,7 +5,7 @@ import type {TestPerson} from '../../../test/support/organisation';
 import {refusal} from '../../../test/support/refusal';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {openDatabase} from '../../src/db/database';
-import {raiseRevision} from '../../src/organisations/changeOrganisation';
+import {renewRevision} from '../../src/organisations/changeOrganisation';
 import {inviteCodeOf, newAddress} from '../accounts/steps';
 
 let server: TestServer;
@@ -135,7 +135,7 @@ describe('behind a slow change', () => {
     const {admin} = company;
     const waiting: Promise<Reply>[] = [];
     await server.database.db.transaction().execute(async slowChange => {
-      await raiseRevision(slowChange, company.id);
+      await renewRevision(slowChange, company.id);
       while (waiting.length < 40) {
         waiting.push(admin.org.post('/units', {name: 'Yard'}));
         await ok(admin.org.get(''));

@@ -21,7 +21,7 @@ const STEPS_AT_ONCE = 2;
 interface DueChase {
   submissionId: string;
   orgId: string;
-  revision: number;
+  revision: string;
   since: string;
 }
 
@@ -74,7 +74,7 @@ async function takeTimedStep(
   {db, directories, clock}: Services,
   {submissionId, orgId, revision, since}: DueChase,
 ): Promise<void> {
-  const directory = await directories.atLeast(orgId, revision);
+  const directory = await directories.at(orgId, revision);
   await db.transaction().execute(async transaction => {
     const record = await lockRecord(transaction, orgId, submissionId);
     const now = clock.now();
@@ -125,7 +125,7 @@ export async function takeDueSteps(services: Services): Promise<boolean> {
       lateral (
         (${timeHasCome} and stalled_in is null order by since limit ${BATCH})
         union all
-        (${timeHasCome} and stalled_in < revision order by stalled_in limit ${BATCH})
+        (${timeHasCome} and stalled_in <> revision order by since limit ${BATCH})
       ) due
     order by stalled_in is not null, setting.priority desc, since
     limit ${BATCH}`.execute(services.db);

@@ -8,7 +8,7 @@ import type {PlannedRecord} from './planRecord';
 
 export interface Arrival extends PlannedRecord {
   /** What the plan took on trust. It is stored only if the revision and the sign-in still stand. */
-  assuming?: {revision: number; sessionId: string};
+  assuming?: {revision: string; sessionId: string};
 }
 
 /** Those of the images that the member has uploaded. Each part is a value, or a reference to one. */
@@ -87,7 +87,7 @@ export async function storeRecords(
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
         priority priority, "clockSuspect" boolean, wellbeing real, "contentHash" text, answers jsonb,
-        "mediaKeys" uuid[], occasion json, "isChased" boolean, signal text, revision integer, "sessionId" uuid
+        "mediaKeys" uuid[], occasion json, "isChased" boolean, signal text, revision uuid, "sessionId" uuid
       )
     ), ${WRITES}
     select id, ${signalExpression(sql`signal`)} from record`;

@@ -4,7 +4,7 @@ import type {Signal} from '../db/signals';
 import type {Directory} from '../organisations/directory';
 import type {Services} from '../services';
 import {judgeChange, takeSnapshot, type Snapshot} from './changes';
-import type {Pacer} from './pacer';
+import type {ReloadQueue} from './reloadQueue';
 import type {Peer} from './peer';
 import {PeerGroups} from './peerGroups';
 
@@ -14,34 +14,35 @@ type RecordSignal = Extract<Signal, {type: 'record'}>;
  * One organisation's sockets on this process. Signals arrive in the order of their commits and
  * take turns here, so an event is always judged by a directory at least as new as itself.
  */
-export interface Room {
+export interface OrganisationSockets {
   peers: PeerGroups;
-  /** Answers `ready` to a socket whose hello held at this revision. */
-  admit(peer: Peer, userId: string, revision: number): Promise<void>;
+  /** Answers `ready` to a socket whose hello has just been checked. */
+  admit(peer: Peer, userId: string): Promise<void>;
   announce(signal: RecordSignal): Promise<void>;
-  revise(revision: number): Promise<void>;
+  revise(revision: string): Promise<void>;
   /** Catches up after a gap in the signals. */
   resume(): Promise<void>;
 }
 
-export function openRoom(
+export function createOrganisationSockets(
   services: Services,
-  pacer: Pacer,
+  reloads: ReloadQueue,
   orgId: string,
-): Room {
+): OrganisationSockets {
   const {db, directories, log} = services;
   const peers = new PeerGroups();
   const queue = pLimit(1);
   let known: Snapshot | undefined;
 
-  function inTurn(
-    step: (directory: Directory) => Promise<unknown>,
-  ): Promise<void> {
+  /** A step goes by this process's copy, so it also heeds a change that a request found and no signal told of. */
+  function inTurn(step: (directory: Directory) => unknown): Promise<void> {
     return queue(async () => {
       if (peers.isEmpty) return;
       try {
-        known ??= await takeSnapshot(db, await directories.current(orgId));
-        await step(known.directory);
+        const copy = known && directories.peek(orgId);
+        const directory = copy ?? (await directories.current(orgId));
+        await follow(directory);
+        await step(directory);
       } catch (error) {
         // Going on could skip an event, or send one by an outdated directory.
         log.error({err: error}, 'Live events were interrupted');
@@ -68,24 +69,24 @@ export function openRoom(
       if (peer.admitted) peer.close('accessDenied', 'Access denied.');
   }
 
-  async function advanceTo(revision: number): Promise<Directory> {
+  async function follow(directory: Directory): Promise<void> {
+    const {revision} = directory;
     const earlier = known;
-    if (earlier && earlier.directory.revision >= revision)
-      return earlier.directory;
-    const directory = await directories.atLeast(orgId, revision);
+    if (earlier?.directory.revision === revision) return;
     known = await takeSnapshot(db, directory);
+    if (!earlier) return;
 
-    const urgencyFor = judgeChange(earlier ?? known, known);
+    const urgencyFor = judgeChange(earlier, known);
+    const changed = {type: 'organisation.changed', revision} as const;
     for (const userId of peers.userIds()) {
       closeUnlessActive(directory, userId);
       const member = directory.memberOfUser(userId);
       const urgency = member && urgencyFor(member);
-      if (urgency === 'now') tell(member, {type: 'organisation.changed'});
-      if (urgency === 'soon')
-        for (const peer of listeners(member))
-          pacer.add(peer, 'organisation.changed');
+      for (const peer of listeners(member)) {
+        if (urgency === 'now') reloads.sendNow(peer, changed);
+        if (urgency === 'soon') reloads.sendSoon(peer, changed);
+      }
     }
-    return directory;
   }
 
   async function alertedBy({
@@ -107,12 +108,11 @@ export function openRoom(
   return {
     peers,
 
-    admit: (peer, userId, revision) =>
-      inTurn(async () => {
-        const directory = await advanceTo(revision);
+    admit: (peer, userId) =>
+      inTurn(directory => {
         peer.admitted = true;
         closeUnlessActive(directory, userId);
-        peer.send({type: 'ready'});
+        peer.send({type: 'ready', revision: directory.revision});
       }),
 
     announce: signal =>
@@ -124,13 +124,14 @@ export function openRoom(
           tell(chart.person(memberId), {type: 'alert.delivered', submissionId});
       }),
 
-    revise: revision => inTurn(() => advanceTo(revision)),
+    revise: revision =>
+      inTurn(async () => follow(await directories.at(orgId, revision))),
 
     resume: () =>
       inTurn(async () => {
-        await advanceTo((await directories.current(orgId)).revision);
+        await follow(await directories.current(orgId));
         for (const peer of peers.all())
-          if (peer.admitted) pacer.add(peer, 'refetch');
+          if (peer.admitted) reloads.sendSoon(peer, {type: 'refetch'});
       }),
   };
 }

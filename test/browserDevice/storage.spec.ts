@@ -69,7 +69,7 @@ test('two tabs take turns, and each hears only the other', async ({
     tabs.map(tab =>
       tab.evaluateHandle(() => {
         const messages: string[] = [];
-        device.siblings.onAnnounce(message => messages.push(message));
+        device.instances.onAnnounce(message => messages.push(message));
         return messages;
       }),
     ),
@@ -77,13 +77,13 @@ test('two tabs take turns, and each hears only the other', async ({
   await Promise.all(
     tabs.map((tab, index) =>
       tab.evaluate(async name => {
-        const {siblings, storage} = device;
+        const {instances, storage} = device;
         const addOne = async () =>
           storage.set('count', String(Number(await storage.get('count')) + 1));
         await Promise.all(
-          Array.from({length: 10}, () => siblings.exclusive('count', addOne)),
+          Array.from({length: 10}, () => instances.exclusive('count', addOne)),
         );
-        siblings.announce(name);
+        instances.announce(name);
       }, `tab ${index}`),
     ),
   );

@@ -4,12 +4,12 @@ import {
   createStore,
   type Emitter,
 } from '../../app/src/api/store';
-import {createSiblings} from '../../app/src/device/native/siblings';
+import {createInstances} from '../../app/src/device/native/instances';
 import type {
   Device,
   KeyValueStore,
   LooseImage,
-  Siblings,
+  Instances,
 } from '../../app/src/device/ports';
 
 type StoreName = 'storage' | 'cache' | 'secrets';
@@ -19,7 +19,7 @@ export interface NodeDisk extends Record<StoreName, Map<string, string>> {
   files: Map<string, Buffer>;
   /** The system's cache folder, by address. */
   loose: Map<string, Buffer>;
-  locks: Siblings;
+  locks: Instances;
   announcements: Emitter<{from: NodeDevice; message: string}>;
 }
 
@@ -35,7 +35,7 @@ type Ports = Pick<
   | 'fixedServerUrl'
   | 'files'
   | 'network'
-  | 'siblings'
+  | 'instances'
   | 'photos'
   | 'upload'
 >;
@@ -59,7 +59,7 @@ export function createNodeDisk(): NodeDisk {
     secrets: new Map(),
     files: new Map(),
     loose: new Map(),
-    locks: createSiblings(),
+    locks: createInstances(),
     announcements: createEmitter(),
   };
 }
@@ -152,7 +152,7 @@ export function createNodeDevice(
         return online.subscribe(() => onChange(online.get()));
       },
     },
-    siblings: {
+    instances: {
       exclusive: (name, task) =>
         new Promise((resolve, reject) => {
           void disk.locks.exclusive(name, async () => {

@@ -1,10 +1,13 @@
 import {WebSocket as NodeSocket} from 'ws';
 import {createApi, type Api} from '../../app/src/api/createApi';
 import {systemRuntime, type Runtime} from '../../app/src/api/runtime';
-import type {Session} from '../../app/src/api/session/createSession';
-import type {SignedIn} from '../../app/src/api/session/sessionState';
-import {createOutbox, type Outbox} from '../../app/src/outbox/createOutbox';
-import type {Drafts} from '../../app/src/outbox/drafts/createDrafts';
+import type {Session} from '../../app/src/core/people/createSession';
+import type {SignedIn} from '../../app/src/core/people/sessionState';
+import {
+  createOutbox,
+  type Outbox,
+} from '../../app/src/core/outbox/createOutbox';
+import type {Drafts} from '../../app/src/core/outbox/drafts/createDrafts';
 import type {NodeDevice} from './nodeDevice';
 
 /** Node 20 has no `WebSocket` of its own. */

@@ -15,7 +15,7 @@ import {
 import {createUnitCalls, type UnitCalls} from './organisations/unitCalls';
 import {createReportCalls, type ReportCalls} from './reports/reportCalls';
 import type {Runtime} from './runtime';
-import type {SignIn} from './session/sessionState';
+import type {SignIn} from '../core/people/sessionState';
 import {
   createSubmissionCalls,
   type SubmissionCalls,

@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {systemRuntime} from '../api/runtime';
-import {createSession, type Session} from '../api/session/createSession';
-import type {SessionState} from '../api/session/sessionState';
+import {createSession, type Session} from '../core/people/createSession';
+import type {SessionState} from '../core/people/sessionState';
 import {ignore} from '../api/store';
 import {useWatched} from '../hooks/data/useWatched';
-import {clearOtherCaches} from '../lib/query/cachePersister';
+import {clearOtherCaches} from '../core/cache/cachePersister';
 import {useDevice} from './DeviceContext';
 import {createRequiredContext} from './requiredContext';
 

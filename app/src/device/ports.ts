@@ -36,7 +36,7 @@ export interface Network {
 }
 
 /** Other running copies of the app that share this storage: browser tabs. A phone has none. */
-export interface Siblings {
+export interface Instances {
   /** Tasks of one name take turns, in this copy and across the others. */
   exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
   /** Reaches the other copies, not this one. */
@@ -167,7 +167,7 @@ export interface Device {
   secrets: SecretStore;
   files: FileStore;
   network: Network;
-  siblings: Siblings;
+  instances: Instances;
   photos: Photos;
   upload: Upload;
   locator: Locator;

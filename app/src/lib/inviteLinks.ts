@@ -1,4 +1,4 @@
-import {readServerAddress} from '../api/session/serverAddress';
+import {readServerAddress} from '../api/serverAddress';
 
 export interface InviteAddress {
   code: string;

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useHeldLink} from '../contexts/HeldLinkContext';
+import {useHeldLink} from './HeldLinkContext';
 import {dotted} from '../lib/lists';
 import {createLinking} from './linking';
 import {RootStack, type FirstScreen} from './RootStack';

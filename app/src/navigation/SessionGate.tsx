@@ -6,7 +6,7 @@ import {CentredScreen} from '../components/layout/CentredScreen';
 import {EmptyState} from '../components/feedback/EmptyState';
 import {ErrorBoundary} from '../components/feedback/ErrorBoundary';
 import {useDevice} from '../contexts/DeviceContext';
-import {HeldLinkContext, type HeldLink} from '../contexts/HeldLinkContext';
+import {HeldLinkContext, type HeldLink} from './HeldLinkContext';
 import {useSession} from '../contexts/SessionContext';
 import {preferredLanguage} from '../i18n';
 import {AppNavigator} from './AppNavigator';

@@ -1,6 +1,6 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useHeldLink} from '../contexts/HeldLinkContext';
+import {useHeldLink} from './HeldLinkContext';
 import {useSession} from '../contexts/SessionContext';
 import type {Destination, RouteParams} from './routes';
 

@@ -4,7 +4,7 @@ import {purgeUnusedMedia} from '../../../server/src/media/purge';
 import {ok} from '../../../test/support/http';
 import {makeJpeg} from '../../../test/support/images';
 import {looseImage, never} from '../../../test/support/nodeDevice';
-import {shrinkPhoto} from '../../src/outbox/drafts/shrinkPhoto';
+import {shrinkPhoto} from '../../src/core/outbox/drafts/shrinkPhoto';
 import {cut, holdReplies, only, working} from '../support/link';
 import {submit} from '../support/runningApp';
 import {drained, setScene, settled, type Scene} from '../support/scene';

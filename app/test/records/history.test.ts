@@ -1,8 +1,8 @@
 import type {Comment, Delivery, StatusEvent} from '@crewline/domain';
 import {expect, test} from 'vitest';
-import {withoutHistory} from '../../src/lib/records/bestKnown';
-import type {ShownDetail} from '../../src/lib/records/shownRecord';
-import type {QueuedResponse} from '../../src/outbox/storage/format';
+import {withoutHistory} from '../../src/core/cache/bestKnown';
+import type {ShownDetail} from '../../src/core/shownRecord';
+import type {QueuedResponse} from '../../src/core/outbox/storage/format';
 import {historyOf} from '../../src/screens/submissions/history/entries';
 import {at, queuedAction, receivedRecord, REFUSAL} from './scene';
 

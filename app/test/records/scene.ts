@@ -5,11 +5,11 @@ import {
   type Role,
   type Submission,
 } from '@crewline/domain';
-import {queuedAsRecord, type Viewer} from '../../src/lib/records/shownRecord';
+import {queuedAsRecord, type Viewer} from '../../src/core/shownRecord';
 import type {
   QueuedReport,
   QueuedResponse,
-} from '../../src/outbox/storage/format';
+} from '../../src/core/outbox/storage/format';
 
 /** Minutes after midnight on 2 March in Auckland. */
 export function at(minutes: number): string {

@@ -1,16 +1,13 @@
 import type {SubmissionFilters, Template} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
-import {bestKnown, withoutHistory} from '../../src/lib/records/bestKnown';
-import {
-  withUnsentActions,
-  type ShownRecord,
-} from '../../src/lib/records/shownRecord';
-import {shownRows} from '../../src/lib/records/shownRows';
+import {bestKnown, withoutHistory} from '../../src/core/cache/bestKnown';
+import {withUnsentActions, type ShownRecord} from '../../src/core/shownRecord';
+import {shownRows} from '../../src/core/outbox/overlay';
 import {progressOf} from '../../src/components/records/progress';
 import {zonedTime} from '../../src/lib/zonedTime';
-import {toOutboxView} from '../../src/outbox/outboxView';
-import type {OutboxItem} from '../../src/outbox/storage/format';
+import {toOutboxView} from '../../src/core/outbox/outboxView';
+import type {OutboxItem} from '../../src/core/outbox/storage/format';
 import {
   at,
   queuedAction,

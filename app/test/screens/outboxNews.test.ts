@@ -7,9 +7,9 @@ import {
 } from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
-import {toOutboxView, type OutboxView} from '../../src/outbox/outboxView';
-import type {QueuedReport} from '../../src/outbox/storage/format';
-import {salvage} from '../../src/outbox/storage/salvage';
+import {toOutboxView, type OutboxView} from '../../src/core/outbox/outboxView';
+import type {QueuedReport} from '../../src/core/outbox/storage/format';
+import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 
 const t = createI18n('en').getFixedT('en', 'home');

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {readServerAddress} from '../../src/api/session/serverAddress';
-import {correctTime} from '../../src/api/session/serverClock';
+import {readServerAddress} from '../../src/api/serverAddress';
+import {correctTime} from '../../src/core/people/serverClock';
 import {DAY, HOUR, SECOND} from '../support/steeredTime';
 
 test.each([

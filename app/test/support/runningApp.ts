@@ -16,12 +16,12 @@ import type {
   TestPerson,
 } from '../../../test/support/organisation';
 import {systemRuntime, type Runtime} from '../../src/api/runtime';
-import {createSession, type Session} from '../../src/api/session/createSession';
-import {createWorkspace, type Workspace} from '../../src/lib/query/workspace';
+import {createSession, type Session} from '../../src/core/people/createSession';
+import {createWorkspace, type Workspace} from '../../src/core/workspace';
 import type {
   DraftEditor,
   PhotosLeftOut,
-} from '../../src/outbox/drafts/draftEditor';
+} from '../../src/core/outbox/drafts/draftEditor';
 import {createLink, type Link} from './link';
 import {createSteeredTime, type SteeredTime} from './steeredTime';
 

@@ -7,10 +7,10 @@ import {type NodeOutbox} from '../../../test/support/nodeOutbox';
 import type {TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {until} from '../../src/api/store';
-import type {Outbox} from '../../src/outbox/createOutbox';
-import type {Drafts} from '../../src/outbox/drafts/createDrafts';
-import type {DraftEditor} from '../../src/outbox/drafts/draftEditor';
-import type {OutboxView} from '../../src/outbox/outboxView';
+import type {Outbox} from '../../src/core/outbox/createOutbox';
+import type {Drafts} from '../../src/core/outbox/drafts/createDrafts';
+import type {DraftEditor} from '../../src/core/outbox/drafts/draftEditor';
+import type {OutboxView} from '../../src/core/outbox/outboxView';
 import {launchApp, submit, type RunningApp} from './runningApp';
 
 export interface Scene {

@@ -3,9 +3,9 @@ import {InfiniteQueryObserver, QueryObserver} from '@tanstack/react-query';
 import {expect} from 'vitest';
 import type {TestPerson} from '../../../test/support/organisation';
 import {until} from '../../src/api/store';
-import {rowsOf} from '../../src/lib/query/pages';
-import {submissionQuery, submissionsQuery} from '../../src/lib/query/queries';
-import type {Workspace} from '../../src/lib/query/workspace';
+import {rowsOf} from '../../src/core/cache/pages';
+import {submissionQuery, submissionsQuery} from '../../src/core/cache/queries';
+import type {Workspace} from '../../src/core/workspace';
 import type {RunningApp} from './runningApp';
 import type {Scene} from './scene';
 

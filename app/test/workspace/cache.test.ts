@@ -4,13 +4,13 @@ import {issueInvite} from '../../../server/src/accounts/invites/queries';
 import {addCompany} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {until} from '../../src/api/store';
-import {clearOtherCaches} from '../../src/lib/query/cachePersister';
+import {clearOtherCaches} from '../../src/core/cache/cachePersister';
 import {
   organisationKeys,
   submissionKeys,
   templateKeys,
-} from '../../src/lib/query/keys';
-import {IDLE_QUERIES_KEPT} from '../../src/lib/query/persistCache';
+} from '../../src/core/cache/keys';
+import {IDLE_QUERIES_KEPT} from '../../src/core/cache/persistCache';
 import {cut, holdReplies, only, working} from '../support/link';
 import type {RunningApp} from '../support/runningApp';
 import {drained, setScene, settled} from '../support/scene';

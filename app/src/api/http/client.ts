@@ -1,6 +1,6 @@
 import {pageOf} from '@crewline/domain';
 import type * as z from 'zod';
-import type {Credentials} from '../session/credentials';
+import type {Credentials} from '../../core/people/credentials';
 import type {Call, Query, Transport} from './transport';
 
 type Write = <Reply>(

@@ -7,7 +7,7 @@ import {
 import {loose} from '../http/loose';
 import {parseJson, sameJson} from '../json';
 import type {Cancel, Runtime} from '../runtime';
-import type {SignIn} from '../session/sessionState';
+import type {SignIn} from '../../core/people/sessionState';
 import {ignore} from '../store';
 
 const HEARTBEAT_MS = 20_000;

@@ -5,7 +5,7 @@ import {
 } from '@crewline/domain';
 import type {PushSource, Unsubscribe} from '../../device/ports';
 import type {Cancel, Runtime} from '../runtime';
-import type {SignIn} from '../session/sessionState';
+import type {SignIn} from '../../core/people/sessionState';
 import {createEmitter, createStore, ignore, type Watched} from '../store';
 import {openConnection, type Connection} from './connection';
 

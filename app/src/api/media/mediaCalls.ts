@@ -3,7 +3,7 @@ import type {Upload, UploadRequest} from '../../device/ports';
 import {readReply, type AuthHeaders} from '../http/transport';
 import {cancelIfStalled, STALL_MS} from '../http/watchdog';
 import type {Runtime} from '../runtime';
-import type {SignIn} from '../session/sessionState';
+import type {SignIn} from '../../core/people/sessionState';
 
 const LONGEST_PATIENCE_MS = 4 * 60_000;
 

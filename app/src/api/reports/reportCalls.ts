@@ -6,7 +6,7 @@ import {
 } from '@crewline/domain';
 import type {Filing} from '../../device/ports';
 import {failureOf, unreachable} from '../http/apiError';
-import type {SignIn} from '../session/sessionState';
+import type {SignIn} from '../../core/people/sessionState';
 
 export interface ReportCalls {
   trends(query: TrendsQuery): Promise<Trends>;

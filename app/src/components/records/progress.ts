@@ -1,7 +1,7 @@
 import {isSerious} from '@crewline/domain';
 import type {TFunction} from 'i18next';
 import type {Fill} from '../basics/fills';
-import type {ShownRecord} from '../../lib/records/shownRecord';
+import type {ShownRecord} from '../../core/shownRecord';
 
 /** A record, or the little that an alert knows of one. */
 export type ProgressFacts = Pick<

@@ -9,7 +9,7 @@ import {createNotifications} from './notifications';
 import {permissions} from './permissions';
 import {photos} from './photos';
 import {PrintSheet} from './PrintSheet';
-import {createSiblings} from './siblings';
+import {createInstances} from './instances';
 import {SignaturePad} from './SignaturePad';
 import {createKeyValueStore, openStore, persistOnFirstWrite} from './stores';
 import {createUpload} from './upload';
@@ -28,7 +28,7 @@ export function createBrowserDevice(): Device {
     secrets: createKeyValueStore(openStore('secrets', 'strict')),
     files,
     network,
-    siblings: createSiblings(),
+    instances: createInstances(),
     photos,
     upload: createUpload(files),
     locator,

@@ -10,7 +10,7 @@ import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
 import {pick, shrink} from './photos';
-import {createSiblings} from './siblings';
+import {createInstances} from './instances';
 import {SignaturePad} from './SignaturePad';
 import {openStore, secrets} from './stores';
 import {upload} from './upload';
@@ -33,7 +33,7 @@ export function createNativeDevice(): Device {
     secrets,
     files,
     network: createNetwork(),
-    siblings: createSiblings(),
+    instances: createInstances(),
     photos: {capture, pick, shrink},
     upload,
     locator: createLocator(),

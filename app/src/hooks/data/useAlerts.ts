@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import type {AlertView} from '../../api/alerts/alertCalls';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {alertKeys} from '../../lib/query/keys';
-import {mapPages, pagedQuery, type Pages} from '../../lib/query/pages';
+import {alertKeys} from '../../core/cache/keys';
+import {mapPages, pagedQuery, type Pages} from '../../core/cache/pages';
 import {usePagedList, type PagedList} from './usePagedList';
 
 export function useAlerts(view: AlertView = 'all'): PagedList<Alert> {

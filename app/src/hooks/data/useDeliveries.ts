@@ -14,7 +14,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {deliveryKeys} from '../../lib/query/keys';
+import {deliveryKeys} from '../../core/cache/keys';
 
 const keys = {
   failures: [...deliveryKeys.all, 'failures'],

@@ -2,8 +2,8 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {ignore} from '../../api/store';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {Drafts, DraftsView} from '../../outbox/drafts/createDrafts';
-import type {DraftEditor} from '../../outbox/drafts/draftEditor';
+import type {Drafts, DraftsView} from '../../core/outbox/drafts/createDrafts';
+import type {DraftEditor} from '../../core/outbox/drafts/draftEditor';
 import {useWatched} from './useWatched';
 
 export function useDrafts(): DraftsView {

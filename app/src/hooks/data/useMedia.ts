@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {mediaKeys} from '../../lib/query/keys';
+import {mediaKeys} from '../../core/cache/keys';
 
 /** A data URL is the one kind of address that `<Image>` takes on a phone and in a browser alike. */
 function toDataUrl(image: Blob): Promise<string> {

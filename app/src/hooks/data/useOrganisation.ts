@@ -13,7 +13,7 @@ import {
   contactsQuery,
   organisationQuery,
   unitsQuery,
-} from '../../lib/query/queries';
+} from '../../core/cache/queries';
 
 export function useOrganisation(): UseQueryResult<Organisation> {
   return useQuery(organisationQuery(useWorkspace().api));

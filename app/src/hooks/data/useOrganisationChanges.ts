@@ -7,7 +7,7 @@ import type {
 import {useQueryClient} from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {withItem} from '../../lib/lists';
-import {meKey, organisationKeys} from '../../lib/query/keys';
+import {meKey, organisationKeys} from '../../core/cache/keys';
 import {useEditList} from './useEditList';
 
 export function useChangeSettings(): (

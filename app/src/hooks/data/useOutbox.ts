@@ -1,7 +1,10 @@
 import {useMemo} from 'react';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {OutboxEntry, OutboxView} from '../../outbox/outboxView';
-import type {QueuedReport, QueuedResponse} from '../../outbox/storage/format';
+import type {OutboxEntry, OutboxView} from '../../core/outbox/outboxView';
+import type {
+  QueuedReport,
+  QueuedResponse,
+} from '../../core/outbox/storage/format';
 import {useWatched, useWatchedPart} from './useWatched';
 
 export function useOutbox(): OutboxView {

@@ -1,6 +1,6 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
-import {rowsOf, type PagedQuery} from '../../lib/query/pages';
+import {rowsOf, type PagedQuery} from '../../core/cache/pages';
 
 export interface PagedList<Row> {
   rows: Row[];

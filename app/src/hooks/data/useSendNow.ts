@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/feedback/Toasts';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {Outbox} from '../../outbox/createOutbox';
+import type {Outbox} from '../../core/outbox/createOutbox';
 
 /** False at the first try that fails, and true once nothing is left to try. */
 function getsThrough(outbox: Outbox): Promise<boolean> {

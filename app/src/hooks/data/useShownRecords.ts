@@ -2,17 +2,17 @@ import type {SubmissionDetail, SubmissionFilters} from '@crewline/domain';
 import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import {isRefusal} from '../../api/http/apiError';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {listedRows} from '../../lib/query/listedRows';
-import {bestKnown, withoutHistory} from '../../lib/records/bestKnown';
+import {listedRows} from '../../core/cache/listedRows';
+import {bestKnown, withoutHistory} from '../../core/cache/bestKnown';
 import {
   queuedAsRecord,
   withUnsentActions,
   type ShownDetail,
   type ShownRecord,
   type Viewer,
-} from '../../lib/records/shownRecord';
-import {shownRows} from '../../lib/records/shownRows';
-import type {QueuedResponse} from '../../outbox/storage/format';
+} from '../../core/shownRecord';
+import {shownRows} from '../../core/outbox/overlay';
+import type {QueuedResponse} from '../../core/outbox/storage/format';
 import {useOrganisation, useOrgChart} from './useOrganisation';
 import {useOutbox, useQueuedReport, useQueuedResponses} from './useOutbox';
 import {useSubmission, useSubmissions} from './useSubmissions';

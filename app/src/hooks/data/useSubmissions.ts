@@ -5,8 +5,8 @@ import type {
 } from '@crewline/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {submissionKeys} from '../../lib/query/keys';
-import {submissionQuery, submissionsQuery} from '../../lib/query/queries';
+import {submissionKeys} from '../../core/cache/keys';
+import {submissionQuery, submissionsQuery} from '../../core/cache/queries';
 import {useQueuedReport} from './useOutbox';
 import {usePagedList, type PagedList} from './usePagedList';
 import {useWatchedPart} from './useWatched';

@@ -2,7 +2,7 @@ import type {Template} from '@crewline/domain';
 import type {TemplateCalls} from '../../api/templates/templateCalls';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {withItem} from '../../lib/lists';
-import {templateKeys} from '../../lib/query/keys';
+import {templateKeys} from '../../core/cache/keys';
 import {useEditList} from './useEditList';
 
 export function useTemplateChanges(): Omit<TemplateCalls, 'list'> {

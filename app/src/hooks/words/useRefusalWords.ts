@@ -1,6 +1,6 @@
 import {ACTIONS} from '@crewline/domain';
 import {useTranslation} from 'react-i18next';
-import type {Attention} from '../../outbox/storage/format';
+import type {Attention} from '../../core/outbox/storage/format';
 import {useErrorWords} from './useErrorWords';
 import {useTimeWords} from './useTimeWords';
 

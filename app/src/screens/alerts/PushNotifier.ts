@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {showToast} from '../../components/feedback/Toasts';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useHeldLink} from '../../contexts/HeldLinkContext';
+import {useHeldLink} from '../../navigation/HeldLinkContext';
 import {useSession} from '../../contexts/SessionContext';
 import type {OpenedNotification} from '../../device/ports';
 import {useReceivePushes} from '../../hooks/data/usePush';

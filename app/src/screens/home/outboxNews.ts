@@ -6,7 +6,7 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
-import type {OutboxView} from '../../outbox/outboxView';
+import type {OutboxView} from '../../core/outbox/outboxView';
 
 export interface OutboxNews {
   /** `stuck` will not clear without its owner. */

@@ -8,7 +8,7 @@ import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useLiveState} from '../../hooks/data/useLive';
 import {useOrgChart, useSelf} from '../../hooks/data/useOrganisation';
 import {useShownRecord} from '../../hooks/data/useShownRecords';
-import {useOpenElsewhere} from '../../hooks/ui/useOpenElsewhere';
+import {useOpenElsewhere} from './detail/useOpenElsewhere';
 import {dotted} from '../../lib/lists';
 import {unitTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';

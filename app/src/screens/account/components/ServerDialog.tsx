@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {readServerAddress} from '../../../api/session/serverAddress';
+import {readServerAddress} from '../../../api/serverAddress';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {TextField} from '../../../components/inputs/TextField';
 import {VERBATIM} from '../../../components/inputs/typing';

@@ -5,7 +5,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {showToast} from '../../../components/feedback/Toasts';
-import {useHeldLink} from '../../../contexts/HeldLinkContext';
+import {useHeldLink} from '../../../navigation/HeldLinkContext';
 import {useMe, useSetServerUrl} from '../../../hooks/data/useAccount';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import type {InviteAddress} from '../../../lib/inviteLinks';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {isBegun} from '../hooks/useKeepDraft';
 
 export const DiscardDraft = memo(function DiscardDraft({

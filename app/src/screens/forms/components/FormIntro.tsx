@@ -6,7 +6,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
 import {useFillableForms} from '../../../hooks/data/useForms';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {RestartOffer} from './RestartOffer';
 
 /** What to know before the first question. */

@@ -3,7 +3,7 @@ import {memo, useCallback, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createStore} from '../../../api/store';
 import {INNER_CONTENT} from '../../../components/layout/InnerScreen';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {DiscardDraft} from './DiscardDraft';
 import {FormIntro} from './FormIntro';
 import {PageOffset} from './PageOffset';

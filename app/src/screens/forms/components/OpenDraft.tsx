@@ -4,7 +4,7 @@ import {InnerScreen} from '../../../components/layout/InnerScreen';
 import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
 import {useDraftEditor} from '../../../hooks/data/useDrafts';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {EditorState} from '../../../outbox/drafts/workingCopy';
+import type {EditorState} from '../../../core/outbox/drafts/workingCopy';
 import {useKeepDraft} from '../hooks/useKeepDraft';
 import type {OpenEditor} from '../hooks/useOpening';
 import {useProblems} from '../hooks/useProblems';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {INPUTS} from '../inputs';
 
 /** A long form opens with this many questions, and the rest follow between taps and keystrokes. */

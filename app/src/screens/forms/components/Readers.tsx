@@ -17,7 +17,7 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 
 interface ReaderProps {
   chart: OrgChart;

@@ -11,8 +11,8 @@ import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
-import type {FormCopy} from '../../../outbox/storage/format';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import type {FormCopy} from '../../../core/outbox/storage/format';
 import {useFormUnits} from '../hooks/useFormUnits';
 import {useReadInputs} from '../hooks/useReadInputs';
 

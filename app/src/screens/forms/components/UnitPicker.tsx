@@ -4,7 +4,7 @@ import {SelectChip} from '../../../components/inputs/SelectChip';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {unitChoices} from '../../../lib/units';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {useFormUnits} from '../hooks/useFormUnits';
 
 export const UnitPicker = memo(function UnitPicker({

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ignore} from '../../../api/store';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
-import type {EditorState} from '../../../outbox/drafts/workingCopy';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import type {EditorState} from '../../../core/outbox/drafts/workingCopy';
 
 const PAUSE_MS = 700;
 

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useFillableForms} from '../../../hooks/data/useForms';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {Drafts} from '../../../outbox/drafts/createDrafts';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {Drafts} from '../../../core/outbox/drafts/createDrafts';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {useFormUnits} from './useFormUnits';
 
 export type OpenEditor = (drafts: Drafts) => DraftEditor;

@@ -3,8 +3,8 @@ import {useMemo} from 'react';
 import {sameJson} from '../../../api/json';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
-import type {Draft} from '../../../outbox/storage/format';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import type {Draft} from '../../../core/outbox/storage/format';
 import {useReadInputs} from './useReadInputs';
 
 /**

@@ -6,7 +6,7 @@ import {AccessibilityInfo, Keyboard} from 'react-native';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import type {ScreenProps} from '../../../navigation/routes';
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {useReadInputs} from './useReadInputs';
 
 /** Long enough that the second half of a double tap does not land on the tab bar. */

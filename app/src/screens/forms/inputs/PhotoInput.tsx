@@ -10,7 +10,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
-import {idsIn} from '../../../outbox/storage/imageIds';
+import {idsIn} from '../../../core/outbox/storage/imageIds';
 import {useTheme} from '../../../themes/ThemeProvider';
 import {Question} from '../components/Question';
 import type {InputProps} from './inputProps';

@@ -1,4 +1,4 @@
-import type {DraftEditor} from '../../../outbox/drafts/draftEditor';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import type {QuestionProps} from '../components/Question';
 
 export interface InputProps {

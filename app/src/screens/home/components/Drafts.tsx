@@ -17,7 +17,7 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useDrafts} from '../../../hooks/data/useDrafts';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import type {Draft} from '../../../outbox/storage/format';
+import type {Draft} from '../../../core/outbox/storage/format';
 
 const SHOWN_AT_FIRST = 3;
 

@@ -13,7 +13,7 @@ import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
 
 const SHOWN = {phone: 5, desk: 8};

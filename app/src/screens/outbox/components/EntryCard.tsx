@@ -9,8 +9,8 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import type {OutboxEntry} from '../../../outbox/outboxView';
-import type {OutboxItem} from '../../../outbox/storage/format';
+import type {OutboxEntry} from '../../../core/outbox/outboxView';
+import type {OutboxItem} from '../../../core/outbox/storage/format';
 import {NextTry, UploadBar} from './Progress';
 import {Repairs} from './Repairs';
 

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import type {Attention, OutboxItem} from '../../../outbox/storage/format';
-import {idsIn} from '../../../outbox/storage/imageIds';
+import type {Attention, OutboxItem} from '../../../core/outbox/storage/format';
+import {idsIn} from '../../../core/outbox/storage/imageIds';
 
 export interface StuckItem {
   item: OutboxItem;

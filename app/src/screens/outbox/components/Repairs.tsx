@@ -7,8 +7,8 @@ import {Button} from '../../../components/basics/Button';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {useRepairs} from '../../../hooks/data/useRepairs';
-import type {QueuedReport} from '../../../outbox/storage/format';
-import {withoutImages} from '../../../outbox/storage/imageIds';
+import type {QueuedReport} from '../../../core/outbox/storage/format';
+import {withoutImages} from '../../../core/outbox/storage/imageIds';
 import {Reason, type StuckItem} from './Reason';
 
 /** The server would refuse a report whose required photo or signature is left out. */

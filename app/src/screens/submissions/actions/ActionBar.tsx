@@ -9,7 +9,7 @@ import {useProgress} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {HopPreview} from './HopPreview';
 import {NoteDialog, type AskedAction} from './NoteDialog';

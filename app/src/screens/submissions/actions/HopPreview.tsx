@@ -8,7 +8,7 @@ import {Fact} from '../../../components/layout/Fact';
 import {Icon} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 
 /** Where Escalate sends a record, who is told, and at what priority. */
 export function HopPreview({record}: {record: ShownRecord}): ReactNode {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {TextField} from '../../../components/inputs/TextField';
 import {useKeptText} from '../../../hooks/data/useKeptText';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useAction} from './useAction';
 
 export type AskedAction = 'escalate' | 'close' | 'withdraw';

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import type {Outbox} from '../../../outbox/createOutbox';
-import type {Receipt} from '../../../outbox/sending/receipt';
-import type {Attention} from '../../../outbox/storage/format';
+import type {Outbox} from '../../../core/outbox/createOutbox';
+import type {Receipt} from '../../../core/outbox/sending/receipt';
+import type {Attention} from '../../../core/outbox/storage/format';
 
 function idsUnderWay(outbox: Outbox): Set<string> {
   const {responses} = outbox.get();

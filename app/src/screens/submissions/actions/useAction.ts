@@ -5,7 +5,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useSave, type Save} from '../../../hooks/ui/useSave';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 
 const noteSchema = z.object({note: newEventSchema.shape.note});
 

@@ -5,7 +5,7 @@ import {
   type ActionVerdict,
 } from '@crewline/domain';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 
 interface Rights {
   verdict(record: ShownRecord, action: Action): ActionVerdict;

@@ -4,7 +4,7 @@ import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/basics/Text';
 import {useFileUri, useMediaUri} from '../../../hooks/data/useMedia';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
-import type {ShownDetail} from '../../../lib/records/shownRecord';
+import type {ShownDetail} from '../../../core/shownRecord';
 import {Answers} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
 import {PictureRow} from '../answers/PictureRow';

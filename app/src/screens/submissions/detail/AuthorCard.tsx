@@ -7,7 +7,7 @@ import {Avatar} from '../../../components/people/Avatar';
 import {IconButton} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
 import {useOpenLink} from '../../../hooks/ui/useOpenLink';
-import type {ShownDetail} from '../../../lib/records/shownRecord';
+import type {ShownDetail} from '../../../core/shownRecord';
 
 export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const {t} = useTranslation('submissions');

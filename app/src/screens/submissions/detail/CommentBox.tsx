@@ -9,7 +9,7 @@ import {TextBox} from '../../../components/inputs/TextField';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useKeptText} from '../../../hooks/data/useKeptText';
 import {useSave} from '../../../hooks/ui/useSave';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useRights} from '../actions/useRights';
 
 const textSchema = newCommentSchema.pick({text: true});

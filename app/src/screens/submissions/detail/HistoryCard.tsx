@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/basics/Text';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
-import type {ShownDetail} from '../../../lib/records/shownRecord';
-import type {QueuedResponse} from '../../../outbox/storage/format';
+import type {ShownDetail} from '../../../core/shownRecord';
+import type {QueuedResponse} from '../../../core/outbox/storage/format';
 import {History} from '../history/History';
 import {CommentBox} from './CommentBox';
 

@@ -11,8 +11,8 @@ import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
-import type {QueuedResponse} from '../../../outbox/storage/format';
+import type {ShownRecord} from '../../../core/shownRecord';
+import type {QueuedResponse} from '../../../core/outbox/storage/format';
 import {useRights} from '../actions/useRights';
 
 /** An action or comment of mine that came too late: who got there first, and what I had written. */

@@ -1,6 +1,6 @@
 import type {Comment, Delivery, NextAlert, StatusEvent} from '@crewline/domain';
-import type {ShownDetail} from '../../../lib/records/shownRecord';
-import type {QueuedResponse} from '../../../outbox/storage/format';
+import type {ShownDetail} from '../../../core/shownRecord';
+import type {QueuedResponse} from '../../../core/outbox/storage/format';
 
 const SAME_MOMENT_MS = 60_000;
 

@@ -2,7 +2,7 @@ import type {OrgChart} from '@crewline/domain';
 import type {TFunction} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import type {Tone} from '../../../components/basics/Text';
-import type {ShownDetail} from '../../../lib/records/shownRecord';
+import type {ShownDetail} from '../../../core/shownRecord';
 
 /** An entry of the history, in words. */
 export interface Line {

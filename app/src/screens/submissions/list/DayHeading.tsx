@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Heading} from '../../../components/basics/Text';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 
 function groupOf({status, submittedAt}: ShownRecord): string {
   return status === 'queued' ? status : dayjs(submittedAt).format('YYYY-MM-DD');

@@ -10,7 +10,7 @@ import {ProgressBadge} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {dotted} from '../../../lib/lists';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import type {Steady} from './steadyRows';
 
 interface RecordRowProps {

@@ -1,7 +1,7 @@
 import {isSerious, type Action} from '@crewline/domain';
 import {useCallback, useState} from 'react';
 import {toggled} from '../../../lib/lists';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useRights} from '../actions/useRights';
 
 export interface Selection {

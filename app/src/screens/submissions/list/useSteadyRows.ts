@@ -3,7 +3,7 @@ import {useLayoutEffect, useReducer, useRef} from 'react';
 import {useSteadyArea} from '../../../components/layout/SteadyArea';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import type {PagedList} from '../../../hooks/data/usePagedList';
-import type {ShownRecord} from '../../../lib/records/shownRecord';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {
   hasShifted,
   holdOrder,

@@ -1,0 +1,164 @@
+import {
+  carryOver,
+  LIMITS,
+  type Answers,
+  type Problems,
+  type ReadInputs,
+} from '@crewline/domain';
+import type {Runtime} from '../../../api/runtime';
+import {ignore, type Watched} from '../../../api/store';
+import type {Device, LooseImage, Unsubscribe} from '../../../device/ports';
+import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
+import {idsIn, withoutImages} from '../storage/imageIds';
+import {shrinkPhoto} from './shrinkPhoto';
+import type {EditorState, WorkingCopy} from './workingCopy';
+
+type SubmitResult = {id: string} | {problems: Problems};
+
+/** How many of the chosen files were left out, and why. */
+export interface PhotosLeftOut {
+  unreadable: number;
+  overLimit: number;
+}
+
+/** A form being filled. It saves itself every 5 s. A promise rejects when storage fails, and the draft stays open. */
+export interface DraftEditor extends Watched<EditorState> {
+  /** Follows other tabs while the form is on screen, and saves when it leaves. */
+  open(): Unsubscribe;
+  /** Any JSON value. Undefined clears the field. */
+  setInput(fieldKey: string, input: unknown): void;
+  setUnit(unitId: string): void;
+  /** How many more photos the record can take. */
+  photoRoom(): number;
+  addPhotos(
+    fieldKey: string,
+    from: 'camera' | 'gallery',
+  ): Promise<PhotosLeftOut>;
+  setSignature(fieldKey: string, signature: LooseImage): Promise<void>;
+  removeImage(fileId: string): void;
+  /** Moves to a newer version of the form, with each answer that is still valid. */
+  restartOn(form: FormCopy, read: ReadInputs): Promise<void>;
+  save(): Promise<void>;
+  discard(): Promise<void>;
+  /** Resolves with the id once the report is on the device's storage. A second call gives the same id. */
+  submit(read: ReadInputs): Promise<SubmitResult>;
+}
+
+interface EditorParts extends Pick<Device, 'files' | 'photos'> {
+  copy: WorkingCopy;
+  runtime: Runtime;
+  now(): number;
+  queue(draft: Draft, answers: Answers): Promise<string>;
+  discard(id: string): Promise<void>;
+}
+
+export function createDraftEditor({
+  copy,
+  files,
+  photos,
+  runtime,
+  now,
+  queue,
+  discard,
+}: EditorParts): DraftEditor {
+  let attaching: Promise<unknown> = Promise.resolve();
+  let queueing: Promise<string> | null = null;
+
+  const draft = (): Draft => copy.get().draft;
+
+  function setInput(fieldKey: string, input: unknown): void {
+    copy.edit({inputs: {...draft().inputs, [fieldKey]: input}});
+  }
+
+  function photoRoom(): number {
+    const {form, inputs} = draft();
+    const held = form.fields
+      .filter(field => field.type === 'photo')
+      .flatMap(field => idsIn(inputs[field.key]));
+    return Math.max(0, LIMITS.photosPerRecord - held.length);
+  }
+
+  async function keep(image: LooseImage): Promise<string> {
+    const fileId = runtime.newId();
+    await files.keep(fileId, image);
+    return fileId;
+  }
+
+  /** Submit waits for these, so a photo that is still being shrunk is not left behind. */
+  function attach<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = attaching.then(task).finally(copy.save);
+    attaching = result.catch(ignore);
+    return result;
+  }
+
+  async function keepPhotos(
+    fieldKey: string,
+    chosen: LooseImage[],
+  ): Promise<PhotosLeftOut> {
+    const leftOut = {unreadable: 0, overLimit: 0};
+    for (const original of chosen) {
+      const full = photoRoom() === 0;
+      const photo = full ? null : await shrinkPhoto(photos, original);
+      if (photo) {
+        const fileId = await keep(photo);
+        setInput(fieldKey, [...idsIn(draft().inputs[fieldKey]), fileId]);
+      } else {
+        leftOut[full ? 'overLimit' : 'unreadable']++;
+      }
+    }
+    return leftOut;
+  }
+
+  async function choose(from: 'camera' | 'gallery'): Promise<LooseImage[]> {
+    if (from === 'gallery') return photos.pick(Math.max(1, photoRoom()));
+    const photo = await photos.capture();
+    return photo ? [photo] : [];
+  }
+
+  return {
+    get: copy.get,
+    subscribe: copy.subscribe,
+    save: copy.save,
+    setInput,
+    photoRoom,
+    setUnit: unitId => copy.edit({unitId}),
+    open() {
+      const stopFollowing = copy.followOthers();
+      return () => {
+        stopFollowing();
+        copy.save().catch(ignore);
+      };
+    },
+    async addPhotos(fieldKey, from) {
+      // The system may end the app while the camera or the gallery is open.
+      await copy.save();
+      const chosen = await choose(from);
+      return attach(() => keepPhotos(fieldKey, chosen));
+    },
+    setSignature: (fieldKey, signature) =>
+      attach(async () => setInput(fieldKey, await keep(signature))),
+    removeImage(fileId) {
+      const {form, inputs} = draft();
+      copy.edit({inputs: withoutImages(form.fields, inputs, [fileId])});
+    },
+    restartOn(newer, read) {
+      const {form, inputs} = draft();
+      const restart = {from: form.fields, to: newer.fields, inputs};
+      const {carried} = carryOver(restart, read, now());
+      copy.edit({form: formCopySchema.parse(newer), inputs: carried});
+      return copy.save();
+    },
+    discard: () => copy.finish(({id}) => discard(id)),
+    async submit(read) {
+      await attaching;
+      if (!queueing) {
+        const {form, inputs} = draft();
+        const {answers, problems} = read(form.fields, inputs, now());
+        if (Object.keys(problems).length > 0) return {problems};
+        queueing = copy.finish(last => queue({...last, form}, answers));
+        queueing.catch(() => (queueing = null));
+      }
+      return {id: await queueing};
+    },
+  };
+}

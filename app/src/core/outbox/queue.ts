@@ -1,0 +1,93 @@
+import type {Action, Answers, Submission} from '@crewline/domain';
+import {sameJson} from '../../api/json';
+import type {Runtime} from '../../api/runtime';
+import {ignore, until} from '../../api/store';
+import {
+  recordLabelSchema,
+  type Draft,
+  type OutboxItem,
+  type QueuedReport,
+  type QueuedResponse,
+} from './storage/format';
+import type {MemberStorage} from './storage/memberStorage';
+
+type Target = Pick<Submission, 'id' | 'templateName' | 'priority' | 'unitId'>;
+type Envelope = Pick<
+  OutboxItem,
+  'v' | 'id' | 'order' | 'queuedAt' | 'attention'
+>;
+
+/** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
+export interface Queue {
+  report(draft: Draft, answers: Answers): Promise<string>;
+  /** `record` is the record as the person saw it. */
+  act(record: Target, action: Action, note?: string): Promise<string>;
+  comment(record: Target, text: string): Promise<string>;
+}
+
+export function createQueue(
+  {items, dropLeftoverDraft}: MemberStorage,
+  runtime: Runtime,
+  now: () => number,
+): Queue {
+  let lastOrder = 0;
+  items.onChange(id => {
+    lastOrder = Math.max(lastOrder, items.get(id)?.order ?? 0);
+  });
+
+  function envelope(id = runtime.newId()): Envelope {
+    lastOrder = Math.max(lastOrder + 1, runtime.now());
+    const queuedAt = new Date(now()).toISOString();
+    return {v: 1, id, order: lastOrder, queuedAt, attention: null};
+  }
+
+  async function add(item: OutboxItem): Promise<string> {
+    await items.change(item.id, () => item);
+    return item.id;
+  }
+
+  async function report(draft: Draft, answers: Answers): Promise<string> {
+    const {id, form, unitId, createdAt, revision} = draft;
+    const item: QueuedReport = {
+      ...envelope(id),
+      kind: 'report',
+      form,
+      unitId,
+      answers,
+      uploads: {},
+      createdAt,
+      draftRevision: revision,
+    };
+    const held = await items.change(id, stored => (stored ? undefined : item));
+    const same =
+      held?.kind === 'report' &&
+      sameJson([held.unitId, held.answers], [unitId, answers]);
+    // A queued report is frozen, so other answers from a second tab become a report of their own.
+    const queuedId = same ? id : await add({...item, id: runtime.newId()});
+    // The report is safe now, so the confirmation does not wait for a second write to the disk.
+    dropLeftoverDraft(item).catch(ignore);
+    return queuedId;
+  }
+
+  /** The clock may have gone back, so a response's place is known only once earlier items are read. */
+  async function responseTo(
+    record: Target,
+  ): Promise<Envelope & Pick<QueuedResponse, 'record'>> {
+    await until(items.status, status => status !== 'loading');
+    return {...envelope(), record: recordLabelSchema.parse(record)};
+  }
+
+  return {
+    report,
+    act: async (record, action, note) =>
+      add({
+        ...(await responseTo(record)),
+        kind: 'action',
+        action,
+        note: note?.trim() || null,
+        fromUnitId: record.unitId,
+      }),
+    comment: async (record, text) =>
+      add({...(await responseTo(record)), kind: 'comment', text}),
+  };
+}

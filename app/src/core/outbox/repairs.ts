@@ -1,0 +1,80 @@
+import type {Runtime} from '../../api/runtime';
+import type {Device} from '../../device/ports';
+import {findLost} from './sending/sendReport';
+import type {OutboxItem} from './storage/format';
+import {withoutImages} from './storage/imageIds';
+import {filesOfItem, type MemberStorage} from './storage/memberStorage';
+
+/** What the owner can do about an item that needs attention. On any other item these do nothing. */
+export interface Repairs {
+  retry(id: string): Promise<void>;
+  /** Leaves out the images in `attention.fileIds`. */
+  sendWithoutImages(id: string): Promise<void>;
+  /** Resolves with the id of the new draft. */
+  reopenAsDraft(id: string): Promise<string | null>;
+  /** Takes a damaged entry too. */
+  discard(id: string): Promise<void>;
+}
+
+function withoutUnsendable(item: OutboxItem): OutboxItem {
+  if (item.kind !== 'report') return item;
+  const {form, answers, attention} = item;
+  const fileIds = attention?.fileIds ?? [];
+  return {...item, answers: withoutImages(form.fields, answers, fileIds)};
+}
+
+export function createRepairs(
+  {files, instances}: Pick<Device, 'files' | 'instances'>,
+  {prefix, items, drafts, releaseFiles}: MemberStorage,
+  runtime: Runtime,
+  now: () => number,
+): Repairs {
+  /** Null removes the item. Files that it no longer needs go after it. */
+  async function replace(
+    id: string,
+    edit: (item: OutboxItem) => OutboxItem | null,
+  ): Promise<void> {
+    let held: string[] = [];
+    await items.change(id, item => {
+      if (!item?.attention) return undefined;
+      held = filesOfItem(item);
+      const next = edit(item);
+      return next && {...next, attention: null};
+    });
+    await releaseFiles(held);
+  }
+
+  async function reopen(id: string): Promise<string | null> {
+    const item = await items.read(id);
+    if (item?.kind !== 'report' || !item.attention) return null;
+    const {form, unitId, answers, createdAt, attention} = item;
+    const lost = await findLost(files, filesOfItem(item));
+    const draftId = runtime.newId();
+    await drafts.change(draftId, () => ({
+      v: 1,
+      id: draftId,
+      form,
+      unitId,
+      inputs: withoutImages(form.fields, answers, [
+        ...lost,
+        ...attention.fileIds,
+      ]),
+      revision: 1,
+      createdAt,
+      updatedAt: new Date(now()).toISOString(),
+    }));
+    await replace(id, () => null);
+    return draftId;
+  }
+
+  return {
+    retry: id => replace(id, item => item),
+    sendWithoutImages: id => replace(id, withoutUnsendable),
+    reopenAsDraft: id =>
+      instances.exclusive(`${prefix}reopening/${id}`, () => reopen(id)),
+    async discard(id) {
+      if (await items.read(id)) await replace(id, () => null);
+      else await items.change(id, () => null);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  ACTIONS,
+  answersSchema,
+  errorDetailsSchema,
+  fieldSchema,
+  prioritySchema,
+} from '@crewline/domain';
+import * as z from 'zod';
+import {loose} from '../../../api/http/loose';
+
+// Whatever one release stores must open in every later one. Add optional fields, or add a `v`
+// with its own schema and keep reading this one.
+const stored = z.object({v: z.literal(1), id: z.string()});
+
+/** The form as it was when the draft began. */
+export const formCopySchema = z.object({
+  id: z.string(),
+  version: z.number(),
+  name: z.string(),
+  description: z.string(),
+  unitIds: z.array(z.string()),
+  defaultPriority: loose(prioritySchema),
+  fields: z.array(loose(fieldSchema)),
+});
+export type FormCopy = z.infer<typeof formCopySchema>;
+
+export const draftSchema = stored.extend({
+  form: formCopySchema,
+  unitId: z.string(),
+  /** By field key, as entered, so not always valid yet. Images are ids in the `FileStore`. */
+  inputs: z.record(z.string(), z.unknown()),
+  /** Counts the saves. */
+  revision: z.number(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+const attentionSchema = z.object({
+  /** The server's error code, or `image_lost`. */
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()),
+  details: loose(errorDetailsSchema),
+  /** Images that have gone or were refused. The report can be sent without them. */
+  fileIds: z.array(z.string()),
+});
+export type Attention = z.infer<typeof attentionSchema>;
+
+const queued = stored.extend({
+  /** Rises with each item, whatever the clock does. */
+  order: z.number(),
+  queuedAt: z.string(),
+  attention: attentionSchema.nullable(),
+});
+
+const reportSchema = queued.extend({
+  kind: z.literal('report'),
+  form: formCopySchema,
+  unitId: z.string(),
+  answers: answersSchema,
+  /** Media keys of the images that are done, by file id. */
+  uploads: z.record(z.string(), z.string()),
+  createdAt: z.string(),
+  /** A draft of this id and revision is a leftover of this report. */
+  draftRevision: z.number(),
+});
+export type QueuedReport = z.infer<typeof reportSchema>;
+
+/** Enough of a record to name it in the outbox. */
+export const recordLabelSchema = z.object({
+  id: z.string(),
+  templateName: z.string(),
+  priority: loose(prioritySchema),
+});
+
+const actionSchema = queued.extend({
+  kind: z.literal('action'),
+  record: recordLabelSchema,
+  action: z.enum(ACTIONS),
+  note: z.string().nullable(),
+  /** The unit that held the record when the person acted. */
+  fromUnitId: z.string(),
+});
+
+const commentSchema = queued.extend({
+  kind: z.literal('comment'),
+  record: recordLabelSchema,
+  text: z.string(),
+});
+
+export const itemSchema = z.discriminatedUnion('kind', [
+  reportSchema,
+  actionSchema,
+  commentSchema,
+]);
+export type OutboxItem = z.infer<typeof itemSchema>;
+/** An action or a comment. */
+export type QueuedResponse = Exclude<OutboxItem, QueuedReport>;

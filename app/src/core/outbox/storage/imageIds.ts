@@ -1,0 +1,57 @@
+import type {Field} from '@crewline/domain';
+import type {ImageType} from '../../../device/ports';
+
+type Values = Readonly<Record<string, unknown>>;
+
+export interface HeldImage {
+  fileId: string;
+  fieldKey: string;
+  type: ImageType;
+}
+
+function holdsImages({type}: Field): boolean {
+  return type === 'photo' || type === 'signature';
+}
+
+export function idsIn(value: unknown): string[] {
+  return [value].flat().filter(id => typeof id === 'string');
+}
+
+/** The photos and signatures in a draft's inputs or a report's answers. */
+export function imagesIn(
+  fields: readonly Field[],
+  values: Values,
+): HeldImage[] {
+  return fields.filter(holdsImages).flatMap(field =>
+    idsIn(values[field.key]).map(fileId => ({
+      fileId,
+      fieldKey: field.key,
+      type: field.type === 'photo' ? 'image/jpeg' : 'image/png',
+    })),
+  );
+}
+
+/** Swaps each image id for another. Undefined takes the image out. */
+export function mapImages<Given extends Values>(
+  fields: readonly Field[],
+  values: Given,
+  swap: (fileId: string) => string | undefined,
+): Given {
+  const result: Record<string, unknown> = {...values};
+  for (const {key, type} of fields.filter(holdsImages)) {
+    const ids = idsIn(values[key]).flatMap(id => swap(id) ?? []);
+    if (ids.length === 0) delete result[key];
+    else result[key] = type === 'photo' ? ids : ids[0];
+  }
+  return result as Given;
+}
+
+export function withoutImages<Given extends Values>(
+  fields: readonly Field[],
+  values: Given,
+  fileIds: readonly string[],
+): Given {
+  return mapImages(fields, values, id =>
+    fileIds.includes(id) ? undefined : id,
+  );
+}

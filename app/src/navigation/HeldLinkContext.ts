@@ -1,0 +1,13 @@
+import type {Destination} from './routes';
+import {createRequiredContext} from '../contexts/requiredContext';
+
+/** Outlives the navigator, which starts afresh for each person and organisation. */
+export interface HeldLink {
+  /** Opened once someone has signed in, or has switched organisation. */
+  destination?: Destination;
+  /** The address that the app was started with is followed only once. */
+  launched: boolean;
+}
+
+export const [HeldLinkContext, useHeldLink] =
+  createRequiredContext<HeldLink>('held link');

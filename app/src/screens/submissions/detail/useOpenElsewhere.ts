@@ -1,0 +1,33 @@
+import {useEffect} from 'react';
+import {isRefusal} from '../../../api/http/apiError';
+import {ignore} from '../../../api/store';
+import {createSubmissionCalls} from '../../../api/submissions/submissionCalls';
+import {useHeldLink} from '../../../navigation/HeldLinkContext';
+import {useSession} from '../../../contexts/SessionContext';
+
+/** An alert's link does not name its organisation. A record that is not in this one opens in the one of mine that has it. */
+export function useOpenElsewhere(id: string, error: unknown): void {
+  const {session} = useSession();
+  const held = useHeldLink();
+  const notHere = isRefusal(error, 'not_found');
+
+  useEffect(() => {
+    const state = session.get();
+    if (!notHere || state.status !== 'signedIn') return;
+    const {me, membership, signIn} = state;
+    let wanted = true;
+
+    async function lookIn(orgId: string): Promise<void> {
+      await createSubmissionCalls(signIn.client, orgId).get(id);
+      if (!wanted) return;
+      held.destination = {name: 'Submission', params: {id}};
+      await session.chooseOrganisation(orgId);
+    }
+    for (const {orgId} of me.memberships) {
+      if (orgId !== membership.orgId) lookIn(orgId).catch(ignore);
+    }
+    return () => {
+      wanted = false;
+    };
+  }, [id, notHere, session, held]);
+}

@@ -67,6 +67,8 @@ async function prepare(db: Db, seed: () => Promise<void>): Promise<void> {
 /** Migrates the database and seeds it if it is empty. A seed that was cut short starts over. Real data is left untouched. */
 export function seedOnce(db: Db, seed: () => Promise<void>): Promise<void> {
   return db.transaction().execute(async lock => {
+    // It only holds the lock, so it is idle for as long as seeding takes.
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(lock);
     await sql`select pg_advisory_xact_lock(hashtext('dev.demo'))`.execute(lock);
     await prepare(db, seed);
   });

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {isDatabaseOutage} from './db/outage';
 import {openDatabase, type Database, type Db} from './db/database';
-import {migrate} from './db/migrate';
+import {LONGEST_MIGRATION_MS, migrate} from './db/migrate';
 import {SettingsError} from './settings';
 
 /** Runs an operator's command. A fault in its settings ends it with the remedy and no stack. */
@@ -37,7 +37,7 @@ export async function openMigratedDatabase(url: string): Promise<Database> {
   const database = openDatabase(url);
   try {
     await checkEncoding(database.db);
-    await migrate(database.db);
+    await migrate(database.allowing(LONGEST_MIGRATION_MS));
   } catch (thrown) {
     const error = thrown as NodeJS.ErrnoException;
     const isSetting =

@@ -53,7 +53,7 @@ const API_HEADERS = {
 export async function createServer(
   parts: ServerParts,
 ): Promise<FastifyInstance> {
-  const {db, url} = parts.database;
+  const {db} = parts.database;
   const services: Services = {
     ...parts,
     db,
@@ -61,7 +61,7 @@ export async function createServer(
     directories: createDirectories(db),
     templateVersions: createTemplateVersions(db),
     recordWriter: createRecordWriter(parts.database),
-    listener: await startListener(url, parts.log),
+    listener: await startListener(parts.database, parts.log),
     loops: createLoops(parts.log),
   };
 

@@ -2,7 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import {pino} from 'pino';
 import {createServer} from '../../server/src/createServer';
 import {openDatabase, type Database} from '../../server/src/db/database';
-import {migrate} from '../../server/src/db/migrate';
+import {LONGEST_MIGRATION_MS, migrate} from '../../server/src/db/migrate';
 import {createLivePushSender} from '../../server/src/live/pushSender';
 import type {Mail, Push, Sms} from '../../server/src/senders';
 import type {ServerParts} from '../../server/src/services';
@@ -31,10 +31,11 @@ export interface TestServer {
 /** The real server on loopback, with a database of its own. */
 export async function startTestServer(
   overrides: Partial<ServerParts> = {},
+  open: (url: string) => Database = openDatabase,
 ): Promise<TestServer> {
   const scratch = await createScratchDatabase();
-  const database = openDatabase(scratch.url);
-  await migrate(database.db);
+  const database = open(scratch.url);
+  await migrate(database.allowing(LONGEST_MIGRATION_MS));
 
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;

@@ -4,6 +4,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import manifest from '../../package.json' with {type: 'json'};
 import {systemClock} from '../../server/src/clock';
 import {openDatabase, type Database} from '../../server/src/db/database';
+import {DEADLINES} from '../../server/src/db/deadlines';
 import {buildServer, ROOT} from './builds';
 import {createScratchDatabase} from './database';
 import {freePort} from './freePort';
@@ -80,7 +81,13 @@ export interface Deployment {
 export async function createDeployment(purpose = 'test'): Promise<Deployment> {
   await buildServer();
   const scratch = await createScratchDatabase(purpose);
-  const database = openDatabase(scratch.url);
+  // The benchmark loads and indexes a million records through it.
+  const database = openDatabase(scratch.url, {
+    ...DEADLINES,
+    connect: 60_000,
+    statement: 3600_000,
+    idle: 60_000,
+  });
   const smtp = await startSmtpServer();
   const servers: ServerProcess[] = [];
   const jwtSecret = crypto.randomUUID();

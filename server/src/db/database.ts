@@ -2,10 +2,11 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  type PostgresPool,
   type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
+import {DEADLINES, sessionSettings, type Deadlines} from './deadlines';
+import {isDatabaseOutage} from './outage';
 import type {Tables} from './tables';
 
 /** The pool or a transaction. */
@@ -13,12 +14,15 @@ export type Db = Kysely<Tables>;
 
 export interface Database {
   url: string;
+  deadlines: Deadlines;
   db: Db;
   /**
    * The same pool, but each connection parses and plans a statement only once. For hot statements
    * that take a few fixed shapes: every distinct text is kept.
    */
   prepared: Db;
+  /** The same pool, for work whose statements may rightly outlast the usual deadline. */
+  allowing(statementMs: number): Db;
 }
 
 export const POOL_SIZE = 16;
@@ -36,41 +40,89 @@ types.setTypeParser(builtins.TIMESTAMPTZ, text =>
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
-function queryThrough(pool: PostgresPool): Db {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
-    // Keys inside JSON columns are the organisation's own field keys.
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
-  });
-}
+/** One use of a pooled connection. `pg` prepares the statements that `nameOf` gives a name. */
+function borrow(
+  client: pg.PoolClient,
+  {statement, answer}: Deadlines,
+  nameOf?: (text: string) => string,
+): PostgresPoolClient {
+  let outage: Error | undefined;
 
-/** `pg` prepares the statements that have a name. */
-function preparing(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  return {
-    async connect() {
-      const client = await pool.connect();
-      function query(text: string, values: unknown[]): Promise<unknown> {
-        if (!names.has(text)) names.set(text, `crewline_${names.size}`);
-        return client.query({name: names.get(text), text, values});
+  async function query(text: string, values: unknown[]): Promise<unknown> {
+    // The rollback that follows must neither wait again nor hide the cause.
+    if (outage) throw outage;
+    const name = nameOf?.(text);
+    const config = {name, text, values, query_timeout: statement + answer};
+    try {
+      return await client.query(config);
+    } catch (error) {
+      // It may be silent, or lead to a server that has become a standby. A new one may do better.
+      if (isDatabaseOutage(error as Error)) {
+        outage = error as Error;
+        void client.end();
       }
-      return {query, release: client.release} as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+      throw error;
+    }
+  }
+  return {query, release: client.release} as PostgresPoolClient;
 }
 
-export function openDatabase(url: string): Database {
+export function openDatabase(url: string, deadlines = DEADLINES): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: deadlines.connect,
+    idleTimeoutMillis: deadlines.idle,
     keepAlive: true,
+    keepAliveInitialDelayMillis: deadlines.idle,
     types,
   });
   // A lost connection fails the query that was using it. Unheard, the event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
 
-  return {url, db: queryThrough(pool), prepared: queryThrough(preparing(pool))};
+  const inForce = new WeakMap<pg.PoolClient, Deadlines>();
+  async function connect(wanted: Deadlines): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    if (inForce.get(client) === wanted) return client;
+    try {
+      await borrow(client, deadlines).query(sessionSettings(wanted), []);
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
+    inForce.set(client, wanted);
+    return client;
+  }
+
+  function queryWithin(
+    wanted: Deadlines,
+    nameOf?: (text: string) => string,
+  ): Db {
+    return new Kysely<Tables>({
+      dialect: new PostgresDialect({
+        pool: {
+          connect: async () => borrow(await connect(wanted), wanted, nameOf),
+          end: () => pool.end(),
+        },
+      }),
+      // Keys inside JSON columns are the organisation's own field keys.
+      plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+    });
+  }
+
+  const names = new Map<string, string>();
+  function nameOf(text: string): string {
+    const name = names.get(text) ?? `crewline_${names.size}`;
+    names.set(text, name);
+    return name;
+  }
+
+  return {
+    url,
+    deadlines,
+    db: queryWithin(deadlines),
+    prepared: queryWithin(deadlines, nameOf),
+    allowing: statement => queryWithin({...deadlines, statement}),
+  };
 }

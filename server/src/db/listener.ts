@@ -2,10 +2,11 @@ import {EventEmitter} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
 import type {FastifyBaseLogger} from 'fastify';
 import pg from 'pg';
+import type {Database} from './database';
+import {sessionSettings} from './deadlines';
 import {SIGNAL_CHANNEL, type Signal} from './signals';
 
 const RETRY_MS = 500;
-const PROBE_MS = 10_000;
 
 export interface Listener {
   /** `resumed` follows a lost connection: signals may have been missed. */
@@ -14,7 +15,7 @@ export interface Listener {
 }
 
 export async function startListener(
-  url: string,
+  {url, deadlines}: Database,
   log: FastifyBaseLogger,
 ): Promise<Listener> {
   const events: Listener['events'] = new EventEmitter();
@@ -25,8 +26,8 @@ export async function startListener(
     const next = new pg.Client({
       connectionString: url,
       application_name: 'crewline listener',
-      connectionTimeoutMillis: PROBE_MS,
-      query_timeout: PROBE_MS,
+      connectionTimeoutMillis: deadlines.connect,
+      query_timeout: deadlines.statement + deadlines.answer,
     });
     next.on('error', () => void next.end());
     next.on('notification', ({payload}) => {
@@ -34,7 +35,9 @@ export async function startListener(
     });
     try {
       await next.connect();
-      await next.query(`listen ${SIGNAL_CHANNEL}`);
+      await next.query(
+        `${sessionSettings(deadlines)}; listen ${SIGNAL_CHANNEL}`,
+      );
     } catch (error) {
       void next.end();
       throw error;
@@ -62,14 +65,18 @@ export async function startListener(
   const probe = setInterval(() => {
     const probed = client;
     probed.query('select 1').catch(() => probed.end());
-  }, PROBE_MS);
+  }, deadlines.idle);
 
   return {
     events,
     async stop() {
       stopped = true;
       clearInterval(probe);
-      await client.end();
+      // A silent link never confirms the goodbye.
+      await Promise.race([
+        client.end(),
+        delay(deadlines.answer, undefined, {ref: false}),
+      ]);
     },
   };
 }

@@ -21,6 +21,9 @@ const STATEMENTS: Record<string, string> = {
   '008-revision-tokens': revisionTokens,
 };
 
+/** A migration may index years of records, or wait for another process that is doing so. */
+export const LONGEST_MIGRATION_MS = 6 * 3600_000;
+
 /** Kysely holds an advisory lock, so several processes can start at once. */
 export async function migrate(db: Db): Promise<void> {
   const migrations = Object.fromEntries(

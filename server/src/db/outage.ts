@@ -2,16 +2,27 @@ import pg from 'pg';
 
 const NETWORK_CODES =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
-/** Connection faults, a refused login, a missing or closed database, no resources left, and shutdown. */
-const SQL_STATES = /^(08|28|3D000|55000|53|57P)/;
+const SQL_STATES = [
+  '08', // a connection fault
+  '25006', // read-only
+  '25P03', // a transaction left idle past its deadline
+  '28', // a refused login
+  '3D000', // no such database
+  '53', // out of disk, memory or connections
+  '55000', // closed to connections
+  '55P03', // a lock not had in time
+  '57', // a statement past its deadline, or shutdown
+  '58', // a failing disk
+];
 /** The driver gives these no code. */
 const DRIVER_MESSAGES =
-  /^SASL|^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^SASL|^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
 /** True when the database could not be reached or used, whatever was asked of it. */
 export function isDatabaseOutage(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? '';
-  if (error instanceof pg.DatabaseError) return SQL_STATES.test(code);
+  if (error instanceof pg.DatabaseError)
+    return SQL_STATES.some(state => code.startsWith(state));
   return (
     error.syscall === 'connect' ||
     NETWORK_CODES.test(code) ||

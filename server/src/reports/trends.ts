@@ -26,12 +26,16 @@ function largestFirst(
     );
 }
 
+/** A long range in a large organisation reads every record in it. */
+const LONGEST_COUNT_MS = 20_000;
+
 export async function readTrends(
   services: Services,
   caller: Caller,
   query: TrendsQuery,
 ): Promise<Trends> {
-  const {db, clock} = services;
+  const {database, clock} = services;
+  const db = database.allowing(LONGEST_COUNT_MS);
   const {organisation, chart} = caller.directory;
   const today = localTimeWriter(organisation.timeZone)(clock.now()).slice(
     0,

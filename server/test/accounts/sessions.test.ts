@@ -88,7 +88,7 @@ describe('refreshing', () => {
 
 describe('signing out', () => {
   it('ends that sign-in with its push token, and tells every process', async () => {
-    const {db, url} = server.database;
+    const {db} = server.database;
     const phone = await joinCrew(server, company);
     const session = await db
       .selectFrom('sessions')
@@ -106,7 +106,7 @@ describe('signing out', () => {
         password: PASSWORD,
       }),
     );
-    const listener = await startListener(url, server.app.log);
+    const listener = await startListener(server.database, server.app.log);
     onTestFinished(() => listener.stop());
     const signals: Signal[] = [];
     listener.events.on('signal', signal => signals.push(signal));

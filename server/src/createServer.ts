@@ -13,6 +13,7 @@ import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
 import {parseJsonBodies} from './http/jsonBodies';
 import {makeReadsTakeTurns} from './http/readTurns';
+import {protectReplies, tagReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {compileSerializer} from './http/serialization';
 import {compileValidator} from './http/validation';
@@ -41,13 +42,6 @@ const AREAS = [
   registerLive,
   registerReports,
 ];
-
-/** Answers hold health data, and are never pages. A route may set its own caching. */
-const API_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'x-content-type-options': 'nosniff',
-};
 
 /** Builds the server on a migrated database. Closing it stops its background work and leaves the pool open. */
 export async function createServer(
@@ -90,10 +84,8 @@ export async function createServer(
   await parts.beforeRoutes?.(app);
 
   void app.register(async api => {
-    api.addHook('onRequest', (_request, reply, done) => {
-      void reply.headers(API_HEADERS);
-      done();
-    });
+    tagReplies(api);
+    protectReplies(api);
     makeReadsTakeTurns(api);
     guardRoutes(api, services);
     for (const register of AREAS)

@@ -8,6 +8,7 @@ import {
 } from '@crewline/domain';
 import type {Db} from '../db/database';
 import type {Directory} from '../organisations/directory';
+import {unitsInLine} from '../organisations/people';
 
 /** What members' devices keep a copy of. */
 export interface Snapshot {
@@ -41,12 +42,7 @@ function contactPart(member: Member | undefined): unknown {
 }
 
 function unitsAround(chart: OrgChart, member: Member | undefined): string[] {
-  return (member?.roles ?? [])
-    .flatMap(({unitId}) => [
-      ...chart.subtree(unitId),
-      ...(unitId === null ? [] : chart.pathUp(unitId)),
-    ])
-    .map(unit => unit.id);
+  return member ? unitsInLine(chart, member).map(unit => unit.id) : [];
 }
 
 /**

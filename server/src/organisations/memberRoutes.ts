@@ -55,7 +55,7 @@ export function registerMemberRoutes(api: Api, services: Services): void {
     {
       config: {access: 'member'},
       schema: {
-        summary: 'Change my profile, or as an admin a member’s standing',
+        summary: 'Change my profile, or as an admin another member’s',
         params: orgItemParams,
         body: memberChangeSchema,
         response: {200: memberSchema},

@@ -9,6 +9,7 @@ import {
   type Contact,
   type Member,
   type OrgChart,
+  type Unit,
 } from '@crewline/domain';
 import {withPrimaryUnit} from './primaryUnit';
 
@@ -31,14 +32,19 @@ export function membersSeenBy(
     .map(person => withPrimaryUnit(chart, person));
 }
 
-/** Who reads reports above and within the viewer's units. Only those who respond to them show a phone number. */
-export function contactsOf(chart: OrgChart, viewer: Member): Contact[] {
-  const above = viewer.roles.flatMap(({unitId}) =>
+/** The units that a member's roles cover, and those above them. Some come twice. */
+export function unitsInLine(chart: OrgChart, member: Member): Unit[] {
+  const above = member.roles.flatMap(({unitId}) =>
     unitId === null ? [] : chart.pathUp(unitId),
   );
+  return [...above, ...coveredUnits(chart, member)];
+}
+
+/** Who reads reports above and within the viewer's units. Only those who respond to them show a phone number. */
+export function contactsOf(chart: OrgChart, viewer: Member): Contact[] {
   const inLine = new Set([
     null,
-    ...[...above, ...coveredUnits(chart, viewer)].map(unit => unit.id),
+    ...unitsInLine(chart, viewer).map(unit => unit.id),
   ]);
   const readers = new Set(
     [...inLine].flatMap(unitId => chart.holders(unitId, READING_ROLES)),

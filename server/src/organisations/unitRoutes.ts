@@ -3,23 +3,13 @@ import {
   pageOf,
   unitChangeSchema,
   unitSchema,
-  type OrgChart,
 } from '@crewline/domain';
-import type {FastifyReply} from 'fastify';
+import * as z from 'zod';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
-import {addUnit, changeUnit} from './units';
+import {addUnit, changeUnit, unitsNeededBy} from './units';
 
-// After a restart or a change, every device asks for the same large tree.
-const unitLists = new WeakMap<OrgChart, Buffer>();
-
-function sendUnits(reply: FastifyReply, chart: OrgChart): void {
-  if (!unitLists.has(chart)) {
-    const json = reply.serialize({items: chart.units, nextCursor: null});
-    unitLists.set(chart, Buffer.from(json as string));
-  }
-  void reply.type('application/json; charset=utf-8').send(unitLists.get(chart));
-}
+const unitQuery = z.object({view: z.enum(['mine', 'all']).optional()});
 
 export function registerUnitRoutes(api: Api, {db}: Services): void {
   api.get(
@@ -27,12 +17,19 @@ export function registerUnitRoutes(api: Api, {db}: Services): void {
     {
       config: {access: 'member'},
       schema: {
-        summary: 'List every unit, archived ones too',
+        summary: 'List every unit or only mine, archived ones too',
         params: orgParams,
+        querystring: unitQuery,
         response: {200: pageOf(unitSchema)},
       },
     },
-    ({caller}, reply) => sendUnits(reply, caller.directory.chart),
+    ({caller, query}) => ({
+      items:
+        query.view === 'mine'
+          ? unitsNeededBy(caller)
+          : [...caller.directory.chart.units],
+      nextCursor: null,
+    }),
   );
 
   api.post(

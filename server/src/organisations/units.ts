@@ -1,6 +1,7 @@
 import {
   canMoveUnit,
   hasLiveChildren,
+  holdsAnyRole,
   placementProblem,
   type NewUnit,
   type OrgChart,
@@ -12,6 +13,15 @@ import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError, notFound, refuseFields} from '../http/errors';
 import {changeOrganisation} from './changeOrganisation';
 import {requireAdminOf} from './guards';
+import {unitsInLine} from './people';
+
+/** The units in line with the member's roles. An admin needs them all, since their rights depend on the whole tree. */
+export function unitsNeededBy({member, directory: {chart}}: Caller): Unit[] {
+  const needed = new Set(
+    holdsAnyRole(member, ['admin']) ? chart.units : unitsInLine(chart, member),
+  );
+  return chart.units.filter(unit => needed.has(unit));
+}
 
 function checkPlacement(
   chart: OrgChart,

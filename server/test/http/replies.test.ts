@@ -1,0 +1,122 @@
+import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
+import {addCompany, type Company} from '../../../test/support/company';
+import {ok} from '../../../test/support/http';
+import type {TestPerson} from '../../../test/support/organisation';
+import {startTestServer, type TestServer} from '../../../test/support/server';
+
+let server: TestServer;
+let company: Company;
+beforeAll(async () => void (server = await startTestServer()));
+beforeEach(async () => void (company = await addCompany(server)));
+afterAll(() => server.stop());
+
+const WORKERS_READS = [
+  '',
+  '/units?view=mine',
+  '/members',
+  '/contacts',
+  '/templates',
+  '/submissions',
+  '/alerts',
+];
+
+function read(
+  person: TestPerson,
+  path: string,
+  headers: Record<string, string> = {},
+): Promise<Response> {
+  return fetch(`${server.url}/orgs/${company.id}${path}`, {
+    headers: {authorization: `Bearer ${person.accessToken()}`, ...headers},
+  });
+}
+
+/** Those of the reads that bring a body again after the change. */
+async function downloadsAfter(
+  person: TestPerson,
+  change: () => Promise<unknown>,
+  paths = WORKERS_READS,
+): Promise<string[]> {
+  const before = await Promise.all(paths.map(path => read(person, path)));
+  await change();
+  const after = await Promise.all(
+    paths.map((path, index) =>
+      read(person, path, {
+        'if-none-match': before[index]?.headers.get('etag') ?? '',
+      }),
+    ),
+  );
+  return paths.filter((_, index) => after[index]?.status !== 304);
+}
+
+test('an admin downloads nothing again while nothing changes', async () => {
+  await company.submit();
+  const paths = [...WORKERS_READS, '/units', '/alert-rules'];
+  expect(await downloadsAfter(company.admin, async () => {}, paths)).toEqual(
+    [],
+  );
+});
+
+test('a worker downloads only what a change has touched', async () => {
+  const {admin, leader, worker, units} = company;
+  const far = await company.addUnit('South Region', units.hq);
+  await company.submit();
+  const rename = (id: string) => () =>
+    ok(admin.org.patch(`/units/${id}`, {name: 'Renamed'}));
+
+  expect(await downloadsAfter(worker, rename(far))).toEqual([]);
+  expect(
+    await downloadsAfter(worker, () =>
+      company.addForm({name: 'Quarry check', unitIds: [far]}),
+    ),
+  ).toEqual([]);
+  expect(await downloadsAfter(worker, rename(units.crew))).toEqual([
+    '/units?view=mine',
+    '/submissions',
+  ]);
+  expect(
+    await downloadsAfter(worker, () =>
+      ok(leader.org.patch(`/members/${leader.id}`, {name: 'Jo Reed'})),
+    ),
+  ).toEqual(['/contacts']);
+  expect(await downloadsAfter(worker, company.submit)).toEqual([
+    '/submissions',
+  ]);
+});
+
+test('a tag is found in a list, and gets nobody past a refusal', async () => {
+  const {admin, worker} = company;
+  const tag = (await read(worker, '/templates')).headers.get('etag');
+  const ask = () =>
+    read(worker, '/templates', {'if-none-match': `"other", ${tag}`});
+  const unchanged = await ask();
+  expect([unchanged.status, await unchanged.text()]).toEqual([304, '']);
+  expect(unchanged.headers.get('etag')).toBe(tag);
+  expect(unchanged.headers.get('cache-control')).toBe('no-store');
+
+  await ok(admin.org.patch(`/members/${worker.id}`, {active: false}));
+  const refused = await ask();
+  expect([refused.status, refused.headers.get('etag')]).toEqual([403, null]);
+});
+
+test('my units are those in line with my roles, and all of them for an admin', async () => {
+  const {worker, regionManager, units} = company;
+  await company.addUnit('Crew 5', units.region);
+  const south = await company.addUnit('South Region', units.hq);
+  const southAdmin = await company.addPerson('Sam Okoro', [['admin', south]]);
+  async function names(person: TestPerson, query: string): Promise<string[]> {
+    const {items} = await ok(person.org.get(`/units${query}`));
+    return items.map(({name}: {name: string}) => name);
+  }
+
+  const north = ['Crew 4', 'Crew 5', 'HQ', 'North Region'];
+  const all = [...north, 'South Region'];
+  expect(await names(worker, '?view=mine')).toEqual([
+    'Crew 4',
+    'HQ',
+    'North Region',
+  ]);
+  expect(await names(regionManager, '?view=mine')).toEqual(north);
+  expect(await names(southAdmin, '?view=mine')).toEqual(all);
+  expect(await names(worker, '')).toEqual(all);
+  expect(await names(worker, '?view=')).toEqual(all);
+});

@@ -148,7 +148,7 @@ export async function setUpOrganisation(
       }),
     );
   }
-  await patch('', {chainChannels: HISTORY_CHANNELS});
+  await patch('', {chainChannels: HISTORY_CHANNELS, settingUp: false});
 
   return {
     id: orgId,

@@ -50,6 +50,11 @@ export const fieldSchema = z
       .array(requiredText(LIMITS.label))
       .max(LIMITS.optionsPerField)
       .default([]),
+    /** One for each option, which it keeps when it is reworded. Left out, an option's id is its text. */
+    optionIds: z
+      .array(requiredText(2 * LIMITS.label))
+      .max(LIMITS.optionsPerField)
+      .optional(),
     min: z.number().nullable().default(null),
     max: z.number().nullable().default(null),
     dateInput: z.enum(['inline', 'popup']).default('popup'),

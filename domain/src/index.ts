@@ -6,6 +6,7 @@ export * from './entry';
 export * from './examples';
 export * from './fields';
 export * from './limits';
+export * from './options';
 export * from './orgChart';
 export * from './priority';
 export * from './problems';

@@ -22,6 +22,7 @@ export const PROBLEMS = {
   min_above_max: 'has a minimum above its maximum',
   key_reused: 'reuses the key of an earlier field',
   wrong_field_type: 'is not a kind of field that this condition can test',
+  ambiguous_question: 'is the key of different questions on different forms',
   not_found: 'does not exist in this organisation',
   archived: 'is archived',
   under_itself: 'would put the unit under itself',

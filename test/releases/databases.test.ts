@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {brotliDecompressSync} from 'node:zlib';
+import {fieldSchema, type AlertRule} from '@crewline/domain';
 import {expect, onTestFinished, test} from 'vitest';
 import {DEMO_LOGINS} from '../../dev/logins';
 import {runStatement} from '../../dev/postgres';
@@ -7,6 +8,7 @@ import manifest from '../../package.json';
 import {migrate} from '../../server/src/db/migrate';
 import {readEverything, signInToDemo} from '../support/demo';
 import {ok} from '../support/http';
+import {reportOf} from '../support/organisation';
 import {startTestServer} from '../support/server';
 
 const FOLDER = new URL('fixtures/', import.meta.url);
@@ -16,25 +18,28 @@ test('this version has kept its database', () => {
   expect(fixtures).toContain(`${manifest.version}.json.br`);
 });
 
+/** Restores a release's database, with any more that it could have stored, and upgrades it. */
+async function upgradeFrom(name: string, more = 'select') {
+  const {keptAt, sql, readable} = JSON.parse(
+    brotliDecompressSync(readFileSync(new URL(name, FOLDER))).toString(),
+  );
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
+  await server.restart(async () => {
+    const {url, db} = server.database;
+    await runStatement(url, 'drop schema public cascade; create schema public');
+    await runStatement(url, sql);
+    await runStatement(url, more);
+    await migrate(db);
+    server.clock.set(keptAt);
+  });
+  return {server, readable};
+}
+
 test.each(fixtures)(
   'the database of %s opens whole, and work goes on',
   async name => {
-    const {keptAt, sql, readable} = JSON.parse(
-      brotliDecompressSync(readFileSync(new URL(name, FOLDER))).toString(),
-    );
-    const server = await startTestServer();
-    onTestFinished(() => server.stop());
-    await server.restart(async () => {
-      const {url, db} = server.database;
-      await runStatement(
-        url,
-        'drop schema public cascade; create schema public',
-      );
-      await runStatement(url, sql);
-      await migrate(db);
-      server.clock.set(keptAt);
-    });
-
+    const {server, readable} = await upgradeFrom(name);
     expect(readable.images.length).toBeGreaterThan(50);
     expect(await readEverything(server)).toMatchObject(readable);
 
@@ -46,3 +51,59 @@ test.each(fixtures)(
     ).toMatchObject({status: 'closed'});
   },
 );
+
+test('the rules of 1.0.0 follow the options that it reworded, and its set-up stays over', async () => {
+  const [form, newOrganisation] = [crypto.randomUUID(), crypto.randomUUID()];
+  const content = (options: string[]): string => {
+    const field = {key: 'what', label: 'Care', type: 'singleChoice', options};
+    const fields = JSON.stringify([fieldSchema.parse(field)]);
+    return `(select content || '{"fields": ${fields}, "defaultPriority": "low"}' from template_versions limit 1)`;
+  };
+  const rule = (on: string, value: string, priority: string): string =>
+    `insert into alert_rules (org_id, template_id, condition, priority, channels, recipient_member_ids, recipient_roles, active)
+    select id, ${on}, '{"kind": "equals", "fieldKey": "what", "value": "${value}"}', '${priority}', '{email}', '{}', '{leader}', true
+    from organisations`;
+  const {server} = await upgradeFrom(
+    '1.0.0.json.br',
+    `insert into templates select '${form}', id, 'published', 2, ${content(['Nothing', 'Clinic', 'Kept in'])}, now() from organisations;
+    insert into template_versions values
+      ('${form}', 1, ${content(['None', 'Doctor', 'Hospital'])}, now()),
+      ('${form}', 2, ${content(['None', 'Clinic', 'Admitted'])}, now());
+    ${rule(`'${form}'`, 'Admitted', 'critical')};
+    ${rule(`'${form}'`, 'Doctor', 'high')};
+    ${rule('null', 'Fire', 'critical')};
+    insert into organisations (id, name, time_zone, country, created_at) values ('${newOrganisation}', 'New', 'UTC', 'NZ', now())`,
+  );
+  const {http, org} = await signInToDemo(server, DEMO_LOGINS.admin);
+  const published = await ok(org.post(`/templates/${form}/publish`, {}));
+
+  for (const [templateVersion, what, priority] of [
+    [1, 'Hospital', 'critical'],
+    [1, 'Doctor', 'high'],
+    [2, 'Clinic', 'high'],
+    [3, 'Kept in', 'critical'],
+    [3, 'Nothing', 'low'],
+  ] as const) {
+    const report = reportOf(published, published.unitIds[0], {what});
+    const path = `/submissions/${crypto.randomUUID()}`;
+    expect(
+      await ok(http.put(path, {...report, templateVersion})),
+    ).toMatchObject({priority});
+  }
+  const rules: AlertRule[] = (await ok(org.get('/alert-rules'))).items;
+  expect(
+    rules
+      .filter(({condition}) => condition.value === 'Fire')
+      .map(({fieldLabel, follows}) => [fieldLabel, follows?.length]),
+  ).toEqual([
+    ['What happened?', 2],
+    ['What is the hazard?', 1],
+  ]);
+  expect(
+    await server.database.db
+      .selectFrom('organisations')
+      .select('id')
+      .where('settingUp', '=', true)
+      .execute(),
+  ).toEqual([{id: newOrganisation}]);
+});

@@ -30,6 +30,11 @@ export interface Company extends TestOrganisation {
 
 export async function addCompany(server: ServerAccess): Promise<Company> {
   const organisation = await addOrganisation(server);
+  await server.database.db
+    .updateTable('organisations')
+    .set({settingUp: false})
+    .where('id', '=', organisation.id)
+    .execute();
   const hq = await organisation.addUnit('HQ');
   const region = await organisation.addUnit('North Region', hq);
   const crew = await organisation.addUnit('Crew 4', region);

@@ -1,8 +1,9 @@
 import {findOption, isBlank, type Answer, type Answers} from '../answers';
 import type {Field} from '../fields';
+import {wordingOf} from '../options';
 import {isAtLeast, PRIORITIES, type Priority} from '../priority';
 import {foldForSearch} from '../text';
-import type {AlertRuleContent, Condition} from '../wire/alerts';
+import type {AlertRule, AlertRuleContent, Condition} from '../wire/alerts';
 
 /** What rules are tested against: checked answers, with the form version that they were written on. */
 export interface FilledForm {
@@ -11,6 +12,9 @@ export interface FilledForm {
   defaultPriority: Priority;
   answers: Answers;
 }
+
+/** A rule that is not saved yet follows nothing, and goes by its words alone. */
+export type TestedRule = AlertRuleContent & Pick<AlertRule, 'follows'>;
 
 const YES_NO = new Map([
   ['yes', true],
@@ -74,17 +78,56 @@ export function testableFields(
   return fields.filter(({type}) => TESTABLE_TYPES[kind].includes(type));
 }
 
-function answerEquals(
-  condition: Condition,
-  field: Field,
-  answer: Answer | undefined,
+/** Whether a field with the rule's key is the rule's question. Unrelated forms can share a key. */
+export function isRuleQuestion(
+  rule: TestedRule,
+  templateId: string,
+  {label}: Field,
 ): boolean {
+  if (rule.templateId !== null || !rule.fieldLabel) return true;
+  return (
+    followedOptionIds(rule, templateId) !== undefined ||
+    foldForSearch(label) === foldForSearch(rule.fieldLabel)
+  );
+}
+
+/** Undefined when the rule does not follow its question on this form. */
+export function followedOptionIds(
+  {follows}: TestedRule,
+  templateId: string,
+): string[] | undefined {
+  return follows?.find(form => form.templateId === templateId)?.optionIds;
+}
+
+/** The options that an `equals` rule tests, as this version of the field words them. */
+export function testedOptions(
+  rule: TestedRule,
+  templateId: string,
+  field: Field,
+): string[] {
+  const followed = (followedOptionIds(rule, templateId) ?? []).flatMap(
+    id => wordingOf(field, id) ?? [],
+  );
+  if (followed.length > 0) return followed;
+  const named = findOption(field.options, String(rule.condition.value));
+  return named === undefined ? [] : [named];
+}
+
+function answerEquals(
+  rule: TestedRule,
+  {templateId, answers}: FilledForm,
+  field: Field,
+): boolean {
+  const {condition} = rule;
+  const answer = answers[field.key];
   if (isBlank(answer) || isBlank(condition.value)) return false;
   const typed = String(condition.value);
   switch (field.type) {
     case 'singleChoice':
     case 'multiChoice':
-      return [answer].flat().includes(findOption(field.options, typed));
+      return testedOptions(rule, templateId, field).some(option =>
+        [answer].flat().includes(option),
+      );
     case 'text':
     case 'longText':
       return foldForSearch(answer as string) === foldForSearch(typed);
@@ -93,21 +136,32 @@ function answerEquals(
   }
 }
 
+/** The fields that a rule reads on this version of a form. */
+export function fieldsReadBy(
+  rule: TestedRule,
+  {templateId, fields}: Pick<FilledForm, 'templateId' | 'fields'>,
+): Field[] {
+  return testedFields(rule.condition, fields).filter(field =>
+    isRuleQuestion(rule, templateId, field),
+  );
+}
+
 function conditionHolds(
-  condition: Condition,
-  {fields, answers}: FilledForm,
+  rule: TestedRule,
+  form: FilledForm,
   priority: Priority,
 ): boolean {
+  const {condition} = rule;
   switch (condition.kind) {
     case 'always':
       return true;
     case 'equals':
-      return testedFields(condition, fields).some(field =>
-        answerEquals(condition, field, answers[field.key]),
+      return fieldsReadBy(rule, form).some(field =>
+        answerEquals(rule, form, field),
       );
     case 'scaleAtMost':
-      return testedFields(condition, fields).some(({key}) => {
-        const answer = answers[key];
+      return fieldsReadBy(rule, form).some(({key}) => {
+        const answer = form.answers[key];
         return typeof answer === 'number' && answer <= Number(condition.value);
       });
     case 'priorityAtLeast': {
@@ -125,7 +179,7 @@ export function highestPriority(first: Priority, rest: Priority[]): Priority {
 }
 
 /** A raised priority can satisfy more rules, so they are tried again until it settles. */
-export function matchRules<Rule extends AlertRuleContent>(
+export function matchRules<Rule extends TestedRule>(
   rules: readonly Rule[],
   form: FilledForm,
 ): {priority: Priority; matched: Rule[]} {
@@ -135,7 +189,7 @@ export function matchRules<Rule extends AlertRuleContent>(
   let priority = form.defaultPriority;
   for (;;) {
     const matched = candidates.filter(rule =>
-      conditionHolds(rule.condition, form, priority),
+      conditionHolds(rule, form, priority),
     );
     const raised = highestPriority(
       priority,

@@ -5,3 +5,4 @@ export * from './hop';
 export * from './recipients';
 export * from './ruleCheck';
 export * from './rulePreview';
+export * from './ruleQuestion';

@@ -1,13 +1,16 @@
 import {checkAnswers, isBlank} from '../answers';
-import type {Field} from '../fields';
+import {hasOptions, type Field} from '../fields';
 import type {OrgChart} from '../orgChart';
 import type {Problem, Problems} from '../problems';
 import type {AlertRuleContent, Condition} from '../wire/alerts';
 import {
   conditionLevel,
+  fieldsReadBy,
   ruleAppliesTo,
   testedFields,
+  testedOptions,
   valueAsAnswer,
+  type TestedRule,
 } from './conditions';
 
 function fieldProblem(
@@ -73,12 +76,20 @@ export function checkRule(
   return problems;
 }
 
-function canMatch(condition: Condition, fields: readonly Field[]): boolean {
-  return !fieldProblem(condition, fields) && !valueProblem(condition, fields);
+function canMatch(
+  rule: TestedRule,
+  templateId: string,
+  fields: readonly Field[],
+): boolean {
+  return fieldsReadBy(rule, {templateId, fields}).some(field =>
+    hasOptions(field.type)
+      ? testedOptions(rule, templateId, field).length > 0
+      : !valueProblem(rule.condition, [field]),
+  );
 }
 
 /** Active rules that a report on the old version could match, and one on the new version cannot. */
-export function rulesBrokenBy<Rule extends AlertRuleContent>(
+export function rulesBrokenBy<Rule extends TestedRule>(
   rules: readonly Rule[],
   templateId: string,
   oldFields: readonly Field[],
@@ -88,7 +99,7 @@ export function rulesBrokenBy<Rule extends AlertRuleContent>(
     rule =>
       rule.active &&
       ruleAppliesTo(rule, templateId) &&
-      canMatch(rule.condition, oldFields) &&
-      !canMatch(rule.condition, newFields),
+      canMatch(rule, templateId, oldFields) &&
+      !canMatch(rule, templateId, newFields),
   );
 }

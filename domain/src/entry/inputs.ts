@@ -1,5 +1,6 @@
 import {checkAnswers, isBlank, type CheckedAnswers} from '../answers';
 import type {Field} from '../fields';
+import {optionIdOf, wordingOf} from '../options';
 import type {Problems} from '../problems';
 import type {Language} from '../wire/common';
 import {readTypedNumber} from './typedNumber';
@@ -40,12 +41,28 @@ interface Restart {
   inputs: Inputs;
 }
 
+/** Chosen options in the other version's words. Other inputs stay as they are. */
+function reworded({from, to, inputs}: Restart): Inputs {
+  const moved = {...inputs};
+  for (const old of from) {
+    const newer = to.find(({key}) => key === old.key);
+    if (!newer) continue;
+    const reword = (chosen: unknown): unknown =>
+      wordingOf(newer, optionIdOf(old, chosen)) ?? chosen;
+    const input = inputs[old.key];
+    moved[old.key] = Array.isArray(input) ? input.map(reword) : reword(input);
+  }
+  return moved;
+}
+
 /** What moving a draft to another version keeps, and which answered questions it does not. */
 export function carryOver(
-  {from, to, inputs}: Restart,
+  restart: Restart,
   read: ReadInputs,
   nowMs: number,
 ): {carried: Record<string, unknown>; lost: Field[]} {
+  const {from, to} = restart;
+  const inputs = reworded(restart);
   const {answers} = read(to, inputs, nowMs);
   const types = new Map(to.map(({key, type}) => [key, type]));
   const carries = ({key, type}: Field): boolean =>

@@ -1,5 +1,6 @@
 import type {FieldInput} from '../fields';
 import type {Priority} from '../priority';
+import type {Condition} from '../wire/alerts';
 
 /** Picks the wording of the reader's language. */
 type Say = (english: string, spanish: string) => string;
@@ -10,4 +11,6 @@ export type Example = (say: Say) => {
   description: string;
   defaultPriority: Priority;
   fields: FieldInput[];
+  /** The answers that a leader has to hear of. */
+  rules: (Condition & {priority: Priority})[];
 };

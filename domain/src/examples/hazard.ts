@@ -44,4 +44,7 @@ export const hazard: Example = say => ({
       ),
     },
   ],
+  rules: [
+    {kind: 'equals', fieldKey: 'danger', value: 'yes', priority: 'critical'},
+  ],
 });

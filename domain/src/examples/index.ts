@@ -1,5 +1,8 @@
-import type {Language} from '../wire/common';
+import {isSerious} from '../priority';
+import type {AlertRuleContent} from '../wire/alerts';
+import {CHANNELS, type Language} from '../wire/common';
 import {newTemplateSchema, type TemplateContent} from '../wire/templates';
+import type {Example} from './example';
 import {hazard} from './hazard';
 import {injury} from './injury';
 import {nearMiss} from './nearMiss';
@@ -11,12 +14,31 @@ const EXAMPLES = {nearMiss, hazard, injury, preStart, wellbeing};
 export type ExampleId = keyof typeof EXAMPLES;
 export const EXAMPLE_IDS = Object.keys(EXAMPLES) as ExampleId[];
 
+function worded(id: ExampleId, language: Language): ReturnType<Example> {
+  return EXAMPLES[id]((en, es) => ({en, es})[language]);
+}
+
 /** A ready-made form to start from, given to no unit yet. */
 export function exampleForm(
   id: ExampleId,
   language: Language,
 ): TemplateContent {
-  return newTemplateSchema.parse(
-    EXAMPLES[id]((en, es) => ({en, es})[language]),
-  );
+  return newTemplateSchema.parse(worded(id, language));
+}
+
+/** The rules that come with an example, for the form that is made from it. */
+export function exampleRules(
+  id: ExampleId,
+  language: Language,
+  templateId: string,
+): AlertRuleContent[] {
+  return worded(id, language).rules.map(({priority, ...condition}) => ({
+    templateId,
+    condition,
+    priority,
+    channels: CHANNELS.filter(one => one !== 'sms' || isSerious(priority)),
+    recipientMemberIds: [],
+    recipientRoles: ['leader'],
+    active: true,
+  }));
 }

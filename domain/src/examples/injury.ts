@@ -69,4 +69,12 @@ export const injury: Example = say => ({
       label: say('Signature', 'Firma'),
     },
   ],
+  rules: [
+    {
+      kind: 'equals',
+      fieldKey: 'treatment',
+      value: say('Hospital', 'Hospital'),
+      priority: 'critical',
+    },
+  ],
 });

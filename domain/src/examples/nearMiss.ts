@@ -44,4 +44,18 @@ export const nearMiss: Example = say => ({
       ),
     },
   ],
+  rules: [
+    {
+      kind: 'equals',
+      fieldKey: 'potential',
+      value: say('Fatal', 'Mortal'),
+      priority: 'high',
+    },
+    {
+      kind: 'equals',
+      fieldKey: 'potential',
+      value: say('Serious injury', 'Lesión grave'),
+      priority: 'high',
+    },
+  ],
 });

@@ -63,4 +63,5 @@ export const preStart: Example = say => ({
       label: say('Operator’s signature', 'Firma del operador'),
     },
   ],
+  rules: [{kind: 'equals', fieldKey: 'safe', value: 'no', priority: 'high'}],
 });

@@ -53,4 +53,8 @@ export const wellbeing: Example = say => ({
       label: say('Anything else?', '¿Algo más?'),
     },
   ],
+  rules: [
+    {kind: 'scaleAtMost', fieldKey: 'feeling', value: 2, priority: 'high'},
+    {kind: 'equals', fieldKey: 'talk', value: 'yes', priority: 'medium'},
+  ],
 });

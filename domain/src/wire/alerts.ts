@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {fieldKeySchema} from '../fields';
+import {FIELD_TYPES, fieldKeySchema} from '../fields';
 import {LIMITS} from '../limits';
 import {STATUSES} from '../status';
 import {
@@ -39,6 +39,8 @@ export type Condition = z.infer<typeof conditionSchema>;
 const ruleContentSchema = z.object({
   templateId: idSchema.nullable(),
   condition: conditionSchema,
+  /** The question's latest wording. On any form, it says which of the questions that share the key is meant. */
+  fieldLabel: typedText(LIMITS.label).nullable().optional(),
   priority: prioritySchema,
   channels: z.array(channelSchema).max(3),
   recipientMemberIds: z.array(idSchema).max(LIMITS.pageRows),
@@ -49,6 +51,8 @@ export type AlertRuleContent = z.infer<typeof ruleContentSchema>;
 
 const {shape} = ruleContentSchema;
 export const newAlertRuleSchema = ruleContentSchema.extend({
+  /** With the client's own id, sending it again adds nothing. */
+  id: idSchema.optional(),
   templateId: shape.templateId.default(null),
   recipientMemberIds: shape.recipientMemberIds.default([]),
   recipientRoles: shape.recipientRoles.default([]),
@@ -61,6 +65,16 @@ export const alertRuleChangeSchema = ruleContentSchema.partial();
 export const alertRuleSchema = ruleContentSchema.extend({
   id: idSchema,
   orgId: idSchema,
+  /** Kept by the server: each form that asks the rule's question, and the options that it tests there. */
+  follows: z
+    .array(
+      z.object({
+        templateId: idSchema,
+        type: z.enum(FIELD_TYPES),
+        optionIds: z.array(z.string()),
+      }),
+    )
+    .optional(),
 });
 export type AlertRule = z.infer<typeof alertRuleSchema>;
 

@@ -26,6 +26,8 @@ export const organisationSchema = z.object({
   country: z.string(),
   chaseSeconds: chaseSecondsSchema,
   chainChannels: z.array(channelSchema),
+  /** Home leads its admins through set-up until one of them ends that. */
+  settingUp: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;
@@ -37,6 +39,7 @@ export const organisationChangeSchema = z
     country: typedText(8),
     chaseSeconds: chaseSecondsSchema.partial(),
     chainChannels: z.array(channelSchema).min(1).max(3),
+    settingUp: z.boolean(),
   })
   .partial();
 export type OrganisationChange = z.infer<typeof organisationChangeSchema>;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {fieldListSchema} from '../fields';
 import {LIMITS} from '../limits';
 import type {Problems} from '../problems';
+import {newAlertRuleSchema} from './alerts';
 import {
   idSchema,
   instantSchema,
@@ -30,6 +31,17 @@ export const newTemplateSchema = templateContentSchema.extend({
   fields: shape.fields.default([]),
 });
 export type NewTemplate = z.input<typeof newTemplateSchema>;
+
+/** `POST /templates`. The form and its first alert rules are added together, or not at all. */
+export const templateWithRulesSchema = newTemplateSchema.extend({
+  /** With the client's own id, sending it again adds nothing. */
+  id: idSchema.optional(),
+  alertRules: z
+    .array(newAlertRuleSchema.omit({id: true, templateId: true}))
+    .max(20)
+    .default([]),
+});
+export type TemplateWithRules = z.infer<typeof templateWithRulesSchema>;
 
 export const templateChangeSchema = templateContentSchema.partial();
 export type TemplateChange = z.infer<typeof templateChangeSchema>;

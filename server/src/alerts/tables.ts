@@ -1,4 +1,5 @@
 import type {
+  AlertRule,
   Channel,
   Condition,
   DeliveryState,
@@ -7,7 +8,7 @@ import type {
   Priority,
   Role,
 } from '@crewline/domain';
-import type {Generated, Selectable} from 'kysely';
+import type {ColumnType, Generated, Selectable} from 'kysely';
 import type {Json, Timestamp} from '../db/columns';
 
 export interface AlertTables {
@@ -22,6 +23,9 @@ export interface AlertTables {
     recipientMemberIds: string[];
     recipientRoles: Role[];
     active: boolean;
+    fieldLabel: string | null;
+    follows: ColumnType<AlertRule['follows'], string | undefined, string>;
+    deleted: Generated<boolean>;
   };
   deliveries: {
     id: string;

@@ -8,9 +8,11 @@ import {listIndexes} from './migrations/005-list-indexes';
 import {media} from './migrations/006-media';
 import {alerts} from './migrations/007-alerts';
 import {revisionTokens} from './migrations/008-revision-tokens';
+import {ruleQuestions} from './migrations/009-rule-questions';
+import {settingUp} from './migrations/010-setting-up';
 
 /** Forward only. A released migration is never edited: add the next one. */
-const STATEMENTS: Record<string, string> = {
+const MIGRATIONS: Record<string, string | Migration> = {
   '001-accounts': accounts,
   '002-organisations': organisations,
   '003-templates': templates,
@@ -19,6 +21,8 @@ const STATEMENTS: Record<string, string> = {
   '006-media': media,
   '007-alerts': alerts,
   '008-revision-tokens': revisionTokens,
+  '009-rule-questions': ruleQuestions,
+  '010-setting-up': settingUp,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */
@@ -27,15 +31,15 @@ export const LONGEST_MIGRATION_MS = 6 * 3600_000;
 /** Kysely holds an advisory lock, so several processes can start at once. */
 export async function migrate(db: Db): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(STATEMENTS).map(
-      ([name, statements]): [string, Migration] => [
-        name,
-        {
-          up: async transaction =>
-            void (await sql.raw(statements).execute(transaction)),
-        },
-      ],
-    ),
+    Object.entries(MIGRATIONS).map(([name, step]): [string, Migration] => [
+      name,
+      typeof step === 'string'
+        ? {
+            up: async transaction =>
+              void (await sql.raw(step).execute(transaction)),
+          }
+        : step,
+    ]),
   );
   const {error} = await new Migrator({
     db: db.withoutPlugins(),

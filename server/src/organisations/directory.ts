@@ -38,6 +38,7 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
     .selectFrom('alertRules')
     .selectAll()
     .where('orgId', '=', orgId)
+    .where('deleted', '=', false)
     .orderBy('position')
     .execute();
 

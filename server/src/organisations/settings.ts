@@ -21,6 +21,7 @@ export function changeSettings(
     const chaseSeconds = {...organisation.chaseSeconds, ...change.chaseSeconds};
     const settings = {
       name: change.name ?? organisation.name,
+      settingUp: change.settingUp ?? organisation.settingUp,
       country: readCountry(change.country ?? organisation.country),
       timeZone:
         change.timeZone === undefined

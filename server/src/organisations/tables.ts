@@ -11,6 +11,7 @@ export interface OrganisationTables {
     chaseHighSeconds: Generated<number | null>;
     chaseCriticalSeconds: Generated<number | null>;
     chainChannels: Generated<Channel[]>;
+    settingUp: Generated<boolean>;
     revision: Generated<string>;
     createdAt: Timestamp;
   };

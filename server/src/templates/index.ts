@@ -1,9 +1,9 @@
 import {
-  newTemplateSchema,
   pageOf,
   publishSchema,
   templateChangeSchema,
   templateSchema,
+  templateWithRulesSchema,
 } from '@crewline/domain';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
@@ -52,9 +52,9 @@ export function registerTemplates(api: Api, services: Services): void {
     {
       config: {access: 'admin'},
       schema: {
-        summary: 'Start a form as a draft',
+        summary: 'Start a form as a draft, with any alert rules for it',
         params: orgParams,
-        body: newTemplateSchema,
+        body: templateWithRulesSchema,
         response: {201: templateSchema},
       },
     },

@@ -1,4 +1,9 @@
-import type {Template, TemplateContent} from '@crewline/domain';
+import type {
+  Field,
+  FormHistory,
+  Template,
+  TemplateContent,
+} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {notFound} from '../http/errors';
@@ -52,4 +57,29 @@ export async function readPublishedKeys(
     .where('templateId', '=', templateId)
     .execute();
   return new Set(rows.map(({key}) => key));
+}
+
+/** Every form, with each published wording of the fields that have these keys. */
+export async function readFormHistories(
+  db: Db,
+  orgId: string,
+  keys: readonly string[],
+): Promise<FormHistory[]> {
+  const {rows} = await sql<{templateId: string; field: Field}>`
+    select template_id, field
+    from templates
+      join template_versions on template_id = templates.id,
+      jsonb_array_elements(content -> 'fields') as field
+    where org_id = ${orgId} and field ->> 'key' = any(${keys})
+    group by template_id, field
+    order by max(template_versions.version) desc`.execute(db);
+  const forms = await readTemplates(db, {orgId});
+  return forms
+    .sort((a, b) => a.id.localeCompare(b.id))
+    .map(form => ({
+      ...form,
+      publishedFields: rows
+        .filter(({templateId}) => templateId === form.id)
+        .map(({field}) => field),
+    }));
 }

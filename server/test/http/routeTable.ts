@@ -162,6 +162,10 @@ export async function setUpRouteTable(
       params: {id: await company.addRule(rule)},
       body: rule,
     },
+    'DELETE ~/alert-rules/:id': {
+      needs: 'admin',
+      params: {id: await company.addRule(rule)},
+    },
     'GET ~/alerts': {needs: 'worker'},
     'GET ~/alerts/count': {needs: 'worker'},
     'POST ~/alerts/read': {needs: 'worker', body: {submissionId: record.id}},

@@ -4,9 +4,10 @@ import {
   newAlertRuleSchema,
   pageOf,
 } from '@crewline/domain';
+import * as z from 'zod';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
 import type {Services} from '../../services';
-import {addRule, changeRule} from '../rules';
+import {addRule, changeRule, deleteRule} from '../rules';
 
 export function registerRuleRoutes(api: Api, {db}: Services): void {
   api.get(
@@ -49,5 +50,21 @@ export function registerRuleRoutes(api: Api, {db}: Services): void {
       },
     },
     ({caller, params, body}) => changeRule(db, caller, params.id, body),
+  );
+
+  api.delete(
+    '/orgs/:orgId/alert-rules/:id',
+    {
+      config: {access: 'organisationAdmin'},
+      schema: {
+        summary: 'Delete an alert rule',
+        params: orgItemParams,
+        response: {204: z.undefined()},
+      },
+    },
+    async ({caller, params}, reply) => {
+      await deleteRule(db, caller, params.id);
+      return reply.code(204).send();
+    },
   );
 }

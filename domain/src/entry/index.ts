@@ -2,4 +2,5 @@ export * from './addresses';
 export * from './inputs';
 export * from './typedField';
 export * from './typedNumber';
+export * from './typedOptions';
 export * from './wallTime';

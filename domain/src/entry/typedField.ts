@@ -51,6 +51,7 @@ export function readTypedField(
     ...typed,
     label: typed.label.replace(/\s+/g, ' '),
     options: hasOptions(typed.type) ? readOptions(typed.options) : [],
+    optionIds: hasOptions(typed.type) ? typed.optionIds : undefined,
     min: readLimit('min'),
     max: readLimit('max'),
   });

@@ -1,5 +1,5 @@
 import {LANGUAGES, type Language} from '@crewline/domain';
-import {createInstance, type i18n} from 'i18next';
+import {createInstance, type i18n, type ParseKeys} from 'i18next';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
@@ -28,6 +28,15 @@ export function createI18n(language: Language): i18n {
     initAsync: false,
     // React never reads text as markup.
     interpolation: {escapeValue: false},
+    // A newer server's value has no text of its own, so `status.paused` reads as `status.unknown`.
+    appendNamespaceToMissingKey: true,
+    parseMissingKeyHandler(key, _defaultValue, values) {
+      const path = key.split('.');
+      const unknown = path
+        .map((_, depth) => [...path.slice(0, depth), 'unknown'].join('.'))
+        .findLast(candidate => instance.exists(candidate));
+      return unknown ? instance.t(unknown as ParseKeys, values) : key;
+    },
   });
   return instance;
 }

@@ -1,4 +1,4 @@
-import type {PushMessage} from '@crewline/domain';
+import {isKnown, PRIORITIES, type PushMessage} from '@crewline/domain';
 import {ignore} from '../api/store';
 import type {Notifications, PushGateway, Unsubscribe} from '../device/ports';
 
@@ -25,7 +25,12 @@ export function showPushes({
 
   async function receive(push: PushMessage): Promise<void> {
     if (!stillSignedIn()) return;
-    if (!shown.has(push.deliveryId)) await notifications.show(push);
+    // A device has no channel for a priority that is newer than this app.
+    const priority = isKnown(PRIORITIES, push.priority)
+      ? push.priority
+      : 'high';
+    if (!shown.has(push.deliveryId))
+      await notifications.show({...push, priority});
     shown.add(push.deliveryId);
     if (stillSignedIn()) confirm(push.deliveryId);
     clearIfSignedOut();

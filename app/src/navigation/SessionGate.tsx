@@ -50,10 +50,10 @@ export function SessionGate(): ReactNode {
   const {state} = useSession();
   const [heldLink] = useState<HeldLink>({launched: false});
 
-  const language =
-    state.status === 'signedIn'
-      ? state.membership.language
-      : preferredLanguage(device.languages());
+  const language = preferredLanguage([
+    ...(state.status === 'signedIn' ? [state.membership.language] : []),
+    ...device.languages(),
+  ]);
   useEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
   }, [i18n, language]);

@@ -1,4 +1,3 @@
-import {isBlank} from '@crewline/domain';
 import * as z from 'zod';
 
 type Schema = z.core.$ZodType;
@@ -77,29 +76,4 @@ function loosenObject(shape: z.ZodRawShape, discriminator?: string): Schema {
     ),
   );
   return z.union([usual, ofNewKind]);
-}
-
-/**
- * Whether an editor may save this item, because the parts that the schema names hold nothing
- * that this app would refuse or drop. A PATCH leaves the item's other properties alone.
- */
-export function isUnderstood(schema: z.ZodObject, item: object): boolean {
-  const {data} = schema.safeParse(item);
-  return (
-    data !== undefined &&
-    Object.entries(item).every(
-      ([key, part]) => !(key in data) || survives(part, data[key]),
-    )
-  );
-}
-
-function survives(given: unknown, read: unknown): boolean {
-  if (isBlank(given) || given === false) return true;
-  if (read === undefined) return false;
-  return (
-    typeof given !== 'object' ||
-    Object.entries(given as object).every(([key, part]) =>
-      survives(part, (read as Record<string, unknown>)[key]),
-    )
-  );
 }

@@ -1,4 +1,10 @@
-import {COUNT_CAP, type Priority, type Status} from '@crewline/domain';
+import {
+  COUNT_CAP,
+  isKnown,
+  PRIORITIES,
+  type Priority,
+  type Status,
+} from '@crewline/domain';
 import type {LucideIcon} from 'lucide-react-native';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -40,7 +46,7 @@ export function PriorityBadge({priority}: {priority: Priority}): ReactNode {
   return (
     <Badge
       label={t(`priority.${priority}`)}
-      fill={priority}
+      fill={isKnown(PRIORITIES, priority) ? priority : 'high'}
       icon={PRIORITY_ICONS[priority]}
     />
   );
@@ -57,7 +63,9 @@ const STATUS_FILLS: Record<Status | 'queued', Fill> = {
 
 export function StatusBadge({status}: {status: Status | 'queued'}): ReactNode {
   const {t} = useTranslation();
-  return <Badge label={t(`status.${status}`)} fill={STATUS_FILLS[status]} />;
+  return (
+    <Badge label={t(`status.${status}`)} fill={STATUS_FILLS[status] ?? 'low'} />
+  );
 }
 
 export function formatCount(count: number): string {

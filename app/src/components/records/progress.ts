@@ -1,4 +1,4 @@
-import {isSerious} from '@crewline/domain';
+import {isKnown, isSerious, STATUSES} from '@crewline/domain';
 import type {TFunction} from 'i18next';
 import type {Fill} from '../basics/fills';
 import type {ShownRecord} from '../../core/shownRecord';
@@ -29,6 +29,8 @@ export function progressOf(
   if (record.needsAttention)
     return {label: t('progress.needsAttention'), fill: 'high'};
   if (record.unsent) return {label: t('progress.unsent'), fill: 'medium'};
+  if (!record.waiting && !isKnown(STATUSES, status))
+    return {label: t('progress.unknown'), fill: 'low'};
   if (status === 'withdrawn')
     return {label: t('progress.withdrawn'), fill: 'low'};
   if (!record.waiting && name === null)

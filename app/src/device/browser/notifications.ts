@@ -1,3 +1,4 @@
+import {isSerious} from '@crewline/domain';
 import type {Notifications, OpenedNotification} from '../ports';
 import {tapOfQuery} from './notificationTaps';
 
@@ -31,7 +32,7 @@ export function createNotifications(): Notifications {
         body,
         tag: deliveryId,
         icon: new URL('icon-192.png', registration.scope).href,
-        requireInteraction: priority === 'high' || priority === 'critical',
+        requireInteraction: isSerious(priority),
         data: {orgId, submissionId} satisfies OpenedNotification,
       });
     },

@@ -29,7 +29,8 @@ export function useFillableForms(): FillableForms {
       templates.data
         ?.filter(
           ({status, unitIds}) =>
-            status === 'published' &&
+            status !== 'draft' &&
+            status !== 'archived' &&
             fillableUnits(chart, self, unitIds).length > 0,
         )
         .sort(urgentFirst),

@@ -6,7 +6,8 @@ import {isRefusal, isUnreachable} from '../../api/http/apiError';
 interface ErrorWords {
   /** A sentence for whatever a call or a save rejected with. */
   error(error: unknown): string;
-  refusal(code: string): string;
+  /** A code that is newer than this app is told in the server's own words. */
+  refusal(code: string, message?: string): string;
   /** Words for one value's problem code, if it has one. */
   problem(code: string | undefined): string | undefined;
 }
@@ -14,14 +15,14 @@ interface ErrorWords {
 export function useErrorWords(): ErrorWords {
   const {t} = useTranslation();
   return useMemo(() => {
-    const refusal = (code: string): string =>
-      t(
-        code in ERROR_STATUS ? `errors.${code as ErrorCode}` : 'errors.unknown',
-      );
+    const refusal: ErrorWords['refusal'] = (code, message) =>
+      code in ERROR_STATUS
+        ? t(`errors.${code as ErrorCode}`)
+        : t('errors.other', {message});
     return {
       refusal,
       error(error) {
-        if (isRefusal(error)) return refusal(error.code);
+        if (isRefusal(error)) return refusal(error.code, error.message);
         if (!isUnreachable(error)) return t('errors.storage');
         return t(
           (error.status ?? 0) >= 500

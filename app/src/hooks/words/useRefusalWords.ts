@@ -9,13 +9,13 @@ export function useRefusalWords(): (attention: Attention) => string {
   const {t} = useTranslation('submissions');
   const {refusal} = useErrorWords();
   const {dayAndTime} = useTimeWords();
-  return ({code, details: {actedFirst}}) => {
+  return ({code, message, details: {actedFirst}}) => {
     const action = ACTIONS.find(known => known === actedFirst?.action);
     return actedFirst && action
       ? t(`actedFirst.${action}`, {
           name: actedFirst.byName,
           time: dayAndTime(actedFirst.at),
         })
-      : refusal(code);
+      : refusal(code, message);
   };
 }

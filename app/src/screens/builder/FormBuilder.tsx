@@ -3,9 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {UpdateNeeded} from '../../components/feedback/UpdateNeeded';
 import {InnerScreen} from '../../components/layout/InnerScreen';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
-import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useLanguage} from '../../hooks/words/useLanguage';
+import {understandsForm} from '../../lib/understood';
 import type {ScreenProps} from '../../navigation/routes';
 import {FormEditor} from './components/FormEditor';
 import {useEditableForms} from './hooks/useEditableForms';
@@ -23,7 +25,7 @@ export function FormBuilder({
   navigation,
 }: ScreenProps<'FormBuilder'>): ReactNode {
   const {t} = useTranslation('builder');
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const {known, queries} = useEditableForms();
   const [createdId, setCreatedId] = useState<string>();
   const {id} = route.params;
@@ -34,7 +36,7 @@ export function FormBuilder({
     [example, language],
   );
 
-  if (known && (form || id === 'new')) {
+  if (known && (form ? understandsForm(form) : id === 'new')) {
     return (
       <FormEditor
         // A new form keeps its editor when its first save gives it an id.
@@ -54,7 +56,9 @@ export function FormBuilder({
   }
   return (
     <InnerScreen title={t('form.title')}>
-      {known ? (
+      {form ? (
+        <UpdateNeeded to="change" />
+      ) : known ? (
         <EmptyState
           icon={SearchX}
           title={t('form.missing')}

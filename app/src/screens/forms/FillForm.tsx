@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {useCallback, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {UpdateNeeded} from '../../components/feedback/UpdateNeeded';
 import {InnerScreen} from '../../components/layout/InnerScreen';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import type {RouteParams, ScreenProps} from '../../navigation/routes';
@@ -14,13 +15,15 @@ type OpeningProps = RouteParams['FillForm'] & {onDraft(id: string): void};
 function Opening({templateId, draftId, onDraft}: OpeningProps): ReactNode {
   const {t} = useTranslation(['forms', 'common']);
   const navigation = useNavigation<ScreenProps<'FillForm'>['navigation']>();
-  const {open, awaited} = useOpening(templateId, draftId);
+  const {open, needsUpdate, awaited} = useOpening(templateId, draftId);
 
   if (open) return <OpenDraft open={open} onDraft={onDraft} />;
   return (
     <InnerScreen title={t('common:tabs.NewForm')}>
       {awaited ? (
         <NotLoaded queries={awaited} />
+      ) : needsUpdate ? (
+        <UpdateNeeded to="fill" />
       ) : (
         <EmptyState
           icon={FileX}

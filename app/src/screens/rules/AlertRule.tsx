@@ -2,8 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {UpdateNeeded} from '../../components/feedback/UpdateNeeded';
 import {InnerScreen} from '../../components/layout/InnerScreen';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
+import {understandsRule} from '../../lib/understood';
 import type {ScreenProps} from '../../navigation/routes';
 import {RuleEditor} from './components/RuleEditor';
 import {useRuleScene} from './useRuleScene';
@@ -17,7 +19,7 @@ export function AlertRule({
   const {id} = route.params;
   const saved = scene?.rules.find(rule => rule.id === id);
 
-  if (scene && (saved || id === 'new'))
+  if (scene && (saved ? understandsRule(saved, scene.forms) : id === 'new'))
     return (
       <RuleEditor
         key={id}
@@ -28,7 +30,9 @@ export function AlertRule({
     );
   return (
     <InnerScreen title={t('editor.title')}>
-      {scene ? (
+      {saved ? (
+        <UpdateNeeded to="change" />
+      ) : scene ? (
         <EmptyState
           icon={SearchX}
           title={t('editor.missing')}

@@ -54,7 +54,8 @@ export function flawOf(
   rule: AlertRuleContent,
 ): 'formNotLive' | 'outgrown' | 'reachesNobody' | null {
   const form = formOf(scene, rule);
-  if (form && form.status !== 'published') return 'formNotLive';
+  if (form?.status === 'draft' || form?.status === 'archived')
+    return 'formNotLive';
   if (
     Object.keys(checkRule(scene.chart, rule, form?.fields ?? null)).length > 0
   )

@@ -1,9 +1,9 @@
 import type {AlertRule, AlertRuleContent} from '@crewline/domain';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {sameJson} from '../../api/json';
-import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {useRuleChanges} from '../../hooks/data/useAlertRules';
 import {useSave, type Save} from '../../hooks/ui/useSave';
+import {useLanguage} from '../../hooks/words/useLanguage';
 import {editsTo, NEW_RULE, typedRuleSchema} from './ruleForm';
 import type {RuleScene} from './ruleScene';
 
@@ -20,7 +20,7 @@ export function useRuleDraft(
   saved: AlertRule | undefined,
   onSaved: () => void,
 ): RuleDraft {
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const {addRule, changeRule} = useRuleChanges();
   const [opened] = useState(saved ?? NEW_RULE);
   const [rule, setRule] = useState(opened);

@@ -1,5 +1,7 @@
 import {
   administers,
+  isKnown,
+  ROLES,
   type Member,
   type OrgChart,
   type RoleAssignment,
@@ -33,9 +35,12 @@ export function MemberRoles({
   const {removeRole} = useMemberChanges(member.id);
   const [step, setStep] = useState<Step>();
   const close = (): void => setStep(undefined);
-  // Above the tree there is no other role to change to.
+  // Above the tree there is no other role to change to, and one newer than this app can only be taken away.
   const open = (held: RoleAssignment): void =>
-    setStep({to: held.unitId === null ? 'remove' : 'set', held});
+    setStep({
+      to: held.unitId === null || !isKnown(ROLES, held.role) ? 'remove' : 'set',
+      held,
+    });
 
   return (
     <Card title={t('member.roles')}>

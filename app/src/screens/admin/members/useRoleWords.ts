@@ -12,6 +12,6 @@ export function useRoleWords(
     const roles = t('role', {returnObjects: true});
     const whole = t('wholeOrganisation');
     return ({role, unitId}) =>
-      `${roles[role]}, ${unitId === null ? whole : (chart.unit(unitId)?.name ?? '')}`;
+      `${roles[role] ?? roles.unknown}, ${unitId === null ? whole : (chart.unit(unitId)?.name ?? '')}`;
   }, [t, chart]);
 }

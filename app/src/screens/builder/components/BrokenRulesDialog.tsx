@@ -6,9 +6,10 @@ import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {Banner} from '../../../components/feedback/Banner';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
 import {Text} from '../../../components/basics/Text';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useMembers} from '../../../hooks/data/useMembers';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 import {ruleSentence} from '../../../lib/ruleSentence';
+import {understandsRule} from '../../../lib/understood';
 import type {FormSaving} from '../hooks/useFormSaving';
 
 interface BrokenRulesDialogProps {
@@ -22,12 +23,13 @@ export function BrokenRulesDialog({
 }: BrokenRulesDialogProps): ReactNode {
   const {t} = useTranslation('builder');
   const {t: ruleWords} = useTranslation('rules');
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const membersQuery = useMembers();
   const count = saving.brokenRules.length;
 
   /** A unit's admin is not told the names of people elsewhere, so those are counted. */
   function sentenceOf(rule: AlertRule): string {
+    if (!understandsRule(rule, [form])) return ruleWords('list.newer');
     const named = (membersQuery.data ?? []).filter(({id}) =>
       rule.recipientMemberIds.includes(id),
     );

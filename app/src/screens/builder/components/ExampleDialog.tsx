@@ -11,7 +11,7 @@ import {Dialog} from '../../../components/dialogs/Dialog';
 import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Text} from '../../../components/basics/Text';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 
 const ICONS: Record<ExampleId, LucideIcon> = {
   nearMiss: TriangleAlert,
@@ -31,7 +31,7 @@ export function ExampleDialog({
   onDismiss,
 }: ExampleDialogProps): ReactNode {
   const {t} = useTranslation('builder');
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   return (
     <Dialog title={t('list.fromExample')} onDismiss={onDismiss}>
       <Text tone="soft">{t('list.exampleHint')}</Text>

@@ -36,7 +36,7 @@ export function FormRow({chart, form, onPress}: FormRowProps): ReactNode {
       badge={
         <Badge
           label={t(`state.${status}`, {version})}
-          fill={STATE_FILLS[status]}
+          fill={STATE_FILLS[status] ?? 'low'}
         />
       }
       onPress={onPress}

@@ -10,8 +10,8 @@ import {useEffect, useRef, useState, type Ref, type RefCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView, TextInput} from 'react-native';
 import {sameJson} from '../../../api/json';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 
 const BOXES = ['label', 'options', 'min', 'max'] as const;
 type Box = (typeof BOXES)[number];
@@ -37,7 +37,7 @@ export interface FieldTyping {
 export function useTypedField(opened: Field): FieldTyping {
   const {t} = useTranslation('builder');
   const words = useErrorWords();
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const [start] = useState(() => writeField(opened, language));
   const [typed, setTyped] = useState(start);
   const [refusal, setRefusal] = useState<{at: Box}>();

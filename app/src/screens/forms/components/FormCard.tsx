@@ -1,6 +1,7 @@
 import type {Template} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
@@ -12,6 +13,7 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
+import {canFill} from '../../../lib/understood';
 
 export function FormCard({
   form,
@@ -20,12 +22,14 @@ export function FormCard({
   form: Template;
   onOpen(): void;
 }): ReactNode {
-  const {t} = useTranslation('forms');
+  const {t} = useTranslation(['forms', 'common']);
   const navigation = useNavigation();
   const lastDraftId = useWatchedPart(
     useWorkspace().drafts,
     ({drafts}) => drafts.find(draft => draft.form.id === form.id)?.id,
   );
+
+  const fillable = canFill(form);
 
   function open(draftId?: string): void {
     Keyboard.dismiss();
@@ -38,11 +42,17 @@ export function FormCard({
       <Touchable
         className="flex-row items-center gap-3 rounded-2xl p-4"
         onPress={() => open()}>
-        <IconDisc as={FilePlus} />
+        {fillable ? (
+          <IconDisc as={FilePlus} />
+        ) : (
+          <IconDisc as={CircleArrowUp} fill="high" />
+        )}
         <View className="flex-1">
           <Text variant="heading">{form.name}</Text>
           <Text variant="detail" tone="soft" numberOfLines={2}>
-            {form.description || t('questions', {count: form.fields.length})}
+            {fillable
+              ? form.description || t('questions', {count: form.fields.length})
+              : t('common:update.fill')}
           </Text>
         </View>
         <Icon as={ChevronRight} />

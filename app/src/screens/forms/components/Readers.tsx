@@ -1,9 +1,12 @@
 import {
   covers,
+  isKnown,
   readersOf,
   READING_ROLES,
+  ROLES,
   type Contact,
   type OrgChart,
+  type RoleAssignment,
 } from '@crewline/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import {memo, useState, type ReactNode} from 'react';
@@ -19,6 +22,16 @@ import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 
+/** A role that is newer than this app counts, so that nobody is promised more privacy than they have. */
+function mayRead(
+  chart: OrgChart,
+  held: RoleAssignment,
+  unitId: string,
+): boolean {
+  const roles = isKnown(ROLES, held.role) ? READING_ROLES : [held.role];
+  return covers(chart, {roles: [held]}, unitId, roles);
+}
+
 interface ReaderProps {
   chart: OrgChart;
   reader: Contact;
@@ -32,7 +45,7 @@ function Reader({
 }: ReaderProps): ReactNode {
   const {t} = useTranslation();
   const [nearestRole] = roles
-    .filter(held => covers(chart, {roles: [held]}, unitId, READING_ROLES))
+    .filter(held => mayRead(chart, held, unitId))
     .map(held =>
       dotted(
         t(`role.${held.role}`),
@@ -64,8 +77,15 @@ export const Readers = memo(function Readers({
   const readers = [
     ...readersOf(chart, {authorId, unitId, originUnitId: unitId}),
   ].filter(({id}) => id !== authorId);
+  const possibleReaders = chart.people.filter(
+    person =>
+      person.id !== authorId &&
+      !readers.includes(person) &&
+      person.roles.some(held => mayRead(chart, held, unitId)),
+  );
 
   function summary(): string {
+    if (possibleReaders.length > 0) return t('readers.unsure');
     const [nearest, ...others] = readers;
     if (!nearest) return t('readers.nobody');
     return others.length === 0
@@ -85,8 +105,14 @@ export const Readers = memo(function Readers({
       </Touchable>
       {open && (
         <Dialog title={t('readers.title')} onDismiss={() => setOpen(false)}>
-          <Text tone="soft">{t('readers.hint')}</Text>
-          {readers.map(reader => (
+          <Text tone="soft">
+            {t(
+              possibleReaders.length > 0
+                ? 'readers.unsureHint'
+                : 'readers.hint',
+            )}
+          </Text>
+          {[...readers, ...possibleReaders].map(reader => (
             <Reader key={reader.id} {...{chart, reader, unitId}} />
           ))}
         </Dialog>

@@ -13,6 +13,7 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import type {FormCopy} from '../../../core/outbox/storage/format';
+import {canFill} from '../../../lib/understood';
 import {useFormUnits} from '../hooks/useFormUnits';
 import {useReadInputs} from '../hooks/useReadInputs';
 
@@ -75,6 +76,10 @@ export function RestartOffer(props: RestartProps): ReactNode {
   const {t} = useTranslation('forms');
   const [asking, setAsking] = useState(false);
   const versions = {from: props.form.version, to: props.newer.version};
+  if (!canFill(props.newer))
+    return (
+      <Banner icon={RefreshCw} message={t('restart.needsUpdate', versions)} />
+    );
   return (
     <>
       <Banner

@@ -4,13 +4,15 @@ import {useFillableForms} from '../../../hooks/data/useForms';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {Drafts} from '../../../core/outbox/drafts/createDrafts';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import {canFill} from '../../../lib/understood';
 import {useFormUnits} from './useFormUnits';
 
 export type OpenEditor = (drafts: Drafts) => DraftEditor;
 
-/** With neither, there is no such draft and the form cannot be filled. */
+/** With none of these, there is no such draft and the form cannot be filled. */
 interface Opening {
   open?: OpenEditor;
+  needsUpdate?: true;
   awaited?: {error: unknown; refetch(): unknown}[];
 }
 
@@ -25,10 +27,14 @@ export function useOpening(templateId: string, draftId?: string): Opening {
 
   function find(): Opening {
     const draft = drafts.get().drafts.find(({id}) => id === draftId);
-    if (draft) return {open: ({edit}) => edit(draft)};
+    if (draft)
+      return canFill(draft.form)
+        ? {open: ({edit}) => edit(draft)}
+        : {needsUpdate: true};
     if (draftId !== undefined && status !== 'ready')
       return {awaited: [{error: status === 'failed', refetch: drafts.reload}]};
     if (!forms) return {awaited: queries};
+    if (form && !canFill(form)) return {needsUpdate: true};
     return {open: form && usual && (({start}) => start(form, usual.id))};
   }
 

@@ -1,8 +1,8 @@
 import {createInputReader, type ReadInputs} from '@crewline/domain';
 import {useMemo} from 'react';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 
 export function useReadInputs(): ReadInputs {
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   return useMemo(() => createInputReader(language), [language]);
 }

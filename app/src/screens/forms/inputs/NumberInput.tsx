@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Button, IconButton} from '../../../components/basics/Button';
 import {TextBox} from '../../../components/inputs/TextField';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 import {Question} from '../components/Question';
 import type {InputProps} from './inputProps';
 
@@ -18,7 +18,7 @@ export function NumberInput({
   refused,
 }: InputProps): ReactNode {
   const {t} = useTranslation('forms');
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const {label, min, max} = question.field;
   const write = (value: number): string => writeNumber(value, language);
   const text = typeof input === 'number' ? write(input) : String(input ?? '');

@@ -1,4 +1,4 @@
-import type {ChannelStatus} from '@crewline/domain';
+import {CHANNELS, isKnown, type ChannelStatus} from '@crewline/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -27,12 +27,16 @@ function ChannelRow({channel, setUp}: ChannelStatus): ReactNode {
     <View role="group" aria-label={name} className="gap-1.5">
       <ListRow
         leading={
-          <IconDisc as={ICONS[channel]} fill={setUp ? 'done' : 'high'} />
+          <IconDisc
+            as={ICONS[channel] ?? Bell}
+            fill={setUp ? 'done' : 'high'}
+          />
         }
         title={name}
         detail={t(setUp ? 'deliveries.setUp' : 'deliveries.notSetUp')}
         badge={
-          setUp && (
+          setUp &&
+          isKnown(CHANNELS, channel) && (
             <Button
               fill="tint"
               shape="small"

@@ -5,9 +5,9 @@ import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {TextField} from '../../../components/inputs/TextField';
 import {showToast} from '../../../components/feedback/Toasts';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useChangeSettings} from '../../../hooks/data/useOrganisationChanges';
 import {useSave} from '../../../hooks/ui/useSave';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';
 import {ChannelChips} from './ChannelChips';
 
@@ -21,7 +21,7 @@ export function ChaseDialog({
   const {t} = useTranslation(['rules', 'common']);
   const [chase, setChase] = useState(saved);
   const save = useSave({
-    schema: typedChaseSchema(useWorkspace().membership.language),
+    schema: typedChaseSchema(useLanguage()),
     send: useChangeSettings(),
     onSaved() {
       onClose();

@@ -1,4 +1,9 @@
-import type {FailureCause, FailureGroup} from '@crewline/domain';
+import {
+  failureCauseSchema,
+  isKnown,
+  type FailureCause,
+  type FailureGroup,
+} from '@crewline/domain';
 import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,6 +31,7 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
     showToast(t(`deliveries.settled.${how}`, {count})),
   );
   const {channel, cause, count, latestAt, lastError, memberName} = group;
+  const causeKnown = isKnown(failureCauseSchema.options, cause);
   const title = dotted(
     t(`common:channel.${channel}`),
     t(`submissions:cause.${cause}`),
@@ -49,22 +55,23 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="max-w-full grow basis-text-[20rem]">
           <Text variant="detail">{t(`deliveries.remedy.${cause}`)}</Text>
-          {SERVICE_FAULTS.includes(cause) && (
+          {(SERVICE_FAULTS.includes(cause) || !causeKnown) && (
             <Text selectable variant="detail" tone="soft">
               {lastError}
             </Text>
           )}
         </View>
-        {(['dismiss', 'resend'] as const).map(how => (
-          <Button
-            key={how}
-            fill={how === 'resend' ? 'tint' : 'none'}
-            shape="small"
-            label={t(`deliveries.${how}`)}
-            disabled={settle.isPending}
-            onPress={() => settle.mutate(how)}
-          />
-        ))}
+        {causeKnown &&
+          (['dismiss', 'resend'] as const).map(how => (
+            <Button
+              key={how}
+              fill={how === 'resend' ? 'tint' : 'none'}
+              shape="small"
+              label={t(`deliveries.${how}`)}
+              disabled={settle.isPending}
+              onPress={() => settle.mutate(how)}
+            />
+          ))}
       </View>
       {settle.error && <FieldError message={words.error(settle.error)} />}
     </View>

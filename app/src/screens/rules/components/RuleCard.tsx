@@ -12,6 +12,7 @@ import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {useRuleChanges} from '../../../hooks/data/useAlertRules';
 import {useRuleSentence} from '../../../hooks/words/useRuleSentence';
 import {useSave} from '../../../hooks/ui/useSave';
+import {understandsRule} from '../../../lib/understood';
 import {flawOf, formOf, type RuleScene} from '../ruleScene';
 
 interface RuleCardProps {
@@ -22,15 +23,17 @@ interface RuleCardProps {
 
 export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
   const {t} = useTranslation('rules');
-  const sentence = useRuleSentence()(rule);
+  const sentenceOf = useRuleSentence();
+  const understood = understandsRule(rule, scene.forms);
+  const sentence = understood ? sentenceOf(rule) : t('list.newer');
   const {changeRule} = useRuleChanges();
   const save = useSave({
     schema: alertRuleChangeSchema,
     send: change => changeRule(rule.id, change),
   });
   const flaw = useMemo(
-    () => (rule.active ? flawOf(scene, rule) : null),
-    [scene, rule],
+    () => (rule.active && understood ? flawOf(scene, rule) : null),
+    [scene, rule, understood],
   );
 
   return (
@@ -47,7 +50,7 @@ export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
         <SwitchRow
           title={t(rule.active ? 'list.on' : 'list.off')}
           value={rule.active}
-          disabled={save.busy}
+          disabled={save.busy || !understood}
           onChange={active => save.submit({active})}
         />
       </View>

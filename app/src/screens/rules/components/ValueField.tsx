@@ -14,7 +14,7 @@ import {SCORES, type Score} from '../../../components/basics/ScaleFace';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {TextField} from '../../../components/inputs/TextField';
 import {PopupWheel} from '../../../components/wheel/PopupWheel';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 
 const YES_NO = ['yes', 'no'] as const;
 
@@ -33,7 +33,7 @@ export function ValueField({
   onChange,
 }: ValueFieldProps): ReactNode {
   const {t} = useTranslation(['rules', 'common']);
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   const {kind, value} = condition;
   if (kind === 'always') return null;
   const labelled = {label: t(`when.value.${kind}`), error};

@@ -1,3 +1,4 @@
+import {isKnown, STATUSES} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactNode} from 'react';
@@ -5,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {FILLS} from '../../../components/basics/fills';
+import {UpdateBanner} from '../../../components/feedback/UpdateNeeded';
 import {useProgress} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {useSelf} from '../../../hooks/data/useOrganisation';
@@ -106,6 +108,9 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
         <Text variant="detail" tone="soft" className="px-1 text-right">
           {t('hop.atTop', {unit: record.unitName})}
         </Text>
+      )}
+      {!isKnown(['queued', ...STATUSES], record.status) && (
+        <UpdateBanner to="act" />
       )}
       {asking && (
         <NoteDialog

@@ -1,4 +1,9 @@
-import {hopRecipients, raiseOneLevel} from '@crewline/domain';
+import {
+  hopRecipients,
+  isKnown,
+  PRIORITIES,
+  raiseOneLevel,
+} from '@crewline/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,20 +42,22 @@ export function HopPreview({record}: {record: ShownRecord}): ReactNode {
           </Text>
         )}
       </Fact>
-      <Fact
-        label={t(
-          raised === record.priority ? 'hop.samePriority' : 'hop.newPriority',
-        )}>
-        <View className="flex-row flex-wrap items-center gap-2 pt-0.5">
-          {raised !== record.priority && (
-            <>
-              <PriorityBadge priority={record.priority} />
-              <Icon as={ArrowRight} tone="soft" size={18} />
-            </>
-          )}
-          <PriorityBadge priority={raised} />
-        </View>
-      </Fact>
+      {isKnown(PRIORITIES, record.priority) && (
+        <Fact
+          label={t(
+            raised === record.priority ? 'hop.samePriority' : 'hop.newPriority',
+          )}>
+          <View className="flex-row flex-wrap items-center gap-2 pt-0.5">
+            {raised !== record.priority && (
+              <>
+                <PriorityBadge priority={record.priority} />
+                <Icon as={ArrowRight} tone="soft" size={18} />
+              </>
+            )}
+            <PriorityBadge priority={raised} />
+          </View>
+        </Fact>
+      )}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import {
   canComment,
+  isKnown,
   judgeAction,
+  STATUSES,
   type Action,
   type ActionVerdict,
 } from '@crewline/domain';
@@ -27,6 +29,7 @@ export function useRights(): Rights {
     mayComment: ({status, ...record}) =>
       chart !== undefined &&
       status !== 'queued' &&
+      isKnown(STATUSES, status) &&
       canComment(chart, self, {...record, status}),
   };
 }

@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Fact} from '../../../components/layout/Fact';
 import {Text} from '../../../components/basics/Text';
-import {ANSWER_VIEWS, type AnswerProps, type Medium} from './answerViews';
+import {
+  ANSWER_VIEWS,
+  UNKNOWN_VIEW,
+  type AnswerProps,
+  type Medium,
+} from './answerViews';
 
 const HALF_LINE = 'min-w-[45%] max-w-full grow basis-text-[8rem]';
 
@@ -23,7 +28,7 @@ export function Answers({fields, answers, medium}: AnswersProps): ReactNode {
     <View className="flex-row flex-wrap gap-3">
       {listed.map(({key, label, type}) => {
         const value = answers[key];
-        const view = ANSWER_VIEWS[type];
+        const view = ANSWER_VIEWS[type] ?? UNKNOWN_VIEW;
         // Stored answers were checked against these very fields.
         const Shown = view.Answer as ComponentType<AnswerProps<Answer>>;
         const mayRunOn = type === 'longText' || type === 'photo';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ScaleFace, type Score} from '../../../components/basics/ScaleFace';
 import {Text} from '../../../components/basics/Text';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useLanguage} from '../../../hooks/words/useLanguage';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {LocationAnswer} from './LocationAnswer';
 
@@ -32,7 +32,7 @@ function Plain({value}: {value: string}): ReactNode {
 }
 
 function NumberAnswer({value}: AnswerProps<number>): ReactNode {
-  const {language} = useWorkspace().membership;
+  const language = useLanguage();
   return <Plain value={writeNumber(value, language)} />;
 }
 
@@ -56,6 +56,11 @@ function ScaleAnswer({value}: AnswerProps<number>): ReactNode {
       </Text>
     </View>
   );
+}
+
+function UnknownAnswer(): ReactNode {
+  const {t} = useTranslation('submissions');
+  return <Text tone="soft">{t('answers.needsUpdate')}</Text>;
 }
 
 interface AnswerView<Value> {
@@ -93,3 +98,6 @@ export const ANSWER_VIEWS: {
   },
   scale: {Answer: ScaleAnswer, short: true},
 };
+
+/** For a type of question that is newer than this app. */
+export const UNKNOWN_VIEW: AnswerView<unknown> = {Answer: UnknownAnswer};

@@ -66,6 +66,7 @@ export function alertLine(
       detail,
     };
   }
+  const underWay = deliveries.some(({state}) => state === 'pending');
   return deliveries.every(({state}) => state === 'failed')
     ? {
         icon: BellOff,
@@ -73,7 +74,12 @@ export function alertLine(
         title: t('history.unreached', {name}),
         detail,
       }
-    : {icon: Bell, tone: 'soft', title: t('history.alerting', {name}), detail};
+    : {
+        icon: Bell,
+        tone: 'soft',
+        title: t(underWay ? 'history.alerting' : 'history.alertFor', {name}),
+        detail,
+      };
 }
 
 export function nextAlertLine(

@@ -6,6 +6,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {dotted} from '../../../lib/lists';
@@ -27,7 +28,7 @@ function eventLine(event: StatusEvent, {t, chart, when}: Wording): Line {
   const unitName = (id: string | null): string =>
     (id && chart?.unit(id)?.name) ?? t('history.anotherUnit');
   return {
-    ...EVENT_LOOKS[action],
+    ...(EVENT_LOOKS[action] ?? {icon: Pencil, tone: 'soft'}),
     title: t(`event.${action}`, {
       name: event.byName,
       from: unitName(event.fromUnitId),

@@ -1,0 +1,66 @@
+import {
+  alertRuleSchema,
+  conditionLevel,
+  FIELD_TYPES,
+  isBlank,
+  isKnown,
+  templateSchema,
+  type AlertRule,
+  type Field,
+  type Template,
+} from '@crewline/domain';
+import type * as z from 'zod';
+import {ruleFields} from './ruleSentence';
+
+// A newer server sends values that this release has never met. These say what it can still do with them.
+
+export const FORM_STATUSES = templateSchema.shape.status.options;
+
+/** Even an optional question counts, because a rule may alert on its answer. */
+export function canFill(form: {fields: Field[]; status?: string}): boolean {
+  return (
+    (form.status === undefined || isKnown(FORM_STATUSES, form.status)) &&
+    form.fields.every(({type}) => isKnown(FIELD_TYPES, type))
+  );
+}
+
+export function understandsForm(form: Template): boolean {
+  return savesWhole(templateSchema, form);
+}
+
+export function understandsRule(
+  rule: AlertRule,
+  forms: readonly Template[],
+): boolean {
+  const {condition, templateId} = rule;
+  return (
+    savesWhole(alertRuleSchema, rule) &&
+    (condition.kind !== 'priorityAtLeast' ||
+      conditionLevel(condition) !== undefined) &&
+    ruleFields(forms, templateId).every(
+      ({key, type}) => key !== condition.fieldKey || isKnown(FIELD_TYPES, type),
+    )
+  );
+}
+
+/** The parts that the schema names hold nothing that it would refuse or drop. A PATCH leaves any others alone. */
+function savesWhole(schema: z.ZodObject, item: object): boolean {
+  const {data} = schema.safeParse(item);
+  return (
+    data !== undefined &&
+    Object.entries(item).every(
+      ([key, part]) => !(key in data) || survives(part, data[key]),
+    )
+  );
+}
+
+function survives(given: unknown, read: unknown): boolean {
+  if (isBlank(given) || given === false) return true;
+  if (read === undefined) return false;
+  return (
+    typeof given !== 'object' ||
+    Object.entries(given as object).every(([key, part]) =>
+      survives(part, (read as Record<string, unknown>)[key]),
+    )
+  );
+}

@@ -23,7 +23,13 @@ const onPlatform = platform => ({
     'react-native-gesture-handler/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test-native/support/setup.ts'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    // Metro puts what `import()` names into the one bundle, and so does this.
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
   clearMocks: true,
 });

@@ -6,8 +6,8 @@ import {VitePWA} from 'vite-plugin-pwa';
 import {rnw} from 'vite-plugin-rnw';
 import {checkScripts, precompress} from '../scripts/clientPlugins.ts';
 
-/** Gzipped, and 600 kB together: a first visit may be on one bar of signal. */
-const MOST_KB = {app: 590, serviceWorker: 10};
+/** Gzipped, and before Sign in can show: a first visit may be on one bar of signal. */
+const MOST_KB = {app: 400, serviceWorker: 10};
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -33,11 +33,7 @@ export default defineConfig(({command}) => ({
     emptyOutDir: true,
     // checkScripts weighs the script against the real limit.
     chunkSizeWarningLimit: Infinity,
-    // One script, so that an open page never asks for a part of a release that has been replaced.
-    rolldownOptions: {
-      output: {codeSplitting: false},
-      checks: {bundlerTimings: false},
-    },
+    rolldownOptions: {checks: {bundlerTimings: false}},
   },
   plugins: [
     rnw({

@@ -1,26 +1,55 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
-import type {Plugin} from 'vite';
+import type {Plugin, Rolldown} from 'vite';
 import {checkBundle} from './checkBundle.ts';
 
 const BROTLI = {params: {[constants.BROTLI_PARAM_QUALITY]: 9}};
 
-/** Fails a build whose scripts hold what must not ship, or weigh too much. */
+type Script = Pick<
+  Rolldown.OutputChunk,
+  'fileName' | 'code' | 'imports' | 'isEntry' | 'moduleIds'
+>;
+
+const holdsLanguage = ({moduleIds}: Script): boolean =>
+  moduleIds.some(id => id.includes('/i18n/locales/'));
+
+/** What the first screen needs in the heaviest language: the entry, that language, and all that they import. */
+export function firstScreenKb(scripts: Script[]): number {
+  function weigh(roots: Script[]): number {
+    const needed = new Set(roots);
+    let bytes = 0;
+    for (const {code, imports} of needed) {
+      bytes += gzipSync(code).length;
+      for (const script of scripts)
+        if (imports.includes(script.fileName)) needed.add(script);
+    }
+    return bytes / 1000;
+  }
+  const entries = scripts.filter(({isEntry}) => isEntry);
+  return Math.max(
+    weigh(entries),
+    ...scripts
+      .filter(holdsLanguage)
+      .map(language => weigh([...entries, language])),
+  );
+}
+
+/** Fails a build whose scripts hold what must not ship, or whose first screen weighs too much. */
 export function checkScripts(mostGzippedKb: number): Plugin {
   return {
     name: 'check-scripts',
     generateBundle(_options, bundle) {
-      let kb = 0;
-      for (const [name, file] of Object.entries(bundle)) {
-        if (file.type !== 'chunk') continue;
-        checkBundle({name, code: file.code, sources: file.moduleIds});
-        kb += gzipSync(file.code).length / 1000;
-      }
+      const scripts = Object.values(bundle).filter(
+        file => file.type === 'chunk',
+      );
+      for (const {fileName, code, moduleIds} of scripts)
+        checkBundle({name: fileName, code, sources: moduleIds});
+      const kb = firstScreenKb(scripts);
       // An unminified build is for debugging, and may weigh what it likes.
       if (kb > mostGzippedKb && this.environment.config.build.minify)
         this.error(
-          `The script is ${kb} kB gzipped, and may be ${mostGzippedKb} kB at most.`,
+          `The first scripts are ${kb} kB gzipped, and may be ${mostGzippedKb} kB at most.`,
         );
     },
   };

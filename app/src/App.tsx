@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -11,7 +10,7 @@ import {DeviceContext} from './contexts/DeviceContext';
 import {SessionProvider} from './contexts/SessionContext';
 import {WorkspaceProvider} from './contexts/WorkspaceContext';
 import type {Device} from './device/ports';
-import {createI18n, preferredLanguage} from './i18n';
+import {createI18n} from './i18n';
 import {SessionGate} from './navigation/SessionGate';
 import {ThemeProvider, ThemeScope, useTheme} from './themes/ThemeProvider';
 
@@ -25,29 +24,25 @@ function ThemedStatusBar(): ReactNode {
 }
 
 export function App({device}: {device: Device}): ReactNode {
-  const [i18n] = useState(() =>
-    createI18n(preferredLanguage(device.languages())),
-  );
+  const [i18n] = useState(createI18n);
   const {CameraHost} = device.views;
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeProvider>
-              <ThemeScope className="flex-1 bg-page">
-                <ThemedStatusBar />
-                <SessionProvider>
-                  <WorkspaceProvider>
-                    <SessionGate />
-                  </WorkspaceProvider>
-                </SessionProvider>
-                {CameraHost && <CameraHost />}
-                <Toasts />
-              </ThemeScope>
-            </ThemeProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <ThemeScope className="flex-1 bg-page">
+              <ThemedStatusBar />
+              <SessionProvider>
+                <WorkspaceProvider>
+                  <SessionGate />
+                </WorkspaceProvider>
+              </SessionProvider>
+              {CameraHost && <CameraHost />}
+              <Toasts />
+            </ThemeScope>
+          </ThemeProvider>
+        </SafeAreaProvider>
       </I18nextProvider>
     </DeviceContext>
   );

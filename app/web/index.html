@@ -20,6 +20,18 @@
   </head>
   <body>
     <noscript>Crewline needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown until the script has come. The mark is Lucide's "hard-hat", ISC License. -->
+      <main class="starting">
+        <svg viewBox="0 0 24 24" aria-hidden="true">
+          <path
+            d="M10 10V5a1 1 0 0 1 1-1h2a1 1 0 0 1 1 1v5M14 6a6 6 0 0 1 6 6v3M4 15v-3a6 6 0 0 1 6-6" />
+          <rect x="2" y="15" width="20" height="4" rx="1" />
+        </svg>
+        <h1>Crewline</h1>
+        <div role="progressbar" aria-label="Loading"></div>
+        <a href="">Try again · <span lang="es">Reintentar</span></a>
+      </main>
+    </div>
   </body>
 </html>

@@ -1,7 +1,9 @@
+import {randomBytes} from 'node:crypto';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../../dev/logins';
 import {checkBundle} from '../../scripts/checkBundle';
+import {firstScreenKb} from '../../scripts/clientPlugins';
 import {ROOT} from '../support/builds';
 
 const check =
@@ -29,3 +31,21 @@ test.each([
   'app/src/device/ports.ts',
   'node_modules/some-package/dev/index.js',
 ])('%s may ship', source => expect(check(source)).not.toThrow());
+
+test('the first screen weighs its entry, what that imports and the heaviest language', () => {
+  const script = (fileName: string, kb: number, ...imports: string[]) => ({
+    fileName,
+    code: randomBytes(kb * 1000).toString('base64'),
+    imports,
+    isEntry: fileName === 'main',
+    moduleIds: [`/app/src/${fileName}`],
+  });
+  const kb = firstScreenKb([
+    script('main', 1, 'shared'),
+    script('shared', 2, 'main'),
+    script('i18n/locales/es', 8, 'shared'),
+    script('i18n/locales/mi', 4),
+    script('builder', 16, 'shared'),
+  ]);
+  expect(Math.round(kb)).toBe(1 + 2 + 8);
+});

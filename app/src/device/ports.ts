@@ -178,4 +178,6 @@ export interface Device {
   filing?: Filing;
   /** Until it is undone, a browser asks before its tab is closed or reloaded. */
   askBeforeClosing?(): Unsubscribe;
+  /** A browser opens the page again, on the present release. It rejects, and stays, if that would not load. */
+  reload?(): Promise<void>;
 }

@@ -1,7 +1,12 @@
 import {LANGUAGES, type Language} from '@crewline/domain';
-import {createInstance, type i18n, type ParseKeys} from 'i18next';
+import {
+  createInstance,
+  type i18n,
+  type ParseKeys,
+  type ResourceLanguage,
+} from 'i18next';
 import {en} from './locales/en';
-import {es} from './locales/es';
+import spanishName from './locales/es/language.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,13 +23,36 @@ export function preferredLanguage(tags: string[]): Language {
   return spoken[0] ?? 'en';
 }
 
-export function createI18n(language: Language): i18n {
+/** A browser fetches any language but English on demand. */
+export const TEXTS: Record<Language, () => Promise<ResourceLanguage>> = {
+  en: async () => en,
+  es: async () => (await import('./locales/es')).es,
+};
+
+export function speak(
+  instance: i18n,
+  language: Language,
+  texts: ResourceLanguage,
+): void {
+  for (const [namespace, bundle] of Object.entries(texts))
+    instance.addResourceBundle(language, namespace, bundle);
+  void instance.changeLanguage(language);
+}
+
+export async function loadI18n(language: Language): Promise<i18n> {
+  const instance = createI18n();
+  speak(instance, language, await TEXTS[language]());
+  return instance;
+}
+
+/** It speaks English, and knows what each language calls itself. */
+export function createI18n(lng: 'en' = 'en'): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: {en, es},
+    resources: {en, es: {language: spanishName}},
     initAsync: false,
     // React never reads text as markup.
     interpolation: {escapeValue: false},

@@ -9,11 +9,12 @@ import {useTranslation} from 'react-i18next';
 import {useHeldLink} from './HeldLinkContext';
 import {dotted} from '../lib/lists';
 import {createLinking} from './linking';
-import {RootStack, type FirstScreen} from './RootStack';
 import type {Destination, RouteParams} from './routes';
 import {sectionOf} from './sections';
 import {useHoldOnExpiry} from './useHoldOnExpiry';
 import {useNavigationTheme} from './useNavigationTheme';
+
+type FirstScreen = 'SignIn' | 'ChooseOrganisation' | 'Tabs';
 
 function stackOf(
   firstScreen: FirstScreen,
@@ -27,8 +28,10 @@ function stackOf(
 /** Mount it under a new key for each person and organisation, so that no screen outlives them. */
 export function AppNavigator({
   firstScreen,
+  children,
 }: {
   firstScreen: FirstScreen;
+  children: ReactNode;
 }): ReactNode {
   const {t} = useTranslation();
   const theme = useNavigationTheme();
@@ -75,7 +78,7 @@ export function AppNavigator({
         holdsLinks.current = true;
         if (destination) held.destination = undefined;
       }}>
-      <RootStack firstScreen={firstScreen} />
+      {children}
     </NavigationContainer>
   );
 }

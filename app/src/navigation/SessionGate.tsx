@@ -1,22 +1,70 @@
+import type {Language} from '@crewline/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
+import {Banner} from '../components/feedback/Banner';
 import {CentredScreen} from '../components/layout/CentredScreen';
 import {EmptyState} from '../components/feedback/EmptyState';
 import {ErrorBoundary} from '../components/feedback/ErrorBoundary';
 import {useDevice} from '../contexts/DeviceContext';
+import {useOnDemand} from '../hooks/ui/useOnDemand';
+import {Masthead} from '../screens/account/components/Masthead';
+import {useTheme} from '../themes/ThemeProvider';
+import {AccountStack} from './AccountStack';
 import {HeldLinkContext, type HeldLink} from './HeldLinkContext';
 import {useSession} from '../contexts/SessionContext';
-import {preferredLanguage} from '../i18n';
+import {preferredLanguage, speak, TEXTS} from '../i18n';
 import {AppNavigator} from './AppNavigator';
+import {PartNotLoaded} from './onDemand';
+
+const loadMemberStack = () => import('./MemberStack');
+
+/** Carries on from what a browser's page shows before the script has come. */
+function Starting(): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <CentredScreen>
+      <Masthead />
+      <ActivityIndicator
+        size="large"
+        color={colors.action}
+        aria-label={t('states.loading')}
+      />
+    </CentredScreen>
+  );
+}
+
+function LanguageNotLoaded({
+  language,
+  onRetry,
+}: {
+  language: Language;
+  onRetry(): void;
+}): ReactNode {
+  const {t} = useTranslation('language');
+  return (
+    <View className="p-2">
+      <Banner
+        icon={CloudOff}
+        fill="high"
+        message={t('notLoaded', {lng: language})}
+        action={{label: t('retry', {lng: language}), onPress: onRetry}}
+      />
+    </View>
+  );
+}
 
 function SessionScreens(): ReactNode {
   const {t} = useTranslation();
   const {session, state} = useSession();
+  // Fetched while Sign in shows, so that reporting never waits on it later.
+  const member = useOnDemand(loadMemberStack);
   switch (state.status) {
     case 'starting':
-      return <CentredScreen />;
+      return <Starting />;
     case 'storageFailed':
       return (
         <CentredScreen>
@@ -30,15 +78,31 @@ function SessionScreens(): ReactNode {
         </CentredScreen>
       );
     case 'signedOut':
-      return <AppNavigator key="signedOut" firstScreen="SignIn" />;
+      return (
+        <AppNavigator key="signedOut" firstScreen="SignIn">
+          <AccountStack signedIn={false} />
+        </AppNavigator>
+      );
     case 'choosingOrganisation':
-      return <AppNavigator key="choosing" firstScreen="ChooseOrganisation" />;
+      return (
+        <AppNavigator key="choosing" firstScreen="ChooseOrganisation">
+          <AccountStack signedIn />
+        </AppNavigator>
+      );
     case 'signedIn':
+      if (member.failed)
+        return (
+          <CentredScreen>
+            <PartNotLoaded onRetry={member.retry} />
+          </CentredScreen>
+        );
+      if (!member.part) return <Starting />;
       return (
         <AppNavigator
           key={`${state.signIn.id}/${state.membership.memberId}`}
-          firstScreen="Tabs"
-        />
+          firstScreen="Tabs">
+          <member.part.MemberStack />
+        </AppNavigator>
       );
   }
 }
@@ -54,16 +118,24 @@ export function SessionGate(): ReactNode {
     ...(state.status === 'signedIn' ? [state.membership.language] : []),
     ...device.languages(),
   ]);
+  const {part: texts, failed, retry} = useOnDemand(TEXTS[language]);
+  const spoken = i18n.language === language;
   useEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [i18n, language]);
+    if (texts && !spoken) speak(i18n, language, texts);
+  }, [i18n, language, texts, spoken]);
+
+  // Only the first screen waits for its language. A later change must not unmount what is open.
+  const [started, setStarted] = useState(false);
+  if (!started && state.status !== 'starting' && (spoken || failed))
+    setStarted(true);
 
   return (
     <HeldLinkContext value={heldLink}>
       {/* `lang` tells a browser's screen reader which voice to use. */}
-      <View className="flex-1" {...{lang: language}}>
+      <View className="flex-1" {...{lang: i18n.language}}>
+        {failed && <LanguageNotLoaded language={language} onRetry={retry} />}
         <ErrorBoundary>
-          <SessionScreens />
+          {started ? <SessionScreens /> : <Starting />}
         </ErrorBoundary>
       </View>
     </HeldLinkContext>

@@ -6,7 +6,7 @@ import {ThemeProvider} from '../../src/themes/ThemeProvider';
 
 export function renderThemed(children: ReactNode): void {
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <I18nextProvider i18n={createI18n()}>
       <ThemeProvider>{children}</ThemeProvider>
     </I18nextProvider>,
   );

@@ -8,7 +8,7 @@ import {
   type Template,
 } from '@crewline/domain';
 import {expect, test} from 'vitest';
-import {createI18n} from '../../src/i18n';
+import {loadI18n} from '../../src/i18n';
 import {ruleSentence} from '../../src/lib/ruleSentence';
 import {
   editsTo,
@@ -18,6 +18,8 @@ import {
   typedChaseSchema,
   typedRuleSchema,
 } from '../../src/screens/rules/ruleForm';
+
+const bothLanguages = await loadI18n('es');
 
 const published = (example: 'wellbeing' | 'hazard'): Template => ({
   ...exampleForm(example, 'en'),
@@ -49,7 +51,7 @@ function sentenceOf(
   language: Language = 'en',
   name = 'Mere Hall',
 ): string {
-  const t = createI18n(language).getFixedT(language, 'rules');
+  const t = bothLanguages.getFixedT(language, 'rules');
   return ruleSentence(rule, {
     t,
     language,

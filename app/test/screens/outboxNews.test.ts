@@ -12,7 +12,7 @@ import type {QueuedReport} from '../../src/core/outbox/storage/format';
 import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 
-const t = createI18n('en').getFixedT('en', 'home');
+const t = createI18n().getFixedT('en', 'home');
 const at = '2027-03-01T00:00:00Z';
 
 const reportFor = (

@@ -9,7 +9,8 @@ declare const self: ServiceWorkerGlobalScope;
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 
-// An open page already holds the whole of its release, so a new one need not wait for it to close.
+// A new release does not wait for open pages to close. They hold all that reports and responses need,
+// and offer a reload if a part that they fetch on demand has gone.
 void self.skipWaiting();
 clientsClaim();
 

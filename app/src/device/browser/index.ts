@@ -1,11 +1,11 @@
 import {createLivePushGateway} from '../livePushGateway';
 import type {Device} from '../ports';
-import {askBeforeClosing} from './askBeforeClosing';
 import {download} from './download';
 import {createFileStore} from './files';
 import {locator} from './locator';
 import {network} from './network';
 import {createNotifications} from './notifications';
+import {askBeforeClosing, reload} from './page';
 import {permissions} from './permissions';
 import {photos} from './photos';
 import {PrintSheet} from './PrintSheet';
@@ -39,5 +39,6 @@ export function createBrowserDevice(): Device {
     views: {SignaturePad},
     filing: {download, PrintSheet},
     askBeforeClosing,
+    reload,
   };
 }

@@ -4,7 +4,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import {createI18n, preferredLanguage} from '../../i18n';
+import {loadI18n, preferredLanguage} from '../../i18n';
 import palettes from '../../themes/palettes.json';
 import type {Device, Notifications} from '../ports';
 import {listenForTaps} from './notificationTaps';
@@ -63,7 +63,7 @@ export function createNotifications({
 }: Pick<Device, 'permissions' | 'languages'>): Notifications {
   async function openChannel(priority: Priority): Promise<void> {
     // The name shows in the system's settings, so it takes the system's language.
-    const {t} = createI18n(preferredLanguage(languages()));
+    const {t} = await loadI18n(preferredLanguage(languages()));
     await notifee.createChannel({
       id: priority,
       name: t(`priority.${priority}`),

@@ -2,6 +2,7 @@ import {EXAMPLE_IDS, exampleForm, type TemplateContent} from '@crewline/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {UpdateNeeded} from '../../components/feedback/UpdateNeeded';
 import {InnerScreen} from '../../components/layout/InnerScreen';
@@ -38,20 +39,22 @@ export function FormBuilder({
 
   if (known && (form ? understandsForm(form) : id === 'new')) {
     return (
-      <FormEditor
-        // A new form keeps its editor when its first save gives it an id.
-        key={id === createdId ? 'new' : id}
-        chart={known.chart}
-        form={form}
-        start={start}
-        onCreated={newId => {
-          setCreatedId(newId);
-          navigation.replaceParams({id: newId});
-        }}
-        onPublished={() => {
-          if (navigation.isFocused()) navigation.popTo('Forms');
-        }}
-      />
+      <GestureHandlerRootView>
+        <FormEditor
+          // A new form keeps its editor when its first save gives it an id.
+          key={id === createdId ? 'new' : id}
+          chart={known.chart}
+          form={form}
+          start={start}
+          onCreated={newId => {
+            setCreatedId(newId);
+            navigation.replaceParams({id: newId});
+          }}
+          onPublished={() => {
+            if (navigation.isFocused()) navigation.popTo('Forms');
+          }}
+        />
+      </GestureHandlerRootView>
     );
   }
   return (

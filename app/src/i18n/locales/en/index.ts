@@ -6,6 +6,7 @@ import camera from './camera.json';
 import common from './common.json';
 import forms from './forms.json';
 import home from './home.json';
+import language from './language.json';
 import outbox from './outbox.json';
 import profile from './profile.json';
 import rules from './rules.json';
@@ -21,6 +22,7 @@ export const en = {
   common,
   forms,
   home,
+  language,
   outbox,
   profile,
   rules,

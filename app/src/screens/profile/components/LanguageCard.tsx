@@ -10,7 +10,7 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
 
 export function LanguageCard(): ReactNode {
-  const {t} = useTranslation('profile');
+  const {t} = useTranslation(['profile', 'language']);
   const {membership} = useWorkspace();
   const {save, saving, error} = useMemberSetting(membership.memberId);
   return (
@@ -26,7 +26,7 @@ export function LanguageCard(): ReactNode {
           <Chip
             key={language}
             role="radio"
-            label={t('language.name', {lng: language})}
+            label={t('language:name', {lng: language})}
             selected={language === (saving ?? membership).language}
             onPress={() => save({language})}
           />

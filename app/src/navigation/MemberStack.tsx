@@ -1,0 +1,64 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactNode} from 'react';
+import {AcceptInvite} from '../screens/account/AcceptInvite';
+import {ChooseOrganisation} from '../screens/account/ChooseOrganisation';
+import {AdminsOnly} from '../screens/admin/components/AdminsOnly';
+import {FillForm} from '../screens/forms/FillForm';
+import {Outbox} from '../screens/outbox/Outbox';
+import {Profile} from '../screens/profile/Profile';
+import {SubmissionDetail} from '../screens/submissions/SubmissionDetail';
+import {MemberFrame} from './components/MemberFrame';
+import {onDemand} from './onDemand';
+import type {RouteParams} from './routes';
+import {Tabs} from './Tabs';
+
+const loadAdmin = () => import('./adminScreens');
+const Admin = onDemand('Admin', loadAdmin);
+const Member = onDemand('Member', loadAdmin);
+const Members = onDemand('Members', loadAdmin);
+const Unit = onDemand('Unit', loadAdmin);
+const Units = onDemand('Units', loadAdmin);
+const Forms = onDemand('Forms', loadAdmin);
+const AlertRule = onDemand('AlertRule', loadAdmin);
+const AlertRules = onDemand('AlertRules', loadAdmin);
+const Deliveries = onDemand('Deliveries', loadAdmin);
+const FormBuilder = onDemand(
+  'FormBuilder',
+  () => import('../screens/builder/FormBuilder'),
+);
+const Trends = onDemand('Trends', () => import('../screens/trends/Trends'));
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function MemberStack(): ReactNode {
+  return (
+    <Stack.Navigator
+      initialRouteName="Tabs"
+      screenOptions={{headerShown: false}}
+      layout={({state, children}) => (
+        <MemberFrame state={state}>{children}</MemberFrame>
+      )}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Submission" component={SubmissionDetail} />
+      <Stack.Screen name="FillForm" component={FillForm} />
+      <Stack.Screen name="Outbox" component={Outbox} />
+      <Stack.Screen name="Profile" component={Profile} />
+      <Stack.Screen name="Trends" component={Trends} />
+      <Stack.Group
+        screenLayout={({children}) => <AdminsOnly>{children}</AdminsOnly>}>
+        <Stack.Screen name="Admin" component={Admin} />
+        <Stack.Screen name="Units" component={Units} />
+        <Stack.Screen name="Unit" component={Unit} />
+        <Stack.Screen name="Members" component={Members} />
+        <Stack.Screen name="Member" component={Member} />
+        <Stack.Screen name="Forms" component={Forms} />
+        <Stack.Screen name="FormBuilder" component={FormBuilder} />
+        <Stack.Screen name="AlertRules" component={AlertRules} />
+        <Stack.Screen name="AlertRule" component={AlertRule} />
+        <Stack.Screen name="Deliveries" component={Deliveries} />
+      </Stack.Group>
+      <Stack.Screen name="ChooseOrganisation" component={ChooseOrganisation} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInvite} />
+    </Stack.Navigator>
+  );
+}

@@ -43,7 +43,7 @@ export async function openStage(
   let now = start;
   const mail: Mail[] = [];
   const tokens = new Map<PersonId, Tokens>();
-  const clock = {now: () => now};
+  const clock = {now: () => now, elapsedMs: () => now.getTime()};
   const publicUrl = 'http://localhost';
   const app = await createServer({
     database,

@@ -22,6 +22,7 @@ import {createLoops} from './loops';
 import {registerMedia} from './media';
 import {registerOrganisations} from './organisations';
 import {createDirectories} from './organisations/directories';
+import {registerPurge} from './purge';
 import {registerReports} from './reports';
 import type {ServerParts, Services} from './services';
 import {registerSubmissionReads} from './submissions/read';
@@ -29,6 +30,7 @@ import {registerSubmissionWrites} from './submissions/write';
 import {createRecordWriter} from './submissions/write/recordWriter';
 import {registerTemplates} from './templates';
 import {createTemplateVersions} from './templates/versions';
+import {loadTrustedTime} from './trustedTime';
 
 const AREAS = [
   registerHealth,
@@ -41,6 +43,7 @@ const AREAS = [
   registerAlerts,
   registerLive,
   registerReports,
+  registerPurge,
 ];
 
 /** Builds the server on a migrated database. Closing it stops its background work and leaves the pool open. */
@@ -51,6 +54,7 @@ export async function createServer(
   const services: Services = {
     ...parts,
     db,
+    trustedTime: await loadTrustedTime(parts),
     accessTokens: createAccessTokens(parts.jwtSecret, parts.clock),
     directories: createDirectories(db),
     templateVersions: createTemplateVersions(db),

@@ -7,7 +7,6 @@ import {openMigratedDatabase, runCommand} from './command';
 import {createServer} from './createServer';
 import {createLivePushSender} from './live/pushSender';
 import {createLog} from './log';
-import {startHourlyPurge} from './purge';
 import {readSettings, SettingsError} from './settings';
 
 const CLIENT_FOLDER = fileURLToPath(new URL('../../app/dist', import.meta.url));
@@ -57,7 +56,6 @@ await runCommand(async () => {
         `HOST and PORT cannot be listened on: ${error.message}.`,
       );
     });
-  const stopPurging = startHourlyPurge(database.db, systemClock, log);
 
   // The listeners stay, since a terminal and npm each pass on one Ctrl-C.
   await new Promise(resolve =>
@@ -69,7 +67,7 @@ await runCommand(async () => {
     exit(1);
   }, LONGEST_SHUTDOWN_MS);
 
-  await Promise.all([app.close(), stopPurging()]);
+  await app.close();
   await database.db.destroy();
   log.info('Stopped');
   // Idle connections to the mail server would hold the process open.

@@ -1,29 +1,36 @@
-import type {FastifyBaseLogger} from 'fastify';
-import {purgeAccounts} from './accounts/purge';
-import type {Clock} from './clock';
-import type {Db} from './db/database';
+import {mendFutureStamps, purgeAccounts} from './accounts/purge';
+import {secondsAfter} from './clock';
+import type {Api} from './http/api';
 import {purgeUnusedMedia} from './media/purge';
+import type {Services} from './services';
+import {BELIEVED_LEAP_SECONDS} from './trustedTime';
 
-const HOUR_MS = 60 * 60_000;
+const HOUR_MS = 3600_000;
+const LONGEST_DELETE_MS = 20_000;
 
-/** Clears expired codes and sign-ins, and uploads that no record holds: now, then every hour. Returns how to stop. */
-export function startHourlyPurge(
-  db: Db,
-  clock: Clock,
-  log: FastifyBaseLogger,
-): () => Promise<void> {
-  async function purgeAll(): Promise<void> {
-    for (const purge of [purgeAccounts, purgeUnusedMedia]) {
-      await purge(db, clock.now()).catch((err: unknown) =>
-        log.warn({err}, 'A purge failed, and will be tried again in an hour'),
-      );
-    }
-  }
+/** Clears expired codes and sign-ins, and uploads that no record holds: at the start, then every hour. */
+export function registerPurge(
+  api: Api,
+  {database, log, loops, trustedTime}: Services,
+): void {
+  const db = database.allowing(LONGEST_DELETE_MS);
 
-  let latest = purgeAll();
-  const timer = setInterval(() => (latest = latest.then(purgeAll)), HOUR_MS);
-  return () => {
-    clearInterval(timer);
-    return latest;
-  };
+  loops.create(
+    {name: 'delete what has expired', everyMs: HOUR_MS},
+    async () => {
+      await trustedTime.save();
+      const {earliest, latest} = trustedTime.bounds();
+      // Even a clock that is believed may be this fast.
+      const surelyPast = secondsAfter(earliest, -BELIEVED_LEAP_SECONDS);
+      await purgeAccounts(db, surelyPast);
+      await mendFutureStamps(db, latest);
+      await purgeUnusedMedia(db, surelyPast);
+    },
+  );
+
+  api.addHook('onClose', () =>
+    trustedTime
+      .save()
+      .catch((err: unknown) => log.warn({err}, 'Could not store the time')),
+  );
 }

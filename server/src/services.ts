@@ -12,6 +12,7 @@ import type {Directories} from './organisations/directories';
 import type {Mailer, PushSender, SmsSender} from './senders';
 import type {RecordWriter} from './submissions/write/recordWriter';
 import type {TemplateVersions} from './templates/versions';
+import type {TrustedTime} from './trustedTime';
 
 /** What an entry point hands in. */
 export interface ServerParts {
@@ -35,6 +36,7 @@ export interface ServerParts {
 /** What routes and background work are given. */
 export interface Services extends ServerParts {
   db: Db;
+  trustedTime: TrustedTime;
   accessTokens: AccessTokens;
   directories: Directories;
   templateVersions: TemplateVersions;

@@ -1,6 +1,6 @@
 import {createSigner, createVerifier} from 'fast-jwt';
 import {LRUCache} from 'lru-cache';
-import type {Clock} from '../clock';
+import {furthestEnd, type Clock} from '../clock';
 import {ApiError} from '../http/errors';
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -57,7 +57,8 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
     verify(token) {
       const {sub, sid, exp} = readClaims(token);
       const expiresAt = new Date(exp * 1000);
-      if (expiresAt <= clock.now())
+      const now = clock.now();
+      if (expiresAt <= now || expiresAt > furthestEnd(now, LIFETIME_SECONDS))
         throw new ApiError('unauthenticated', 'The access token has expired.');
       return {userId: sub, sessionId: sid, expiresAt};
     },

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {secondsAfter} from '../clock';
+import {furthestEnd, secondsAfter} from '../clock';
 import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import type {AttemptKind} from './tables';
@@ -60,14 +60,15 @@ export async function refuseOverLimit(
   email: string,
   now: Date,
 ): Promise<void> {
+  const {most, seconds, refusal} = ALLOWANCES[kind];
   const {count} = await db
     .selectFrom('attempts')
     .select(({fn}) => fn.countAll<number>().as('count'))
     .where('email', '=', email)
     .where('kind', '=', kind)
     .where('expiresAt', '>', now.toISOString())
+    .where('expiresAt', '<=', furthestEnd(now, seconds).toISOString())
     .executeTakeFirstOrThrow();
-  const {most, refusal} = ALLOWANCES[kind];
   if (count >= most) throw new ApiError('too_many_tries', refusal);
 }
 
@@ -79,4 +80,15 @@ export async function countAttempt(
 ): Promise<void> {
   const expiresAt = secondsAfter(now, ALLOWANCES[kind].seconds);
   await db.insertInto('attempts').values({email, kind, expiresAt}).execute();
+}
+
+/** Those that a fast clock stamped do not count now, and must not start to when their time comes. */
+export async function forgetFutureAttempts(db: Db, now: Date): Promise<void> {
+  for (const [kind, {seconds}] of Object.entries(ALLOWANCES)) {
+    await db
+      .deleteFrom('attempts')
+      .where('kind', '=', kind as AttemptKind)
+      .where('expiresAt', '>', furthestEnd(now, seconds).toISOString())
+      .execute();
+  }
 }

@@ -1,6 +1,6 @@
 import {createHmac, randomInt, timingSafeEqual} from 'node:crypto';
 import type {Language} from '@crewline/domain';
-import {secondsAfter} from '../clock';
+import {furthestEnd, secondsAfter} from '../clock';
 import {ApiError} from '../http/errors';
 import {composeMail} from '../messages/composeMail';
 import {translate} from '../messages/translate';
@@ -74,6 +74,7 @@ export function withCode<Result>(
   onProof: OnProof<Result>,
 ): Promise<Result> {
   const now = clock.now();
+  const furthest = furthestEnd(now, LIFETIME_MINUTES * 60);
   return inTurn(db, email, async transaction => {
     await refuseOverLimit(transaction, 'wrongCode', email, now);
     const live = await transaction
@@ -82,6 +83,7 @@ export function withCode<Result>(
       .where('email', '=', email)
       .where('triesLeft', '>', 0)
       .where('expiresAt', '>', now.toISOString())
+      .where('expiresAt', '<=', furthest.toISOString())
       .returning(query => [
         'hash',
         query

@@ -8,7 +8,7 @@ import type {Services} from '../services';
 import type {SignIn} from './accessTokens';
 import {hashSecret} from './hashSecret';
 
-const REFRESH_SECONDS = 90 * 24 * 3600;
+export const REFRESH_SECONDS = 90 * 24 * 3600;
 
 function signInEnded(): ApiError {
   return new ApiError(
@@ -18,7 +18,7 @@ function signInEnded(): ApiError {
 }
 
 async function issueTokens(
-  {clock, accessTokens}: Services,
+  {trustedTime, accessTokens}: Services,
   transaction: Db,
   signIn: SignIn,
 ): Promise<Tokens> {
@@ -28,7 +28,7 @@ async function issueTokens(
     .values({
       hash: hashSecret(refreshToken),
       sessionId: signIn.sessionId,
-      expiresAt: secondsAfter(clock.now(), REFRESH_SECONDS),
+      expiresAt: secondsAfter(trustedTime.bounds().latest, REFRESH_SECONDS),
     })
     .execute();
   return {accessToken: accessTokens.issue(signIn), refreshToken};
@@ -67,14 +67,15 @@ export function refreshSession(
   services: Services,
   refreshToken: string,
 ): Promise<Tokens> {
-  const now = services.clock.now();
+  // A refusal signs the device out, which putting the clock right would not undo.
+  const {earliest, latest} = services.trustedTime.bounds();
   const hash = hashSecret(refreshToken);
   return services.db.transaction().execute(async transaction => {
     const {sessionId, position} = await transaction
       .selectFrom('refreshTokens')
       .select(['sessionId', 'position'])
       .where('hash', '=', hash)
-      .where('expiresAt', '>', now.toISOString())
+      .where('expiresAt', '>', earliest.toISOString())
       .executeTakeFirstOrThrow(signInEnded);
     const tokens = await continueSession(services, transaction, sessionId);
     await transaction
@@ -85,7 +86,7 @@ export function refreshSession(
           .where('position', '<', position),
       )
       .updateTable('refreshTokens')
-      .set({expiresAt: secondsAfter(now, REFRESH_SECONDS)})
+      .set({expiresAt: secondsAfter(latest, REFRESH_SECONDS)})
       .where('hash', '=', hash)
       .execute();
     return tokens;

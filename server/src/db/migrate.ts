@@ -10,6 +10,7 @@ import {alerts} from './migrations/007-alerts';
 import {revisionTokens} from './migrations/008-revision-tokens';
 import {ruleQuestions} from './migrations/009-rule-questions';
 import {settingUp} from './migrations/010-setting-up';
+import {trustedTime} from './migrations/011-trusted-time';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '008-revision-tokens': revisionTokens,
   '009-rule-questions': ruleQuestions,
   '010-setting-up': settingUp,
+  '011-trusted-time': trustedTime,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -54,7 +54,7 @@ export function registerLive(api: Api, services: Services): void {
   });
 
   const sweep = setInterval(() => {
-    const nowMs = clock.now().getTime();
+    const nowMs = clock.elapsedMs();
     for (const peer of peers) peer.checkDeadlines(nowMs);
   }, SWEEP_MS).unref();
 

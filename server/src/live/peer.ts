@@ -13,7 +13,7 @@ export interface Identity {
   sessionId: string;
 }
 
-/** One open socket, with its deadlines. */
+/** One open socket, with its deadlines. They count elapsed time, so setting the clock moves none. */
 export class Peer {
   identity: Identity | null = null;
   /** Nothing about the organisation is sent until a hello has been checked against the database. */
@@ -28,7 +28,7 @@ export class Peer {
     private readonly socket: WebSocket,
     private readonly clock: Clock,
   ) {
-    const nowMs = clock.now().getTime();
+    const nowMs = clock.elapsedMs();
     this.expiresAtMs = nowMs + HELLO_MS;
     this.nextPingAtMs = nowMs + HEARTBEAT_MS;
     socket.on('pong', () => (this.owesPong = false));
@@ -40,11 +40,12 @@ export class Peer {
 
   identify(identity: Identity, expiresAt: Date): void {
     this.identity = identity;
-    this.expiresAtMs = expiresAt.getTime();
+    const leftMs = expiresAt.getTime() - this.clock.now().getTime();
+    this.expiresAtMs = this.clock.elapsedMs() + leftMs;
   }
 
   send(message: ServerMessage): void {
-    this.closeIfExpired(this.clock.now().getTime());
+    this.closeIfExpired(this.clock.elapsedMs());
     if (!this.isOpen) return;
     // A client this far behind does better to reconnect and refetch.
     if (this.socket.bufferedAmount > MOST_UNSENT_BYTES) this.socket.terminate();

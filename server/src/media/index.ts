@@ -31,7 +31,7 @@ function addRoutes(api: Api, services: Services): void {
       const key = await store.put(image, {
         orgId,
         uploaderId: member.id,
-        createdAt: services.clock.now(),
+        createdAt: services.trustedTime.bounds().latest,
       });
       return reply.code(201).send({key});
     },

@@ -41,7 +41,7 @@ export async function sendInvite(
     services.db,
     caller.member.orgId,
     invite,
-    services.clock.now(),
+    services.trustedTime.bounds().latest,
   );
   return emailInvite(services, caller, issued);
 }

@@ -43,7 +43,7 @@ test('asks only the server in use, and nobody once the last watcher has gone', a
   await watch();
   await watch('https://other.test');
   expect(new Set(probes.mock.calls.map(([url]) => url))).toEqual(
-    new Set([`${SERVER}/health`, 'https://other.test/health']),
+    new Set([`${SERVER}/ping`, 'https://other.test/ping']),
   );
 
   probes.mockClear();

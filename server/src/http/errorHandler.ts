@@ -15,7 +15,7 @@ function asFailure(error: FastifyError): ApiError {
   return isDatabaseOutage(error)
     ? new ApiError(
         'unavailable',
-        'The database is not answering. Try again shortly.',
+        'The database is not available. Try again shortly.',
       )
     : new ApiError(
         'internal',

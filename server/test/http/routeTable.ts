@@ -64,6 +64,7 @@ export async function setUpRouteTable(
 
   const table: Record<string, Row> = {
     'GET /health': {needs: 'anyone'},
+    'GET /ping': {needs: 'anyone'},
     'POST /auth/login': {needs: 'anyone', body: {email, password}},
     'POST /auth/code/request': {needs: 'anyone', body: {email}},
     'POST /auth/code/verify': {needs: 'anyone', body: {email, code: '123456'}},

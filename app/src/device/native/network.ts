@@ -18,7 +18,8 @@ export function createNetwork(): Network {
     // First, because the default settings ask an address of Google's.
     NetInfo.configure({
       useNativeReachability: false,
-      reachabilityUrl: `${serverUrl}/health`,
+      // Not `/health`: a server whose database is away is no sign of a lost signal.
+      reachabilityUrl: `${serverUrl}/ping`,
       reachabilityMethod: 'GET',
       // A probe that is replaced as it starts would otherwise go on for ever.
       reachabilityShouldRun: () => probedUrl === serverUrl,

@@ -13,7 +13,7 @@ import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
 import {parseJsonBodies} from './http/jsonBodies';
 import {makeReadsTakeTurns} from './http/readTurns';
-import {protectReplies, tagReplies} from './http/replies';
+import {compressReplies, protectReplies, tagReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {compileSerializer} from './http/serialization';
 import {compileValidator} from './http/validation';
@@ -90,6 +90,7 @@ export async function createServer(
   void app.register(async api => {
     tagReplies(api);
     protectReplies(api);
+    await compressReplies(api);
     makeReadsTakeTurns(api);
     guardRoutes(api, services);
     for (const register of AREAS)

@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import compress from '@fastify/compress';
 import type {FastifyInstance} from 'fastify';
 
 const NEVER_A_PAGE = {
@@ -31,4 +32,15 @@ export function protectReplies(api: FastifyInstance): void {
     if (reply.statusCode !== 304) void reply.headers(NEVER_A_PAGE);
     done();
   });
+}
+
+/**
+ * Only reads are compressed. Tokens and codes are given in answer to writes, and the compressed
+ * size of a reply that also echoes the request could give them away.
+ */
+export async function compressReplies(api: FastifyInstance): Promise<void> {
+  api.addHook('onRoute', route => {
+    if (route.method !== 'GET') route.compress = false;
+  });
+  await api.register(compress, {globalDecompression: false, threshold: 1024});
 }

@@ -1,7 +1,7 @@
 import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
-import type {TestPerson} from '../../../test/support/organisation';
+import {reportOf, type TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 
 let server: TestServer;
@@ -96,6 +96,32 @@ test('a tag is found in a list, and gets nobody past a refusal', async () => {
   await ok(admin.org.patch(`/members/${worker.id}`, {active: false}));
   const refused = await ask();
   expect([refused.status, refused.headers.get('etag')]).toEqual([403, null]);
+});
+
+test('large reads are compressed, and small ones and answers to writes are not', async () => {
+  const {worker, hazard, units} = company;
+  const answers = {what: 'Washout on the access road. '.repeat(100).trim()};
+  const written = await worker.http.put(
+    `/submissions/${crypto.randomUUID()}`,
+    reportOf(hazard, units.crew, answers),
+  );
+  expect(written.body.answers).toEqual(answers);
+  expect(written.headers.get('content-encoding')).toBeNull();
+
+  for (const path of ['/submissions', '/submissions.csv']) {
+    const plain = await read(worker, path, {'accept-encoding': 'identity'});
+    expect(plain.headers.get('content-encoding')).toBeNull();
+    const text = await plain.text();
+    expect(text).toContain(answers.what);
+    for (const encoding of ['gzip', 'br']) {
+      const packed = await read(worker, path, {'accept-encoding': encoding});
+      expect(packed.headers.get('content-encoding')).toBe(encoding);
+      expect(packed.headers.get('etag')).toBe(plain.headers.get('etag'));
+      expect(await packed.text()).toBe(text);
+    }
+  }
+  const small = await read(worker, '/alerts/count');
+  expect(small.headers.get('content-encoding')).toBeNull();
 });
 
 test('my units are those in line with my roles, and all of them for an admin', async () => {

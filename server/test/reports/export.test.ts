@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {get, type IncomingMessage} from 'node:http';
 import {text} from 'node:stream/consumers';
@@ -166,13 +167,15 @@ test('a long list with equal times comes out whole', async () => {
   );
 });
 
-/** About 30 MB, far more than a connection's buffers hold. */
+/** About 30 MB, far more than a connection's buffers hold, even when compressed. */
 async function addBulkyRecords(): Promise<void> {
   const keys = Array.from({length: 10}, (_, index) => `part${index}`);
   const form = await addForm(
     keys.map(key => ({key, label: key, type: 'longText'})),
   );
-  const answers = Object.fromEntries(keys.map(key => [key, 'x'.repeat(5000)]));
+  const answers = Object.fromEntries(
+    keys.map(key => [key, randomBytes(2500).toString('hex')]),
+  );
   await addRecords(
     server,
     company,
@@ -180,9 +183,12 @@ async function addBulkyRecords(): Promise<void> {
   );
 }
 
-async function startUnreadDownload(): Promise<IncomingMessage> {
+async function startUnreadDownload(encoding: string): Promise<IncomingMessage> {
   const request = get(`${server.url}/orgs/${company.id}/submissions.csv`, {
-    headers: {authorization: `Bearer ${company.leader.accessToken()}`},
+    headers: {
+      authorization: `Bearer ${company.leader.accessToken()}`,
+      'accept-encoding': encoding,
+    },
   });
   const [response] = await once(request, 'response');
   expect(response.statusCode).toBe(200);
@@ -192,7 +198,7 @@ async function startUnreadDownload(): Promise<IncomingMessage> {
 test('more stalled or vanished readers than the pool has connections hold up nobody', async () => {
   await addBulkyRecords();
   const downloads = await Promise.all(
-    Array.from({length: 17}, startUnreadDownload),
+    Array.from({length: 17}, () => startUnreadDownload('identity')),
   );
   const {id, templateId} = await company.submit();
 
@@ -200,11 +206,14 @@ test('more stalled or vanished readers than the pool has connections hold up nob
   expect(await exportedIds(company.leader, {templateId})).toEqual([id]);
 });
 
-test('a download fails, and never looks complete, when its reader is deactivated', async () => {
-  await addBulkyRecords();
-  const download = await startUnreadDownload();
-  await ok(
-    company.admin.org.patch(`/members/${company.leader.id}`, {active: false}),
-  );
-  await expect(text(download)).rejects.toThrow('aborted');
-});
+test.each(['identity', 'gzip'])(
+  'a download (%s) fails, and never looks complete, when its reader is deactivated',
+  async encoding => {
+    await addBulkyRecords();
+    const download = await startUnreadDownload(encoding);
+    await ok(
+      company.admin.org.patch(`/members/${company.leader.id}`, {active: false}),
+    );
+    await expect(text(download)).rejects.toThrow('aborted');
+  },
+);

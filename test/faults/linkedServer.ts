@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {pino} from 'pino';
-import type {TestContext} from 'vitest';
+import {vi, type TestContext} from 'vitest';
 import {runStatement} from '../../dev/postgres';
 import {openDatabase} from '../../server/src/db/database';
 import {DEADLINES, type Deadlines} from '../../server/src/db/deadlines';
@@ -40,6 +40,13 @@ export async function startLinkedServer({onTestFinished}: TestContext) {
     company,
     putReport: (id = randomUUID()) =>
       worker.http.put(`/submissions/${id}`, report),
+    /** Makes every wait that is under way this much older. Timers are not moved. */
+    ageWaits(ms: number) {
+      const realNow = performance.now.bind(performance);
+      const now = vi.spyOn(performance, 'now');
+      now.mockImplementation(() => realNow() + ms);
+      onTestFinished(() => now.mockRestore());
+    },
     /** Runs a statement on a connection that does not use the link. */
     directly: (statement: string) => runStatement(directUrl, statement),
   };

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {expect, test, vi} from 'vitest';
+import {expect, test} from 'vitest';
 import {POOL_SIZE} from '../../server/src/db/database';
 import {joinCrew} from '../../server/test/accounts/steps';
 import {ok} from '../support/http';
@@ -97,17 +97,13 @@ test('a flood of health checks shares its writes', async context => {
 });
 
 test('/health is 503 while background work has stalled, though reports can be stored', async context => {
-  const {server, company, directly} = await startLinkedServer(context);
+  const {server, company, directly, ageWaits} =
+    await startLinkedServer(context);
   const health = () => server.anonymous.get('/health');
   await server.restart(() => directly('alter table attempts rename to hidden'));
   await ok(health());
 
-  const realNow = performance.now.bind(performance);
-  const later = vi
-    .spyOn(performance, 'now')
-    .mockImplementation(() => realNow() + 2 * 3600_000);
-  context.onTestFinished(() => later.mockRestore());
-
+  ageWaits(2 * 3600_000);
   await company.submit();
   const reply = await health();
   expect(reply).toMatchObject(UNAVAILABLE);

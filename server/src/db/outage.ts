@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {WaitedTooLong} from './deadlines';
 
 const NETWORK_CODES =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
@@ -24,6 +25,7 @@ export function isDatabaseOutage(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError)
     return SQL_STATES.some(state => code.startsWith(state));
   return (
+    error instanceof WaitedTooLong ||
     error.syscall === 'connect' ||
     NETWORK_CODES.test(code) ||
     DRIVER_MESSAGES.test(error.message)

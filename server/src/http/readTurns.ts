@@ -2,6 +2,7 @@ import {setImmediate as nextPass} from 'node:timers/promises';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import pLimit from 'p-limit';
 import {POOL_SIZE} from '../db/database';
+import {joinLine} from '../db/deadlines';
 
 /**
  * After a restart every app reloads at once. Reads take turns at half of the pool, so that a
@@ -22,10 +23,11 @@ export function makeReadsTakeTurns(app: FastifyInstance): void {
       turnEnders.set(reply, end);
       reply.raw.once('close', end);
     });
+    const tooLate = joinLine();
     void inTurn(async () => {
       // Node accepts one new connection for each pass of its event loop, so each pass starts only one read.
       await oneByOne(nextPass);
-      proceed();
+      proceed(tooLate());
       await ended;
     });
   });

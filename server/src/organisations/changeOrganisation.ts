@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import {joinLine} from '../db/deadlines';
 import {sendSignal} from '../db/signals';
 import {callerIn, type Caller} from '../http/authentication';
 import {readDirectory} from './directory';
@@ -33,8 +34,11 @@ export function inNextRevision<Result>(
   orgId: string,
   change: (transaction: Db, previousRevision: string) => Promise<Result>,
 ): Promise<Result> {
-  const run = (): Promise<Result> =>
-    db.transaction().execute(async transaction => {
+  const tooLate = joinLine();
+  async function run(): Promise<Result> {
+    const error = tooLate();
+    if (error) throw error;
+    return db.transaction().execute(async transaction => {
       const {revision} = await transaction
         .selectFrom('organisations')
         .select('revision')
@@ -44,6 +48,7 @@ export function inNextRevision<Result>(
       await renewRevision(transaction, orgId);
       return change(transaction, revision);
     });
+  }
 
   const last = lines.get(db) ?? new Map<string, Promise<unknown>>();
   const turn = last.get(orgId)?.then(run, run) ?? run();

@@ -1,7 +1,9 @@
 import './src/device/native/polyfills';
 import './global.css';
 import {App} from './src/App';
+import {createCore} from './src/core/createCore';
 import {createNativeDevice} from './src/device/native';
 import {registerApp} from './src/device/native/registerApp';
 
-registerApp(App, createNativeDevice());
+const device = createNativeDevice();
+registerApp(App, {device, core: createCore(device)});

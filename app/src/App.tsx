@@ -6,9 +6,9 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Toasts} from './components/feedback/Toasts';
+import {CoreProvider} from './contexts/CoreProvider';
 import {DeviceContext} from './contexts/DeviceContext';
-import {SessionProvider} from './contexts/SessionContext';
-import {WorkspaceProvider} from './contexts/WorkspaceContext';
+import type {Core} from './core/createCore';
 import type {Device} from './device/ports';
 import {createI18n} from './i18n';
 import {SessionGate} from './navigation/SessionGate';
@@ -23,7 +23,7 @@ function ThemedStatusBar(): ReactNode {
   );
 }
 
-export function App({device}: {device: Device}): ReactNode {
+export function App({device, core}: {device: Device; core: Core}): ReactNode {
   const [i18n] = useState(createI18n);
   const {CameraHost} = device.views;
   return (
@@ -33,11 +33,9 @@ export function App({device}: {device: Device}): ReactNode {
           <ThemeProvider>
             <ThemeScope className="flex-1 bg-page">
               <ThemedStatusBar />
-              <SessionProvider>
-                <WorkspaceProvider>
-                  <SessionGate />
-                </WorkspaceProvider>
-              </SessionProvider>
+              <CoreProvider core={core}>
+                <SessionGate />
+              </CoreProvider>
               {CameraHost && <CameraHost />}
               <Toasts />
             </ThemeScope>

@@ -6,7 +6,7 @@ import {Platform, ScrollView} from 'react-native';
 import {createStore} from '../src/api/store';
 import {DeviceContext} from '../src/contexts/DeviceContext';
 import {createNativeDevice} from '../src/device/native';
-import {createQueryClient} from '../src/core/cache/queryClient';
+import {createQueryClient} from '../src/core/cache/createCache';
 import type {DraftEditor} from '../src/core/outbox/drafts/draftEditor';
 import {INPUTS} from '../src/screens/forms/inputs';
 import {consent, RNPermissions} from './phone/permissions';

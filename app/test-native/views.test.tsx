@@ -9,7 +9,7 @@ import {renderThemed} from './support/renderThemed';
 
 async function viewsOfBuild(hasMapsKey: boolean): Promise<DeviceViews> {
   const App = jest.fn((_props: {device: Device}) => null);
-  registerApp(App, createNativeDevice());
+  registerApp(App, {device: createNativeDevice()});
   await launch({hasMapsKey});
   return App.mock.calls[0]![0].device.views;
 }

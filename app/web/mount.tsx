@@ -1,7 +1,10 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
+import {createCore} from '../src/core/createCore';
 import type {Device} from '../src/device/ports';
 
 export function mount(device: Device): void {
-  createRoot(document.getElementById('root')!).render(<App device={device} />);
+  createRoot(document.getElementById('root')!).render(
+    <App device={device} core={createCore(device)} />,
+  );
 }

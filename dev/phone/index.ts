@@ -1,8 +1,10 @@
 import '../../app/src/device/native/polyfills';
 import '../../app/global.css';
 import {App} from '../../app/src/App';
+import {createCore} from '../../app/src/core/createCore';
 import {createNativeDevice} from '../../app/src/device/native';
 import {registerApp} from '../../app/src/device/native/registerApp';
 import {withFakePushGateway} from '../fakePushGateway';
 
-registerApp(App, withFakePushGateway(createNativeDevice()));
+const device = withFakePushGateway(createNativeDevice());
+registerApp(App, {device, core: createCore(device)});

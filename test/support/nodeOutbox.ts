@@ -1,26 +1,14 @@
 import {WebSocket as NodeSocket} from 'ws';
-import {createApi, type Api} from '../../app/src/api/createApi';
 import {systemRuntime, type Runtime} from '../../app/src/api/runtime';
-import type {Session} from '../../app/src/core/people/createSession';
-import type {SignedIn} from '../../app/src/core/people/sessionState';
-import {
-  createOutbox,
-  type Outbox,
-} from '../../app/src/core/outbox/createOutbox';
-import type {Drafts} from '../../app/src/core/outbox/drafts/createDrafts';
-import type {NodeDevice} from './nodeDevice';
+import type {Core} from '../../app/src/core/createCore';
+import type {Session, SignedIn} from '../../app/src/core/people/createSession';
+import type {MemberParts, Workspace} from '../../app/src/core/workspace';
 
 /** Node 20 has no `WebSocket` of its own. */
 export const nodeRuntime: Runtime = {
   ...systemRuntime,
   openSocket: url => new NodeSocket(url) as unknown as WebSocket,
 };
-
-export interface NodeOutbox {
-  api: Api;
-  outbox: Outbox;
-  drafts: Drafts;
-}
 
 export function signedIn(session: Session): SignedIn {
   const state = session.get();
@@ -29,18 +17,14 @@ export function signedIn(session: Session): SignedIn {
   return state;
 }
 
-/** The app's own outbox for whoever is signed in, without the cache and `/live`. Not yet started. */
-export function createNodeOutbox(
-  device: NodeDevice,
-  session: Session,
-  runtime: Runtime,
-): NodeOutbox {
-  const {signIn, serverUrl, membership} = signedIn(session);
-  const {orgId, memberId} = membership;
-  const api = createApi(signIn, orgId, device.upload, runtime);
-  const owner = {serverUrl, orgId, memberId};
-  return {
-    api,
-    ...createOutbox({device, owner, api, runtime, now: session.now}),
-  };
+/** The outbox and drafts of whoever is signed in. */
+export function memberOf({session, member}: Core): MemberParts {
+  const {signInId, membership} = signedIn(session);
+  return member(signInId, membership.memberId)!;
+}
+
+/** Starts the cache and `/live`, as opening the screens does. */
+export function workspaceOf({foreground, resume}: Core): Workspace {
+  if (!foreground.get().workspace) resume();
+  return foreground.get().workspace!;
 }

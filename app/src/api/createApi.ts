@@ -1,63 +1,48 @@
-import type {Upload} from '../device/ports';
-import {createInviteCalls, type InviteCalls} from './accounts/inviteCalls';
-import {createAlertCalls, type AlertCalls} from './alerts/alertCalls';
-import {
-  createAlertRuleCalls,
-  type AlertRuleCalls,
-} from './alerts/alertRuleCalls';
-import {createDeliveryCalls, type DeliveryCalls} from './alerts/deliveryCalls';
-import {createMediaCalls, type MediaCalls} from './media/mediaCalls';
-import {createMemberCalls, type MemberCalls} from './organisations/memberCalls';
-import {
-  createOrganisationCalls,
-  type OrganisationCalls,
-} from './organisations/organisationCalls';
-import {createUnitCalls, type UnitCalls} from './organisations/unitCalls';
-import {createReportCalls, type ReportCalls} from './reports/reportCalls';
+import type {NewSubmission, SubmissionFilters} from '@crewline/domain';
+import * as z from 'zod';
+import type {Filing, Upload} from '../device/ports';
+import {failureOf, unreachable} from './http/apiError';
+import {createClient, type Client} from './http/client';
 import type {Runtime} from './runtime';
-import type {SignIn} from '../core/people/sessionState';
-import {
-  createSubmissionCalls,
-  type SubmissionCalls,
-} from './submissions/submissionCalls';
-import {
-  createTemplateCalls,
-  type TemplateCalls,
-} from './templates/templateCalls';
+import {createUpload, type UploadFile} from './upload';
 
-/** The calls of one member of one organisation. */
-export interface Api {
-  organisation: OrganisationCalls;
-  units: UnitCalls;
-  members: MemberCalls;
-  invites: InviteCalls;
-  templates: TemplateCalls;
-  submissions: SubmissionCalls;
-  media: MediaCalls;
-  alerts: AlertCalls;
-  alertRules: AlertRuleCalls;
-  deliveries: DeliveryCalls;
-  reports: ReportCalls;
+/** The calls of one member. A path that is given to it begins after `/orgs/{id}`. */
+export interface Api extends Client {
+  putReport(id: string, report: Omit<NewSubmission, 'orgId'>): Promise<unknown>;
+  upload: UploadFile;
+  getImage(key: string): Promise<Blob>;
+  /** Saves every row that the filters match. */
+  downloadCsv(
+    filing: Filing,
+    filters: SubmissionFilters,
+    fileName: string,
+  ): Promise<void>;
 }
 
 export function createApi(
-  signIn: SignIn,
+  client: Client,
   orgId: string,
   upload: Upload,
   runtime: Runtime,
 ): Api {
-  const {client} = signIn;
+  const {transport, credentials} = client;
+  const basePath = `/orgs/${orgId}`;
   return {
-    organisation: createOrganisationCalls(client, orgId),
-    units: createUnitCalls(client, orgId),
-    members: createMemberCalls(client, orgId),
-    invites: createInviteCalls(client, orgId),
-    templates: createTemplateCalls(client, orgId),
-    submissions: createSubmissionCalls(client, orgId),
-    media: createMediaCalls(signIn, orgId, upload, runtime),
-    alerts: createAlertCalls(client, orgId),
-    alertRules: createAlertRuleCalls(client, orgId),
-    deliveries: createDeliveryCalls(client, orgId),
-    reports: createReportCalls(signIn, orgId),
+    ...createClient(transport, credentials, basePath),
+    putReport: (id, report) =>
+      client.put(z.unknown(), `/submissions/${id}`, {...report, orgId}),
+    upload: createUpload(client, orgId, upload, runtime),
+    getImage: key =>
+      credentials.authorised(headers =>
+        transport.getImage(`/media/${key}`, headers),
+      ),
+    downloadCsv: (filing, filters, fileName) =>
+      credentials.authorised(async headers => {
+        const url = transport.urlOf(`${basePath}/submissions.csv`, filters);
+        const {status, body} = await filing
+          .download({url, headers, fileName})
+          .catch(() => Promise.reject(unreachable()));
+        if (status !== 200) throw failureOf(status, body);
+      }),
   };
 }

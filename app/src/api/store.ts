@@ -1,3 +1,4 @@
+import {createStore as createVanillaStore} from 'zustand/vanilla';
 import type {Unsubscribe} from '../device/ports';
 
 export interface Emitter<Event> {
@@ -23,18 +24,10 @@ export interface Watched<Value> {
 }
 
 export function createStore<Value>(
-  value: Value,
+  first: Value,
 ): Watched<Value> & {set(next: Value): void} {
-  const changes = createEmitter();
-  return {
-    get: () => value,
-    subscribe: changes.on,
-    set(next) {
-      if (next === value) return;
-      value = next;
-      changes.emit();
-    },
-  };
+  const {getState, setState, subscribe} = createVanillaStore(() => first);
+  return {get: getState, set: next => setState(next, true), subscribe};
 }
 
 /** Resolves with the value once it passes the test. */
@@ -51,6 +44,10 @@ export function until<Value>(
     }
     check();
   });
+}
+
+export function stopAll(stops: Unsubscribe[]): Unsubscribe {
+  return () => stops.forEach(stop => stop());
 }
 
 /** For work whose failure changes nothing, because it is tried again later. */

@@ -1,16 +1,11 @@
-import {
-  applyAction,
-  excerptOf,
-  judgeAction,
-  locationOf,
-  photoKeysOf,
-  type Membership,
-  type OrgChart,
-  type Status,
-  type Submission,
-  type SubmissionDetail,
+import type {
+  Field,
+  Membership,
+  OrgChart,
+  Status,
+  Submission,
+  SubmissionDetail,
 } from '@crewline/domain';
-import type {QueuedReport, QueuedResponse} from './outbox/storage/format';
 
 interface OnThisDevice {
   status: Status | 'queued';
@@ -30,71 +25,16 @@ export interface Viewer {
   chart: OrgChart | undefined;
 }
 
-export function queuedAsRecord(
-  {id, form, unitId, answers, createdAt, queuedAt, attention}: QueuedReport,
-  {me, chart}: Viewer,
-): ShownRecord {
-  const unitName = chart?.unit(unitId)?.name ?? '';
+/** For a record whose history the server has not given. */
+export function withoutHistory(
+  fields: Field[],
+): Omit<SubmissionDetail, keyof Submission> {
   return {
-    id,
-    orgId: me.orgId,
-    templateId: form.id,
-    templateVersion: form.version,
-    templateName: form.name,
-    unitId,
-    unitName,
-    originUnitId: unitId,
-    originUnitName: unitName,
-    authorId: me.memberId,
-    authorName: me.name,
-    answers,
-    excerpt: excerptOf(form.fields, answers),
-    location: locationOf(form.fields, answers),
-    photoKeys: photoKeysOf(form.fields, answers),
-    priority: form.defaultPriority,
-    status: 'queued',
-    waiting: false,
-    waitingSince: null,
-    overdue: false,
-    handlerId: null,
-    handlerName: null,
-    clockSuspect: false,
-    createdAt,
-    filledAt: queuedAt,
-    submittedAt: queuedAt,
-    updatedAt: queuedAt,
-    unsent: true,
-    needsAttention: attention !== null,
+    fields,
+    events: [],
+    comments: [],
+    deliveries: [],
+    nextAlert: null,
+    authorContact: {email: '', phone: null},
   };
-}
-
-/** `responses` are mine on this record, oldest first. One that the record has moved past changes nothing. */
-export function withUnsentActions<Base extends Submission>(
-  record: Base,
-  responses: readonly QueuedResponse[],
-  {me, chart}: Viewer,
-): Shown<Base> {
-  const self = {id: me.memberId, roles: me.roles};
-  let shown: Base & Partial<OnThisDevice> = record;
-
-  for (const item of responses) {
-    if (item.attention) shown = {...shown, needsAttention: true};
-    if (item.attention || item.kind !== 'action' || !chart) continue;
-    if (judgeAction(chart, self, shown, item.action) !== 'allowed') continue;
-    if (item.action === 'escalate' && item.fromUnitId !== shown.unitId)
-      continue;
-
-    const after = applyAction(chart, shown, item.action);
-    const isMine = !after.waiting && item.action !== 'withdraw';
-    shown = {
-      ...after,
-      unitName: chart.unit(after.unitId)?.name ?? after.unitName,
-      waitingSince: after.waiting ? item.queuedAt : null,
-      overdue: false,
-      handlerId: isMine ? me.memberId : null,
-      handlerName: isMine ? me.name : null,
-      unsent: true,
-    };
-  }
-  return shown;
 }

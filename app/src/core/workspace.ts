@@ -1,167 +1,106 @@
-import type {Membership} from '@crewline/domain';
-import type {QueryClient} from '@tanstack/react-query';
-import {persistQueryClientRestore} from '@tanstack/react-query-persist-client';
-import {createApi, type Api} from '../api/createApi';
+import type {Api} from '../api/createApi';
 import {createLive, type Live} from '../api/live/createLive';
-import type {Runtime} from '../api/runtime';
-import type {Session} from './people/createSession';
-import type {SignedIn} from './people/sessionState';
-import {createStore, type Watched} from '../api/store';
-import type {Device, Unsubscribe} from '../device/ports';
-import {createOutbox, type Outbox} from './outbox/createOutbox';
-import type {Drafts} from './outbox/drafts/createDrafts';
-import {cachePrefix, createCachePersister} from './cache/cachePersister';
-import {dropUnreadable} from './cache/dropUnreadable';
-import {EVERYTHING, followServer} from './cache/followServer';
-import {keepEssentials} from './cache/keepEssentials';
+import type {Cancel, Runtime} from '../api/runtime';
+import {createStore, ignore, stopAll, type Watched} from '../api/store';
+import type {Device} from '../device/ports';
 import {applyReceipt} from './cache/applyReceipt';
-import {persistCache} from './cache/persistCache';
-import {createQueryClient} from './cache/queryClient';
+import {createCache, evict} from './cache/createCache';
+import {dropUnreadable} from './cache/dropUnreadable';
+import {followServer} from './cache/followServer';
+import {keepEssentials} from './cache/keepEssentials';
+import {
+  cachePrefix,
+  createPersister,
+  type CacheDevice,
+} from './cache/persister';
+import type {Cache} from './cache/queries';
 import {createRefresher} from './cache/refresher';
+import type {Outbox} from './outbox/createOutbox';
+import type {Drafts} from './outbox/drafts/createDrafts';
+import type {Session, SignedIn} from './people/createSession';
 
-type WorkspaceDevice = Pick<
-  Device,
-  'storage' | 'cache' | 'files' | 'photos' | 'instances' | 'network' | 'upload'
->;
+const SAVE_AFTER_MS = 100;
 
-/** All that belongs to one member's sign-in. The next person gets a new one. */
-export interface Workspace {
+/** What runs for each membership of a sign-in, with or without a screen. */
+export interface MemberParts {
   api: Api;
   outbox: Outbox;
-  /** This one, and those of the person's other organisations. */
-  outboxes: Outbox[];
   drafts: Drafts;
+}
+
+/** What screens need beyond that. It runs for the member on screen alone. */
+export interface Workspace extends MemberParts {
   live: Live;
-  queryClient: QueryClient;
+  cache: Cache;
   /** True until the stored cache has been read. */
   restoring: Watched<boolean>;
-  /** Nothing is read, sent or timed before this. */
-  start(): Unsubscribe;
-  /** The app has come to the front. */
-  resume(): void;
+  /** Checks that the server is still heard. */
+  catchUp(): void;
+  stop(): void;
 }
+
+export type WorkspaceDevice = CacheDevice & Pick<Device, 'network'>;
 
 export function createWorkspace(
   device: WorkspaceDevice,
-  session: Session,
-  first: SignedIn,
   runtime: Runtime,
+  session: Session,
+  {signInId, serverUrl, membership: {orgId, memberId}}: SignedIn,
+  member: MemberParts,
 ): Workspace {
-  const {signIn, serverUrl} = first;
-  const {orgId, memberId} = first.membership;
-  const {api, outbox, drafts} = partsFor(first.membership);
-  // What this person queued in another of their organisations must not wait for their return to it.
-  const outboxes = first.me.memberships.map(held =>
-    held.memberId === memberId ? outbox : partsFor(held).outbox,
-  );
-  const live = createLive(signIn, orgId, runtime);
-  const queryClient = createQueryClient();
+  const live = createLive(member.api, orgId, runtime);
+  const cache = createCache(member.api);
+  const {queryClient} = cache;
   const refresh = createRefresher(queryClient, runtime);
+  const following = followServer(queryClient, refresh, live, runtime);
+  const prefix = cachePrefix(signInId, memberId);
+  const persister = createPersister(cache, device, prefix, () => running);
   const restoring = createStore(true);
+  let running = true;
+  let cancelSave: Cancel | null = null;
 
-  function partsFor(
-    held: Membership,
-  ): Pick<Workspace, 'api' | 'outbox' | 'drafts'> {
-    const owner = {serverUrl, orgId: held.orgId, memberId: held.memberId};
-    const api = createApi(signIn, held.orgId, device.upload, runtime);
-    return {
-      api,
-      ...createOutbox({device, owner, api, runtime, now: session.now}),
-    };
+  function saveSoon(): void {
+    cancelSave ??= runtime.after(SAVE_AFTER_MS, () => {
+      evict(cache, memberId);
+      cancelSave = null;
+      persister.save().catch(ignore);
+    });
   }
 
-  function sendNow(): void {
-    for (const each of outboxes) void each.sendNow();
-  }
-
-  function present(): SignedIn | null {
-    const state = session.get();
-    const mine =
-      state.status === 'signedIn' &&
-      state.signIn === signIn &&
-      state.membership.memberId === memberId;
-    return mine ? state : null;
-  }
-
-  function catchUp(): void {
-    sendNow();
-    if (live.get() !== 'live') refresh(EVERYTHING);
-  }
-
-  function followNetwork(): Unsubscribe {
-    let wasOnline = true;
-    return device.network.watch(serverUrl, online => {
+  const stops = [
+    following.stop,
+    member.outbox.onReceipt(receipt => applyReceipt(cache, refresh, receipt)),
+    live.start(),
+    device.network.watch(serverUrl, online => {
+      if (online && live.get() === 'offline') following.pollSoon();
       live.setOnline(online);
-      if (online && !wasOnline) catchUp();
-      wasOnline = online;
-    });
-  }
+    }),
+    () => (running = false),
+  ];
 
-  function keepCacheFresh(): Unsubscribe[] {
-    return [
-      followServer(queryClient, refresh, live, runtime),
-      keepEssentials(queryClient, api, memberId, session.refreshMe),
-      dropUnreadable(queryClient, refresh, {
-        get: () => ({
-          id: memberId,
-          roles: (present() ?? first).membership.roles,
-        }),
-        subscribe: session.subscribe,
+  void persister.restore().then(() => {
+    if (!running) return;
+    stops.push(
+      queryClient.getQueryCache().subscribe(({type}) => {
+        if (['updated', 'removed', 'observerRemoved'].includes(type))
+          saveSoon();
       }),
-    ];
-  }
-
-  function start(): Unsubscribe {
-    let running = true;
-    const persister = createCachePersister(
-      device,
-      cachePrefix(signIn.id, memberId),
-      () => present() !== null,
+      cache.records.subscribe(saveSoon),
+      keepEssentials(cache, memberId, session.refreshMe),
+      dropUnreadable(cache, refresh, session),
     );
-    const stops = [
-      outbox.onReceipt(receipt => {
-        const {me, membership} = present() ?? first;
-        applyReceipt(queryClient, refresh, receipt, {
-          email: me.email,
-          phone: membership.phone,
-        });
-      }),
-      live.onEvent(({type}) => type === 'refetch' && sendNow()),
-      ...outboxes.map(each => each.start()),
-      live.start(),
-      followNetwork(),
-    ];
-
-    void persistQueryClientRestore({
-      queryClient,
-      persister,
-      maxAge: Infinity,
-    }).finally(() => {
-      if (!running) return;
-      stops.push(
-        persistCache(queryClient, persister, runtime),
-        ...keepCacheFresh(),
-      );
-      restoring.set(false);
-    });
-    return () => {
-      running = false;
-      stops.forEach(stop => stop());
-    };
-  }
+    restoring.set(false);
+  });
 
   return {
-    api,
-    outbox,
-    outboxes,
-    drafts,
+    ...member,
     live,
-    queryClient,
+    cache,
     restoring,
-    start,
-    resume() {
+    catchUp() {
       live.check();
-      catchUp();
+      following.pollSoon();
     },
+    stop: stopAll(stops),
   };
 }

@@ -99,7 +99,7 @@ function SessionScreens(): ReactNode {
       if (!member.part) return <Starting />;
       return (
         <AppNavigator
-          key={`${state.signIn.id}/${state.membership.memberId}`}
+          key={`${state.signInId}/${state.membership.memberId}`}
           firstScreen="Tabs">
           <member.part.MemberStack />
         </AppNavigator>

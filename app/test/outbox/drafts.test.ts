@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {checkAnswers, fieldListSchema} from '@crewline/domain';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {makeJpeg} from '../../../test/support/images';
 import {signedIn} from '../../../test/support/nodeOutbox';
 import {until} from '../../src/api/store';
 import {cut, losesReply, only, refuses, working} from '../support/link';
-import {submit} from '../support/runningApp';
+import {launchApp, submit} from '../support/runningApp';
 import {
   drained,
   fillStorage,
@@ -117,12 +117,15 @@ test('a failed read is an error, never an empty outbox, and it is read again', a
   await scene.queue(first.drafts, 'readable');
   first.kill();
 
-  const app = await scene.launch(first.disk);
+  const app = launchApp(scene.server, first.disk);
+  onTestFinished(app.kill);
   let failing = '';
   app.device.beforeAccess = ({key}) => {
-    if (key.endsWith(failing)) throw new Error('I/O error');
+    if (key !== 'session' && key.endsWith(failing))
+      throw new Error('I/O error');
   };
-  const {outbox, drafts} = app.startOutbox();
+  await app.session.reload();
+  const {outbox, drafts} = app.member();
   expect((await settled(outbox)).status).toBe('failed');
   await until(drafts, ({status}) => status === 'failed');
 
@@ -235,7 +238,7 @@ test('what the first release stored opens and sends, and a later format is left 
   const first = await scene.open();
   first.kill();
   const ids = {
-    signIn: signedIn(first.session).signIn.id,
+    signIn: signedIn(first.session).signInId,
     org: company.id,
     member: company.worker.id,
     unit: company.units.crew,

@@ -15,10 +15,10 @@ test('a leader’s actions and comments keep their order across a failure and a 
   first.kill();
 
   // The next is queued before storage has been read, on a clock that has gone back.
-  const {link, time, startOutbox} = await scene.launch(first.disk);
+  const {link, time, member} = await scene.launch(first.disk);
   link.carrier = only('/events', answers(502));
   time.set(0);
-  const {outbox} = startOutbox();
+  const {outbox} = member();
   await outbox.act(record, 'escalate', 'Needs a digger');
   expect((await settled(outbox)).responses).toHaveLength(3);
   expect(link.lines('/comments')).toEqual([]);

@@ -1,8 +1,8 @@
 import type {Comment, Delivery, StatusEvent} from '@crewline/domain';
 import {expect, test} from 'vitest';
-import {withoutHistory} from '../../src/core/cache/bestKnown';
+import {withoutHistory} from '../../src/core/shownRecord';
 import type {ShownDetail} from '../../src/core/shownRecord';
-import type {QueuedResponse} from '../../src/core/outbox/storage/format';
+import type {QueuedResponse} from '../../src/core/outbox/commands';
 import {historyOf} from '../../src/screens/submissions/history/entries';
 import {at, queuedAction, receivedRecord, REFUSAL} from './scene';
 

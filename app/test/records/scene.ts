@@ -5,11 +5,12 @@ import {
   type Role,
   type Submission,
 } from '@crewline/domain';
-import {queuedAsRecord, type Viewer} from '../../src/core/shownRecord';
+import {queuedAsRecord} from '../../src/core/outbox/commands/report';
+import type {Viewer} from '../../src/core/shownRecord';
 import type {
   QueuedReport,
   QueuedResponse,
-} from '../../src/core/outbox/storage/format';
+} from '../../src/core/outbox/commands';
 
 /** Minutes after midnight on 2 March in Auckland. */
 export function at(minutes: number): string {

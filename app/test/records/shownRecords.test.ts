@@ -1,13 +1,13 @@
 import type {SubmissionFilters, Template} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
-import {bestKnown, withoutHistory} from '../../src/core/cache/bestKnown';
-import {withUnsentActions, type ShownRecord} from '../../src/core/shownRecord';
-import {shownRows} from '../../src/core/outbox/overlay';
+import {bestKnown, createRecords} from '../../src/core/cache/records';
+import {withoutHistory, type ShownRecord} from '../../src/core/shownRecord';
+import {shownRows, withPending} from '../../src/core/outbox/overlay';
 import {progressOf} from '../../src/components/records/progress';
 import {zonedTime} from '../../src/lib/zonedTime';
 import {toOutboxView} from '../../src/core/outbox/outboxView';
-import type {OutboxItem} from '../../src/core/outbox/storage/format';
+import type {OutboxItem} from '../../src/core/outbox/commands';
 import {
   at,
   queuedAction,
@@ -50,9 +50,7 @@ test('unsent actions apply in order', () => {
 
 test('a hop that the server has already made is not shown twice', () => {
   const moved = receivedRecord('a', {status: 'escalated', unitId: 'region'});
-  expect(withUnsentActions(moved, [queuedAction('escalate')], manager)).toBe(
-    moved,
-  );
+  expect(withPending(moved, [queuedAction('escalate')], manager)).toBe(moved);
 });
 
 test('a refused action marks the record and changes nothing else', () => {
@@ -86,20 +84,31 @@ test.each<[SubmissionFilters, boolean]>([
 
 test('a list row opens only under the wording of its own version', () => {
   const form = queuedReport('a').form as Template;
-  expect(bestKnown(undefined, [record], [form])?.fields).toBe(form.fields);
-  expect(
-    bestKnown(undefined, [record], [{...form, version: 2}])?.fields,
-  ).toEqual([]);
+  expect(bestKnown(record, undefined, [form])?.fields).toBe(form.fields);
+  expect(bestKnown(record, undefined, [{...form, version: 2}])?.fields).toEqual(
+    [],
+  );
 });
 
 test('the newer of a detail and its rows gives the status', () => {
   const closed = receivedRecord('a', {status: 'closed', updatedAt: at(20)});
-  expect(
-    bestKnown({...record, ...withoutHistory([])}, [record, closed], [])?.status,
-  ).toBe('closed');
-  expect(
-    bestKnown({...closed, ...withoutHistory([])}, [record], [])?.status,
-  ).toBe('closed');
+  for (const [detail, rows] of [
+    [record, [record, closed]],
+    [closed, [record]],
+  ] as const) {
+    const records = createRecords();
+    const history = records.holdDetail({...detail, ...withoutHistory([])});
+    const [row] = records.rowsOf(records.hold(rows));
+    expect(bestKnown(row!, history).status).toBe('closed');
+  }
+});
+
+test('a request made afterwards is believed, even from a server that was restored to an earlier day', () => {
+  const records = createRecords();
+  records.hold([receivedRecord('a', {status: 'closed', updatedAt: at(20)})]);
+  expect(records.rowsOf(records.hold([record], Date.now() + 1))).toEqual([
+    record,
+  ]);
 });
 
 test.each<[Partial<ShownRecord>, string]>([
@@ -112,7 +121,7 @@ test.each<[Partial<ShownRecord>, string]>([
   [{status: 'closed', unsent: true}, 'Not sent yet'],
   [{status: 'withdrawn', waiting: false}, 'Withdrawn'],
 ])('%j stands as "%s"', (changes, label) => {
-  const t = createI18n('en').getFixedT(null, 'submissions');
+  const t = createI18n().getFixedT(null, 'submissions');
   expect(progressOf({...record, ...changes}, t, () => '3 min').label).toBe(
     label,
   );

@@ -8,7 +8,7 @@ import {
   never,
   type NodeDisk,
 } from '../../../test/support/nodeDevice';
-import type {NodeOutbox} from '../../../test/support/nodeOutbox';
+import type {MemberParts} from '../../src/core/workspace';
 import type {TestPerson} from '../../../test/support/organisation';
 import type {TestServer} from '../../../test/support/server';
 import {ApiError} from '../../src/api/http/apiError';
@@ -61,7 +61,7 @@ export async function playSchedule(
   let faults: Omit<Schedule, 'steps'> = {fates: [], storageFaults: []};
   let [person] = people;
   let photosTaken = 0;
-  let running: {app: RunningApp; parts?: NodeOutbox} | undefined;
+  let running: {app: RunningApp; parts?: MemberParts} | undefined;
 
   function launch(): RunningApp {
     const app = launchApp(server, disk);
@@ -117,14 +117,14 @@ export async function playSchedule(
       run.parts = undefined;
       await run.app.signIn(person);
     }
-    run.parts ??= run.app.startOutbox();
+    run.parts ??= run.app.member();
     while (run.parts.drafts.get().status === 'loading' && running === run)
       await pause(1);
   }
 
   /** Opens the app and signs in, as often as it takes, and then tries the work once. */
   async function asPerson(
-    work: (parts: NodeOutbox, app: RunningApp) => Promise<unknown>,
+    work: (parts: MemberParts, app: RunningApp) => Promise<unknown>,
   ): Promise<boolean> {
     const run = (running ??= {app: launch()});
     if (!(await survives(run.app, signIn(run))) || !run.parts)
@@ -150,7 +150,7 @@ export async function playSchedule(
     written.confirmed = true;
   }
 
-  async function settle({outbox}: NodeOutbox, app: RunningApp): Promise<void> {
+  async function settle({outbox}: MemberParts, app: RunningApp): Promise<void> {
     const busy = (): boolean =>
       outbox.get().status === 'loading' ||
       outbox
@@ -163,7 +163,7 @@ export async function playSchedule(
 
   async function take(
     step: Step,
-    parts: NodeOutbox,
+    parts: MemberParts,
     app: RunningApp,
   ): Promise<unknown> {
     switch (step.kind) {
@@ -215,7 +215,7 @@ export async function playSchedule(
   }
 
   async function finishEverything(
-    parts: NodeOutbox,
+    parts: MemberParts,
     app: RunningApp,
   ): Promise<void> {
     const {outbox, drafts} = parts;

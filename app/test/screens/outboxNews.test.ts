@@ -8,7 +8,7 @@ import {
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
 import {toOutboxView, type OutboxView} from '../../src/core/outbox/outboxView';
-import type {QueuedReport} from '../../src/core/outbox/storage/format';
+import type {QueuedReport} from '../../src/core/outbox/commands';
 import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 

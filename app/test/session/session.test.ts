@@ -3,13 +3,19 @@ import {issueInvite} from '../../../server/src/accounts/invites/queries';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {signedIn} from '../../../test/support/nodeOutbox';
+import type {Api} from '../../src/api/createApi';
 import {until} from '../../src/api/store';
+import {UNITS} from '../../src/core/cache/queries';
 import {cut, holdReplies, losesReply, only, working} from '../support/link';
 import {launchApp} from '../support/runningApp';
 import {drained, mendStorage, setScene, settled} from '../support/scene';
 import {MINUTE} from '../support/steeredTime';
 
 const scene = setScene();
+
+async function listUnits(api: Api): Promise<unknown[]> {
+  return (await api.get(UNITS)).items;
+}
 
 async function invite(company: Company, email: string): Promise<string> {
   const {database, clock} = scene.server;
@@ -20,7 +26,7 @@ async function invite(company: Company, email: string): Promise<string> {
 test('a token that expires under five requests is refreshed once', async () => {
   const {api, link} = await scene.open();
   scene.server.clock.advance({minutes: 16});
-  const lists = await Promise.all([1, 2, 3, 4, 5].map(api.units.list));
+  const lists = await Promise.all([1, 2, 3, 4, 5].map(() => listUnits(api)));
   expect(lists.map(units => units.length)).toEqual([3, 3, 3, 3, 3]);
   expect(link.lines('/auth/refresh')).toHaveLength(1);
 });
@@ -39,7 +45,7 @@ test('lost refresh replies, in two tabs at once, sign nobody out', async () => {
     for (const {link} of tabs) link.carrier = only('/auth/refresh', carrier);
     const outcomes = await Promise.all(
       tabs.map(({api}) =>
-        api.units.list().then(
+        listUnits(api).then(
           () => 'answered',
           error => error.kind,
         ),
@@ -60,7 +66,7 @@ test('a sign-in that the server has ended returns to Sign in, and its outbox wai
     .toMatchObject({status: 'signedOut', expired: true});
 
   await app.signIn(scene.company.worker);
-  await drained(app.startOutbox().outbox);
+  await drained(app.member().outbox);
   expect(await scene.arrived()).toHaveLength(1);
 });
 
@@ -96,7 +102,7 @@ test('the next person sees and sends nothing of the last, whose report goes on t
 
   app.link.carrier = working;
   await app.signIn(leader);
-  const theirs = app.startOutbox();
+  const theirs = app.member();
   await app.outbox.sendNow();
   app.time.advance(5 * MINUTE);
   await drained(theirs.outbox);
@@ -105,7 +111,7 @@ test('the next person sees and sends nothing of the last, whose report goes on t
 
   await app.session.signOut();
   await app.signIn(worker);
-  const mine = app.startOutbox();
+  const mine = app.member();
   await drained(mine.outbox);
   expect(mine.drafts.get().drafts).toHaveLength(1);
   expect(await scene.arrived()).toMatchObject([{authorId: worker.id}]);
@@ -166,13 +172,16 @@ test('a tab follows another tab’s sign-out and sign-in', async () => {
   expect(signedIn(other.session).membership.memberId).toBe(
     scene.company.leader.id,
   );
-  await expect(other.api.units.list()).rejects.toMatchObject({status: 401});
+  await expect(listUnits(other.api)).rejects.toMatchObject({status: 401});
 });
 
 test('a wrong password is a refusal, and no signal is not', async () => {
-  const {session, link} = await scene.launch();
+  const {auth, link} = await scene.launch();
   const attempt = () =>
-    session.signInWithPassword(scene.company.worker.email, 'wrong');
+    auth.signInWithPassword({
+      email: scene.company.worker.email,
+      password: 'wrong',
+    });
   await expect(attempt()).rejects.toMatchObject({
     kind: 'refused',
     code: 'bad_credentials',
@@ -183,37 +192,38 @@ test('a wrong password is a refusal, and no signal is not', async () => {
 
 test('a one-time code survives a link that drops half way through signing in', async () => {
   const {email} = scene.company.worker;
-  const {session, link} = await scene.launch();
-  await session.requestCode(email);
+  const {session, auth, link} = await scene.launch();
+  await auth.requestCode(email);
   const mail = () => scene.server.mailer.sent.find(({to}) => to === email);
   await expect.poll(mail).toBeDefined();
   const [code] = /\b\d{6}\b/.exec(mail()!.text)!;
 
   link.carrier = only('GET /me', cut);
-  await expect(session.signInWithCode(email, code)).rejects.toMatchObject({
+  await expect(auth.signInWithCode({email, code})).rejects.toMatchObject({
     kind: 'unreachable',
   });
   link.carrier = working;
-  await session.signInWithCode(email, code);
+  await auth.signInWithCode({email, code});
   expect(signedIn(session).me.email).toBe(email);
 });
 
 test('an invite signs a new person in, and a second one adds a membership', async () => {
-  const {session} = await scene.launch();
+  const {session, auth} = await scene.launch();
   const email = `new-${scene.company.id}@example.com`;
-  await session.acceptInvite(await invite(scene.company, email), {
+  await auth.acceptInvite(await invite(scene.company, email), {
     name: 'Ana Silva',
   });
-  const {signIn} = signedIn(session);
+  const {signInId, client} = signedIn(session);
 
   const second = await addCompany(scene.server);
   const code = await invite(second, email);
   scene.server.clock.advance({minutes: 16});
-  expect((await session.previewInvite(code)).hasAccount).toBe(true);
-  const {memberships} = await session.acceptInvite(code, {name: 'Ana Silva'});
+  expect((await auth.previewInvite(code)).hasAccount).toBe(true);
+  const {memberships} = await auth.acceptInvite(code, {name: 'Ana Silva'});
   expect(memberships).toHaveLength(2);
   expect(signedIn(session)).toMatchObject({
-    signIn,
+    signInId,
+    client,
     membership: {orgId: scene.company.id},
   });
 

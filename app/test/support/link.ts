@@ -16,6 +16,7 @@ interface Exchange {
 interface Answer {
   status: number;
   body: string;
+  etag?: string;
 }
 
 export type Carrier = (exchange: Exchange) => Promise<Answer>;
@@ -111,15 +112,19 @@ export function createLink(realUpload: Upload): Link {
     lines: (text = '') =>
       link.seen.map(({line}) => line).filter(line => line.includes(text)),
     async httpAdapter(config) {
-      const {status, body} = await carry(config.method ?? '', {
+      const {status, body, etag} = await carry(config.method ?? '', {
         url: axios.getUri(config),
         authorization: config.headers.get('Authorization')?.toString(),
         async pass() {
           const reply = await realAdapter(config);
-          return {status: reply.status, body: reply.data};
+          return {
+            status: reply.status,
+            body: reply.data,
+            etag: reply.headers.etag,
+          };
         },
       });
-      return {status, data: body, statusText: '', headers: {}, config};
+      return {status, data: body, statusText: '', headers: {etag}, config};
     },
     upload: upload =>
       carry('POST', {

@@ -6,18 +6,14 @@ import {
   type NodeDevice,
   type NodeDisk,
 } from '../../../test/support/nodeDevice';
-import {
-  createNodeOutbox,
-  signedIn,
-  type NodeOutbox,
-} from '../../../test/support/nodeOutbox';
+import {memberOf, workspaceOf} from '../../../test/support/nodeOutbox';
 import type {
   ServerAccess,
   TestPerson,
 } from '../../../test/support/organisation';
 import {systemRuntime, type Runtime} from '../../src/api/runtime';
-import {createSession, type Session} from '../../src/core/people/createSession';
-import {createWorkspace, type Workspace} from '../../src/core/workspace';
+import {createCore, type Core} from '../../src/core/createCore';
+import type {MemberParts, Workspace} from '../../src/core/workspace';
 import type {
   DraftEditor,
   PhotosLeftOut,
@@ -26,14 +22,13 @@ import {createLink, type Link} from './link';
 import {createSteeredTime, type SteeredTime} from './steeredTime';
 
 /** One run of the app, below its screens. */
-export interface RunningApp {
+export interface RunningApp extends Pick<Core, 'session' | 'auth' | 'resume'> {
   device: NodeDevice;
   disk: NodeDisk;
   link: Link;
   time: SteeredTime;
-  session: Session;
   signIn(person: TestPerson): Promise<void>;
-  startOutbox(): NodeOutbox;
+  member(): MemberParts;
   startWorkspace(): Workspace;
   attach(
     editor: DraftEditor,
@@ -55,17 +50,8 @@ export function launchApp(
   const time = createSteeredTime(server.clock.now().getTime());
   const {httpAdapter, openSocket} = link;
   const runtime: Runtime = {...systemRuntime, ...time, httpAdapter, openSocket};
-  const session = createSession(device, runtime);
-  session.start();
-
-  /** As the app's provider does. */
-  function runUntilSignOut(stop: () => void): void {
-    const {signIn} = signedIn(session);
-    session.subscribe(() => {
-      const state = session.get();
-      if (state.status !== 'signedIn' || state.signIn !== signIn) stop();
-    });
-  }
+  const core = createCore(device, runtime);
+  const {session, auth, resume} = core;
 
   return {
     device,
@@ -73,25 +59,14 @@ export function launchApp(
     link,
     time,
     session,
+    auth,
+    resume,
     async signIn(person) {
       await Promise.all([session.reload(), givePassword(server, person)]);
-      await session.signInWithPassword(person.email, PASSWORD);
+      await auth.signInWithPassword({email: person.email, password: PASSWORD});
     },
-    startOutbox() {
-      const parts = createNodeOutbox(device, session, runtime);
-      runUntilSignOut(parts.outbox.start());
-      return parts;
-    },
-    startWorkspace() {
-      const workspace = createWorkspace(
-        device,
-        session,
-        signedIn(session),
-        runtime,
-      );
-      runUntilSignOut(workspace.start());
-      return workspace;
-    },
+    member: () => memberOf(core),
+    startWorkspace: () => workspaceOf(core),
     attach(editor, fieldKey, ...photos) {
       device.offered = photos.map(bytes => looseImage(device.disk, bytes));
       return editor.addPhotos(fieldKey, 'gallery');

@@ -3,7 +3,7 @@ import {afterAll, afterEach, beforeAll, beforeEach} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import type {NodeDisk} from '../../../test/support/nodeDevice';
-import {type NodeOutbox} from '../../../test/support/nodeOutbox';
+import type {MemberParts} from '../../src/core/workspace';
 import type {TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {until} from '../../src/api/store';
@@ -19,9 +19,9 @@ export interface Scene {
   hazard: Template;
   launch(disk?: NodeDisk, fixedServerUrl?: string | null): Promise<RunningApp>;
   /** Signed in, by default as the worker, with the outbox running. */
-  open(person?: TestPerson): Promise<RunningApp & NodeOutbox>;
+  open(person?: TestPerson): Promise<RunningApp & MemberParts>;
   /** Another tab, or with the first killed, the next start. */
-  reopen(app: RunningApp): Promise<RunningApp & NodeOutbox>;
+  reopen(app: RunningApp): Promise<RunningApp & MemberParts>;
   addForm(
     content: Omit<Parameters<Company['addForm']>[0], 'unitIds'>,
   ): Promise<Template>;
@@ -86,8 +86,8 @@ export function setScene(): Scene {
   return scene;
 }
 
-async function withOutbox(app: RunningApp): Promise<RunningApp & NodeOutbox> {
-  const parts = app.startOutbox();
+async function withOutbox(app: RunningApp): Promise<RunningApp & MemberParts> {
+  const parts = app.member();
   await until(parts.outbox, ({status}) => status !== 'loading');
   await until(parts.drafts, ({status}) => status !== 'loading');
   return {...app, ...parts};

@@ -1,17 +1,18 @@
-import type {SubmissionDetail, SubmissionFilters} from '@crewline/domain';
+import type {SubmissionFilters} from '@crewline/domain';
 import {InfiniteQueryObserver, QueryObserver} from '@tanstack/react-query';
 import {expect} from 'vitest';
 import type {TestPerson} from '../../../test/support/organisation';
 import {until} from '../../src/api/store';
 import {rowsOf} from '../../src/core/cache/pages';
-import {submissionQuery, submissionsQuery} from '../../src/core/cache/queries';
+import {historyQuery, submissionsQuery} from '../../src/core/cache/queries';
+import {bestKnown, type History} from '../../src/core/cache/records';
 import type {Workspace} from '../../src/core/workspace';
 import type {RunningApp} from './runningApp';
 import type {Scene} from './scene';
 
 /** Waits out the fetches under way and any that they have held back. */
 export async function quiet({
-  queryClient,
+  cache: {queryClient},
   time,
 }: Workspace & RunningApp): Promise<void> {
   for (let round = 0; round < 3; round++) {
@@ -37,24 +38,26 @@ export async function openWorkspace(
 
 /** Watches a list as its screen would. */
 export async function showList(
-  {queryClient, api}: Workspace,
+  {cache}: Workspace,
   filters: SubmissionFilters & {limit?: number} = {},
 ) {
   const observer = new InfiniteQueryObserver(
-    queryClient,
-    submissionsQuery(api, filters),
+    cache.queryClient,
+    submissionsQuery(cache, filters),
   );
   observer.subscribe(() => {});
   await expect.poll(() => observer.getCurrentResult().isFetching).toBe(false);
-  const rows = () => rowsOf(observer.getCurrentResult().data);
+  const rows = () =>
+    cache.records.rowsOf(rowsOf(observer.getCurrentResult().data));
   return {observer, rows, ids: () => rows().map(({id}) => id)};
 }
 
-export async function showDetail(
-  {queryClient, api}: Workspace,
-  id: string,
-): Promise<QueryObserver<SubmissionDetail>> {
-  const observer = new QueryObserver(queryClient, submissionQuery(api, id));
+export async function showDetail({cache}: Workspace, id: string) {
+  const observer = new QueryObserver(cache.queryClient, {
+    ...historyQuery(cache, id),
+    select: (history: History) =>
+      bestKnown(cache.records.get().get(id)!, history),
+  });
   observer.subscribe(() => {});
   await expect.poll(() => observer.getCurrentResult().isFetching).toBe(false);
   return observer;

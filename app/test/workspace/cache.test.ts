@@ -1,16 +1,10 @@
-import type {SubmissionDetail} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {issueInvite} from '../../../server/src/accounts/invites/queries';
 import {addCompany} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {until} from '../../src/api/store';
-import {clearOtherCaches} from '../../src/core/cache/cachePersister';
-import {
-  organisationKeys,
-  submissionKeys,
-  templateKeys,
-} from '../../src/core/cache/keys';
-import {IDLE_QUERIES_KEPT} from '../../src/core/cache/persistCache';
+import {IDLE_QUERIES_KEPT} from '../../src/core/cache/createCache';
+import {keys} from '../../src/core/cache/keys';
 import {cut, holdReplies, only, working} from '../support/link';
 import type {RunningApp} from '../support/runningApp';
 import {drained, setScene, settled} from '../support/scene';
@@ -38,10 +32,10 @@ test('cold starts with no signal, months apart, have forms, units, contacts and 
     await quiet(app);
 
     const cached = (key: readonly unknown[]) =>
-      app.queryClient.getQueryData(key);
-    expect(cached(templateKeys.all)).toEqual([scene.hazard]);
-    expect(cached(organisationKeys.units)).toHaveLength(3);
-    expect(cached(organisationKeys.contacts)).toContainEqual(
+      app.cache.queryClient.getQueryData(key);
+    expect(cached(keys.templates)).toEqual([scene.hazard]);
+    expect(cached(keys.units)).toHaveLength(3);
+    expect(cached(keys.contacts)).toContainEqual(
       expect.objectContaining({phone: leader.phone}),
     );
     expect((await showList(app, {authorId: worker.id})).ids()).toEqual([id]);
@@ -60,13 +54,12 @@ test('cold starts with no signal, months apart, have forms, units, contacts and 
 
 test('sign-out clears the cache for good', async () => {
   const app = await openWorkspace(scene, scene.company.worker);
-  await clearOtherCaches(app.device, app.session.get);
   await expect.poll(() => storedCache(app)).toContain('Hazard');
 
-  app.queryClient.setQueryData(templateKeys.all, []);
+  app.cache.queryClient.setQueryData(keys.templates, []);
   app.time.advance(100);
   await app.session.signOut();
-  await clearOtherCaches(app.device, app.session.get);
+  await expect.poll(() => app.disk.cache.size).toBe(0);
   await quiet(app);
   expect(app.disk.cache.size).toBe(0);
 });
@@ -77,9 +70,12 @@ test('the cache is bounded, and never at the cost of the essentials', async () =
     (await scene.company.submit({by: scene.company.leader})).id,
   );
   for (let n = 0; n < 2 * IDLE_QUERIES_KEPT; n++)
-    app.queryClient.setQueryData(submissionKeys.detail(String(n)), record);
+    app.cache.queryClient.setQueryData(
+      keys.history(String(n)),
+      app.cache.records.holdDetail({...record, id: String(n)}),
+    );
   await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 5);
-  expect(app.queryClient.getQueryData(templateKeys.all)).toHaveLength(1);
+  expect(app.cache.queryClient.getQueryData(keys.templates)).toHaveLength(1);
 });
 
 test('a sent report and comment are always in the outbox or in the cache, even past an older fetch', async () => {
@@ -96,9 +92,7 @@ test('a sent report and comment are always in the outbox or in the cache, even p
   expect(list.ids()).toEqual([id]);
   await app.outbox.comment(list.rows()[0]!, 'By the gate');
   await drained(app.outbox);
-  expect(
-    app.queryClient.getQueryData<SubmissionDetail>(submissionKeys.detail(id)),
-  ).toMatchObject({
+  expect(app.cache.queryClient.getQueryData(keys.history(id))).toMatchObject({
     fields: scene.hazard.fields,
     comments: [{text: 'By the gate'}],
   });
@@ -177,7 +171,7 @@ test('a report queued in one organisation is sent while its author is in another
   const first = await scene.open();
   first.link.carrier = only('PUT', cut);
   await scene.queue(first.drafts, 'Washout');
-  await first.session.acceptInvite(code, {name: company.worker.name});
+  await first.auth.acceptInvite(code, {name: company.worker.name});
   await first.session.chooseOrganisation(other.id);
   first.kill();
 

@@ -1,8 +1,24 @@
-import {pageOf} from '@crewline/domain';
 import type * as z from 'zod';
-import type {Credentials} from '../../core/people/credentials';
-import type {Call, Query, Transport} from './transport';
+import type {AuthHeaders, Call, Query, Tagged, Transport} from './transport';
 
+/** The access token of one sign-in. It never hands out another's. */
+export interface Credentials {
+  accessToken(): Promise<string>;
+  /** Runs a request, and once more with a new token if the server turns the first down. */
+  authorised<Result>(
+    request: (headers: AuthHeaders) => Promise<Result>,
+  ): Promise<Result>;
+  /** Drops a token that the server has turned down. */
+  forget(accessToken: string): void;
+}
+
+export interface Read<Reply> {
+  schema: z.ZodType<Reply>;
+  path: string;
+  query?: Query;
+}
+
+export type WriteMethod = 'post' | 'put' | 'patch' | 'delete';
 type Write = <Reply>(
   schema: z.ZodType<Reply>,
   path: string,
@@ -10,51 +26,46 @@ type Write = <Reply>(
 ) => Promise<Reply>;
 
 /** Calls as one signed-in person, for as long as that sign-in lasts. */
-export interface Client extends Record<
-  'post' | 'put' | 'patch' | 'delete',
-  Write
-> {
-  get<Reply>(
-    schema: z.ZodType<Reply>,
-    path: string,
-    query?: Query,
-  ): Promise<Reply>;
-  /** The rows of every page of a list. */
-  getAll<Item>(item: z.ZodType<Item>, path: string): Promise<Item[]>;
+export interface Client extends Record<WriteMethod, Write> {
+  transport: Transport;
+  credentials: Credentials;
+  get<Reply>(read: Read<Reply>): Promise<Reply>;
+  getIfChanged<Reply>(
+    read: Read<Reply>,
+    etag: string | undefined,
+  ): Promise<Tagged<Reply> | null>;
 }
 
 export function createClient(
   transport: Transport,
   credentials: Credentials,
+  basePath = '',
 ): Client {
-  function send<Reply>(schema: z.ZodType<Reply>, call: Call): Promise<Reply> {
-    return credentials.authorised(headers =>
-      transport.send(schema, {...call, headers}),
-    );
+  function signed<Result>(
+    call: Call,
+    send: (call: Call) => Promise<Result>,
+  ): Promise<Result> {
+    const path = basePath + call.path;
+    return credentials.authorised(headers => send({...call, path, headers}));
   }
 
   const write =
     (method: Call['method']): Write =>
     (schema, path, body) =>
-      send(schema, {method, path, body});
-  const get: Client['get'] = (schema, path, query) =>
-    send(schema, {method: 'GET', path, query});
+      signed({method, path, body}, call => transport.send(schema, call));
 
   return {
-    get,
+    transport,
+    credentials,
     post: write('POST'),
     put: write('PUT'),
     patch: write('PATCH'),
     delete: write('DELETE'),
-    async getAll(item, path) {
-      const schema = pageOf(item);
-      let page = await get(schema, path);
-      const {items} = page;
-      while (page.nextCursor !== null) {
-        page = await get(schema, path, {cursor: page.nextCursor});
-        items.push(...page.items);
-      }
-      return items;
-    },
+    get: ({schema, ...read}) =>
+      signed({...read, method: 'GET'}, call => transport.send(schema, call)),
+    getIfChanged: ({schema, ...read}, etag) =>
+      signed({...read, method: 'GET'}, call =>
+        transport.sendIfChanged(schema, call, etag),
+      ),
   };
 }

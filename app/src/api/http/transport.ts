@@ -17,11 +17,22 @@ export interface Call {
   headers?: AuthHeaders;
 }
 
+export interface Tagged<Reply> {
+  value: Reply;
+  etag?: string;
+}
+
 /** HTTP to one server. Every failure is an `ApiError`. */
 export interface Transport {
   serverUrl: string;
   urlOf(path: string, query?: Query): string;
   send<Reply>(schema: z.ZodType<Reply>, call: Call): Promise<Reply>;
+  /** Null when the reply would be the one that `etag` came with. */
+  sendIfChanged<Reply>(
+    schema: z.ZodType<Reply>,
+    call: Call,
+    etag: string | undefined,
+  ): Promise<Tagged<Reply> | null>;
   getImage(path: string, headers: AuthHeaders): Promise<Blob>;
 }
 
@@ -83,6 +94,17 @@ export function createTransport(
     serverUrl,
     urlOf: (path, query) => http.getUri({url: path, params: query}),
     send,
+    async sendIfChanged(schema, call, etag) {
+      const {status, data, headers} = await exchange<string>(
+        etag
+          ? {...call, headers: {...call.headers, 'If-None-Match': etag}}
+          : call,
+        'text',
+      );
+      if (etag && status === 304) return null;
+      const value = readReply(schema, {status, body: data});
+      return {value, etag: headers.etag};
+    },
     async getImage(path, headers) {
       const call: Call = {method: 'GET', path, headers};
       const reply = await exchange<Blob>(call, 'blob');

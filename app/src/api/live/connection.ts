@@ -7,7 +7,7 @@ import {
 import {loose} from '../http/loose';
 import {parseJson, sameJson} from '../json';
 import type {Cancel, Runtime} from '../runtime';
-import type {SignIn} from '../../core/people/sessionState';
+import type {Client} from '../http/client';
 import {ignore} from '../store';
 
 const HEARTBEAT_MS = 20_000;
@@ -21,7 +21,7 @@ export interface Connection {
 }
 
 interface ConnectionParts {
-  signIn: SignIn;
+  client: Client;
   orgId: string;
   runtime: Runtime;
   pushToken(): string | null;
@@ -32,7 +32,7 @@ interface ConnectionParts {
 
 /** One socket, from its hello until it closes or falls silent. */
 export function openConnection({
-  signIn: {transport, credentials},
+  client: {transport, credentials},
   orgId,
   runtime,
   pushToken,

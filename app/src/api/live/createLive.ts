@@ -5,7 +5,7 @@ import {
 } from '@crewline/domain';
 import type {PushSource, Unsubscribe} from '../../device/ports';
 import type {Cancel, Runtime} from '../runtime';
-import type {SignIn} from '../../core/people/sessionState';
+import type {Client} from '../http/client';
 import {createEmitter, createStore, ignore, type Watched} from '../store';
 import {openConnection, type Connection} from './connection';
 
@@ -13,10 +13,9 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
 export type LiveState = 'live' | 'reconnecting' | 'offline';
-export type LiveEvent = Exclude<
-  ServerMessage,
-  {type: 'ready' | 'pong' | 'push'}
->;
+export type LiveEvent =
+  | Exclude<ServerMessage, {type: 'ready' | 'pong' | 'push' | 'refetch'}>
+  | {type: 'refetch'; revision?: string; isFirstTry?: boolean};
 
 export interface Live extends Watched<LiveState>, PushSource {
   start(): Unsubscribe;
@@ -32,7 +31,7 @@ export interface Live extends Watched<LiveState>, PushSource {
 }
 
 export function createLive(
-  signIn: SignIn,
+  client: Client,
   orgId: string,
   runtime: Runtime,
 ): Live {
@@ -46,12 +45,14 @@ export function createLive(
   let ready = false;
   let online = true;
   let failures = 0;
+  let tries = 0;
 
   function onMessage(message: ServerMessage): void {
     if (message.type === 'ready' && !ready) {
       ready = true;
       failures = 0;
-      events.emit({type: 'refetch'});
+      const {revision} = message;
+      events.emit({type: 'refetch', revision, isFirstTry: tries === 1});
     }
     if (ready) state.set('live');
     switch (message.type) {
@@ -85,8 +86,9 @@ export function createLive(
 
   function connect(): void {
     disconnect();
+    tries++;
     connection = openConnection({
-      signIn,
+      client,
       orgId,
       runtime,
       pushToken: () => pushToken,

@@ -1,3 +1,4 @@
+import {useMutation} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,9 +6,8 @@ import {ConfirmDialog} from './ConfirmDialog';
 import {Banner} from '../feedback/Banner';
 import {Text} from '../basics/Text';
 import {useSession} from '../../contexts/SessionContext';
-import {useSignOut} from '../../hooks/data/useAccount';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
-import {useUnsentCount} from '../../hooks/data/useUnsentCount';
+import {useWatched} from '../../hooks/data/useWatched';
 
 interface SignOutDialogProps {
   /** Runs just before the sign-in ends. */
@@ -15,15 +15,18 @@ interface SignOutDialogProps {
   onClose(): void;
 }
 
-function Question({
-  warning,
+export function SignOutDialog({
   onConfirm,
   onClose,
-}: SignOutDialogProps & {warning?: string}): ReactNode {
+}: SignOutDialogProps): ReactNode {
   const {t} = useTranslation('account');
   const words = useErrorWords();
-  const signOut = useSignOut();
-  const warns = warning !== undefined;
+  const {session, unsentCount} = useSession();
+  const signOut = useMutation({mutationFn: session.signOut});
+  const count = useWatched(unsentCount);
+  const warns = count !== 0;
+  const warning =
+    count === null ? t('signOut.unknown') : t('signOut.unsent', {count});
   return (
     <ConfirmDialog
       destructive={warns}
@@ -40,21 +43,5 @@ function Question({
       {warns && <Banner fill="high" icon={CloudOff} message={warning} />}
       <Text>{t('signOut.message')}</Text>
     </ConfirmDialog>
-  );
-}
-
-function QuestionWithOutbox(props: SignOutDialogProps): ReactNode {
-  const {t} = useTranslation('account');
-  const count = useUnsentCount();
-  const warning =
-    count === null ? t('signOut.unknown') : t('signOut.unsent', {count});
-  return <Question {...props} warning={count === 0 ? undefined : warning} />;
-}
-
-export function SignOutDialog(props: SignOutDialogProps): ReactNode {
-  return useSession().state.status === 'signedIn' ? (
-    <QuestionWithOutbox {...props} />
-  ) : (
-    <Question {...props} />
   );
 }

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {salvage} from '../../core/outbox/storage/salvage';
-import type {Damaged} from '../../core/outbox/storage/collection';
+import type {Damaged} from '../../core/collection';
 import {DiscardDialog} from '../dialogs/DiscardDialog';
 import {IconDisc} from '../basics/Icon';
 import {Labelled} from '../inputs/Labelled';

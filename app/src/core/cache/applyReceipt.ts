@@ -1,79 +1,50 @@
 import {
   LIMITS,
-  type Comment,
   type Submission,
-  type SubmissionDetail,
   type SubmissionFilters,
 } from '@crewline/domain';
-import type {Query, QueryClient} from '@tanstack/react-query';
+import type {Query, QueryKey} from '@tanstack/query-core';
 import {ignore} from '../../api/store';
-import type {Receipt} from '../outbox/sending/receipt';
-import {alertKeys, submissionKeys} from './keys';
+import {withItem} from '../../lib/lists';
+import {commandOf, summaryOf} from '../outbox/commands';
+import type {Receipt} from '../outbox/sending/attempt';
+import {keys} from './keys';
 import {editCached, mapPages, rowsOf, type Pages} from './pages';
+import type {Cache} from './queries';
+import {isOlder, type History, type RecordRef} from './records';
 import type {Refresh} from './refresher';
 
-/** Only what can be told from the row. The refetch that follows settles every other list. */
-function surelyMatches(
+/** Only where the row surely belongs. The refetch that follows settles every other list. */
+function withNewRow(
+  data: Pages<RecordRef>,
   {view, ...filters}: SubmissionFilters,
   row: Submission,
-): boolean {
-  return (
+): Pages<RecordRef> {
+  const {id} = row;
+  const belongs =
     view !== 'needsAction' &&
     Object.entries(filters).every(
       ([name, value]) =>
         value === undefined || value === row[name as keyof Submission],
-    )
-  );
-}
-
-function isOlder(one: Submission, other: Submission): boolean {
-  return Date.parse(one.updatedAt) < Date.parse(other.updatedAt);
-}
-
-function withNewRow(
-  data: Pages<Submission>,
-  row: Submission,
-): Pages<Submission> {
+    );
   const full = (data.pages[0]?.items.length ?? 0) >= LIMITS.pageRows;
-  if (full || rowsOf(data).some(({id}) => id === row.id)) return data;
-  return mapPages(data, (rows, page) => (page === 0 ? [row, ...rows] : rows));
-}
-
-function withChangedRow(
-  data: Pages<Submission>,
-  changed: Submission,
-): Pages<Submission> {
-  return mapPages(data, rows =>
-    rows.map(row =>
-      row.id === changed.id && !isOlder(changed, row) ? changed : row,
-    ),
-  );
-}
-
-function withComment(
-  record: SubmissionDetail,
-  comment: Comment,
-): SubmissionDetail {
-  if (record.comments.some(({id}) => id === comment.id)) return record;
-  return {...record, comments: [...record.comments, comment]};
+  if (!belongs || full || rowsOf(data).some(ref => ref.id === id)) return data;
+  return mapPages(data, (refs, page) => (page === 0 ? [{id}, ...refs] : refs));
 }
 
 /** Puts what the server accepted into the cache as it leaves the outbox, so it is never in neither. */
 export function applyReceipt(
-  queryClient: QueryClient,
+  {queryClient, records}: Cache,
   refresh: Refresh,
-  receipt: Receipt,
-  authorContact: SubmissionDetail['authorContact'],
+  {item, reply}: Receipt,
 ): void {
-  const id =
-    receipt.kind === 'comment'
-      ? receipt.comment.submissionId
-      : receipt.record.id;
-  const {lists, count} = submissionKeys;
-  const detail = submissionKeys.detail(id);
+  const {record, comment} = commandOf(item).news(item, reply);
+  const {id} = summaryOf(item).record;
+  const historyKey = keys.history(id);
+  const isNewRecord = id === item.id;
 
   function edit<Data>(
-    queryKey: readonly unknown[],
+    queryKey: QueryKey,
     change: (data: Data, query: Query) => Data,
   ): void {
     for (const query of queryClient.getQueryCache().findAll({queryKey})) {
@@ -85,33 +56,26 @@ export function applyReceipt(
     }
   }
 
-  if (receipt.kind === 'comment') {
-    edit<SubmissionDetail>(detail, held => withComment(held, receipt.comment));
-    return refresh({queryKey: detail});
+  if (record) {
+    const history = records.holdDetail(record);
+    if (!queryClient.getQueryData(historyKey))
+      queryClient.setQueryData(historyKey, history);
+    if (isNewRecord)
+      edit<Pages<RecordRef>>(keys.lists, (data, {queryKey}) =>
+        withNewRow(data, queryKey.at(-1) as SubmissionFilters, record),
+      );
+    else
+      edit<History>(historyKey, held =>
+        isOlder(history, held) ? held : history,
+      );
   }
+  if (comment)
+    edit<History>(historyKey, held => ({
+      ...held,
+      comments: withItem(held.comments, comment),
+    }));
 
-  if (receipt.kind === 'report') {
-    const {record, fields} = receipt;
-    const history = {events: [], comments: [], deliveries: [], nextAlert: null};
-    if (!queryClient.getQueryData(detail))
-      queryClient.setQueryData<SubmissionDetail>(detail, {
-        ...record,
-        ...history,
-        fields,
-        authorContact,
-      });
-    edit<Pages<Submission>>(lists, (data, {queryKey}) =>
-      surelyMatches(queryKey.at(-1) as SubmissionFilters, record)
-        ? withNewRow(data, record)
-        : data,
-    );
-  } else {
-    const {record} = receipt;
-    edit<SubmissionDetail>(detail, held =>
-      isOlder(record, held) ? held : record,
-    );
-    edit<Pages<Submission>>(lists, data => withChangedRow(data, record));
-    refresh({queryKey: alertKeys.all});
-  }
-  for (const queryKey of [detail, lists, count]) refresh({queryKey});
+  const outdated = comment ? [] : [keys.lists, keys.count];
+  if (!comment && !isNewRecord) outdated.push(keys.alerts);
+  for (const queryKey of [historyKey, ...outdated]) refresh({queryKey});
 }

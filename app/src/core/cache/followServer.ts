@@ -1,29 +1,24 @@
-import type {QueryClient, QueryFilters, QueryKey} from '@tanstack/react-query';
+import type {Query, QueryClient, QueryKey} from '@tanstack/query-core';
 import {isUnreachable} from '../../api/http/apiError';
 import type {Live, LiveEvent} from '../../api/live/createLive';
 import type {Cancel, Runtime} from '../../api/runtime';
-import type {Unsubscribe} from '../../device/ports';
-import {
-  alertKeys,
-  deliveryKeys,
-  mediaKeys,
-  organisationKeys,
-  submissionKeys,
-} from './keys';
+import {isUnder, keys} from './keys';
 import type {Refresh} from './refresher';
 
 const POLL_MS = 30_000;
+/** Time for `/live` to connect, since that fetches less than a poll. */
+const CONNECT_MS = 3000;
 const DELIVERIES_SETTLE_MS = 3000;
 
-function allBut(...roots: string[]): QueryFilters {
-  return {predicate: ({queryKey}) => !roots.includes(String(queryKey[0]))};
-}
+/** These change only with the organisation's revision. */
+const REVISED = [
+  keys.organisation,
+  keys.templates,
+  keys.members,
+  keys.alertRules,
+];
 
-/** An image never changes. */
-export const EVERYTHING = allBut(...mediaKeys.all);
-const UNANSWERED: QueryFilters = {
-  predicate: ({state}) => isUnreachable(state.error),
-};
+const isUnanswered = ({state}: Query): boolean => isUnreachable(state.error);
 
 /** Keeps the cache in step: by `/live` while it is up, and by polling while it is down. */
 export function followServer(
@@ -31,21 +26,33 @@ export function followServer(
   refresh: Refresh,
   live: Live,
   runtime: Runtime,
-): Unsubscribe {
-  const {lists, count, detail} = submissionKeys;
+): {pollSoon(): void; stop(): void} {
+  const {lists, count, history, alerts} = keys;
   let cancelPoll = runtime.after(POLL_MS, poll);
   let cancelSettling: Cancel | null = null;
+  let revision: string | undefined;
 
-  function refreshKeys(...keys: QueryKey[]): void {
-    for (const queryKey of keys) refresh({queryKey});
+  function refreshKeys(...chosen: QueryKey[]): void {
+    for (const queryKey of chosen) refresh({queryKey});
+  }
+
+  /** Asks again for whatever may have changed. An image never does. */
+  function refreshAll(newRevision?: string): void {
+    const unrevised = newRevision !== undefined && newRevision === revision;
+    revision = newRevision ?? revision;
+    refresh({
+      predicate(query) {
+        if (isUnder(query.queryKey, keys.media)) return isUnanswered(query);
+        const same = unrevised && isUnder(query.queryKey, ...REVISED);
+        return !same || query.state.isInvalidated;
+      },
+    });
   }
 
   function poll(): void {
     cancelPoll = runtime.after(POLL_MS, poll);
-    if (live.get() === 'live') return refresh(UNANSWERED);
-    refresh(allBut(...mediaKeys.all, ...organisationKeys.all));
-    // The unit tree can be large, so it is not asked for every time.
-    refresh({queryKey: organisationKeys.all, stale: true});
+    if (live.get() === 'live') refresh({predicate: isUnanswered});
+    else refreshAll();
   }
 
   function onEvent(event: LiveEvent): void {
@@ -53,39 +60,40 @@ export function followServer(
       case 'submission.created':
         return refreshKeys(lists, count);
       case 'submission.status':
-        return refreshKeys(
-          detail(event.submissionId),
-          lists,
-          count,
-          alertKeys.all,
-        );
+        return refreshKeys(history(event.submissionId), lists, count, alerts);
       case 'submission.comment':
-        return refreshKeys(detail(event.submissionId));
+        return refreshKeys(history(event.submissionId));
       case 'submission.alerts':
         // These come in runs, and change nothing in a list but "overdue".
         cancelSettling ??= runtime.after(DELIVERIES_SETTLE_MS, () => {
           cancelSettling = null;
-          refreshKeys(lists, deliveryKeys.all);
+          refreshKeys(lists, keys.deliveries);
         });
-        return refreshKeys(detail(event.submissionId));
+        return refreshKeys(history(event.submissionId));
       case 'alert.delivered':
-        return refreshKeys(alertKeys.all);
+        return refreshKeys(alerts);
       case 'organisation.changed':
-        return refresh(EVERYTHING);
+        return refreshAll(event.revision);
       case 'refetch':
         // A refetch begun on the dead link would hold the new one up until it timed out.
-        void queryClient.cancelQueries({
-          predicate: ({state}) => state.data !== undefined,
-        });
-        refresh({...UNANSWERED, queryKey: mediaKeys.all});
-        return refresh(EVERYTHING);
+        if (!event.isFirstTry)
+          void queryClient.cancelQueries({
+            predicate: ({state}) => state.data !== undefined,
+          });
+        return refreshAll(event.revision);
     }
   }
 
   const stopListening = live.onEvent(onEvent);
-  return () => {
-    stopListening();
-    cancelPoll();
-    cancelSettling?.();
+  return {
+    pollSoon() {
+      cancelPoll();
+      cancelPoll = runtime.after(CONNECT_MS, poll);
+    },
+    stop() {
+      stopListening();
+      cancelPoll();
+      cancelSettling?.();
+    },
   };
 }

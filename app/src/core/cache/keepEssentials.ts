@@ -1,59 +1,54 @@
-import type {Submission, SubmissionDetail} from '@crewline/domain';
-import {
-  InfiniteQueryObserver,
-  QueryObserver,
-  type QueryClient,
-} from '@tanstack/react-query';
-import type {Api} from '../../api/createApi';
-import {ignore} from '../../api/store';
+import type {Submission} from '@crewline/domain';
+import {InfiniteQueryObserver, QueryObserver} from '@tanstack/query-core';
+import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
-import {meKey, submissionKeys} from './keys';
+import {keys} from './keys';
 import {editCached, firstPageOnly, rowsOf} from './pages';
 import {
-  contactsQuery,
+  CONTACTS,
+  historyQuery,
+  listQuery,
   organisationQuery,
-  submissionQuery,
   submissionsQuery,
-  templatesQuery,
-  unitsQuery,
+  TEMPLATES,
+  UNITS,
+  type Cache,
   type PlainQuery,
 } from './queries';
+import type {History} from './records';
 
 const OWN_RECORDS_IN_FULL = 20;
 
 /** Fetches what a day without signal needs, and keeps it fresh, whichever screens are opened. */
 export function keepEssentials(
-  queryClient: QueryClient,
-  api: Api,
+  cache: Cache,
   memberId: string,
   refreshMe: () => Promise<void>,
 ): Unsubscribe {
+  const {queryClient, records} = cache;
   let newest: Submission[] = [];
-  let filling = Promise.resolve();
 
-  async function fillDetails(rows: Submission[]): Promise<void> {
+  async function fillHistories(rows: Submission[]): Promise<void> {
     for (const {id, updatedAt} of rows) {
       if (rows !== newest) return;
-      const held = queryClient.getQueryData<SubmissionDetail>(
-        submissionKeys.detail(id),
-      );
+      const held = queryClient.getQueryData<History>(keys.history(id));
       if (held?.updatedAt !== updatedAt || held.events.length === 0)
-        await queryClient.query({...submissionQuery(api, id), staleTime: 0});
+        await queryClient.query({...historyQuery(cache, id), staleTime: 0});
     }
   }
 
   const plain: PlainQuery<unknown>[] = [
-    {queryKey: meKey, queryFn: () => refreshMe().then(() => null)},
-    templatesQuery(api),
-    unitsQuery(api),
-    contactsQuery(api),
-    organisationQuery(api),
+    {queryKey: keys.me, queryFn: () => refreshMe().then(() => null)},
+    listQuery(cache, TEMPLATES),
+    listQuery(cache, UNITS),
+    listQuery(cache, CONTACTS),
+    organisationQuery(cache),
   ];
   const own = new InfiniteQueryObserver(
     queryClient,
-    submissionsQuery(api, {authorId: memberId}),
+    submissionsQuery(cache, {authorId: memberId}),
   );
-  const stops = [
+  return stopAll([
     ...plain.map(query =>
       new QueryObserver(queryClient, query).subscribe(ignore),
     ),
@@ -68,12 +63,9 @@ export function keepEssentials(
     }),
     own.subscribe(({data, isSuccess, isFetching}) => {
       if (!isSuccess || isFetching) return;
-      const rows = (newest = rowsOf(data).slice(0, OWN_RECORDS_IN_FULL));
-      filling = filling.then(() => fillDetails(rows)).catch(ignore);
+      newest = records.rowsOf(rowsOf(data).slice(0, OWN_RECORDS_IN_FULL));
+      fillHistories(newest).catch(ignore);
     }),
-  ];
-  return () => {
-    newest = [];
-    stops.forEach(stop => stop());
-  };
+    () => (newest = []),
+  ]);
 }

@@ -1,44 +1,31 @@
 import type {SubmissionFilters} from '@crewline/domain';
-import type {AlertView} from '../../api/alerts/alertCalls';
+import type {QueryKey} from '@tanstack/query-core';
 
-// A cache belongs to one member, so no key names the member or the organisation.
-
-export const organisationKeys = {
-  all: ['organisation'],
+/** A cache belongs to one member, so no key names the member or the organisation. */
+export const keys = {
+  me: ['me'],
+  organisation: ['organisation'],
   settings: ['organisation', 'settings'],
   units: ['organisation', 'units'],
   contacts: ['organisation', 'contacts'],
-} as const;
-
-export const templateKeys = {all: ['templates']} as const;
-
-export const submissionKeys = {
-  all: ['submissions'],
+  templates: ['templates'],
+  members: ['members'],
+  invites: ['invites'],
+  alertRules: ['alertRules'],
+  submissions: ['submissions'],
   lists: ['submissions', 'list'],
-  list: (filters: SubmissionFilters): readonly unknown[] => [
-    'submissions',
-    'list',
-    filters,
-  ],
+  list: (filters: SubmissionFilters): QueryKey => [...keys.lists, filters],
   count: ['submissions', 'count'],
-  details: ['submissions', 'detail'],
-  detail: (id: string): readonly unknown[] => ['submissions', 'detail', id],
-} as const;
+  histories: ['submissions', 'detail'],
+  history: (id: string): QueryKey => [...keys.histories, id],
+  alerts: ['alerts'],
+  alertLists: ['alerts', 'list'],
+  alertCount: ['alerts', 'count'],
+  /** Refreshed when a record's deliveries move on. */
+  deliveries: ['deliveries'],
+  media: ['media'],
+};
 
-export const alertKeys = {
-  all: ['alerts'],
-  lists: ['alerts', 'list'],
-  list: (view: AlertView): readonly unknown[] => ['alerts', 'list', view],
-  count: ['alerts', 'count'],
-} as const;
-
-/** Queries under this key are refreshed when a record's deliveries move on. */
-export const deliveryKeys = {all: ['deliveries']} as const;
-
-export const mediaKeys = {
-  all: ['media'],
-  stored: (key: string): readonly unknown[] => ['media', 'stored', key],
-  onDevice: (fileId: string): readonly unknown[] => ['media', 'device', fileId],
-} as const;
-
-export const meKey = ['me'] as const;
+export function isUnder(key: QueryKey, ...roots: QueryKey[]): boolean {
+  return roots.some(root => root.every((part, index) => part === key[index]));
+}

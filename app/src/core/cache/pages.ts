@@ -1,34 +1,9 @@
 import type {Page} from '@crewline/domain';
-import type {
-  InfiniteData,
-  Query,
-  QueryClient,
-  QueryKey,
-} from '@tanstack/react-query';
+import type {InfiniteData, Query, QueryClient} from '@tanstack/query-core';
 
-type Cursor = string | null;
 export type Pages<Row> = InfiniteData<Page<Row>, unknown>;
 
-export interface PagedQuery<Row> {
-  queryKey: QueryKey;
-  queryFn(context: {pageParam: Cursor}): Promise<Page<Row>>;
-  initialPageParam: Cursor;
-  getNextPageParam(last: Page<Row>): Cursor;
-}
-
-export function pagedQuery<Row>(
-  queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Row>>,
-): PagedQuery<Row> {
-  return {
-    queryKey,
-    queryFn: ({pageParam}) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: last => last.nextCursor,
-  };
-}
-
-export function isPaged(data: unknown): data is Pages<unknown> {
+export function isPaged(data: unknown): data is Pages<{id: string}> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 

@@ -1,72 +1,183 @@
-import type {
-  Contact,
-  Organisation,
-  Page,
-  Submission,
-  SubmissionDetail,
-  SubmissionFilters,
-  Template,
-  Unit,
+import {
+  contactSchema,
+  countSchema,
+  organisationSchema,
+  pageOf,
+  submissionDetailSchema,
+  submissionSchema,
+  templateSchema,
+  unitSchema,
+  type Organisation,
+  type Page,
+  type SubmissionFilters,
 } from '@crewline/domain';
-import type {QueryKey} from '@tanstack/react-query';
+import {
+  replaceEqualDeep,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/query-core';
+import type * as z from 'zod';
 import type {Api} from '../../api/createApi';
-import {organisationKeys, submissionKeys, templateKeys} from './keys';
-import {pagedQuery, type PagedQuery} from './pages';
+import type {Read} from '../../api/http/client';
+import {keys} from './keys';
+import type {Pages} from './pages';
+import type {History, RecordRef, Records} from './records';
 
-// The queries that are both shown by hooks and kept ready for going offline.
+/** What the server has told one member. */
+export interface Cache {
+  api: Api;
+  queryClient: QueryClient;
+  records: Records;
+  /** By the answer that each came with. An answer that is edited here is another object, and so has none. */
+  etags: WeakMap<object, string | undefined>;
+}
 
 export interface PlainQuery<Data> {
   queryKey: QueryKey;
   queryFn(): Promise<Data>;
   staleTime?: number;
+  structuralSharing?: false;
+}
+
+export interface PagedQuery<Row> extends Omit<PlainQuery<Row>, 'queryFn'> {
+  queryFn(context: {pageParam: string | null}): Promise<Page<Row>>;
+  initialPageParam: string | null;
+  getNextPageParam(last: Page<Row>): string | null;
+}
+
+/** A list that is held whole. */
+export interface List<Item> extends Read<Page<Item>> {
+  queryKey: QueryKey;
+  item: z.ZodType<Item>;
+  staleTime?: number;
+}
+
+export function listAt<Item>(
+  path: string,
+  item: z.ZodType<Item>,
+  queryKey: QueryKey,
+  options?: Pick<List<Item>, 'query' | 'staleTime'>,
+): List<Item> {
+  return {path, item, schema: pageOf(item), queryKey, ...options};
 }
 
 /** Many components read these, and `/live` says when they change. */
 const staleTime = 10 * 60_000;
 
-export function organisationQuery(api: Api): PlainQuery<Organisation> {
+export const UNITS = listAt('/units', unitSchema, keys.units, {
+  query: {view: 'mine'},
+  staleTime,
+});
+export const CONTACTS = listAt('/contacts', contactSchema, keys.contacts, {
+  staleTime,
+});
+export const TEMPLATES = listAt('/templates', templateSchema, keys.templates);
+const submissionPageSchema = pageOf(submissionSchema);
+
+/** Answers with `held` itself when the server's answer is the same. */
+async function fetchIfChanged<Reply, Data extends object>(
+  cache: Cache,
+  read: Read<Reply>,
+  held: Data | undefined,
+  keep: (reply: Reply, askedAtMs: number) => Data,
+): Promise<Data> {
+  const askedAtMs = Date.now();
+  const etag = held && cache.etags.get(held);
+  const reply = await cache.api.getIfChanged(read, etag);
+  if (!reply) return held as Data;
+  // Done here and not by the query, whose own copy would have no tag.
+  const data = replaceEqualDeep(held, keep(reply.value, askedAtMs));
+  cache.etags.set(data, reply.etag);
+  return data;
+}
+
+function taggedQuery<Reply, Data extends object>(
+  cache: Cache,
+  queryKey: QueryKey,
+  read: Read<Reply>,
+  keep: (reply: Reply, askedAtMs: number) => Data,
+): PlainQuery<Data> {
+  const held = (): Data | undefined => cache.queryClient.getQueryData(queryKey);
+  const queryFn = (): Promise<Data> =>
+    fetchIfChanged(cache, read, held(), keep);
+  return {queryKey, queryFn, structuralSharing: false};
+}
+
+export function listQuery<Item>(
+  cache: Cache,
+  {item, schema, path, query, ...options}: List<Item>,
+): PlainQuery<Item[]> {
+  async function queryFn(): Promise<Item[]> {
+    let cursor: string | undefined;
+    const keep = (page: Page<Item>): Item[] => {
+      cursor = page.nextCursor ?? undefined;
+      return page.items;
+    };
+    const held = cache.queryClient.getQueryData<Item[]>(options.queryKey);
+    let items = await fetchIfChanged(cache, {schema, path, query}, held, keep);
+    while (cursor) {
+      const next = {schema, path, query: {...query, cursor}};
+      items = [...items, ...keep(await cache.api.get(next))];
+    }
+    return items;
+  }
+  return {...options, queryFn, structuralSharing: false};
+}
+
+export function pagedQuery<Row, Kept>(
+  cache: Cache,
+  queryKey: QueryKey,
+  read: Read<Page<Row>>,
+  keep: (rows: Row[], askedAtMs: number) => Kept[],
+): PagedQuery<Kept> {
   return {
-    queryKey: organisationKeys.settings,
-    queryFn: api.organisation.get,
-    staleTime,
+    queryKey,
+    queryFn({pageParam}) {
+      const data = cache.queryClient.getQueryData<Pages<Kept>>(queryKey);
+      return fetchIfChanged(
+        cache,
+        {...read, query: {...read.query, cursor: pageParam ?? undefined}},
+        data?.pages[data.pageParams.indexOf(pageParam)],
+        (page, askedAtMs) => ({...page, items: keep(page.items, askedAtMs)}),
+      );
+    },
+    structuralSharing: false,
+    initialPageParam: null,
+    getNextPageParam: last => last.nextCursor,
   };
 }
 
-export function unitsQuery(api: Api): PlainQuery<Unit[]> {
-  return {queryKey: organisationKeys.units, queryFn: api.units.list, staleTime};
+export function countQuery(
+  {api}: Cache,
+  queryKey: QueryKey,
+  path: string,
+): PlainQuery<number> {
+  const read = {schema: countSchema, path};
+  return {queryKey, queryFn: async () => (await api.get(read)).count};
 }
 
-export function contactsQuery(api: Api): PlainQuery<Contact[]> {
-  return {
-    queryKey: organisationKeys.contacts,
-    queryFn: api.organisation.contacts,
-    staleTime,
-  };
-}
-
-export function templatesQuery(api: Api): PlainQuery<Template[]> {
-  return {queryKey: templateKeys.all, queryFn: api.templates.list};
+export function organisationQuery(cache: Cache): PlainQuery<Organisation> {
+  const read = {schema: organisationSchema, path: ''};
+  return {...taggedQuery(cache, keys.settings, read, same => same), staleTime};
 }
 
 export function submissionsQuery(
-  api: Api,
+  cache: Cache,
   filters: SubmissionFilters,
-): PagedQuery<Submission> {
+): PagedQuery<RecordRef> {
   // One list has one key, whether or not it spells out the default view.
   const view = filters.view === 'all' ? undefined : filters.view;
   return pagedQuery(
-    submissionKeys.list({...filters, view}),
-    (cursor): Promise<Page<Submission>> =>
-      api.submissions.list({...filters, cursor}),
+    cache,
+    keys.list({...filters, view}),
+    {schema: submissionPageSchema, path: '/submissions', query: filters},
+    cache.records.hold,
   );
 }
 
-export function submissionQuery(
-  api: Api,
-  id: string,
-): PlainQuery<SubmissionDetail> {
-  return {
-    queryKey: submissionKeys.detail(id),
-    queryFn: () => api.submissions.get(id),
-  };
+export function historyQuery(cache: Cache, id: string): PlainQuery<History> {
+  // An id can come from a link.
+  const path = `/submissions/${encodeURIComponent(id)}`;
+  const read = {schema: submissionDetailSchema, path};
+  return taggedQuery(cache, keys.history(id), read, cache.records.holdDetail);
 }

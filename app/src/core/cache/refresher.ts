@@ -1,4 +1,4 @@
-import type {Query, QueryClient, QueryFilters} from '@tanstack/react-query';
+import type {Query, QueryClient, QueryFilters} from '@tanstack/query-core';
 import type {Runtime} from '../../api/runtime';
 import {ignore} from '../../api/store';
 import {isPaged} from './pages';

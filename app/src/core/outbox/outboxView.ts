@@ -1,6 +1,12 @@
-import type {UploadProgress} from './sending/sendReport';
-import type {OutboxItem, QueuedReport, QueuedResponse} from './storage/format';
-import type {Damaged, LoadStatus} from './storage/collection';
+import type {Damaged, LoadStatus} from '../collection';
+import {
+  isReport,
+  summaryOf,
+  type OutboxItem,
+  type QueuedReport,
+  type QueuedResponse,
+} from './commands';
+import type {UploadProgress} from './commands/command';
 
 export interface OutboxEntry<Item extends OutboxItem = OutboxItem> {
   /** When it needs attention, `item.attention` says why. */
@@ -18,6 +24,8 @@ export interface OutboxView {
   entries: OutboxEntry[];
   reports: OutboxEntry<QueuedReport>[];
   responses: OutboxEntry<QueuedResponse>[];
+  /** The items on each record, by its id. */
+  byRecord: Map<string, OutboxItem[]>;
   damaged: Damaged[];
   /** Everything that has not been sent, damaged entries included. */
   count: number;
@@ -29,16 +37,20 @@ export function toOutboxView(
   damaged: Damaged[],
 ): OutboxView {
   const entries = [...unordered].sort((a, b) => a.item.order - b.item.order);
+  const byRecord = new Map<string, OutboxItem[]>();
+  for (const {item} of entries) {
+    const {id} = summaryOf(item).record;
+    byRecord.set(id, [...(byRecord.get(id) ?? []), item]);
+  }
   return {
     status,
     entries,
-    reports: entries.filter(
-      (entry): entry is OutboxEntry<QueuedReport> =>
-        entry.item.kind === 'report',
+    byRecord,
+    reports: entries.filter((entry): entry is OutboxEntry<QueuedReport> =>
+      isReport(entry.item),
     ),
     responses: entries.filter(
-      (entry): entry is OutboxEntry<QueuedResponse> =>
-        entry.item.kind !== 'report',
+      (entry): entry is OutboxEntry<QueuedResponse> => !isReport(entry.item),
     ),
     damaged,
     count: entries.length + damaged.length,

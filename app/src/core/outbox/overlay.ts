@@ -1,12 +1,8 @@
 import type {Submission, SubmissionFilters} from '@crewline/domain';
-import type {OutboxView} from './outboxView';
 import {zonedTime} from '../../lib/zonedTime';
-import {
-  queuedAsRecord,
-  withUnsentActions,
-  type ShownRecord,
-  type Viewer,
-} from '../shownRecord';
+import type {ShownRecord, Viewer} from '../shownRecord';
+import {commandOf, type OutboxItem} from './commands';
+import type {OutboxView} from './outboxView';
 
 interface ListViewer extends Viewer {
   /** The organisation's, in which date filters count their days. */
@@ -43,29 +39,34 @@ function queuedMatches(
   );
 }
 
-/** My queued reports, newest first, above the server's rows. Rows that my outbox does not touch keep their identity. */
+/** The server's record with my items on it applied, oldest first. With none it keeps its identity. */
+export function withPending(
+  record: Submission | undefined,
+  items: readonly OutboxItem[],
+  viewer: Viewer,
+): ShownRecord | undefined {
+  return items.reduce<ShownRecord | undefined>((before, item) => {
+    const after = commandOf(item).show?.(item, before, viewer) ?? before;
+    return after && item.attention ? {...after, needsAttention: true} : after;
+  }, record);
+}
+
+/** My queued reports, newest first, above the server's rows. */
 export function shownRows(
   fetched: readonly Submission[],
-  {reports, responses}: Pick<OutboxView, 'reports' | 'responses'>,
+  {byRecord}: Pick<OutboxView, 'byRecord'>,
   filters: SubmissionFilters,
   viewer: ListViewer,
 ): ShownRecord[] {
-  // After a lost reply a report is in both.
   const received = new Set(fetched.map(({id}) => id));
-  const queued = reports
-    .filter(({item}) => !received.has(item.id))
-    .map(({item}) => queuedAsRecord(item, viewer))
-    .filter(row => queuedMatches(row, filters, viewer))
-    .reverse();
-  const mine = responses.map(({item}) => item);
+  const queued = [...byRecord]
+    .filter(([id]) => !received.has(id))
+    .flatMap(([, items]) => withPending(undefined, items, viewer) ?? [])
+    .filter(row => queuedMatches(row, filters, viewer));
   return [
-    ...queued,
-    ...fetched.map(row =>
-      withUnsentActions(
-        row,
-        mine.filter(({record}) => record.id === row.id),
-        viewer,
-      ),
+    ...queued.reverse(),
+    ...fetched.flatMap(
+      row => withPending(row, byRecord.get(row.id) ?? [], viewer) ?? [],
     ),
   ];
 }

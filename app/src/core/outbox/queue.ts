@@ -3,19 +3,16 @@ import {sameJson} from '../../api/json';
 import type {Runtime} from '../../api/runtime';
 import {ignore, until} from '../../api/store';
 import {
-  recordLabelSchema,
-  type Draft,
+  isReport,
   type OutboxItem,
   type QueuedReport,
   type QueuedResponse,
-} from './storage/format';
+} from './commands';
+import {recordLabelSchema} from './commands/command';
+import type {Draft, Envelope} from './storage/format';
 import type {MemberStorage} from './storage/memberStorage';
 
 type Target = Pick<Submission, 'id' | 'templateName' | 'priority' | 'unitId'>;
-type Envelope = Pick<
-  OutboxItem,
-  'v' | 'id' | 'order' | 'queuedAt' | 'attention'
->;
 
 /** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
 export interface Queue {
@@ -60,7 +57,7 @@ export function createQueue(
     };
     const held = await items.change(id, stored => (stored ? undefined : item));
     const same =
-      held?.kind === 'report' &&
+      isReport(held) &&
       sameJson([held.unitId, held.answers], [unitId, answers]);
     // A queued report is frozen, so other answers from a second tab become a report of their own.
     const queuedId = same ? id : await add({...item, id: runtime.newId()});

@@ -1,9 +1,8 @@
 import type {Runtime} from '../../api/runtime';
 import type {Device} from '../../device/ports';
-import {findLost} from './sending/sendReport';
-import type {OutboxItem} from './storage/format';
-import {withoutImages} from './storage/imageIds';
-import {filesOfItem, type MemberStorage} from './storage/memberStorage';
+import {filesOf, isReport, type OutboxItem} from './commands';
+import {findLost, withoutImages} from './storage/imageIds';
+import type {MemberStorage} from './storage/memberStorage';
 
 /** What the owner can do about an item that needs attention. On any other item these do nothing. */
 export interface Repairs {
@@ -17,7 +16,7 @@ export interface Repairs {
 }
 
 function withoutUnsendable(item: OutboxItem): OutboxItem {
-  if (item.kind !== 'report') return item;
+  if (!isReport(item)) return item;
   const {form, answers, attention} = item;
   const fileIds = attention?.fileIds ?? [];
   return {...item, answers: withoutImages(form.fields, answers, fileIds)};
@@ -37,7 +36,7 @@ export function createRepairs(
     let held: string[] = [];
     await items.change(id, item => {
       if (!item?.attention) return undefined;
-      held = filesOfItem(item);
+      held = filesOf(item);
       const next = edit(item);
       return next && {...next, attention: null};
     });
@@ -46,9 +45,9 @@ export function createRepairs(
 
   async function reopen(id: string): Promise<string | null> {
     const item = await items.read(id);
-    if (item?.kind !== 'report' || !item.attention) return null;
+    if (!isReport(item) || !item.attention) return null;
     const {form, unitId, answers, createdAt, attention} = item;
-    const lost = await findLost(files, filesOfItem(item));
+    const lost = await findLost(files, filesOf(item));
     const draftId = runtime.newId();
     await drafts.change(draftId, () => ({
       v: 1,

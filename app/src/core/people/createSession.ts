@@ -1,163 +1,219 @@
 import {
   meSchema,
-  type InviteAcceptance,
-  type InvitePreview,
   type Me,
-  type PasswordChange,
+  type Membership,
   type Tokens,
 } from '@crewline/domain';
-import type {Unsubscribe} from '../../device/ports';
-import {createAuthCalls, type AuthCalls} from '../../api/accounts/authCalls';
-import {isRefusal, signInEnded, unreachable} from '../../api/http/apiError';
-import {
-  createTransport,
-  noContent,
-  type Transport,
-} from '../../api/http/transport';
+import {signInEnded} from '../../api/http/apiError';
+import type {Client} from '../../api/http/client';
 import {sameJson} from '../../api/json';
 import type {Runtime} from '../../api/runtime';
-import {ignore, type Watched} from '../../api/store';
-import {withMe, withoutAccount, type StoredAccount} from './sessionRecord';
-import type {SessionState, SignIn} from './sessionState';
-import {createSignIns, type SessionDevice} from './signIns';
+import {createStore, ignore, type Watched} from '../../api/store';
+import type {Device} from '../../device/ports';
+import {createCollection} from '../collection';
+import {correctTime, type ClockReading} from './serverClock';
+import {
+  BLANK,
+  recordSchema,
+  withMe,
+  withoutAccount,
+  type Issued,
+  type SessionRecord,
+  type StoredAccount,
+} from './sessionRecord';
+import {createTokenKeeper, type TokenKeeper} from './tokens';
 
+const REVOKE_RETRY_MS = 60_000;
+
+/** A person who is signed in. Whatever was built on their client stops working when that ends. */
+export interface Account {
+  signInId: string;
+  serverUrl: string;
+  me: Me;
+  client: Client;
+}
+
+export interface SignedIn extends Account {
+  status: 'signedIn';
+  membership: Membership;
+}
+
+export type SessionState =
+  | {status: 'starting'}
+  /** Storage could not be read, so nobody knows who is signed in. `reload` tries again. */
+  | {status: 'storageFailed'}
+  | {
+      status: 'signedOut';
+      /** Null on a phone that has not been given one. */
+      serverUrl: string | null;
+      /** The server ended the last sign-in. */
+      expired: boolean;
+    }
+  /** Also the state of a person with no active membership. */
+  | ({status: 'choosingOrganisation'} & Account)
+  | SignedIn;
+
+/** Who is signed in on this device. It opens from storage with no signal, and follows other tabs. */
 export interface Session extends Watched<SessionState> {
-  /** Opens from storage, with no need of a signal, and follows other tabs. */
-  start(): Unsubscribe;
-  /** Reads storage again. */
   reload(): Promise<void>;
   /** The device's time in milliseconds, corrected by the last known server offset. */
   now(): number;
+  /** Throws when nobody is signed in. */
+  account(): Account;
   /** Where a phone signs in next. Takes a `url` from `readServerAddress`. */
   setServerUrl(serverUrl: string): Promise<void>;
-  signInWithPassword(email: string, password: string): Promise<Me>;
-  requestCode(email: string): Promise<void>;
-  signInWithCode(email: string, code: string): Promise<Me>;
-  /** `serverUrl` is for a link that names another server, once the person has confirmed it. */
-  previewInvite(code: string, serverUrl?: string): Promise<InvitePreview>;
-  /** Signs the invited person in. If they already are, it adds the membership and stays in the present organisation. */
-  acceptInvite(
-    code: string,
-    acceptance: InviteAcceptance,
-    serverUrl?: string,
-  ): Promise<Me>;
+  /** Signs this person in, and anyone else out. If they already are, only `me` is taken. */
+  begin(serverUrl: string, tokens: Tokens, me: Me): Promise<void>;
   chooseOrganisation(orgId: string): Promise<void>;
   refreshMe(): Promise<void>;
-  changePassword(change: PasswordChange): Promise<void>;
   /** Works offline. The server is told as soon as it can be. */
   signOut(): Promise<void>;
 }
+
+export type SessionDevice = Pick<
+  Device,
+  'fixedServerUrl' | 'storage' | 'secrets' | 'instances'
+>;
 
 export function createSession(
   device: SessionDevice,
   runtime: Runtime,
 ): Session {
-  const signIns = createSignIns(device, runtime);
-  const {state} = signIns;
-  let unfinished: {proof: unknown; tokens: Tokens} | null = null;
+  const state = createStore<SessionState>({status: 'starting'});
+  const stored = createCollection(device, 'session', recordSchema);
+  const keepers = new Map<string, TokenKeeper>();
+  const revoking = new Set<string>();
+  let clock: ClockReading | null = null;
+  let shown: unknown;
   let meAsked = 0;
   let meAnswered = 0;
 
-  function transportTo(serverUrl?: string): Transport {
-    const present = state.get();
-    const url = serverUrl ?? ('serverUrl' in present && present.serverUrl);
-    if (!url) throw unreachable();
-    return createTransport(url, runtime);
-  }
-
-  function accountOn({serverUrl}: Transport): {me: Me; signIn: SignIn} | null {
-    const present = state.get();
-    return 'me' in present && present.serverUrl === serverUrl ? present : null;
-  }
-
-  function presentSignIn(): SignIn {
-    const present = state.get();
-    if (!('signIn' in present)) throw signInEnded();
-    return present.signIn;
-  }
-
-  function changeAccount(
-    {id}: SignIn,
-    edit: (account: StoredAccount) => StoredAccount,
+  async function change(
+    edit: (record: SessionRecord) => SessionRecord,
   ): Promise<void> {
-    return signIns.change(record =>
-      record.account?.id === id
-        ? {...record, account: edit(record.account)}
-        : record,
-    );
+    await stored.change('', (record = BLANK) => {
+      const next = edit(record);
+      return sameJson(next, record) ? undefined : next;
+    });
   }
 
-  /** A code works once, so its tokens are held for a retry until the whole sign-in has succeeded. */
-  async function enter(
-    transport: Transport,
-    obtain: (auth: AuthCalls) => Promise<Tokens>,
-    singleUse?: string[],
-  ): Promise<Me> {
-    const proof = [transport.serverUrl, singleUse];
-    const tokens =
-      unfinished && sameJson(unfinished.proof, proof)
-        ? unfinished.tokens
-        : await obtain(createAuthCalls(transport));
-    unfinished = singleUse ? {proof, tokens} : null;
+  /** Does nothing once that sign-in has ended. */
+  function changeAccount(
+    id: string,
+    edit: (account: StoredAccount) => StoredAccount | 'expired',
+  ): Promise<void> {
+    return change(record => {
+      if (record.account?.id !== id) return record;
+      const account = edit(record.account);
+      return account === 'expired'
+        ? {...withoutAccount(record), expired: true}
+        : {...record, account};
+    });
+  }
 
-    const me = await signIns
-      .whoHolds(transport, tokens)
-      .catch((error: unknown) => {
-        if (isRefusal(error)) unfinished = null;
-        throw error;
+  function keeperOf(issued: Issued): TokenKeeper {
+    const keeper =
+      keepers.get(issued.id) ??
+      createTokenKeeper(issued, {
+        ...device,
+        runtime,
+        onClockReading(reading) {
+          clock = reading;
+          change(record => ({...record, clock})).catch(ignore);
+        },
+        onExpired: () =>
+          void changeAccount(issued.id, () => 'expired').catch(ignore),
       });
-    const present = accountOn(transport);
-    if (present?.me.email === me.email)
-      await changeAccount(present.signIn, account => withMe(account, me));
-    else await signIns.begin(transport.serverUrl, tokens, me);
-    unfinished = null;
-    return me;
+    keepers.set(issued.id, keeper);
+    return keeper;
   }
 
-  async function refreshMe(): Promise<void> {
-    const signIn = presentSignIn();
-    const turn = ++meAsked;
-    const me = await signIn.client.get(meSchema, '/me');
-    if (turn < meAnswered) return;
-    meAnswered = turn;
-    await changeAccount(signIn, account => withMe(account, me));
+  async function revoke(issued: Issued): Promise<void> {
+    try {
+      await keeperOf(issued).revoke();
+      await change(record => ({
+        ...record,
+        toRevoke: record.toRevoke.filter(({id}) => id !== issued.id),
+      }));
+    } catch {
+      runtime.after(REVOKE_RETRY_MS, () => void revoke(issued));
+    }
   }
 
+  function stateOf({account, serverUrl, expired}: SessionRecord): SessionState {
+    if (!account) {
+      const nextUrl = device.fixedServerUrl ?? serverUrl;
+      return {status: 'signedOut', serverUrl: nextUrl, expired};
+    }
+    const {id: signInId, orgId, ...rest} = account;
+    const common = {...rest, signInId, client: keeperOf(account).client};
+    const membership = rest.me.memberships.find(held => held.orgId === orgId);
+    return membership
+      ? {status: 'signedIn', membership, ...common}
+      : {status: 'choosingOrganisation', ...common};
+  }
+
+  function present(): Account | undefined {
+    const now = state.get();
+    return 'me' in now ? now : undefined;
+  }
+
+  function follow(): void {
+    const record = stored.get('') ?? BLANK;
+    const {account, serverUrl, expired, toRevoke} = record;
+    clock ??= record.clock;
+
+    const last = present()?.signInId;
+    if (last && last !== account?.id) keepers.get(last)?.end();
+    for (const issued of toRevoke.filter(({id}) => !revoking.has(id))) {
+      revoking.add(issued.id);
+      void revoke(issued);
+    }
+
+    const {id, me, orgId} = account ?? {};
+    const visible = [id, me, orgId, serverUrl, expired];
+    if (sameJson(visible, shown)) return;
+    shown = visible;
+    state.set(stateOf(record));
+  }
+
+  function requireAccount(): Account {
+    const account = present();
+    if (!account) throw signInEnded();
+    return account;
+  }
+
+  stored.onChange(follow);
+  stored.followOthers();
   return {
     get: state.get,
     subscribe: state.subscribe,
-    reload: signIns.reload,
-    now: signIns.now,
-    refreshMe,
-    start() {
-      void signIns.reload();
-      return signIns.followOthers();
-    },
-    setServerUrl: serverUrl =>
-      signIns.change(record => ({...record, serverUrl})),
-    signInWithPassword: async (email, password) =>
-      enter(transportTo(), auth => auth.login(email, password)),
-    requestCode: async email =>
-      createAuthCalls(transportTo()).requestCode(email),
-    signInWithCode: async (email, code) =>
-      enter(transportTo(), auth => auth.verifyCode(email, code), [email, code]),
-    previewInvite: async (code, serverUrl) =>
-      createAuthCalls(transportTo(serverUrl)).previewInvite(code),
-    async acceptInvite(code, acceptance, serverUrl) {
-      const transport = transportTo(serverUrl);
-      const credentials = accountOn(transport)?.signIn.credentials;
-      const accept = (auth: AuthCalls): Promise<Tokens> =>
-        credentials?.authorised(headers =>
-          auth.acceptInvite(code, acceptance, headers),
-        ) ?? auth.acceptInvite(code, acceptance);
-      return enter(transport, accept, [code]);
+    account: requireAccount,
+    now: () => correctTime(runtime.now(), clock),
+    reload: () =>
+      stored.read('').then(follow, () => {
+        if (shown === undefined) state.set({status: 'storageFailed'});
+      }),
+    setServerUrl: serverUrl => change(record => ({...record, serverUrl})),
+    async begin(serverUrl, tokens, me) {
+      const last = present();
+      if (last?.serverUrl === serverUrl && last.me.email === me.email)
+        return changeAccount(last.signInId, account => withMe(account, me));
+      const issued = {id: runtime.newId(), serverUrl};
+      await keeperOf(issued).keep(tokens);
+      const account = withMe({...issued, orgId: null}, me);
+      await change(record => ({...withoutAccount(record), serverUrl, account}));
     },
     chooseOrganisation: async orgId =>
-      changeAccount(presentSignIn(), account => ({...account, orgId})),
-    async changePassword(change) {
-      await presentSignIn().client.put(noContent, '/me/password', change);
-      await refreshMe().catch(ignore);
+      changeAccount(requireAccount().signInId, held => ({...held, orgId})),
+    async refreshMe() {
+      const {signInId, client} = requireAccount();
+      const turn = ++meAsked;
+      const me = await client.get({schema: meSchema, path: '/me'});
+      if (turn < meAnswered) return;
+      meAnswered = turn;
+      await changeAccount(signInId, account => withMe(account, me));
     },
-    signOut: () => signIns.change(withoutAccount),
+    signOut: () => change(withoutAccount),
   };
 }

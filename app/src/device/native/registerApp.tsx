@@ -9,16 +9,17 @@ interface LaunchProps {
   hasMapsKey?: boolean;
 }
 
-export function registerApp(
-  App: ComponentType<{device: Device}>,
-  device: Device,
+export function registerApp<Props extends {device: Device}>(
+  App: ComponentType<Props>,
+  props: Props,
 ): void {
+  const {device} = props;
   const withMap = {...device, views: {...device.views, MapPin}};
 
   function Root({hasMapsKey}: LaunchProps): ReactNode {
     // Apple's map needs no key. Google's ends the app without one.
     const hasMap = Platform.OS === 'ios' || hasMapsKey;
-    return <App device={hasMap ? withMap : device} />;
+    return <App {...props} device={hasMap ? withMap : device} />;
   }
 
   AppRegistry.registerComponent(name, () => Root);

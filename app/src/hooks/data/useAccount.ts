@@ -9,17 +9,10 @@ import {
   type Me,
   type PasswordChange,
 } from '@crewline/domain';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useSession} from '../../contexts/SessionContext';
 import type {InviteAddress} from '../../lib/inviteLinks';
 import {useSave, type Save} from '../ui/useSave';
-
-const keys = {invite: (address: InviteAddress) => ['invitePreview', address]};
 
 /** Undefined while nobody is signed in. */
 export function useMe(): Me | undefined {
@@ -33,68 +26,42 @@ export function useServerUrl(): string | null {
   return 'serverUrl' in state ? state.serverUrl : null;
 }
 
-export function useSetServerUrl(): UseMutationResult<void, Error, string> {
-  return useMutation({mutationFn: useSession().session.setServerUrl});
-}
-
 export function usePasswordSignIn(): Save<{email: string; password: string}> {
-  const {session} = useSession();
-  return useSave({
-    schema: loginSchema,
-    send: ({email, password}) => session.signInWithPassword(email, password),
-  });
+  const {auth} = useSession();
+  return useSave({schema: loginSchema, send: auth.signInWithPassword});
 }
 
 export function useCodeRequest(
   onSent: (email: string) => void,
 ): Save<{email: string}> {
-  const {session} = useSession();
+  const {auth} = useSession();
   return useSave({
     schema: codeRequestSchema,
-    send: ({email}) => session.requestCode(email).then(() => email),
+    send: ({email}) => auth.requestCode(email).then(() => email),
     onSaved: onSent,
   });
 }
 
 export function useCodeSignIn(): Save<{email: string; code: string}> {
-  const {session} = useSession();
-  return useSave({
-    schema: codeVerifySchema,
-    send: ({email, code}) => session.signInWithCode(email, code),
-  });
+  const {auth} = useSession();
+  return useSave({schema: codeVerifySchema, send: auth.signInWithCode});
 }
 
 export function usePasswordChange(onSaved: () => void): Save<PasswordChange> {
   return useSave({
     schema: passwordChangeSchema,
-    send: useSession().session.changePassword,
+    send: useSession().auth.changePassword,
     onSaved,
   });
-}
-
-export function useChooseOrganisation(): UseMutationResult<
-  void,
-  Error,
-  string
-> {
-  return useMutation({mutationFn: useSession().session.chooseOrganisation});
-}
-
-export function useRefreshMe(): UseMutationResult<void, Error, void> {
-  return useMutation({mutationFn: useSession().session.refreshMe});
-}
-
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({mutationFn: useSession().session.signOut});
 }
 
 export function useInvitePreview(
   address: InviteAddress,
 ): UseQueryResult<InvitePreview> {
-  const {session} = useSession();
+  const {auth} = useSession();
   return useQuery({
-    queryKey: keys.invite(address),
-    queryFn: () => session.previewInvite(address.code, address.server),
+    queryKey: ['invitePreview', address],
+    queryFn: () => auth.previewInvite(address.code, address.server),
     // An invite works once, so an old answer says nothing.
     gcTime: 0,
   });
@@ -106,16 +73,12 @@ export function useAcceptInvite(
   {orgName}: InvitePreview,
   onSaved: () => void,
 ): Save<InviteAcceptance> {
-  const {session} = useSession();
+  const {session, auth} = useSession();
   const earlier = useMe()?.memberships.map(({orgId}) => orgId) ?? [];
   return useSave({
     schema: inviteAcceptanceSchema,
     async send(acceptance) {
-      const {memberships} = await session.acceptInvite(
-        code,
-        acceptance,
-        server,
-      );
+      const {memberships} = await auth.acceptInvite(code, acceptance, server);
       const named = memberships.filter(held => held.orgName === orgName);
       const joined =
         named.find(({orgId}) => !earlier.includes(orgId)) ?? named[0];

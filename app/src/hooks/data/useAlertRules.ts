@@ -1,33 +1,29 @@
-import type {AlertRule, AlertRuleContent} from '@crewline/domain';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {withItem} from '../../lib/lists';
-import {useEditList} from './useEditList';
+import {
+  alertRuleSchema,
+  type AlertRule,
+  type AlertRuleContent,
+} from '@crewline/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {keys} from '../../core/cache/keys';
+import {listAt} from '../../core/cache/queries';
+import {useList, useListChanges} from './useList';
 
-const keys = {all: ['alertRules']} as const;
+const RULES = listAt('/alert-rules', alertRuleSchema, keys.alertRules, {
+  staleTime: 0,
+});
 
 /** For admins of the whole organisation. */
-export function useAlertRules(): UseQueryResult<AlertRule[]> {
-  const {api} = useWorkspace();
-  return useQuery({
-    queryKey: keys.all,
-    queryFn: api.alertRules.list,
-    staleTime: 0,
-  });
+export function useAlertRules(enabled = true): UseQueryResult<AlertRule[]> {
+  return useList(RULES, enabled);
 }
 
-interface RuleChanges {
-  addRule(rule: AlertRuleContent): Promise<void>;
-  changeRule(id: string, change: Partial<AlertRuleContent>): Promise<void>;
-}
-
-export function useRuleChanges(): RuleChanges {
-  const {api} = useWorkspace();
-  const editList = useEditList<AlertRule>(keys.all);
-  const keep = (saved: AlertRule): void =>
-    editList(rules => withItem(rules, saved));
+export function useRuleChanges(): {
+  addRule(rule: AlertRuleContent): Promise<AlertRule>;
+  changeRule(id: string, change: Partial<AlertRuleContent>): Promise<AlertRule>;
+} {
+  const {save} = useListChanges(RULES);
   return {
-    addRule: rule => api.alertRules.create(rule).then(keep),
-    changeRule: (id, change) => api.alertRules.update(id, change).then(keep),
+    addRule: rule => save('post', '', rule),
+    changeRule: (id, change) => save('patch', `/${id}`, change),
   };
 }

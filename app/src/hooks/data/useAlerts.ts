@@ -1,38 +1,39 @@
-import type {Alert} from '@crewline/domain';
+import {alertSchema, countSchema, pageOf, type Alert} from '@crewline/domain';
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type {AlertView} from '../../api/alerts/alertCalls';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {alertKeys} from '../../core/cache/keys';
-import {mapPages, pagedQuery, type Pages} from '../../core/cache/pages';
+import {keys} from '../../core/cache/keys';
+import {mapPages, type Pages} from '../../core/cache/pages';
+import {countQuery, pagedQuery} from '../../core/cache/queries';
 import {usePagedList, type PagedList} from './usePagedList';
 
-export function useAlerts(view: AlertView = 'all'): PagedList<Alert> {
-  const {api} = useWorkspace();
+const schema = pageOf(alertSchema);
+
+export function useAlerts(
+  view: 'all' | 'unacknowledged' = 'all',
+): PagedList<Alert> {
+  const {cache} = useWorkspace();
+  const read = {schema, path: '/alerts', query: {view}};
   return usePagedList(
-    pagedQuery(alertKeys.list(view), cursor => api.alerts.list({view, cursor})),
+    pagedQuery(cache, [...keys.alertLists, view], read, rows => rows),
   );
 }
 
 export function useUnacknowledgedAlertCount(): UseQueryResult<number> {
-  const {api} = useWorkspace();
-  return useQuery({
-    queryKey: alertKeys.count,
-    queryFn: api.alerts.countUnacknowledged,
-  });
+  const {cache} = useWorkspace();
+  return useQuery(countQuery(cache, keys.alertCount, '/alerts/count'));
 }
 
 /** Marks my alerts on a record as read. If the server cannot be told, they show as unread again later. */
 export function useMarkAlertsRead(): (submissionId: string) => void {
-  const {api} = useWorkspace();
-  const queryClient = useQueryClient();
-  const queryKey = alertKeys.lists;
+  const {api, queryClient} = useWorkspace().cache;
+  const queryKey = keys.alertLists;
   return useMutation({
-    mutationFn: api.alerts.markRead,
+    mutationFn: (submissionId: string) =>
+      api.post(countSchema, '/alerts/read', {submissionId}),
     onMutate(submissionId) {
       const mark = (alert: Alert): Alert =>
         alert.submissionId === submissionId ? {...alert, read: true} : alert;

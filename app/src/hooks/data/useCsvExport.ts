@@ -13,11 +13,7 @@ export function useCsvExport(
   return useMutation({
     mutationFn(filing) {
       const day = dayjs(now()).format('YYYY-MM-DD');
-      return api.reports.downloadCsv(
-        filing,
-        filters,
-        t('filing.fileName', {day}),
-      );
+      return api.downloadCsv(filing, filters, t('filing.fileName', {day}));
     },
   });
 }

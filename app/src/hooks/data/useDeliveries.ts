@@ -1,4 +1,8 @@
 import {
+  channelStatusSchema,
+  channelTestSchema,
+  countSchema,
+  failureGroupSchema,
   holdsAnyRole,
   type Channel,
   type ChannelStatus,
@@ -8,34 +12,29 @@ import {
 } from '@crewline/domain';
 import {
   useMutation,
-  useQuery,
-  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {deliveryKeys} from '../../core/cache/keys';
+import {keys} from '../../core/cache/keys';
+import {listAt} from '../../core/cache/queries';
+import {useList} from './useList';
 
-const keys = {
-  failures: [...deliveryKeys.all, 'failures'],
-  channels: ['channels'],
-} as const;
+const FAILURES = listAt(
+  '/deliveries/failures',
+  failureGroupSchema,
+  keys.deliveries,
+);
+const CHANNELS = listAt('/channels', channelStatusSchema, ['channels']);
 
-export function useFailureGroups(
-  enabled = true,
-): UseQueryResult<FailureGroup[]> {
-  const {api} = useWorkspace();
-  return useQuery({
-    queryKey: keys.failures,
-    queryFn: api.deliveries.failures,
-    enabled,
-  });
+export function useFailureGroups(): UseQueryResult<FailureGroup[]> {
+  return useList(FAILURES);
 }
 
 /** Zero for anyone but an admin. */
 export function useFailedDeliveryCount(): number {
   const isAdmin = holdsAnyRole(useWorkspace().membership, ['admin']);
-  const groups = useFailureGroups(isAdmin).data;
+  const groups = useList(FAILURES, isAdmin).data;
   return isAdmin && groups
     ? groups.reduce((sum, {count}) => sum + count, 0)
     : 0;
@@ -47,20 +46,19 @@ export function useSettleFailures(
   {memberId, channel, cause}: FailureGroupKey,
   onSettled: (how: Settlement, count: number) => void,
 ): UseMutationResult<{count: number}, Error, Settlement> {
-  const {api} = useWorkspace();
-  const queryClient = useQueryClient();
+  const {api, queryClient} = useWorkspace().cache;
   return useMutation({
-    mutationFn: how => api.deliveries[how]({memberId, channel, cause}),
+    mutationFn: how =>
+      api.post(countSchema, `/deliveries/${how}`, {memberId, channel, cause}),
     async onSuccess({count}, how) {
       onSettled(how, count);
-      await queryClient.invalidateQueries({queryKey: keys.failures});
+      await queryClient.invalidateQueries({queryKey: FAILURES.queryKey});
     },
   });
 }
 
 export function useChannels(): UseQueryResult<ChannelStatus[]> {
-  const {api} = useWorkspace();
-  return useQuery({queryKey: keys.channels, queryFn: api.deliveries.channels});
+  return useList(CHANNELS);
 }
 
 export function useChannelTest(): UseMutationResult<
@@ -69,5 +67,8 @@ export function useChannelTest(): UseMutationResult<
   Channel
 > {
   const {api} = useWorkspace();
-  return useMutation({mutationFn: api.deliveries.testChannel});
+  return useMutation({
+    mutationFn: channel =>
+      api.post(channelTestSchema, `/channels/${channel}/test`, {}),
+  });
 }

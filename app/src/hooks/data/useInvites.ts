@@ -1,29 +1,25 @@
-import type {Invite, RoleAssignment} from '@crewline/domain';
+import {inviteSchema, type Invite, type RoleAssignment} from '@crewline/domain';
 import {
   useMutation,
-  useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {noContent} from '../../api/http/transport';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {keys} from '../../core/cache/keys';
+import {listAt} from '../../core/cache/queries';
 import {
   inviteEach,
   type InviteOutcome,
   type InviteRun,
 } from '../../lib/inviteEach';
-import {withItem} from '../../lib/lists';
-import {useEditList} from './useEditList';
+import {useList, useListChanges} from './useList';
 
-const keys = {all: ['invites']} as const;
+// `/live` does not tell of another admin's invites.
+const INVITES = listAt('/invites', inviteSchema, keys.invites, {staleTime: 0});
 
 export function useInvites(): UseQueryResult<Invite[]> {
-  const {api} = useWorkspace();
-  // `/live` does not tell of another admin's invites.
-  return useQuery({
-    queryKey: keys.all,
-    queryFn: api.invites.list,
-    staleTime: 0,
-  });
+  return useList(INVITES);
 }
 
 export function useSendInvites(): (
@@ -31,35 +27,21 @@ export function useSendInvites(): (
   assignment: RoleAssignment,
   run: InviteRun,
 ) => Promise<InviteOutcome[]> {
-  const {api} = useWorkspace();
-  const editList = useEditList<Invite>(keys.all);
-  return async (emails, assignment, run) => {
-    const outcomes = await inviteEach(
-      emails,
-      email => api.invites.create({email, ...assignment}),
-      run,
-    );
-    editList(invites =>
-      outcomes.flatMap(({invite}) => invite ?? []).reduce(withItem, invites),
-    );
-    return outcomes;
-  };
+  const {save} = useListChanges(INVITES);
+  return (emails, assignment, run) =>
+    inviteEach(emails, email => save('post', '', {email, ...assignment}), run);
 }
 
 export function useResendInvite(): UseMutationResult<Invite, Error, string> {
-  const {api} = useWorkspace();
-  const editList = useEditList<Invite>(keys.all);
-  return useMutation({
-    mutationFn: api.invites.resend,
-    onSuccess: invite => editList(invites => withItem(invites, invite)),
-  });
+  const {save} = useListChanges(INVITES);
+  return useMutation({mutationFn: id => save('post', `/${id}/resend`, {})});
 }
 
 export function useRevokeInvite(): (id: string) => Promise<void> {
   const {api} = useWorkspace();
-  const editList = useEditList<Invite>(keys.all);
+  const {edit} = useListChanges(INVITES);
   return async id => {
-    await api.invites.revoke(id);
-    editList(invites => invites.filter(invite => invite.id !== id));
+    await api.delete(noContent, `/invites/${id}`);
+    edit(invites => invites.filter(invite => invite.id !== id));
   };
 }

@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {mediaKeys} from '../../core/cache/keys';
+import {keys} from '../../core/cache/keys';
 
 /** A data URL is the one kind of address that `<Image>` takes on a phone and in a browser alike. */
 function toDataUrl(image: Blob): Promise<string> {
@@ -17,8 +17,8 @@ function toDataUrl(image: Blob): Promise<string> {
 export function useMediaUri(key: string): UseQueryResult<string> {
   const {api} = useWorkspace();
   return useQuery({
-    queryKey: mediaKeys.stored(key),
-    queryFn: () => api.media.get(key).then(toDataUrl),
+    queryKey: [...keys.media, 'stored', key],
+    queryFn: () => api.getImage(key).then(toDataUrl),
     staleTime: Infinity,
     gcTime: 60_000,
   });
@@ -28,7 +28,7 @@ export function useMediaUri(key: string): UseQueryResult<string> {
 export function useFileUri(fileId: string): UseQueryResult<string | null> {
   const {files} = useDevice();
   return useQuery({
-    queryKey: mediaKeys.onDevice(fileId),
+    queryKey: [...keys.media, 'device', fileId],
     queryFn: () => files.uri(fileId),
     gcTime: 0,
   });

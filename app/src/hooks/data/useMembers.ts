@@ -1,24 +1,26 @@
 import {
   createOrgChart,
+  memberSchema,
   type Member,
   type MemberChange,
   type OrgChart,
   type RoleAssignment,
 } from '@crewline/domain';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useMutation, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {withItem} from '../../lib/lists';
+import {keys} from '../../core/cache/keys';
+import {listAt} from '../../core/cache/queries';
+import {useErrorWords} from '../words/useErrorWords';
+import {useList, useListChanges} from './useList';
 import {useUnits} from './useOrganisation';
-import {useEditList} from './useEditList';
 
-const keys = {all: ['members']} as const;
+const MEMBERS = listAt('/members', memberSchema, keys.members);
 
 /** For admins. */
 export function useMembers(): UseQueryResult<Member[]> {
-  const {api} = useWorkspace();
-  return useQuery({queryKey: keys.all, queryFn: api.members.list});
+  return useList(MEMBERS);
 }
 
 /** The tree with every member in my scope on it. Undefined until both are known. */
@@ -39,21 +41,45 @@ export function useMemberChart(): {
 interface MemberChanges {
   change(change: MemberChange): Promise<void>;
   setRole(assignment: RoleAssignment): Promise<void>;
+  /** A null unit is the admin role above the tree. */
   removeRole(unitId: string | null): Promise<void>;
 }
 
 export function useMemberChanges(id: string): MemberChanges {
   const {session} = useSession();
-  const {api, membership} = useWorkspace();
-  const editList = useEditList<Member>(keys.all);
+  const {memberId} = useWorkspace().membership;
+  const members = useListChanges(MEMBERS);
+  const rolePath = (unitId: string | null): string =>
+    `/${id}/roles/${unitId ?? 'organisation'}`;
 
-  async function keep(saved: Member): Promise<void> {
-    editList(members => withItem(members, saved));
-    if (id === membership.memberId) await session.refreshMe();
+  async function save(...call: Parameters<typeof members.save>): Promise<void> {
+    await members.save(...call);
+    if (id === memberId) await session.refreshMe();
   }
   return {
-    change: change => api.members.update(id, change).then(keep),
-    setRole: assignment => api.members.setRole(id, assignment).then(keep),
-    removeRole: unitId => api.members.removeRole(id, unitId).then(keep),
+    change: change => save('patch', `/${id}`, change),
+    setRole: ({unitId, role}) => save('put', rolePath(unitId), {role}),
+    removeRole: unitId => save('delete', rolePath(unitId)),
+  };
+}
+
+interface MemberSetting {
+  save(change: MemberChange): void;
+  /** The change that is on its way, to show meanwhile. */
+  saving: MemberChange | undefined;
+  error: string | undefined;
+}
+
+/** For a control that saves as soon as it is touched. Quick taps are sent in turn, so the last one stands. */
+export function useMemberSetting(id: string): MemberSetting {
+  const words = useErrorWords();
+  const {mutate, isPending, variables, error} = useMutation({
+    mutationFn: useMemberChanges(id).change,
+    scope: {id},
+  });
+  return {
+    save: mutate,
+    saving: isPending ? variables : undefined,
+    error: error ? words.error(error) : undefined,
   };
 }

@@ -1,31 +1,49 @@
-import {useMemo} from 'react';
+import {useMutation} from '@tanstack/react-query';
+import {useShallow} from 'zustand/react/shallow';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {OutboxEntry, OutboxView} from '../../core/outbox/outboxView';
-import type {
-  QueuedReport,
-  QueuedResponse,
-} from '../../core/outbox/storage/format';
+import type {OutboxItem} from '../../core/outbox/commands';
+import type {OutboxView} from '../../core/outbox/outboxView';
+import {useErrorWords} from '../words/useErrorWords';
 import {useWatched, useWatchedPart} from './useWatched';
 
 export function useOutbox(): OutboxView {
   return useWatched(useWorkspace().outbox);
 }
 
-export function useQueuedReport(
-  id: string,
-): OutboxEntry<QueuedReport> | undefined {
-  return useWatchedPart(useWorkspace().outbox, ({reports}) =>
-    reports.find(({item}) => item.id === id),
+/** What I have done to a record that the server has not accepted, oldest first. */
+export function usePending(recordId: string): OutboxItem[] {
+  return useWatchedPart(
+    useWorkspace().outbox,
+    useShallow(({byRecord}) => byRecord.get(recordId) ?? []),
   );
 }
 
-/** My actions and comments on a record that the server has not accepted, oldest first. */
-export function useQueuedResponses(
-  recordId: string,
-): OutboxEntry<QueuedResponse>[] {
-  const {responses} = useOutbox();
-  return useMemo(
-    () => responses.filter(({item}) => item.record.id === recordId),
-    [responses, recordId],
-  );
+interface ItemRepairs {
+  retry(): void;
+  sendWithoutImages(): void;
+  reopenAsDraft(open: (draftId: string) => void): void;
+  discard(): Promise<void>;
+  busy: boolean;
+  error: string | undefined;
+}
+
+/** What can be done about an item of the outbox that needs attention. */
+export function useRepairs(id: string): ItemRepairs {
+  const {outbox} = useWorkspace();
+  const words = useErrorWords();
+  const {mutate, isPending, error} = useMutation({
+    mutationFn: (repair: () => Promise<void>) => repair(),
+  });
+  return {
+    retry: () => mutate(() => outbox.retry(id)),
+    sendWithoutImages: () => mutate(() => outbox.sendWithoutImages(id)),
+    reopenAsDraft: open =>
+      mutate(async () => {
+        const draftId = await outbox.reopenAsDraft(id);
+        if (draftId) open(draftId);
+      }),
+    discard: () => outbox.discard(id),
+    busy: isPending,
+    error: error ? words.error(error) : undefined,
+  };
 }

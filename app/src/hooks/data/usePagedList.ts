@@ -1,6 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
-import {rowsOf, type PagedQuery} from '../../core/cache/pages';
+import {rowsOf} from '../../core/cache/pages';
+import type {PagedQuery} from '../../core/cache/queries';
 
 export interface PagedList<Row> {
   rows: Row[];

@@ -51,7 +51,7 @@ export function useReceivePushes(): void {
   useEffect(() => {
     function signInId(): string | null {
       const state = session.get();
-      return state.status === 'signedIn' ? state.signIn.id : null;
+      return state.status === 'signedIn' ? state.signInId : null;
     }
     const mine = signInId();
     return showPushes({

@@ -1,23 +1,24 @@
 import type {SubmissionDetail, SubmissionFilters} from '@crewline/domain';
-import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {isRefusal} from '../../api/http/apiError';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {listedRows} from '../../core/cache/listedRows';
-import {bestKnown, withoutHistory} from '../../core/cache/bestKnown';
+import {historyQuery} from '../../core/cache/queries';
+import {bestKnown, type History} from '../../core/cache/records';
+import {isReport, type QueuedResponse} from '../../core/outbox/commands';
+import {shownRows, withPending} from '../../core/outbox/overlay';
 import {
-  queuedAsRecord,
-  withUnsentActions,
+  withoutHistory,
   type ShownDetail,
   type ShownRecord,
   type Viewer,
 } from '../../core/shownRecord';
-import {shownRows} from '../../core/outbox/overlay';
-import type {QueuedResponse} from '../../core/outbox/storage/format';
 import {useOrganisation, useOrgChart} from './useOrganisation';
-import {useOutbox, useQueuedReport, useQueuedResponses} from './useOutbox';
-import {useSubmission, useSubmissions} from './useSubmissions';
-import {useTemplates} from './useTemplates';
+import {useOutbox, usePending} from './useOutbox';
 import type {PagedList} from './usePagedList';
+import {useSubmissions} from './useSubmissions';
+import {useTemplates} from './useTemplates';
+import {useWatchedPart} from './useWatched';
 
 function useViewer(): Viewer {
   return {me: useWorkspace().membership, chart: useOrgChart()};
@@ -37,34 +38,43 @@ interface OpenedRecord {
   record: ShownDetail | undefined;
   /** My actions and comments on it that the server has not accepted. */
   responses: QueuedResponse[];
-  query: UseQueryResult<SubmissionDetail>;
+  /** As the server has it. Just after it is sent it has no `events`: its history has not been fetched yet. */
+  query: UseQueryResult<SubmissionDetail | undefined>;
 }
 
 /** One record: from my outbox while it is queued, and from the server after that. */
 export function useShownRecord(id: string): OpenedRecord {
-  const queryClient = useQueryClient();
-  const viewer = useViewer();
-  const query = useSubmission(id);
-  const forms = useTemplates().data ?? [];
-  const queued = useQueuedReport(id)?.item;
-  const responses = useQueuedResponses(id).map(({item}) => item);
+  const {cache, outbox} = useWorkspace();
+  const forms = useTemplates().data;
+  const pending = usePending(id);
+  const queued = pending.find(isReport);
+  const outboxRead = useWatchedPart(outbox, ({status}) => status !== 'loading');
+  const row = useWatchedPart(cache.records, all => all.get(id));
+  const query = useQuery({
+    ...historyQuery(cache, id),
+    enabled: outboxRead && !queued,
+    select: useCallback((held: History) => row && bestKnown(row, held), [row]),
+  });
 
-  const rows = listedRows(queryClient).filter(row => row.id === id);
-  const known = isRefusal(query.error, 'access_denied', 'not_found')
-    ? undefined
-    : bestKnown(query.data, rows, forms);
-  const record = known
-    ? withUnsentActions(known, responses, viewer)
-    : queued && {
-        ...queuedAsRecord(queued, viewer),
-        ...withoutHistory(queued.form.fields),
-      };
-  return {record, responses, query};
+  const known =
+    row && !isRefusal(query.error, 'access_denied', 'not_found')
+      ? (query.data ?? bestKnown(row, undefined, forms))
+      : undefined;
+  const shown = withPending(known, pending, useViewer());
+  return {
+    record: shown && {
+      ...withoutHistory(queued?.form.fields ?? []),
+      ...known,
+      ...shown,
+    },
+    responses: pending.filter(item => !isReport(item)),
+    query,
+  };
 }
 
 /** By id. Only admins are given archived forms, so those that have shown up in a list are added. */
 export function useFormNames(): Map<string, string> {
-  const rows = listedRows(useQueryClient());
+  const rows = [...useWorkspace().cache.records.get().values()];
   const forms = useTemplates().data ?? [];
   return new Map([
     ...rows.map(row => [row.templateId, row.templateName] as const),

@@ -1,9 +1,68 @@
-import type {Template} from '@crewline/domain';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {templatesQuery} from '../../core/cache/queries';
+import {
+  fillableUnits,
+  priorityRank,
+  type NewTemplate,
+  type Template,
+  type TemplateChange,
+} from '@crewline/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {TEMPLATES} from '../../core/cache/queries';
+import {useList, useListChanges} from './useList';
+import {useContacts, useOrgChart, useSelf, useUnits} from './useOrganisation';
 
 /** An admin's list also holds draft and archived forms. */
 export function useTemplates(): UseQueryResult<Template[]> {
-  return useQuery(templatesQuery(useWorkspace().api));
+  return useList(TEMPLATES);
+}
+
+export function useTemplateChanges(): {
+  create(template: NewTemplate): Promise<Template>;
+  update(id: string, change: TemplateChange): Promise<Template>;
+  publish(id: string, confirmRuleIds?: string[]): Promise<Template>;
+  archive(id: string): Promise<Template>;
+} {
+  const {save} = useListChanges(TEMPLATES);
+  return {
+    create: template => save('post', '', template),
+    update: (id, change) => save('patch', `/${id}`, change),
+    publish: (id, confirmRuleIds) =>
+      save('post', `/${id}/publish`, {confirmRuleIds}),
+    archive: id => save('post', `/${id}/archive`, {}),
+  };
+}
+
+interface FillableForms {
+  /** The most urgent first, then by name. Undefined until they are known. */
+  forms: Template[] | undefined;
+  queries: UseQueryResult[];
+}
+
+function urgentFirst(a: Template, b: Template): number {
+  return (
+    priorityRank(b.defaultPriority) - priorityRank(a.defaultPriority) ||
+    a.name.localeCompare(b.name)
+  );
+}
+
+/** The published forms that I can fill for at least one unit. */
+export function useFillableForms(): FillableForms {
+  const templates = useTemplates();
+  const queries = [templates, useUnits(), useContacts()];
+  const chart = useOrgChart();
+  const self = useSelf();
+  const forms = useMemo(
+    () =>
+      chart &&
+      templates.data
+        ?.filter(
+          ({status, unitIds}) =>
+            status !== 'draft' &&
+            status !== 'archived' &&
+            fillableUnits(chart, self, unitIds).length > 0,
+        )
+        .sort(urgentFirst),
+    [chart, self, templates.data],
+  );
+  return {forms, queries};
 }

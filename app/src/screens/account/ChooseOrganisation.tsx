@@ -1,4 +1,5 @@
 import {ROLES, holdsAnyRole, type Membership} from '@crewline/domain';
+import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/people/Avatar';
@@ -9,7 +10,7 @@ import {CentredScreen} from '../../components/layout/CentredScreen';
 import {FieldError} from '../../components/inputs/Labelled';
 import {ListRow} from '../../components/layout/ListRow';
 import {useSession} from '../../contexts/SessionContext';
-import {useChooseOrganisation, useMe} from '../../hooks/data/useAccount';
+import {useMe} from '../../hooks/data/useAccount';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
 import {dotted} from '../../lib/lists';
 import type {ScreenProps} from '../../navigation/routes';
@@ -25,7 +26,9 @@ export function ChooseOrganisation({
   const words = useErrorWords();
   const {state} = useSession();
   const me = useMe();
-  const choice = useChooseOrganisation();
+  const choice = useMutation({
+    mutationFn: useSession().session.chooseOrganisation,
+  });
   const [signingOut, setSigningOut] = useState(false);
   const presentId =
     state.status === 'signedIn' ? state.membership.orgId : undefined;

@@ -9,7 +9,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {SearchBox} from '../../components/inputs/SearchBox';
 import {TAB_CONTENT, TabScreen} from '../../components/layout/TabScreen';
-import {useFillableForms} from '../../hooks/data/useForms';
+import {useFillableForms} from '../../hooks/data/useTemplates';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {FormCard} from './components/FormCard';
 

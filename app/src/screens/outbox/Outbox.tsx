@@ -15,7 +15,7 @@ import {Banner} from '../../components/feedback/Banner';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {useOutbox} from '../../hooks/data/useOutbox';
-import {useSendNow} from '../../hooks/data/useSendNow';
+import {useSendNow} from './useSendNow';
 import {EntryCard} from './components/EntryCard';
 
 function Overview(): ReactNode {

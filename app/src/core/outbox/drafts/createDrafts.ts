@@ -5,7 +5,7 @@ import type {Device} from '../../../device/ports';
 import {createSnapshot} from '../snapshot';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
 import {filesOfDraft, type MemberStorage} from '../storage/memberStorage';
-import type {Damaged, LoadStatus} from '../storage/collection';
+import type {Damaged, LoadStatus} from '../../collection';
 import {createDraftEditor, type DraftEditor} from './draftEditor';
 import {createWorkingCopy} from './workingCopy';
 

@@ -5,6 +5,7 @@ import {
   type Problems,
   type ReadInputs,
 } from '@crewline/domain';
+import AsyncLock from 'async-lock';
 import type {Runtime} from '../../../api/runtime';
 import {ignore, type Watched} from '../../../api/store';
 import type {Device, LooseImage, Unsubscribe} from '../../../device/ports';
@@ -21,7 +22,7 @@ export interface PhotosLeftOut {
   overLimit: number;
 }
 
-/** A form being filled. It saves itself every 5 s. A promise rejects when storage fails, and the draft stays open. */
+/** A form being filled. It saves itself. A promise rejects when storage fails, and the draft stays open. */
 export interface DraftEditor extends Watched<EditorState> {
   /** Follows other tabs while the form is on screen, and saves when it leaves. */
   open(): Unsubscribe;
@@ -61,7 +62,7 @@ export function createDraftEditor({
   queue,
   discard,
 }: EditorParts): DraftEditor {
-  let attaching: Promise<unknown> = Promise.resolve();
+  const lock = new AsyncLock();
   let queueing: Promise<string> | null = null;
 
   const draft = (): Draft => copy.get().draft;
@@ -86,9 +87,7 @@ export function createDraftEditor({
 
   /** Submit waits for these, so a photo that is still being shrunk is not left behind. */
   function attach<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = attaching.then(task).finally(copy.save);
-    attaching = result.catch(ignore);
-    return result;
+    return lock.acquire('images', () => task().finally(copy.save));
   }
 
   async function keepPhotos(
@@ -150,7 +149,7 @@ export function createDraftEditor({
     },
     discard: () => copy.finish(({id}) => discard(id)),
     async submit(read) {
-      await attaching;
+      await lock.acquire('images', ignore);
       if (!queueing) {
         const {form, inputs} = draft();
         const {answers, problems} = read(form.fields, inputs, now());

@@ -1,10 +1,13 @@
+import AsyncLock from 'async-lock';
 import type {Cancel, Runtime} from '../../../api/runtime';
 import {createStore, ignore, type Watched} from '../../../api/store';
 import type {Unsubscribe} from '../../../device/ports';
 import type {Draft} from '../storage/format';
 import {filesOfDraft, type MemberStorage} from '../storage/memberStorage';
 
-const AUTOSAVE_MS = 5000;
+/** It saves at each pause, since a page that is closing may get no time to. */
+const PAUSE_MS = 700;
+const LONGEST_UNSAVED_MS = 5000;
 
 export interface EditorState {
   draft: Draft;
@@ -53,9 +56,9 @@ export function createWorkingCopy(
     finishedElsewhere: false,
   });
   const filesSeen = new Set(filesOfDraft(first));
+  const lock = new AsyncLock();
   let base = first;
-  let turns: Promise<unknown> = Promise.resolve();
-  let cancelAutosave: Cancel | null = null;
+  let autosave: {cancel: Cancel; latestMs: number} | null = null;
   let finished = false;
 
   const current = (): Draft => state.get().draft;
@@ -65,19 +68,19 @@ export function createWorkingCopy(
     for (const fileId of filesOfDraft(current())) filesSeen.add(fileId);
   }
 
-  function inTurn<Result>(
-    task: () => Promise<Result> | Result,
-  ): Promise<Result> {
-    const result = turns.then(task);
-    turns = result.catch(ignore);
-    return result;
+  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    return lock.acquire('draft', task);
   }
 
-  function saveSoon(): void {
-    cancelAutosave ??= runtime.after(AUTOSAVE_MS, () => {
-      cancelAutosave = null;
+  function saveAfter(pauseMs: number): void {
+    autosave?.cancel();
+    const latestMs = autosave?.latestMs ?? runtime.now() + LONGEST_UNSAVED_MS;
+    const delayMs = Math.min(pauseMs, latestMs - runtime.now());
+    const cancel = runtime.after(Math.max(0, delayMs), () => {
+      autosave = null;
       inTurn(write).catch(ignore);
     });
+    autosave = {cancel, latestMs};
   }
 
   /** Takes what storage holds, and keeps what has been entered since `from`. */
@@ -109,7 +112,7 @@ export function createWorkingCopy(
       update({saveFailed: false});
     } catch (error) {
       update({saveFailed: true});
-      saveSoon();
+      saveAfter(LONGEST_UNSAVED_MS);
       throw error;
     }
     await releaseAllBut(filesOfDraft(current()));
@@ -130,18 +133,18 @@ export function createWorkingCopy(
     edit(change) {
       update({draft: {...current(), ...change}, unsaved: !finished});
       if (finished) void releaseAllBut([]);
-      else saveSoon();
+      else saveAfter(PAUSE_MS);
     },
     save: () => inTurn(write),
     followOthers: () =>
       drafts.onChange(id => {
-        if (id === base.id) void inTurn(catchUp);
+        if (id === base.id) void inTurn(async () => catchUp());
       }),
     finish: task =>
       inTurn(async () => {
         const result = await task(current());
         finished = true;
-        cancelAutosave?.();
+        autosave?.cancel();
         update({unsaved: false, saveFailed: false});
         await releaseAllBut([]);
         return result;

@@ -1,78 +1,80 @@
+import {priorityRank} from '@crewline/domain';
 import type {Cancel, Runtime} from '../../../api/runtime';
+import {commandOf, summaryOf, type OutboxItem} from '../commands';
+import type {UploadProgress} from '../commands/command';
 
 const MINUTE_MS = 60_000;
 const LONGEST_GAP_MINUTES = 15;
 
-export interface Ticket {
+/** `settled`: accepted or refused. `unanswered`: no connection. `failed`: any other cause to try again. */
+type Outcome = 'settled' | 'unanswered' | 'failed';
+
+/** It never rejects. */
+export type Attempt = (
+  id: string,
+  onProgress: (progress: UploadProgress) => void,
+) => Promise<Outcome>;
+
+interface Job {
   id: string;
   /** Higher goes first. */
   rank: number;
-  /** Tickets of one record go strictly by `order`. */
+  /** Jobs of one record go strictly by `order`. */
   recordId: string;
   order: number;
+  failures: number;
+  /** `mayHurry`: it found no connection, and has not had its one early try in this gap. */
+  retry?: {atMs: number; cancel: Cancel; mayHurry: boolean};
+  hurried?: boolean;
+  /** A reset came while it was being tried. */
+  resetInFlight?: boolean;
+  progress?: UploadProgress;
 }
 
-/** `settled`: accepted or refused. `unanswered`: no connection. `failed`: any other cause to try again. */
-export type Outcome = 'settled' | 'unanswered' | 'failed';
-
-interface Job extends Ticket {
+export interface JobState extends Pick<Job, 'progress'> {
   sending: boolean;
-  failures: number;
-  retry: {atMs: number; cancel: Cancel} | null;
-  /** A reset came while it was being tried. */
-  resetInFlight: boolean;
-  /** It has had its one early try in this gap. */
-  hurried: boolean;
+  nextTryAtMs: number | undefined;
 }
 
 export interface Scheduler {
-  add(ticket: Ticket): void;
+  add(item: OutboxItem): void;
   remove(id: string): void;
-  stateOf(id: string): {sending: boolean; nextTryAtMs: number | null};
-  /** Forgets every backoff and tries everything, the most urgent first. */
-  reset(): void;
-  setRunning(running: boolean): void;
+  states(): Map<string, JobState>;
+  /** Forgets every backoff, and tries everything if `running`. */
+  reset(running: boolean): void;
 }
 
-/**
- * Decides what is tried when. Items go one at a time, except that a more urgent one starts beside
- * those in flight. Apart from `reset`, no step looks at the whole queue.
- */
+/** Decides what is tried when. Items go one at a time, except that a more urgent one starts beside those in flight. */
 export function createScheduler(
-  runtime: Runtime,
-  attempt: (id: string) => Promise<Outcome>,
-  onChange: (id: string) => void,
+  runtime: Pick<Runtime, 'now' | 'after'>,
+  attempt: Attempt,
+  onChange: () => void,
 ): Scheduler {
   const jobs = new Map<string, Job>();
-  const byRecord = new Map<string, Job[]>();
-  const readyByRank: Set<Job>[] = [];
   const inFlight = new Set<Job>();
-  const unanswered = new Set<Job>();
   let running = false;
 
-  const lineOf = ({recordId}: Ticket): Job[] => byRecord.get(recordId) ?? [];
+  function firstOfEachRecord(): Map<string, Job> {
+    const latestFirst = [...jobs.values()].sort((a, b) => b.order - a.order);
+    return new Map(latestFirst.map(job => [job.recordId, job]));
+  }
 
   function startNext(): void {
     if (!running) return;
-    const floor = Math.max(-1, ...[...inFlight].map(job => job.rank));
-    for (let rank = readyByRank.length - 1; rank > floor; rank--) {
-      const job = readyByRank[rank]?.values().next().value;
-      if (job) return void run(job);
+    const floor = Math.max(...[...inFlight].map(({rank}) => rank));
+    const [next] = [...firstOfEachRecord().values()]
+      .filter(({rank, retry}) => rank > floor && !retry)
+      .sort((a, b) => b.rank - a.rank || a.order - b.order);
+    if (next) void run(next);
+  }
+
+  /** Ends the wait of the chosen jobs. */
+  function release(chosen: (job: Job) => unknown, change?: Partial<Job>): void {
+    for (const job of [...jobs.values()].filter(chosen)) {
+      job.retry?.cancel();
+      Object.assign(job, change, {retry: undefined});
     }
-  }
-
-  function park(job: Job): void {
-    job.retry?.cancel();
-    job.retry = null;
-    unanswered.delete(job);
-    readyByRank[job.rank]?.delete(job);
-  }
-
-  function release(job: Job): void {
-    park(job);
-    if (!job.sending && lineOf(job)[0] === job)
-      (readyByRank[job.rank] ??= new Set()).add(job);
-    for (const {id} of lineOf(job)) onChange(id);
+    onChange();
     // After the present batch, so that the most urgent of it starts first.
     void Promise.resolve().then(startNext);
   }
@@ -82,84 +84,56 @@ export function createScheduler(
       Math.min(2 ** job.failures++, LONGEST_GAP_MINUTES) * MINUTE_MS;
     job.retry = {
       atMs: runtime.now() + gapMs,
-      cancel: runtime.after(gapMs, () => {
-        job.hurried = false;
-        release(job);
-      }),
+      mayHurry: outcome === 'unanswered' && !job.hurried,
+      cancel: runtime.after(gapMs, () =>
+        release(other => other === job, {hurried: false}),
+      ),
     };
-    if (outcome === 'unanswered' && !job.hurried) unanswered.add(job);
-    for (const {id} of lineOf(job)) onChange(id);
   }
 
   async function run(job: Job): Promise<void> {
-    park(job);
-    job.sending = true;
     job.resetInFlight = false;
     inFlight.add(job);
-    onChange(job.id);
-
-    const outcome = await attempt(job.id);
-    job.sending = false;
+    onChange();
+    const outcome = await attempt(job.id, progress => {
+      job.progress = progress;
+      onChange();
+    });
+    job.progress = undefined;
     inFlight.delete(job);
+    if (jobs.get(job.id) === job && !job.resetInFlight) backOff(job, outcome);
     // An answer shows that the connection is back, whatever the network flag says.
-    for (const other of outcome === 'settled' ? [...unanswered] : []) {
-      other.hurried = true;
-      release(other);
-    }
-    if (jobs.get(job.id) === job) {
-      if (job.resetInFlight) release(job);
-      else backOff(job, outcome);
-    }
-    startNext();
+    const answered = outcome === 'settled';
+    release(({retry}) => answered && retry?.mayHurry, {hurried: true});
   }
 
   return {
-    add(ticket) {
-      if (jobs.has(ticket.id)) return;
-      const job: Job = {
-        ...ticket,
-        sending: false,
-        failures: 0,
-        retry: null,
-        resetInFlight: false,
-        hurried: false,
-      };
-      const line = [...lineOf(job), job];
-      line.sort((a, b) => a.order - b.order);
-      jobs.set(job.id, job);
-      byRecord.set(job.recordId, line);
+    add(item) {
+      const {id, order} = item;
+      if (jobs.has(id)) return;
+      const {id: recordId, priority} = summaryOf(item).record;
+      const rank =
+        priorityRank(priority) * 2 + Number(commandOf(item).goesFirst);
+      jobs.set(id, {id, order, recordId, rank, failures: 0});
       // Something new on a record is a reason to try what is ahead of it again.
-      line.forEach(release);
+      if (running) release(job => job.recordId === recordId);
     },
     remove(id) {
-      const job = jobs.get(id);
-      if (!job) return;
-      park(job);
-      jobs.delete(id);
-      const line = lineOf(job);
-      line.splice(line.indexOf(job), 1);
-      if (line[0]) release(line[0]);
-      else byRecord.delete(job.recordId);
+      jobs.get(id)?.retry?.cancel();
+      if (jobs.delete(id)) void Promise.resolve().then(startNext);
     },
-    stateOf(id) {
-      const job = jobs.get(id);
-      const firstInLine = job && lineOf(job)[0];
-      return {
-        sending: job?.sending ?? false,
-        nextTryAtMs: firstInLine?.retry?.atMs ?? null,
-      };
+    states() {
+      const firsts = firstOfEachRecord();
+      const stateOf = (job: Job): JobState => ({
+        sending: inFlight.has(job),
+        progress: job.progress,
+        nextTryAtMs: firsts.get(job.recordId)?.retry?.atMs,
+      });
+      return new Map([...jobs.values()].map(job => [job.id, stateOf(job)]));
     },
-    reset() {
-      for (const job of [...jobs.values()].sort((a, b) => a.order - b.order)) {
-        job.failures = 0;
-        job.hurried = false;
-        job.resetInFlight = job.sending;
-        release(job);
-      }
-    },
-    setRunning(next) {
+    reset(next) {
       running = next;
-      if (!running) jobs.forEach(park);
+      release(() => true, {failures: 0, hurried: false, resetInFlight: next});
     },
   };
 }

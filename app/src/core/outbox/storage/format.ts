@@ -1,6 +1,4 @@
 import {
-  ACTIONS,
-  answersSchema,
   errorDetailsSchema,
   fieldSchema,
   prioritySchema,
@@ -47,53 +45,11 @@ const attentionSchema = z.object({
 });
 export type Attention = z.infer<typeof attentionSchema>;
 
-const queued = stored.extend({
+/** What every item of the outbox has. The rest is its command's. */
+export const envelopeSchema = stored.extend({
   /** Rises with each item, whatever the clock does. */
   order: z.number(),
   queuedAt: z.string(),
   attention: attentionSchema.nullable(),
 });
-
-const reportSchema = queued.extend({
-  kind: z.literal('report'),
-  form: formCopySchema,
-  unitId: z.string(),
-  answers: answersSchema,
-  /** Media keys of the images that are done, by file id. */
-  uploads: z.record(z.string(), z.string()),
-  createdAt: z.string(),
-  /** A draft of this id and revision is a leftover of this report. */
-  draftRevision: z.number(),
-});
-export type QueuedReport = z.infer<typeof reportSchema>;
-
-/** Enough of a record to name it in the outbox. */
-export const recordLabelSchema = z.object({
-  id: z.string(),
-  templateName: z.string(),
-  priority: loose(prioritySchema),
-});
-
-const actionSchema = queued.extend({
-  kind: z.literal('action'),
-  record: recordLabelSchema,
-  action: z.enum(ACTIONS),
-  note: z.string().nullable(),
-  /** The unit that held the record when the person acted. */
-  fromUnitId: z.string(),
-});
-
-const commentSchema = queued.extend({
-  kind: z.literal('comment'),
-  record: recordLabelSchema,
-  text: z.string(),
-});
-
-export const itemSchema = z.discriminatedUnion('kind', [
-  reportSchema,
-  actionSchema,
-  commentSchema,
-]);
-export type OutboxItem = z.infer<typeof itemSchema>;
-/** An action or a comment. */
-export type QueuedResponse = Exclude<OutboxItem, QueuedReport>;
+export type Envelope = z.infer<typeof envelopeSchema>;

@@ -1,5 +1,5 @@
 import type {Field} from '@crewline/domain';
-import type {ImageType} from '../../../device/ports';
+import type {FileStore, ImageType} from '../../../device/ports';
 
 type Values = Readonly<Record<string, unknown>>;
 
@@ -29,6 +29,18 @@ export function imagesIn(
       type: field.type === 'photo' ? 'image/jpeg' : 'image/png',
     })),
   );
+}
+
+export function fileIdsIn(fields: readonly Field[], values: Values): string[] {
+  return imagesIn(fields, values).map(({fileId}) => fileId);
+}
+
+export async function findLost(
+  files: FileStore,
+  fileIds: string[],
+): Promise<string[]> {
+  const present = await Promise.all(fileIds.map(id => files.has(id)));
+  return fileIds.filter((_id, index) => !present[index]);
 }
 
 /** Swaps each image id for another. Undefined takes the image out. */

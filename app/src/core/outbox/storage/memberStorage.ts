@@ -1,14 +1,8 @@
-import {ignore} from '../../../api/store';
 import type {Device} from '../../../device/ports';
-import {
-  draftSchema,
-  itemSchema,
-  type Draft,
-  type OutboxItem,
-  type QueuedReport,
-} from './format';
-import {imagesIn} from './imageIds';
-import {createCollection, type Collection} from './collection';
+import {createCollection, type Collection} from '../../collection';
+import {filesOf, isReport, itemSchema, type OutboxItem} from '../commands';
+import {draftSchema, type Draft} from './format';
+import {fileIdsIn} from './imageIds';
 
 /** One member of one organisation on one server. */
 export interface Owner {
@@ -29,37 +23,20 @@ export interface MemberStorage {
     leavingItemId?: string,
   ): Promise<void>;
   /** The app can be ended between queueing a report and removing its draft. */
-  dropLeftoverDraft(report: QueuedReport): Promise<void>;
+  dropLeftoverDraft(item: OutboxItem | undefined): Promise<void>;
 }
 
 export function filesOfDraft({form, inputs}: Draft): string[] {
-  return imagesIn(form.fields, inputs).map(image => image.fileId);
-}
-
-export function filesOfItem(item: OutboxItem): string[] {
-  if (item.kind !== 'report') return [];
-  return imagesIn(item.form.fields, item.answers).map(image => image.fileId);
+  return fileIdsIn(form.fields, inputs);
 }
 
 export function createMemberStorage(
-  {storage, instances, files}: Pick<Device, 'storage' | 'instances' | 'files'>,
+  device: Pick<Device, 'storage' | 'instances' | 'files'>,
   {serverUrl, orgId, memberId}: Owner,
 ): MemberStorage {
   const prefix = `member/${encodeURIComponent(serverUrl)}/${orgId}/${memberId}/`;
-  const drafts = createCollection({
-    storage,
-    instances,
-    prefix: `${prefix}draft/`,
-    schema: draftSchema,
-    filesOf: filesOfDraft,
-  });
-  const items = createCollection({
-    storage,
-    instances,
-    prefix: `${prefix}outbox/`,
-    schema: itemSchema,
-    filesOf: filesOfItem,
-  });
+  const drafts = createCollection(device, `${prefix}draft/`, draftSchema);
+  const items = createCollection(device, `${prefix}outbox/`, itemSchema);
 
   return {
     prefix,
@@ -67,17 +44,20 @@ export function createMemberStorage(
     items,
     async releaseFiles(fileIds, leavingItemId) {
       // A record that has not been read may need any of them.
-      if ([drafts, items].some(({status}) => status.get() !== 'ready')) return;
-      const unneeded = fileIds.filter(
-        fileId =>
-          drafts.holdersOf(fileId).length === 0 &&
-          items.holdersOf(fileId).every(id => id === leavingItemId),
-      );
-      await Promise.all(unneeded.map(id => files.remove(id).catch(ignore)));
+      const unread = [drafts, items].some(all => all.status.get() !== 'ready');
+      if (unread || fileIds.length === 0) return;
+      const staying = items.all().filter(({id}) => id !== leavingItemId);
+      const needed = [
+        ...drafts.all().flatMap(filesOfDraft),
+        ...staying.flatMap(filesOf),
+      ];
+      const unneeded = fileIds.filter(id => !needed.includes(id));
+      await Promise.allSettled(unneeded.map(id => device.files.remove(id)));
     },
-    async dropLeftoverDraft({id, draftRevision}) {
-      await drafts.change(id, draft =>
-        draft?.revision === draftRevision ? null : undefined,
+    async dropLeftoverDraft(item) {
+      if (!isReport(item)) return;
+      await drafts.change(item.id, draft =>
+        draft?.revision === item.draftRevision ? null : undefined,
       );
     },
   };

@@ -1,10 +1,12 @@
+import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readServerAddress} from '../../../api/serverAddress';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {TextField} from '../../../components/inputs/TextField';
 import {VERBATIM} from '../../../components/inputs/typing';
-import {useServerUrl, useSetServerUrl} from '../../../hooks/data/useAccount';
+import {useServerUrl} from '../../../hooks/data/useAccount';
+import {useSession} from '../../../contexts/SessionContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {serverName} from '../../../lib/inviteLinks';
 
@@ -17,7 +19,7 @@ export function ServerDialog({
 }): ReactNode {
   const {t} = useTranslation(['account', 'common']);
   const words = useErrorWords();
-  const saving = useSetServerUrl();
+  const saving = useMutation({mutationFn: useSession().session.setServerUrl});
   const [typed, setTyped] = useState(serverName(useServerUrl() ?? ''));
   const [tried, setTried] = useState(false);
   const address = readServerAddress(typed);

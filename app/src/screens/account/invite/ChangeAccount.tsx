@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactNode} from 'react';
@@ -6,7 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useHeldLink} from '../../../navigation/HeldLinkContext';
-import {useMe, useSetServerUrl} from '../../../hooks/data/useAccount';
+import {useMe} from '../../../hooks/data/useAccount';
+import {useSession} from '../../../contexts/SessionContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import type {InviteAddress} from '../../../lib/inviteLinks';
 import {SignOutDialog} from '../../../components/dialogs/SignOutDialog';
@@ -24,7 +26,9 @@ export function ChangeAccount({
   const words = useErrorWords();
   const held = useHeldLink();
   const me = useMe();
-  const setServerUrl = useSetServerUrl();
+  const setServerUrl = useMutation({
+    mutationFn: useSession().session.setServerUrl,
+  });
   const [signingOut, setSigningOut] = useState(false);
 
   function hold(): void {

@@ -3,7 +3,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/layout/Card';
 import {SelectField} from '../../../components/inputs/SelectField';
-import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
+import {useMemberSetting} from '../../../hooks/data/useMembers';
 import {unitChoices} from '../../../lib/units';
 
 export function PrimaryUnit({

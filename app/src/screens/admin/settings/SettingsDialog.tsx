@@ -9,7 +9,7 @@ import {
 } from '../../../components/inputs/TextField';
 import {showToast} from '../../../components/feedback/Toasts';
 import {VERBATIM} from '../../../components/inputs/typing';
-import {useChangeSettings} from '../../../hooks/data/useOrganisationChanges';
+import {useChangeSettings} from '../../../hooks/data/useOrganisation';
 import {useSave} from '../../../hooks/ui/useSave';
 
 export const SETTINGS = ['name', 'timeZone', 'country'] as const;

@@ -9,8 +9,7 @@ import {Card} from '../../../components/layout/Card';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
-import {useSelf} from '../../../hooks/data/useOrganisation';
-import {useUnitChanges} from '../../../hooks/data/useOrganisationChanges';
+import {useSelf, useUnitChanges} from '../../../hooks/data/useOrganisation';
 import {UnitDialog} from './UnitDialog';
 
 export function UnitActions({

@@ -7,7 +7,8 @@ import {PriorityBadge} from '../../../components/basics/Badge';
 import {ProgressBadge} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
-import {useQueuedResponses} from '../../../hooks/data/useOutbox';
+import {isAction} from '../../../core/outbox/commands';
+import {usePending} from '../../../hooks/data/useOutbox';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
 
 const LINE = 'flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1';
@@ -20,8 +21,8 @@ export const AlertCard = memo(function AlertCard({
   const {t} = useTranslation('alerts');
   const navigation = useNavigation();
   const line = useAlertLine(alert);
-  const unsent = useQueuedResponses(alert.submissionId).some(
-    ({item}) => item.kind === 'action' && !item.attention,
+  const unsent = usePending(alert.submissionId).some(
+    item => isAction(item) && !item.attention,
   );
   return (
     <Touchable

@@ -4,7 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/basics/Button';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
-import {useTemplateChanges} from '../../../hooks/data/useTemplateChanges';
+import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 
 export function ArchiveButton({form}: {form: Template}): ReactNode {
   const {t} = useTranslation('builder');

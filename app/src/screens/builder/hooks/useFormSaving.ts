@@ -10,7 +10,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRefusal} from '../../../api/http/apiError';
 import {showToast} from '../../../components/feedback/Toasts';
-import {useTemplateChanges} from '../../../hooks/data/useTemplateChanges';
+import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 import {useSave} from '../../../hooks/ui/useSave';
 import {withoutSpentKeys} from '../fieldKeys';
 import {pickParts, type FormEdits, type Part} from './useFormEdits';

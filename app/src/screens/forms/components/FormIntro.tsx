@@ -4,7 +4,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
-import {useFillableForms} from '../../../hooks/data/useForms';
+import {useFillableForms} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {RestartOffer} from './RestartOffer';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useFillableForms} from '../../../hooks/data/useForms';
+import {useFillableForms} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {Drafts} from '../../../core/outbox/drafts/createDrafts';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';

@@ -8,8 +8,8 @@ import {Button} from '../../../components/basics/Button';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useOutbox} from '../../../hooks/data/useOutbox';
-import {useOpenLink} from '../../../hooks/ui/useOpenLink';
-import {useSendNow} from '../../../hooks/data/useSendNow';
+import {useOpenLink} from '../../../components/feedback/useOpenLink';
+import {useSendNow} from '../../outbox/useSendNow';
 import {personToCall, type OutboxNews} from '../outboxNews';
 
 export function OutboxButtons({news}: {news: OutboxNews}): ReactNode {

@@ -12,7 +12,7 @@ import {NotLoaded} from '../../../components/feedback/NotLoaded';
 import {useSteadyItems} from '../../../components/layout/SteadyArea';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
-import {useFillableForms} from '../../../hooks/data/useForms';
+import {useFillableForms} from '../../../hooks/data/useTemplates';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {SetUp} from './SetUp';
 

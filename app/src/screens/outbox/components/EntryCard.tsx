@@ -1,4 +1,3 @@
-import {excerptOf} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,7 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import type {OutboxEntry} from '../../../core/outbox/outboxView';
-import type {OutboxItem} from '../../../core/outbox/storage/format';
+import {summaryOf} from '../../../core/outbox/commands';
 import {NextTry, UploadBar} from './Progress';
 import {Repairs} from './Repairs';
 
@@ -20,17 +19,6 @@ const STATE_FILLS = {
   needsAttention: 'high',
 } as const;
 
-function wordsIn(item: OutboxItem): string | null {
-  switch (item.kind) {
-    case 'report':
-      return excerptOf(item.form.fields, item.answers);
-    case 'action':
-      return item.note;
-    case 'comment':
-      return item.text;
-  }
-}
-
 export const EntryCard = memo(function EntryCard({
   entry: {item, state, progress, nextTryAtMs},
 }: {
@@ -39,11 +27,7 @@ export const EntryCard = memo(function EntryCard({
   const {t} = useTranslation('outbox');
   const navigation = useNavigation();
   const {dayAndTime} = useTimeWords();
-  const record =
-    item.kind === 'report'
-      ? {id: item.id, templateName: item.form.name}
-      : item.record;
-  const words = wordsIn(item);
+  const {record, name, words} = summaryOf(item);
 
   return (
     <Card role="group" aria-label={record.templateName}>
@@ -60,10 +44,7 @@ export const EntryCard = memo(function EntryCard({
           <Text numberOfLines={item.attention ? undefined : 2}>{words}</Text>
         )}
         <Text variant="detail" tone="soft">
-          {dotted(
-            t(`kind.${item.kind === 'action' ? item.action : item.kind}`),
-            dayAndTime(item.queuedAt),
-          )}
+          {dotted(t(`kind.${name}`), dayAndTime(item.queuedAt))}
         </Text>
       </Touchable>
       {state === 'waiting' && <NextTry atMs={nextTryAtMs} />}

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
-import type {UploadProgress} from '../../../core/outbox/sending/sendReport';
+import type {UploadProgress} from '../../../core/outbox/commands/command';
 
 const MINUTE_MS = 60_000;
 

@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import type {Attention, OutboxItem} from '../../../core/outbox/storage/format';
+import {isReport, type OutboxItem} from '../../../core/outbox/commands';
+import type {Attention} from '../../../core/outbox/storage/format';
 import {idsIn} from '../../../core/outbox/storage/imageIds';
 
 export interface StuckItem {
@@ -18,19 +19,16 @@ export function Reason({item, attention}: StuckItem): ReactNode {
   const refusalWords = useRefusalWords();
   const {problem} = useErrorWords();
   const {code, fields, fileIds} = attention;
-  const faults =
-    item.kind === 'report'
-      ? item.form.fields.flatMap(({key, label}) => {
-          const count = idsIn(item.answers[key]).filter(id =>
-            fileIds.includes(id),
-          ).length;
-          const fault =
-            count > 0 ? t('reason.pictures', {count}) : problem(fields[key]);
-          return fault
-            ? [{key, text: t('reason.question', {label, fault})}]
-            : [];
-        })
-      : [];
+  const faults = isReport(item)
+    ? item.form.fields.flatMap(({key, label}) => {
+        const count = idsIn(item.answers[key]).filter(id =>
+          fileIds.includes(id),
+        ).length;
+        const fault =
+          count > 0 ? t('reason.pictures', {count}) : problem(fields[key]);
+        return fault ? [{key, text: t('reason.question', {label, fault})}] : [];
+      })
+    : [];
 
   return (
     <View className="gap-1 rounded-xl bg-high p-3">

@@ -6,8 +6,8 @@ import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {FieldError} from '../../../components/inputs/Labelled';
-import {useRepairs} from '../../../hooks/data/useRepairs';
-import type {QueuedReport} from '../../../core/outbox/storage/format';
+import {useRepairs} from '../../../hooks/data/useOutbox';
+import {isReport, type QueuedReport} from '../../../core/outbox/commands';
 import {withoutImages} from '../../../core/outbox/storage/imageIds';
 import {Reason, type StuckItem} from './Reason';
 
@@ -25,7 +25,7 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
   const navigation = useNavigation();
   const repairs = useRepairs(item.id);
   const [discarding, setDiscarding] = useState(false);
-  const report = item.kind === 'report' ? item : undefined;
+  const report = isReport(item) ? item : undefined;
   const sparing = report !== undefined && canSpare(report, attention.fileIds);
   const subject = report ? 'report' : 'response';
   const button = {

@@ -7,7 +7,7 @@ import {Chip} from '../../../components/basics/Chip';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
+import {useMemberSetting} from '../../../hooks/data/useMembers';
 
 export function LanguageCard(): ReactNode {
   const {t} = useTranslation(['profile', 'language']);

@@ -7,7 +7,7 @@ import {PushBanner} from '../../../components/feedback/PushBanner';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useMemberSetting} from '../../../hooks/data/useMemberSetting';
+import {useMemberSetting} from '../../../hooks/data/useMembers';
 
 function OptIn({channel}: {channel: Channel}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);

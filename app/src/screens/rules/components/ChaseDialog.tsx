@@ -5,7 +5,7 @@ import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {TextField} from '../../../components/inputs/TextField';
 import {showToast} from '../../../components/feedback/Toasts';
-import {useChangeSettings} from '../../../hooks/data/useOrganisationChanges';
+import {useChangeSettings} from '../../../hooks/data/useOrganisation';
 import {useSave} from '../../../hooks/ui/useSave';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';

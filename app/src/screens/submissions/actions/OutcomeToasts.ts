@@ -4,7 +4,11 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import type {Outbox} from '../../../core/outbox/createOutbox';
-import type {Receipt} from '../../../core/outbox/sending/receipt';
+import {
+  isAction,
+  isReport,
+  type OutboxItem,
+} from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
 
 function idsUnderWay(outbox: Outbox): Set<string> {
@@ -19,16 +23,13 @@ export function OutcomeToasts(): null {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
   const refusalWords = useRefusalWords();
-  const tellAccepted = useEffectEvent((count: number, last: Receipt) => {
-    const record =
-      count === 1 && last.kind === 'action' ? last.record : undefined;
-    const action = record?.events.find(({id}) => id === last.itemId)?.action;
+  const tellAccepted = useEffectEvent((count: number, last: OutboxItem) =>
     showToast(
-      record && action && action !== 'submit'
-        ? t(`toast.${action}`, {form: record.templateName})
+      count === 1 && isAction(last)
+        ? t(`toast.${last.action}`, {form: last.record.templateName})
         : t('toast.updated', {count}),
-    );
-  });
+    ),
+  );
   const tellRefused = useEffectEvent((form: string, attention: Attention) =>
     showToast(`${form}: ${refusalWords(attention)}`, 'error'),
   );
@@ -53,12 +54,12 @@ export function OutcomeToasts(): null {
           run = {updated: new Set(), refused: false};
         review();
       }),
-      outbox.onReceipt(receipt => {
-        if (receipt.kind === 'report') return;
-        if (receipt.kind === 'action') run.updated.add(receipt.record.id);
+      outbox.onReceipt(({item}) => {
+        if (isReport(item)) return;
+        if (isAction(item)) run.updated.add(item.record.id);
         review();
         if (underWay.size > 0 || run.refused || run.updated.size === 0) return;
-        tellAccepted(run.updated.size, receipt);
+        tellAccepted(run.updated.size, item);
         run.updated.clear();
       }),
     ];

@@ -5,6 +5,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useSave, type Save} from '../../../hooks/ui/useSave';
+import {isAction} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 
 const noteSchema = z.object({note: newEventSchema.shape.note});
@@ -25,7 +26,7 @@ export function useAction(
       .get()
       .responses.some(
         ({item}) =>
-          item.kind === 'action' &&
+          isAction(item) &&
           !item.attention &&
           item.record.id === id &&
           item.action === action &&

@@ -11,7 +11,7 @@ import {IconDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useDevice} from '../../../contexts/DeviceContext';
-import {useOpenLink} from '../../../hooks/ui/useOpenLink';
+import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import {usePositionWords} from '../../../hooks/words/usePositionWords';
 import {dotted} from '../../../lib/lists';
 import type {AnswerProps} from './answerViews';

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Avatar} from '../../../components/people/Avatar';
 import {IconButton} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
-import {useOpenLink} from '../../../hooks/ui/useOpenLink';
+import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import type {ShownDetail} from '../../../core/shownRecord';
 
 export function AuthorCard({record}: {record: ShownDetail}): ReactNode {

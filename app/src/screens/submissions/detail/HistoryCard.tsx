@@ -4,7 +4,7 @@ import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/basics/Text';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../core/shownRecord';
-import type {QueuedResponse} from '../../../core/outbox/storage/format';
+import type {QueuedResponse} from '../../../core/outbox/commands';
 import {History} from '../history/History';
 import {CommentBox} from './CommentBox';
 

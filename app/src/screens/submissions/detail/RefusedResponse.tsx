@@ -12,7 +12,11 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import type {ShownRecord} from '../../../core/shownRecord';
-import type {QueuedResponse} from '../../../core/outbox/storage/format';
+import {
+  isAction,
+  summaryOf,
+  type QueuedResponse,
+} from '../../../core/outbox/commands';
 import {useRights} from '../actions/useRights';
 
 /** An action or comment of mine that came too late: who got there first, and what I had written. */
@@ -35,7 +39,7 @@ export function RefusedResponse({
     },
   });
   if (!item.attention) return null;
-  const text = item.kind === 'action' ? item.note : item.text;
+  const text = summaryOf(item).words;
 
   return (
     <View role="alert" className="gap-3 rounded-2xl bg-high p-4">
@@ -46,7 +50,7 @@ export function RefusedResponse({
             {refusalWords(item.attention)}
           </Text>
           <Text variant="detail" tone="on-high">
-            {item.kind === 'action'
+            {isAction(item)
               ? t('refused.action', {action: t(`action.${item.action}`)})
               : t('refused.comment')}
           </Text>

@@ -1,7 +1,7 @@
+import {submissionSchema} from '@crewline/domain';
 import {useEffect} from 'react';
 import {isRefusal} from '../../../api/http/apiError';
 import {ignore} from '../../../api/store';
-import {createSubmissionCalls} from '../../../api/submissions/submissionCalls';
 import {useHeldLink} from '../../../navigation/HeldLinkContext';
 import {useSession} from '../../../contexts/SessionContext';
 
@@ -14,11 +14,12 @@ export function useOpenElsewhere(id: string, error: unknown): void {
   useEffect(() => {
     const state = session.get();
     if (!notHere || state.status !== 'signedIn') return;
-    const {me, membership, signIn} = state;
+    const {me, membership, client} = state;
     let wanted = true;
 
     async function lookIn(orgId: string): Promise<void> {
-      await createSubmissionCalls(signIn.client, orgId).get(id);
+      const path = `/orgs/${orgId}/submissions/${encodeURIComponent(id)}`;
+      await client.get({schema: submissionSchema, path});
       if (!wanted) return;
       held.destination = {name: 'Submission', params: {id}};
       await session.chooseOrganisation(orgId);

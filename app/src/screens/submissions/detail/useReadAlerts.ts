@@ -8,7 +8,7 @@ import {useSelf} from '../../../hooks/data/useOrganisation';
 /** Marks my alerts on the open record as read: those that come while it is open too, and on one that I am denied. */
 export function useReadAlerts(
   id: string,
-  {data, error, isPending}: UseQueryResult<SubmissionDetail>,
+  {data, error, isPending}: UseQueryResult<SubmissionDetail | undefined>,
 ): void {
   const markRead = useMarkAlertsRead();
   const self = useSelf();

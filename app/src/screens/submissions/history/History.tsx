@@ -6,7 +6,7 @@ import {Text} from '../../../components/basics/Text';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../core/shownRecord';
-import type {QueuedResponse} from '../../../core/outbox/storage/format';
+import type {QueuedResponse} from '../../../core/outbox/commands';
 import {historyOf} from './entries';
 import {lineOf} from './lines';
 import type {Line, Wording} from './wording';

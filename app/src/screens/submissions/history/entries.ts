@@ -1,6 +1,6 @@
 import type {Comment, Delivery, NextAlert, StatusEvent} from '@crewline/domain';
 import type {ShownDetail} from '../../../core/shownRecord';
-import type {QueuedResponse} from '../../../core/outbox/storage/format';
+import type {QueuedResponse} from '../../../core/outbox/commands';
 
 const SAME_MOMENT_MS = 60_000;
 

@@ -9,6 +9,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo from 'lucide-react-native/icons/undo-2';
+import {summaryOf} from '../../../core/outbox/commands';
 import {dotted} from '../../../lib/lists';
 import {alertLine, nextAlertLine} from './alertLines';
 import type {HistoryEntry} from './entries';
@@ -89,12 +90,12 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
         detail: t('history.overdue'),
       };
     case 'unsent': {
-      const {item} = entry;
+      const mine = summaryOf(entry.item);
       return {
         icon: CloudOff,
         tone: 'on-medium',
-        title: t(`mine.${item.kind === 'action' ? item.action : 'comment'}`),
-        quote: item.kind === 'action' ? item.note : item.text,
+        title: t(`mine.${mine.name}`),
+        quote: mine.words,
         detail: dotted(detail, t('progress.unsent')),
       };
     }

@@ -1,26 +1,23 @@
 import {mediaKeySchema} from '@crewline/domain';
-import type {Upload, UploadRequest} from '../../device/ports';
-import {readReply, type AuthHeaders} from '../http/transport';
-import {cancelIfStalled, STALL_MS} from '../http/watchdog';
-import type {Runtime} from '../runtime';
-import type {SignIn} from '../../core/people/sessionState';
+import type {Upload, UploadRequest} from '../device/ports';
+import type {Client} from './http/client';
+import {readReply, type AuthHeaders} from './http/transport';
+import {cancelIfStalled, STALL_MS} from './http/watchdog';
+import type {Runtime} from './runtime';
 
 const LONGEST_PATIENCE_MS = 4 * 60_000;
 
 type FileToSend = Pick<UploadRequest, 'fileId' | 'type' | 'onProgress'>;
 
-export interface MediaCalls {
-  /** Resolves with the media key. */
-  upload(file: FileToSend): Promise<string>;
-  get(key: string): Promise<Blob>;
-}
+/** Resolves with the media key. */
+export type UploadFile = (file: FileToSend) => Promise<string>;
 
-export function createMediaCalls(
-  {transport, credentials}: SignIn,
+export function createUpload(
+  {transport, credentials}: Client,
   orgId: string,
   upload: Upload,
   runtime: Runtime,
-): MediaCalls {
+): UploadFile {
   const url = transport.urlOf('/media', {orgId});
   // The system can take a whole photo into its buffer and report it as sent. On a very slow link
   // that looks like a stall, so each stall doubles the wait.
@@ -51,11 +48,5 @@ export function createMediaCalls(
     return readReply(mediaKeySchema, reply).key;
   }
 
-  return {
-    upload: file => credentials.authorised(headers => send(file, headers)),
-    get: key =>
-      credentials.authorised(headers =>
-        transport.getImage(`/media/${key}`, headers),
-      ),
-  };
+  return file => credentials.authorised(headers => send(file, headers));
 }

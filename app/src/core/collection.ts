@@ -1,7 +1,7 @@
 import type * as z from 'zod';
-import {parseJson} from '../../../api/json';
-import {createEmitter, createStore, type Watched} from '../../../api/store';
-import type {Device, Unsubscribe} from '../../../device/ports';
+import {parseJson} from '../api/json';
+import {createEmitter, createStore, type Watched} from '../api/store';
+import type {Device, Unsubscribe} from '../device/ports';
 
 /** `failed`: some or all of it could not be read, so there may be more than is shown. */
 export type LoadStatus = 'loading' | 'ready' | 'failed';
@@ -21,8 +21,6 @@ export interface Collection<Value> {
   get(id: string): Value | undefined;
   all(): Value[];
   damaged(): Damaged[];
-  /** Ids of the records that hold this file. */
-  holdersOf(fileId: string): readonly string[];
   read(id: string): Promise<Value | undefined>;
   /** `edit` answers with the new record, null to remove it, or undefined to leave it. */
   change(
@@ -31,43 +29,21 @@ export interface Collection<Value> {
   ): Promise<Value | undefined>;
 }
 
-interface CollectionParts<Value> extends Pick<Device, 'storage' | 'instances'> {
-  prefix: string;
-  schema: z.ZodType<Value>;
-  filesOf(value: Value): string[];
-}
-
-export function createCollection<Value>({
-  storage,
-  instances,
-  prefix,
-  schema,
-  filesOf,
-}: CollectionParts<Value>): Collection<Value> {
+export function createCollection<Value>(
+  {storage, instances}: Pick<Device, 'storage' | 'instances'>,
+  prefix: string,
+  schema: z.ZodType<Value>,
+): Collection<Value> {
   const slots = new Map<string, {text: string; value: Value | undefined}>();
-  const holders = new Map<string, string[]>();
   const status = createStore<LoadStatus>('loading');
   const changes = createEmitter<string>();
 
   const get = (id: string): Value | undefined => slots.get(id)?.value;
-  const holdersOf = (fileId: string): string[] => holders.get(fileId) ?? [];
 
   function mirror(id: string, text: string | null, known?: Value): void {
-    const before = slots.get(id);
-    if ((before?.text ?? null) === text) return;
-    for (const fileId of before?.value ? filesOf(before.value) : []) {
-      const others = holdersOf(fileId).filter(holder => holder !== id);
-      if (others.length > 0) holders.set(fileId, others);
-      else holders.delete(fileId);
-    }
-    if (text === null) {
-      slots.delete(id);
-    } else {
-      const value = known ?? parseJson(schema, text);
-      slots.set(id, {text, value});
-      for (const fileId of value ? filesOf(value) : [])
-        holders.set(fileId, [...holdersOf(fileId), id]);
-    }
+    if ((slots.get(id)?.text ?? null) === text) return;
+    if (text === null) slots.delete(id);
+    else slots.set(id, {text, value: known ?? parseJson(schema, text)});
     changes.emit(id);
   }
 
@@ -101,7 +77,6 @@ export function createCollection<Value>({
   return {
     status,
     get,
-    holdersOf,
     read,
     change,
     onChange: changes.on,

@@ -1,0 +1,7 @@
+import type {Core} from '../core/createCore';
+import type {SessionState} from '../core/people/createSession';
+import {createRequiredContext} from './requiredContext';
+
+export const [SessionContext, useSession] = createRequiredContext<
+  Pick<Core, 'session' | 'auth' | 'unsentCount'> & {state: SessionState}
+>('session');

@@ -1,0 +1,70 @@
+import {
+  ACTIONS,
+  applyAction,
+  judgeAction,
+  submissionDetailSchema,
+  type Action,
+} from '@crewline/domain';
+import * as z from 'zod';
+import {loose} from '../../../api/http/loose';
+import type {ShownRecord, Viewer} from '../../shownRecord';
+import {envelopeSchema} from '../storage/format';
+import {hasId, recordLabelSchema, type Command} from './command';
+
+const schema = envelopeSchema.extend({
+  kind: z.literal('action'),
+  record: recordLabelSchema,
+  action: z.enum(ACTIONS),
+  note: z.string().nullable(),
+  /** The unit that held the record when the person acted. */
+  fromUnitId: z.string(),
+});
+export type QueuedAction = z.infer<typeof schema>;
+
+const eventsSchema = z.object({events: z.array(z.unknown())});
+
+/** One that the record has moved past changes nothing. */
+function show(
+  {action, attention, fromUnitId, queuedAt}: QueuedAction,
+  shown: ShownRecord | undefined,
+  {me, chart}: Viewer,
+): ShownRecord | undefined {
+  if (!shown || shown.status === 'queued' || attention || !chart) return shown;
+  const record = {...shown, status: shown.status};
+  const self = {id: me.memberId, roles: me.roles};
+  if (judgeAction(chart, self, record, action) !== 'allowed') return shown;
+  if (action === 'escalate' && fromUnitId !== record.unitId) return shown;
+
+  const after = applyAction(chart, record, action);
+  const isMine = !after.waiting && action !== 'withdraw';
+  return {
+    ...after,
+    unitName: chart.unit(after.unitId)?.name ?? after.unitName,
+    waitingSince: after.waiting ? queuedAt : null,
+    overdue: false,
+    handlerId: isMine ? me.memberId : null,
+    handlerName: isMine ? me.name : null,
+    unsent: true,
+  };
+}
+
+export const statusAction: Command<QueuedAction, Action> = {
+  schema,
+  goesFirst: true,
+  summary: ({record, action, note}) => ({record, name: action, words: note}),
+  send: ({id, record, action, note, fromUnitId}, {api}) =>
+    api.post(z.unknown(), `/submissions/${record.id}/events`, {
+      id,
+      action,
+      note,
+      fromUnitId: action === 'escalate' ? fromUnitId : undefined,
+    }),
+  isReceipt(reply, id) {
+    const events = eventsSchema.safeParse(reply).data?.events ?? [];
+    return events.some(event => hasId(event, id));
+  },
+  news: (_item, reply) => ({
+    record: loose(submissionDetailSchema).safeParse(reply).data,
+  }),
+  show,
+};

@@ -1,0 +1,85 @@
+import {
+  prioritySchema,
+  type Comment,
+  type SubmissionDetail,
+} from '@crewline/domain';
+import * as z from 'zod';
+import type {Api} from '../../../api/createApi';
+import {loose} from '../../../api/http/loose';
+import type {Runtime} from '../../../api/runtime';
+import type {FileStore} from '../../../device/ports';
+import type {ShownRecord, Viewer} from '../../shownRecord';
+import type {Attention} from '../storage/format';
+
+/** Enough of a record to name it in the outbox. */
+export const recordLabelSchema = z.object({
+  id: z.string(),
+  templateName: z.string(),
+  priority: loose(prioritySchema),
+});
+
+export interface Summary<Name> {
+  record: z.infer<typeof recordLabelSchema>;
+  /** What the person did, as the locale files name it. */
+  name: Name;
+  /** What they wrote. */
+  words: string | null;
+}
+
+export interface UploadProgress {
+  done: number;
+  total: number;
+  /** Of all the images, from 0 to 1. */
+  fraction: number;
+}
+
+export interface SendParts<Item> {
+  api: Api;
+  files: FileStore;
+  runtime: Runtime;
+  /** Stores how far it has got, for the next try. */
+  note(change: Partial<Item>): Promise<void>;
+  onProgress(progress: UploadProgress): void;
+}
+
+/** All that is particular to one kind of item in the outbox. */
+export interface Command<Item, Name = string> {
+  /** As it is stored. Whatever one release stores must open in every later one. */
+  schema: z.ZodType<Item>;
+  /** Tiny, and may stop a chase, so it never waits for photos of its own priority. */
+  goesFirst: boolean;
+  summary(item: Item): Summary<Name>;
+  /** The ids of the files that it holds. */
+  files?(item: Item): string[];
+  /** Resolves with the body of a success, unread. */
+  send(item: Item, parts: SendParts<Item>): Promise<unknown>;
+  /** Whether the reply is Crewline's own, about the item with this id. Nothing else in it counts. */
+  isReceipt(reply: unknown, id: string): boolean;
+  /** What else that reply says, if this release can read it. */
+  news(
+    item: Item,
+    reply: unknown,
+  ): {record?: SubmissionDetail; comment?: Comment};
+  /** Its record as it shows until the item is sent. Undefined when the device has none. */
+  show?(
+    item: Item,
+    record: ShownRecord | undefined,
+    viewer: Viewer,
+  ): ShownRecord | undefined;
+}
+
+const namedSchema = z.object({id: z.string()});
+
+export function hasId(reply: unknown, id: string): boolean {
+  return namedSchema.safeParse(reply).data?.id === id;
+}
+
+/** The item cannot be sent as it is, however often it is tried. */
+export class Unsendable extends Error {
+  readonly attention: Attention;
+
+  constructor(code: string, message: string, fileIds: string[]) {
+    super(message);
+    this.attention = {code, message, fields: {}, details: {}, fileIds};
+  }
+}

@@ -27,6 +27,21 @@ describe('the list', () => {
     });
   });
 
+  test('a region’s pages are whole, however many records of other regions lie between', async () => {
+    const {regionManager, units} = company;
+    for (const name of ['Crew 5', 'Crew 6'])
+      await company.addUnit(name, units.region);
+    const south = await company.addUnit('South Region', units.hq);
+    const gaps = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 0, 0, 7, 0, 6, 20, 0];
+    const places = gaps.flatMap(gap => [units.crew, ...Array(gap).fill(south)]);
+    const ids = await add(...places.map(originUnitId => ({originUnitId})));
+    const north = ids.filter((_, index) => places[index] !== south).reverse();
+
+    for (const view of ['all', 'needsAction'])
+      for (const limit of ['1', '2', '3', '6', '7'])
+        expect(await listedIds(regionManager, {view, limit})).toEqual(north);
+  });
+
   test('pages through equal times while new rows arrive, with none repeated or missed', async () => {
     const submittedAt = '2026-03-01T01:02:03.456Z';
     const ids = await add(...Array(23).fill({submittedAt}));

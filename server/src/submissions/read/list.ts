@@ -10,7 +10,6 @@ import type {Caller} from '../../http/authentication';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import {presentSubmission} from '../present';
-import {findAmongNewest} from './amongNewest';
 import {leadingIds} from './leadingIds';
 import {cursorAt, orderOf, positionOf} from './order';
 
@@ -24,9 +23,7 @@ export async function listSubmissions(
   const {db} = services;
   const after = cursor ? positionOf(cursor) : undefined;
   // One row more than asked for tells whether there is a next page.
-  const ids =
-    (await findAmongNewest(db, caller, filters, limit + 1, after)) ??
-    sql`array(${leadingIds(caller, filters, limit + 1, after)})`;
+  const ids = await leadingIds(db, caller, filters, limit + 1, after);
   const rows = await db
     .selectFrom('submissions')
     .selectAll()
@@ -53,6 +50,5 @@ export async function countSubmissions(
   filters: SubmissionFilters,
   cap = COUNT_CAP,
 ): Promise<number> {
-  const {rows} = await leadingIds(caller, filters, cap).execute(db);
-  return rows.length;
+  return (await leadingIds(db, caller, filters, cap)).length;
 }

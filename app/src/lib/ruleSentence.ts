@@ -1,48 +1,92 @@
 import {
   CHANNELS,
   conditionLevel,
+  foldForSearch,
   isBlank,
+  isRuleQuestion,
   ROLES,
   valueAsAnswer,
   writeNumber,
-  type AlertRuleContent,
   type Condition,
   type Contact,
   type Field,
   type Language,
   type Template,
+  type TestedRule,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
 
 /** Stands for a part that has not been chosen yet. */
 const GAP = '…';
 
+export type RuleForm = Pick<
+  Template,
+  'id' | 'name' | 'status' | 'fields' | 'unpublished'
+>;
+
 export interface RuleWording {
   t: TFunction<'rules'>;
   language: Language;
-  forms: readonly Template[];
+  forms: readonly RuleForm[];
   members: readonly Pick<Contact, 'id' | 'name'>[];
 }
 
-/** The questions that a rule on this form, or on any (null), can name. It can be ready for one that is not published yet. */
-export function ruleFields(
-  forms: readonly Template[],
+/** A question with every option that it has, on every form that asks it. */
+export type RuleField = Field & {formNames: string[]};
+
+/** A rule can be ready for edits that are not published yet. */
+function askedOn(
+  forms: readonly RuleForm[],
   templateId: string | null,
-): Field[] {
-  const fields = forms
+): {form: RuleForm; field: Field}[] {
+  return forms
     .filter(({id, status}) =>
       templateId === null ? status !== 'archived' : id === templateId,
     )
-    .flatMap(form => [...form.fields, ...(form.unpublished?.fields ?? [])]);
-  const byKey = new Map<string, Field>();
-  for (const field of fields) {
-    const first = byKey.get(field.key) ?? field;
-    byKey.set(field.key, {
-      ...first,
-      options: [...new Set([...first.options, ...field.options])],
-    });
+    .flatMap(form =>
+      [...form.fields, ...(form.unpublished?.fields ?? [])].map(field => {
+        const {label} = form.fields.find(({key}) => key === field.key) ?? field;
+        return {form, field: {...field, label}};
+      }),
+    );
+}
+
+function joined(
+  first: RuleField | undefined,
+  {form, field}: {form: RuleForm; field: Field},
+): RuleField {
+  return {
+    ...(first ?? field),
+    options: [...new Set([...(first?.options ?? []), ...field.options])],
+    formNames: [...new Set([...(first?.formNames ?? []), form.name])],
+  };
+}
+
+/** The questions that a rule on this form, or on any (null), can name. */
+export function ruleFields(
+  forms: readonly RuleForm[],
+  templateId: string | null,
+): RuleField[] {
+  const questions = new Map<string, RuleField>();
+  for (const asked of askedOn(forms, templateId)) {
+    const name = `${asked.field.key} ${foldForSearch(asked.field.label)}`;
+    questions.set(name, joined(questions.get(name), asked));
   }
-  return [...byKey.values()];
+  return [...questions.values()];
+}
+
+/** The question that a rule names, unless it has gone. */
+export function fieldOfRule(
+  rule: TestedRule,
+  forms: readonly RuleForm[],
+): RuleField | undefined {
+  return askedOn(forms, rule.templateId)
+    .filter(
+      ({form, field}) =>
+        field.key === rule.condition.fieldKey &&
+        isRuleQuestion(rule, form.id, field),
+    )
+    .reduce<RuleField | undefined>(joined, undefined);
 }
 
 /** "a, b and c" */
@@ -58,7 +102,7 @@ export function listed(
 
 function valueWords(
   condition: Condition,
-  field: Field | undefined,
+  field: Pick<Field, 'type'> | undefined,
   {t, language}: RuleWording,
 ): string {
   const {value} = condition;
@@ -72,22 +116,22 @@ function valueWords(
     : String(value).trim();
 }
 
-function whenWords(
-  {templateId, condition}: AlertRuleContent,
-  wording: RuleWording,
-): string {
+function whenWords(rule: TestedRule, wording: RuleWording): string {
   const {t, forms} = wording;
+  const {templateId, condition} = rule;
   const form = forms.find(({id}) => id === templateId)?.name ?? GAP;
-  const field = ruleFields(forms, templateId).find(
-    ({key}) => key === condition.fieldKey,
-  );
+  const asked = fieldOfRule(rule, forms);
+  const field = asked ?? rule.follows?.[0];
   const level = conditionLevel(condition);
   const parts = {
     report:
       templateId === null
         ? t('sentence.anyReport')
         : t('sentence.report', {form}),
-    question: field?.label ?? condition.fieldKey ?? GAP,
+    question:
+      condition.fieldKey === null
+        ? GAP
+        : (rule.fieldLabel ?? asked?.label ?? condition.fieldKey),
     value: level
       ? t(`sentence.priority.${level}`)
       : valueWords(condition, field, wording),
@@ -100,10 +144,7 @@ function whenWords(
 }
 
 /** "When any “Injury report” arrives, alert leaders by email and text, at high priority." */
-export function ruleSentence(
-  rule: AlertRuleContent,
-  wording: RuleWording,
-): string {
+export function ruleSentence(rule: TestedRule, wording: RuleWording): string {
   const {t, members} = wording;
   const roles = ROLES.filter(role => rule.recipientRoles.includes(role)).map(
     role => t(`sentence.role.${role}`),

@@ -10,7 +10,7 @@ import {
   type Template,
 } from '@crewline/domain';
 import type * as z from 'zod';
-import {ruleFields} from './ruleSentence';
+import {fieldOfRule} from './ruleSentence';
 
 // A newer server sends values that this release has never met. These say what it can still do with them.
 
@@ -32,14 +32,13 @@ export function understandsRule(
   rule: AlertRule,
   forms: readonly Template[],
 ): boolean {
-  const {condition, templateId} = rule;
+  const {condition} = rule;
+  const field = fieldOfRule(rule, forms);
   return (
     savesWhole(alertRuleSchema, rule) &&
     (condition.kind !== 'priorityAtLeast' ||
       conditionLevel(condition) !== undefined) &&
-    ruleFields(forms, templateId).every(
-      ({key, type}) => key !== condition.fieldKey || isKnown(FIELD_TYPES, type),
-    )
+    (!field || isKnown(FIELD_TYPES, field.type))
   );
 }
 

@@ -3,13 +3,14 @@ import {
   problemsOf,
   type AlertRuleContent,
   type Condition,
+  type ExampleId,
   type Language,
   type Organisation,
   type Template,
 } from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {loadI18n} from '../../src/i18n';
-import {ruleSentence} from '../../src/lib/ruleSentence';
+import {ruleFields, ruleSentence} from '../../src/lib/ruleSentence';
 import {
   editsTo,
   NEW_RULE,
@@ -21,7 +22,7 @@ import {
 
 const bothLanguages = await loadI18n('es');
 
-const published = (example: 'wellbeing' | 'hazard'): Template => ({
+const published = (example: ExampleId): Template => ({
   ...exampleForm(example, 'en'),
   id: crypto.randomUUID(),
   orgId: crypto.randomUUID(),
@@ -143,6 +144,35 @@ test('a change of form keeps the question only where it is still asked', () => {
     fieldKey: null,
     value: null,
   });
+});
+
+test('questions that only share a key are kept apart', () => {
+  const all = [hazard, published('nearMiss'), published('injury')];
+  expect(ruleFields(all, null).filter(({key}) => key === 'what')).toMatchObject(
+    [
+      {label: 'What is the hazard?', formNames: ['Hazard']},
+      {label: 'What happened?', formNames: ['Near miss', 'Injury report']},
+    ],
+  );
+  const rule = {
+    ...ruleWith('equals', 'what', 'Fire'),
+    templateId: all[1]!.id,
+    fieldLabel: 'What happened?',
+  };
+  expect(all.map(({id}) => onForm(rule, id, all).condition.fieldKey)).toEqual([
+    null,
+    'what',
+    'what',
+  ]);
+});
+
+test('a question that has gone is still named in words', () => {
+  const rule = {
+    ...ruleWith('equals', '3f9c2a', 'yes'),
+    fieldLabel: 'Anyone hurt?',
+    follows: [{templateId: wellbeing.id, type: 'yesNo', optionIds: []}],
+  };
+  expect(sentenceOf(rule)).toContain('answers “Yes” to “Anyone hurt?”');
 });
 
 test('switching a rule off sends nothing else', () => {

@@ -22,7 +22,10 @@ const YES_NO = new Map([
 ]);
 
 /** The value of an `equals` condition, written as an answer to its field would be. */
-export function valueAsAnswer({value}: Condition, field: Field): Answer {
+export function valueAsAnswer(
+  {value}: Condition,
+  field: Pick<Field, 'type'>,
+): Answer {
   const text = String(value);
   switch (field.type) {
     case 'number':
@@ -71,10 +74,10 @@ const TESTABLE_TYPES: Record<Condition['kind'], readonly Field['type'][]> = {
 };
 
 /** The fields that a condition of this kind can name. */
-export function testableFields(
+export function testableFields<Question extends Field>(
   kind: Condition['kind'],
-  fields: readonly Field[],
-): Field[] {
+  fields: readonly Question[],
+): Question[] {
   return fields.filter(({type}) => TESTABLE_TYPES[kind].includes(type));
 }
 

@@ -76,7 +76,8 @@ export function checkRule(
   return problems;
 }
 
-function canMatch(
+/** Whether some answer on this version of a form satisfies a rule that tests a question. */
+export function canMatch(
   rule: TestedRule,
   templateId: string,
   fields: readonly Field[],

@@ -1,3 +1,4 @@
+import {LIMITS} from '../limits';
 import {
   identifyOptions,
   optionsOf,
@@ -58,7 +59,7 @@ export function retypeOptions(
   lines: string[],
 ): TypedOptions {
   const {opened, live, lastSeen, stated} = before;
-  const options = [...new Set(lines)];
+  const options = [...new Set(lines)].slice(0, LIMITS.optionsPerField);
   const alike = rewordedAlike(before, options);
   const inPlace = rewordedInPlace(before, options);
   const guesses = [

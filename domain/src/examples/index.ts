@@ -26,14 +26,12 @@ export function exampleForm(
   return newTemplateSchema.parse(worded(id, language));
 }
 
-/** The rules that come with an example, for the form that is made from it. */
+/** The rules that come with an example. */
 export function exampleRules(
   id: ExampleId,
   language: Language,
-  templateId: string,
-): AlertRuleContent[] {
+): Omit<AlertRuleContent, 'templateId'>[] {
   return worded(id, language).rules.map(({priority, ...condition}) => ({
-    templateId,
     condition,
     priority,
     channels: CHANNELS.filter(one => one !== 'sms' || isSerious(priority)),

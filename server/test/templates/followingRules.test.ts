@@ -256,12 +256,11 @@ describe('a rule on any form', () => {
 
 describe('an example', () => {
   function example(name: ExampleId, language: Language = 'en') {
-    const id = randomUUID();
     return {
       ...exampleForm(name, language),
-      id,
+      id: randomUUID(),
       unitIds: [company.units.region],
-      alertRules: exampleRules(name, language, id),
+      alertRules: exampleRules(name, language),
     };
   }
 

@@ -2,6 +2,7 @@ import {
   alertRuleSchema,
   type AlertRule,
   type AlertRuleContent,
+  type NewAlertRule,
 } from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {keys} from '../../core/cache/keys';
@@ -18,12 +19,14 @@ export function useAlertRules(enabled = true): UseQueryResult<AlertRule[]> {
 }
 
 export function useRuleChanges(): {
-  addRule(rule: AlertRuleContent): Promise<AlertRule>;
+  addRule(rule: NewAlertRule): Promise<AlertRule>;
   changeRule(id: string, change: Partial<AlertRuleContent>): Promise<AlertRule>;
+  deleteRule(id: string): Promise<void>;
 } {
-  const {save} = useListChanges(RULES);
+  const {save, remove} = useListChanges(RULES);
   return {
     addRule: rule => save('post', '', rule),
     changeRule: (id, change) => save('patch', `/${id}`, change),
+    deleteRule: remove,
   };
 }

@@ -4,7 +4,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {noContent} from '../../api/http/transport';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
 import {listAt} from '../../core/cache/queries';
@@ -38,10 +37,5 @@ export function useResendInvite(): UseMutationResult<Invite, Error, string> {
 }
 
 export function useRevokeInvite(): (id: string) => Promise<void> {
-  const {api} = useWorkspace();
-  const {edit} = useListChanges(INVITES);
-  return async id => {
-    await api.delete(noContent, `/invites/${id}`);
-    edit(invites => invites.filter(invite => invite.id !== id));
-  };
+  return useListChanges(INVITES).remove;
 }

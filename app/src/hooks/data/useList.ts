@@ -1,5 +1,6 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {WriteMethod} from '../../api/http/client';
+import {noContent} from '../../api/http/transport';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {listQuery, type List} from '../../core/cache/queries';
 import {withItem} from '../../lib/lists';
@@ -14,6 +15,7 @@ export function useList<Item>(
 interface ListChanges<Item> {
   /** Sends a change to a path under the list's. The item that comes back shows in the list at once. */
   save(method: WriteMethod, path: string, body?: unknown): Promise<Item>;
+  remove(id: string): Promise<void>;
   edit(change: (items: Item[]) => Item[]): void;
 }
 
@@ -34,6 +36,10 @@ export function useListChanges<Item extends {id: string}>(
       const saved = await api[method](list.item, list.path + path, body);
       edit(items => withItem(items, saved));
       return saved;
+    },
+    async remove(id) {
+      await api.delete(noContent, `${list.path}/${id}`);
+      edit(items => items.filter(item => item.id !== id));
     },
   };
 }

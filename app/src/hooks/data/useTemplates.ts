@@ -1,9 +1,9 @@
 import {
   fillableUnits,
   priorityRank,
-  type NewTemplate,
   type Template,
   type TemplateChange,
+  type TemplateWithRules,
 } from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
@@ -17,7 +17,7 @@ export function useTemplates(): UseQueryResult<Template[]> {
 }
 
 export function useTemplateChanges(): {
-  create(template: NewTemplate): Promise<Template>;
+  create(template: TemplateWithRules): Promise<Template>;
   update(id: string, change: TemplateChange): Promise<Template>;
   publish(id: string, confirmRuleIds?: string[]): Promise<Template>;
   archive(id: string): Promise<Template>;

@@ -1,8 +1,14 @@
-import {EXAMPLE_IDS, exampleForm, type TemplateContent} from '@crewline/domain';
+import {
+  EXAMPLE_IDS,
+  exampleForm,
+  exampleRules,
+  type TemplateContent,
+} from '@crewline/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {v4 as uuid} from 'uuid';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {UpdateNeeded} from '../../components/feedback/UpdateNeeded';
 import {InnerScreen} from '../../components/layout/InnerScreen';
@@ -28,28 +34,30 @@ export function FormBuilder({
   const {t} = useTranslation('builder');
   const language = useLanguage();
   const {known, queries} = useEditableForms();
-  const [createdId, setCreatedId] = useState<string>();
+  const [newId, setNewId] = useState(() => uuid());
   const {id} = route.params;
+  if (id === newId) setNewId(uuid());
   const form = known?.forms.find(other => other.id === id);
   const example = EXAMPLE_IDS.find(name => name === route.params.example);
   const start = useMemo(
-    () => (example ? exampleForm(example, language) : BLANK),
-    [example, language],
+    () => ({
+      ...(example ? exampleForm(example, language) : BLANK),
+      id: newId,
+      alertRules: example ? exampleRules(example, language) : [],
+    }),
+    [example, language, newId],
   );
 
   if (known && (form ? understandsForm(form) : id === 'new')) {
     return (
       <GestureHandlerRootView>
         <FormEditor
-          // A new form keeps its editor when its first save gives it an id.
-          key={id === createdId ? 'new' : id}
+          // A new form keeps its editor through its first save.
+          key={form?.id ?? newId}
           chart={known.chart}
           form={form}
           start={start}
-          onCreated={newId => {
-            setCreatedId(newId);
-            navigation.replaceParams({id: newId});
-          }}
+          onCreated={() => navigation.replaceParams({id: newId})}
           onPublished={() => {
             if (navigation.isFocused()) navigation.popTo('Forms');
           }}

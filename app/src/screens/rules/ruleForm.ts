@@ -12,10 +12,11 @@ import {
   type Organisation,
   type OrganisationChange,
   type Template,
+  type TestedRule,
 } from '@crewline/domain';
 import * as z from 'zod';
 import {sameJson} from '../../api/json';
-import {ruleFields} from '../../lib/ruleSentence';
+import {fieldOfRule} from '../../lib/ruleSentence';
 
 const FIRST_VALUES = {
   always: null,
@@ -38,16 +39,20 @@ export const NEW_RULE: AlertRuleContent = {
   active: true,
 };
 
-/** A question that the other form lacks is let go. */
+/** A question that the other form lacks is let go, also where another question has its key. */
 export function onForm(
-  rule: AlertRuleContent,
+  rule: TestedRule,
   templateId: string | null,
   forms: readonly Template[],
-): AlertRuleContent {
+): TestedRule {
   const {kind, fieldKey} = rule.condition;
+  const others = forms.filter(
+    ({id}) => templateId === null || id === templateId,
+  );
   const fits =
     fieldKey === null ||
-    ruleFields(forms, templateId).some(({key}) => key === fieldKey);
+    templateId === rule.templateId ||
+    fieldOfRule({...rule, templateId: null}, others) !== undefined;
   return {
     ...rule,
     templateId,
@@ -104,9 +109,7 @@ export function typedRuleSchema(
     .custom<AlertRuleContent>()
     .transform((rule, context): z.input<typeof newAlertRuleSchema> => {
       const {condition} = rule;
-      const field = ruleFields(forms, rule.templateId).find(
-        ({key}) => key === condition.fieldKey,
-      );
+      const field = fieldOfRule(rule, forms);
       if (field?.type !== 'number' || typeof condition.value !== 'string')
         return rule;
       const value = readNumber(

@@ -1,12 +1,14 @@
 import {
-  checkRule,
+  canMatch,
   formReaches,
   previewRule,
+  ruleAppliesTo,
   type AlertRuleContent,
   type Member,
   type OrgChart,
   type RulePreview,
   type Template,
+  type TestedRule,
   type Unit,
 } from '@crewline/domain';
 
@@ -51,15 +53,20 @@ export function previewFrom(
 /** Why a rule tells nobody as things stand. */
 export function flawOf(
   scene: RuleScene,
-  rule: AlertRuleContent,
-): 'formNotLive' | 'outgrown' | 'reachesNobody' | null {
+  rule: TestedRule,
+): 'formNotLive' | 'outgrown' | 'notAsked' | 'reachesNobody' | null {
   const form = formOf(scene, rule);
   if (form?.status === 'draft' || form?.status === 'archived')
     return 'formNotLive';
-  if (
-    Object.keys(checkRule(scene.chart, rule, form?.fields ?? null)).length > 0
-  )
-    return 'outgrown';
+  const {kind} = rule.condition;
+  const isAsked = scene.forms.some(
+    ({id, status, fields}) =>
+      (form || status === 'published') &&
+      ruleAppliesTo(rule, id) &&
+      canMatch(rule, id, fields),
+  );
+  if ((kind === 'equals' || kind === 'scaleAtMost') && !isAsked)
+    return form ? 'outgrown' : 'notAsked';
   return unitsOf(scene, rule).every(
     ({id}) => previewFrom(scene, rule, id).reachesNobody,
   )

@@ -1,5 +1,6 @@
-import type {AlertRule, AlertRuleContent} from '@crewline/domain';
+import type {AlertRule, AlertRuleContent, TestedRule} from '@crewline/domain';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {v4 as uuid} from 'uuid';
 import {sameJson} from '../../api/json';
 import {useRuleChanges} from '../../hooks/data/useAlertRules';
 import {useSave, type Save} from '../../hooks/ui/useSave';
@@ -9,8 +10,8 @@ import type {RuleScene} from './ruleScene';
 
 export interface RuleDraft {
   scene: RuleScene;
-  rule: AlertRuleContent;
-  change(part: Partial<AlertRuleContent>): void;
+  rule: TestedRule;
+  change(part: Partial<TestedRule>): void;
   save: Save<AlertRuleContent>;
   unsaved: boolean;
 }
@@ -23,12 +24,18 @@ export function useRuleDraft(
   const language = useLanguage();
   const {addRule, changeRule} = useRuleChanges();
   const [opened] = useState(saved ?? NEW_RULE);
-  const [rule, setRule] = useState(opened);
+  const [rule, setRule] = useState<TestedRule>(opened);
+  const [newId] = useState(() => uuid());
   const [done, setDone] = useState(false);
   const save = useSave({
     schema: typedRuleSchema(scene.forms, language),
-    send: values =>
-      saved ? changeRule(saved.id, editsTo(opened, values)) : addRule(values),
+    async send(values) {
+      if (saved) return changeRule(saved.id, editsTo(opened, values));
+      // After a lost reply, this gives the rule as it was first sent.
+      const added = await addRule({...values, id: newId});
+      const since = editsTo(added, values);
+      return Object.keys(since).length > 0 ? changeRule(newId, since) : added;
+    },
     onSaved: () => setDone(true),
   });
 

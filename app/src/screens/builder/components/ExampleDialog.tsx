@@ -1,4 +1,9 @@
-import {EXAMPLE_IDS, exampleForm, type ExampleId} from '@crewline/domain';
+import {
+  EXAMPLE_IDS,
+  exampleForm,
+  exampleRules,
+  type ExampleId,
+} from '@crewline/domain';
 import type {LucideIcon} from 'lucide-react-native';
 import Bandage from 'lucide-react-native/icons/bandage';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -12,6 +17,7 @@ import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Text} from '../../../components/basics/Text';
 import {useLanguage} from '../../../hooks/words/useLanguage';
+import {dotted} from '../../../lib/lists';
 
 const ICONS: Record<ExampleId, LucideIcon> = {
   nearMiss: TriangleAlert,
@@ -42,7 +48,10 @@ export function ExampleDialog({
             key={id}
             leading={<IconDisc as={ICONS[id]} />}
             title={name}
-            detail={t('list.questions', {count: fields.length})}
+            detail={dotted(
+              t('list.questions', {count: fields.length}),
+              t('list.rules', {count: exampleRules(id, language).length}),
+            )}
             onPress={() => {
               onDismiss();
               onChoose(id);

@@ -1,29 +1,35 @@
-import type {OrgChart, Template, TemplateContent} from '@crewline/domain';
+import {
+  runsWholeOrganisation,
+  type OrgChart,
+  type Template,
+} from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import Info from 'lucide-react-native/icons/info';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {useAnimatedRef} from 'react-native-reanimated';
 import {InnerScreen} from '../../../components/layout/InnerScreen';
 import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
 import {Banner} from '../../../components/feedback/Banner';
-import {dotted} from '../../../lib/lists';
+import {useSelf} from '../../../hooks/data/useOrganisation';
+import {dotted, toggled} from '../../../lib/lists';
 import {latestContent, useFormEdits} from '../hooks/useFormEdits';
 import {useFormSaving, type SavingEvents} from '../hooks/useFormSaving';
 import {useProblemInView} from '../hooks/useProblemInView';
+import {asDraft, offeredRules, type FormStart} from '../offeredRules';
 import {QuestionsCard} from '../questions/QuestionsCard';
 import {ArchiveButton} from './ArchiveButton';
 import {BrokenRulesDialog} from './BrokenRulesDialog';
 import {DetailsCard} from './DetailsCard';
+import {OfferedRulesCard} from './OfferedRulesCard';
 import {SaveBar} from './SaveBar';
 
 interface FormEditorProps extends SavingEvents {
   chart: OrgChart;
   /** Undefined until a new form is first saved. */
   form: Template | undefined;
-  /** What a new form starts with. */
-  start: TemplateContent;
+  start: FormStart;
 }
 
 export function FormEditor({
@@ -35,7 +41,13 @@ export function FormEditor({
   const {t} = useTranslation('builder');
   const scroll = useAnimatedRef<ScrollView>();
   const edits = useFormEdits(form ? latestContent(form) : start);
-  const saving = useFormSaving(form, edits, events);
+  const mayAddRules = runsWholeOrganisation(chart, useSelf());
+  const [declined, setDeclined] = useState<number[]>([]);
+  const offered = form ? [] : offeredRules(start, edits.content);
+  const alertRules = offered.filter(
+    ({place}) => mayAddRules && !declined.includes(place),
+  );
+  const saving = useFormSaving(form, {id: start.id, alertRules}, edits, events);
   const anchor = useProblemInView(scroll, saving);
   const {status = 'draft', version = 0, unpublished} = form ?? {};
   const edited = edits.unsaved.length > 0;
@@ -65,6 +77,16 @@ export function FormEditor({
           problemAt={saving.problemAt}
           anchor={anchor}
         />
+        {offered.length > 0 && (
+          <OfferedRulesCard
+            form={asDraft(start.id, edits.content)}
+            offered={offered}
+            chosen={alertRules}
+            mayAdd={mayAddRules}
+            locked={saving.mayExist}
+            onToggle={({place}) => setDeclined(toggled(declined, place))}
+          />
+        )}
         <View ref={anchor('fields')}>
           <QuestionsCard
             fields={edits.content.fields}

@@ -13,6 +13,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 import {useSave} from '../../../hooks/ui/useSave';
 import {withoutSpentKeys} from '../fieldKeys';
+import type {FormStart} from '../offeredRules';
 import {pickParts, type FormEdits, type Part} from './useFormEdits';
 
 /** In the screen's order. */
@@ -32,7 +33,7 @@ const savingSchema = templateContentSchema
   });
 
 export interface SavingEvents {
-  onCreated(id: string): void;
+  onCreated(): void;
   onPublished(): void;
 }
 
@@ -45,12 +46,15 @@ export interface FormSaving {
   problemAt(part: Part): string | undefined;
   error: string | undefined;
   failure: unknown;
+  /** A new form has been sent and not refused, so the server may have it. */
+  mayExist: boolean;
   brokenRules: AlertRule[];
   keepRules(): void;
 }
 
 export function useFormSaving(
   form: Template | undefined,
+  ifNew: Pick<FormStart, 'id' | 'alertRules'>,
   {content, unsaved, settle}: FormEdits,
   {onCreated, onPublished}: SavingEvents,
 ): FormSaving {
@@ -61,6 +65,7 @@ export function useFormSaving(
     as: 'draft' | 'publish';
   }>();
   const [brokenRules, setBrokenRules] = useState<AlertRule[]>([]);
+  const [mayExist, setMayExist] = useState(false);
   const [published, setPublished] = useState<number>();
 
   // A render later, when the leave guard knows that the edits are saved.
@@ -69,12 +74,22 @@ export function useFormSaving(
     if (published) finish();
   }, [published]);
 
-  async function store(checked: TemplateContent): Promise<Template> {
-    if (!form) {
-      const created = await templates.create(checked);
-      onCreated(created.id);
-      return created;
-    }
+  async function create(checked: TemplateContent): Promise<Template> {
+    setMayExist(true);
+    const added = await templates
+      .create({...checked, ...ifNew})
+      .catch(error => {
+        if (isRefusal(error)) setMayExist(mayExist);
+        throw error;
+      });
+    // After a lost reply, that gave the form as it was first sent.
+    const saved = mayExist ? await templates.update(added.id, checked) : added;
+    onCreated();
+    return saved;
+  }
+
+  function store(checked: TemplateContent): Promise<Template> {
+    if (!form) return create(checked);
     const change = pickParts(checked, unsaved);
     return templates.update(form.id, change).catch(error => {
       if (
@@ -126,6 +141,7 @@ export function useFormSaving(
       content[part] === tried?.content[part] ? save.problemAt(part) : undefined,
     error: save.errorBeyond(...CHECKED_PARTS),
     failure: save.failure,
+    mayExist,
     brokenRules,
     keepRules: () => setBrokenRules([]),
   };

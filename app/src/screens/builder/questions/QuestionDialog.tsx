@@ -1,4 +1,4 @@
-import {FIELD_TYPES, type Field, type FieldType} from '@crewline/domain';
+import {FIELD_TYPES, type Field} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
@@ -13,8 +13,8 @@ import {useTypedField} from './useTypedField';
 
 interface QuestionDialogProps {
   field: Field;
-  /** Its type in the version in use, if it is there. */
-  liveType: FieldType | undefined;
+  /** As the version in use has it, if it is there. */
+  live: Field | undefined;
   onDone(field: Field): void;
   /** Undefined for a question that is not on the form yet. */
   onRemove: (() => void) | undefined;
@@ -23,13 +23,13 @@ interface QuestionDialogProps {
 
 export function QuestionDialog({
   field,
-  liveType,
+  live,
   onDone,
   onRemove,
   onClose,
 }: QuestionDialogProps): ReactNode {
   const {t} = useTranslation(['builder', 'common']);
-  const typing = useTypedField(field);
+  const typing = useTypedField(field, live);
   const {typed, change} = typing;
   const [asking, setAsking] = useState<'leave' | 'remove'>();
 
@@ -73,9 +73,7 @@ export function QuestionDialog({
       <SelectField
         label={t('question.type')}
         hint={
-          liveType && liveType !== typed.type
-            ? t('question.retyped')
-            : undefined
+          live && live.type !== typed.type ? t('question.retyped') : undefined
         }
         choices={FIELD_TYPES.map(value => ({value, label: t(`type.${value}`)}))}
         chosen={typed.type}

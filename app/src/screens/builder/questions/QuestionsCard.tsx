@@ -123,7 +123,7 @@ export function QuestionsCard({
       {open && (
         <QuestionDialog
           field={open}
-          liveType={liveFields.find(({key}) => key === open.key)?.type}
+          live={liveFields.find(({key}) => key === open.key)}
           onDone={keep}
           onRemove={
             keys.includes(open.key)

@@ -1,10 +1,15 @@
 import {
   LIMITS,
+  openOptions,
   readOptions,
   readTypedField,
+  retypeOptions,
+  stateRewording,
   writeField,
   type Field,
+  type Option,
   type TypedField,
+  type TypedOptions,
 } from '@crewline/domain';
 import {useEffect, useRef, useState, type Ref, type RefCallback} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +31,9 @@ interface BoxProps {
 
 export interface FieldTyping {
   typed: TypedField;
+  options: TypedOptions;
+  /** Says what an option has become. */
+  reword(option: Option): void;
   edited: boolean;
   scrollRef: Ref<ScrollView>;
   change(part: Partial<TypedField>): void;
@@ -34,7 +42,10 @@ export interface FieldTyping {
   finish(): Field | undefined;
 }
 
-export function useTypedField(opened: Field): FieldTyping {
+export function useTypedField(
+  opened: Field,
+  live: Field | undefined,
+): FieldTyping {
   const {t} = useTranslation('builder');
   const words = useErrorWords();
   const language = useLanguage();
@@ -44,8 +55,20 @@ export function useTypedField(opened: Field): FieldTyping {
   const scrollRef = useRef<ScrollView>(null);
   const inputs = useRef<Partial<Record<Box, TextInput | null>>>({});
   const {field, problems} = readTypedField(typed, language);
-  const change = (part: Partial<TypedField>): void =>
+  const [options, setOptions] = useState(() => openOptions(opened, live));
+
+  function identify(next: TypedOptions): void {
+    setOptions(next);
+    // A new list has no earlier options to tell its own from.
+    if (opened.options.length > 0)
+      setTyped(now => ({...now, optionIds: next.optionIds}));
+  }
+
+  function change(part: Partial<TypedField>): void {
     setTyped(now => ({...now, ...part}));
+    if (part.options !== undefined)
+      identify(retypeOptions(options, readOptions(part.options)));
+  }
 
   // A problem shows under its box, and a list of options can be longer than the screen.
   useEffect(() => {
@@ -74,6 +97,8 @@ export function useTypedField(opened: Field): FieldTyping {
 
   return {
     typed,
+    options,
+    reword: option => identify(stateRewording(options, option)),
     edited: !sameJson(typed, start),
     scrollRef,
     change,

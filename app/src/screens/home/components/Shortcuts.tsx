@@ -14,7 +14,7 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useFillableForms} from '../../../hooks/data/useTemplates';
 import {useSelf} from '../../../hooks/data/useOrganisation';
-import {SetUp} from './SetUp';
+import {SetUp, useIsSettingUp} from './SetUp';
 
 const SHOWN = 3;
 
@@ -23,14 +23,14 @@ export function Shortcuts(): ReactNode {
   const {t} = useTranslation(['home', 'forms']);
   const navigation = useNavigation();
   const isAdmin = holdsAnyRole(useSelf(), ['admin']);
+  const isSettingUp = useIsSettingUp();
   const {forms, queries} = useFillableForms();
   const shown = useSteadyItems(forms?.slice(0, SHOWN));
 
   if (!shown) return <NotLoaded queries={queries} />;
-  if (shown.length === 0) {
-    return isAdmin ? (
-      <SetUp />
-    ) : (
+  const hasForms = shown.length > 0;
+  if (!hasForms && !isAdmin) {
+    return (
       <EmptyState
         icon={ClipboardList}
         title={t('forms:none.title')}
@@ -39,24 +39,31 @@ export function Shortcuts(): ReactNode {
     );
   }
   return (
-    <Card title={t('shortcuts')}>
-      <View className="flex-row flex-wrap gap-2">
-        {shown.map(({id, name}) => (
-          <Touchable
-            key={id}
-            className="min-h-20 max-w-full grow basis-text-[5.75rem] items-center gap-1 rounded-xl bg-tint px-1.5 pb-3 pt-4"
-            onPress={() => navigation.navigate('FillForm', {templateId: id})}>
-            <Icon as={FilePlus} tone="action" size={26} />
-            <Text
-              variant="detailLabel"
-              tone="action"
-              numberOfLines={3}
-              className="w-full text-center">
-              {name}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    </Card>
+    <>
+      {(isSettingUp || !hasForms) && <SetUp />}
+      {hasForms && (
+        <Card title={t('shortcuts')}>
+          <View className="flex-row flex-wrap gap-2">
+            {shown.map(({id, name}) => (
+              <Touchable
+                key={id}
+                className="min-h-20 max-w-full grow basis-text-[5.75rem] items-center gap-1 rounded-xl bg-tint px-1.5 pb-3 pt-4"
+                onPress={() =>
+                  navigation.navigate('FillForm', {templateId: id})
+                }>
+                <Icon as={FilePlus} tone="action" size={26} />
+                <Text
+                  variant="detailLabel"
+                  tone="action"
+                  numberOfLines={3}
+                  className="w-full text-center">
+                  {name}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </Card>
+      )}
+    </>
   );
 }

@@ -1,9 +1,12 @@
 import {alertRuleChangeSchema, type AlertRule} from '@crewline/domain';
+import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PriorityBadge} from '../../../components/basics/Badge';
+import {IconButton} from '../../../components/basics/Button';
+import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {Card} from '../../../components/layout/Card';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {ListRow} from '../../../components/layout/ListRow';
@@ -26,7 +29,8 @@ export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
   const sentenceOf = useRuleSentence();
   const understood = understandsRule(rule, scene.forms);
   const sentence = understood ? sentenceOf(rule) : t('list.newer');
-  const {changeRule} = useRuleChanges();
+  const {changeRule, deleteRule} = useRuleChanges();
+  const [deleting, setDeleting] = useState(false);
   const save = useSave({
     schema: alertRuleChangeSchema,
     send: change => changeRule(rule.id, change),
@@ -46,14 +50,34 @@ export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
       {flaw && (
         <Banner icon={TriangleAlert} fill="high" message={t(`flaw.${flaw}`)} />
       )}
-      <View className="-mb-2 border-t border-line pt-1">
-        <SwitchRow
-          title={t(rule.active ? 'list.on' : 'list.off')}
-          value={rule.active}
-          disabled={save.busy || !understood}
-          onChange={active => save.submit({active})}
+      <View className="-mb-2 flex-row items-center gap-4 border-t border-line pt-2">
+        <View className="flex-1">
+          <SwitchRow
+            title={t(rule.active ? 'list.on' : 'list.off')}
+            value={rule.active}
+            disabled={save.busy || !understood}
+            onChange={active => save.submit({active})}
+          />
+        </View>
+        <IconButton
+          icon={Trash}
+          label={t('delete.action')}
+          onPress={() => setDeleting(true)}
         />
       </View>
+      {deleting && (
+        <ChangeDialog
+          destructive
+          words={{
+            title: t('delete.title'),
+            message: t('delete.message', {sentence}),
+            confirm: t('delete.confirm'),
+            done: t('delete.done'),
+          }}
+          make={() => deleteRule(rule.id)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
       <FieldError
         message={
           save.problemAt('condition.fieldKey') ||

@@ -1,10 +1,10 @@
-import {CONDITION_KINDS, testableFields} from '@crewline/domain';
+import {CONDITION_KINDS, findOption, testableFields} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/layout/Card';
 import {ChipGroup} from '../../../components/basics/Chip';
 import {SelectField} from '../../../components/inputs/SelectField';
-import {ruleFields} from '../../../lib/ruleSentence';
+import {fieldOfRule, ruleFields} from '../../../lib/ruleSentence';
 import {freshCondition, onForm} from '../ruleForm';
 import type {RuleDraft} from '../useRuleDraft';
 import {ValueField} from './ValueField';
@@ -31,49 +31,62 @@ function FormField({scene: {forms}, rule, change, save}: RuleDraft): ReactNode {
 
 function QuestionField({
   scene: {forms},
-  rule: {templateId, condition},
+  rule,
   change,
   save,
 }: RuleDraft): ReactNode {
   const {t} = useTranslation('rules');
-  const {kind, fieldKey, value} = condition;
+  const {templateId, fieldLabel} = rule;
+  const {kind, fieldKey, value} = rule.condition;
   if (kind !== 'equals' && kind !== 'scaleAtMost') return null;
 
-  const formsAsking = (key: string): string =>
-    forms
-      .filter(({fields}) => fields.some(field => field.key === key))
-      .map(({name}) => name)
-      .join(', ');
-  const choices = testableFields(kind, ruleFields(forms, templateId)).map(
-    ({key, label}) => ({
-      value: key,
-      label,
-      detail: templateId === null ? formsAsking(key) : undefined,
-    }),
+  // Chosen by place, since questions of different forms can share a key.
+  const fields = testableFields(kind, ruleFields(forms, templateId));
+  const chosen = fields.findIndex(
+    ({key, label}) =>
+      key === fieldKey &&
+      (templateId !== null || findOption([label], fieldLabel ?? label)),
   );
-  const keepsValue = (key: string | null): boolean =>
-    kind === 'scaleAtMost' || key === fieldKey;
+  const choices = fields.map(({label, formNames}, place) => ({
+    value: place,
+    label,
+    detail: templateId === null ? formNames.join(', ') : undefined,
+  }));
+
+  function choose(place: number | null): void {
+    if (place === chosen) return;
+    const field = place === null ? undefined : fields[place];
+    change({
+      fieldLabel: field?.label ?? null,
+      follows: [],
+      condition: {
+        kind,
+        fieldKey: field?.key ?? null,
+        value: kind === 'scaleAtMost' ? value : null,
+      },
+    });
+  }
+
+  function hint(): string | undefined {
+    if (fieldKey !== null && chosen < 0)
+      return t('when.questionGone', {question: fieldLabel ?? fieldKey});
+    if (choices.length > 0) return undefined;
+    return t(`when.noQuestion.${kind === 'equals' ? kind : 'scaleAtMost'}`);
+  }
+
   return (
     <SelectField
       label={t('when.question')}
       placeholder={t('when.choose')}
-      hint={choices.length === 0 ? t(`when.noQuestion.${kind}`) : undefined}
+      hint={hint()}
       error={save.problemAt('condition.fieldKey')}
       choices={
         kind === 'equals'
           ? choices
           : [{value: null, label: t('when.anyScale')}, ...choices]
       }
-      chosen={fieldKey}
-      onPress={key =>
-        change({
-          condition: {
-            kind,
-            fieldKey: key,
-            value: keepsValue(key) ? value : null,
-          },
-        })
-      }
+      chosen={fieldKey === null ? null : chosen}
+      onPress={choose}
     />
   );
 }
@@ -97,9 +110,7 @@ export function WhenCard(draft: RuleDraft): ReactNode {
       <QuestionField {...draft} />
       <ValueField
         condition={condition}
-        field={ruleFields(scene.forms, rule.templateId).find(
-          ({key}) => key === condition.fieldKey,
-        )}
+        field={fieldOfRule(rule, scene.forms)}
         error={save.problemAt('condition.value')}
         onChange={value => change({condition: {...condition, value}})}
       />

@@ -16,6 +16,7 @@ export * from './text';
 export * from './wire/accounts';
 export * from './wire/alerts';
 export * from './wire/common';
+export * from './wire/deliveries';
 export * from './wire/errors';
 export * from './wire/live';
 export * from './wire/organisations';

@@ -29,8 +29,9 @@ export type Action = (typeof ACTIONS)[number];
 export interface RecordState extends RecordPlace {
   status: Status;
   priority: Priority;
-  /** Submitted, or escalated and not taken since the last hop. */
+  /** Open, and nobody has it. */
   waiting: boolean;
+  handlerId: string | null;
 }
 
 export const OPEN_STATUSES: readonly Status[] = [
@@ -39,9 +40,11 @@ export const OPEN_STATUSES: readonly Status[] = [
   'escalated',
 ];
 
-const TRANSITIONS: Record<Action, {from: readonly Status[]; to: Status}> = {
-  acknowledge: {from: ['submitted'], to: 'acknowledged'},
-  take: {from: ['escalated'], to: 'escalated'},
+/** Without `to`, the status stays. */
+const TRANSITIONS: Record<Action, {from: readonly Status[]; to?: Status}> = {
+  // An acknowledged record waits again when its handler leaves.
+  acknowledge: {from: ['submitted', 'acknowledged'], to: 'acknowledged'},
+  take: {from: ['acknowledged', 'escalated']},
   escalate: {from: OPEN_STATUSES, to: 'escalated'},
   close: {from: OPEN_STATUSES, to: 'closed'},
   withdraw: {from: ['submitted'], to: 'withdrawn'},
@@ -63,7 +66,9 @@ export function judgeAction(
       : mayRespond(chart, person, record.unitId);
   if (!permitted) return 'not_permitted';
   if (!TRANSITIONS[action].from.includes(record.status)) return 'wrong_status';
-  if (action === 'take' && !record.waiting) return 'wrong_status';
+  if (action === 'acknowledge' && !record.waiting) return 'wrong_status';
+  if (action === 'take' && record.handlerId === person.id)
+    return 'wrong_status';
   if (action === 'escalate' && !chart.unit(record.unitId)?.parentId)
     return 'at_top';
   return 'allowed';
@@ -74,8 +79,12 @@ export function allowedActions(
   person: RoleHolder,
   record: RecordState,
 ): Action[] {
-  return ACTIONS.filter(
+  const allowed = ACTIONS.filter(
     action => judgeAction(chart, person, record, action) === 'allowed',
+  );
+  // Where both are allowed they do the same.
+  return allowed.filter(
+    action => action !== 'take' || !allowed.includes('acknowledge'),
   );
 }
 
@@ -85,7 +94,7 @@ export function applyAction<State extends RecordState>(
   record: State,
   action: Action,
 ): State {
-  const status = TRANSITIONS[action].to;
+  const status = TRANSITIONS[action].to ?? record.status;
   if (action !== 'escalate') return {...record, status, waiting: false};
   return {
     ...record,

@@ -60,7 +60,7 @@ export async function createServer(
     templateVersions: createTemplateVersions(db),
     recordWriter: createRecordWriter(parts.database),
     listener: await startListener(parts.database, parts.log),
-    loops: createLoops(parts.log),
+    loops: parts.loops ?? createLoops(parts.log),
   };
 
   const app = Fastify({

@@ -21,8 +21,12 @@ export interface ServerParts {
   mailer: Mailer;
   /** Null when no text gateway is set up. */
   smsSender: SmsSender | null;
+  /** What the gateway shows when it passes on a reply. Without it, texts cannot be answered. */
+  textReplyKey?: string;
   pushSender: PushSender;
   log: FastifyBaseLogger;
+  /** For an entry point that moves the clock, and then wakes the background work itself. */
+  loops?: Loops;
   jwtSecret: string;
   /** Without a trailing slash. */
   publicUrl: string;

@@ -65,7 +65,9 @@ test(
         .where('state', 'in', ['pending', 'failed'])
         .execute(),
     ).toEqual([]);
-    expect(await db.selectFrom('chases').selectAll().execute()).toEqual([]);
+    expect(await db.selectFrom('alertTimers').selectAll().execute()).toEqual(
+      [],
+    );
     await server.app.close();
   },
 );

@@ -4,6 +4,7 @@ import {addCompany} from '../support/company';
 import {startTestServer} from '../support/server';
 import {startGateway, type Gateway} from './gateway';
 
+const terms = {validMinutes: 60, reportUrl: ''};
 let gateway: Gateway;
 
 beforeAll(async () => {
@@ -16,7 +17,7 @@ it.each([
   ['+64210000002', 'Whangārei: caída grave 🚑'],
   ['+64210000003', 'A plain text that needs several parts. '.repeat(8).trim()],
 ])('carries a text to %s unchanged', async (to, text) => {
-  await createKannelSender(gateway.url).send({to, text});
+  await createKannelSender(gateway.url).send({to, text, ...terms});
   await expect.poll(() => gateway.textTo(to)).toBe(text);
 });
 
@@ -43,7 +44,7 @@ it('names a wrong password without repeating it', async () => {
     gateway.url.replace(gateway.password, 'hunter2'),
   );
   await expect(
-    sender.send({to: '+64210000004', text: 'Test'}),
+    sender.send({to: '+64210000004', text: 'Test', ...terms}),
   ).rejects.toMatchObject({
     reason: 'refused',
     message: 'The text gateway refused the user name or password (403).',

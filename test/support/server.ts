@@ -4,6 +4,7 @@ import {createServer} from '../../server/src/createServer';
 import {openDatabase, type Database} from '../../server/src/db/database';
 import {LONGEST_MIGRATION_MS, migrate} from '../../server/src/db/migrate';
 import {createLivePushSender} from '../../server/src/live/pushSender';
+import {createLoops, type Loop} from '../../server/src/loops';
 import type {Mail, Push, Sms} from '../../server/src/senders';
 import type {ServerParts} from '../../server/src/services';
 import {createMovableClock, type MovableClock} from './clock';
@@ -23,6 +24,8 @@ export interface TestServer {
   /** Records, and also passes each push to `/live`. */
   pushSender: RecordingSender<Push>;
   anonymous: HttpClient;
+  /** Starts the work that the server does every second, without that wait. */
+  tick(): void;
   /** A new server on the same port and database, with nothing kept in memory. */
   restart(whileDown?: () => unknown): Promise<void>;
   stop(): Promise<void>;
@@ -50,10 +53,23 @@ export async function startTestServer(
     ),
   };
 
+  let ticking: Loop[] = [];
+
   async function listen(): Promise<FastifyInstance> {
+    const log = overrides.log ?? pino({level: 'error'});
+    const loops = createLoops(log);
+    ticking = [];
     const app = await createServer({
       ...parts,
-      log: pino({level: 'error'}),
+      log,
+      loops: {
+        ...loops,
+        create(timing, work) {
+          const loop = loops.create({...timing, restMs: 5}, work);
+          if (timing.everyMs <= 1000) ticking.push(loop);
+          return loop;
+        },
+      },
       publicUrl: url,
       ...overrides,
     });
@@ -66,6 +82,7 @@ export async function startTestServer(
     url,
     app: await listen(),
     anonymous: createHttpClient(url),
+    tick: () => ticking.forEach(loop => loop.wake()),
     async restart(whileDown) {
       await server.app.close();
       await whileDown?.();

@@ -34,6 +34,8 @@ export function withoutHistory(
     events: [],
     comments: [],
     deliveries: [],
+    skipped: [],
+    reassignments: [],
     nextAlert: null,
     authorContact: {email: '', phone: null},
   };

@@ -5,8 +5,8 @@ import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Channel} from '../wire/common';
 import type {Contact, Member, Organisation, Unit} from '../wire/organisations';
 
-/** One message to send: a delivery before it is stored. */
-export interface Notice {
+/** A delivery before it is stored. */
+export interface PlannedMessage {
   memberId: string;
   channel: Channel;
   /** Null when the chain of responsibility chose the member. */
@@ -16,7 +16,7 @@ export interface Notice {
 /** What hops and chases go by. */
 export interface Chain {
   chart: OrgChart<Member>;
-  organisation: Pick<Organisation, 'chainChannels'>;
+  organisation: Pick<Organisation, 'chainChannels' | 'chaseSeconds'>;
 }
 
 /** The people at one height of the chain. A null unit means the admins. */
@@ -27,35 +27,47 @@ export interface ChainLevel<Person extends Contact> {
 
 export type ChannelBlock = 'priority_too_low' | 'opted_out';
 
+function carries(channel: Channel, priority: Priority): boolean {
+  return channel !== 'sms' || isSerious(priority);
+}
+
 /** Why nothing is sent to this member on this channel, or null when it is. */
 export function channelBlock(
   member: Pick<Member, 'optIn'>,
   channel: Channel,
   priority: Priority,
 ): ChannelBlock | null {
-  if (channel === 'sms' && !isSerious(priority)) return 'priority_too_low';
+  if (!carries(channel, priority)) return 'priority_too_low';
   return member.optIn[channel] || priority === 'critical' ? null : 'opted_out';
 }
 
-export function noticesFor(
-  member: Member,
+/** Opt-outs are left for the moment of sending, when they may have changed. */
+export function messagesTo(
+  memberId: string,
   channels: readonly Channel[],
   priority: Priority,
   ruleId: string | null = null,
-): Notice[] {
+): PlannedMessage[] {
   return CHANNELS.filter(
-    channel =>
-      channels.includes(channel) && !channelBlock(member, channel, priority),
-  ).map(channel => ({memberId: member.id, channel, ruleId}));
+    channel => channels.includes(channel) && carries(channel, priority),
+  ).map(channel => ({memberId, channel, ruleId}));
 }
 
-/** Keeps the first notice for each member and channel. */
-export function oncePerChannel(notices: readonly Notice[]): Notice[] {
+export function routeOf({
+  memberId,
+  channel,
+}: Pick<PlannedMessage, 'memberId' | 'channel'>): string {
+  return `${memberId} ${channel}`;
+}
+
+/** Keeps the first message for each member and channel. */
+export function oncePerChannel(
+  messages: readonly PlannedMessage[],
+): PlannedMessage[] {
   const seen = new Set<string>();
-  return notices.filter(({memberId, channel}) => {
-    const key = `${memberId} ${channel}`;
-    return !seen.has(key) && seen.add(key);
-  });
+  return messages.filter(
+    message => !seen.has(routeOf(message)) && seen.add(routeOf(message)),
+  );
 }
 
 /** The active members that a rule names for a report from this unit. */
@@ -87,4 +99,18 @@ export function chainLevels<Person extends Contact>(
   if (levels.length > 0) return levels;
   const admins = holdersAtOrAbove(chart, unitId, ['admin']).filter(counts);
   return admins.length > 0 ? [{unit: null, people: admins}] : [];
+}
+
+/** Who is told when a record is escalated to this unit. */
+export function hopRecipients<Person extends Contact>(
+  chart: OrgChart<Person>,
+  toUnitId: string,
+  escalatedById: string,
+): ChainLevel<Person> {
+  const [nearest] = chainLevels(
+    chart,
+    toUnitId,
+    person => person.id !== escalatedById,
+  );
+  return nearest ?? {unit: null, people: []};
 }

@@ -96,8 +96,10 @@ export const inviteSchema = z.object({
   email: z.string(),
   role: roleSchema,
   unitId: idSchema.nullable(),
-  /** False when the mail server has not taken the invite's email: tell the admin, and offer Resend. */
+  /** The mail server has taken the invite's email. */
   emailed: z.boolean(),
+  /** The email is still in the queue. When it is neither, tell the admin, and offer Resend. */
+  sending: z.boolean().default(false),
   expiresAt: instantSchema,
   usedAt: instantSchema.nullable(),
 });

@@ -3,7 +3,6 @@ import {positionSchema, type Answers} from '../answers';
 import {fieldSchema} from '../fields';
 import {LIMITS} from '../limits';
 import {ACTIONS, STATUSES} from '../status';
-import {deliverySchema, nextAlertSchema} from './alerts';
 import {
   idSchema,
   instantSchema,
@@ -12,6 +11,11 @@ import {
   requiredText,
   typedText,
 } from './common';
+import {
+  deliverySchema,
+  nextAlertSchema,
+  reassignmentSchema,
+} from './deliveries';
 
 const statusSchema = z.enum(STATUSES);
 const rawAnswersSchema = z.record(z.string(), z.unknown());
@@ -57,7 +61,7 @@ export const submissionSchema = z.object({
   status: statusSchema,
   waiting: z.boolean(),
   waitingSince: instantSchema.nullable(),
-  /** Everyone on the path has been told, and it still waits. */
+  /** Everyone on the path who can be reached has been, and it still waits. */
   overdue: z.boolean(),
   /** Who acknowledged, took or closed it. Null while it waits. */
   handlerId: idSchema.nullable(),
@@ -105,6 +109,9 @@ export const submissionDetailSchema = submissionSchema.extend({
   events: z.array(statusEventSchema),
   comments: z.array(commentSchema),
   deliveries: z.array(deliverySchema),
+  /** Messages that were planned and rightly never sent. Each `cause` says why. */
+  skipped: z.array(deliverySchema.omit({state: true})).default([]),
+  reassignments: z.array(reassignmentSchema).default([]),
   nextAlert: nextAlertSchema.nullable(),
   authorContact: z.object({email: z.string(), phone: z.string().nullable()}),
 });
@@ -117,6 +124,8 @@ export const newEventSchema = z
     note: typedText(LIMITS.comment).nullish(),
     /** The unit that held the record when the person chose to escalate. */
     fromUnitId: idSchema.optional(),
+    /** Who had the record when the person chose to take it. Null if it was waiting. */
+    fromHandlerId: idSchema.nullish(),
   })
   .refine(event => event.action !== 'escalate' || event.fromUnitId, {
     path: ['fromUnitId'],

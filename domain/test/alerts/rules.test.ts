@@ -6,11 +6,12 @@ import {
   isAtLeast,
   isSerious,
   matchRules,
-  planArrival,
+  planAlerts,
   previewRule,
   PRIORITIES,
   ROLES,
   rulesBrokenBy,
+  whyNotSend,
   type AlertRule,
   type Answers,
   type Chain,
@@ -18,7 +19,7 @@ import {
   type NewAlertRule,
   type Priority,
 } from '../../src';
-import {chainOf, fields, member, rule, told, UNIT_IDS} from './scene';
+import {chainOf, fields, member, record, rule, told, UNIT_IDS} from './scene';
 
 type Condition = NewAlertRule['condition'];
 const equals = (
@@ -42,12 +43,16 @@ function filled(
   return {templateId: 'form', fields, defaultPriority, answers};
 }
 
+/** A new report's priority, and the messages that then go. */
 function arrive(chain: Chain, rules: AlertRule[], form = filled()) {
-  return planArrival({...chain, rules}, form, {
-    authorId: 'author',
-    originUnitId: 'crew',
-    unitId: 'crew',
-  });
+  const setup = {...chain, rules};
+  const {priority, matched} = matchRules(rules, form);
+  const arrived = record({priority, matchedRules: matched});
+  const {occasion} = planAlerts(setup, arrived, {kind: 'arrival'}, 0);
+  const messages = (occasion?.messages ?? []).filter(
+    message => !whyNotSend(setup, arrived, message),
+  );
+  return {priority, messages};
 }
 
 describe('conditions', () => {
@@ -110,14 +115,14 @@ describe('an arrival', () => {
     ['critical', ['jo email', 'jo sms', 'mere email', 'mere sms']],
   ])('at %s goes to %j', (priority, expected) => {
     const rules = [rule(always, {channels: ['email', 'sms']})];
-    expect(told(arrive(chain, rules, filled({}, priority)).notices)).toEqual(
+    expect(told(arrive(chain, rules, filled({}, priority)).messages)).toEqual(
       expected,
     );
   });
 
   it('falls to the nearest leader when it is serious and no rule matches', () => {
-    expect(arrive(chain, [], filled({}, 'medium')).notices).toEqual([]);
-    expect(told(arrive(chain, [], filled({}, 'high')).notices)).toEqual([
+    expect(arrive(chain, [], filled({}, 'medium')).messages).toEqual([]);
+    expect(told(arrive(chain, [], filled({}, 'high')).messages)).toEqual([
       'jo sms',
       'jo push',
     ]);
@@ -182,18 +187,18 @@ describe('an arrival', () => {
         anyPriority,
         (people, [rules, shuffled], answers, base) => {
           const setup = chainOf(...people);
-          const {priority, notices} = arrive(
+          const {priority, messages} = arrive(
             setup,
             rules,
             filled(answers, base),
           );
           expect(arrive(setup, shuffled, filled(answers, base))).toEqual({
             priority,
-            notices,
+            messages,
           });
-          expect(new Set(told(notices)).size).toBe(notices.length);
+          expect(new Set(told(messages)).size).toBe(messages.length);
           expect(isAtLeast(priority, base)).toBe(true);
-          for (const {memberId, channel} of notices) {
+          for (const {memberId, channel} of messages) {
             const person = setup.chart.person(memberId)!;
             expect(
               person.active &&

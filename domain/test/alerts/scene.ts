@@ -7,7 +7,8 @@ import {
   type Chain,
   type Member,
   type NewAlertRule,
-  type Notice,
+  type AlertedRecord,
+  type PlannedMessage,
   type Role,
 } from '../../src';
 
@@ -59,7 +60,10 @@ export function chainOf(...people: Member[]): Chain {
   }));
   return {
     chart: createOrgChart(units, people),
-    organisation: {chainChannels: [...CHANNELS]},
+    organisation: {
+      chainChannels: [...CHANNELS],
+      chaseSeconds: {high: 1800, critical: 300},
+    },
   };
 }
 
@@ -76,6 +80,23 @@ export function rule(
   return {...content, id: 'rule', orgId: 'org', ...more};
 }
 
-export function told(notices: Notice[] = []): string[] {
-  return notices.map(({memberId, channel}) => `${memberId} ${channel}`);
+/** A critical report that has just come from the crew. */
+export function record(more: Partial<AlertedRecord> = {}): AlertedRecord {
+  return {
+    authorId: 'author',
+    originUnitId: 'crew',
+    unitId: 'crew',
+    status: 'submitted',
+    priority: 'critical',
+    waiting: true,
+    handlerId: null,
+    hops: 0,
+    overdue: false,
+    matchedRules: [],
+    ...more,
+  };
+}
+
+export function told(messages: PlannedMessage[] = []): string[] {
+  return messages.map(({memberId, channel}) => `${memberId} ${channel}`);
 }

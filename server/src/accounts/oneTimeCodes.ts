@@ -1,5 +1,6 @@
 import {createHmac, randomInt, timingSafeEqual} from 'node:crypto';
 import type {Language} from '@crewline/domain';
+import {queueAccountMail} from '../alerts/queue/accountMail';
 import {furthestEnd, secondsAfter} from '../clock';
 import {ApiError} from '../http/errors';
 import {composeMail} from '../messages/composeMail';
@@ -34,9 +35,10 @@ function codeMail(to: string, language: Language, code: string): Mail {
 
 /** Replaces the address's live code. An address without an account costs the same work, and gets no mail. */
 export async function requestCode(
-  {db, clock, jwtSecret, mailer, log}: Services,
+  services: Services,
   email: string,
 ): Promise<void> {
+  const {db, clock, jwtSecret} = services;
   const now = clock.now();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
@@ -45,7 +47,7 @@ export async function requestCode(
     expiresAt: secondsAfter(now, LIFETIME_MINUTES * 60),
   };
 
-  const language = await inTurn(db, email, async transaction => {
+  await inTurn(db, email, async transaction => {
     await refuseOverLimit(transaction, 'codeRequest', email, now);
     await countAttempt(transaction, 'codeRequest', email, now);
     await transaction
@@ -53,17 +55,13 @@ export async function requestCode(
       .values({email, ...fresh})
       .onConflict(conflict => conflict.column('email').doUpdateSet(fresh))
       .execute();
-    return languageOf(transaction, email);
-  });
-  if (!language) return;
-
-  // After the answer has gone, so the mail server neither delays it nor gives the account away.
-  setImmediate(() => {
-    mailer
-      .send(codeMail(email, language, code))
-      .catch((err: unknown) =>
-        log.warn({err}, 'Could not email a one-time code'),
-      );
+    const language = await languageOf(transaction, email);
+    await queueAccountMail(transaction, services, {
+      kind: 'code',
+      secretHash: fresh.hash,
+      mail: codeMail(email, language ?? 'en', code),
+      isWanted: Boolean(language),
+    });
   });
 }
 

@@ -1,63 +1,39 @@
 import type {Signal} from '../db/signals';
+import type {Loop} from '../loops';
 import type {Services} from '../services';
-import {takeDueSteps} from './chase/steps';
-import {signalHistories} from './history';
-import type {Outcome} from './queue/attempt';
-import {followUp} from './queue/followUp';
-import {createRoutine, type Routine} from './queue/routine';
+import {reviewDueRecords} from './chase/dueTimers';
+import {sweepChangedOrganisations} from './chase/sweep';
+import {chaseReceipts} from './queue/receipts';
 import {createSending} from './queue/sending';
+import {watchClock} from './rewind';
 
-const TICK_MS = 1000;
+/** Chasing and sending. All their state is in the database, so any process can do any of it. Gives the sending loop. */
+export function createAlertWork(services: Services): Loop {
+  const {loops, listener} = services;
+  const everySecond = (name: string, work: () => Promise<boolean | void>) =>
+    loops.create({name, everyMs: 1000, restMs: 100}, work);
 
-/** Sending, following up and chasing. All their state is in the database, so any process can do any of it. */
-export function createAlertWork(services: Services): Routine & {start(): void} {
-  const {db, log, listener} = services;
-  const unannounced: Outcome[] = [];
-  let tick: NodeJS.Timeout | undefined;
-
-  function inBatches(
-    name: string,
-    batch: (services: Services) => Promise<boolean>,
-  ): Routine {
-    const routine = createRoutine(log, {name, restMs: 100}, async () => {
-      if (await batch(services)) routine.wake();
-    });
-    return routine;
-  }
-
-  const chasing = inBatches('chase waiting records', takeDueSteps);
-  const followingUp = inBatches('follow up failed alerts', followUp);
-  const announcing = createRoutine(
-    log,
-    {name: 'update open histories', restMs: 200},
-    () => signalHistories(db, unannounced.splice(0)),
+  const chasing = everySecond('chase waiting records', () =>
+    reviewDueRecords(services),
   );
-  const sending = createSending(services, outcomes => {
-    unannounced.push(...outcomes);
-    announcing.wake();
-    if (outcomes.some(({state}) => state === 'failed')) followingUp.wake();
-  });
-  const routines = [chasing, followingUp, sending, announcing];
-
-  function wake(): void {
-    for (const routine of routines) routine.wake();
-  }
-
-  function hear(signal: Signal): void {
-    if (signal.type === 'record' && signal.alerted) sending.wake();
-  }
-
-  return {
-    wake,
-    start() {
-      listener.events.on('signal', hear).on('resumed', wake);
-      tick = setInterval(wake, TICK_MS);
-      wake();
-    },
-    async stop() {
-      clearInterval(tick);
-      listener.events.off('signal', hear).off('resumed', wake);
-      await Promise.all(routines.map(routine => routine.stop()));
-    },
+  const thenChase = (found: boolean): boolean => {
+    if (found) chasing.wake();
+    return found;
   };
+  const sweeping = everySecond('follow changes to organisations', () =>
+    sweepChangedOrganisations(services).then(thenChase),
+  );
+  everySecond('chase receipts', () => chaseReceipts(services).then(thenChase));
+  everySecond('follow the clock', watchClock(services));
+  const sending = createSending(services, chasing.wake);
+
+  listener.events.on('signal', (signal: Signal) => {
+    if (signal.type === 'organisation') sweeping.wake();
+    if (
+      signal.type === 'mailQueued' ||
+      (signal.type === 'record' && signal.alerted)
+    )
+      sending.wake();
+  });
+  return sending;
 }

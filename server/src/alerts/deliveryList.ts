@@ -10,9 +10,9 @@ import {
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied} from '../http/errors';
-import {findReadableSubmission} from '../submissions/read/detail';
 import {presentDelivery} from './history';
 import {olderThan, takePage} from './newestFirst';
+import {findReadableSubmission} from '../records';
 
 /** How far one page looks for an admin of part of the tree. Their page can be short and still have a cursor. */
 const MOST_SEARCHED = 1000;
@@ -60,6 +60,7 @@ export async function listDeliveries(
     .orderBy('at', 'desc')
     .orderBy('newest.id', 'desc')
     .limit(searched + 1)
+    .$narrowType<Pick<Delivery, 'state'>>()
     .execute();
 
   const readable = rows

@@ -1,16 +1,20 @@
 import {
+  canRead,
   COUNT_CAP,
   covers,
   LIMITS,
   runsWholeOrganisation,
   type FailureGroup,
   type FailureGroupKey,
+  type RecordPlace,
 } from '@crewline/domain';
-import {sql, type Updateable} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, notFound} from '../http/errors';
-import type {AlertTables} from './tables';
+import type {Services} from '../services';
+import {formOf} from '../templates/formOf';
+import type {VersionKey} from '../templates/versions';
 
 const isListed = sql<boolean>`state = 'failed' and not dismissed`;
 
@@ -26,18 +30,24 @@ function looksAfter({
     );
 }
 
-/** Failed deliveries by member, channel and cause, the most recent group first. */
-export async function listFailureGroups(
-  db: Db,
-  caller: Caller,
-): Promise<FailureGroup[]> {
-  const {orgId} = caller.member;
-  const failures = sql`
-    select member_id, channel, cause, at as latest_at, last_error from deliveries
-    where org_id = ${orgId} and ${isListed}`;
+const NAMED_RECORDS = 5;
+
+type GroupHead = Omit<FailureGroup, 'memberName' | 'count' | 'records'>;
+type FailedRecord = RecordPlace &
+  VersionKey & {id: string; submittedAt: string};
+
+function failuresOf({member}: Caller): RawBuilder<unknown> {
+  return sql`
+    select member_id, channel, cause, at as latest_at, last_error, submission_id from deliveries
+    where org_id = ${member.orgId} and ${isListed}`;
+}
+
+/** The groups that this admin looks after, the most recent first. */
+async function readGroupHeads(db: Db, caller: Caller): Promise<GroupHead[]> {
+  const failures = failuresOf(caller);
   const last = sql`order by member_id desc, channel desc, cause desc, at desc limit 1`;
   // Skips through the index from one group's newest row to the next's, however large they have grown.
-  const {rows: heads} = await sql<Omit<FailureGroup, 'memberName' | 'count'>>`
+  const {rows} = await sql<GroupHead>`
     with recursive head as (
       (${failures} ${last})
       union all
@@ -46,69 +56,110 @@ export async function listFailureGroups(
       ) next
     )
     select * from head order by latest_at desc`.execute(db);
-
   const isMine = looksAfter(caller);
-  const groups = heads
-    .filter(({memberId}) => isMine(memberId))
-    .slice(0, LIMITS.pageRows);
-  const {rows: counts} = await sql<{count: number}>`
-    select (
-      select count(*) from (
-        ${failures} and (member_id, channel, cause) = ("memberId", wanted.channel, wanted.cause)
+  return rows.filter(({memberId}) => isMine(memberId));
+}
+
+/** Failed deliveries by member, channel and cause, each group with its newest records that the admin reads. */
+export async function listFailureGroups(
+  services: Services,
+  caller: Caller,
+): Promise<FailureGroup[]> {
+  const {chart} = caller.directory;
+  const heads = await readGroupHeads(services.db, caller);
+  const {rows} = await sql<
+    GroupHead & {count: number; records: FailedRecord[]}
+  >`
+    select head.*, counted.* from json_to_recordset(${JSON.stringify(heads.slice(0, LIMITS.pageRows))})
+      as head ("memberId" uuid, channel text, cause text, "lastError" text, "latestAt" timestamptz),
+    lateral (
+      with capped as (
+        ${failuresOf(caller)} and (member_id, channel, cause) = ("memberId", head.channel, head.cause)
         order by at desc limit ${COUNT_CAP}
-      ) capped
-    )
-    from json_to_recordset(${JSON.stringify(groups)}) as wanted ("memberId" uuid, channel text, cause text)`.execute(
-    db,
-  );
-  return groups.map((group, index) => ({
-    ...group,
-    memberName: caller.directory.chart.person(group.memberId)?.name ?? '',
-    count: counts[index]?.count ?? 0,
-  }));
-}
+      ), record as (
+        select id, org_id as "orgId", template_id as "templateId", template_version as "templateVersion",
+          author_id as "authorId", origin_unit_id as "originUnitId", unit_id as "unitId", submitted_at as "submittedAt"
+        from submissions where id = any(array(select submission_id from capped))
+      )
+      select (select count(*) from capped),
+        (select coalesce(json_agg(record order by "submittedAt" desc), '[]') from record) as records
+    ) counted`.execute(services.db);
 
-async function changeGroup(
-  db: Db,
-  caller: Caller,
-  {memberId, channel, cause}: FailureGroupKey,
-  change: Updateable<AlertTables['deliveries']>,
-): Promise<{count: number}> {
-  if (!caller.directory.chart.person(memberId)) throw notFound('member');
-  if (!looksAfter(caller)(memberId)) throw accessDenied();
-  const {numUpdatedRows} = await db
-    .updateTable('deliveries')
-    .set(change)
-    .where(({and}) =>
-      and({orgId: caller.member.orgId, memberId, channel, cause}),
-    )
-    .where(isListed)
-    .executeTakeFirstOrThrow();
-  return {count: Number(numUpdatedRows)};
-}
-
-/** Puts a group back in the queue, with a full set of attempts. */
-export function resendFailures(
-  db: Db,
-  caller: Caller,
-  group: FailureGroupKey,
-  now: Date,
-): Promise<{count: number}> {
-  return changeGroup(db, caller, group, {
-    state: 'pending',
-    attempts: 0,
-    cause: null,
-    lastError: null,
-    offeredAt: null,
-    dueAt: now,
+  const nameRecord = async (record: FailedRecord) => ({
+    id: record.id,
+    templateName: (await formOf(services, record)).name,
+    unitName: chart.unit(record.originUnitId)?.name ?? '',
+    submittedAt: new Date(record.submittedAt).toISOString(),
   });
+  return Promise.all(
+    rows.map(async group => ({
+      ...group,
+      memberName: chart.person(group.memberId)?.name ?? '',
+      records: await Promise.all(
+        group.records
+          .filter(record => canRead(chart, caller.member, record))
+          .slice(0, NAMED_RECORDS)
+          .map(nameRecord),
+      ),
+    })),
+  );
+}
+
+/** The listed failures of one group, or of all that the admin looks after. */
+async function inGroups(
+  db: Db,
+  caller: Caller,
+  group?: FailureGroupKey,
+): Promise<RawBuilder<boolean>> {
+  if (group && !caller.directory.chart.person(group.memberId))
+    throw notFound('member');
+  if (group && !looksAfter(caller)(group.memberId)) throw accessDenied();
+  const groups = group ? [group] : await readGroupHeads(db, caller);
+  return sql`org_id = ${caller.member.orgId} and ${isListed} and (member_id, channel, cause) in (
+    select * from json_to_recordset(${JSON.stringify(groups)}) as wanted ("memberId" uuid, channel text, cause text)
+  )`;
+}
+
+/**
+ * Puts the newest failure for each person, channel and record back in the queue, with a full set of
+ * attempts, and takes the others off the list. Whether it is still needed is decided when it is sent.
+ */
+export async function resendFailures(
+  {db, clock}: Services,
+  caller: Caller,
+  group?: FailureGroupKey,
+): Promise<{count: number}> {
+  const now = clock.now();
+  const {rows} = await sql`
+    with listed as (
+      select * from deliveries where ${await inGroups(db, caller, group)} order by id for update
+    ), newest as (
+      select distinct on (submission_id, member_id, channel) id from listed
+      where not exists (
+        select from deliveries other
+        where (submission_id, member_id, channel) = (listed.submission_id, listed.member_id, listed.channel)
+          and state = 'pending'
+      )
+      order by submission_id, member_id, channel, occasion desc
+    ), others as (
+      update deliveries set dismissed = true where id in (select id from listed except select id from newest)
+    )
+    update deliveries set state = 'pending', attempts = 0, cause = null, last_error = null, may_pass = false,
+      offered_at = null, tried_at = ${now}, due_at = ${now}
+    where id in (select id from newest) returning id`.execute(db);
+  return {count: rows.length};
 }
 
 /** The deliveries stay failed in their records' histories. */
-export function dismissFailures(
+export async function dismissFailures(
   db: Db,
   caller: Caller,
   group: FailureGroupKey,
 ): Promise<{count: number}> {
-  return changeGroup(db, caller, group, {dismissed: true});
+  const {numUpdatedRows} = await db
+    .updateTable('deliveries')
+    .set({dismissed: true})
+    .where(await inGroups(db, caller, group))
+    .executeTakeFirstOrThrow();
+  return {count: Number(numUpdatedRows)};
 }

@@ -1,22 +1,22 @@
 import {
-  planChaseStep,
+  nextChaseStep,
   type Delivery,
   type NextAlert,
-  type PastDelivery,
+  type SubmissionDetail,
 } from '@crewline/domain';
-import {secondsAfter} from '../clock';
 import type {Db} from '../db/database';
 import {sendSignals} from '../db/signals';
 import type {Directory} from '../organisations/directory';
 import type {Services} from '../services';
-import type {SubmissionRow} from '../submissions/tables';
+import {waitOf} from './chase/timers';
 import {recordSignal} from './occasions';
+import {withWaiting, type SubmissionRow} from '../records';
 import type {DeliveryRow} from './tables';
 
-export function presentDelivery(
+export function presentDelivery<State>(
   {chart}: Directory,
-  row: DeliveryRow,
-): Delivery {
+  row: Omit<DeliveryRow, 'state'> & {state: State},
+): Omit<Delivery, 'state'> & {state: State} {
   return {
     id: row.id,
     ruleId: row.ruleId,
@@ -33,14 +33,8 @@ export function presentDelivery(
     lastError: row.lastError,
     at: row.at,
     sentAt: row.sentAt,
+    deliveredAt: row.deliveredAt,
   };
-}
-
-export function deliveriesFrom<Past extends PastDelivery>(
-  deliveries: Past[],
-  firstOccasion: number,
-): Past[] {
-  return deliveries.filter(({occasion}) => occasion >= firstOccasion);
 }
 
 export function readDeliveries(
@@ -64,20 +58,18 @@ async function readNextAlert(
   deliveries: DeliveryRow[],
 ): Promise<NextAlert | null> {
   if (record.waitingSince === null) return null;
-  const chase = await db
-    .selectFrom('chases')
+  const timer = await db
+    .selectFrom('alertTimers')
     .selectAll()
     .where('submissionId', '=', record.id)
     .executeTakeFirst();
-  const seconds = chase && directory.organisation.chaseSeconds[chase.priority];
-  if (!seconds) return null;
-
-  const past = deliveriesFrom(deliveries, chase.firstOccasion);
-  const step = planChaseStep(directory, record, past);
+  const wait = waitOf(timer, deliveries);
+  const step = wait && nextChaseStep(directory, withWaiting(record), wait);
   if (!step) return null;
-  const memberIds = new Set(step.notices.map(({memberId}) => memberId));
+
+  const memberIds = new Set(step.messages.map(({memberId}) => memberId));
   return {
-    at: secondsAfter(new Date(chase.since), seconds).toISOString(),
+    at: new Date(step.atMs).toISOString(),
     kind: step.kind,
     unitName: step.level.unit?.name ?? null,
     memberNames: step.level.people
@@ -86,15 +78,38 @@ async function readNextAlert(
   };
 }
 
-/** Who was told of a record, oldest first, and who is next. */
+/** Who was told of a record, oldest first, why it had to wait anew, and who is next. */
 export async function readAlertHistory(
   {db}: Services,
   directory: Directory,
   record: SubmissionRow,
-): Promise<{deliveries: Delivery[]; nextAlert: NextAlert | null}> {
+): Promise<
+  Pick<
+    SubmissionDetail,
+    'deliveries' | 'skipped' | 'reassignments' | 'nextAlert'
+  >
+> {
+  const {chart} = directory;
   const rows = await readDeliveries(db, record.id);
+  const all = rows.map(row => presentDelivery(directory, row));
+  const reassignments = await db
+    .selectFrom('reassignments')
+    .selectAll()
+    .where('submissionId', '=', record.id)
+    .orderBy('position')
+    .execute();
   return {
-    deliveries: rows.map(row => presentDelivery(directory, row)),
+    deliveries: all.flatMap(({state, ...one}) =>
+      state === 'skipped' ? [] : {...one, state},
+    ),
+    skipped: all.filter(({state}) => state === 'skipped'),
+    reassignments: reassignments.map(row => ({
+      kind: row.kind,
+      at: row.at,
+      memberName: row.memberId && (chart.person(row.memberId)?.name ?? ''),
+      fromUnitName: chart.unit(row.fromUnitId)?.name ?? '',
+      toUnitName: chart.unit(row.toUnitId)?.name ?? '',
+    })),
     nextAlert: await readNextAlert(db, directory, record, rows),
   };
 }

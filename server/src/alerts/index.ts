@@ -4,15 +4,16 @@ import {createAlertWork} from './background';
 import {registerAlertRoutes} from './routes/alerts';
 import {registerChannelRoutes} from './routes/channels';
 import {registerDeliveryRoutes} from './routes/deliveries';
+import {registerHeldRoute} from './routes/held';
 import {registerRuleRoutes} from './routes/rules';
 
 export function registerAlerts(api: Api, services: Services): void {
-  const work = createAlertWork(services);
-  api.addHook('onReady', async () => work.start());
-  api.addHook('onClose', () => work.stop());
+  const sending = createAlertWork(services);
+  api.addHook('onClose', () => sending.stop());
 
   registerRuleRoutes(api, services);
   registerAlertRoutes(api, services);
-  registerDeliveryRoutes(api, services, work.wake);
+  registerDeliveryRoutes(api, services, sending.wake);
   registerChannelRoutes(api, services);
+  registerHeldRoute(api, services);
 }

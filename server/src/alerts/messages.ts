@@ -1,42 +1,46 @@
-import type {Language, Member, Priority, PushMessage} from '@crewline/domain';
-import {LRUCache} from 'lru-cache';
+import {
+  highestPriority,
+  LANGUAGES,
+  type Language,
+  type Member,
+  type Priority,
+  type PushMessage,
+} from '@crewline/domain';
 import type {Caller} from '../http/authentication';
 import {composeMail} from '../messages/composeMail';
 import {translate} from '../messages/translate';
+import type {Directory} from '../organisations/directory';
 import type {Mail} from '../senders';
 import type {Services} from '../services';
-import {formOf} from '../templates/formOf';
-import type {SubmissionRow} from '../submissions/tables';
+import {withPlainPunctuation} from './channels/textAlphabet';
+import type {SubmissionRow} from '../records';
 import type {DeliveryRow} from './tables';
 
-/** Read from `deliveries` joined to `submissions` and `organisations`. Answers and author stay out of reach. */
-export const MESSAGE_COLUMNS = [
-  'deliveries.id',
-  'deliveries.orgId',
-  'deliveries.unitId',
-  'deliveries.priority',
-  'submissionId',
-  'memberId',
-  'kind',
-  'templateId',
-  'templateVersion',
-  'filledAt',
-  'submittedAt',
-  'clockSuspect',
-  'revision',
-] as const;
-
-type Unqualified<Column> = Column extends `${string}.${infer Name}`
-  ? Name
-  : Column;
-export type MessageSource = Pick<
-  DeliveryRow & SubmissionRow & {revision: string},
-  Unqualified<(typeof MESSAGE_COLUMNS)[number]>
->;
+/** A delivery, with its record as it now stands. Answers and the author's name stay out of reach. */
+export interface AlertFacts
+  extends
+    Pick<DeliveryRow, 'id' | 'submissionId' | 'kind'>,
+    Pick<
+      SubmissionRow,
+      | 'status'
+      | 'priority'
+      | 'unitId'
+      | 'originUnitId'
+      | 'overdue'
+      | 'clockSuspect'
+    > {
+  waiting: boolean;
+  /** Where the record was when the delivery was planned. */
+  fromUnitId: string;
+  /** When it was written, on the organisation's clocks. PostgreSQL works it out, as for exports. */
+  localTime: string;
+  isThisYear: boolean;
+}
 
 /** An alert in its recipient's language, before it takes the shape of a channel. */
 export interface AlertMessage {
-  deliveryId: string;
+  /** What its receipt will name. */
+  id: string;
   submissionId: string | null;
   to: Member;
   priority: Priority;
@@ -44,74 +48,111 @@ export interface AlertMessage {
   title: string;
   body: string;
   signature: string;
-  link?: {label: string; url: string};
+  link: {label: string; url: string};
 }
 
-// Making a format costs far more than using it.
-const timeFormats = new LRUCache<
-  string,
-  Intl.DateTimeFormat,
-  {language: Language; timeZone: string}
->({
-  max: 100,
-  memoMethod: (_key, _stale, {context: {language, timeZone}}) =>
-    new Intl.DateTimeFormat(language, {
-      day: 'numeric',
-      month: 'short',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-      timeZone,
-    }),
-});
-
-export async function writeAlert(
-  services: Services,
-  source: MessageSource,
-): Promise<AlertMessage> {
-  const {chart, organisation} = await services.directories.at(
-    source.orgId,
-    source.revision,
+function timeFormats(year?: 'numeric'): Map<Language, Intl.DateTimeFormat> {
+  const options = {
+    year,
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+    timeZone: 'UTC',
+  } as const;
+  return new Map(
+    LANGUAGES.map(one => [one, new Intl.DateTimeFormat(one, options)]),
   );
-  const form = await formOf(services, source);
-  const to = chart.person(source.memberId);
-  if (!to) throw new Error(`Delivery ${source.id} names an unknown member`);
+}
+const WITHOUT_YEAR = timeFormats();
+const WITH_YEAR = timeFormats('numeric');
 
-  const {language} = to;
-  const {timeZone} = organisation;
-  const t = translate(language);
+/** What is true of the record now, which may not be what the delivery was planned for. */
+function newsOf(facts: AlertFacts): {news: string; unitId: string} {
+  const {kind, status, unitId, originUnitId} = facts;
+  if (!facts.waiting)
+    return {
+      news: status === 'closed' ? status : 'handled',
+      unitId: originUnitId,
+    };
+  if (facts.overdue) return {news: 'overdue', unitId};
+  if (kind === 'hop' || (kind === 'arrival' && status === 'submitted'))
+    return {news: kind, unitId: facts.fromUnitId};
+  if (kind === 'released' || kind === 'moved') return {news: kind, unitId};
+  return {news: 'waiting', unitId};
+}
+
+export function writeAlert(
+  {publicUrl}: Services,
+  {chart, organisation}: Directory,
+  to: Member,
+  formName: string,
+  facts: AlertFacts,
+): AlertMessage {
+  const t = translate(to.language);
+  const {news, unitId} = newsOf(facts);
   const names = {
-    priority: t(`alerts:priority.${source.priority}`),
-    form: form.name,
-    unit: chart.unit(source.unitId)?.name ?? '',
+    priority: t(`alerts:priority.${facts.priority}`),
+    form: formName,
+    unit: chart.unit(unitId)?.name ?? '',
   };
-  const {format} = timeFormats.memo(`${language} ${timeZone}`, {
-    context: {language, timeZone},
+  const format = (facts.isThisYear ? WITHOUT_YEAR : WITH_YEAR).get(to.language);
+  const when = t(facts.clockSuspect ? 'alerts:received' : 'alerts:written', {
+    time: format?.format(new Date(facts.localTime)) ?? '',
   });
-  const when = source.clockSuspect
-    ? t('alerts:received', {time: format(new Date(source.submittedAt))})
-    : t('alerts:written', {time: format(new Date(source.filledAt))});
   return {
-    deliveryId: source.id,
-    submissionId: source.submissionId,
+    id: facts.id,
+    submissionId: facts.submissionId,
     to,
-    priority: source.priority,
+    priority: facts.priority,
     subject: t('alerts:subject', names),
     title: t('alerts:title', names),
-    body: `${t(`alerts:occasion.${source.kind}`, names)} ${when}`,
+    body: `${t(`alerts:news.${news}`, names)} ${when}`,
     signature: t('alerts:sentFor', {organisation: organisation.name}),
     link: {
       label: t('alerts:open'),
-      url: `${services.publicUrl}/app/submissions/${source.submissionId}`,
+      url: `${publicUrl}/app/submissions/${facts.submissionId}`,
     },
   };
 }
 
-export function writeTestMessage({member, directory}: Caller): AlertMessage {
+export function withReplyCode(
+  message: AlertMessage,
+  code: string,
+): AlertMessage {
+  const reply = translate(message.to.language)('alerts:reply', {code});
+  return {...message, body: `${message.body} ${reply}`};
+}
+
+/** One text in place of several to the same person. */
+export function writeSummary(
+  {publicUrl}: Services,
+  messages: [AlertMessage, ...AlertMessage[]],
+): AlertMessage {
+  const [first] = messages;
+  const t = translate(first.to.language);
+  const priorities = messages.map(({priority}) => priority);
+  const count = priorities.filter(priority => priority === 'critical').length;
+  return {
+    ...first,
+    submissionId: null,
+    priority: highestPriority('high', priorities),
+    title: t('alerts:summary.title', {reports: messages.length}),
+    body: t('alerts:summary.critical', {count}),
+    link: {label: t('alerts:openAlerts'), url: `${publicUrl}/app/alerts`},
+  };
+}
+
+/** As long as a real alert, with a link at its end, so that it shows a gateway that cuts texts short. */
+export function writeTestMessage(
+  {publicUrl}: Services,
+  {member, directory}: Caller,
+): AlertMessage {
   const t = translate(member.language);
   const organisation = directory.organisation.name;
   return {
-    deliveryId: crypto.randomUUID(),
+    id: crypto.randomUUID(),
     submissionId: null,
     to: member,
     priority: 'high',
@@ -119,6 +160,7 @@ export function writeTestMessage({member, directory}: Caller): AlertMessage {
     title: t('alerts:test.title'),
     body: t('alerts:test.body', {organisation}),
     signature: t('alerts:sentFor', {organisation}),
+    link: {label: t('alerts:openAlerts'), url: `${publicUrl}/app/alerts`},
   };
 }
 
@@ -133,14 +175,14 @@ export function asMail(message: AlertMessage): Mail {
 }
 
 export function asText({title, body, link}: AlertMessage): string {
-  return link ? `${title}. ${body} ${link.url}` : `${title}. ${body}`;
+  return `${withPlainPunctuation(`${title}. ${body}`)} ${link.url}`;
 }
 
 export function asPush(message: AlertMessage): PushMessage {
-  const {deliveryId, submissionId, to, priority, title, body} = message;
+  const {id, submissionId, to, priority, title, body} = message;
   return {
     type: 'push',
-    deliveryId,
+    deliveryId: id,
     orgId: to.orgId,
     submissionId,
     priority,

@@ -1,22 +1,19 @@
-import type {Notice, OccasionKind, RecordEvent} from '@crewline/domain';
+import type {PlannedOccasion, RecordEvent} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Signal} from '../db/signals';
-import type {SubmissionRow} from '../submissions/tables';
+import type {SubmissionRow} from '../records';
 
 /** What fits in a signal beside the rest of it. */
 const MOST_SIGNALLED_MEMBERS = 150;
 
 export const ARRIVAL = 0;
 
-/** People who are told of a record together. */
-export interface Occasion {
+export interface Occasion extends PlannedOccasion {
   number: number;
-  kind: OccasionKind;
   /** Where the record was: for a hop, the unit that it came from. */
   unitId: string;
   at: string;
-  notices: Notice[];
 }
 
 /** Two `with` queries that queue occasions, for a statement whose `record` query gives submissions, each with its `occasion` as JSON. */
@@ -27,34 +24,27 @@ export const OCCASION_QUERIES = sql`
     select gen_random_uuid(), record.org_id, record.id, "memberId", "ruleId", channel, record.priority,
       "unitId", number, kind, at, at
     from record,
-      json_to_record(record.occasion) as occasion (number integer, kind text, "unitId" uuid, at timestamptz, notices json),
-      json_to_recordset(notices) as notice ("memberId" uuid, "ruleId" uuid, channel text)
+      json_to_record(record.occasion) as occasion (number integer, kind text, "unitId" uuid, at timestamptz, messages json),
+      json_to_recordset(messages) as message ("memberId" uuid, "ruleId" uuid, channel text)
     returning submission_id, member_id, unit_id, occasion, kind, priority, at
   ),
   listed as (
     insert into alerts (submission_id, member_id, unit_id, occasion, kind, priority, at)
-    select distinct * from queued
+    select distinct * from queued where kind <> 'retry'
   )`;
 
-/** Queues a hop or a chase step. The transaction must hold the record's lock. */
-export async function addOccasion(
+/** The transaction must hold the record's lock. */
+export async function queueOccasion(
   transaction: Db,
   submissionId: string,
-  content: Omit<Occasion, 'number'>,
-): Promise<Occasion> {
-  const {latest} = await transaction
-    .selectFrom('deliveries')
-    .select(({fn}) => fn.max<number | null>('occasion').as('latest'))
-    .where('submissionId', '=', submissionId)
-    .executeTakeFirstOrThrow();
-  const occasion = {...content, number: (latest ?? ARRIVAL) + 1};
+  occasion: Occasion,
+): Promise<void> {
   await sql`
     with record as (
       select id, org_id, priority, ${JSON.stringify(occasion)}::json as occasion
       from submissions where id = ${submissionId}
     ), ${OCCASION_QUERIES}
     select`.execute(transaction);
-  return occasion;
 }
 
 /** Brings Home's unacknowledged alerts into line with a record that has just changed. */
@@ -78,11 +68,11 @@ export function recordSignal(
     SubmissionRow,
     'id' | 'orgId' | 'authorId' | 'originUnitId' | 'unitId'
   >,
-  occasion?: Occasion,
+  occasion?: Occasion | null,
 ): Signal {
   const {id, orgId, authorId, originUnitId, unitId} = record;
   const memberIds = [
-    ...new Set(occasion?.notices.map(({memberId}) => memberId)),
+    ...new Set(occasion?.messages.map(({memberId}) => memberId)),
   ];
   return {
     type: 'record',

@@ -2,11 +2,13 @@ import type {
   AlertRule,
   Channel,
   Condition,
-  DeliveryState,
   FailureCause,
   OccasionKind,
   Priority,
+  Reassignment,
   Role,
+  StoredDeliveryState,
+  TextAllowance,
 } from '@crewline/domain';
 import type {ColumnType, Generated, Selectable} from 'kysely';
 import type {Json, Timestamp} from '../db/columns';
@@ -27,6 +29,7 @@ export interface AlertTables {
     follows: ColumnType<AlertRule['follows'], string | undefined, string>;
     deleted: Generated<boolean>;
   };
+  /** As a record's. Only the queue meets the rows of invites and codes. */
   deliveries: {
     id: string;
     orgId: string;
@@ -38,7 +41,7 @@ export interface AlertTables {
     kind: OccasionKind;
     channel: Channel;
     priority: Priority;
-    state: Generated<DeliveryState>;
+    state: Generated<StoredDeliveryState>;
     attempts: Generated<number>;
     cause: FailureCause | null;
     lastError: string | null;
@@ -46,7 +49,14 @@ export interface AlertTables {
     dueAt: Timestamp | null;
     offeredAt: Timestamp | null;
     sentAt: Timestamp | null;
+    deliveredAt: Timestamp | null;
+    triedAt: Timestamp | null;
+    mayPass: Generated<boolean>;
     dismissed: Generated<boolean>;
+    held: Generated<boolean>;
+    textId: string | null;
+    allowance: TextAllowance | null;
+    replyCode: string | null;
   };
   alerts: {
     id: Generated<string>;
@@ -60,13 +70,32 @@ export interface AlertTables {
     read: Generated<boolean>;
     unacknowledged: Generated<boolean>;
   };
-  chases: {
+  alertTimers: {
     submissionId: string;
     orgId: string;
-    priority: 'high' | 'critical';
+    dueAt: Timestamp | null;
     since: Timestamp;
-    firstOccasion: number;
-    stalledIn: string | null;
+    priority: Priority;
+    firstOccasion: Generated<number>;
+    hasStepped: Generated<boolean>;
+    reachedNobody: Generated<boolean>;
+    chain: Generated<string>;
+  };
+  alertSweeps: {orgId: string; revision: string};
+  reassignments: {
+    submissionId: string;
+    position: Generated<number>;
+    kind: Reassignment['kind'];
+    memberId: string | null;
+    fromUnitId: string;
+    toUnitId: string;
+    at: Timestamp;
+  };
+  channelFaults: {
+    channel: Channel;
+    since: Timestamp;
+    cause: FailureCause;
+    lastError: string;
   };
 }
 

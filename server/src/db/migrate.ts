@@ -11,6 +11,7 @@ import {revisionTokens} from './migrations/008-revision-tokens';
 import {ruleQuestions} from './migrations/009-rule-questions';
 import {settingUp} from './migrations/010-setting-up';
 import {trustedTime} from './migrations/011-trusted-time';
+import {alertTimers} from './migrations/012-alert-timers';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '009-rule-questions': ruleQuestions,
   '010-setting-up': settingUp,
   '011-trusted-time': trustedTime,
+  '012-alert-timers': alertTimers,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -20,6 +20,7 @@ export type Signal =
       };
     } & RecordPlace)
   | {type: 'organisation'; orgId: string; revision: string}
+  | {type: 'mailQueued'}
   | {type: 'sessionsEnded'; userId: string}
   | ({type: 'push'} & Push)
   /** A device confirmed a push that is not a stored delivery: an admin's test message. */

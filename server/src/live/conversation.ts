@@ -2,7 +2,7 @@ import {clientMessageSchema, type ClientMessage} from '@crewline/domain';
 import pLimit from 'p-limit';
 import {findCaller, type Caller} from '../http/authentication';
 import {ApiError} from '../http/errors';
-import {confirmPush, pendingPushes} from '../alerts/pushReceipts';
+import {confirmPush, pendingPushes} from '../alerts/queue/receipts';
 import type {Services} from '../services';
 import type {Hub} from './hub';
 import type {Peer} from './peer';

@@ -39,6 +39,7 @@ describe('an admin’s invites', () => {
       role: 'worker',
       unitId: company.units.crew,
       emailed: true,
+      sending: false,
       expiresAt: expect.any(String),
       usedAt: null,
     });

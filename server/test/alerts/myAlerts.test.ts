@@ -56,6 +56,12 @@ it('keeps my newest alert on a record unacknowledged for as long as it waits', a
 });
 
 it('marks an alert read without clearing it, or hiding a failure', async () => {
+  const {id, org} = company.regionManager;
+  await ok(org.patch(`/members/${id}`, {phone: null}));
+  await ok(
+    company.admin.org.patch(`/members/${company.leader.id}`, {active: false}),
+  );
+  await addRule(company, {channels: ['sms'], recipientMemberIds: [id]});
   const record = await company.submit();
   await expectArrival(company, record, [{state: 'sent'}, {state: 'failed'}]);
   await ok(

@@ -14,7 +14,6 @@ import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import {startTestServer, type TestServer} from '../../../test/support/server';
-import {SLOTS} from '../../src/alerts/queue/policy';
 import {createServer} from '../../src/createServer';
 import {addRule, detailOf, expectArrival, toldOf} from './story';
 
@@ -53,7 +52,7 @@ function mailToLeader() {
 }
 
 describe('retries', () => {
-  it('gives mail four attempts, 10, 30 and 120 seconds apart, while the text goes once', async () => {
+  it('gives mail four attempts, at least 10, 30 and 75 seconds apart, while the text goes once', async () => {
     await addRule(company, {channels: ['email', 'sms']});
     const tries: number[] = [];
     server.mailer.handOver = async ({to}) => {
@@ -63,10 +62,12 @@ describe('retries', () => {
     };
     const record = await company.submit();
 
-    for (const [index, seconds] of [10, 30, 120].entries()) {
+    for (const [index, seconds] of [10, 30, 75].entries()) {
       await expect.poll(() => tries).toHaveLength(index + 1);
       // Stopping records the attempt that is under way.
-      await server.restart(() => server.clock.advance({seconds}));
+      await server.restart(() =>
+        server.clock.advance({seconds: seconds * 1.15}),
+      );
       await expect.poll(() => tries).toHaveLength(index + 2);
       expect(tries[index + 1]! - tries[index]!).toBeGreaterThanOrEqual(
         seconds * 1000,
@@ -132,7 +133,7 @@ describe('sharing the work', () => {
     });
     hangMail();
     await Promise.all(Array.from({length: 40}, () => company.submit()));
-    await expect.poll(() => releases).toHaveLength(SLOTS.email);
+    await expect.poll(() => releases).toHaveLength(9);
 
     server.mailer.handOver = () => Promise.resolve();
     await company.submit({form: injury, answers: {}});

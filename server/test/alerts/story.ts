@@ -6,10 +6,14 @@ import type {
   Submission,
   SubmissionDetail,
 } from '@crewline/domain';
-import {expect} from 'vitest';
+import {sql} from 'kysely';
+import {expect, onTestFinished} from 'vitest';
 import type {Company} from '../../../test/support/company';
 import {ok, type Reply} from '../../../test/support/http';
 import type {TestPerson} from '../../../test/support/organisation';
+import type {RecordingSender} from '../../../test/support/recordingSenders';
+import type {TestServer} from '../../../test/support/server';
+import {LEASE_SECONDS} from '../../src/alerts/queue/claim';
 
 /** Acts on the record as the person last saw it. */
 export function act(
@@ -47,15 +51,17 @@ export function detailOf(
   return ok(company.admin.org.get(`/submissions/${record.id}`));
 }
 
-/** A line for each occasion and member, such as `chase Ravi Nair: email push sms`. */
+/** A line for each occasion and member, such as `chase Ravi Nair: email push sms`, whatever became of the messages. */
 export async function toldOf(
   company: Company,
   record: {id: string},
 ): Promise<string[]> {
-  const {deliveries} = await detailOf(company, record);
-  deliveries.sort(
+  const detail = await detailOf(company, record);
+  const deliveries = [...detail.deliveries, ...detail.skipped].sort(
     (a, b) =>
-      a.occasion - b.occasion || a.memberName.localeCompare(b.memberName),
+      a.occasion - b.occasion ||
+      a.memberName.localeCompare(b.memberName) ||
+      a.channel.localeCompare(b.channel),
   );
   const lines = new Map<string, string>();
   for (const {occasion, kind, memberName, channel} of deliveries) {
@@ -92,4 +98,62 @@ export async function readAllPages(
     if (!page.nextCursor) return items;
     next = `${path}&cursor=${page.nextCursor}`;
   }
+}
+
+/** Waits until the server has done all that is due. */
+export async function settled(server: TestServer): Promise<void> {
+  async function unfinished(): Promise<unknown[]> {
+    server.tick();
+    const now = server.clock.now();
+    const {rows} = await sql`
+      select 'sweep' as work from organisations left join alert_sweeps on org_id = id
+      where organisations.revision is distinct from alert_sweeps.revision
+      union all
+      select 'timer' from alert_timers where due_at <= ${now}
+      union all
+      select channel from deliveries
+      where state = 'pending' and (due_at <= ${now} or (due_at = tried_at + ${LEASE_SECONDS} * interval '1 second' and not held))`.execute(
+      server.database.db,
+    );
+    return rows;
+  }
+  await expect.poll(unfinished, {interval: 5}).toEqual([]);
+}
+
+/** Lets time pass, stopping wherever the server has something to do. */
+export async function pass(
+  server: TestServer,
+  {minutes}: {minutes: number},
+): Promise<void> {
+  const {clock, database} = server;
+  const end = new Date(clock.now().getTime() + minutes * 60_000);
+  await settled(server);
+  while (clock.now() < end) {
+    const {rows} = await sql<{next: string}>`
+      select least(
+        ${end},
+        (select min(due_at) from alert_timers),
+        (select min(due_at) from deliveries where state = 'pending')
+      ) as next`.execute(database.db);
+    // What comes due within a few seconds is taken together.
+    const nextMs = Math.min(
+      Date.parse(rows[0]!.next) + 4000,
+      end.getTime() + 1,
+    );
+    clock.advance({
+      seconds: Math.max(nextMs - clock.now().getTime(), 0) / 1000,
+    });
+    await settled(server);
+  }
+}
+
+/** Fails every message until the test ends, or until what it gives is called. */
+export function refuse<Message>(
+  sender: RecordingSender<Message>,
+  error = new Error('Down'),
+): () => void {
+  const mend = () => void (sender.handOver = () => Promise.resolve());
+  sender.handOver = () => Promise.reject(error);
+  onTestFinished(mend);
+  return mend;
 }

@@ -64,6 +64,12 @@ export async function setUpRouteTable(
 
   const table: Record<string, Row> = {
     'GET /health': {needs: 'anyone'},
+    'GET /health/alerts': {needs: 'anyone'},
+    'GET /texts/reports/:id': {
+      needs: 'anyone',
+      params: {id: randomUUID()},
+      query: {signature: 'forged', type: '1'},
+    },
     'GET /ping': {needs: 'anyone'},
     'POST /auth/login': {needs: 'anyone', body: {email, password}},
     'POST /auth/code/request': {needs: 'anyone', body: {email}},
@@ -120,6 +126,7 @@ export async function setUpRouteTable(
     'POST ~/invites/:id/resend': {needs: 'unitAdmin', params: invite},
     'DELETE ~/invites/:id': {needs: 'unitAdmin', params: invite},
     'GET ~/members': {needs: 'worker'},
+    'GET ~/members/:id/held': {needs: 'unitAdmin', params: {id: worker.id}},
     'GET ~/contacts': {needs: 'worker'},
     'PATCH ~/members/:id': {
       needs: 'worker',
@@ -173,6 +180,7 @@ export async function setUpRouteTable(
     'GET ~/deliveries': {needs: 'unitAdmin', query: {state: 'failed'}},
     'GET ~/deliveries/failures': {needs: 'unitAdmin'},
     'POST ~/deliveries/resend': {needs: 'unitAdmin', body: failures},
+    'POST ~/deliveries/resend-all': {needs: 'unitAdmin'},
     'POST ~/deliveries/dismiss': {needs: 'unitAdmin', body: failures},
     'GET ~/channels': {needs: 'unitAdmin'},
     'POST ~/channels/:channel/test': {

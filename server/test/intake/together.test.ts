@@ -38,7 +38,7 @@ function storeAtOnce(arrivals: Arrival[]): Promise<(boolean | 'failed')[]> {
 }
 
 /** The organisation of each row that the report has in this table. */
-async function rowsOf({row}: Arrival, table: 'deliveries' | 'chases') {
+async function rowsOf({row}: Arrival, table: 'deliveries' | 'alertTimers') {
   const rows = await server.database.db
     .selectFrom(table)
     .select('orgId')
@@ -57,10 +57,10 @@ test('reports that share a statement each keep their own outcome and alerts', as
   expect(stored).toEqual([true, false, true, false]);
   const {orgId} = high.row;
   expect(await rowsOf(high, 'deliveries')).toEqual([orgId, orgId, orgId]);
-  expect(await rowsOf(high, 'chases')).toEqual([orgId]);
+  expect(await rowsOf(high, 'alertTimers')).toEqual([orgId]);
   for (const quiet of [low, noPhoto, stale]) {
     expect(await rowsOf(quiet, 'deliveries')).toEqual([]);
-    expect(await rowsOf(quiet, 'chases')).toEqual([]);
+    expect(await rowsOf(quiet, 'alertTimers')).toEqual([]);
   }
 });
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as delay} from 'node:timers/promises';
 import type {Submission} from '@crewline/domain';
 import {parse} from 'csv-parse/sync';
 import type {Company} from '../../../test/support/company';
@@ -19,6 +20,13 @@ export async function storeRecords(
   server: ServerAccess,
   records: Placed[],
 ): Promise<SubmissionRow[]> {
+  // Otherwise the check that follows a change to the organisation could move them.
+  const unswept = server.database.db
+    .selectFrom('organisations')
+    .select('revision')
+    .except(server.database.db.selectFrom('alertSweeps').select('revision'));
+  while (await unswept.executeTakeFirst()) await delay(10);
+
   const rows = records.map((given, index): SubmissionRow => {
     const at =
       given.submittedAt ??

@@ -1,15 +1,18 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import type {Invite} from '@crewline/domain';
+import {sql} from 'kysely';
+import {isQueued, queueAccountMail} from '../../alerts/queue/accountMail';
 import type {Caller} from '../../http/authentication';
 import {composeMail} from '../../messages/composeMail';
 import {translate} from '../../messages/translate';
 import type {Mail} from '../../senders';
 import type {Services} from '../../services';
 import {languageOf} from '../languageOf';
-import {groupedForTyping, inviteLinkOf} from './codes';
-import {INVITE_DAYS, markEmailed, type IssuedInvite} from './queries';
+import {groupedForTyping, hashInviteCode, inviteLinkOf} from './codes';
+import {INVITE_DAYS, type IssuedInvite} from './queries';
 
-const MAIL_WAIT_MS = 6000;
+/** Between looks at a new invite's email. */
+const WAITS_MS = [20, 20, 40, 80, 160, 320, 640, 720, 1000];
 
 async function inviteMail(
   {db, publicUrl}: Services,
@@ -40,29 +43,26 @@ async function inviteMail(
   });
 }
 
-/** Waits a few seconds for the mail server. If it takes the email later, the invite is marked then. */
+/** Queues the email, and waits a few seconds to say how its first attempt went. */
 export async function emailInvite(
   services: Services,
   admin: Caller,
   issued: IssuedInvite,
 ): Promise<Invite> {
-  const {db, mailer, log} = services;
+  const {db} = services;
+  const secretHash = hashInviteCode(issued.code);
   const mail = await inviteMail(services, admin, issued);
+  await queueAccountMail(db, services, {kind: 'invite', secretHash, mail});
 
-  async function send(): Promise<boolean> {
-    try {
-      await mailer.send(mail);
-      await markEmailed(db, issued.code);
-      return true;
-    } catch (err) {
-      log.warn({err, inviteId: issued.invite.id}, 'Could not email an invite');
-      return false;
-    }
+  for (const waitMs of WAITS_MS) {
+    await delay(waitMs);
+    const tried = await db
+      .selectFrom('invites')
+      .select(['emailed', isQueued(sql`code_hash`).as('sending')])
+      .where('id', '=', issued.invite.id)
+      .where(({not}) => not(isQueued(sql`code_hash`, true)))
+      .executeTakeFirst();
+    if (tried) return {...issued.invite, ...tried};
   }
-
-  const emailed = await Promise.race([
-    send(),
-    delay(MAIL_WAIT_MS, false, {ref: false}),
-  ]);
-  return {...issued.invite, emailed};
+  return {...issued.invite, sending: true};
 }

@@ -1,4 +1,6 @@
 import type {Invite, NewInvite} from '@crewline/domain';
+import {sql} from 'kysely';
+import {isQueued} from '../../alerts/queue/accountMail';
 import {secondsAfter} from '../../clock';
 import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
@@ -15,6 +17,7 @@ const COLUMNS = [
   'emailed',
   'expiresAt',
   'usedAt',
+  isQueued(sql`code_hash`).as('sending'),
 ] as const;
 
 export interface IssuedInvite {
@@ -76,15 +79,7 @@ export async function deleteUnusedInvites(
     .execute();
 }
 
-export async function markEmailed(db: Db, code: string): Promise<void> {
-  await db
-    .updateTable('invites')
-    .set({emailed: true})
-    .where('codeHash', '=', hashInviteCode(code))
-    .execute();
-}
-
-export interface OpenInvite extends Invite {
+export interface OpenInvite extends Omit<Invite, 'sending'> {
   orgName: string;
   country: string;
   unitName: string | null;

@@ -1,32 +1,43 @@
 import http from 'node:http';
 import https from 'node:https';
+import {text as readText} from 'node:stream/consumers';
 import type {SmsSender} from '../../senders';
-import {SEND_TIMEOUT_MS, SendFailure} from './sendFailure';
+import {SendFailure} from './sendFailure';
+import {fitsGsm} from './textAlphabet';
 
-/** Printable ASCII, less the backtick, fits the GSM alphabet. Kannel turns what does not into "?". */
-const FITS_GSM = /^[ -_a-~]*$/;
+/** Long, since a text that we give up on may still go. */
+const TIMEOUT_MS = 45_000;
+/** Delivered, undeliverable, buffered, taken and refused. */
+const EVERY_REPORT = '31';
 
 /** Not `fetch`, which costs several times as much for each text. */
-function statusOf(url: URL, signal: AbortSignal): Promise<number> {
-  return new Promise((resolve, reject) => {
+async function ask(
+  url: URL,
+  signal: AbortSignal,
+): Promise<{status: number; body: string}> {
+  const answer = await new Promise<http.IncomingMessage>((resolve, reject) => {
     (url.protocol === 'https:' ? https : http)
-      .get(url, {signal}, answer => resolve(answer.resume().statusCode ?? 500))
+      .get(url, {signal}, resolve)
       .on('error', reject);
   });
+  return {status: answer.statusCode ?? 500, body: await readText(answer)};
 }
 
 /** `sendSmsUrl` is Kannel's sendsms address, with its user name and password. */
 export function createKannelSender(sendSmsUrl: string): SmsSender {
   return {
-    async send({to, text}) {
+    async send({to, text, validMinutes, reportUrl}) {
       const url = new URL(sendSmsUrl);
       url.searchParams.set('to', to);
       url.searchParams.set('text', text);
       url.searchParams.set('charset', 'UTF-8');
-      url.searchParams.set('coding', FITS_GSM.test(text) ? '0' : '2');
+      url.searchParams.set('coding', fitsGsm(text) ? '0' : '2');
+      url.searchParams.set('validity', String(validMinutes));
+      url.searchParams.set('dlr-mask', EVERY_REPORT);
+      url.searchParams.set('dlr-url', reportUrl);
 
-      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
-      const status = await statusOf(url, signal).catch(() => {
+      const signal = AbortSignal.timeout(TIMEOUT_MS);
+      const {status, body} = await ask(url, signal).catch(() => {
         throw signal.aborted
           ? new SendFailure(
               'timed_out',
@@ -45,6 +56,8 @@ export function createKannelSender(sendSmsUrl: string): SmsSender {
           `The text gateway refused ${refused} (${status}).`,
         );
       }
+      // "3: Queued for later delivery", where "0: Accepted for delivery" is usual.
+      if (body.startsWith('3')) throw new SendFailure('no_carrier');
     },
   };
 }

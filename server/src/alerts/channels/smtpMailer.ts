@@ -1,14 +1,19 @@
 import {createTransport} from 'nodemailer';
 import type {Mailer} from '../../senders';
-import {CRITICAL_SLOTS, SLOTS} from '../queue/policy';
-import {SEND_TIMEOUT_MS, SendFailure} from './sendFailure';
+import {SendFailure} from './sendFailure';
 
-/** For sign-in codes, invites and test messages, which do not pass through the queue. */
-const SPARE_CONNECTIONS = 4;
+const TIMEOUT_MS = 20_000;
+/** What Microsoft 365 allows. `?maxConnections=` in the address changes it. */
+const CONNECTIONS = 3;
 
 function describe(error: unknown): SendFailure {
-  const {code = 'no code', responseCode} = error as {
+  const {
+    code = 'no code',
+    command,
+    responseCode,
+  } = error as {
     code?: string;
+    command?: string;
     responseCode?: number;
   };
   if (code === 'EABORT' || code === 'ETIMEDOUT')
@@ -21,13 +26,21 @@ function describe(error: unknown): SendFailure {
       'unreachable',
       `The mail server could not be reached (${code}).`,
     );
+  const isChannelFault = command !== 'RCPT TO';
+  if (responseCode < 500)
+    return new SendFailure(
+      'deferred',
+      `The mail server asked us to try again later (${responseCode}).`,
+      isChannelFault,
+    );
   const refused = {
     EAUTH: 'the user name or password',
-    EENVELOPE: 'the address',
+    EENVELOPE: isChannelFault ? 'the sender’s address' : 'the address',
   }[code];
   return new SendFailure(
     'refused',
     `The mail server refused ${refused ?? 'the message'} (${responseCode}).`,
+    isChannelFault,
   );
 }
 
@@ -35,16 +48,19 @@ export function createSmtpMailer(settings: {
   url: string;
   from: string;
 }): Mailer & {close(): void} {
+  const connections =
+    Number(new URL(settings.url).searchParams.get('maxConnections')) ||
+    CONNECTIONS;
   const transport = createTransport({
     url: settings.url,
     pool: true,
-    // Nodemailer's own queue knows no priorities, so it has room for all that ours can hand it.
-    maxConnections: SLOTS.email + CRITICAL_SLOTS + SPARE_CONNECTIONS,
+    maxConnections: connections,
     // Once, for an idle connection that the server had dropped. Real retries are the queue's.
     maxRequeues: 1,
   });
 
   return {
+    connections,
     async send({to, ...content}) {
       try {
         await transport.sendMail({
@@ -52,7 +68,7 @@ export function createSmtpMailer(settings: {
           from: settings.from,
           to: {name: '', address: to},
           headers: {'Auto-Submitted': 'auto-generated'},
-          signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+          signal: AbortSignal.timeout(TIMEOUT_MS),
         });
       } catch (error) {
         throw describe(error);

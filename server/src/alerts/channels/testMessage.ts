@@ -4,7 +4,8 @@ import type {Signal} from '../../db/signals';
 import type {Caller} from '../../http/authentication';
 import type {Services} from '../../services';
 import {writeTestMessage} from '../messages';
-import {handOver, hasDevice} from './handOver';
+import {CHANNEL_TABLE, handOver, hasDevice, obstacleOn} from './channels';
+import {noteChannel} from './health';
 import {SendFailure} from './sendFailure';
 
 const RECEIPT_WAIT_MS = 5000;
@@ -34,23 +35,35 @@ function awaitReceipt(
   });
 }
 
+async function tryChannel(
+  services: Services,
+  caller: Caller,
+  channel: Channel,
+): Promise<SendFailure | null> {
+  const {member, userId} = caller;
+  const device = await services.db
+    .selectNoFrom(hasDevice(sql.val(member.id)).as('hasDevice'))
+    .executeTakeFirstOrThrow();
+  const obstacle = obstacleOn(services, channel, {member, ...device});
+  if (obstacle) return new SendFailure(obstacle);
+
+  const message = writeTestMessage(services, caller);
+  const receipt =
+    channel === 'push' ? awaitReceipt(services, userId, message.id) : null;
+  const failure = await handOver(() =>
+    CHANNEL_TABLE[channel].send(services, message),
+  );
+  await noteChannel(services, channel, failure);
+  return failure ?? receipt;
+}
+
 /** One try, straight to the caller, whatever their opt-ins. */
 export async function sendTestMessage(
   services: Services,
   caller: Caller,
   channel: Channel,
 ): Promise<ChannelTest> {
-  const message = writeTestMessage(caller);
-  const device = await services.db
-    .selectNoFrom(hasDevice(sql.val(caller.member.id)).as('hasDevice'))
-    .executeTakeFirstOrThrow();
-  const receipt =
-    channel === 'push'
-      ? awaitReceipt(services, caller.userId, message.deliveryId)
-      : null;
-  const failure =
-    (await handOver(services, {channel, ...device}, message)) ??
-    (await receipt);
+  const failure = await tryChannel(services, caller, channel);
   return {
     sent: !failure,
     cause: failure?.reason ?? null,

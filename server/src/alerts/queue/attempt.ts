@@ -1,80 +1,95 @@
-import type {DeliveryState, FailureCause} from '@crewline/domain';
-import {sql} from 'kysely';
+import type {Channel} from '@crewline/domain';
 import {secondsAfter} from '../../clock';
-import type {Db} from '../../db/database';
 import type {Services} from '../../services';
-import {handOver} from '../channels/handOver';
+import {CHANNEL_TABLE, handOver} from '../channels/channels';
 import {SendFailure} from '../channels/sendFailure';
-import {writeAlert} from '../messages';
+import {unseal} from './accountMail';
+import {admitTexts, type ReadyAlert} from './admitTexts';
 import type {Claim} from './claim';
-import {PUSH_RECEIPT_SECONDS, RETRIED_CAUSES, RETRY_SECONDS} from './policy';
+import type {MailPace} from './mailPace';
+import {resultOf, type Outcome} from './outcomes';
+import {prepareAlert} from './prepare';
 
-/** What an attempt leaves in its delivery's row. Whatever is absent is cleared. */
-export interface Outcome {
-  id: string;
-  submissionId: string;
-  attempts: number;
-  state: DeliveryState;
-  cause?: FailureCause;
-  lastError?: string;
-  dueAt?: Date;
-  offeredAt?: Date;
-  sentAt?: Date;
+const TOO_FAST_SECONDS = 15;
+
+/** Where attempts report to. */
+export interface Tally {
+  mailPace: MailPace;
+  outcome(outcome: Outcome): void;
+  answer(channel: Channel, failure: SendFailure | null): void;
 }
 
-function outcomeOf(
-  {id, submissionId, attempts, channel}: Claim,
-  failure: SendFailure | null,
-  now: Date,
-): Outcome {
-  const tried = {id, submissionId, attempts};
-  if (!failure && channel !== 'push')
-    return {...tried, state: 'sent', sentAt: now};
-  if (!failure) {
-    const dueAt = secondsAfter(now, PUSH_RECEIPT_SECONDS);
-    return {...tried, state: 'pending', offeredAt: now, dueAt};
-  }
-
-  const failed = {...tried, cause: failure.reason, lastError: failure.message};
-  const wait = RETRY_SECONDS[attempts - 1];
-  return wait && RETRIED_CAUSES.includes(failure.reason)
-    ? {...failed, state: 'pending', dueAt: secondsAfter(now, wait)}
-    : {...failed, state: 'failed', dueAt: now};
-}
-
-export async function attempt(
+/** Makes one attempt at each claim, and reports each as soon as it has ended. */
+export async function attemptAll(
   services: Services,
-  claim: Claim,
-): Promise<Outcome> {
-  const failure = claim.exhausted
-    ? new SendFailure(
-        'timed_out',
-        'The server stopped during the last attempt.',
-      )
-    : await handOver(services, claim, await writeAlert(services, claim));
-  if (failure && RETRIED_CAUSES.includes(failure.reason)) {
-    const {id: deliveryId, channel, attempts} = claim;
-    services.log.warn({deliveryId, channel, attempts}, failure.message);
-  }
-  return outcomeOf(claim, failure, services.clock.now());
-}
-
-/** A sender whose lease has passed to another can still report a success, and nothing else. */
-export async function recordOutcomes(
-  db: Db,
-  outcomes: Outcome[],
+  claims: Claim[],
+  tally: Tally,
 ): Promise<void> {
-  await sql`
-    update deliveries
-    set state = outcome.state, cause = outcome.cause, last_error = "lastError",
-      due_at = "dueAt", offered_at = "offeredAt", sent_at = "sentAt"
-    from json_to_recordset(${JSON.stringify(outcomes)}) as outcome (
-      id uuid, attempts integer, state text, cause text, "lastError" text,
-      "dueAt" timestamptz, "offeredAt" timestamptz, "sentAt" timestamptz
-    )
-    where deliveries.id = any(${outcomes.map(({id}) => id)}) and deliveries.id = outcome.id
-      and deliveries.state = 'pending'
-      and (deliveries.attempts = outcome.attempts or outcome.state = 'sent')`.execute(
-    db,
-  );
+  const {clock, log, mailer, jwtSecret} = services;
+
+  function settle(claim: Claim, failure: SendFailure | null): void {
+    tally.outcome({claim, ...resultOf(claim, failure, clock.now())});
+  }
+
+  function putOff(claim: Claim, dueAt: Date): void {
+    tally.outcome({claim, state: 'pending', isPutOff: true, dueAt});
+  }
+
+  async function send(
+    channel: Channel,
+    carried: Claim[],
+    message: () => Promise<void>,
+  ): Promise<void> {
+    const failure = await handOver(message);
+    if (channel === 'email' && !failure) tally.mailPace.accepted();
+    if (failure?.reason === 'deferred' && tally.mailPace.deferred()) {
+      const seconds = TOO_FAST_SECONDS * (1 + Math.random());
+      for (const claim of carried)
+        putOff(claim, secondsAfter(clock.now(), seconds));
+      return;
+    }
+    if (failure)
+      log.warn({deliveryId: carried[0]?.id, channel}, failure.message);
+    tally.answer(channel, failure);
+    for (const claim of carried) settle(claim, failure);
+  }
+
+  const sends: Promise<void>[] = [];
+  const texts: ReadyAlert[] = [];
+
+  async function begin(claim: Claim): Promise<void> {
+    const {id, channel} = claim;
+    if (claim.exhausted) {
+      const cutShort = 'The server stopped during the last attempt.';
+      return settle(claim, new SendFailure('timed_out', cutShort));
+    }
+    if (claim.sealedMail) {
+      const mail = claim.isLive && unseal(jwtSecret, id, claim.sealedMail);
+      if (!mail) return settle(claim, new SendFailure('not_needed'));
+      return void sends.push(send(channel, [claim], () => mailer.send(mail)));
+    }
+    const alert = await prepareAlert(services, claim);
+    if (alert instanceof SendFailure) return settle(claim, alert);
+    if (channel === 'sms') return void texts.push({...claim, ...alert});
+    sends.push(
+      send(channel, [claim], () =>
+        CHANNEL_TABLE[channel].send(services, alert.message),
+      ),
+    );
+  }
+
+  async function beginTexts(): Promise<void> {
+    const {going, held} = await admitTexts(services, texts);
+    for (const {alert, until} of held) putOff(alert, until);
+    for (const {alerts, message} of going)
+      sends.push(
+        send('sms', alerts, () => CHANNEL_TABLE.sms.send(services, message)),
+      );
+  }
+
+  const leaveToLease = (err: unknown): void =>
+    log.warn({err}, 'Could not write an alert, and will try again');
+  await Promise.all(claims.map(claim => begin(claim).catch(leaveToLease)));
+  if (texts.length > 0) await beginTexts().catch(leaveToLease);
+  await Promise.all(sends);
 }

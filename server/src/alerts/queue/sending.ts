@@ -1,10 +1,21 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {CHANNELS, type Channel} from '@crewline/domain';
+import {CHANNELS, isSerious, type Channel} from '@crewline/domain';
+import type {Loop} from '../../loops';
 import type {Services} from '../../services';
-import {attempt, recordOutcomes, type Outcome} from './attempt';
-import {claimDeliveries, type Claim, type Vacancy} from './claim';
-import {CRITICAL_SLOTS, SLOTS} from './policy';
-import {createRoutine, type Routine} from './routine';
+import {CHANNEL_TABLE} from '../channels/channels';
+import {noteChannel} from '../channels/health';
+import type {SendFailure} from '../channels/sendFailure';
+import {signalHistories} from '../history';
+import {attemptAll, type Tally} from './attempt';
+import {
+  claimDeliveries,
+  LEASE_SECONDS,
+  renewLeases,
+  type Claim,
+  type Vacancy,
+} from './claim';
+import {createMailPace} from './mailPace';
+import {recordOutcomes, type Outcome} from './outcomes';
 
 /** How long a shutdown waits for sends under way. The lease recovers the rest. */
 const DRAIN_MS = 3000;
@@ -12,77 +23,116 @@ const DRAIN_MS = 3000;
 /** Sends what is due. `onRecorded` hears of each batch of outcomes once it is stored. */
 export function createSending(
   services: Services,
-  onRecorded: (outcomes: Outcome[]) => void,
-): Routine {
-  const {db, clock, log} = services;
-  const underWay = new Map<Claim, Promise<void>>();
+  onRecorded: () => void,
+): Loop {
+  const {db, clock, log, loops} = services;
+  const underWay = new Map<string, Claim>();
+  const batches = new Set<Promise<void>>();
   // Kept until stored, so a cut database connection does not get a message sent twice.
   const unrecorded: Outcome[] = [];
-  let mayBeDue = false;
+  const unannounced: {submissionId: string}[] = [];
+  const latestAnswers = new Map<Channel, SendFailure | null>();
 
+  const tally: Tally = {
+    mailPace: createMailPace(clock),
+    outcome(outcome) {
+      underWay.delete(outcome.claim.id);
+      unrecorded.push(outcome);
+      sending.wake();
+    },
+    answer(channel, failure) {
+      if (!failure || failure.isChannelFault)
+        latestAnswers.set(channel, failure);
+    },
+  };
+
+  /** The last slot is kept for an alert more urgent than those in the others. */
   function vacancyOn(channel: Channel): Vacancy {
-    const busy = [...underWay.keys()].filter(one => one.channel === channel);
-    const free = SLOTS[channel] - busy.length;
-    return free > 0
-      ? {channel, lowest: 'low', slots: free}
-      : {channel, lowest: 'critical', slots: free + CRITICAL_SLOTS};
-  }
-
-  async function send(claim: Claim): Promise<void> {
-    try {
-      unrecorded.push(await attempt(services, claim));
-    } catch (error) {
-      log.warn({err: error}, 'Could not write an alert, and will try again');
+    const busy = [...underWay.values()].filter(one => one.channel === channel);
+    const slots = CHANNEL_TABLE[channel].slots(services);
+    const free = Math.max(slots - 1, 1) - busy.length;
+    if (free <= 0) {
+      const lowest = busy.some(one => isSerious(one.queuedAs))
+        ? 'critical'
+        : 'high';
+      return {channel, lowest, slots: Math.max(slots - busy.length, 0)};
     }
-    underWay.delete(claim);
-    routine.wake();
+    const isPaced = channel === 'email' && tally.mailPace.room() <= 0;
+    return {channel, lowest: isPaced ? 'high' : 'low', slots: free};
   }
 
   async function record(): Promise<void> {
-    if (unrecorded.length === 0) return;
     const count = unrecorded.length;
-    await recordOutcomes(db, unrecorded.slice());
-    onRecorded(unrecorded.splice(0, count));
+    if (count === 0) return;
+    unannounced.push(
+      ...(await recordOutcomes(db, unrecorded.slice(), clock.now())),
+    );
+    unrecorded.splice(0, count);
+    announcing.wake();
+    onRecorded();
   }
 
   async function claim(): Promise<void> {
-    if (!mayBeDue) return;
-    mayBeDue = false;
-    const vacancies = CHANNELS.map(vacancyOn);
-    const heldIds = [...underWay.keys(), ...unrecorded].map(({id}) => id);
-    const claims = await claimDeliveries(db, vacancies, heldIds, clock.now());
-    for (const one of claims) underWay.set(one, send(one));
-    // A channel that ran out of room is looked at again when a send ends.
-    mayBeDue ||= vacancies.some(
-      ({channel, lowest, slots}) =>
-        lowest !== 'low' ||
-        claims.filter(one => one.channel === channel).length === slots,
+    const busyIds = [
+      ...underWay.keys(),
+      ...unrecorded.map(one => one.claim.id),
+    ];
+    const claims = await claimDeliveries(
+      db,
+      CHANNELS.map(vacancyOn),
+      busyIds,
+      clock.now(),
     );
+    for (const one of claims) underWay.set(one.id, one);
+    const batch = attemptAll(services, claims, tally).then(() => {
+      batches.delete(batch);
+      // Any that could not even be written.
+      for (const one of claims)
+        if (underWay.get(one.id) === one) underWay.delete(one.id);
+    });
+    batches.add(batch);
   }
 
-  const routine = createRoutine(
-    log,
-    {name: 'send alerts', restMs: 10},
+  async function announce(): Promise<void> {
+    for (const [channel, failure] of [...latestAnswers]) {
+      latestAnswers.delete(channel);
+      await noteChannel(services, channel, failure);
+    }
+    await signalHistories(db, unannounced.splice(0));
+  }
+
+  const sending = loops.create(
+    {name: 'send alerts', everyMs: 1000, restMs: 10},
     async () => {
       await record();
       await claim();
     },
   );
+  const announcing = loops.create(
+    {name: 'update open histories', everyMs: 60_000, restMs: 200},
+    announce,
+  );
+  loops.create(
+    {name: 'renew leases', everyMs: (LEASE_SECONDS * 1000) / 4},
+    async () => {
+      if (underWay.size > 0)
+        await renewLeases(db, [...underWay.keys()], clock.now());
+    },
+  );
 
   return {
-    wake() {
-      mayBeDue = true;
-      routine.wake();
-    },
+    wake: sending.wake,
     async stop() {
-      await routine.stop();
+      await sending.stop();
       await Promise.race([
-        Promise.all(underWay.values()),
+        Promise.all(batches),
         delay(DRAIN_MS, undefined, {ref: false}),
       ]);
-      await record().catch((error: unknown) =>
-        log.warn({err: error}, 'Could not record the last alerts sent'),
-      );
+      await record()
+        .then(announce)
+        .catch((err: unknown) =>
+          log.warn({err}, 'Could not record the last alerts sent'),
+        );
     },
   };
 }

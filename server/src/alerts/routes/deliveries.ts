@@ -13,9 +13,11 @@ import {dismissFailures, listFailureGroups, resendFailures} from '../failures';
 
 export function registerDeliveryRoutes(
   api: Api,
-  {db, clock}: Services,
+  services: Services,
   wakeSenders: () => void,
 ): void {
+  const {db} = services;
+
   api.get(
     '/orgs/:orgId/deliveries',
     {
@@ -41,7 +43,7 @@ export function registerDeliveryRoutes(
       },
     },
     async ({caller}) => ({
-      items: await listFailureGroups(db, caller),
+      items: await listFailureGroups(services, caller),
       nextCursor: null,
     }),
   );
@@ -57,11 +59,21 @@ export function registerDeliveryRoutes(
         response: {200: countSchema},
       },
     },
-    async ({caller, body}) => {
-      const resent = await resendFailures(db, caller, body, clock.now());
-      wakeSenders();
-      return resent;
+    ({caller, body}) =>
+      resendFailures(services, caller, body).finally(wakeSenders),
+  );
+
+  api.post(
+    '/orgs/:orgId/deliveries/resend-all',
+    {
+      config: {access: 'admin'},
+      schema: {
+        summary: 'Send all failed deliveries again',
+        params: orgParams,
+        response: {200: countSchema},
+      },
     },
+    ({caller}) => resendFailures(services, caller).finally(wakeSenders),
   );
 
   api.post(

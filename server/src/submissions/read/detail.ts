@@ -1,29 +1,10 @@
-import {canRead, type SubmissionDetail} from '@crewline/domain';
+import type {SubmissionDetail} from '@crewline/domain';
 import {readAlertHistory} from '../../alerts/history';
-import type {Db} from '../../db/database';
-import type {Caller} from '../../http/authentication';
-import {accessDenied, notFound} from '../../http/errors';
 import type {Directory} from '../../organisations/directory';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import {presentComment, presentEvent, presentSubmission} from '../present';
 import type {SubmissionRow} from '../tables';
-
-/** Another organisation's record is unknown here, so an id tells nothing about it. */
-export async function findReadableSubmission(
-  db: Db,
-  {member, directory}: Caller,
-  id: string,
-): Promise<SubmissionRow> {
-  const row = await db
-    .selectFrom('submissions')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (row?.orgId !== member.orgId) throw notFound('submission');
-  if (!canRead(directory.chart, member, row)) throw accessDenied();
-  return row;
-}
 
 /** Reads from the pool, so call it after a transaction has ended. */
 export async function readSubmissionDetail(

@@ -6,8 +6,9 @@ import {
   submissionSchema,
 } from '@crewline/domain';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
+import {findReadableSubmission} from '../../records';
 import type {Services} from '../../services';
-import {findReadableSubmission, readSubmissionDetail} from './detail';
+import {readSubmissionDetail} from './detail';
 import {countSubmissions, listSubmissions} from './list';
 
 export function registerSubmissionReads(api: Api, services: Services): void {

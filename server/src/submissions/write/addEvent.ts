@@ -1,23 +1,28 @@
 import {applyAction, type NewEvent} from '@crewline/domain';
-import {alertAfterAction} from '../../alerts/afterAction';
-import {recordSignal} from '../../alerts/occasions';
-import {sendSignal} from '../../db/signals';
+import {reviewAlerts} from '../../alerts/chase/review';
 import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
+import {findReadableSubmission} from '../../records';
 import type {Services} from '../../services';
+import {formOf} from '../../templates/formOf';
 import type {SubmissionRow} from '../tables';
 import {lockReadableRecord} from './lockRecord';
 import {readPastEvents, refuseAction} from './refusals';
 
 /** Takes an action on a record, once for each event id, and gives the record as it then stands. */
-export function addEvent(
-  {db, clock}: Services,
-  caller: Caller,
+export async function addEvent(
+  services: Services,
+  caller: Pick<Caller, 'member' | 'directory'>,
   submissionId: string,
   event: NewEvent,
 ): Promise<SubmissionRow> {
+  const {db, clock, log} = services;
   const {member, directory} = caller;
   const {id, action} = event;
+  const form = await formOf(
+    services,
+    await findReadableSubmission(db, caller, submissionId),
+  );
 
   return db.transaction().execute(async transaction => {
     const before = await lockReadableRecord(transaction, caller, submissionId);
@@ -38,7 +43,7 @@ export function addEvent(
       before,
       action,
     );
-    const after = await transaction
+    const record = await transaction
       .updateTable('submissions')
       .set({
         status,
@@ -71,11 +76,9 @@ export function addEvent(
       })
       .execute();
 
-    const hop = await alertAfterAction(transaction, caller, before, after);
-    await sendSignal(
-      transaction,
-      recordSignal('submission.status', after, hop),
+    return reviewAlerts(
+      {transaction, directory, form, record, now: at, log},
+      {byMemberId: member.id, unitId: before.unitId},
     );
-    return after;
   });
 }

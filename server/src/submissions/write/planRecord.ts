@@ -2,13 +2,16 @@ import {
   answersOfType,
   checkAnswers,
   LIMITS,
+  matchRules,
   mediaKeysOf,
-  planArrival,
+  planAlerts,
+  waitingUnitId,
   type Answers,
   type Field,
   type NewSubmission,
   type TemplateContent,
 } from '@crewline/domain';
+import {timerFor, type TimerSetting} from '../../alerts/chase/timers';
 import {ARRIVAL, type Occasion} from '../../alerts/occasions';
 import type {Caller} from '../../http/authentication';
 import {refuseFields} from '../../http/errors';
@@ -20,7 +23,8 @@ import {refuseAnswers} from './refuseAnswers';
 export interface PlannedRecord {
   row: SubmissionRow;
   mediaKeys: string[];
-  arrival: Occasion;
+  occasion: Occasion | null;
+  timer: TimerSetting | null;
 }
 
 function meanScale(fields: readonly Field[], answers: Answers): number | null {
@@ -48,7 +52,7 @@ export function planRecord(
   report: NewSubmission,
   now: Date,
 ): PlannedRecord {
-  const {fields, defaultPriority} = form;
+  const {fields} = form;
   const deviceNowMs = Date.parse(report.deviceNow);
   const latestMs = Math.max(
     now.getTime(),
@@ -62,49 +66,57 @@ export function planRecord(
   const {answers, problems} = checkAnswers(fields, report.answers, latestMs);
   if (Object.keys(problems).length > 0) throw refuseAnswers(fields, problems);
 
-  const liveUnit = directory.chart
-    .pathUp(report.unitId)
-    .find(unit => !unit.archived);
-  const unitId = liveUnit?.id ?? report.unitId;
-  const {priority, notices} = planArrival(
-    directory,
-    {templateId: report.templateId, fields, defaultPriority, answers},
-    {authorId: member.id, originUnitId: report.unitId, unitId},
-  );
+  const unitId = waitingUnitId(directory.chart, {
+    originUnitId: report.unitId,
+    unitId: report.unitId,
+    hops: 0,
+  });
+  const {priority, matched} = matchRules(directory.rules, {
+    ...form,
+    templateId: report.templateId,
+    answers,
+  });
 
   const at = now.toISOString();
+  const row: SubmissionRow = {
+    id,
+    orgId: report.orgId,
+    templateId: report.templateId,
+    templateVersion: report.templateVersion,
+    unitId,
+    originUnitId: report.unitId,
+    authorId: member.id,
+    handlerId: null,
+    createdAt: deviceTime(report, 'createdAt'),
+    filledAt: deviceTime(report, 'filledAt'),
+    submittedAt: at,
+    updatedAt: at,
+    waitingSince: at,
+    respondedAt: null,
+    closedAt: null,
+    priority,
+    status: 'submitted',
+    overdue: false,
+    clockSuspect: clockErrorMs > LIMITS.futureToleranceMs,
+    wellbeing: meanScale(fields, answers),
+    contentHash: contentHash(report, answers),
+    answers,
+  };
+  const plan = planAlerts(
+    directory,
+    {...row, waiting: true, hops: 0, matchedRules: matched},
+    {kind: 'arrival'},
+    now.getTime(),
+  );
   return {
-    row: {
-      id,
-      orgId: report.orgId,
-      templateId: report.templateId,
-      templateVersion: report.templateVersion,
-      unitId,
-      originUnitId: report.unitId,
-      authorId: member.id,
-      handlerId: null,
-      createdAt: deviceTime(report, 'createdAt'),
-      filledAt: deviceTime(report, 'filledAt'),
-      submittedAt: at,
-      updatedAt: at,
-      waitingSince: at,
-      respondedAt: null,
-      closedAt: null,
-      priority,
-      status: 'submitted',
-      overdue: false,
-      clockSuspect: clockErrorMs > LIMITS.futureToleranceMs,
-      wellbeing: meanScale(fields, answers),
-      contentHash: contentHash(report, answers),
-      answers,
-    },
+    row,
     mediaKeys: mediaKeysOf(fields, answers),
-    arrival: {
+    occasion: plan.occasion && {
+      ...plan.occasion,
       number: ARRIVAL,
-      kind: 'arrival',
       unitId: report.unitId,
       at,
-      notices,
     },
+    timer: timerFor(directory, plan),
   };
 }

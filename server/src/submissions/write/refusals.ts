@@ -11,6 +11,7 @@ import type {Caller} from '../../http/authentication';
 import {accessDenied, ApiError} from '../../http/errors';
 import type {SubmissionTables} from '../tables';
 
+type Actor = Pick<Caller, 'member' | 'directory'>;
 type PastEvent = Selectable<SubmissionTables['statusEvents']>;
 
 const DONE: Record<Action, string> = {
@@ -35,7 +36,7 @@ export function readPastEvents(
 }
 
 function overtakenBy(
-  {directory}: Caller,
+  {directory}: Actor,
   first: PastEvent | undefined,
   otherwise: string,
 ): ApiError {
@@ -52,10 +53,10 @@ function overtakenBy(
 
 /** Why this action cannot be taken, naming whoever got there first. Undefined when it can. */
 export function refuseAction(
-  caller: Caller,
+  caller: Actor,
   record: RecordState,
   past: PastEvent[],
-  {action, fromUnitId}: NewEvent,
+  {action, fromUnitId, fromHandlerId}: NewEvent,
 ): ApiError | undefined {
   const {member, directory} = caller;
   const verdictAt = (unitId: string): ReturnType<typeof judgeAction> =>
@@ -80,7 +81,12 @@ export function refuseAction(
       );
     return overtakenBy(caller, hopOutOfReach, 'The record has moved.');
   }
-  if (verdict === 'wrong_status')
+  // Unless the taker says otherwise, an escalated record was waiting when they saw it.
+  const usuallySeen = record.status === 'escalated' ? null : record.handlerId;
+  const seenWith = fromHandlerId === undefined ? usuallySeen : fromHandlerId;
+  const changedHands =
+    action === 'take' && !record.waiting && seenWith !== record.handlerId;
+  if (verdict === 'wrong_status' || changedHands)
     return overtakenBy(caller, past[0], 'The record has not been escalated.');
   if (sawItElsewhere) {
     const hop = past.find(event => event.fromUnitId === fromUnitId);
@@ -97,7 +103,7 @@ export function refuseAction(
 
 /** For someone who cannot comment now: a conflict if they could have before its status moved on. */
 export function refuseComment(
-  caller: Caller,
+  caller: Actor,
   record: RecordState,
   past: PastEvent[],
 ): ApiError {

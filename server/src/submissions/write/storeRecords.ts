@@ -1,7 +1,6 @@
-import {isSerious} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
-import {startChaseQuery} from '../../alerts/chase/startChase';
-import {ARRIVAL, OCCASION_QUERIES, recordSignal} from '../../alerts/occasions';
+import {START_TIMERS} from '../../alerts/chase/timers';
+import {OCCASION_QUERIES, recordSignal} from '../../alerts/occasions';
 import type {Database} from '../../db/database';
 import {signalExpression} from '../../db/signals';
 import type {PlannedRecord} from './planRecord';
@@ -50,7 +49,7 @@ const WRITES = sql`
     returning id, org_id, author_id, priority, waiting_since
   ),
   record as (
-    select inserted.*, "mediaKeys", occasion, "isChased", signal from inserted join plan using (id)
+    select inserted.*, "mediaKeys", occasion, timer, signal from inserted join plan using (id)
   ),
   logged as (
     insert into status_events (id, submission_id, action, from_status, to_status, priority, by_member_id, at)
@@ -60,7 +59,7 @@ const WRITES = sql`
     insert into submission_media (media_key, submission_id) select unnest("mediaKeys"), id from record
   ),
   ${OCCASION_QUERIES},
-  chased as (${startChaseQuery(ARRIVAL)} where "isChased")`;
+  chased as (${START_TIMERS})`;
 
 /**
  * Writes each record with its first event, image links, alerts and signal, all in one statement, and
@@ -71,13 +70,13 @@ export async function storeRecords(
   {prepared}: Database,
   arrivals: readonly Arrival[],
 ): Promise<string[]> {
-  const plans = arrivals.map(({row, mediaKeys, arrival, assuming}) => ({
+  const plans = arrivals.map(({row, mediaKeys, occasion, timer, assuming}) => ({
     ...row,
     contentHash: row.contentHash.toString('hex'),
     mediaKeys,
-    occasion: arrival.notices.length > 0 ? arrival : null,
-    isChased: isSerious(row.priority),
-    signal: recordSignal('submission.created', row, arrival),
+    occasion,
+    timer,
+    signal: recordSignal('submission.created', row, occasion),
     ...assuming,
   }));
   const statement = sql<{id: string}>`
@@ -87,7 +86,7 @@ export async function storeRecords(
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
         priority priority, "clockSuspect" boolean, wellbeing real, "contentHash" text, answers jsonb,
-        "mediaKeys" uuid[], occasion json, "isChased" boolean, signal text, revision uuid, "sessionId" uuid
+        "mediaKeys" uuid[], occasion json, timer json, signal text, revision uuid, "sessionId" uuid
       )
     ), ${WRITES}
     select id, ${signalExpression(sql`signal`)} from record`;

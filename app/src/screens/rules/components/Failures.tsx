@@ -54,7 +54,12 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
       />
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="max-w-full grow basis-text-[20rem]">
-          <Text variant="detail">{t(`deliveries.remedy.${cause}`)}</Text>
+          <Text variant="detail">
+            {t(
+              `deliveries.remedy.${cause}`,
+              t('deliveries.remedy.unreachable'),
+            )}
+          </Text>
           {(SERVICE_FAULTS.includes(cause) || !causeKnown) && (
             <Text selectable variant="detail" tone="soft">
               {lastError}

@@ -1,0 +1,76 @@
+import {isSerious} from '../priority';
+import type {RecordState} from '../status';
+import type {AlertRule} from '../wire/alerts';
+import {chaseLevels} from './chase';
+import {
+  hopRecipients,
+  messagesTo,
+  ruleRecipients,
+  type Chain,
+  type PlannedMessage,
+} from './recipients';
+import {whyNotSend} from './stillNeeded';
+
+/** The active people that a rule names. With none, those who have left, so that admins see it fail. */
+function namedBy(
+  {chart}: Chain,
+  record: RecordState,
+  rule: AlertRule,
+): string[] {
+  const active = ruleRecipients(chart, rule, record.originUnitId);
+  return active.length > 0 ? active.map(({id}) => id) : rule.recipientMemberIds;
+}
+
+/** Who is told when a record arrives, or has to wait anew. `rules` are those that match it. */
+export function openingMessages(
+  chain: Chain,
+  record: RecordState,
+  rules: readonly AlertRule[],
+): PlannedMessage[] {
+  const {priority, status} = record;
+  // Sorted so that the rule credited with a shared delivery does not depend on their order.
+  const byRule = [...(status === 'escalated' ? [] : rules)]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .flatMap(rule =>
+      namedBy(chain, record, rule).flatMap(id =>
+        messagesTo(id, rule.channels, priority, rule.id),
+      ),
+    );
+
+  const lacksLeader = (rule: AlertRule): boolean =>
+    rule.recipientRoles.includes('leader') &&
+    ruleRecipients(chain.chart, rule, record.originUnitId).length === 0;
+  if (
+    !isSerious(priority) &&
+    status !== 'escalated' &&
+    !rules.some(lacksLeader)
+  )
+    return byRule;
+
+  const hearsByRule = (id: string): boolean =>
+    byRule.some(
+      message =>
+        message.memberId === id &&
+        !whyNotSend({...chain, rules}, record, message),
+    );
+  const nearest = chaseLevels(chain, record)[0]?.people ?? [];
+  return [
+    ...byRule,
+    ...nearest
+      .filter(({id}) => !hearsByRule(id))
+      .flatMap(({id}) =>
+        messagesTo(id, chain.organisation.chainChannels, priority),
+      ),
+  ];
+}
+
+/** `record` is as the hop leaves it. */
+export function hopMessages(
+  {chart, organisation}: Chain,
+  {unitId, priority}: RecordState,
+  escalatedById: string,
+): PlannedMessage[] {
+  return hopRecipients(chart, unitId, escalatedById).people.flatMap(({id}) =>
+    messagesTo(id, organisation.chainChannels, priority),
+  );
+}

@@ -1,0 +1,220 @@
+import {isSerious} from '../priority';
+import type {RecordState} from '../status';
+import type {AlertRule} from '../wire/alerts';
+import type {OccasionKind} from '../wire/deliveries';
+import {chaseLevels, planChaseStep, type ChaseStep} from './chase';
+import {hopMessages, openingMessages} from './opening';
+import {reachBy, type PastDelivery, type Reach} from './reach';
+import {reassignmentOf, type Custody} from './reassignment';
+import {
+  oncePerChannel,
+  routeOf,
+  type Chain,
+  type PlannedMessage,
+} from './recipients';
+import {whyNotSend, type Audience} from './stillNeeded';
+
+/** From a delivery's last attempt to the next round. */
+const ROUND_MS = 60_000;
+
+export type AlertSetup = Chain & Audience;
+
+export interface AlertedRecord extends RecordState, Custody {
+  overdue: boolean;
+  matchedRules: readonly AlertRule[];
+}
+
+/** The time since a record arrived, was escalated or was reassigned. */
+export interface Wait {
+  /** Oldest first. */
+  deliveries: readonly PastDelivery[];
+  /** Its start, or its latest timed step. */
+  sinceMs: number;
+  hasStepped: boolean;
+}
+
+/** What has just started a wait. */
+export type Opening = {kind: 'arrival'} | {kind: 'hop'; byMemberId: string};
+
+/** People who are told of a record together. */
+export interface PlannedOccasion {
+  kind: OccasionKind;
+  messages: PlannedMessage[];
+}
+
+export interface AlertPlan {
+  reassignment: ReturnType<typeof reassignmentOf>;
+  occasion: PlannedOccasion | null;
+  /** As the plan leaves it. Null unless the record is serious and waits. */
+  wait: Wait | null;
+  /** When to ask again, if nothing happens first. */
+  lookAgainMs: number | null;
+  overdue: boolean;
+  /** Everyone who could respond has been tried in vain. */
+  reachedNobody: boolean;
+}
+
+const NOTHING_DUE: AlertPlan = {
+  reassignment: null,
+  occasion: null,
+  wait: null,
+  lookAgainMs: null,
+  overdue: false,
+  reachedNobody: false,
+};
+
+/** The next timed step. Null while the chase is switched off. */
+export function nextChaseStep(
+  chain: Chain,
+  record: RecordState,
+  wait: Wait,
+): (ChaseStep & {atMs: number}) | null {
+  const step = planChaseStep(chain, record, wait.deliveries);
+  return step?.afterSeconds
+    ? {...step, atMs: wait.sinceMs + step.afterSeconds * 1000}
+    : null;
+}
+
+function reachOfPath(chain: Chain, record: RecordState, wait: Wait): Reach[] {
+  const reachOf = reachBy(wait.deliveries);
+  return chaseLevels(chain, record).flatMap(({people}) =>
+    people.map(({id}) => reachOf(id)),
+  );
+}
+
+const isHopeful = (reach: Reach): boolean =>
+  reach === 'reached' || reach === 'underWay';
+
+/** The latest delivery on each channel of those who should have been reached and were not. */
+function unreached(
+  setup: AlertSetup,
+  record: RecordState,
+  {deliveries}: Wait,
+): PastDelivery[] {
+  const reachOf = reachBy(deliveries);
+  // An older one that an admin has sent again comes last.
+  const pending = deliveries.filter(({state}) => state === 'pending');
+  const latest = new Map(
+    [...deliveries, ...pending].map(one => [routeOf(one), one]),
+  );
+  return [...latest.values()].filter(
+    one =>
+      reachOf(one.memberId) !== 'reached' && !whyNotSend(setup, record, one),
+  );
+}
+
+/** When a delivery that an outage defeated gets a new round. */
+function roundMs({state, mayPass, triedAt}: PastDelivery): number {
+  return state === 'failed' && mayPass && triedAt
+    ? Date.parse(triedAt) + ROUND_MS
+    : Infinity;
+}
+
+/** In order: the timed step, the next level when nobody has been reached, and a new round. */
+function dueOccasion(
+  setup: AlertSetup,
+  record: RecordState,
+  wait: Wait,
+  nowMs: number,
+): PlannedOccasion & {isTimed?: boolean} {
+  const owed = unreached(setup, record, wait);
+  const step = nextChaseStep(setup, record, wait);
+  if (step && step.atMs <= nowMs)
+    return {...step, messages: [...owed, ...step.messages], isTimed: true};
+
+  const climb =
+    !reachOfPath(setup, record, wait).some(isHopeful) &&
+    planChaseStep(setup, record, wait.deliveries, true);
+  if (!climb)
+    return {kind: 'retry', messages: owed.filter(one => roundMs(one) <= nowMs)};
+  const had = new Set(wait.deliveries.map(routeOf));
+  return {
+    kind: 'chase',
+    messages: climb.messages.filter(message => !had.has(routeOf(message))),
+  };
+}
+
+/** One message a member and channel, and no second text while the gateway holds the first. */
+function trimmed(messages: PlannedMessage[], wait: Wait): PlannedMessage[] {
+  const atGateway = wait.deliveries
+    .filter(({state, cause}) => state === 'pending' && cause === 'no_carrier')
+    .map(routeOf);
+  return oncePerChannel(messages)
+    .filter(message => !atGateway.includes(routeOf(message)))
+    .map(({memberId, channel, ruleId}) => ({memberId, channel, ruleId}));
+}
+
+function queued(
+  past: readonly PastDelivery[],
+  {kind, messages}: PlannedOccasion,
+): PastDelivery[] {
+  const occasion = (past[past.length - 1]?.occasion ?? 0) + 1;
+  const fresh = {state: 'pending', cause: null, mayPass: false} as const;
+  return past.concat(
+    messages.map(one => ({...one, ...fresh, kind, occasion, triedAt: null})),
+  );
+}
+
+/**
+ * What is due for a record, from how it and its organisation stand and who has been reached. It keeps
+ * one rule: an open serious record has an active person who may act on it, or a next alert.
+ */
+export function planAlerts(
+  setup: AlertSetup,
+  found: AlertedRecord,
+  soFar: Wait | Opening | null,
+  nowMs: number,
+): AlertPlan {
+  const reassignment = reassignmentOf(setup.chart, found);
+  const record = reassignment
+    ? {...found, unitId: reassignment.unitId, handlerId: null, waiting: true}
+    : found;
+  const cause = reassignment ?? soFar;
+  if (!record.waiting || !cause) return NOTHING_DUE;
+
+  const isOpening = 'kind' in cause;
+  const before = isOpening
+    ? {deliveries: [], sinceMs: nowMs, hasStepped: false}
+    : cause;
+  const due = isOpening
+    ? {
+        kind: cause.kind,
+        isTimed: false,
+        messages:
+          cause.kind === 'hop'
+            ? hopMessages(setup, record, cause.byMemberId)
+            : openingMessages(setup, record, record.matchedRules),
+      }
+    : dueOccasion(setup, record, cause, nowMs);
+  const messages = trimmed(due.messages, before);
+  const occasion = messages.length > 0 ? {kind: due.kind, messages} : null;
+  if (!isSerious(record.priority))
+    return {
+      ...NOTHING_DUE,
+      reassignment,
+      occasion: isOpening ? occasion : null,
+    };
+
+  const wait: Wait = {
+    ...(due.isTimed ? {sinceMs: nowMs, hasStepped: true} : before),
+    deliveries: queued(before.deliveries, {kind: due.kind, messages}),
+  };
+  const path = reachOfPath(setup, record, wait);
+  const isStuck = !path.some(isHopeful);
+  const lookAgainMs = Math.min(
+    isStuck && path.includes('untried') ? nowMs : Infinity,
+    nextChaseStep(setup, record, wait)?.atMs ?? Infinity,
+    ...unreached(setup, record, wait).map(roundMs),
+  );
+  const everyoneTold =
+    path.includes('reached') &&
+    path.every(reach => reach === 'reached' || reach === 'missed');
+  return {
+    reassignment,
+    occasion,
+    wait,
+    lookAgainMs: lookAgainMs === Infinity ? null : lookAgainMs,
+    overdue: wait.hasStepped && (record.overdue || everyoneTold),
+    reachedNobody: isStuck && !path.includes('untried'),
+  };
+}

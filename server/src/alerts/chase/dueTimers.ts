@@ -1,0 +1,68 @@
+import pLimit from 'p-limit';
+import type {Services} from '../../services';
+import {formOf} from '../../templates/formOf';
+import type {VersionKey} from '../../templates/versions';
+import {reviewAlerts} from './review';
+
+const BATCH = 50;
+/** The rest of the pool stays free for requests. */
+const AT_ONCE = 2;
+
+/** False when someone else has the record: they review it, or it stays due. */
+async function reviewRecord(
+  services: Services,
+  due: VersionKey & {id: string; revision: string},
+): Promise<boolean> {
+  const {db, directories, clock, log} = services;
+  const directory = await directories.at(due.orgId, due.revision);
+  const form = await formOf(services, due);
+  return db.transaction().execute(async transaction => {
+    const record = await transaction
+      .selectFrom('submissions')
+      .selectAll()
+      .where('id', '=', due.id)
+      .forNoKeyUpdate()
+      .skipLocked()
+      .executeTakeFirst();
+    if (!record) return false;
+    await reviewAlerts({
+      transaction,
+      directory,
+      form,
+      record,
+      now: clock.now(),
+      log,
+    });
+    return true;
+  });
+}
+
+/** Reviews the records whose time has come, critical first. True when there may be more. */
+export async function reviewDueRecords(services: Services): Promise<boolean> {
+  const {db, clock} = services;
+  const timers = db
+    .selectFrom('alertTimers')
+    .select('submissionId')
+    .where('dueAt', '<=', clock.now().toISOString())
+    .orderBy('priority', 'desc')
+    .orderBy('dueAt')
+    .limit(BATCH);
+  const due = await db
+    .selectFrom(timers.as('due'))
+    .innerJoin('submissions', 'submissions.id', 'submissionId')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .select([
+      'submissions.id',
+      'orgId',
+      'templateId',
+      'templateVersion',
+      'revision',
+    ])
+    .orderBy('priority', 'desc')
+    .execute();
+
+  const inTurn = pLimit(AT_ONCE);
+  const reviews = due.map(record => inTurn(reviewRecord, services, record));
+  await Promise.allSettled(reviews);
+  return (await Promise.all(reviews)).includes(true);
+}

@@ -1,0 +1,79 @@
+import {reassignmentOf, type Custody} from '@crewline/domain';
+import {sql} from 'kysely';
+import type {Db} from '../../db/database';
+import type {Directory} from '../../organisations/directory';
+import type {Services} from '../../services';
+import {chainDigest, wakeTimers} from './timers';
+
+const BATCH = 10;
+
+type Place = Omit<Custody, 'status' | 'hops'>;
+
+/** The places, each shared by any number of open records, that those records have to leave. */
+async function placesToLeave(
+  db: Db,
+  {chart, organisation}: Directory,
+): Promise<Place[]> {
+  const archived = chart.units.filter(unit => unit.archived).map(({id}) => id);
+  const places = sql`select handler_id, unit_id, origin_unit_id from submissions`;
+  const {rows} = await sql<Place>`
+    ${places} where org_id = ${organisation.id} and status in ('acknowledged', 'escalated')
+    union
+    ${places} where origin_unit_id = any(${archived}) and status = 'submitted'`.execute(
+    db,
+  );
+  // Hops only choose where a record goes, never whether.
+  return rows.filter(place =>
+    reassignmentOf(chart, {...place, status: 'escalated', hops: 1}),
+  );
+}
+
+async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
+  const {revision, organisation} = directory;
+  const orgId = organisation.id;
+  const places = await placesToLeave(db, directory);
+  if (places.length > 0) {
+    await sql`
+      insert into alert_timers (submission_id, org_id, priority, since, due_at)
+      select id, org_id, priority, ${now}, ${now}
+      from submissions,
+        json_to_recordset(${JSON.stringify(places)}) as place ("handlerId" uuid, "unitId" uuid, "originUnitId" uuid)
+      where origin_unit_id = "originUnitId" and status in ('submitted', 'acknowledged', 'escalated')
+        and unit_id = "unitId" and handler_id is not distinct from "handlerId"
+      order by id
+      on conflict (submission_id) do update set due_at = excluded.due_at`.execute(
+      db,
+    );
+  }
+  await wakeTimers(
+    sql`org_id = ${orgId} and chain <> ${chainDigest(directory)}`,
+    now,
+  ).execute(db);
+  await db
+    .insertInto('alertSweeps')
+    .values({orgId, revision})
+    .onConflict(conflict => conflict.column('orgId').doUpdateSet({revision}))
+    .execute();
+}
+
+/** Makes due the records that a change to their organisation may concern. True when it found one that changed. */
+export async function sweepChangedOrganisations({
+  db,
+  directories,
+  clock,
+}: Services): Promise<boolean> {
+  const changed = await db
+    .selectFrom('organisations')
+    .leftJoin('alertSweeps', 'orgId', 'id')
+    .select(['id', 'organisations.revision'])
+    .whereRef(
+      'organisations.revision',
+      'is distinct from',
+      'alertSweeps.revision',
+    )
+    .limit(BATCH)
+    .execute();
+  for (const {id, revision} of changed)
+    await sweep(db, await directories.at(id, revision), clock.now());
+  return changed.length > 0;
+}

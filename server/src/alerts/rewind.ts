@@ -1,0 +1,47 @@
+import {sql} from 'kysely';
+import {secondsAfter} from '../clock';
+import type {Db} from '../db/database';
+import type {Services} from '../services';
+
+/** Servers' clocks differ a little. */
+export const CLOCK_TOLERANCE_SECONDS = 5;
+/** For times left by another server. No oftener, or two that disagree would drive the chase between them. */
+const EVERY_MS = 5 * 60_000;
+
+async function rewind(db: Db, now: Date): Promise<void> {
+  const future = secondsAfter(now, CLOCK_TOLERANCE_SECONDS);
+  // The three kinds of pending delivery are spelt out, since each has its own index.
+  await sql`
+    with rewound as (
+      update deliveries set tried_at = ${now},
+        due_at = case when state = 'pending' then ${now}::timestamptz end,
+        offered_at = case when offered_at > ${now} then ${now} else offered_at end
+      where id = any(array(
+        select id from deliveries
+        where state = 'pending' and coalesce(tried_at, at) > ${future}
+          and (offered_at is not null or held or (offered_at is null and not held))
+        union
+        select id from alert_timers join deliveries using (submission_id)
+        where state = 'failed' and tried_at > ${future}
+      ))
+      returning submission_id
+    )
+    update alert_timers set since = least(since, ${now}), due_at = ${now}
+    where since > ${future} or submission_id in (select submission_id from rewound)`.execute(
+    db,
+  );
+}
+
+/** Brings back to the present what a fast clock scheduled: at the start, when the clock goes back, and now and then. */
+export function watchClock({db, clock}: Services): () => Promise<void> {
+  let seenMs = 0;
+  let nextMs = 0;
+  return async () => {
+    const nowMs = clock.now().getTime();
+    if (nowMs < seenMs || nowMs >= nextMs) {
+      await rewind(db, new Date(nowMs));
+      nextMs = nowMs + EVERY_MS;
+    }
+    seenMs = nowMs;
+  };
+}

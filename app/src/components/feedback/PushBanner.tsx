@@ -1,7 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {usePushPermission, useTurnOnPush} from '../../hooks/data/usePush';
+import {besidesPush} from '../../lib/besidesPush';
 import {Button} from '../basics/Button';
 import {Dialog} from '../dialogs/Dialog';
 import {Banner} from './Banner';
@@ -11,6 +13,7 @@ import {Text} from '../basics/Text';
 export function PushBanner(): ReactNode {
   const {t} = useTranslation(['alerts', 'common']);
   const {data: permission, refetch} = usePushPermission();
+  const reach = besidesPush(useWorkspace().membership);
   const [explaining, setExplaining] = useState(false);
   const turnOn = useTurnOnPush(() => setExplaining(true));
   function finish(): void {
@@ -23,7 +26,8 @@ export function PushBanner(): ReactNode {
     <>
       <Banner
         icon={BellOff}
-        message={t('push.off')}
+        fill={reach === 'onlyCritical' ? 'high' : 'tint'}
+        message={t(`push.off.${reach}`)}
         action={{label: t('push.turnOn'), onPress: turnOn}}
       />
       {explaining && (

@@ -8,6 +8,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {PushBanner} from '../../../components/feedback/PushBanner';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {usePushPermission} from '../../../hooks/data/usePush';
+import {besidesPush} from '../../../lib/besidesPush';
 
 /** How alerts reach me, and what stands in their way. */
 export function ReachBanners(): ReactNode {
@@ -16,17 +17,27 @@ export function ReachBanners(): ReactNode {
   const {phone, optIn} = useWorkspace().membership;
   const granted = usePushPermission().data === 'granted';
   const onPress = (): void => navigation.navigate('Profile');
+  const change = {label: t('push.change'), onPress};
+  const reach = besidesPush({phone, optIn});
+  const onlyCritical = reach === 'onlyCritical';
+  const fill = onlyCritical ? 'high' : 'tint';
   return (
     <>
       <PushBanner />
       {granted && optIn.push && (
-        <Banner icon={BellRing} message={t('push.whileOpen')} />
+        <Banner
+          icon={BellRing}
+          fill={fill}
+          message={t(`push.whileOpen.${reach}`)}
+          action={onlyCritical ? change : undefined}
+        />
       )}
       {granted && !optIn.push && (
         <Banner
           icon={BellOff}
-          message={t('push.optedOut')}
-          action={{label: t('push.change'), onPress}}
+          fill={fill}
+          message={t(onlyCritical ? 'push.allOff' : 'push.optedOut')}
+          action={change}
         />
       )}
       {phone === null && (

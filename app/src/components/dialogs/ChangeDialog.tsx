@@ -4,19 +4,24 @@ import {useReason} from '../../hooks/words/useReason';
 import {ConfirmDialog} from './ConfirmDialog';
 import {showToast} from '../feedback/Toasts';
 
-interface ChangeDialogProps {
+export interface ChangeDialogProps {
   words: Record<'title' | 'message' | 'confirm' | 'done', string>;
   destructive: boolean;
+  /** What the change would do is still being found out. */
+  busy?: boolean;
   make(): Promise<unknown>;
   onClose(): void;
+  children?: ReactNode;
 }
 
 /** Asks before a change that has no fields, and keeps a refusal beside the question. */
 export function ChangeDialog({
   words,
   destructive,
+  busy = false,
   make,
   onClose,
+  children,
 }: ChangeDialogProps): ReactNode {
   const reasonOf = useReason();
   const {mutate, isPending, error} = useMutation({
@@ -32,10 +37,11 @@ export function ChangeDialog({
       message={words.message}
       confirmLabel={words.confirm}
       destructive={destructive}
-      busy={isPending}
+      busy={busy || isPending}
       error={reasonOf(error)}
       onConfirm={() => mutate()}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      {children}
+    </ConfirmDialog>
   );
 }

@@ -1,17 +1,22 @@
 import {
   createOrgChart,
+  heldRecordsSchema,
   memberSchema,
   type Member,
   type MemberChange,
   type OrgChart,
   type RoleAssignment,
 } from '@crewline/domain';
-import {useMutation, type UseQueryResult} from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
-import {listAt} from '../../core/cache/queries';
+import {listAt, listQuery} from '../../core/cache/queries';
 import {useErrorWords} from '../words/useErrorWords';
 import {useList, useListChanges} from './useList';
 import {useUnits} from './useOrganisation';
@@ -36,6 +41,18 @@ export function useMemberChart(): {
     [units.data, members.data],
   );
   return {chart, queries: [units, members]};
+}
+
+/** The open records that a member has, by unit. Asked afresh each time, and not kept. */
+export function useHeldRecords(
+  id: string,
+): UseQueryResult<{unitId: string; count: number}[]> {
+  const held = listAt(`/members/${id}/held`, heldRecordsSchema, ['held', id]);
+  return useQuery({
+    ...listQuery(useWorkspace().cache, held),
+    staleTime: 0,
+    gcTime: 0,
+  });
 }
 
 interface MemberChanges {

@@ -1,6 +1,7 @@
 import type {Invite} from '@crewline/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
@@ -11,6 +12,13 @@ import {ListRow} from '../../../components/layout/ListRow';
 import {useInvites, useResendInvite} from '../../../hooks/data/useInvites';
 import {useReason} from '../../../hooks/words/useReason';
 import type {InviteOutcome} from '../../../lib/inviteEach';
+import {MAIL_STATES, mailStateOf} from './mailState';
+
+const ICONS = {
+  notEmailed: {as: CircleAlert, tone: 'error'},
+  sending: {as: Clock, tone: 'on-medium'},
+  sent: {as: CircleCheck, tone: 'on-done'},
+} as const;
 
 export interface Results {
   outcomes: InviteOutcome[];
@@ -28,24 +36,21 @@ function ResultRow({email, invite, reason}: Result): ReactNode {
   const {t} = useTranslation('admin');
   const reasonOf = useReason();
   const resend = useResendInvite();
-  const emailed = invite?.emailed;
-  const notEmailed =
-    reasonOf(resend.error) ??
-    t(resend.isSuccess ? 'invites.stillNotEmailed' : 'invite.notEmailed');
+  const state = invite ? mailStateOf(invite) : 'notEmailed';
+  const resendProblem = resend.isSuccess
+    ? t('invites.stillNotEmailed')
+    : reasonOf(resend.error);
+  const news =
+    (state === 'notEmailed' && resendProblem) || t(`invite.${state}`);
   return (
     <View role="group" aria-label={email}>
       <ListRow
-        leading={
-          <Icon
-            as={emailed ? CircleCheck : CircleAlert}
-            tone={emailed ? 'on-done' : 'error'}
-          />
-        }
+        leading={<Icon {...ICONS[state]} />}
         title={email}
-        detail={invite ? (emailed ? t('invite.sent') : notEmailed) : reason}
+        detail={invite ? news : reason}
         badge={
           invite &&
-          !emailed && (
+          state === 'notEmailed' && (
             <Button
               fill="tint"
               shape="small"
@@ -61,7 +66,7 @@ function ResultRow({email, invite, reason}: Result): ReactNode {
 }
 
 const rank = ({invite}: Result): number =>
-  invite ? 1 + Number(invite.emailed) : 0;
+  invite ? MAIL_STATES.indexOf(mailStateOf(invite)) : -1;
 
 /** What became of each address, problems first. */
 export function InviteResults({

@@ -13,6 +13,7 @@ import {useReason} from '../../../hooks/words/useReason';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import {useRoleWords} from '../members/useRoleWords';
+import {mailStateOf} from './mailState';
 
 export function InviteRow({
   chart,
@@ -28,9 +29,10 @@ export function InviteRow({
   const resend = useResendInvite();
   const revoke = useRevokeInvite();
   const [revoking, setRevoking] = useState(false);
-  const {id, email, emailed, expiresAt} = invite;
-  const expired = Date.parse(expiresAt) <= nowMs;
-  const waiting = emailed && !expired;
+  const {id, email, expiresAt} = invite;
+  const mail = mailStateOf(invite);
+  const state =
+    mail === 'sent' && Date.parse(expiresAt) <= nowMs ? 'expired' : mail;
 
   return (
     <View role="group" aria-label={email} className="gap-1.5 py-1">
@@ -40,13 +42,13 @@ export function InviteRow({
             title={email}
             detail={dotted(
               roleWords(invite),
-              waiting && t('invites.until', {date: date(expiresAt)}),
+              state === 'sent' && t('invites.until', {date: date(expiresAt)}),
             )}
             badge={
-              !waiting && (
+              state !== 'sent' && (
                 <Badge
-                  fill="high"
-                  label={t(emailed ? 'invites.expired' : 'invites.notEmailed')}
+                  fill={state === 'sending' ? 'medium' : 'high'}
+                  label={t(`invites.${state}`)}
                 />
               )
             }
@@ -75,7 +77,7 @@ export function InviteRow({
       </View>
       <FieldError
         message={
-          resend.isSuccess && !emailed
+          resend.isSuccess && state === 'notEmailed'
             ? t('invites.stillNotEmailed')
             : reasonOf(resend.error)
         }

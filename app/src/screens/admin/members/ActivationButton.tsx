@@ -6,15 +6,18 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {useMemberChanges} from '../../../hooks/data/useMembers';
+import {LetGoDialog} from './LetGo';
 
-export function ActivationButton({
-  member: {id, name, active},
-}: {
-  member: Member;
-}): ReactNode {
+export function ActivationButton({member}: {member: Member}): ReactNode {
+  const {id, name, active} = member;
   const {t} = useTranslation('admin');
   const {change} = useMemberChanges(id);
   const [asked, setAsked] = useState<'deactivate' | 'reactivate'>();
+  const asking = (to: 'deactivate' | 'reactivate') => ({
+    words: t(`member.${to}`, {name, returnObjects: true}),
+    make: () => change({active: to === 'reactivate'}),
+    onClose: () => setAsked(undefined),
+  });
   return (
     <>
       {active ? (
@@ -32,13 +35,11 @@ export function ActivationButton({
           onPress={() => setAsked('reactivate')}
         />
       )}
-      {asked && (
-        <ChangeDialog
-          words={t(`member.${asked}`, {name, returnObjects: true})}
-          destructive={asked === 'deactivate'}
-          make={() => change({active: asked === 'reactivate'})}
-          onClose={() => setAsked(undefined)}
-        />
+      {asked === 'deactivate' && (
+        <LetGoDialog after={{...member, active: false}} {...asking(asked)} />
+      )}
+      {asked === 'reactivate' && (
+        <ChangeDialog destructive={false} {...asking(asked)} />
       )}
     </>
   );

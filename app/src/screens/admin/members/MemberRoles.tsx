@@ -11,11 +11,11 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
-import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {RoleRow} from '../../../components/people/RoleRow';
 import {Text} from '../../../components/basics/Text';
 import {useMemberChanges} from '../../../hooks/data/useMembers';
 import {useSelf} from '../../../hooks/data/useOrganisation';
+import {LetGoDialog} from './LetGo';
 import {RoleDialog} from './RoleDialog';
 import {useRoleWords} from './useRoleWords';
 
@@ -74,8 +74,13 @@ export function MemberRoles({
         />
       )}
       {step?.to === 'remove' && (
-        <ChangeDialog
-          destructive
+        <LetGoDialog
+          after={{
+            ...member,
+            roles: member.roles.filter(
+              ({unitId}) => unitId !== step.held.unitId,
+            ),
+          }}
           words={{
             ...t('role.remove', {
               name: member.name,

@@ -17,6 +17,7 @@ import {NoMatches} from '../../../components/feedback/NoMatches';
 import {Banner} from '../../../components/feedback/Banner';
 import {SearchBox} from '../../../components/inputs/SearchBox';
 import {InviteRow} from '../invites/InviteRow';
+import {mailStateOf} from '../invites/mailState';
 import {MemberRow} from './MemberRow';
 import {useRoleWords} from './useRoleWords';
 
@@ -47,7 +48,9 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
       ),
     };
   }, [chart, invites, query, roleWords]);
-  const notEmailed = invites.filter(({emailed}) => !emailed).length;
+  const notEmailed = invites.filter(
+    invite => mailStateOf(invite) === 'notEmailed',
+  ).length;
   const views = VIEWS.filter(
     each =>
       each !== 'deactivated' || each === view || found.deactivated.length > 0,

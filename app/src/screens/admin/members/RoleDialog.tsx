@@ -11,6 +11,7 @@ import {useMemberChanges} from '../../../hooks/data/useMembers';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useReason} from '../../../hooks/words/useReason';
 import {useSave} from '../../../hooks/ui/useSave';
+import {useLetGo} from './LetGo';
 import {
   chosenRoleSchema,
   RoleChips,
@@ -45,6 +46,12 @@ export function RoleDialog({
   const replaced = member.roles.find(
     ({unitId, role}) => unitId === chosen.unitId && role !== chosen.role,
   );
+  const {counting, warning} = useLetGo({
+    ...member,
+    roles: member.roles.map(one =>
+      one === replaced ? {...one, role: chosen.role} : one,
+    ),
+  });
   const save = useSave({
     schema: chosenRoleSchema,
     send: useMemberChanges(member.id).setRole,
@@ -62,7 +69,7 @@ export function RoleDialog({
     <ConfirmDialog
       title={held ? roleWords(held) : t('role.add')}
       confirmLabel={t('common:actions.save')}
-      busy={save.busy}
+      busy={save.busy || (replaced && counting)}
       error={held ? reasonOf(save.failure) : save.errorBeyond('unitId')}
       onConfirm={() => save.submit(chosen)}
       onCancel={onClose}>
@@ -85,6 +92,7 @@ export function RoleDialog({
           message={t('role.replaces', {role: roleWords(replaced)})}
         />
       )}
+      {replaced && warning}
       {isMe && replaced?.role === 'admin' && (
         <Banner fill="high" icon={TriangleAlert} message={t('role.ownAdmin')} />
       )}

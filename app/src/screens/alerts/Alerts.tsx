@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SteadyArea} from '../../components/layout/SteadyArea';
+import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {AlertList} from './components/AlertList';
 
@@ -8,9 +8,9 @@ export function Alerts(): ReactNode {
   const {t} = useTranslation();
   return (
     <TabScreen title={t('tabs.Alerts')} scrolls={false}>
-      <SteadyArea>
+      <TapGuard>
         <AlertList />
-      </SteadyArea>
+      </TapGuard>
     </TabScreen>
   );
 }

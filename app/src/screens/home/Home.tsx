@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PushBanner} from '../../components/feedback/PushBanner';
-import {SteadyArea} from '../../components/layout/SteadyArea';
+import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useIsDesk} from '../../themes/useIsDesk';
@@ -28,7 +28,7 @@ export function Home(): ReactNode {
   const column = isDesk ? 'flex-1 gap-3' : 'gap-2.5';
 
   return (
-    <SteadyArea>
+    <TapGuard>
       <TabScreen title={t('tabs.Home')} wide={isDesk}>
         <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
           <View className={column}>
@@ -43,6 +43,6 @@ export function Home(): ReactNode {
           </View>
         </View>
       </TabScreen>
-    </SteadyArea>
+    </TapGuard>
   );
 }

@@ -1,7 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SteadyArea} from '../../components/layout/SteadyArea';
+import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {EmptyList} from './list/EmptyList';
 import {ListToolbar} from './list/ListToolbar';
@@ -30,14 +30,14 @@ export function SubmissionList({openId}: {openId?: string}): ReactNode {
       title={t('tabs.Submissions')}
       toolbar={<ListToolbar choices={choices} />}
       scrolls={false}>
-      <SteadyArea key={JSON.stringify(filters)}>
+      <TapGuard key={JSON.stringify(filters)}>
         <RecordList
           filters={filters}
           openId={openId}
           empty={<EmptyList choices={choices} />}
           onOpen={open}
         />
-      </SteadyArea>
+      </TapGuard>
     </TabScreen>
   );
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ListEnd} from '../../../components/layout/ListEnd';
-import {useSteadyItems} from '../../../components/layout/SteadyArea';
+import {useHeldRows} from '../../../components/layout/TapGuard';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useAlerts} from '../../../hooks/data/useAlerts';
 import {AlertCard} from './AlertCard';
@@ -16,9 +16,9 @@ export function AlertList(): ReactNode {
   const {t} = useTranslation('alerts');
   const list = useAlerts();
   // Alerts arrive only at the top, so holding the first row holds them all.
-  const [top] =
-    useSteadyItems(list.rows.length > 0 ? list.rows.slice(0, 1) : undefined) ??
-    [];
+  const [top] = useHeldRows(
+    list.rows.length > 0 ? list.rows.slice(0, 1) : undefined,
+  ).rows;
   const withheld = list.rows.findIndex(({id}) => id === top?.id);
 
   return (

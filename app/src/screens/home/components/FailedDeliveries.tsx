@@ -6,7 +6,7 @@ import {formatCount} from '../../../components/basics/Badge';
 import {Card} from '../../../components/layout/Card';
 import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
-import {useSteadyPresence} from '../../../components/layout/SteadyArea';
+import {useHeldPresence} from '../../../components/layout/TapGuard';
 import {useFailedDeliveryCount} from '../../../hooks/data/useDeliveries';
 
 export function FailedDeliveries(): ReactNode {
@@ -14,7 +14,7 @@ export function FailedDeliveries(): ReactNode {
   const navigation = useNavigation();
   const count = useFailedDeliveryCount();
   return (
-    useSteadyPresence(count > 0) && (
+    useHeldPresence(count > 0) && (
       <Card>
         <ListRow
           leading={<IconDisc as={MailWarning} fill="high" />}

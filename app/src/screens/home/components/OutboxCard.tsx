@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/layout/Card';
 import {Icon, IconDisc} from '../../../components/basics/Icon';
-import {useSteadyPresence} from '../../../components/layout/SteadyArea';
+import {useHeldPresence} from '../../../components/layout/TapGuard';
 import {Heading, Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useSelf} from '../../../hooks/data/useOrganisation';
@@ -71,7 +71,7 @@ export function OutboxCard(): ReactNode {
   const staying = focused && (seen || needed);
   if (seen !== staying) setSeen(staying);
   return (
-    useSteadyPresence(needed || staying) && (
+    useHeldPresence(needed || staying) && (
       <NewsCard key={`${width} ${focused}`} />
     )
   );

@@ -7,7 +7,7 @@ import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
 import {useProgress} from '../../../components/records/ProgressBadge';
-import {useSteadyItems} from '../../../components/layout/SteadyArea';
+import {useHeldRows} from '../../../components/layout/TapGuard';
 import {Text} from '../../../components/basics/Text';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
@@ -52,11 +52,10 @@ export function Recent(): ReactNode {
     useIsFocused(),
   );
   const latest = list.rows.slice(0, SHOWN[useIsDesk() ? 'desk' : 'phone']);
-  const rows = useSteadyItems(
-    list.isKnown || latest.length > 0 ? latest : undefined,
-  );
+  const known = list.isKnown || latest.length > 0;
+  const {rows} = useHeldRows(known ? latest : undefined);
 
-  if (!rows) return <NotLoaded queries={[list]} />;
+  if (!known) return <NotLoaded queries={[list]} />;
   return (
     <Card title={t('recent.title')}>
       {rows.map(record => (

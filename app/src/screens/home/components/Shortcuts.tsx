@@ -9,7 +9,7 @@ import {Card} from '../../../components/layout/Card';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Icon} from '../../../components/basics/Icon';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
-import {useSteadyItems} from '../../../components/layout/SteadyArea';
+import {useHeldRows} from '../../../components/layout/TapGuard';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useFillableForms} from '../../../hooks/data/useTemplates';
@@ -25,9 +25,9 @@ export function Shortcuts(): ReactNode {
   const isAdmin = holdsAnyRole(useSelf(), ['admin']);
   const isSettingUp = useIsSettingUp();
   const {forms, queries} = useFillableForms();
-  const shown = useSteadyItems(forms?.slice(0, SHOWN));
+  const shown = useHeldRows(forms?.slice(0, SHOWN)).rows;
 
-  if (!shown) return <NotLoaded queries={queries} />;
+  if (!forms) return <NotLoaded queries={queries} />;
   const hasForms = shown.length > 0;
   if (!hasForms && !isAdmin) {
     return (

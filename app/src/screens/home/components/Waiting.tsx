@@ -14,9 +14,9 @@ import {Card} from '../../../components/layout/Card';
 import {FILLS} from '../../../components/basics/fills';
 import {ListRow} from '../../../components/layout/ListRow';
 import {
-  useSteadyItems,
-  useSteadyPresence,
-} from '../../../components/layout/SteadyArea';
+  useHeldRows,
+  useHeldPresence,
+} from '../../../components/layout/TapGuard';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {
@@ -77,8 +77,8 @@ export function Waiting(): ReactNode {
   const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
     (a, b) => priorityRank(b.priority) - priorityRank(a.priority),
   );
-  const alerts = useSteadyItems(urgentFirst.slice(0, SHOWN)) ?? [];
-  const shown = useSteadyPresence(
+  const alerts = useHeldRows(urgentFirst.slice(0, SHOWN)).rows;
+  const shown = useHeldPresence(
     holdsAnyRole(self, RESPONDING_ROLES) ||
       Boolean(needingAction) ||
       alerts.length > 0,

@@ -4,7 +4,7 @@ import {
   type FailureCause,
   type FailureGroup,
 } from '@crewline/domain';
-import {useLayoutEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, formatCount} from '../../../components/basics/Badge';
@@ -14,9 +14,9 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Heading, Text} from '../../../components/basics/Text';
 import {showToast} from '../../../components/feedback/Toasts';
+import {TapGuard} from '../../../components/layout/TapGuard';
 import {useSettleFailures} from '../../../hooks/data/useDeliveries';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
-import {useSteadiness} from '../../../hooks/ui/useSteadiness';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 
@@ -93,12 +93,10 @@ export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
   const members = new Map(
     sorted.map(({memberId, memberName}) => [memberId, memberName]),
   );
-  // The second half of a double click must not dismiss the group that moves up.
-  const {justShifted, noteShift} = useSteadiness();
-  useLayoutEffect(noteShift, [noteShift, groups.length]);
 
   return (
-    <View className="gap-2.5">
+    // The second half of a double click must not dismiss the group that moves up.
+    <TapGuard className="gap-2.5" rowCount={groups.length}>
       <Heading variant="label" className="px-4 pt-2">
         {t('deliveries.failures')}
       </Heading>
@@ -111,7 +109,6 @@ export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
             ))}
         </Card>
       ))}
-      {justShifted && <View collapsable={false} className="absolute inset-0" />}
-    </View>
+    </TapGuard>
   );
 }

@@ -1,4 +1,4 @@
-import {isSerious, type SubmissionFilters} from '@crewline/domain';
+import {canRead, isSerious, type SubmissionFilters} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,14 +8,14 @@ import {Button} from '../../../components/basics/Button';
 import {COLUMN} from '../../../components/layout/column';
 import {ListEnd} from '../../../components/layout/ListEnd';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
-import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useHeldRows} from '../../../components/layout/TapGuard';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {BulkBar} from './BulkBar';
 import {DayHeading} from './DayHeading';
 import {RecordRow} from './RecordRow';
 import {useSelection} from './useSelection';
-import {useSteadyRows} from './useSteadyRows';
 
 const AT_TOP_PX = 8;
 const ABOVE_TAB_BAR_PX = 88;
@@ -27,7 +27,7 @@ interface RecordListProps {
   onOpen(id: string): void;
 }
 
-/** Mount it in a `SteadyArea`, under a new key for each set of filters. */
+/** Mount it in a `TapGuard`, under a new key for each set of filters. */
 export function RecordList({
   filters,
   openId,
@@ -35,6 +35,7 @@ export function RecordList({
   onOpen,
 }: RecordListProps): ReactNode {
   const {t} = useTranslation('submissions');
+  const chart = useOrgChart();
   const self = useSelf();
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
@@ -44,10 +45,14 @@ export function RecordList({
 
   const list = useShownRecords(filters);
   const selection = useSelection(list.rows);
-  const {rows, withheld, catchUp} = useSteadyRows(
-    list,
-    scrolled || selection.active,
-  );
+  const {rows, withheld, catchUp} = useHeldRows(list.rows, {
+    busy: scrolled || selection.active,
+    hasMore: list.hasMore,
+    // Not a record that I may no longer read, nor a discarded report.
+    mayStay: row =>
+      (row.status !== 'queued' && chart && canRead(chart, self, row)) ||
+      list.rows.some(({id}) => id === row.id),
+  });
 
   return (
     <>

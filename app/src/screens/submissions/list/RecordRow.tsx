@@ -11,10 +11,10 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../core/shownRecord';
-import type {Steady} from './steadyRows';
+import type {Held} from '../../../lib/holdOrder';
 
 interface RecordRowProps {
-  row: Steady<ShownRecord>;
+  row: Held<ShownRecord>;
   isMine: boolean;
   isOpen: boolean;
   /** Set while several are being chosen. */

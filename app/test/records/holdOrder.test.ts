@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {
-  hasShifted,
-  holdOrder,
-} from '../../src/screens/submissions/list/steadyRows';
+import {hasShifted, holdOrder} from '../../src/lib/holdOrder';
 
 const rowsOf = (ids: Iterable<string>) => [...ids].map(id => ({id}));
 

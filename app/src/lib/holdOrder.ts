@@ -1,10 +1,10 @@
-export type Steady<Row> = Row & {
+export type Held<Row> = Row & {
   /** It has left the list, and only keeps its place so that nothing moves. */
   left?: boolean;
 };
 
-export interface SteadyRows<Row> {
-  rows: Steady<Row>[];
+export interface HeldRows<Row> {
+  rows: Held<Row>[];
   /** Arrivals that would push rows down. */
   withheld: Row[];
 }
@@ -14,10 +14,10 @@ export interface SteadyRows<Row> {
  * added. With `hasMore`, rows missing from the end were pushed on to the next page, and have not left.
  */
 export function holdOrder<Row extends {id: string}>(
-  onScreen: readonly Steady<Row>[],
+  onScreen: readonly Held<Row>[],
   latest: readonly Row[],
   hasMore: boolean,
-): SteadyRows<Row> {
+): HeldRows<Row> {
   const shownIds = new Set(onScreen.map(({id}) => id));
   const latestById = new Map(latest.map(row => [row.id, row]));
   const end = latest.findLastIndex(({id}) => shownIds.has(id)) + 1;

@@ -12,6 +12,7 @@ import type {Core} from './core/createCore';
 import type {Device} from './device/ports';
 import {createI18n} from './i18n';
 import {SessionGate} from './navigation/SessionGate';
+import {cameraLayout} from './screens/camera/cameraLayout';
 import {ThemeProvider, ThemeScope, useTheme} from './themes/ThemeProvider';
 
 function ThemedStatusBar(): ReactNode {
@@ -36,7 +37,7 @@ export function App({device, core}: {device: Device; core: Core}): ReactNode {
               <CoreProvider core={core}>
                 <SessionGate />
               </CoreProvider>
-              {CameraHost && <CameraHost />}
+              {CameraHost && <CameraHost layout={cameraLayout} />}
               <Toasts />
             </ThemeScope>
           </ThemeProvider>

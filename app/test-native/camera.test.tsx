@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createCamera} from '../src/device/native/camera/createCamera';
 import {createPermissions} from '../src/device/native/permissions';
 import {openStore} from '../src/device/native/stores';
+import {cameraLayout} from '../src/screens/camera/cameraLayout';
 import {camera} from './phone/camera';
 import {contentsAt, disk} from './phone/disk';
 import {changeAllInSettings, consent, RNPermissions} from './phone/permissions';
@@ -15,7 +16,7 @@ const {capture, CameraHost} = createCamera(
 const captured = jest.fn();
 
 async function openCamera(): Promise<void> {
-  renderThemed(<CameraHost />);
+  renderThemed(<CameraHost layout={cameraLayout} />);
   await act(
     async () =>
       void capture().then(image => captured(image && contentsAt(image.uri))),

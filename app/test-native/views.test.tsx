@@ -35,7 +35,14 @@ if (Platform.OS === 'ios')
     const DateWheel = (await viewsOfBuild(false)).DateWheel!;
     const onChange = jest.fn();
     renderThemed(
-      <DateWheel mode="dateTime" value={new Date(0)} onChange={onChange} />,
+      <DateWheel
+        mode="dateTime"
+        value={new Date(0)}
+        language="en"
+        scheme="light"
+        textColor="black"
+        onChange={onChange}
+      />,
     );
 
     const wheel = screen.UNSAFE_getByProps({

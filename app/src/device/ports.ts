@@ -139,14 +139,42 @@ export interface DateWheelProps {
   mode: 'date' | 'time' | 'dateTime';
   value: Date;
   maximum?: Date;
+  language: string;
+  scheme: 'light' | 'dark';
+  textColor: string;
   onChange(value: Date): void;
+}
+
+export interface CameraFrameProps {
+  denied: boolean;
+  onOpenSettings(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export interface CameraControlsProps {
+  running: boolean;
+  step: 'aiming' | 'taking' | 'failed';
+  /** Undefined for a lens without one. */
+  flash: boolean | undefined;
+  onFlash(on: boolean): void;
+  onTake(): void;
+  /** The live picture, which fills its parent. */
+  children: ReactNode;
+}
+
+/** The app draws what surrounds the camera, and the device works it. */
+export interface CameraLayout {
+  Frame: ComponentType<CameraFrameProps>;
+  Controls: ComponentType<CameraControlsProps>;
+  NoCamera: ComponentType;
 }
 
 export interface DeviceViews {
   /** Fills its parent. */
   SignaturePad: ComponentType<SignaturePadProps>;
   /** Mounted once at the root. Shows the camera while `photos.capture` waits. */
-  CameraHost?: ComponentType;
+  CameraHost?: ComponentType<{layout: CameraLayout}>;
   /** Fills its parent. Absent without a map that needs no vendor key: the app then draws the pin itself. */
   MapPin?: ComponentType<{position: Position}>;
   /** The system's own wheel, on iOS. Elsewhere the app's wheel serves. */

@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useTheme} from '../../themes/ThemeProvider';
 import {Button} from '../basics/Button';
 import {Drums} from './Drums';
 import {MonthJump} from './MonthJump';
@@ -38,7 +39,8 @@ export function Wheel({
   resting = false,
   children,
 }: WheelProps): ReactNode {
-  const {t} = useTranslation('forms');
+  const {t, i18n} = useTranslation('forms');
+  const {scheme, colors} = useTheme();
   const {DateWheel} = useDevice().views;
   const {now} = useWorkspace();
   const words = useWheelWords();
@@ -66,6 +68,9 @@ export function Wheel({
         maximum={
           isPastOnly ? new Date(now() + LIMITS.futureToleranceMs) : undefined
         }
+        language={i18n.language}
+        scheme={scheme}
+        textColor={colors.text}
         onChange={date => change(wallTimeAt(date.getTime()))}
       />
     ) : (

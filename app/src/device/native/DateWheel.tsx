@@ -1,18 +1,17 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useTheme} from '../../themes/ThemeProvider';
 import type {DateWheelProps} from '../ports';
 
 export function DateWheel({
   mode,
   value,
   maximum,
+  language,
+  scheme,
+  textColor,
   onChange,
 }: DateWheelProps): ReactNode {
-  const {i18n} = useTranslation();
-  const {scheme, colors} = useTheme();
   return (
     <View className="items-center">
       <DateTimePicker
@@ -20,9 +19,9 @@ export function DateWheel({
         mode={mode === 'dateTime' ? 'datetime' : mode}
         value={value}
         maximumDate={maximum}
-        locale={i18n.language}
+        locale={language}
         themeVariant={scheme}
-        textColor={colors.text}
+        textColor={textColor}
         onValueChange={(_event, date) => onChange(date)}
       />
     </View>

@@ -1,34 +1,30 @@
-import CameraIcon from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import Zap from 'lucide-react-native/icons/zap';
-import ZapOff from 'lucide-react-native/icons/zap-off';
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Camera,
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
-import {Button, IconButton} from '../../../components/basics/Button';
-import {EmptyState} from '../../../components/feedback/EmptyState';
-import {Banner} from '../../../components/feedback/Banner';
-import type {LooseImage} from '../../ports';
+import type {CameraControlsProps, CameraLayout, LooseImage} from '../../ports';
 
 interface ViewfinderProps {
+  layout: CameraLayout;
   isActive: boolean;
   onPhoto(image: LooseImage): void;
 }
 
-export function Viewfinder({isActive, onPhoto}: ViewfinderProps): ReactNode {
-  const {t} = useTranslation('camera');
+export function Viewfinder({
+  layout: {Controls, NoCamera},
+  isActive,
+  onPhoto,
+}: ViewfinderProps): ReactNode {
   const back = useCameraDevice('back');
   const front = useCameraDevice('front');
   const lens = back ?? front;
   const output = usePhotoOutput({containerFormat: 'jpeg'});
   const [running, setRunning] = useState(false);
   const [flash, setFlash] = useState(false);
-  const [step, setStep] = useState<'aiming' | 'taking' | 'failed'>('aiming');
+  const [step, setStep] = useState<CameraControlsProps['step']>('aiming');
 
   async function takePhoto(): Promise<void> {
     setStep('taking');
@@ -43,54 +39,26 @@ export function Viewfinder({isActive, onPhoto}: ViewfinderProps): ReactNode {
     }
   }
 
-  if (!lens)
-    return (
-      <EmptyState
-        icon={CameraOff}
-        title={t('none.title')}
-        hint={t('none.hint')}
-      />
-    );
-
+  if (!lens) return <NoCamera />;
   return (
-    <>
-      <View className="flex-1 overflow-hidden rounded-2xl bg-black">
-        <Camera
-          style={StyleSheet.absoluteFill}
-          device={lens}
-          outputs={[output]}
-          isActive={isActive}
-          resizeMode="contain"
-          enableNativeZoomGesture
-          enableNativeTapToFocusGesture
-          onStarted={() => setRunning(true)}
-          onStopped={() => setRunning(false)}
-          onError={() => setStep('failed')}
-        />
-      </View>
-      {step === 'failed' && (
-        <Banner icon={CameraOff} fill="high" message={t('failed')} />
-      )}
-      <View className="flex-row items-center gap-3">
-        <Button
-          className="flex-1"
-          icon={CameraIcon}
-          label={t('takePhoto')}
-          disabled={!running}
-          busy={step === 'taking'}
-          onPress={takePhoto}
-        />
-        {lens.hasFlash && (
-          <IconButton
-            role="switch"
-            aria-checked={flash}
-            icon={flash ? Zap : ZapOff}
-            fill={flash ? 'action' : 'card'}
-            label={t('flash')}
-            onPress={() => setFlash(!flash)}
-          />
-        )}
-      </View>
-    </>
+    <Controls
+      running={running}
+      step={step}
+      flash={lens.hasFlash ? flash : undefined}
+      onFlash={setFlash}
+      onTake={takePhoto}>
+      <Camera
+        style={StyleSheet.absoluteFill}
+        device={lens}
+        outputs={[output]}
+        isActive={isActive}
+        resizeMode="contain"
+        enableNativeZoomGesture
+        enableNativeTapToFocusGesture
+        onStarted={() => setRunning(true)}
+        onStopped={() => setRunning(false)}
+        onError={() => setStep('failed')}
+      />
+    </Controls>
   );
 }

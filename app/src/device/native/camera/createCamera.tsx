@@ -6,8 +6,9 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import type {LooseImage, Permissions, Photos} from '../../ports';
-import {CameraScreen} from './CameraScreen';
+import type {CameraLayout, LooseImage, Permissions, Photos} from '../../ports';
+import {useCameraAccess} from './useCameraAccess';
+import {Viewfinder} from './Viewfinder';
 
 type Capturer = Pick<Photos, 'capture'>;
 
@@ -15,13 +16,33 @@ interface Request {
   answer(image: LooseImage | null): void;
 }
 
+interface OpenCameraProps {
+  layout: CameraLayout;
+  permissions: Required<Permissions>;
+  onDone(image: LooseImage | null): void;
+}
+
+function OpenCamera({layout, permissions, onDone}: OpenCameraProps): ReactNode {
+  const {permission, inForeground} = useCameraAccess(permissions);
+  return (
+    <layout.Frame
+      denied={permission === 'denied'}
+      onOpenSettings={permissions.openSettings}
+      onClose={() => onDone(null)}>
+      {permission === 'granted' && (
+        <Viewfinder layout={layout} isActive={inForeground} onPhoto={onDone} />
+      )}
+    </layout.Frame>
+  );
+}
+
 /** The library's camera is a view, so `capture` asks the mounted host to show it. */
 export function createCamera(
   permissions: Required<Permissions>,
-): Capturer & {CameraHost: ComponentType} {
+): Capturer & {CameraHost: ComponentType<{layout: CameraLayout}>} {
   const host = createRef<Capturer>();
 
-  function CameraHost(): ReactNode {
+  function CameraHost({layout}: {layout: CameraLayout}): ReactNode {
     const [request, setRequest] = useState<Request | null>(null);
 
     useImperativeHandle(
@@ -34,7 +55,8 @@ export function createCamera(
 
     return (
       request && (
-        <CameraScreen
+        <OpenCamera
+          layout={layout}
           permissions={permissions}
           onDone={image => {
             request.answer(image);

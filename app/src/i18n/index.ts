@@ -46,10 +46,10 @@ export async function loadI18n(language: Language): Promise<i18n> {
 }
 
 /** It speaks English, and knows what each language calls itself. */
-export function createI18n(lng: 'en' = 'en'): i18n {
+export function createI18n(): i18n {
   const instance = createInstance();
   void instance.init({
-    lng,
+    lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
     resources: {en, es: {language: spanishName}},

@@ -57,11 +57,27 @@ function LanguageNotLoaded({
   );
 }
 
+function MemberScreens(): ReactNode {
+  const {part, failed, retry} = useOnDemand(loadMemberStack);
+  if (failed)
+    return (
+      <CentredScreen>
+        <PartNotLoaded onRetry={retry} />
+      </CentredScreen>
+    );
+  if (!part) return <Starting />;
+  return (
+    <AppNavigator firstScreen="Tabs">
+      <part.MemberStack />
+    </AppNavigator>
+  );
+}
+
 function SessionScreens(): ReactNode {
   const {t} = useTranslation();
   const {session, state} = useSession();
   // Fetched while Sign in shows, so that reporting never waits on it later.
-  const member = useOnDemand(loadMemberStack);
+  useOnDemand(loadMemberStack);
   switch (state.status) {
     case 'starting':
       return <Starting />;
@@ -90,19 +106,8 @@ function SessionScreens(): ReactNode {
         </AppNavigator>
       );
     case 'signedIn':
-      if (member.failed)
-        return (
-          <CentredScreen>
-            <PartNotLoaded onRetry={member.retry} />
-          </CentredScreen>
-        );
-      if (!member.part) return <Starting />;
       return (
-        <AppNavigator
-          key={`${state.signInId}/${state.membership.memberId}`}
-          firstScreen="Tabs">
-          <member.part.MemberStack />
-        </AppNavigator>
+        <MemberScreens key={`${state.signInId}/${state.membership.memberId}`} />
       );
   }
 }

@@ -33,7 +33,7 @@ export function useOnDemand<Part>(load: Load<Part>): OnDemand<Part> {
   return {
     part: loaded.get(load) as Part | undefined,
     failed: tried?.load === load && !loaded.has(load),
-    // A page remembers a failed import, and a new release may have replaced the file. Only a new page mends those.
+    // Some browsers remember a failed import, and a new release may have replaced the file. Only a new page mends those.
     retry: () => attempt(reload),
   };
 }

@@ -20,28 +20,60 @@ const noTooling = ban(
   '(^|/)(dev|test|test-native|bench)/',
   'Nothing shipped imports dev/, test/ or bench/.',
 );
-const noAdapters = ban(
-  'device/(native|browser)',
-  'Only entry points choose a device.',
-);
 const noIconBarrel = {
   ...ban('^lucide-react-native$', 'Import icons one by one.'),
   allowTypeImports: true,
 };
-const noScreens = ban('/screens/', 'Imports run from screens downward.');
-const noReact = ban(
-  '^react|/(hooks|components|contexts|navigation)/',
-  'outbox/ and api/ are plain TypeScript.',
+const noReact = ban('^(?!\\.).*react', 'This layer is plain TypeScript.');
+const onlyPorts = ban(
+  '/device/(?!ports$)',
+  'Only entry points choose a device.',
+);
+const noSubmissions = ban(
+  '\\./submissions/',
+  'submissions/ depends on alerts/, never the reverse.',
 );
 const noPlatform = ban(
   '^(node:|react|fastify|kysely)|/(app|server)/',
   'domain is pure.',
 );
-const appBans = [noTooling, noAdapters, noIconBarrel];
+const appBans = [noTooling, onlyPorts, noIconBarrel];
 
 const restrict = (files, patterns) => ({
   files,
   rules: {'no-restricted-imports': ['error', {patterns}]},
+});
+
+/** The folders of app/src, from the top. None imports from a row above its own. */
+const LAYERS = [
+  ['navigation', 'screens'],
+  ['components'],
+  ['hooks'],
+  ['contexts', 'themes'],
+  ['core'],
+  ['lib'],
+  ['api'],
+  ['device'],
+  ['i18n'],
+];
+const WITHOUT_REACT = ['core', 'lib', 'api', 'i18n'];
+
+const layerRules = LAYERS.slice(1).flatMap((folders, index) => {
+  const above = LAYERS.slice(0, index + 1).flat();
+  const noneAbove = ban(
+    `\\.\\./(App|${above.join('|')})(/|$)`,
+    'Imports run from screens downward.',
+  );
+  return folders.map(folder =>
+    restrict(
+      [`app/src/${folder}/**`],
+      [
+        ...appBans,
+        noneAbove,
+        ...(WITHOUT_REACT.includes(folder) ? [noReact] : []),
+      ],
+    ),
+  );
 });
 
 export default defineConfig(
@@ -114,9 +146,6 @@ export default defineConfig(
   restrict(SHIPPED, [noTooling]),
   restrict(['domain/src/**'], [noTooling, noPlatform]),
   restrict(['app/src/**'], appBans),
-  restrict(
-    ['app/src/{components,contexts,device,hooks,lib,themes}/**'],
-    [...appBans, noScreens],
-  ),
-  restrict(['app/src/{api,outbox}/**'], [...appBans, noScreens, noReact]),
+  layerRules,
+  restrict(['server/src/alerts/**'], [noTooling, noSubmissions]),
 );

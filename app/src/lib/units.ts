@@ -1,5 +1,4 @@
 import type {OrgChart, Unit} from '@crewline/domain';
-import type {Choice} from '../components/dialogs/ChoiceDialog';
 
 /** "HQ › North Region › Crew 4" */
 export function unitTrail(chart: OrgChart, unitId: string): string {
@@ -22,7 +21,7 @@ export function shortTrail(chart: OrgChart, unitId: string): string {
 export function unitChoices(
   chart: OrgChart,
   units: readonly Unit[],
-): Choice<string>[] {
+): {value: string; label: string; detail?: string}[] {
   return units.map(({id, name, parentId}) => ({
     value: id,
     label: name,

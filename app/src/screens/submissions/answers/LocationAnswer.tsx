@@ -14,7 +14,6 @@ import {useDevice} from '../../../contexts/DeviceContext';
 import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import {usePositionWords} from '../../../hooks/words/usePositionWords';
 import {dotted} from '../../../lib/lists';
-import type {AnswerProps} from './answerViews';
 
 function mapLink({lat, lng}: Position): string {
   return Platform.select({
@@ -63,7 +62,13 @@ function Pin({
   );
 }
 
-export function LocationAnswer({value, medium}: AnswerProps<Place>): ReactNode {
+export function LocationAnswer({
+  value,
+  medium,
+}: {
+  value: Place;
+  medium: {isPaper: boolean};
+}): ReactNode {
   const position = positionIn(value);
   return (
     <>

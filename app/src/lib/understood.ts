@@ -1,12 +1,17 @@
 import {
   alertRuleSchema,
+  canRead,
   conditionLevel,
   FIELD_TYPES,
   isBlank,
   isKnown,
+  ROLES,
   templateSchema,
   type AlertRule,
   type Field,
+  type OrgChart,
+  type RecordPlace,
+  type RoleHolder,
   type Template,
 } from '@crewline/domain';
 import type * as z from 'zod';
@@ -14,7 +19,19 @@ import {fieldOfRule} from './ruleSentence';
 
 // A newer server sends values that this release has never met. These say what it can still do with them.
 
-export const FORM_STATUSES = templateSchema.shape.status.options;
+const FORM_STATUSES = templateSchema.shape.status.options;
+
+/** `canRead`, where a role that is newer than this app may read too. */
+export function mayRead(
+  chart: OrgChart,
+  {id, roles}: RoleHolder,
+  record: RecordPlace,
+): boolean {
+  const assumed = roles.map(held =>
+    isKnown(ROLES, held.role) ? held : {...held, role: 'leader' as const},
+  );
+  return canRead(chart, {id, roles: assumed}, record);
+}
 
 /** Even an optional question counts, because a rule may alert on its answer. */
 export function canFill(form: {fields: Field[]; status?: string}): boolean {

@@ -1,13 +1,9 @@
-import {
-  canRead,
-  createOrgChart,
-  type Submission,
-  type Unit,
-} from '@crewline/domain';
+import {createOrgChart, type Submission, type Unit} from '@crewline/domain';
 import type {Query} from '@tanstack/query-core';
 import {isRefusal} from '../../api/http/apiError';
 import {stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
+import {mayRead} from '../../lib/understood';
 import type {Session} from '../people/createSession';
 import {isUnder, keys} from './keys';
 import type {Cache} from './queries';
@@ -41,7 +37,7 @@ export function dropUnreadable(
     if (!units || state.status !== 'signedIn') return;
     const chart = createOrgChart(units, []);
     const {memberId: id, roles} = state.membership;
-    drop(record => !canRead(chart, {id, roles}, record));
+    drop(record => !mayRead(chart, {id, roles}, record));
   }
 
   function onDenied(query: Query): void {

@@ -1,12 +1,8 @@
 import {
-  covers,
-  isKnown,
   readersOf,
-  READING_ROLES,
-  ROLES,
   type Contact,
   type OrgChart,
-  type RoleAssignment,
+  type RecordPlace,
 } from '@crewline/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import {memo, useState, type ReactNode} from 'react';
@@ -21,31 +17,22 @@ import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
-
-/** A role that is newer than this app counts, so that nobody is promised more privacy than they have. */
-function mayRead(
-  chart: OrgChart,
-  held: RoleAssignment,
-  unitId: string,
-): boolean {
-  const roles = isKnown(ROLES, held.role) ? READING_ROLES : [held.role];
-  return covers(chart, {roles: [held]}, unitId, roles);
-}
+import {mayRead} from '../../../lib/understood';
 
 interface ReaderProps {
   chart: OrgChart;
   reader: Contact;
-  unitId: string;
+  report: RecordPlace;
 }
 
 function Reader({
   chart,
-  reader: {name, roles},
-  unitId,
+  reader: {id, name, roles},
+  report,
 }: ReaderProps): ReactNode {
   const {t} = useTranslation();
   const [nearestRole] = roles
-    .filter(held => mayRead(chart, held, unitId))
+    .filter(held => mayRead(chart, {id, roles: [held]}, report))
     .map(held =>
       dotted(
         t(`role.${held.role}`),
@@ -74,14 +61,16 @@ export const Readers = memo(function Readers({
   const [open, setOpen] = useState(false);
   if (!chart?.unit(unitId)) return null;
 
-  const readers = [
-    ...readersOf(chart, {authorId, unitId, originUnitId: unitId}),
-  ].filter(({id}) => id !== authorId);
+  const report = {authorId, unitId, originUnitId: unitId};
+  const readers = [...readersOf(chart, report)].filter(
+    ({id}) => id !== authorId,
+  );
+  // Nobody is promised more privacy than they have.
   const possibleReaders = chart.people.filter(
     person =>
       person.id !== authorId &&
       !readers.includes(person) &&
-      person.roles.some(held => mayRead(chart, held, unitId)),
+      mayRead(chart, person, report),
   );
 
   function summary(): string {
@@ -113,7 +102,7 @@ export const Readers = memo(function Readers({
             )}
           </Text>
           {[...readers, ...possibleReaders].map(reader => (
-            <Reader key={reader.id} {...{chart, reader, unitId}} />
+            <Reader key={reader.id} {...{chart, reader, report}} />
           ))}
         </Dialog>
       )}

@@ -1,4 +1,4 @@
-import {canRead, isSerious, type SubmissionFilters} from '@crewline/domain';
+import {isSerious, type SubmissionFilters} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +11,7 @@ import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
+import {mayRead} from '../../../lib/understood';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {BulkBar} from './BulkBar';
 import {DayHeading} from './DayHeading';
@@ -50,7 +51,7 @@ export function RecordList({
     hasMore: list.hasMore,
     // Not a record that I may no longer read, nor a discarded report.
     mayStay: row =>
-      (row.status !== 'queued' && chart && canRead(chart, self, row)) ||
+      (row.status !== 'queued' && chart && mayRead(chart, self, row)) ||
       list.rows.some(({id}) => id === row.id),
   });
 

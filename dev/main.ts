@@ -3,7 +3,6 @@ import {pino} from 'pino';
 import {systemClock} from '../server/src/clock';
 import {createServer} from '../server/src/createServer';
 import {openDatabase} from '../server/src/db/database';
-import {LONGEST_MIGRATION_MS} from '../server/src/db/migrate';
 import {createLivePushSender} from '../server/src/live/pushSender';
 import {consoleMailer, consoleSmsSender} from './consoleSenders';
 import {seedDemo} from './demo/seed';
@@ -34,7 +33,7 @@ async function start(): Promise<void> {
     process.env.DATABASE_URL || (await createDatabase('crewline_dev'));
   await runStatement(url, 'select 1');
   const database = openDatabase(url);
-  await seedOnce(database.allowing(LONGEST_MIGRATION_MS), () => {
+  await seedOnce(database, () => {
     console.log('Making the demo organisation. This happens once.');
     return seedDemo(database);
   });

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import type {Db} from '../../server/src/db/database';
-import {migrate} from '../../server/src/db/migrate';
+import type {Database, Db} from '../../server/src/db/database';
+import {LONGEST_MIGRATION_MS, migrate} from '../../server/src/db/migrate';
 import {SetupError} from '../setupError';
 import {ORGANISATION} from './cast';
 
@@ -65,7 +65,11 @@ async function prepare(db: Db, seed: () => Promise<void>): Promise<void> {
 }
 
 /** Migrates the database and seeds it if it is empty. A seed that was cut short starts over. Real data is left untouched. */
-export function seedOnce(db: Db, seed: () => Promise<void>): Promise<void> {
+export function seedOnce(
+  database: Database,
+  seed: () => Promise<void>,
+): Promise<void> {
+  const db = database.allowing(LONGEST_MIGRATION_MS);
   return db.transaction().execute(async lock => {
     // It only holds the lock, so it is idle for as long as seeding takes.
     await sql`set local idle_in_transaction_session_timeout = 0`.execute(lock);

@@ -39,9 +39,9 @@ test(
     const {db} = database;
     const cutShort = () =>
       addSomeData().then(() => Promise.reject(new Error('Ctrl-C')));
-    await expect(seedOnce(db, cutShort)).rejects.toThrow('Ctrl-C');
+    await expect(seedOnce(database, cutShort)).rejects.toThrow('Ctrl-C');
     const seed = vi.fn(() => seedDemo(database));
-    await Promise.all([seedOnce(db, seed), seedOnce(db, seed)]);
+    await Promise.all([seedOnce(database, seed), seedOnce(database, seed)]);
     expect(seed).toHaveBeenCalledOnce();
     expect(await organisations()).toHaveLength(1);
 
@@ -75,16 +75,14 @@ test(
 test('a database with a real organisation is refused', async () => {
   await migrate(database.db);
   const {id} = await addSomeData();
-  await expect(seedOnce(database.db, vi.fn())).rejects.toThrow(
-    'holds real data',
-  );
+  await expect(seedOnce(database, vi.fn())).rejects.toThrow('holds real data');
   expect(await organisations()).toEqual([{id}]);
 });
 
 test('another program’s database is refused before any table is added', async () => {
   const {db} = database;
   await sql`create table "payRuns" as select 1 as id`.execute(db);
-  await expect(seedOnce(db, vi.fn())).rejects.toThrow('holds real data');
+  await expect(seedOnce(database, vi.fn())).rejects.toThrow('holds real data');
   expect(
     await db.introspection.getTables({withInternalKyselyTables: true}),
   ).toHaveLength(1);

@@ -20,8 +20,16 @@ const CALLERS: Record<Access, string> = {
 };
 
 /** Bodies that are not JSON, and so have no schema on their route. */
-const OTHER_BODIES: Record<string, {body?: z.ZodType; answers?: string[]}> = {
+const OTHER_BODIES: Record<
+  string,
+  {body?: z.ZodType; consumes?: string[]; answers?: string[]}
+> = {
   '/media': {body: z.object({file: z.file()})},
+  '/texts/incoming': {
+    body: z.string(),
+    consumes: ['text/plain'],
+    answers: ['text/plain'],
+  },
   '/media/:key': {answers: ['image/jpeg', 'image/png']},
   '/orgs/:orgId/submissions.csv': {answers: ['text/csv']},
 };
@@ -56,9 +64,14 @@ export async function describeApi(): Promise<object> {
 
   const transform: SwaggerTransform = given => {
     const {access = 'signedIn'} = given.route.config ?? {};
-    const {body = given.schema.body, answers} = OTHER_BODIES[given.url] ?? {};
+    const {
+      body = given.schema.body,
+      answers,
+      ...more
+    } = OTHER_BODIES[given.url] ?? {};
     const schema = {
       ...given.schema,
+      ...more,
       body,
       description: CALLERS[access],
       security: access === 'public' ? [] : [{accessToken: []}],

@@ -23,6 +23,7 @@ import {registerMedia} from './media';
 import {registerOrganisations} from './organisations';
 import {createDirectories} from './organisations/directories';
 import {registerPurge} from './purge';
+import {registerReplies} from './replies';
 import {registerReports} from './reports';
 import type {ServerParts, Services} from './services';
 import {registerSubmissionReads} from './submissions/read';
@@ -41,6 +42,7 @@ const AREAS = [
   registerSubmissionReads,
   registerMedia,
   registerAlerts,
+  registerReplies,
   registerLive,
   registerReports,
   registerPurge,

@@ -42,6 +42,7 @@ await runCommand(async () => {
     smsSender: settings.KANNEL_URL
       ? createKannelSender(settings.KANNEL_URL)
       : null,
+    textReplyKey: settings.KANNEL_REPLY_KEY,
     pushSender: createLivePushSender(database.prepared),
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,

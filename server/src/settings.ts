@@ -33,6 +33,11 @@ function trustedProxies(value: string): ServerParts['trustProxy'] {
   return on && ((_address, hop) => hop === 0);
 }
 
+const secret = setting(
+  '32 characters or more, such as the output of "openssl rand -hex 32"',
+  value => value.length >= 32,
+);
+
 const settingsSchema = z.object({
   DATABASE_URL: setting(
     'a PostgreSQL address, such as postgres://crewline:password@localhost/crewline',
@@ -52,10 +57,7 @@ const settingsSchema = z.object({
     'the address that people open, with no path, such as https://safety.example.org',
     isUrl(/^https?:\/\/[^/?#@]+\/?$/i),
   ).transform(value => new URL(value).origin),
-  JWT_SECRET: setting(
-    '32 characters or more, such as the output of "openssl rand -hex 32"',
-    value => value.length >= 32,
-  ),
+  JWT_SECRET: secret,
   SMTP_URL: setting(
     'a mail server, such as smtps://user:password@mail.example.org:465',
     isUrl(/^smtps?:\/\/[^/]/),
@@ -69,6 +71,7 @@ const settingsSchema = z.object({
     "Kannel's sendsms address, such as http://localhost:13013/cgi-bin/sendsms?username=crewline&password=secret",
     isUrl(/^https?:\/\//),
   ).optional(),
+  KANNEL_REPLY_KEY: secret.optional(),
   TRUST_PROXY: setting(
     'true, false, or the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8',
     value =>

@@ -4,29 +4,22 @@ import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import type {AttemptKind} from './tables';
 
-/** Per email address. A whole crew can share one network address, so nothing is counted by that. */
-const ALLOWANCES: Record<
-  AttemptKind,
-  {most: number; seconds: number; refusal: string}
-> = {
-  codeRequest: {
-    most: 5,
-    seconds: 3600,
-    refusal:
-      'An address can ask for 5 codes an hour. Use the last one, or try again later.',
-  },
-  wrongCode: {
-    most: 10,
-    seconds: 24 * 3600,
-    refusal:
-      'This address has had 10 wrong codes in a day. Use your password, or try again tomorrow.',
-  },
-  wrongPassword: {
-    most: 10,
-    seconds: 15 * 60,
-    refusal:
-      'This address has had 10 wrong passwords. Use a one-time code, or try again in 15 minutes.',
-  },
+/** Per email address or phone number. A whole crew can share one network address, so nothing is counted by that. */
+const ALLOWANCES: Record<AttemptKind, {most: number; seconds: number}> = {
+  codeRequest: {most: 5, seconds: 3600},
+  wrongCode: {most: 10, seconds: 24 * 3600},
+  wrongPassword: {most: 10, seconds: 15 * 60},
+  wrongReplyCode: {most: 5, seconds: 3600},
+  sameTextAnswer: {most: 3, seconds: 24 * 3600},
+};
+
+const REFUSALS = {
+  codeRequest:
+    'An address can ask for 5 codes an hour. Use the last one, or try again later.',
+  wrongCode:
+    'This address has had 10 wrong codes in a day. Use your password, or try again tomorrow.',
+  wrongPassword:
+    'This address has had 10 wrong passwords. Use a one-time code, or try again in 15 minutes.',
 };
 
 /** What a right password or code unlocks. It runs in the transaction that accepted it. */
@@ -41,11 +34,11 @@ export type OnProof<Result> = (
  */
 export async function inTurn<Result>(
   db: Db,
-  email: string,
+  address: string,
   work: (transaction: Db) => Promise<Result | ApiError>,
 ): Promise<Result> {
   const outcome = await db.transaction().execute(async transaction => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(
+    await sql`select pg_advisory_xact_lock(hashtextextended(${address}, 0))`.execute(
       transaction,
     );
     return work(transaction);
@@ -54,32 +47,42 @@ export async function inTurn<Result>(
   return outcome;
 }
 
-export async function refuseOverLimit(
+export async function isOverLimit(
   db: Db,
   kind: AttemptKind,
-  email: string,
+  address: string,
   now: Date,
-): Promise<void> {
-  const {most, seconds, refusal} = ALLOWANCES[kind];
+): Promise<boolean> {
+  const {most, seconds} = ALLOWANCES[kind];
   const {count} = await db
     .selectFrom('attempts')
     .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('email', '=', email)
+    .where('address', '=', address)
     .where('kind', '=', kind)
     .where('expiresAt', '>', now.toISOString())
     .where('expiresAt', '<=', furthestEnd(now, seconds).toISOString())
     .executeTakeFirstOrThrow();
-  if (count >= most) throw new ApiError('too_many_tries', refusal);
+  return count >= most;
+}
+
+export async function refuseOverLimit(
+  db: Db,
+  kind: keyof typeof REFUSALS,
+  address: string,
+  now: Date,
+): Promise<void> {
+  if (await isOverLimit(db, kind, address, now))
+    throw new ApiError('too_many_tries', REFUSALS[kind]);
 }
 
 export async function countAttempt(
   db: Db,
   kind: AttemptKind,
-  email: string,
+  address: string,
   now: Date,
 ): Promise<void> {
   const expiresAt = secondsAfter(now, ALLOWANCES[kind].seconds);
-  await db.insertInto('attempts').values({email, kind, expiresAt}).execute();
+  await db.insertInto('attempts').values({address, kind, expiresAt}).execute();
 }
 
 /** Those that a fast clock stamped do not count now, and must not start to when their time comes. */

@@ -1,7 +1,12 @@
 import type {Generated} from 'kysely';
 import type {Timestamp} from '../db/columns';
 
-export type AttemptKind = 'codeRequest' | 'wrongCode' | 'wrongPassword';
+export type AttemptKind =
+  | 'codeRequest'
+  | 'wrongCode'
+  | 'wrongPassword'
+  | 'wrongReplyCode'
+  | 'sameTextAnswer';
 
 export interface AccountTables {
   users: {
@@ -25,7 +30,7 @@ export interface AccountTables {
   };
   attempts: {
     id: Generated<number>;
-    email: string;
+    address: string;
     kind: AttemptKind;
     expiresAt: Timestamp;
   };

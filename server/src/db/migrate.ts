@@ -12,6 +12,7 @@ import {ruleQuestions} from './migrations/009-rule-questions';
 import {settingUp} from './migrations/010-setting-up';
 import {trustedTime} from './migrations/011-trusted-time';
 import {alertTimers} from './migrations/012-alert-timers';
+import {textReplies} from './migrations/013-text-replies';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '010-setting-up': settingUp,
   '011-trusted-time': trustedTime,
   '012-alert-timers': alertTimers,
+  '013-text-replies': textReplies,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -2,12 +2,14 @@ import type {Language} from '@crewline/domain';
 import {createInstance} from 'i18next';
 import enAccounts from './locales/en/accounts.json' with {type: 'json'};
 import enAlerts from './locales/en/alerts.json' with {type: 'json'};
+import enReplies from './locales/en/replies.json' with {type: 'json'};
 import esAccounts from './locales/es/accounts.json' with {type: 'json'};
 import esAlerts from './locales/es/alerts.json' with {type: 'json'};
+import esReplies from './locales/es/replies.json' with {type: 'json'};
 
 /** Gives plain text. A value named `count` picks the plural form. */
 export type Translate = (
-  key: `${'accounts' | 'alerts'}:${string}`,
+  key: `${'accounts' | 'alerts' | 'replies'}:${string}`,
   values?: Record<string, string | number>,
 ) => string;
 
@@ -16,8 +18,8 @@ void i18n.init({
   initAsync: false,
   fallbackLng: 'en',
   resources: {
-    en: {accounts: enAccounts, alerts: enAlerts},
-    es: {accounts: esAccounts, alerts: esAlerts},
+    en: {accounts: enAccounts, alerts: enAlerts, replies: enReplies},
+    es: {accounts: esAccounts, alerts: esAlerts, replies: esReplies},
   } satisfies Record<Language, object>,
   // Texts and pushes are not HTML. `composeMail` escapes what is.
   interpolation: {escapeValue: false},

@@ -147,8 +147,9 @@ test('a deactivated member is 403, whatever roles they held', async () => {
 });
 
 test('a malformed body is 400', async () => {
+  const takeJson = writes().filter(route => route !== 'POST /texts/incoming');
   for (const body of ['{"name": ', '{"__proto__": {"active": true}}'])
-    await expectEach(writes(), {body}, 400);
+    await expectEach(takeJson, {body}, 400);
   const takeBodies = writes().filter(route => table[route]!.body);
   for (const body of ['[]', '"text"', '['.repeat(50_000) + ']'.repeat(50_000)])
     await expectEach(takeBodies, {body}, 400);

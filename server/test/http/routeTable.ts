@@ -70,6 +70,7 @@ export async function setUpRouteTable(
       params: {id: randomUUID()},
       query: {signature: 'forged', type: '1'},
     },
+    'POST /texts/incoming': {needs: 'anyone', query: {key: 'wrong'}},
     'GET /ping': {needs: 'anyone'},
     'POST /auth/login': {needs: 'anyone', body: {email, password}},
     'POST /auth/code/request': {needs: 'anyone', body: {email}},

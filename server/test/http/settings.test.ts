@@ -38,6 +38,7 @@ test.each([
   ['SMTP_URL', 'mail.example.com:25'],
   ['MAIL_FROM', 'Safety team'],
   ['KANNEL_URL', 'gateway:13013?password=hunter2'],
+  ['KANNEL_REPLY_KEY', 'k'.repeat(31)],
   ['TRUST_PROXY', 'nginx'],
 ])('%s=%s is refused by name, without repeating it', (name, value) => {
   const read = () => readSettings({...GOOD, [name]: value});

@@ -2,6 +2,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {
   shareOutTexts,
   TEXT_WINDOW_MS,
+  type Member,
   type TextAllowance,
 } from '@crewline/domain';
 import {sql} from 'kysely';
@@ -32,7 +33,7 @@ export interface Admission {
 
 async function unusedReplyCode(
   db: Db,
-  memberId: string,
+  {id, phone}: Member,
 ): Promise<string | undefined> {
   const codes = CODE_LENGTHS.map(length =>
     String(randomInt(10 ** (length - 1), 10 ** length)),
@@ -40,7 +41,12 @@ async function unusedReplyCode(
   const used = await db
     .selectFrom('deliveries')
     .select('replyCode')
-    .where('memberId', '=', memberId)
+    // A reply names only its number, which several members may share.
+    .where(
+      sql<boolean>`member_id = any(array(
+      select id from members where right(phone, 4) = right(${phone}, 4) and phone = ${phone}
+    ) || ${id}::uuid)`,
+    )
     .where('replyCode', 'in', codes)
     .execute();
   return codes.find(code => used.every(({replyCode}) => replyCode !== code));
@@ -109,13 +115,13 @@ export function admitTexts(
       const until = new Date(share.heldUntilMs);
       for (const alert of share.held) held.push({alert, until});
       for (const text of share.texts) {
-        const [{asksForResponse, replyCode}, another] = text.alerts;
+        const [{asksForResponse, replyCode, message}, another] = text.alerts;
         const takesReply = services.textReplyKey && asksForResponse && !another;
         texts.push({
           ...text,
           id: randomUUID(),
           replyCode: takesReply
-            ? (replyCode ?? (await unusedReplyCode(transaction, memberId)))
+            ? (replyCode ?? (await unusedReplyCode(transaction, message.to)))
             : undefined,
         });
       }

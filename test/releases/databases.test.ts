@@ -1,15 +1,13 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import {brotliDecompressSync} from 'node:zlib';
+import {readdirSync} from 'node:fs';
 import {fieldSchema, type AlertRule} from '@crewline/domain';
 import {expect, onTestFinished, test} from 'vitest';
 import {DEMO_LOGINS} from '../../dev/logins';
-import {runStatement} from '../../dev/postgres';
 import manifest from '../../package.json';
-import {migrate} from '../../server/src/db/migrate';
 import {readEverything, signInToDemo} from '../support/demo';
 import {ok} from '../support/http';
 import {reportOf} from '../support/organisation';
 import {startTestServer} from '../support/server';
+import {restoreFixture} from './fixture';
 
 const FOLDER = new URL('fixtures/', import.meta.url);
 const fixtures = readdirSync(FOLDER);
@@ -18,21 +16,10 @@ test('this version has kept its database', () => {
   expect(fixtures).toContain(`${manifest.version}.json.br`);
 });
 
-/** Restores a release's database, with any more that it could have stored, and upgrades it. */
-async function upgradeFrom(name: string, more = 'select') {
-  const {keptAt, sql, readable} = JSON.parse(
-    brotliDecompressSync(readFileSync(new URL(name, FOLDER))).toString(),
-  );
+async function upgradeFrom(name: string, more?: string) {
   const server = await startTestServer();
   onTestFinished(() => server.stop());
-  await server.restart(async () => {
-    const {url, db} = server.database;
-    await runStatement(url, 'drop schema public cascade; create schema public');
-    await runStatement(url, sql);
-    await runStatement(url, more);
-    await migrate(db);
-    server.clock.set(keptAt);
-  });
+  const {readable} = await restoreFixture(server, new URL(name, FOLDER), more);
   return {server, readable};
 }
 

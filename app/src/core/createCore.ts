@@ -4,7 +4,8 @@ import {systemRuntime, type Runtime} from '../api/runtime';
 import {createEmitter, createStore, ignore, type Watched} from '../api/store';
 import type {Device} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
-import {createOutbox, type OutboxDevice} from './outbox/createOutbox';
+import {createOutbox} from './outbox/createOutbox';
+import type {OutboxParts} from './outbox/storage/memberStorage';
 import {createAuth, type Auth} from './people/auth';
 import {
   createSession,
@@ -21,7 +22,7 @@ import {
 } from './workspace';
 
 type CoreDevice = SessionDevice &
-  OutboxDevice &
+  OutboxParts['device'] &
   WorkspaceDevice &
   Pick<Device, 'upload'>;
 

@@ -8,6 +8,7 @@ import {createCache, evict} from './cache/createCache';
 import {dropUnreadable} from './cache/dropUnreadable';
 import {followServer} from './cache/followServer';
 import {keepEssentials} from './cache/keepEssentials';
+import {keys} from './cache/keys';
 import {
   cachePrefix,
   createPersister,
@@ -100,6 +101,8 @@ export function createWorkspace(
     catchUp() {
       live.check();
       following.pollSoon();
+      // No revision of this organisation tells of joining another.
+      refresh({queryKey: keys.me, stale: true});
     },
     stop: stopAll(stops),
   };

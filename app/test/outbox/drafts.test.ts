@@ -36,6 +36,21 @@ test('a draft saves itself after 5 s with input that is not valid yet, and an un
   ]);
 });
 
+test('a draft is saved at a pause, and within 5 s when there is none', async () => {
+  const {drafts, time} = await scene.open();
+  const editor = scene.fill(drafts, '');
+  for (let letters = 1; letters <= 12; letters++) {
+    editor.setInput('what', 'a'.repeat(letters));
+    time.advance(SECOND / 2);
+  }
+  const first = await until(drafts, view => view.drafts.length > 0);
+  expect(String(first.drafts[0]!.inputs.what)).toMatch(/^a{9,10}$/);
+
+  time.advance(SECOND / 5);
+  await until(editor, ({unsaved}) => !unsaved);
+  expect(drafts.get().drafts).toMatchObject([{revision: 2}]);
+});
+
 test('a double tap on Submit as autosave fires leaves one report and no draft', async () => {
   const app = await scene.open();
   app.link.carrier = cut;

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
 import {answers, cut, only, working} from '../support/link';
 import {drained, setScene, settled} from '../support/scene';
+import {openWorkspace, showList} from '../support/screens';
 
 const scene = setScene();
 
@@ -56,4 +57,55 @@ test('the loser of a race is told who acted first, and keeps their note', async 
       details: {actedFirst: {byName: regionManager.name}},
     },
   });
+});
+
+test('a receipt needs only its id, and what is behind it follows', async () => {
+  const {leader, submit, units} = scene.company;
+  const record = await submit();
+  const app = await openWorkspace(scene, leader);
+  const list = await showList(app);
+  app.link.carrier = async ({line, pass}) => {
+    const reply = await pass();
+    if (line.startsWith('GET')) return reply;
+    const bare = JSON.stringify(JSON.parse(reply.body), ['id', 'events']);
+    return {...reply, body: bare};
+  };
+
+  await app.outbox.act(record, 'acknowledge');
+  await app.outbox.comment(record, 'On my way');
+  await app.outbox.act(record, 'escalate');
+  await scene.queue(app.drafts, 'Another');
+  await drained(app.outbox);
+  await expect
+    .poll(list.rows)
+    .toMatchObject([
+      {answers: {what: 'Another'}},
+      {status: 'escalated', unitId: units.region},
+    ]);
+});
+
+test('a success that does not name the action or comment is no receipt', async () => {
+  const [one, other] = [
+    await scene.company.submit(),
+    await scene.company.submit(),
+  ];
+  const {link, outbox} = await scene.open(scene.company.leader);
+  link.carrier = cut;
+  await outbox.act(one, 'acknowledge');
+  await outbox.comment(other, 'On my way');
+  await settled(outbox);
+
+  for (const body of [
+    '<html>Sign in to Wi-Fi</html>',
+    {},
+    await scene.record(one.id),
+  ]) {
+    Object.assign(link, {carrier: answers(200, body), seen: []});
+    await outbox.sendNow();
+    expect((await settled(outbox)).entries).toMatchObject([
+      {state: 'waiting'},
+      {state: 'waiting'},
+    ]);
+    expect(link.lines()).toHaveLength(2);
+  }
 });

@@ -78,6 +78,42 @@ test('the cache is bounded, and never at the cost of the essentials', async () =
   expect(app.cache.queryClient.getQueryData(keys.templates)).toHaveLength(1);
 });
 
+test('newer queries never push out the history of my own record', async () => {
+  const {worker, leader, submit} = scene.company;
+  const {id} = await submit();
+  const other = await scene.record((await submit({by: leader})).id);
+  const app = await openWorkspace(scene, worker);
+  const {queryClient, records} = app.cache;
+  for (let n = 0; n < 2 * IDLE_QUERIES_KEPT; n++)
+    queryClient.setQueryData(
+      keys.history(`${n}`),
+      records.holdDetail({...other, id: `${n}`}),
+    );
+
+  await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 6);
+  expect(queryClient.getQueryData(keys.history(id))).toMatchObject({
+    events: [{action: 'submit'}],
+  });
+  expect(records.get().size).toBe(IDLE_QUERIES_KEPT + 1);
+});
+
+test('what one answer says of a record shows in every list that has it', async () => {
+  const {leader, regionManager, submit} = scene.company;
+  const {id} = await submit();
+  const app = await openWorkspace(scene, leader);
+  const [all, low] = [
+    await showList(app),
+    await showList(app, {priority: 'low'}),
+  ];
+  app.link.sockets = 'silent';
+  const closing = {id: crypto.randomUUID(), action: 'close'};
+  await ok(regionManager.org.post(`/submissions/${id}/events`, closing));
+
+  await showDetail(app, id);
+  expect(all.rows()).toMatchObject([{status: 'closed'}]);
+  expect(low.rows()[0]).toBe(all.rows()[0]);
+});
+
 test('a sent report and comment are always in the outbox or in the cache, even past an older fetch', async () => {
   const {worker} = scene.company;
   const app = await openWorkspace(scene, worker);

@@ -12,6 +12,7 @@ const DELIVERIES_SETTLE_MS = 3000;
 
 /** These change only with the organisation's revision. */
 const REVISED = [
+  keys.me,
   keys.organisation,
   keys.templates,
   keys.members,

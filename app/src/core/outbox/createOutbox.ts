@@ -1,9 +1,8 @@
 import {shallow} from 'zustand/vanilla/shallow';
-import type {Api} from '../../api/createApi';
 import {parseJson} from '../../api/json';
-import type {Cancel, Runtime} from '../../api/runtime';
+import type {Cancel} from '../../api/runtime';
 import {createEmitter, ignore, stopAll, type Watched} from '../../api/store';
-import type {Device, Unsubscribe} from '../../device/ports';
+import type {Unsubscribe} from '../../device/ports';
 import type {OutboxItem} from './commands';
 import {createDrafts, type Drafts} from './drafts/createDrafts';
 import {toOutboxView, type OutboxEntry, type OutboxView} from './outboxView';
@@ -12,7 +11,7 @@ import {createRepairs, type Repairs} from './repairs';
 import {createAttempt, receiptSchema, type Receipt} from './sending/attempt';
 import {createScheduler, type JobState} from './sending/scheduler';
 import {createSnapshot} from './snapshot';
-import {createMemberStorage, type Owner} from './storage/memberStorage';
+import {createMemberStorage, type OutboxParts} from './storage/memberStorage';
 
 const REREAD_MS = 60_000;
 
@@ -25,27 +24,13 @@ export interface Outbox
   stop(): void;
 }
 
-export type OutboxDevice = Pick<
-  Device,
-  'storage' | 'instances' | 'files' | 'photos' | 'network'
->;
-
-interface OutboxParts {
-  device: OutboxDevice;
-  owner: Owner;
-  api: Api;
-  runtime: Runtime;
-  /** The corrected clock. */
-  now(): number;
-}
-
 /** One member's outbox, with the drafts that feed it. It reads storage and sends until it is stopped. */
 export function createOutbox(parts: OutboxParts): {
   outbox: Outbox;
   drafts: Drafts;
 } {
   const {device, owner, runtime, now} = parts;
-  const storage = createMemberStorage(device, owner);
+  const storage = createMemberStorage(parts);
   const {items} = storage;
   const collections = [items, storage.drafts];
   const receiptPrefix = `${storage.prefix}receipt/`;
@@ -59,7 +44,7 @@ export function createOutbox(parts: OutboxParts): {
     device.instances.announce(receiptPrefix + JSON.stringify(receipt));
   });
   const scheduler = createScheduler({...runtime, now}, attempt, view.outdate);
-  const {report, ...queue} = createQueue(storage, runtime, now);
+  const {report, ...queue} = createQueue(parts, storage);
   let cancelReread: Cancel = runtime.after(REREAD_MS, rereadNowAndThen);
   let stopped = false;
   let wasOnline = true;
@@ -133,10 +118,10 @@ export function createOutbox(parts: OutboxParts): {
   void load(collections);
 
   return {
-    drafts: createDrafts({device, storage, runtime, now, queue: report}),
+    drafts: createDrafts(parts, storage, report),
     outbox: {
       ...queue,
-      ...createRepairs(device, storage, runtime, now),
+      ...createRepairs(parts, storage),
       get: view.get,
       subscribe: view.subscribe,
       onReceipt: receipts.on,

@@ -47,7 +47,8 @@ export function withPending(
 ): ShownRecord | undefined {
   return items.reduce<ShownRecord | undefined>((before, item) => {
     const after = commandOf(item).show?.(item, before, viewer) ?? before;
-    return after && item.attention ? {...after, needsAttention: true} : after;
+    const refused = after && item.attention && after.status !== 'queued';
+    return refused ? {...after, needsAttention: true} : after;
   }, record);
 }
 

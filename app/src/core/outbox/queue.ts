@@ -1,6 +1,5 @@
 import type {Action, Answers, Submission} from '@crewline/domain';
 import {sameJson} from '../../api/json';
-import type {Runtime} from '../../api/runtime';
 import {ignore, until} from '../../api/store';
 import {
   isReport,
@@ -10,7 +9,7 @@ import {
 } from './commands';
 import {recordLabelSchema} from './commands/command';
 import type {Draft, Envelope} from './storage/format';
-import type {MemberStorage} from './storage/memberStorage';
+import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
 type Target = Pick<Submission, 'id' | 'templateName' | 'priority' | 'unitId'>;
 
@@ -23,9 +22,8 @@ export interface Queue {
 }
 
 export function createQueue(
+  {runtime, now}: OutboxParts,
   {items, dropLeftoverDraft}: MemberStorage,
-  runtime: Runtime,
-  now: () => number,
 ): Queue {
   let lastOrder = 0;
   items.onChange(id => {

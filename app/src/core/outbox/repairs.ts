@@ -1,8 +1,6 @@
-import type {Runtime} from '../../api/runtime';
-import type {Device} from '../../device/ports';
 import {filesOf, isReport, type OutboxItem} from './commands';
 import {findLost, withoutImages} from './storage/imageIds';
-import type {MemberStorage} from './storage/memberStorage';
+import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
 /** What the owner can do about an item that needs attention. On any other item these do nothing. */
 export interface Repairs {
@@ -23,10 +21,8 @@ function withoutUnsendable(item: OutboxItem): OutboxItem {
 }
 
 export function createRepairs(
-  {files, instances}: Pick<Device, 'files' | 'instances'>,
+  {device: {files, instances}, runtime, now}: OutboxParts,
   {prefix, items, drafts, releaseFiles}: MemberStorage,
-  runtime: Runtime,
-  now: () => number,
 ): Repairs {
   /** Null removes the item. Files that it no longer needs go after it. */
   async function replace(

@@ -1,27 +1,16 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {until} from '../../api/store';
 import {showToast} from '../../components/feedback/Toasts';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {Outbox} from '../../core/outbox/createOutbox';
+import type {OutboxView} from '../../core/outbox/outboxView';
 
-/** False at the first try that fails, and true once nothing is left to try. */
-function getsThrough(outbox: Outbox): Promise<boolean> {
-  return new Promise(resolve => {
-    const stop = outbox.subscribe(look);
-    function look(): void {
-      const tried = outbox
-        .get()
-        .entries.filter(({state}) => state !== 'needsAttention');
-      if (
-        tried.length > 0 &&
-        tried.every(({nextTryAtMs}) => nextTryAtMs === null)
-      )
-        return;
-      stop();
-      resolve(tried.length === 0);
-    }
-    look();
-  });
+function hasFailedTry({entries}: OutboxView): boolean {
+  return entries.some(({nextTryAtMs}) => nextTryAtMs !== null);
+}
+
+function isDecided(view: OutboxView): boolean {
+  return hasFailedTry(view) || view.entries.every(({item}) => item.attention);
 }
 
 /** With no signal a try fails at once and changes nothing on screen, so this says that it was made. */
@@ -33,7 +22,7 @@ export function useSendNow(): {busy: boolean; onPress(): void} {
       await outbox.sendNow();
       if (outbox.get().status === 'failed')
         showToast(t('stillUnreadable'), 'error');
-      else if (!(await getsThrough(outbox)))
+      else if (hasFailedTry(await until(outbox, isDecided)))
         showToast(t('stillUnsent'), 'error');
     },
   });

@@ -47,9 +47,8 @@ function OpenRecord({id}: {id: string}): ReactNode {
     <PrintButton record={query.data} round={isWideDesk} />
   );
   const origin =
-    isWideDesk && chart
-      ? unitTrail(chart, record.originUnitId)
-      : record.originUnitName;
+    (isWideDesk && chart && unitTrail(chart, record.originUnitId)) ||
+    record.originUnitName;
   return (
     <InnerScreen
       title={record.templateName}

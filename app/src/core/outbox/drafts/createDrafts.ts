@@ -1,10 +1,12 @@
-import type {Answers} from '@crewline/domain';
-import type {Runtime} from '../../../api/runtime';
 import type {Watched} from '../../../api/store';
-import type {Device} from '../../../device/ports';
+import type {Queue} from '../queue';
 import {createSnapshot} from '../snapshot';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
-import {filesOfDraft, type MemberStorage} from '../storage/memberStorage';
+import {
+  filesOfDraft,
+  type MemberStorage,
+  type OutboxParts,
+} from '../storage/memberStorage';
 import type {Damaged, LoadStatus} from '../../collection';
 import {createDraftEditor, type DraftEditor} from './draftEditor';
 import {createWorkingCopy} from './workingCopy';
@@ -26,21 +28,12 @@ export interface Drafts extends Watched<DraftsView> {
   reload(): Promise<void>;
 }
 
-interface DraftsParts {
-  device: Pick<Device, 'files' | 'photos'>;
-  storage: MemberStorage;
-  runtime: Runtime;
-  now(): number;
-  queue(draft: Draft, answers: Answers): Promise<string>;
-}
-
-export function createDrafts({
-  device: {files, photos},
-  storage,
-  runtime,
-  now,
-  queue,
-}: DraftsParts): Drafts {
+export function createDrafts(
+  parts: OutboxParts,
+  storage: MemberStorage,
+  queue: Queue['report'],
+): Drafts {
+  const {runtime, now} = parts;
   const collection = storage.drafts;
   const view = createSnapshot<DraftsView>(runtime, () => ({
     status: collection.status.get(),
@@ -59,16 +52,8 @@ export function createDrafts({
   }
 
   function edit(draft: Draft): DraftEditor {
-    const copy = createWorkingCopy(draft, storage, runtime, now);
-    return createDraftEditor({
-      copy,
-      files,
-      photos,
-      runtime,
-      now,
-      queue,
-      discard,
-    });
+    const copy = createWorkingCopy(draft, parts, storage);
+    return createDraftEditor(copy, parts, queue, discard);
   }
 
   return {

@@ -1,16 +1,16 @@
 import {
   carryOver,
   LIMITS,
-  type Answers,
   type Problems,
   type ReadInputs,
 } from '@crewline/domain';
 import AsyncLock from 'async-lock';
-import type {Runtime} from '../../../api/runtime';
 import {ignore, type Watched} from '../../../api/store';
-import type {Device, LooseImage, Unsubscribe} from '../../../device/ports';
+import type {LooseImage, Unsubscribe} from '../../../device/ports';
+import type {Queue} from '../queue';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
 import {idsIn, withoutImages} from '../storage/imageIds';
+import type {OutboxParts} from '../storage/memberStorage';
 import {shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
 
@@ -45,23 +45,12 @@ export interface DraftEditor extends Watched<EditorState> {
   submit(read: ReadInputs): Promise<SubmitResult>;
 }
 
-interface EditorParts extends Pick<Device, 'files' | 'photos'> {
-  copy: WorkingCopy;
-  runtime: Runtime;
-  now(): number;
-  queue(draft: Draft, answers: Answers): Promise<string>;
-  discard(id: string): Promise<void>;
-}
-
-export function createDraftEditor({
-  copy,
-  files,
-  photos,
-  runtime,
-  now,
-  queue,
-  discard,
-}: EditorParts): DraftEditor {
+export function createDraftEditor(
+  copy: WorkingCopy,
+  {device: {files, photos}, runtime, now}: OutboxParts,
+  queue: Queue['report'],
+  discard: (id: string) => Promise<void>,
+): DraftEditor {
   const lock = new AsyncLock();
   let queueing: Promise<string> | null = null;
 

@@ -1,9 +1,13 @@
 import AsyncLock from 'async-lock';
-import type {Cancel, Runtime} from '../../../api/runtime';
+import type {Cancel} from '../../../api/runtime';
 import {createStore, ignore, type Watched} from '../../../api/store';
 import type {Unsubscribe} from '../../../device/ports';
 import type {Draft} from '../storage/format';
-import {filesOfDraft, type MemberStorage} from '../storage/memberStorage';
+import {
+  filesOfDraft,
+  type MemberStorage,
+  type OutboxParts,
+} from '../storage/memberStorage';
 
 /** It saves at each pause, since a page that is closing may get no time to. */
 const PAUSE_MS = 700;
@@ -45,9 +49,8 @@ function rebase(mine: Draft, base: Draft, onto: Draft): Draft {
 /** A draft on screen. A save writes only what changed here, so two tabs on one draft keep both sets of answers. */
 export function createWorkingCopy(
   first: Draft,
+  {runtime, now}: OutboxParts,
   {drafts, releaseFiles}: MemberStorage,
-  runtime: Runtime,
-  now: () => number,
 ): WorkingCopy {
   const state = createStore<EditorState>({
     draft: first,

@@ -1,28 +1,19 @@
 import * as z from 'zod';
-import type {Api} from '../../../api/createApi';
 import {
   isRefusal,
   isUnreachable,
   unreachable,
 } from '../../../api/http/apiError';
-import type {Runtime} from '../../../api/runtime';
 import {ignore} from '../../../api/store';
-import type {Device} from '../../../device/ports';
 import {commandOf, filesOf, itemSchema, type OutboxItem} from '../commands';
 import {Unsendable, type UploadProgress} from '../commands/command';
 import type {Attention} from '../storage/format';
-import type {MemberStorage} from '../storage/memberStorage';
+import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
 import type {Attempt} from './scheduler';
 
 /** The server's answer to an item that it accepted. */
 export const receiptSchema = z.object({item: itemSchema, reply: z.unknown()});
 export type Receipt = z.infer<typeof receiptSchema>;
-
-interface AttemptParts {
-  device: Pick<Device, 'files' | 'instances'>;
-  api: Api;
-  runtime: Runtime;
-}
 
 /** Null for a failure that another try could cure. */
 function attentionFor(error: unknown): Attention | null {
@@ -35,7 +26,7 @@ function attentionFor(error: unknown): Attention | null {
 
 /** One try at one item, from reading it to recording what came of it. */
 export function createAttempt(
-  {device: {files, instances}, api, runtime}: AttemptParts,
+  {device: {files, instances}, api, runtime}: OutboxParts,
   {prefix, items, dropLeftoverDraft, releaseFiles}: MemberStorage,
   onReceipt: (receipt: Receipt) => void,
 ): Attempt {

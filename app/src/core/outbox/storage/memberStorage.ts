@@ -1,14 +1,22 @@
+import type {Api} from '../../../api/createApi';
+import type {Runtime} from '../../../api/runtime';
 import type {Device} from '../../../device/ports';
 import {createCollection, type Collection} from '../../collection';
 import {filesOf, isReport, itemSchema, type OutboxItem} from '../commands';
 import {draftSchema, type Draft} from './format';
 import {fileIdsIn} from './imageIds';
 
-/** One member of one organisation on one server. */
-export interface Owner {
-  serverUrl: string;
-  orgId: string;
-  memberId: string;
+/** What every part of one member's outbox works with. */
+export interface OutboxParts {
+  device: Pick<
+    Device,
+    'storage' | 'instances' | 'files' | 'photos' | 'network'
+  >;
+  owner: {serverUrl: string; orgId: string; memberId: string};
+  api: Api;
+  runtime: Runtime;
+  /** The corrected clock. */
+  now(): number;
 }
 
 /** An owner's drafts and outbox items, and the files that they share. */
@@ -30,10 +38,10 @@ export function filesOfDraft({form, inputs}: Draft): string[] {
   return fileIdsIn(form.fields, inputs);
 }
 
-export function createMemberStorage(
-  device: Pick<Device, 'storage' | 'instances' | 'files'>,
-  {serverUrl, orgId, memberId}: Owner,
-): MemberStorage {
+export function createMemberStorage({
+  device,
+  owner: {serverUrl, orgId, memberId},
+}: OutboxParts): MemberStorage {
   const prefix = `member/${encodeURIComponent(serverUrl)}/${orgId}/${memberId}/`;
   const drafts = createCollection(device, `${prefix}draft/`, draftSchema);
   const items = createCollection(device, `${prefix}outbox/`, itemSchema);

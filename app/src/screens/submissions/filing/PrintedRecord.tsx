@@ -53,7 +53,7 @@ export function PrintedRecord({
     ['author', record.authorName],
     [
       'unit',
-      chart ? unitTrail(chart, record.originUnitId) : record.originUnitName,
+      (chart && unitTrail(chart, record.originUnitId)) || record.originUnitName,
     ],
     ['heldBy', record.unitName],
     ['received', when(record.submittedAt)],

@@ -109,7 +109,7 @@ export async function settled(server: TestServer): Promise<void> {
       select 'sweep' as work from organisations left join alert_sweeps on org_id = id
       where organisations.revision is distinct from alert_sweeps.revision
       union all
-      select 'timer' from alert_timers where due_at <= ${now}
+      select 'timer' from alert_timers where due_at <= ${now} or since > ${now}
       union all
       select channel from deliveries
       where state = 'pending' and (due_at <= ${now} or (due_at = tried_at + ${LEASE_SECONDS} * interval '1 second' and not held))`.execute(
@@ -117,7 +117,7 @@ export async function settled(server: TestServer): Promise<void> {
     );
     return rows;
   }
-  await expect.poll(unfinished, {interval: 5}).toEqual([]);
+  await expect.poll(unfinished, {interval: 15, timeout: 30_000}).toEqual([]);
 }
 
 /** Lets time pass, stopping wherever the server has something to do. */

@@ -1,32 +1,48 @@
 import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 import type {Mail} from '../../server/src/senders';
+
+/** Self-signed, and only for 127.0.0.1. */
+const [cert, key] = ['crt', 'key'].map(kind =>
+  readFileSync(new URL(`tls/loopback.${kind}`, import.meta.url), 'utf8'),
+) as [string, string];
 
 interface ReceivedMail extends Mail {
   headers: ParsedMail['headers'];
 }
 
 export interface TestSmtpServer {
-  /** For `SMTP_URL`, with the user name and password that the server asks for. */
+  /** For `SMTP_URL`, with the user name, the password and the certificate to trust. */
   url: string;
   password: string;
+  /** Each time that a password was given. */
+  logins: {overTls: boolean}[];
   received: ReceivedMail[];
   /** Runs before a message is accepted. Replace it to hang, or to refuse with an error's `responseCode`. */
   handOver: (mail: ReceivedMail) => Promise<void>;
   stop(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it accepts. */
-export async function startSmtpServer(): Promise<TestSmtpServer> {
+export function smtpRefusal(responseCode: number, text: string): Error {
+  return Object.assign(new Error(text), {responseCode});
+}
+
+/** A real SMTP server on loopback that keeps what it accepts. By default it offers STARTTLS, and does not insist. */
+export async function startSmtpServer(
+  options: SMTPServerOptions = {},
+): Promise<TestSmtpServer> {
   const password = crypto.randomUUID();
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    cert,
+    key,
     allowInsecureAuth: true,
     disableReverseLookup: true,
     closeTimeout: 1,
-    onAuth(login, _session, done) {
+    onAuth(login, session, done) {
+      smtp.logins.push({overTls: session.secure});
       if (login.password === password) done(null, {user: login.username});
       else done(new Error(`Wrong password "${login.password}"`));
     },
@@ -40,6 +56,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
         })
         .then(() => done(), done);
     },
+    ...options,
   });
   // A client that is killed resets its connection.
   server.on('error', () => undefined);
@@ -47,8 +64,9 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
 
   const {port} = server.server.address() as AddressInfo;
   const smtp: TestSmtpServer = {
-    url: `smtp://crewline:${password}@127.0.0.1:${port}`,
+    url: `smtp://crewline:${password}@127.0.0.1:${port}?tls.ca=${encodeURIComponent(cert)}`,
     password,
+    logins: [],
     received: [],
     handOver: () => Promise.resolve(),
     stop: () => new Promise(resolve => server.close(resolve)),

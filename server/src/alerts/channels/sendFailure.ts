@@ -47,3 +47,13 @@ export class SendFailure extends Error {
     return this.isChannelFault || this.reason === 'deferred';
   }
 }
+
+/** A deferral for sending too much at once, where greylisting concerns one message. */
+export class RateLimited extends SendFailure {
+  constructor(responseCode: number) {
+    super(
+      'deferred',
+      `The mail server asked us to slow down (${responseCode}).`,
+    );
+  }
+}

@@ -1,58 +1,62 @@
+import {once} from 'node:events';
+import {connect} from 'node:tls';
+import {urlToHttpOptions} from 'node:url';
 import {createTransport} from 'nodemailer';
 import type {Mailer} from '../../senders';
 import {SendFailure} from './sendFailure';
+import {smtpFailure, type SmtpError} from './smtpFailure';
 
 const TIMEOUT_MS = 20_000;
+const GREETING_MS = 15_000;
+const HANDSHAKE_MS = 3000;
 /** What Microsoft 365 allows. `?maxConnections=` in the address changes it. */
 const CONNECTIONS = 3;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
-function describe(error: unknown): SendFailure {
-  const {
-    code = 'no code',
-    command,
-    responseCode,
-  } = error as {
-    code?: string;
-    command?: string;
-    responseCode?: number;
-  };
-  if (code === 'EABORT' || code === 'ETIMEDOUT')
-    return new SendFailure(
-      'timed_out',
-      'The mail server did not answer in time.',
-    );
-  if (!responseCode)
-    return new SendFailure(
-      'unreachable',
-      `The mail server could not be reached (${code}).`,
-    );
-  const isChannelFault = command !== 'RCPT TO';
-  if (responseCode < 500)
-    return new SendFailure(
-      'deferred',
-      `The mail server asked us to try again later (${responseCode}).`,
-      isChannelFault,
-    );
-  const refused = {
-    EAUTH: 'the user name or password',
-    EENVELOPE: isChannelFault ? 'the sender’s address' : 'the address',
-  }[code];
-  return new SendFailure(
-    'refused',
-    `The mail server refused ${refused ?? 'the message'} (${responseCode}).`,
-    isChannelFault,
-  );
+/** Left to itself, Nodemailer sends the password in clear to a server that offers no STARTTLS. */
+export function mustUseTls({password, hostname, searchParams}: URL): boolean {
+  const isWaived =
+    LOOPBACK.test(hostname) && searchParams.get('ignoreTLS') === 'true';
+  return password !== '' && !isWaived;
+}
+
+/** Such a port waits for us to speak first, which looks like a server that hangs. Nothing is sent. */
+async function startsWithTls(url: URL): Promise<boolean> {
+  if (url.protocol === 'smtps:' || !url.port) return false;
+  const socket = connect({
+    host: urlToHttpOptions(url).hostname ?? '',
+    port: Number(url.port),
+    rejectUnauthorized: false,
+  });
+  const signal = AbortSignal.timeout(HANDSHAKE_MS);
+  return once(socket, 'secureConnect', {signal})
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+}
+
+async function explain(error: SmtpError, url: URL): Promise<SendFailure> {
+  return error.timeoutType === 'GREETING_TIMEOUT' && (await startsWithTls(url))
+    ? new SendFailure(
+        'tls',
+        'The mail server’s port starts with TLS. Use smtps:// for it.',
+      )
+    : smtpFailure(error);
 }
 
 export function createSmtpMailer(settings: {
   url: string;
   from: string;
 }): Mailer & {close(): void} {
+  const url = new URL(settings.url);
   const connections =
-    Number(new URL(settings.url).searchParams.get('maxConnections')) ||
-    CONNECTIONS;
+    Number(url.searchParams.get('maxConnections')) || CONNECTIONS;
   const transport = createTransport({
     url: settings.url,
+    requireTLS: mustUseTls(url),
+    greetingTimeout: GREETING_MS,
     pool: true,
     maxConnections: connections,
     // Once, for an idle connection that the server had dropped. Real retries are the queue's.
@@ -71,7 +75,7 @@ export function createSmtpMailer(settings: {
           signal: AbortSignal.timeout(TIMEOUT_MS),
         });
       } catch (error) {
-        throw describe(error);
+        throw await explain(error as SmtpError, url);
       }
     },
     close: () => transport.close({force: true}),

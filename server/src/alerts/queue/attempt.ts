@@ -2,7 +2,7 @@ import type {Channel} from '@crewline/domain';
 import {secondsAfter} from '../../clock';
 import type {Services} from '../../services';
 import {CHANNEL_TABLE, handOver} from '../channels/channels';
-import {SendFailure} from '../channels/sendFailure';
+import {RateLimited, SendFailure} from '../channels/sendFailure';
 import {unseal} from './accountMail';
 import {admitTexts, type ReadyAlert} from './admitTexts';
 import type {Claim} from './claim';
@@ -42,7 +42,7 @@ export async function attemptAll(
   ): Promise<void> {
     const failure = await handOver(message);
     if (channel === 'email' && !failure) tally.mailPace.accepted();
-    if (failure?.reason === 'deferred' && tally.mailPace.deferred()) {
+    if (failure instanceof RateLimited && tally.mailPace.limited()) {
       const seconds = TOO_FAST_SECONDS * (1 + Math.random());
       for (const claim of carried)
         putOff(claim, secondsAfter(clock.now(), seconds));

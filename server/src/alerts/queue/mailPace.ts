@@ -1,16 +1,16 @@
 import type {Clock} from '../../clock';
 
 const MINUTE_MS = 60_000;
-/** After fewer in a minute, a deferral is greylisting or an outage. */
-const LOWEST_LIMIT = 20;
+/** After fewer in a minute, the limit is not one that a short wait will lift. */
+const LOWEST_LIMIT = 10;
 const KEPT_FOR_SERIOUS = 5;
 const REMEMBERED_MS = 5 * MINUTE_MS;
 
 /** Learns a mail server's limit for a minute when it is met, so that a server without one is never slowed. */
 export interface MailPace {
   accepted(): void;
-  /** True when the deferral was for going too fast. */
-  deferred(): boolean;
+  /** The server has asked us to slow down. True when this minute's mail explains that. */
+  limited(): boolean;
   /** How many more that are not serious may go now. */
   room(): number;
 }
@@ -32,7 +32,7 @@ export function createMailPace(clock: Clock): MailPace {
 
   return {
     accepted: () => void acceptedMs.push(clock.now().getTime()),
-    deferred() {
+    limited() {
       const count = inLastMinute();
       if (count < LOWEST_LIMIT) return false;
       limit = {count, metMs: clock.now().getTime()};

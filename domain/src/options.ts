@@ -37,10 +37,11 @@ export function identifyOptions(
   options: readonly string[],
   claims: readonly Option[],
 ): string[] {
+  const unclaimed = new Set(options);
   const ids = new Map<string, string>();
   const taken = new Set<string>();
   for (const {id, text} of claims) {
-    if (!options.includes(text) || ids.has(text) || taken.has(id)) continue;
+    if (taken.has(id) || !unclaimed.delete(text)) continue;
     ids.set(text, id);
     taken.add(id);
   }
@@ -55,40 +56,38 @@ export function identifyOptions(
   return options.map(text => ids.get(text) ?? newId(text));
 }
 
-/** Pairs an old and a new text that are the only ones on each side to hold some word. */
-function pairByWords(gone: readonly Option[], added: string[]): Option[] {
-  function soleHolders(texts: string[]): Map<string, string | null> {
-    const holders = new Map<string, string | null>();
-    for (const text of texts) {
-      // Short words say little, and endings vary: Fatal, Fatality.
-      const stems = foldForSearch(text)
-        .split(/[\s.,;:()/-]+/)
-        .filter(word => word.length > 3)
-        .map(word => word.slice(0, 5));
-      for (const stem of new Set(stems))
-        holders.set(stem, holders.has(stem) ? null : text);
-    }
-    return holders;
-  }
-  const before = [...soleHolders(gone.map(({text}) => text))];
-  const after = soleHolders(added);
-  return gone.flatMap(({id, text: old}) => {
-    const alike = new Set(
-      before.flatMap(([stem, holder]) =>
-        holder === old ? (after.get(stem) ?? []) : [],
-      ),
-    );
-    return alike.size === 1 ? [...alike].map(text => ({id, text})) : [];
-  });
+/** Short words say little, and endings vary: Fatal, Fatality. */
+function stemsOf(text: string): string[] {
+  const words = foldForSearch(text).split(/[\s.,;:()/-]+/);
+  return [
+    ...new Set(
+      words.flatMap(word => (word.length > 3 ? word.slice(0, 5) : [])),
+    ),
+  ];
 }
 
-/** Reworded options by their words alone, wherever they now are. */
+/** The text that holds each stem, or null where several do. */
+function holdersOfStems(texts: string[]): Map<string, string | null> {
+  const holders = new Map<string, string | null>();
+  for (const text of texts)
+    for (const stem of stemsOf(text))
+      holders.set(stem, holders.has(stem) ? null : text);
+  return holders;
+}
+
+/** Options that share a word with one new text, and with nothing else in either list. */
 export function rewordedAlike(before: OptionList, after: string[]): Option[] {
-  return pairByWords(optionsOf(before), after).filter(
-    ({id, text}) =>
-      !before.options.includes(text) &&
-      !after.includes(wordingOf(before, id) ?? ''),
-  );
+  const [old, now] = [holdersOfStems(before.options), holdersOfStems(after)];
+  return optionsOf(before)
+    .filter(({text}) => !after.includes(text))
+    .flatMap(({id, text}) => {
+      const [alike, rival] = new Set(
+        stemsOf(text).flatMap(stem => (old.get(stem) && now.get(stem)) ?? []),
+      );
+      return alike && !rival && !before.options.includes(alike)
+        ? {id, text: alike}
+        : [];
+    });
 }
 
 /** The texts that only this list has, in runs, each named by the shared texts on either side of it. */
@@ -112,6 +111,7 @@ function changedRuns(list: string[], other: string[]): Map<string, string[]> {
  * list that kept its length. Where options also came or went at that place, only their words can tell.
  */
 export function rewordedInPlace(before: OptionList, after: string[]): Option[] {
+  if (before.options.every(text => after.includes(text))) return [];
   const old = optionsOf(before);
   const alike = rewordedAlike(before, after);
   const inOrder = (gone: Option[], texts: string[]): Option[] =>

@@ -1,18 +1,26 @@
-import type {OrgChart} from '../orgChart';
 import type {Priority} from '../priority';
 import {covers, READING_ROLES} from '../scope';
+import type {RecordState} from '../status';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Channel} from '../wire/common';
 import type {Member} from '../wire/organisations';
 import {conditionLevel, highestPriority} from './conditions';
-import {channelBlock, ruleRecipients, type ChannelBlock} from './recipients';
+import {openingMessages} from './opening';
+import {
+  channelBlock,
+  ruleRecipients,
+  type Chain,
+  type ChannelBlock,
+} from './recipients';
 
 export interface RuleReach {
   member: Member;
   channels: Channel[];
-  /** The rule's other channels, with why each would not get through. */
+  /** The other channels meant for them, with why each would not get through. */
   skipped: {channel: Channel; reason: ChannelBlock | 'no_phone'}[];
   canOpen: boolean;
+  /** Told for being nearest in the chain, where the rule alone would not reach them. */
+  asNearest: boolean;
 }
 
 export interface RulePreview {
@@ -22,25 +30,47 @@ export interface RulePreview {
   reachesNobody: boolean;
 }
 
-/** Who this rule alone would reach for a report from the unit. */
+/** Who would be told of a worker's report from the unit that matched only this rule. */
 export function previewRule(
-  chart: OrgChart<Member>,
+  chain: Chain,
   rule: AlertRuleContent,
   unitId: string,
   defaultPriority: Priority = 'low',
 ): RulePreview {
+  const {chart} = chain;
   const priority = highestPriority(defaultPriority, [
     rule.priority,
     conditionLevel(rule.condition) ?? 'low',
   ]);
-  const recipients = ruleRecipients(chart, rule, unitId).map(member => {
+  const record: RecordState = {
+    authorId: '',
+    originUnitId: unitId,
+    unitId,
+    priority,
+    status: 'submitted',
+    waiting: true,
+    handlerId: null,
+  };
+  const byChain = openingMessages(chain, record, [
+    {...rule, id: 'previewed', orgId: ''},
+  ]).filter(({ruleId}) => ruleId === null);
+  const named = new Set(ruleRecipients(chart, rule, unitId));
+  const nearest = byChain.flatMap(({memberId}) => chart.person(memberId) ?? []);
+
+  const recipients = [...new Set([...nearest, ...named])].map(member => {
+    const added = byChain.filter(({memberId}) => memberId === member.id);
+    const meant = [
+      ...(named.has(member) ? rule.channels : []),
+      ...added.map(({channel}) => channel),
+    ];
     const reach: RuleReach = {
       member,
       channels: [],
       skipped: [],
       canOpen: covers(chart, member, unitId, READING_ROLES),
+      asNearest: added.length > 0,
     };
-    for (const channel of CHANNELS.filter(one => rule.channels.includes(one))) {
+    for (const channel of CHANNELS.filter(one => meant.includes(one))) {
       const reason =
         channelBlock(member, channel, priority) ??
         (channel === 'sms' && !member.phone ? 'no_phone' : null);

@@ -256,8 +256,9 @@ describe('checking a rule', () => {
 });
 
 describe('previewing a rule', () => {
-  const {chart} = chainOf(
+  const chain = chainOf(
     member('jo', 'leader', 'crew'),
+    member('mere', 'manager', 'hq'),
     member('sam', 'worker', 'crew', {phone: null}),
   );
   const byText = rule(always, {
@@ -267,11 +268,31 @@ describe('previewing a rule', () => {
   });
 
   it('shows that a text-only rule at medium reaches nobody', () => {
-    expect(previewRule(chart, byText, 'crew').reachesNobody).toBe(true);
+    expect(previewRule(chain, byText, 'crew').reachesNobody).toBe(true);
+  });
+
+  it.each<[string, Partial<AlertRule>, string[]]>([
+    ['crew', {recipientRoles: ['manager']}, ['mere email']],
+    [
+      'crew',
+      {recipientRoles: ['manager'], priority: 'high'},
+      ['jo email,sms,push as nearest', 'mere email'],
+    ],
+    ['crew', {priority: 'high'}, ['jo email']],
+    ['region', {}, ['mere email,push as nearest']],
+    ['region', {recipientRoles: ['worker']}, []],
+  ])('from %s with %j shows %j', (unitId, more, expected) => {
+    const {recipients} = previewRule(chain, rule(always, more), unitId);
+    expect(
+      recipients.map(
+        ({member: {id}, channels, asNearest}) =>
+          `${id} ${channels.join()}${asNearest ? ' as nearest' : ''}`,
+      ),
+    ).toEqual(expected);
   });
 
   it('shows who has no phone, and who cannot open the record', () => {
-    expect(previewRule(chart, byText, 'crew', 'high')).toMatchObject({
+    expect(previewRule(chain, byText, 'crew', 'high')).toMatchObject({
       reachesNobody: false,
       recipients: [
         {member: {id: 'jo'}, channels: ['sms'], canOpen: true},

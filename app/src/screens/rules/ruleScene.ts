@@ -4,8 +4,7 @@ import {
   previewRule,
   ruleAppliesTo,
   type AlertRuleContent,
-  type Member,
-  type OrgChart,
+  type Chain,
   type RulePreview,
   type Template,
   type TestedRule,
@@ -13,8 +12,7 @@ import {
 } from '@crewline/domain';
 
 /** All that a rule refers to. */
-export interface RuleScene {
-  chart: OrgChart<Member>;
+export interface RuleScene extends Chain {
   forms: Template[];
 }
 
@@ -42,12 +40,7 @@ export function previewFrom(
   rule: AlertRuleContent,
   unitId: string,
 ): RulePreview {
-  return previewRule(
-    scene.chart,
-    rule,
-    unitId,
-    formOf(scene, rule)?.defaultPriority,
-  );
+  return previewRule(scene, rule, unitId, formOf(scene, rule)?.defaultPriority);
 }
 
 /** Why a rule tells nobody as things stand. */

@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {isRefusal} from '../../api/http/apiError';
 import {useAlertRules} from '../../hooks/data/useAlertRules';
 import {useMemberChart} from '../../hooks/data/useMembers';
+import {useOrganisation} from '../../hooks/data/useOrganisation';
 import {useTemplates} from '../../hooks/data/useTemplates';
 import type {RuleScene} from './ruleScene';
 
@@ -16,16 +17,23 @@ interface LoadedRules {
 export function useRuleScene(): LoadedRules {
   const rules = useAlertRules();
   const forms = useTemplates();
+  const organisation = useOrganisation();
   const {chart, queries} = useMemberChart();
   const scene = useMemo(
     () =>
       rules.data &&
       forms.data &&
-      chart && {rules: rules.data, forms: forms.data, chart},
-    [rules.data, forms.data, chart],
+      organisation.data &&
+      chart && {
+        rules: rules.data,
+        forms: forms.data,
+        organisation: organisation.data,
+        chart,
+      },
+    [rules.data, forms.data, organisation.data, chart],
   );
   return {
     scene: isRefusal(rules.error, 'access_denied') ? undefined : scene,
-    queries: [rules, forms, ...queries],
+    queries: [rules, forms, organisation, ...queries],
   };
 }

@@ -1,6 +1,8 @@
 import {
   conditionLevel,
+  isSerious,
   type AlertRuleContent,
+  type Priority,
   type RuleReach,
 } from '@crewline/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -23,9 +25,11 @@ const PEOPLE_SHOWN = 20;
 const UNITS_NAMED = 5;
 
 function Recipient({
-  reach: {member, channels, skipped, canOpen},
+  reach: {member, channels, skipped, canOpen, asNearest},
+  priority,
 }: {
   reach: RuleReach;
+  priority: Priority;
 }): ReactNode {
   const {t} = useTranslation(['rules', 'common']);
   const warnings = [
@@ -43,6 +47,11 @@ function Recipient({
           {dotted(...channels.map(channel => t(`common:channel.${channel}`))) ||
             t('reach.nothing')}
         </Text>
+        {asNearest && (
+          <Text variant="detail" tone="soft">
+            {t(isSerious(priority) ? 'reach.always' : 'reach.noLeader')}
+          </Text>
+        )}
         {warnings.map(warning => (
           <Text key={warning} variant="detail" tone="on-high">
             {warning}
@@ -123,7 +132,7 @@ export const ReachCard = memo(function ReachCard({
         />
       )}
       {recipients.slice(0, PEOPLE_SHOWN).map(reach => (
-        <Recipient key={reach.member.id} reach={reach} />
+        <Recipient key={reach.member.id} reach={reach} priority={priority} />
       ))}
       {recipients.length > PEOPLE_SHOWN && (
         <Text tone="soft">

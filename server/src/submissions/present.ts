@@ -16,9 +16,28 @@ type Row<Table extends keyof SubmissionTables> = Omit<
   'position'
 >;
 
+/** All that a record shows of the directory. */
+export function namesIn(
+  {chart}: Directory,
+  row: Pick<
+    SubmissionRow,
+    'unitId' | 'originUnitId' | 'authorId' | 'handlerId'
+  >,
+): Pick<
+  Submission,
+  'unitName' | 'originUnitName' | 'authorName' | 'handlerName'
+> {
+  return {
+    unitName: chart.unit(row.unitId)?.name ?? '',
+    originUnitName: chart.unit(row.originUnitId)?.name ?? '',
+    authorName: chart.person(row.authorId)?.name ?? '',
+    handlerName: row.handlerId && (chart.person(row.handlerId)?.name ?? ''),
+  };
+}
+
 /** A stored record as it crosses the wire. */
 export function presentSubmission(
-  {chart}: Directory,
+  directory: Directory,
   form: TemplateContent,
   row: SubmissionRow,
 ): Submission {
@@ -29,11 +48,8 @@ export function presentSubmission(
     templateVersion: row.templateVersion,
     templateName: form.name,
     unitId: row.unitId,
-    unitName: chart.unit(row.unitId)?.name ?? '',
     originUnitId: row.originUnitId,
-    originUnitName: chart.unit(row.originUnitId)?.name ?? '',
     authorId: row.authorId,
-    authorName: chart.person(row.authorId)?.name ?? '',
     answers: row.answers,
     excerpt: excerptOf(form.fields, row.answers),
     location: locationOf(form.fields, row.answers),
@@ -44,12 +60,12 @@ export function presentSubmission(
     waitingSince: row.waitingSince,
     overdue: row.overdue,
     handlerId: row.handlerId,
-    handlerName: row.handlerId && (chart.person(row.handlerId)?.name ?? ''),
     clockSuspect: row.clockSuspect,
     createdAt: row.createdAt,
     filledAt: row.filledAt,
     submittedAt: row.submittedAt,
     updatedAt: row.updatedAt,
+    ...namesIn(directory, row),
   };
 }
 

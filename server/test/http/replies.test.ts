@@ -83,6 +83,34 @@ test('a worker downloads only what a change has touched', async () => {
   ]);
 });
 
+test('a list of records is downloaded again after any change to what it shows', async () => {
+  const {leader, worker, units} = company;
+  const {id} = await company.submit();
+  const rename = (person: TestPerson) => () =>
+    ok(person.org.patch(`/members/${person.id}`, {name: 'Renamed'}));
+  const changes = [
+    () =>
+      server.database.db
+        .updateTable('submissions')
+        .set({overdue: true})
+        .where('id', '=', id)
+        .execute(),
+    () =>
+      ok(
+        leader.org.post(`/submissions/${id}/events`, {
+          id: crypto.randomUUID(),
+          action: 'acknowledge',
+          fromUnitId: units.crew,
+        }),
+      ),
+    rename(leader),
+    rename(worker),
+  ];
+  const paths = ['/submissions'];
+  for (const change of changes)
+    expect(await downloadsAfter(worker, change, paths)).toEqual(paths);
+});
+
 test('a tag is found in a list, and gets nobody past a refusal', async () => {
   const {admin, worker} = company;
   const tag = (await read(worker, '/templates')).headers.get('etag');

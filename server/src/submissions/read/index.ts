@@ -7,6 +7,7 @@ import {
 } from '@crewline/domain';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
 import {findReadableSubmission} from '../../records';
+import {sendIfChanged} from '../../http/replies';
 import type {Services} from '../../services';
 import {readSubmissionDetail} from './detail';
 import {countSubmissions, listSubmissions} from './list';
@@ -25,7 +26,8 @@ export function registerSubmissionReads(api: Api, services: Services): void {
         response: {200: pageOf(submissionSchema)},
       },
     },
-    ({caller, query}) => listSubmissions(services, caller, query),
+    async ({caller, query}, reply) =>
+      sendIfChanged(reply, await listSubmissions(services, caller, query)),
   );
 
   api.get(

@@ -13,8 +13,10 @@ import {
 } from './conditions';
 import {orderOf, type Position} from './order';
 
+type Ids = RawBuilder<string[]>;
+
 /**
- * The ids of a list's first rows, or of those that follow a position. It walks the organisation's
+ * An SQL array of the ids of a list's first rows, or of those after a position. It walks the organisation's
  * records for as long as that costs less than asking each unit, and asks the units from there on.
  * A wide scope fills its page on the walk, and a quiet one never scans a history.
  */
@@ -24,7 +26,7 @@ export async function leadingIds(
   filters: SubmissionFilters,
   count: number,
   after?: Position,
-): Promise<string[]> {
+): Promise<Ids> {
   const {columns, descending, follows} = orderOf(filters);
   const branches = branchesOf(caller, filters);
   const first = (rows: number): RawBuilder<unknown> =>
@@ -32,7 +34,21 @@ export async function leadingIds(
   const matching = (from?: Position, where?: Condition): RawBuilder<unknown> =>
     sql`submissions where ${allOf(passesFilters(caller, filters), from && follows(from), where)}`;
 
-  async function walk(steps: number): Promise<string[]> {
+  function ask(wanted: number, from?: Position): Ids {
+    function queryFor({where, each}: Branch): RawBuilder<unknown> {
+      const matches = sql`select ${columns} from ${matching(from, where)}`;
+      if (!each) return sql`(${matches} ${first(wanted)})`;
+      return sql`(
+        select ${columns} from unnest(${each.unitIds}::uuid[]) as place,
+          lateral (${matches} and ${sql.ref(each.column)} = place ${first(wanted)}) as found
+        ${first(wanted)}
+      )`;
+    }
+    const found = sql.join(branches.map(queryFor), sql` union `);
+    return sql`array(select id from (${found}) as branches ${first(wanted)})`;
+  }
+
+  async function walk(steps: number): Promise<Ids> {
     const among = allOf(
       inOrganisation(caller),
       filters.view === 'needsAction' ? IS_WAITING : undefined,
@@ -47,24 +63,8 @@ export async function leadingIds(
     const ids = rows.filter(({listed}) => listed).map(({id}) => id);
     const last = rows.at(-1);
     return last?.step === steps && ids.length < count
-      ? [...ids, ...(await ask(count - ids.length, last))]
-      : ids;
-  }
-
-  async function ask(wanted: number, from?: Position): Promise<string[]> {
-    function queryFor({where, each}: Branch): RawBuilder<unknown> {
-      const matches = sql`select ${columns} from ${matching(from, where)}`;
-      if (!each) return sql`(${matches} ${first(wanted)})`;
-      return sql`(
-        select ${columns} from unnest(${each.unitIds}::uuid[]) as place,
-          lateral (${matches} and ${sql.ref(each.column)} = place ${first(wanted)}) as found
-        ${first(wanted)}
-      )`;
-    }
-    const {rows} = await sql<{id: string}>`
-      select id from (${sql.join(branches.map(queryFor), sql` union `)}) as branches ${first(wanted)}
-    `.execute(db);
-    return rows.map(({id}) => id);
+      ? sql`${ids}::uuid[] || ${ask(count - ids.length, last)}`
+      : sql`${ids}::uuid[]`;
   }
 
   const lookUps = branches.flatMap(({each}) => each?.unitIds ?? []).length;

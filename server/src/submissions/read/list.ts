@@ -7,39 +7,74 @@ import {
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
+import type {LazyBody} from '../../http/replies';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
-import {presentSubmission} from '../present';
+import {namesIn, presentSubmission} from '../present';
 import {leadingIds} from './leadingIds';
 import {cursorAt, orderOf, positionOf} from './order';
 
 type ListQuery = SubmissionFilters & {limit: number; cursor?: string};
 
-export async function listSubmissions(
+const ROW_DIGEST = sql<string>`encode(sha256(convert_to(submissions::text, 'UTF8')), 'base64')`;
+
+async function readPage(
   services: Services,
-  caller: Caller,
-  {limit, cursor, ...filters}: ListQuery,
+  {directory}: Caller,
+  query: ListQuery,
+  ids: string[],
 ): Promise<Page<Submission>> {
-  const {db} = services;
-  const after = cursor ? positionOf(cursor) : undefined;
-  // One row more than asked for tells whether there is a next page.
-  const ids = await leadingIds(db, caller, filters, limit + 1, after);
-  const rows = await db
+  const rows = await services.db
     .selectFrom('submissions')
     .selectAll()
     .where('id', '=', sql<string>`any(${ids})`)
-    .orderBy(orderOf(filters).descending)
+    .orderBy(orderOf(query).descending)
     .execute();
 
-  const page = rows.slice(0, limit);
+  const page = rows.slice(0, query.limit);
   const last = page.at(-1);
   return {
     items: await Promise.all(
       page.map(async row =>
-        presentSubmission(caller.directory, await formOf(services, row), row),
+        presentSubmission(directory, await formOf(services, row), row),
       ),
     ),
-    nextCursor: last && rows.length > limit ? cursorAt(last) : null,
+    nextCursor: last && rows.length > query.limit ? cursorAt(last) : null,
+  };
+}
+
+/** Lazy, because every app asks again after each reconnect, and nearly always has the page already. */
+export async function listSubmissions(
+  services: Services,
+  caller: Caller,
+  query: ListQuery,
+): Promise<LazyBody<Page<Submission>>> {
+  const after = query.cursor ? positionOf(query.cursor) : undefined;
+  const {db} = services;
+  // One row more than asked for tells whether there is a next page.
+  const ids = await leadingIds(db, caller, query, query.limit + 1, after);
+  const rows = await db
+    .selectFrom('submissions')
+    .select([
+      'id',
+      'unitId',
+      'originUnitId',
+      'authorId',
+      'handlerId',
+      ROW_DIGEST.as('digest'),
+    ])
+    .where('id', '=', sql<string>`any(${ids})`)
+    .orderBy('id')
+    .execute();
+  return {
+    sources: rows.map(row => [row.digest, namesIn(caller.directory, row)]),
+    make: () =>
+      readPage(
+        services,
+        caller,
+        query,
+        rows.map(({id}) => id),
+      ),
   };
 }
 
@@ -50,5 +85,9 @@ export async function countSubmissions(
   filters: SubmissionFilters,
   cap = COUNT_CAP,
 ): Promise<number> {
-  return (await leadingIds(db, caller, filters, cap)).length;
+  const ids = await leadingIds(db, caller, filters, cap);
+  const {count} = await db
+    .selectNoFrom(sql<number>`cardinality(${ids})`.as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }

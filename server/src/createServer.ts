@@ -3,6 +3,7 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {registerAccounts} from './accounts';
 import {createAccessTokens} from './accounts/accessTokens';
+import {createSignInChecks} from './accounts/signInChecks';
 import {registerAlerts} from './alerts';
 import {startListener} from './db/listener';
 import {guardRoutes} from './http/access';
@@ -53,13 +54,15 @@ export async function createServer(
   parts: ServerParts,
 ): Promise<FastifyInstance> {
   const {db} = parts.database;
+  const directories = createDirectories(db);
   const services: Services = {
     ...parts,
     db,
     trustedTime: await loadTrustedTime(parts),
     accessTokens: createAccessTokens(parts.jwtSecret, parts.clock),
-    directories: createDirectories(db),
-    templateVersions: createTemplateVersions(db),
+    signInChecks: createSignInChecks(parts.database),
+    directories,
+    templateVersions: createTemplateVersions(db, directories),
     recordWriter: createRecordWriter(parts.database),
     listener: await startListener(parts.database, parts.log),
     loops: parts.loops ?? createLoops(parts.log),

@@ -4,6 +4,7 @@ import type {
   FastifyServerOptions,
 } from 'fastify';
 import type {AccessTokens} from './accounts/accessTokens';
+import type {SignInChecks} from './accounts/signInChecks';
 import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
 import type {Listener} from './db/listener';
@@ -42,6 +43,7 @@ export interface Services extends ServerParts {
   db: Db;
   trustedTime: TrustedTime;
   accessTokens: AccessTokens;
+  signInChecks: SignInChecks;
   directories: Directories;
   templateVersions: TemplateVersions;
   recordWriter: RecordWriter;

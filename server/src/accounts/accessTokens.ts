@@ -1,5 +1,4 @@
 import {createSigner, createVerifier} from 'fast-jwt';
-import {LRUCache} from 'lru-cache';
 import {furthestEnd, type Clock} from '../clock';
 import {ApiError} from '../http/errors';
 
@@ -30,15 +29,10 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
-  // A device sends the same token for 15 minutes.
-  const verified = new LRUCache<string, Claims>({
-    max: 10_000,
-    memoMethod: token => verifySignature(token) as Claims,
-  });
 
   function readClaims(token: string): Claims {
     try {
-      return verified.memo(token);
+      return verifySignature(token) as Claims;
     } catch {
       throw new ApiError('unauthenticated', 'Send a valid access token.');
     }

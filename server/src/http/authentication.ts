@@ -19,24 +19,13 @@ export function bearerToken(request: FastifyRequest): string {
 
 /** Checks that the sign-in has not been ended, and reads the organisation's revision in the same trip. */
 export async function confirmSignIn(
-  {database}: Services,
+  {signInChecks}: Services,
   {sessionId}: SignIn,
   orgId: string | null = null,
 ): Promise<string | null> {
-  const session = await database.prepared
-    .selectFrom('sessions')
-    .select(query =>
-      query
-        .selectFrom('organisations')
-        .select('revision')
-        .where('organisations.id', '=', orgId)
-        .as('revision'),
-    )
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  if (!session)
-    throw new ApiError('unauthenticated', 'This sign-in has ended.');
-  return session.revision;
+  const {lasts, revision} = await signInChecks.load({sessionId, orgId});
+  if (!lasts) throw new ApiError('unauthenticated', 'This sign-in has ended.');
+  return revision;
 }
 
 export function callerIn(

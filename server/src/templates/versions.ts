@@ -1,6 +1,7 @@
 import type {TemplateContent} from '@crewline/domain';
 import {LRUCache} from 'lru-cache';
 import type {Db} from '../db/database';
+import type {Directories} from '../organisations/directories';
 
 export interface VersionKey {
   orgId: string;
@@ -13,7 +14,10 @@ export interface TemplateVersions {
   find(key: VersionKey): Promise<TemplateContent | undefined>;
 }
 
-export function createTemplateVersions(db: Db): TemplateVersions {
+export function createTemplateVersions(
+  db: Db,
+  directories: Directories,
+): TemplateVersions {
   const cache = new LRUCache<string, TemplateContent, VersionKey>({
     max: 2000,
     ignoreFetchAbort: true,
@@ -30,9 +34,11 @@ export function createTemplateVersions(db: Db): TemplateVersions {
     },
   });
   return {
-    find: key =>
-      cache.fetch(`${key.orgId}/${key.templateId}/${key.templateVersion}`, {
-        context: key,
-      }),
+    find(key) {
+      // After a failover or a restore, a lost version's number is given out again, under another revision.
+      const revision = directories.peek(key.orgId)?.revision;
+      const name = [key.orgId, revision, key.templateId, key.templateVersion];
+      return cache.fetch(name.join(), {context: key});
+    },
   };
 }

@@ -107,3 +107,37 @@ test('a socket is told the revision, which a change after a restore does not rep
   await ok(company.admin.org.patch('', {name: 'Kept name'}));
   expect(new Set([first, second, await revisionNow()]).size).toBe(3);
 });
+
+test('a report is checked against the version that replaced a lost one', async () => {
+  const {admin, worker, hazard, units} = company;
+  const {db} = server.database;
+  async function publishAndFill(key: string): Promise<unknown> {
+    const path = `/templates/${hazard.id}`;
+    await ok(
+      admin.org.patch(path, {fields: [{key, label: key, type: 'text'}]}),
+    );
+    await ok(admin.org.post(`${path}/publish`));
+    const report = reportOf(hazard, units.crew, {[key]: 'Gate 3'});
+    const {answers} = await ok(
+      worker.http.put(`/submissions/${randomUUID()}`, {
+        ...report,
+        templateVersion: 2,
+      }),
+    );
+    return answers;
+  }
+  const restore = await takeBackup();
+  await publishAndFill('lost');
+
+  await restore();
+  await db
+    .updateTable('templates')
+    .set({version: 1})
+    .where('id', '=', hazard.id)
+    .execute();
+  await db
+    .deleteFrom('templateVersions')
+    .where(row => row.and({templateId: hazard.id, version: 2}))
+    .execute();
+  expect(await publishAndFill('kept')).toEqual({kept: 'Gate 3'});
+});

@@ -7,9 +7,8 @@ import {
   type Submission,
   type TemplateContent,
 } from '@crewline/domain';
-import type {SignIn} from '../../accounts/accessTokens';
 import type {Db} from '../../db/database';
-import {callerIn, findCaller, type Caller} from '../../http/authentication';
+import type {Caller} from '../../http/authentication';
 import {accessDenied, ApiError, refuseFields} from '../../http/errors';
 import type {Services} from '../../services';
 import {presentSubmission} from '../present';
@@ -25,52 +24,29 @@ interface Acceptance {
 
 export async function acceptReport(
   services: Services,
-  signIn: SignIn,
-  id: string,
-  report: NewSubmission,
-): Promise<Acceptance> {
-  const submission = await acceptInOneTrip(services, signIn, id, report).catch(
-    (error: unknown) => {
-      // A refusal may rest on a stale directory, so it is only given after a second look.
-      if (!(error instanceof ApiError)) throw error;
-    },
-  );
-  if (submission) return {isNew: true, submission};
-  const caller = await findCaller(services, signIn, report.orgId);
-  return acceptAfterChecks(services, caller, id, report);
-}
-
-/** The usual case: plans from the directory in memory, and lets the insert prove that it was current. */
-async function acceptInOneTrip(
-  {recordWriter, directories, templateVersions, clock}: Services,
-  signIn: SignIn,
-  id: string,
-  report: NewSubmission,
-): Promise<Submission | undefined> {
-  const directory = directories.peek(report.orgId);
-  if (!directory) return undefined;
-  const caller = callerIn(directory, signIn);
-  const form = await templateVersions.find(report);
-  if (!form || !covers(directory.chart, caller.member, report.unitId))
-    return undefined;
-
-  const plan = planRecord(caller, form, id, report, clock.now());
-  const assuming = {revision: directory.revision, sessionId: signIn.sessionId};
-  return (await recordWriter.store({...plan, assuming}))
-    ? presentSubmission(directory, form, plan.row)
-    : undefined;
-}
-
-async function acceptAfterChecks(
-  {db, recordWriter, templateVersions, clock}: Services,
   caller: Caller,
   id: string,
   report: NewSubmission,
 ): Promise<Acceptance> {
-  const form = await templateVersions.find(report);
-  const resent = await findResent(db, caller, form, id, report);
-  if (resent) return resent;
+  const form = await services.templateVersions.find(report);
+  try {
+    return await storeNew(services, caller, form, id, report);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    // A report that is already stored gets its receipt, whatever would refuse it as a new one.
+    const resent = await findResent(services.db, caller, form, id, report);
+    if (!resent) throw error;
+    return resent;
+  }
+}
 
+async function storeNew(
+  {db, recordWriter, clock}: Services,
+  caller: Caller,
+  form: TemplateContent | undefined,
+  id: string,
+  report: NewSubmission,
+): Promise<Acceptance> {
   if (!form)
     throw new ApiError(
       'invalid_values',
@@ -79,14 +55,10 @@ async function acceptAfterChecks(
     );
   await requireUnit(db, caller, report.unitId);
   const plan = planRecord(caller, form, id, report, clock.now());
-  if (await recordWriter.store(plan)) {
-    const submission = presentSubmission(caller.directory, form, plan.row);
-    return {isNew: true, submission};
-  }
-
-  const overtaken = await findResent(db, caller, form, id, report);
-  if (overtaken) return overtaken;
-  throw refuseFields(await missingMedia(db, form, plan), 'media_missing');
+  if (!(await recordWriter.store(plan)))
+    throw refuseFields(await missingMedia(db, form, plan), 'media_missing');
+  const submission = presentSubmission(caller.directory, form, plan.row);
+  return {isNew: true, submission};
 }
 
 /** The record as it now stands, if this report has arrived before. Refuses anything else under its id. */

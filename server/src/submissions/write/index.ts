@@ -9,6 +9,7 @@ import {
 } from '@crewline/domain';
 import * as z from 'zod';
 import {orgItemParams, type Api} from '../../http/api';
+import {findCaller} from '../../http/authentication';
 import type {Services} from '../../services';
 import {readSubmissionDetail} from '../read/detail';
 import {acceptReport} from './acceptReport';
@@ -28,9 +29,10 @@ export function registerSubmissionWrites(api: Api, services: Services): void {
       },
     },
     async ({signIn, params, body}, reply) => {
+      const caller = await findCaller(services, signIn, body.orgId);
       const {isNew, submission} = await acceptReport(
         services,
-        signIn,
+        caller,
         params.id,
         body,
       );

@@ -5,11 +5,6 @@ import type {Database} from '../../db/database';
 import {signalExpression} from '../../db/signals';
 import type {PlannedRecord} from './planRecord';
 
-export interface Arrival extends PlannedRecord {
-  /** What the plan took on trust. It is stored only if the revision and the sign-in still stand. */
-  assuming?: {revision: string; sessionId: string};
-}
-
 /** Those of the images that the member has uploaded. Each part is a value, or a reference to one. */
 export function ownUploads(
   mediaKeys: unknown,
@@ -38,12 +33,8 @@ const WRITES = sql`
       "createdAt", "filledAt", "submittedAt", "submittedAt", "submittedAt",
       priority, 'submitted', "clockSuspect", wellbeing, decode("contentHash", 'hex'), answers
     from plan
-    where ("sessionId" is null or (
-        revision = (select revision from organisations where id = "orgId")
-        and (select true from sessions where id = "sessionId")
-      ))
-      and cardinality("mediaKeys") =
-        (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
+    where cardinality("mediaKeys") =
+      (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
     order by id
     on conflict (id) do nothing
     returning id, org_id, author_id, priority, waiting_since
@@ -63,21 +54,19 @@ const WRITES = sql`
 
 /**
  * Writes each record with its first event, image links, alerts and signal, all in one statement, and
- * gives their ids. One is left out when its id is taken, an image is missing or it assumed wrongly.
- * No two may share an id.
+ * gives their ids. One is left out when its id is taken or an image is missing. No two may share an id.
  */
 export async function storeRecords(
   {prepared}: Database,
-  arrivals: readonly Arrival[],
+  records: readonly PlannedRecord[],
 ): Promise<string[]> {
-  const plans = arrivals.map(({row, mediaKeys, occasion, timer, assuming}) => ({
+  const plans = records.map(({row, mediaKeys, occasion, timer}) => ({
     ...row,
     contentHash: row.contentHash.toString('hex'),
     mediaKeys,
     occasion,
     timer,
     signal: recordSignal('submission.created', row, occasion),
-    ...assuming,
   }));
   const statement = sql<{id: string}>`
     with plan as (
@@ -86,7 +75,7 @@ export async function storeRecords(
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
         priority priority, "clockSuspect" boolean, wellbeing real, "contentHash" text, answers jsonb,
-        "mediaKeys" uuid[], occasion json, timer json, signal text, revision uuid, "sessionId" uuid
+        "mediaKeys" uuid[], occasion json, timer json, signal text
       )
     ), ${WRITES}
     select id, ${signalExpression(sql`signal`)} from record`;

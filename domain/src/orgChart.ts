@@ -18,8 +18,8 @@ export interface OrgChart<Person extends Contact = Contact> {
   pathUp(id: string): readonly Unit[];
   /** The unit and its descendants, parents first. Null gives the whole tree. */
   subtree(id: string | null): Unit[];
-  /** Active people with one of these roles on exactly this unit. Null is the organisation itself. */
-  holders(unitId: string | null, roles: readonly Role[]): Person[];
+  /** Active people with one of these roles, or else with any, on exactly this unit. Null is the organisation itself. */
+  holders(unitId: string | null, roles?: readonly Role[]): Person[];
 }
 
 function append<Key, Value>(
@@ -82,8 +82,12 @@ export function createOrgChart<Person extends Contact>(
     pathUp,
     subtree,
     holders: (unitId, roles) =>
-      ((roles.includes('worker') ? seats : seniorSeats).get(unitId) ?? [])
-        .filter(seat => roles.includes(seat.role))
+      (
+        (!roles || roles.includes('worker') ? seats : seniorSeats).get(
+          unitId,
+        ) ?? []
+      )
+        .filter(seat => !roles || roles.includes(seat.role))
         .map(seat => seat.person),
   };
 }

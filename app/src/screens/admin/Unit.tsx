@@ -36,7 +36,12 @@ export function Unit({route}: ScreenProps<'Unit'>): ReactNode {
       </InnerScreen>
     );
   }
-  const members = SENIOR_FIRST.flatMap(role => chart.holders(unit.id, [role]));
+  const members = [
+    ...new Set([
+      ...SENIOR_FIRST.flatMap(role => chart.holders(unit.id, [role])),
+      ...chart.holders(unit.id),
+    ]),
+  ];
   return (
     <InnerScreen
       title={unit.name}

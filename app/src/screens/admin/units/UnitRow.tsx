@@ -1,4 +1,4 @@
-import {ROLES, type OrgChart} from '@crewline/domain';
+import type {OrgChart} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -34,7 +34,7 @@ export function UnitRow({
   const {t} = useTranslation('admin');
   const navigation = useNavigation();
   const {id, name, parentId, archived, depth, open} = row;
-  const count = chart.holders(id, ROLES).length;
+  const count = chart.holders(id).length;
   const indents = useIsDesk() ? depth : Math.min(depth, PHONE_INDENTS);
   // Words say where it sits when its indent cannot.
   const parent =

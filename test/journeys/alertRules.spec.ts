@@ -145,16 +145,18 @@ test('an admin learns of failed deliveries, resends one group, dismisses another
   company,
   openAs,
 }) => {
-  const {admin, leader} = company;
+  const {admin, leader, regionManager} = company;
   const setPhone = (phone: string | null): Promise<unknown> =>
     ok(leader.org.patch(`/members/${leader.id}`, {phone}));
   await setPhone(null);
-  await ok(admin.org.patch(`/members/${admin.id}`, {phone: null}));
+  for (const {id, org} of [admin, regionManager])
+    await ok(org.patch(`/members/${id}`, {phone: null}));
   await company.addRule({
     condition: {kind: 'always'},
     priority: 'high',
     channels: ['email', 'sms', 'push'],
     recipientRoles: ['leader'],
+    recipientMemberIds: [regionManager.id],
   });
   const page = await openAs(admin, WITH_PUSH);
   await waitUntilRegistered(server, admin);
@@ -185,7 +187,7 @@ test('an admin learns of failed deliveries, resends one group, dismisses another
     .poll(() => server.smsSender.sent.filter(({to}) => to === '+64215550123'))
     .toHaveLength(2);
   await expect(texts).toBeHidden();
-  await tap(group(page, /Jo Park • Push/), 'Dismiss');
+  await tap(group(page, /Ravi Nair • Text/), 'Dismiss');
   await expect(
     page.getByRole('heading', {name: 'No failed deliveries'}),
   ).toBeVisible();

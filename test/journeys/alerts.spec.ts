@@ -2,6 +2,7 @@ import {renewRevision} from '../../server/src/organisations/changeOrganisation';
 import {DESK, expect, expectAccessible, signIn} from '../support/browser';
 import {testWithSmtp as test} from '../support/browser/withSmtp';
 import {addCompany, type Company} from '../support/company';
+import {ok} from '../support/http';
 import {openProfile, signOut} from '../support/steps/account';
 import {
   deliveriesOf,
@@ -117,6 +118,49 @@ test('a banner stays until push is allowed, and only a push that was shown count
     .toEqual(['push sent']);
 });
 
+test('notices say only what reaches a leader with her own settings', async ({
+  company: {leader},
+  openAs,
+}) => {
+  const set = (change: object): Promise<unknown> =>
+    ok(leader.org.patch(`/members/${leader.id}`, change));
+  const denied = await openAs(leader, {permissions: [], path: 'alerts'});
+  const allowed = await openAs(leader, {...WITH_PUSH, path: 'alerts'});
+
+  for (const [change, withoutPush, whenClosed] of [
+    [
+      {optIn: {email: false}},
+      'Texts still come',
+      'only high and critical alerts reach you, by text',
+    ],
+    [
+      {optIn: {sms: false}},
+      'With your settings, only critical',
+      'only critical alerts reach you',
+    ],
+    [
+      {optIn: {email: true, sms: true}, phone: null},
+      'Email alerts still apply',
+      'email reaches you',
+    ],
+  ] as const) {
+    await set(change);
+    await expect(
+      denied
+        .getByText(`on this device. ${withoutPush}`)
+        .filter({visible: true}),
+    ).toBeVisible();
+    await expect(
+      allowed.getByText(`When it is closed, ${whenClosed}`),
+    ).toBeVisible();
+  }
+  await set({optIn: {email: false, push: false}});
+  await expect(
+    allowed.getByText('With your settings, only critical alerts reach you.'),
+  ).toBeVisible();
+  await expectAccessible(allowed);
+});
+
 test('a tapped push opens its report, also from a closed app and in another organisation', async ({
   server,
   company,
@@ -177,7 +221,7 @@ test("the next person on a device sees none of the last one's pushes", async ({
 
   const second = await company.submit();
   await expect
-    .poll(() => deliveriesOf(leader, second.id))
-    .toContain('push failed');
+    .poll(() => ok(leader.org.get(`/submissions/${second.id}`)))
+    .toMatchObject({deliveries: [], skipped: [{cause: 'no_device'}]});
   expect(await notificationsOn(page)).toEqual([]);
 });

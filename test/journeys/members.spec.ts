@@ -1,3 +1,4 @@
+import {SendFailure} from '../../server/src/alerts/channels/sendFailure';
 import {
   cutNetwork,
   DESK,
@@ -25,7 +26,7 @@ import {tap} from '../support/steps/forms';
 
 test('a pasted list of addresses gets a result for each', async ({
   company: {admin, worker},
-  server: {mailer, anonymous},
+  server: {mailer, anonymous, clock},
   openAs,
 }) => {
   const [ana, li, sam] = [
@@ -48,18 +49,26 @@ test('a pasted list of addresses gets a result for each', async ({
   await choose(page, 'Unit', 'Crew 4');
 
   const {handOver} = mailer;
+  const retryUntil = (outcome: string): Promise<void> =>
+    expect(async () => {
+      clock.advance({minutes: 2});
+      await expect(results.nth(2)).toContainText(outcome, {timeout: 1500});
+    }).toPass({timeout: 30_000});
   mailer.handOver = ({to}) =>
-    to === li ? Promise.reject(new Error('Mailbox full')) : Promise.resolve();
+    to === li
+      ? Promise.reject(new SendFailure('refused', 'Mailbox full', false))
+      : Promise.resolve();
   await tap(page, 'Send 3 invites');
   await expect(results).toHaveText([
     'sam.example.comThis is not an email address',
     `${worker.email}This person already has that role there`,
-    `${li}The email did not go outResend`,
+    `${li}Waiting to go out. You need not stay here.`,
     `${ana}Invite sent`,
   ]);
   await expectAccessible(page);
+  await retryUntil('The email did not go out');
   await tap(results, 'Resend');
-  await expect(results.nth(2)).toContainText('still has not taken it');
+  await retryUntil('still has not taken it');
   mailer.handOver = handOver;
 
   await test.step('what was not sent stays in the box, through a lost signal too', async () => {
@@ -82,7 +91,13 @@ test('a pasted list of addresses gets a result for each', async ({
   const unsent = page.getByRole('group', {name: li});
   await expect(unsent).toContainText('Not emailed');
   await expectAccessible(page);
+  mailer.handOver = () => Promise.reject(new SendFailure('unreachable'));
   await tap(unsent, 'Resend');
+  await expect(unsent).toContainText('Sending');
+  await expect(page.getByText('did not go out')).toBeHidden();
+  await expectAccessible(page);
+  mailer.handOver = handOver;
+  clock.advance({minutes: 1});
   await expect(unsent).toContainText('Expires');
   for (const email of [ana, li, sam])
     expect(mailer.sent.filter(({to}) => to === email)).toHaveLength(1);

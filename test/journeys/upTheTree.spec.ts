@@ -76,11 +76,12 @@ test('a record climbs from crew to region to HQ, and three windows follow by the
 
   await expect(historyOf(crew).getByRole('listitem')).toHaveText([
     /Received from Tama Reed/,
+    /Nobody was alerted.*Below high priority only a rule/,
     /Jo Park escalated it from Crew 4 to North Region.*Medium/,
     /Ravi Nair \(North Region\) alerted.*Email sent/s,
     /Ravi Nair took it on/,
     /Ravi Nair escalated it from North Region to HQ.*High/,
-    /Mere Hall \(HQ\) alerted.*Email sent • Text sent.*Push failed/s,
+    /Mere Hall \(HQ\) alerted.*Email sent • Text sent$/s,
     /Jo Park commented/,
     /Mere Hall closed it.*Culvert replaced/,
   ]);

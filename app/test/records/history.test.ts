@@ -26,7 +26,12 @@ test('writing and receipt are told apart only when their times differ or the clo
 
 test('events, alerts by person and comments form one history, with what is still to come last', () => {
   const delivery = (occasion: number, memberId: string, minutes: number) =>
-    ({occasion, memberId, at: at(minutes)}) as Delivery;
+    ({
+      occasion,
+      memberId,
+      kind: occasion > 1 ? 'hop' : 'arrival',
+      at: at(minutes),
+    }) as Delivery;
   const hop = queuedAction('escalate');
   expect(
     kindsOf(

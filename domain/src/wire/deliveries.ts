@@ -67,7 +67,9 @@ export const failureCauseSchema = z.enum([
 ]);
 export type FailureCause = z.infer<typeof failureCauseSchema>;
 
-export function isFailure(cause: FailureCause): boolean {
+export function isFailure(
+  cause: FailureCause,
+): cause is Exclude<FailureCause, (typeof SKIP_CAUSES)[number]> {
   return SKIP_CAUSES.every(skip => skip !== cause);
 }
 

@@ -11,7 +11,10 @@ import {recordLabelSchema} from './commands/command';
 import type {Draft, Envelope} from './storage/format';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
-type Target = Pick<Submission, 'id' | 'templateName' | 'priority' | 'unitId'>;
+type Target = Pick<
+  Submission,
+  'id' | 'templateName' | 'priority' | 'unitId' | 'handlerId'
+>;
 
 /** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
 export interface Queue {
@@ -81,6 +84,7 @@ export function createQueue(
         action,
         note: note?.trim() || null,
         fromUnitId: record.unitId,
+        fromHandlerId: record.handlerId,
       }),
     comment: async (record, text) =>
       add({...(await responseTo(record)), kind: 'comment', text}),

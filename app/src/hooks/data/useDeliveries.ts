@@ -12,12 +12,13 @@ import {
 } from '@crewline/domain';
 import {
   useMutation,
+  useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
-import {listAt} from '../../core/cache/queries';
+import {listAt, listQuery} from '../../core/cache/queries';
 import {useList} from './useList';
 
 const FAILURES = listAt(
@@ -25,7 +26,14 @@ const FAILURES = listAt(
   failureGroupSchema,
   keys.deliveries,
 );
-const CHANNELS = listAt('/channels', channelStatusSchema, ['channels']);
+const CHANNELS = listAt(
+  '/channels',
+  channelStatusSchema,
+  [...keys.deliveries, 'channels'],
+  {staleTime: 0},
+);
+/** `/live` does not tell of a fault that an invite or another organisation's alert met. */
+const CHANNELS_EVERY_MS = 15_000;
 
 export function useFailureGroups(): UseQueryResult<FailureGroup[]> {
   return useList(FAILURES);
@@ -40,17 +48,28 @@ export function useFailedDeliveryCount(): number {
     : 0;
 }
 
-export type Settlement = 'resend' | 'dismiss';
+type Settlement = 'resend' | 'dismiss';
+
+/** With no group, all of them. Those can only be resent. */
+type Settling =
+  | {how: Settlement; group: FailureGroupKey}
+  | {how: 'resend'; group?: undefined};
 
 export function useSettleFailures(
-  {memberId, channel, cause}: FailureGroupKey,
   onSettled: (how: Settlement, count: number) => void,
-): UseMutationResult<{count: number}, Error, Settlement> {
+): UseMutationResult<{count: number}, Error, Settling> {
   const {api, queryClient} = useWorkspace().cache;
   return useMutation({
-    mutationFn: how =>
-      api.post(countSchema, `/deliveries/${how}`, {memberId, channel, cause}),
-    async onSuccess({count}, how) {
+    mutationFn({how, group}) {
+      if (!group) return api.post(countSchema, '/deliveries/resend-all', {});
+      const {memberId, channel, cause} = group;
+      return api.post(countSchema, `/deliveries/${how}`, {
+        memberId,
+        channel,
+        cause,
+      });
+    },
+    async onSuccess({count}, {how}) {
       onSettled(how, count);
       await queryClient.invalidateQueries({queryKey: FAILURES.queryKey});
     },
@@ -58,7 +77,10 @@ export function useSettleFailures(
 }
 
 export function useChannels(): UseQueryResult<ChannelStatus[]> {
-  return useList(CHANNELS);
+  return useQuery({
+    ...listQuery(useWorkspace().cache, CHANNELS),
+    refetchInterval: CHANNELS_EVERY_MS,
+  });
 }
 
 export function useChannelTest(): UseMutationResult<
@@ -66,9 +88,11 @@ export function useChannelTest(): UseMutationResult<
   Error,
   Channel
 > {
-  const {api} = useWorkspace();
+  const {api, queryClient} = useWorkspace().cache;
   return useMutation({
     mutationFn: channel =>
       api.post(channelTestSchema, `/channels/${channel}/test`, {}),
+    onSuccess: () =>
+      queryClient.invalidateQueries({queryKey: CHANNELS.queryKey}),
   });
 }

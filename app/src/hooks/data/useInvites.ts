@@ -1,23 +1,30 @@
 import {inviteSchema, type Invite, type RoleAssignment} from '@crewline/domain';
 import {
   useMutation,
+  useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
-import {listAt} from '../../core/cache/queries';
+import {listAt, listQuery} from '../../core/cache/queries';
 import {
   inviteEach,
   type InviteOutcome,
   type InviteRun,
 } from '../../lib/inviteEach';
-import {useList, useListChanges} from './useList';
+import {useListChanges} from './useList';
 
-// `/live` does not tell of another admin's invites.
+// `/live` does not tell of another admin's invites, or of mail that has gone out.
 const INVITES = listAt('/invites', inviteSchema, keys.invites, {staleTime: 0});
+const WHILE_SENDING_MS = 3000;
 
 export function useInvites(): UseQueryResult<Invite[]> {
-  return useList(INVITES);
+  return useQuery({
+    ...listQuery(useWorkspace().cache, INVITES),
+    refetchInterval: ({state}) =>
+      state.data?.some(({sending}) => sending) ? WHILE_SENDING_MS : false,
+  });
 }
 
 export function useSendInvites(): (

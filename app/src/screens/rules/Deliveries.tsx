@@ -10,15 +10,13 @@ import {ChannelsCard} from './components/ChannelsCard';
 import {Failures} from './components/Failures';
 
 export function Deliveries(): ReactNode {
-  const {t} = useTranslation('rules');
+  const {t} = useTranslation('deliveries');
   const failures = useFailureGroups();
   const channels = useChannels();
   const denied = isRefusal(failures.error, 'access_denied');
 
   return (
-    <InnerScreen
-      title={t('deliveries.title')}
-      subtitle={t('deliveries.subtitle')}>
+    <InnerScreen title={t('title')} subtitle={t('subtitle')}>
       {failures.data && channels.data && !denied ? (
         <>
           <ChannelsCard channels={channels.data} />
@@ -28,8 +26,8 @@ export function Deliveries(): ReactNode {
             <EmptyState
               icon={CircleCheck}
               fill="done"
-              title={t('deliveries.noneTitle')}
-              hint={t('deliveries.noneHint')}
+              title={t('noneTitle')}
+              hint={t('noneHint')}
             />
           )}
         </>

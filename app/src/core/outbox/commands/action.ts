@@ -18,6 +18,8 @@ const schema = envelopeSchema.extend({
   note: z.string().nullable(),
   /** The unit that held the record when the person acted. */
   fromUnitId: z.string(),
+  /** Who had it then. Null or absent if it was waiting. */
+  fromHandlerId: z.string().nullish(),
 });
 export type QueuedAction = z.infer<typeof schema>;
 
@@ -25,7 +27,7 @@ const eventsSchema = z.object({events: z.array(z.unknown())});
 
 /** One that the record has moved past changes nothing. */
 function show(
-  {action, attention, fromUnitId, queuedAt}: QueuedAction,
+  {action, attention, fromUnitId, fromHandlerId, queuedAt}: QueuedAction,
   shown: ShownRecord | undefined,
   {me, chart}: Viewer,
 ): ShownRecord | undefined {
@@ -34,6 +36,8 @@ function show(
   const self = {id: me.memberId, roles: me.roles};
   if (judgeAction(chart, self, record, action) !== 'allowed') return shown;
   if (action === 'escalate' && fromUnitId !== record.unitId) return shown;
+  const changedHands = !record.waiting && record.handlerId !== fromHandlerId;
+  if (action === 'take' && changedHands) return shown;
 
   const after = applyAction(chart, record, action);
   const isMine = !after.waiting && action !== 'withdraw';
@@ -48,16 +52,21 @@ function show(
   };
 }
 
-export const statusAction: Command<QueuedAction, Action> = {
+export const statusAction: Command<QueuedAction, Action | 'takeOver'> = {
   schema,
   goesFirst: true,
-  summary: ({record, action, note}) => ({record, name: action, words: note}),
-  send: ({id, record, action, note, fromUnitId}, {api}) =>
+  summary: ({record, action, note, fromHandlerId}) => ({
+    record,
+    name: action === 'take' && fromHandlerId ? 'takeOver' : action,
+    words: note,
+  }),
+  send: ({id, record, action, note, fromUnitId, fromHandlerId = null}, {api}) =>
     api.post(z.unknown(), `/submissions/${record.id}/events`, {
       id,
       action,
       note,
       fromUnitId: action === 'escalate' ? fromUnitId : undefined,
+      fromHandlerId: action === 'take' ? fromHandlerId : undefined,
     }),
   isReceipt(reply, id) {
     const events = eventsSchema.safeParse(reply).data?.events ?? [];

@@ -4,6 +4,7 @@ import alerts from './alerts.json';
 import builder from './builder.json';
 import camera from './camera.json';
 import common from './common.json';
+import deliveries from './deliveries.json';
 import forms from './forms.json';
 import home from './home.json';
 import language from './language.json';
@@ -20,6 +21,7 @@ export const es = {
   builder,
   camera,
   common,
+  deliveries,
   forms,
   home,
   language,

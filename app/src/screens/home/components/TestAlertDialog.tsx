@@ -23,7 +23,7 @@ export function TestAlertDialog({
   onSent,
   onClose,
 }: TestAlertDialogProps): ReactNode {
-  const {t} = useTranslation(['home', 'rules', 'submissions', 'common']);
+  const {t} = useTranslation(['home', 'deliveries', 'submissions', 'common']);
   const words = useErrorWords();
   const channels = useChannels();
   const rows = [
@@ -42,13 +42,12 @@ export function TestAlertDialog({
 
   function stateOf(row: (typeof rows)[number]): [Fill, string] {
     const {data: result, error} = row.test;
-    if (!ready.includes(row)) return ['high', t('rules:deliveries.notSetUp')];
+    if (!ready.includes(row)) return ['high', t('deliveries:notSetUp')];
     if (error) return ['high', words.error(error)];
-    if (result?.sent)
-      return ['done', t(`rules:deliveries.testSent.${row.channel}`)];
+    if (result?.sent) return ['done', t(`deliveries:testSent.${row.channel}`)];
     if (!result?.cause) return ['tint', t('setUp.test.untested')];
     const cause = t(`submissions:cause.${result.cause}`);
-    return ['high', t('rules:deliveries.testFailed', {cause})];
+    return ['high', t('deliveries:testFailed', {cause})];
   }
 
   return (

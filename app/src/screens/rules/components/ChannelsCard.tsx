@@ -14,12 +14,15 @@ import {PushBanner} from '../../../components/feedback/PushBanner';
 import {Text} from '../../../components/basics/Text';
 import {useChannelTest} from '../../../hooks/data/useDeliveries';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {dotted} from '../../../lib/lists';
 
 const ICONS = {email: Mail, sms: MessageSquareText, push: Bell};
 
-function ChannelRow({channel, setUp}: ChannelStatus): ReactNode {
-  const {t} = useTranslation(['rules', 'submissions', 'common']);
+function ChannelRow({channel, setUp, fault}: ChannelStatus): ReactNode {
+  const {t} = useTranslation(['deliveries', 'submissions', 'common']);
   const words = useErrorWords();
+  const {dayAndTime} = useTimeWords();
   const {mutate, isPending, data: result, error} = useChannelTest();
   const name = t(`common:channel.${channel}`);
 
@@ -29,32 +32,41 @@ function ChannelRow({channel, setUp}: ChannelStatus): ReactNode {
         leading={
           <IconDisc
             as={ICONS[channel] ?? Bell}
-            fill={setUp ? 'done' : 'high'}
+            fill={setUp && !fault ? 'done' : 'high'}
           />
         }
         title={name}
-        detail={t(setUp ? 'deliveries.setUp' : 'deliveries.notSetUp')}
+        detail={
+          fault
+            ? t('failing', {cause: t(`submissions:cause.${fault.cause}`)})
+            : t(setUp ? 'setUp' : 'notSetUp')
+        }
         badge={
           setUp &&
           isKnown(CHANNELS, channel) && (
             <Button
               fill="tint"
               shape="small"
-              label={t('deliveries.test')}
+              label={t('test')}
               busy={isPending}
               onPress={() => mutate(channel)}
             />
           )
         }
       />
-      {result?.sent && (
+      {fault && (
+        <Text selectable variant="detail" tone="soft">
+          {dotted(t('since', {time: dayAndTime(fault.since)}), fault.lastError)}
+        </Text>
+      )}
+      {result?.sent && !fault && (
         <Text role="status" variant="detail" tone="on-done">
-          {t(`deliveries.testSent.${channel}`)}
+          {t(`testSent.${channel}`)}
         </Text>
       )}
       {result?.cause && (
         <FieldError
-          message={t('deliveries.testFailed', {
+          message={t('testFailed', {
             cause: t(`submissions:cause.${result.cause}`),
           })}
         />
@@ -70,14 +82,14 @@ export function ChannelsCard({
 }: {
   channels: ChannelStatus[];
 }): ReactNode {
-  const {t} = useTranslation('rules');
+  const {t} = useTranslation('deliveries');
   return (
-    <Card title={t('channels.label')}>
+    <Card title={t('channels')}>
       {channels.map(status => (
         <ChannelRow key={status.channel} {...status} />
       ))}
       <Text variant="detail" tone="soft">
-        {t('deliveries.testHint')}
+        {t('testHint')}
       </Text>
     </Card>
   );

@@ -32,6 +32,7 @@ export function ChaseDialog({
   return (
     <ConfirmDialog
       title={t('chase.title')}
+      message={t('chase.steps')}
       confirmLabel={t('common:actions.save')}
       busy={save.busy}
       error={save.errorBeyond(
@@ -59,7 +60,9 @@ export function ChaseDialog({
             <TextField
               label={t(`chase.${priority}.minutes`)}
               hint={
-                save.problemAt(`chaseSeconds.${priority}`) && t('chase.limit')
+                save.problemAt(`chaseSeconds.${priority}`)
+                  ? t('chase.limit')
+                  : t(`chase.${priority}.afterwards`)
               }
               error={save.problemAt(`chaseSeconds.${priority}`)}
               inputMode="decimal"

@@ -1,9 +1,11 @@
 import {
   failureCauseSchema,
+  isFailure,
   isKnown,
   type FailureCause,
   type FailureGroup,
 } from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,7 +14,8 @@ import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {ListRow} from '../../../components/layout/ListRow';
-import {Heading, Text} from '../../../components/basics/Text';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
 import {showToast} from '../../../components/feedback/Toasts';
 import {TapGuard} from '../../../components/layout/TapGuard';
 import {useSettleFailures} from '../../../hooks/data/useDeliveries';
@@ -21,15 +24,45 @@ import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 
 /** For these the server's own words add a status code, which its operator will want. */
-const SERVICE_FAULTS: readonly FailureCause[] = ['refused', 'unreachable'];
+const SERVICE_FAULTS: readonly FailureCause[] = [
+  'refused',
+  'unreachable',
+  'deferred',
+  'tls',
+];
+
+function useSettle(): ReturnType<typeof useSettleFailures> {
+  const {t} = useTranslation('deliveries');
+  return useSettleFailures((how, count) =>
+    showToast(count > 0 ? t(`settled.${how}`, {count}) : t('settled.nothing')),
+  );
+}
+
+function RecordLinks({records}: Pick<FailureGroup, 'records'>): ReactNode {
+  const navigation = useNavigation();
+  const {dayAndTime} = useTimeWords();
+  return (
+    <View>
+      {records.map(({id, templateName, unitName, submittedAt}) => (
+        <Touchable
+          key={id}
+          role="link"
+          className="min-h-12 justify-center"
+          onPress={() => navigation.navigate('Submission', {id})}>
+          <Text variant="detailLabel" tone="action">
+            {dotted(templateName, unitName, dayAndTime(submittedAt))}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
 
 function FailureRow({group}: {group: FailureGroup}): ReactNode {
-  const {t} = useTranslation(['rules', 'submissions', 'common']);
+  const {t} = useTranslation(['deliveries', 'submissions', 'common']);
   const {dayAndTime} = useTimeWords();
   const words = useErrorWords();
-  const settle = useSettleFailures(group, (how, count) =>
-    showToast(t(`deliveries.settled.${how}`, {count})),
-  );
+  const settle = useSettle();
   const {channel, cause, count, latestAt, lastError, memberName} = group;
   const causeKnown = isKnown(failureCauseSchema.options, cause);
   const title = dotted(
@@ -48,17 +81,21 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
         badge={
           <Badge
             fill="high"
-            label={t('deliveries.failed', {count, total: formatCount(count)})}
+            label={t('failed', {count, total: formatCount(count)})}
           />
         }
       />
+      {group.records.length > 0 ? (
+        <RecordLinks records={group.records} />
+      ) : (
+        <Text variant="detail" tone="soft">
+          {t('unnamed')}
+        </Text>
+      )}
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="max-w-full grow basis-text-[20rem]">
           <Text variant="detail">
-            {t(
-              `deliveries.remedy.${cause}`,
-              t('deliveries.remedy.unreachable'),
-            )}
+            {isFailure(cause) && t(`remedy.${cause}`)}
           </Text>
           {(SERVICE_FAULTS.includes(cause) || !causeKnown) && (
             <Text selectable variant="detail" tone="soft">
@@ -72,9 +109,9 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
               key={how}
               fill={how === 'resend' ? 'tint' : 'none'}
               shape="small"
-              label={t(`deliveries.${how}`)}
+              label={t(`${how}`)}
               disabled={settle.isPending}
-              onPress={() => settle.mutate(how)}
+              onPress={() => settle.mutate({how, group})}
             />
           ))}
       </View>
@@ -88,7 +125,9 @@ const keyOf = ({memberName, memberId, channel, cause}: FailureGroup): string =>
 
 /** A card for each member. By name, so that a further failure moves nothing. */
 export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
-  const {t} = useTranslation('rules');
+  const {t} = useTranslation('deliveries');
+  const words = useErrorWords();
+  const settle = useSettle();
   const sorted = groups.toSorted((a, b) => keyOf(a).localeCompare(keyOf(b)));
   const members = new Map(
     sorted.map(({memberId, memberName}) => [memberId, memberName]),
@@ -97,9 +136,22 @@ export function Failures({groups}: {groups: FailureGroup[]}): ReactNode {
   return (
     // The second half of a double click must not dismiss the group that moves up.
     <TapGuard className="gap-2.5" rowCount={groups.length}>
-      <Heading variant="label" className="px-4 pt-2">
-        {t('deliveries.failures')}
-      </Heading>
+      <Card title={t('failures')}>
+        <View className="flex-row flex-wrap items-center justify-end gap-2">
+          <View className="max-w-full grow basis-text-[20rem]">
+            <Text variant="detail" tone="soft">
+              {t('resendHint')}
+            </Text>
+          </View>
+          <Button
+            shape="small"
+            label={t('resendAll')}
+            busy={settle.isPending}
+            onPress={() => settle.mutate({how: 'resend'})}
+          />
+        </View>
+        {settle.error && <FieldError message={words.error(settle.error)} />}
+      </Card>
       {[...members].map(([id, name]) => (
         <Card key={id} title={name}>
           {sorted

@@ -32,7 +32,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   const save = useAction([record], action);
   const isMine = useSelf().id === record.handlerId && fill === 'tint';
 
-  if (may(record, action)) {
+  if (record.waiting && may(record, action)) {
     return (
       <Button
         icon={Check}
@@ -74,6 +74,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   }>();
   const stopAsking = (): void => setAsking(undefined);
   const atTop = verdict(record, 'escalate') === 'at_top';
+  const mayTakeOver = !record.waiting && may(record, 'take');
 
   const asks = (action: AskedAction) =>
     ({
@@ -104,10 +105,25 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
         {may(record, 'close') && <Button {...asks('close')} />}
         {may(record, 'withdraw') && <Button {...asks('withdraw')} />}
       </View>
-      {atTop && (
-        <Text variant="detail" tone="soft" className="px-1 text-right">
-          {t('hop.atTop', {unit: record.unitName})}
-        </Text>
+      {(atTop || mayTakeOver) && (
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {mayTakeOver && (
+            <Button
+              {...asks('takeOver')}
+              fill="none"
+              shape="small"
+              className=""
+            />
+          )}
+          {atTop && (
+            <Text
+              variant="detail"
+              tone="soft"
+              className="min-w-[50%] flex-1 px-1 text-right">
+              {t('hop.atTop', {unit: record.unitName})}
+            </Text>
+          )}
+        </View>
       )}
       {!isKnown(['queued', ...STATUSES], record.status) && (
         <UpdateBanner to="act" />

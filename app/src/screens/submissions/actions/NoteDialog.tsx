@@ -7,7 +7,7 @@ import {useKeptText} from '../../../hooks/data/useKeptText';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useAction} from './useAction';
 
-export type AskedAction = 'escalate' | 'close' | 'withdraw';
+export type AskedAction = 'takeOver' | 'escalate' | 'close' | 'withdraw';
 
 interface NoteDialogProps {
   action: AskedAction;
@@ -30,13 +30,20 @@ export function NoteDialog({
 }: NoteDialogProps): ReactNode {
   const {t} = useTranslation('submissions');
   const [note, setNote] = useKeptText(`${action}/${subject}`);
-  const save = useAction(records, action, () => {
-    setNote('');
-    onDone();
-  });
+  const save = useAction(
+    records,
+    action === 'takeOver' ? 'take' : action,
+    () => {
+      setNote('');
+      onDone();
+    },
+  );
   return (
     <ConfirmDialog
-      title={t(`ask.${action}.title`, {count: records.length})}
+      title={t(`ask.${action}.title`, {
+        count: records.length,
+        name: records[0]?.handlerName,
+      })}
       confirmLabel={t(`action.${action}`)}
       destructive={action === 'withdraw'}
       busy={save.busy}

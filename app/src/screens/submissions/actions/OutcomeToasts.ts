@@ -7,6 +7,7 @@ import type {Outbox} from '../../../core/outbox/createOutbox';
 import {
   isAction,
   isReport,
+  summaryOf,
   type OutboxItem,
 } from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
@@ -26,7 +27,7 @@ export function OutcomeToasts(): null {
   const tellAccepted = useEffectEvent((count: number, last: OutboxItem) =>
     showToast(
       count === 1 && isAction(last)
-        ? t(`toast.${last.action}`, {form: last.record.templateName})
+        ? t(`toast.${summaryOf(last).name}`, {form: last.record.templateName})
         : t('toast.updated', {count}),
     ),
   );

@@ -21,7 +21,7 @@ export function useAction(
   const words = useErrorWords();
 
   // A screen can lag the outbox by a moment, and still offer what has just been done.
-  const isNew = ({id, unitId}: ShownRecord): boolean =>
+  const isNew = ({id, unitId, handlerId}: ShownRecord): boolean =>
     !outbox
       .get()
       .responses.some(
@@ -30,7 +30,8 @@ export function useAction(
           !item.attention &&
           item.record.id === id &&
           item.action === action &&
-          item.fromUnitId === unitId,
+          item.fromUnitId === unitId &&
+          (action !== 'take' || (item.fromHandlerId ?? null) === handlerId),
       );
 
   return useSave({

@@ -51,7 +51,9 @@ export function RefusedResponse({
           </Text>
           <Text variant="detail" tone="on-high">
             {isAction(item)
-              ? t('refused.action', {action: t(`action.${item.action}`)})
+              ? t('refused.action', {
+                  action: t(`action.${summaryOf(item).name}`),
+                })
               : t('refused.comment')}
           </Text>
         </View>

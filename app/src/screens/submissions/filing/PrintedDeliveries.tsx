@@ -1,9 +1,9 @@
-import type {Delivery} from '@crewline/domain';
+import type {SubmissionDetail} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
-import {deliveryResult} from '../history/alertLines';
+import {messagesOf, resultOf} from '../history/messages';
 
 const COLUMNS = [
   ['person', 'w-[20%]'],
@@ -36,14 +36,18 @@ function Row({
   );
 }
 
+/** What was tried. The history above it says why anyone was not told. */
 export function PrintedDeliveries({
-  deliveries,
+  record,
   when,
 }: {
-  deliveries: readonly Delivery[];
+  record: SubmissionDetail;
   when(instant: string): string;
 }): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
+  const deliveries = messagesOf(record).filter(
+    ({state}) => state !== 'skipped',
+  );
   if (deliveries.length === 0)
     return <Text tone="soft">{t('filing.noDeliveries')}</Text>;
   return (
@@ -53,7 +57,7 @@ export function PrintedDeliveries({
         const cells = {
           person: delivery.memberName,
           reason: t(`filing.occasion.${delivery.kind}`),
-          result: deliveryResult(delivery, t),
+          result: resultOf([delivery], t),
           attempts: String(delivery.attempts),
           sentAt: delivery.sentAt ? when(delivery.sentAt) : '–',
         };

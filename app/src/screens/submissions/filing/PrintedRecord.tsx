@@ -99,7 +99,7 @@ export function PrintedRecord({
         <History record={{...record, nextAlert: null}} when={when} />
       </Section>
       <Section title={t('filing.deliveries')}>
-        <PrintedDeliveries deliveries={record.deliveries} when={when} />
+        <PrintedDeliveries record={record} when={when} />
       </Section>
     </View>
   );

@@ -1,32 +1,32 @@
-import type {Delivery, NextAlert} from '@crewline/domain';
+import type {NextAlert} from '@crewline/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import {dotted} from '../../../lib/lists';
+import {
+  groupedBy,
+  mayHaveArrived,
+  reached,
+  resultOf,
+  type Message,
+} from './messages';
 import type {Line, Wording} from './wording';
 
-/** "Text sent", "Text failed (No phone number)" */
-export function deliveryResult(
-  {channel, state, cause}: Delivery,
-  t: Wording['t'],
-): string {
-  const words = {channel: t(`common:channel.${channel}`)};
-  if (state === 'pending' && cause)
-    return t(
-      cause === 'device_away' ? 'delivery.away' : 'delivery.retrying',
-      words,
-    );
-  // Reading is known of the person, not of one channel.
-  const result = t(`delivery.${state === 'read' ? 'sent' : state}`, words);
-  return state === 'failed' && cause
-    ? `${result} (${t(`cause.${cause}`)})`
-    : result;
-}
+const OUTCOME_LOOKS = {
+  alerted: {icon: BellRing, tone: 'on-done'},
+  reminded: {icon: BellRing, tone: 'on-done'},
+  alerting: {icon: Bell, tone: 'soft'},
+  notYet: {icon: Bell, tone: 'on-high'},
+  unsure: {icon: Bell, tone: 'on-high'},
+  calledOff: {icon: BellOff, tone: 'soft'},
+  unreached: {icon: BellOff, tone: 'error'},
+  alertFor: {icon: Bell, tone: 'soft'},
+} as const;
 
 /** "Jo Park (Crew 4)": with the nearest unit on the record's path where they hold a role. */
 function placedName(
-  {memberId, memberName}: Delivery,
+  {memberId, memberName}: Message,
   {chart, record}: Wording,
 ): string {
   const roles = chart?.person(memberId)?.roles ?? [];
@@ -36,57 +36,87 @@ function placedName(
   return unit ? `${memberName} (${unit.name})` : memberName;
 }
 
-/** Nobody counts as alerted until one channel has been accepted. */
+/** Nobody counts as alerted until one channel has got through. */
+function outcomeOf(
+  messages: [Message, ...Message[]],
+  {record}: Wording,
+): keyof typeof OUTCOME_LOOKS {
+  const [{kind, memberId, occasion}] = messages;
+  if (messages.some(reached)) {
+    const knew = record.deliveries.some(
+      one =>
+        one.memberId === memberId && one.occasion < occasion && reached(one),
+    );
+    return kind === 'reminder' && knew ? 'reminded' : 'alerted';
+  }
+  const pending = messages.filter(({state}) => state === 'pending');
+  if (pending.length > 0)
+    return pending.every(({cause}) => cause) ? 'notYet' : 'alerting';
+  // A state that is newer than this app.
+  if (messages.some(({state}) => state !== 'failed' && state !== 'skipped'))
+    return 'alertFor';
+  if (messages.some(mayHaveArrived)) return 'unsure';
+  return messages.some(
+    ({cause}) => cause === 'not_needed' || cause === 'replaced',
+  )
+    ? 'calledOff'
+    : 'unreached';
+}
+
 export function alertLine(
-  deliveries: [Delivery, ...Delivery[]],
+  messages: [Message, ...Message[]],
   wording: Wording,
 ): Line {
   const {t, when} = wording;
-  const [first] = deliveries;
-  const name = placedName(first, wording);
-  const opened = deliveries.some(({state}) => state === 'read');
-  const results = (failed: boolean): string[] =>
-    deliveries
-      .filter(({state}) => (state === 'failed') === failed)
-      .map(delivery => deliveryResult(delivery, t));
-  const detail = [
-    dotted(when(first.at), opened && t('delivery.opened')),
-    dotted(...results(false)),
-    ...results(true),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  const [first] = messages;
+  const outcome = outcomeOf(messages, wording);
+  const opened = messages.some(({state}) => state === 'read');
+  const tried = messages.filter(({state}) => state !== 'skipped');
+  const results = (troubled: boolean): string[] =>
+    tried
+      .filter(({cause}) => Boolean(cause) === troubled)
+      .map(one => resultOf([one], t));
+  // A skipped channel is only news when it explains why they were not told.
+  const skipped =
+    messages.some(reached) || outcome === 'alerting'
+      ? []
+      : messages.filter(({state}) => state === 'skipped');
 
-  if (deliveries.some(({state}) => state === 'sent' || state === 'read')) {
-    const told = first.kind === 'reminder' ? 'reminded' : 'alerted';
-    return {
-      icon: BellRing,
-      tone: 'on-done',
-      title: t(`history.${told}`, {name}),
-      detail,
-    };
-  }
-  const underWay = deliveries.some(({state}) => state === 'pending');
-  return deliveries.every(({state}) => state === 'failed')
-    ? {
-        icon: BellOff,
-        tone: 'error',
-        title: t('history.unreached', {name}),
-        detail,
-      }
-    : {
-        icon: Bell,
-        tone: 'soft',
-        title: t(underWay ? 'history.alerting' : 'history.alertFor', {name}),
-        detail,
-      };
+  return {
+    ...OUTCOME_LOOKS[outcome],
+    title: t(`history.${outcome}`, {name: placedName(first, wording)}),
+    detail: [
+      dotted(when(first.at), opened && t('delivery.opened')),
+      dotted(...results(false)),
+      ...results(true),
+      ...groupedBy(skipped, ({cause}) => cause).map(alike =>
+        resultOf(alike, t),
+      ),
+    ]
+      .filter(Boolean)
+      .join('\n'),
+  };
+}
+
+export function untoldLine(why: 'noRule' | 'nobody', {t}: Wording): Line {
+  return {
+    icon: BellOff,
+    tone: why === 'nobody' ? 'error' : 'soft',
+    title: t('history.untold'),
+    detail: t(`history.${why}`),
+  };
 }
 
 export function nextAlertLine(
   next: NextAlert,
   {t, record, until}: Wording,
 ): Line {
-  const name = `${next.memberNames.join(', ')} (${next.unitName ?? t('hop.admins')})`;
+  const names = next.memberNames.join(', ');
+  // The hourly and daily reminders go to every level at once.
+  const spansUnits = next.kind === 'reminder' && next.memberNames.length > 1;
+  const name = spansUnits
+    ? names
+    : `${names} (${next.unitName ?? t('hop.admins')})`;
   const step = next.kind === 'reminder' ? 'nextReminder' : 'nextAlert';
   const usual =
     record.status === 'escalated' ? 'unlessTaken' : 'unlessAcknowledged';

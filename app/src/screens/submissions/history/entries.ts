@@ -1,15 +1,27 @@
-import type {Comment, Delivery, NextAlert, StatusEvent} from '@crewline/domain';
+import {
+  isSerious,
+  type Comment,
+  type NextAlert,
+  type OccasionKind,
+  type Reassignment,
+  type StatusEvent,
+} from '@crewline/domain';
 import type {ShownDetail} from '../../../core/shownRecord';
 import type {QueuedResponse} from '../../../core/outbox/commands';
+import {groupedBy, messagesOf, type Message} from './messages';
 
 const SAME_MOMENT_MS = 60_000;
+const WAITS_ANEW: readonly OccasionKind[] = ['hop', 'released', 'moved'];
 
 export type HistoryEntry = {id: string; at: string} & (
   | {kind: 'written' | 'received' | 'receivedAtOnce' | 'overdue'}
-  | {kind: 'event'; event: StatusEvent}
+  | {kind: 'event'; event: StatusEvent; takenFrom: string | null}
+  | {kind: 'reassignment'; reassignment: Reassignment}
+  /** A wait began, and no alert went with it. */
+  | {kind: 'untold'; why: 'noRule' | 'nobody'}
   | {kind: 'comment'; comment: Comment}
-  /** One person's deliveries on one occasion. */
-  | {kind: 'alert'; deliveries: [Delivery, ...Delivery[]]}
+  /** One person's messages on one occasion. */
+  | {kind: 'alert'; messages: [Message, ...Message[]]}
   | {kind: 'unsent'; item: QueuedResponse}
   | {kind: 'next'; next: NextAlert}
 );
@@ -29,21 +41,48 @@ function arrivalOf({
     : [written, {kind: 'received', ...received}];
 }
 
-function alertsOf(deliveries: readonly Delivery[]): HistoryEntry[] {
-  const alerts = new Map<string, HistoryEntry & {kind: 'alert'}>();
-  for (const delivery of deliveries) {
-    const id = `${delivery.occasion}/${delivery.memberId}`;
-    const alert = alerts.get(id);
-    if (alert) alert.deliveries.push(delivery);
-    else
-      alerts.set(id, {
-        kind: 'alert',
-        id,
-        at: delivery.at,
-        deliveries: [delivery],
-      });
-  }
-  return [...alerts.values()];
+const msOf = ({at}: {at: string}): number => Date.parse(at);
+
+/** Who had the record when it was taken, if anyone. */
+function takenFrom(
+  event: StatusEvent,
+  {events, reassignments}: ShownDetail,
+): string | null {
+  const before = events[events.indexOf(event) - 1];
+  const hadIt = before?.action === 'acknowledge' || before?.action === 'take';
+  if (event.action !== 'take' || !hadIt) return null;
+  const letGo = reassignments.some(
+    one => msOf(before) <= msOf(one) && msOf(one) <= msOf(event),
+  );
+  return letGo ? null : before.byName;
+}
+
+function untoldOf(
+  {events, reassignments}: ShownDetail,
+  messages: readonly Message[],
+): HistoryEntry[] {
+  // With no events the history has not loaded, so nothing is known.
+  const [arrival] = events;
+  if (!arrival) return [];
+  const anew = messages.filter(({kind}) => WAITS_ANEW.includes(kind));
+  const toldOnArrival = messages[0] !== anew[0];
+  const later = [
+    ...events.filter(({action}) => action === 'escalate'),
+    ...reassignments,
+  ].filter(start =>
+    anew.every(one => Math.abs(msOf(one) - msOf(start)) >= SAME_MOMENT_MS),
+  );
+
+  return (toldOnArrival ? later : [arrival, ...later]).map((start, index) => {
+    const then = events.findLast(one => msOf(one) <= msOf(start)) ?? arrival;
+    const needsNoRule = isSerious(then.priority) || then.to === 'escalated';
+    return {
+      kind: 'untold',
+      id: `untold/${index}`,
+      at: start.at,
+      why: needsNoRule ? 'nobody' : 'noRule',
+    };
+  });
 }
 
 /** Everything that has happened to a record, oldest first, then what is still to come. */
@@ -51,27 +90,46 @@ export function historyOf(
   record: ShownDetail,
   responses: readonly QueuedResponse[],
 ): HistoryEntry[] {
-  const {
-    events,
-    comments,
-    deliveries,
-    nextAlert: next,
-    overdue,
-    updatedAt,
-  } = record;
+  const {events, comments, nextAlert: next, overdue, updatedAt} = record;
+  const messages = messagesOf(record);
   // The sort is stable, so an event stays ahead of the alerts that it caused.
   const past: HistoryEntry[] = [
     ...events
       .filter(({action}) => action !== 'submit')
       .map(
-        event => ({kind: 'event', id: event.id, at: event.at, event}) as const,
+        event =>
+          ({
+            kind: 'event',
+            id: event.id,
+            at: event.at,
+            event,
+            takenFrom: takenFrom(event, record),
+          }) as const,
       ),
-    ...alertsOf(deliveries),
+    ...record.reassignments.map(
+      (reassignment, index) =>
+        ({
+          kind: 'reassignment',
+          id: `reassignment/${index}`,
+          at: reassignment.at,
+          reassignment,
+        }) as const,
+    ),
+    ...untoldOf(record, messages),
+    ...groupedBy(messages, one => `${one.occasion}/${one.memberId}`).map(
+      group =>
+        ({
+          kind: 'alert',
+          id: group[0].id,
+          at: group[0].at,
+          messages: group,
+        }) as const,
+    ),
     ...comments.map(
       comment =>
         ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
     ),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort((a, b) => msOf(a) - msOf(b));
 
   // After a lost reply the server has it while the outbox still does.
   const arrived = new Set(past.map(({id}) => id));

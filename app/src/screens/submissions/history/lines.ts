@@ -1,17 +1,18 @@
-import type {Action, StatusEvent} from '@crewline/domain';
+import type {Action, Reassignment} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {summaryOf} from '../../../core/outbox/commands';
 import {dotted} from '../../../lib/lists';
-import {alertLine, nextAlertLine} from './alertLines';
+import {alertLine, nextAlertLine, untoldLine} from './alertLines';
 import type {HistoryEntry} from './entries';
 import type {Line, Wording} from './wording';
 
@@ -23,18 +24,29 @@ const EVENT_LOOKS: Record<Action, Pick<Line, 'icon' | 'tone'>> = {
   withdraw: {icon: Undo, tone: 'soft'},
 };
 
-function eventLine(event: StatusEvent, {t, chart, when}: Wording): Line {
+function eventLine(
+  {event, takenFrom}: HistoryEntry & {kind: 'event'},
+  {t, chart, record, when}: Wording,
+): Line {
   // The arrival has entries of its own.
   const action = event.action as Action;
+  // The chart of someone who has moved on lacks their old units.
+  const named = {
+    [record.originUnitId]: record.originUnitName,
+    [record.unitId]: record.unitName,
+  };
   const unitName = (id: string | null): string =>
-    (id && chart?.unit(id)?.name) ?? t('history.anotherUnit');
+    (id && (chart?.unit(id)?.name ?? named[id])) ?? t('history.anotherUnit');
   return {
     ...(EVENT_LOOKS[action] ?? {icon: Pencil, tone: 'soft'}),
-    title: t(`event.${action}`, {
-      name: event.byName,
-      from: unitName(event.fromUnitId),
-      to: unitName(event.toUnitId),
-    }),
+    title:
+      takenFrom !== null
+        ? t('event.takeOver', {name: event.byName, from: takenFrom})
+        : t(`event.${action}`, {
+            name: event.byName,
+            from: unitName(event.fromUnitId),
+            to: unitName(event.toUnitId),
+          }),
     quote: event.note,
     detail: dotted(
       when(event.at),
@@ -43,6 +55,18 @@ function eventLine(event: StatusEvent, {t, chart, when}: Wording): Line {
           priority: t(`common:priority.${event.priority}`),
         }),
     ),
+  };
+}
+
+function reassignmentLine(
+  {kind, at, memberName, fromUnitName: from, toUnitName: to}: Reassignment,
+  {t, when}: Wording,
+): Line {
+  return {
+    icon: Hourglass,
+    tone: 'on-high',
+    title: t(`reassignment.${kind}`, {name: memberName, from, to}),
+    detail: when(at),
   };
 }
 
@@ -71,9 +95,13 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
         detail,
       };
     case 'event':
-      return eventLine(entry.event, wording);
+      return eventLine(entry, wording);
+    case 'reassignment':
+      return reassignmentLine(entry.reassignment, wording);
+    case 'untold':
+      return untoldLine(entry.why, wording);
     case 'alert':
-      return alertLine(entry.deliveries, wording);
+      return alertLine(entry.messages, wording);
     case 'comment':
       return {
         icon: MessageSquare,

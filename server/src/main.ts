@@ -40,7 +40,7 @@ await runCommand(async () => {
       from: settings.MAIL_FROM,
     }),
     smsSender: settings.KANNEL_URL
-      ? createKannelSender(settings.KANNEL_URL)
+      ? createKannelSender(settings.KANNEL_URL, settings.KANNEL_CALLBACK_URL)
       : null,
     textReplyKey: settings.KANNEL_REPLY_KEY,
     pushSender: createLivePushSender(database.prepared),

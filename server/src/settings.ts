@@ -33,6 +33,11 @@ function trustedProxies(value: string): ServerParts['trustProxy'] {
   return on && ((_address, hop) => hop === 0);
 }
 
+const origin = (rule: string) =>
+  setting(rule, isUrl(/^https?:\/\/[^/?#@]+\/?$/i)).transform(
+    value => new URL(value).origin,
+  );
+
 const secret = setting(
   '32 characters or more, such as the output of "openssl rand -hex 32"',
   value => value.length >= 32,
@@ -53,10 +58,9 @@ const settingsSchema = z.object({
   )
     .transform(Number)
     .default(3000),
-  PUBLIC_URL: setting(
+  PUBLIC_URL: origin(
     'the address that people open, with no path, such as https://safety.example.org',
-    isUrl(/^https?:\/\/[^/?#@]+\/?$/i),
-  ).transform(value => new URL(value).origin),
+  ),
   JWT_SECRET: secret,
   SMTP_URL: setting(
     'a mail server, such as smtps://user:password@mail.example.org:465',
@@ -70,6 +74,9 @@ const settingsSchema = z.object({
   KANNEL_URL: setting(
     "Kannel's sendsms address, such as http://localhost:13013/cgi-bin/sendsms?username=crewline&password=secret",
     isUrl(/^https?:\/\//),
+  ).optional(),
+  KANNEL_CALLBACK_URL: origin(
+    'the address at which Kannel reaches this server, with no path, such as http://127.0.0.1:3000',
   ).optional(),
   KANNEL_REPLY_KEY: secret.optional(),
   TRUST_PROXY: setting(

@@ -38,6 +38,7 @@ test.each([
   ['SMTP_URL', 'mail.example.com:25'],
   ['MAIL_FROM', 'Safety team'],
   ['KANNEL_URL', 'gateway:13013?password=hunter2'],
+  ['KANNEL_CALLBACK_URL', 'http://127.0.0.1:3000/texts'],
   ['KANNEL_REPLY_KEY', 'k'.repeat(31)],
   ['TRUST_PROXY', 'nginx'],
 ])('%s=%s is refused by name, without repeating it', (name, value) => {

@@ -23,8 +23,14 @@ async function ask(
   return {status: answer.statusCode ?? 500, body: await readText(answer)};
 }
 
-/** `sendSmsUrl` is Kannel's sendsms address, with its user name and password. */
-export function createKannelSender(sendSmsUrl: string): SmsSender {
+/**
+ * `sendSmsUrl` is Kannel's sendsms address, with its user name and password. `callbackOrigin` is for
+ * a public address that Kannel cannot use: it sends no SNI, which some proxies insist on.
+ */
+export function createKannelSender(
+  sendSmsUrl: string,
+  callbackOrigin?: string,
+): SmsSender {
   return {
     async send({to, text, validMinutes, reportUrl}) {
       const url = new URL(sendSmsUrl);
@@ -34,7 +40,10 @@ export function createKannelSender(sendSmsUrl: string): SmsSender {
       url.searchParams.set('coding', fitsGsm(text) ? '0' : '2');
       url.searchParams.set('validity', String(validMinutes));
       url.searchParams.set('dlr-mask', EVERY_REPORT);
-      url.searchParams.set('dlr-url', reportUrl);
+      url.searchParams.set(
+        'dlr-url',
+        reportUrl.replace(/^\w+:\/\/[^/]+/, origin => callbackOrigin ?? origin),
+      );
 
       const signal = AbortSignal.timeout(TIMEOUT_MS);
       const {status, body} = await ask(url, signal).catch(() => {

@@ -62,6 +62,7 @@ export function RuleCard({rule, scene, onOpen}: RuleCardProps): ReactNode {
         <IconButton
           icon={Trash}
           label={t('delete.action')}
+          disabled={!understood}
           onPress={() => setDeleting(true)}
         />
       </View>

@@ -100,6 +100,10 @@ export async function readAllPages(
   }
 }
 
+/** A text is stamped again as it takes its share of the allowance, a moment into its lease. */
+export const IS_LEASED = sql<boolean>`not held and ${LEASE_SECONDS} - extract(epoch from due_at - tried_at)
+  between 0 and case channel when 'sms' then 5 else 0 end`;
+
 /** Waits until the server has done all that is due. */
 export async function settled(server: TestServer): Promise<void> {
   async function unfinished(): Promise<unknown[]> {
@@ -112,7 +116,7 @@ export async function settled(server: TestServer): Promise<void> {
       select 'timer' from alert_timers where due_at <= ${now} or since > ${now}
       union all
       select channel from deliveries
-      where state = 'pending' and (due_at <= ${now} or (due_at = tried_at + ${LEASE_SECONDS} * interval '1 second' and not held))`.execute(
+      where state = 'pending' and (due_at <= ${now} or ${IS_LEASED})`.execute(
       server.database.db,
     );
     return rows;

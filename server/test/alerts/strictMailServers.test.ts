@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {pino} from 'pino';
 import type {SMTPServerOptions} from 'smtp-server';
 import {describe, expect, it, onTestFinished} from 'vitest';
@@ -13,8 +12,7 @@ import {
 import {RateLimited} from '../../src/alerts/channels/sendFailure';
 import {smtpFailure} from '../../src/alerts/channels/smtpFailure';
 import {createSmtpMailer} from '../../src/alerts/channels/smtpMailer';
-import {LEASE_SECONDS} from '../../src/alerts/queue/claim';
-import {addRule, detailOf, pass, settled} from './story';
+import {addRule, detailOf, IS_LEASED, pass, settled} from './story';
 
 let smtp: TestSmtpServer;
 let server: TestServer;
@@ -77,9 +75,7 @@ describe('with 3 connections and 30 a minute', () => {
       server.database.db
         .selectFrom('deliveries')
         .select('id')
-        .where(
-          sql<boolean>`due_at = tried_at + ${LEASE_SECONDS} * interval '1 second'`,
-        )
+        .where(IS_LEASED)
         .execute();
     await expect.poll(leased).toEqual([]);
     server.clock.advance({minutes: 1});

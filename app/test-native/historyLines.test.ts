@@ -6,7 +6,10 @@ import {lineOf} from '../src/screens/submissions/history/lines';
 import type {Message} from '../src/screens/submissions/history/messages';
 import {at, receivedRecord} from '../test/records/scene';
 
-const t = createI18n().getFixedT('en', ['submissions', 'common']);
+const t = createI18n().getFixedT<['submissions', 'common']>('en', [
+  'submissions',
+  'common',
+]);
 
 /** Each line after the arrival: its title, then its details. */
 function linesOf(changes: Partial<ShownDetail>): string[] {

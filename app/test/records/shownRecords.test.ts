@@ -133,3 +133,24 @@ test("times follow the organisation's zone across a clock change", () => {
   expect(clock('2026-09-26T13:59:00Z')).toBe('27 Sep 01:59');
   expect(clock('2026-09-26T14:00:00Z')).toBe('27 Sep 03:00');
 });
+
+test('an unsent take shows as mine only while the record is with whoever I saw', () => {
+  const holderAfter = (
+    handlerId: string | null,
+    seen: {fromHandlerId?: string},
+  ) =>
+    withPending(
+      receivedRecord('a', {
+        status: 'escalated',
+        waiting: !handlerId,
+        handlerId,
+      }),
+      [{...queuedAction('take'), ...seen}],
+      viewerWith('manager', 'region'),
+    )?.handlerId;
+  expect(holderAfter('jo', {fromHandlerId: 'jo'})).toBe('manager');
+  expect(holderAfter('li', {fromHandlerId: 'jo'})).toBe('li');
+  // An item that names nobody was for a waiting record.
+  expect(holderAfter(null, {})).toBe('manager');
+  expect(holderAfter('jo', {})).toBe('jo');
+});

@@ -1,5 +1,27 @@
 import {renderAsync} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
+import type * as CoreModule from '../../src/core/createCore';
+
+// Jest loads the entry only once, so the core that it made is ended and made anew for each launch.
+const mockProcess = {end: () => {}, begin: () => {}};
+jest.mock('../../src/core/createCore', (): typeof CoreModule => {
+  const {createCore} = jest.requireActual<typeof CoreModule>(
+    '../../src/core/createCore',
+  );
+  return {
+    createCore(...parts) {
+      const core = createCore(...parts);
+      mockProcess.end = () => {
+        const {workspace} = core.foreground.get();
+        workspace?.stop();
+        workspace?.outbox.stop();
+      };
+      mockProcess.begin = () => Object.assign(core, createCore(...parts));
+      return core;
+    },
+  };
+});
+afterEach(() => mockProcess.end());
 
 const roots = new Map<
   string,
@@ -12,8 +34,10 @@ jest
     return name;
   });
 
-/** Mounts the registered root, as MainActivity and AppDelegate do. Import this before the entry. */
+/** Starts the app and mounts its root, as MainActivity and AppDelegate do. Import this before the entry. */
 export async function launch(props: object = {}): Promise<void> {
+  mockProcess.end();
+  mockProcess.begin();
   const Root = roots.get('Crewline')!();
   await renderAsync(<Root {...props} />);
 }

@@ -105,8 +105,9 @@ function taggedQuery<Reply, Data extends object>(
 
 export function listQuery<Item>(
   cache: Cache,
-  {item, schema, path, query, ...options}: List<Item>,
+  list: List<Item>,
 ): PlainQuery<Item[]> {
+  const {item, schema, path, query, ...options} = list;
   async function queryFn(): Promise<Item[]> {
     let cursor: string | undefined;
     const keep = (page: Page<Item>): Item[] => {

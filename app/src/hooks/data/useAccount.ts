@@ -1,13 +1,9 @@
 import {
   codeRequestSchema,
-  codeVerifySchema,
   inviteAcceptanceSchema,
-  loginSchema,
-  passwordChangeSchema,
   type InviteAcceptance,
   type InvitePreview,
   type Me,
-  type PasswordChange,
 } from '@crewline/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useSession} from '../../contexts/SessionContext';
@@ -26,11 +22,6 @@ export function useServerUrl(): string | null {
   return 'serverUrl' in state ? state.serverUrl : null;
 }
 
-export function usePasswordSignIn(): Save<{email: string; password: string}> {
-  const {auth} = useSession();
-  return useSave({schema: loginSchema, send: auth.signInWithPassword});
-}
-
 export function useCodeRequest(
   onSent: (email: string) => void,
 ): Save<{email: string}> {
@@ -39,19 +30,6 @@ export function useCodeRequest(
     schema: codeRequestSchema,
     send: ({email}) => auth.requestCode(email).then(() => email),
     onSaved: onSent,
-  });
-}
-
-export function useCodeSignIn(): Save<{email: string; code: string}> {
-  const {auth} = useSession();
-  return useSave({schema: codeVerifySchema, send: auth.signInWithCode});
-}
-
-export function usePasswordChange(onSaved: () => void): Save<PasswordChange> {
-  return useSave({
-    schema: passwordChangeSchema,
-    send: useSession().auth.changePassword,
-    onSaved,
   });
 }
 

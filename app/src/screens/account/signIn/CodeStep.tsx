@@ -1,3 +1,4 @@
+import {codeVerifySchema} from '@crewline/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,7 +6,9 @@ import {isRefusal} from '../../../api/http/apiError';
 import {Button} from '../../../components/basics/Button';
 import {showToast} from '../../../components/feedback/Toasts';
 import {ONE_TIME_CODE} from '../../../components/inputs/typing';
-import {useCodeRequest, useCodeSignIn} from '../../../hooks/data/useAccount';
+import {useSession} from '../../../contexts/SessionContext';
+import {useCodeRequest} from '../../../hooks/data/useAccount';
+import {useSave} from '../../../hooks/ui/useSave';
 import {useBackButton} from '../../../hooks/ui/useBackButton';
 import {Failure} from '../components/Failure';
 import {Masthead} from '../components/Masthead';
@@ -21,7 +24,8 @@ export function CodeStep({
 }): ReactNode {
   const {t} = useTranslation(['account', 'common']);
   const [code, setCode] = useState('');
-  const signIn = useCodeSignIn();
+  const {auth} = useSession();
+  const signIn = useSave({schema: codeVerifySchema, send: auth.signInWithCode});
   const request = useCodeRequest(() => {
     setCode('');
     signIn.reset();

@@ -1,3 +1,4 @@
+import {loginSchema} from '@crewline/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,10 +9,9 @@ import {isRefusal} from '../../../api/http/apiError';
 import {Button} from '../../../components/basics/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {VERBATIM} from '../../../components/inputs/typing';
-import {
-  useCodeRequest,
-  usePasswordSignIn,
-} from '../../../hooks/data/useAccount';
+import {useSession} from '../../../contexts/SessionContext';
+import {useCodeRequest} from '../../../hooks/data/useAccount';
+import {useSave} from '../../../hooks/ui/useSave';
 import {Failure} from '../components/Failure';
 import {PillField} from '../components/PillField';
 import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
@@ -35,7 +35,8 @@ export function PasswordStep({
   const [password, setPassword] = useState('');
   const passwordRef = useRef<TextInput>(null);
   const passwordBox = usePasswordBox('current-password');
-  const signIn = usePasswordSignIn();
+  const {auth} = useSession();
+  const signIn = useSave({schema: loginSchema, send: auth.signInWithPassword});
   const request = useCodeRequest(onCodeSent);
   const refusal = ANSWERED_BY_A_CODE.find(code =>
     isRefusal(signIn.failure, code),

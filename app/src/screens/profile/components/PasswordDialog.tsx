@@ -1,4 +1,4 @@
-import type {Me} from '@crewline/domain';
+import {passwordChangeSchema, type Me} from '@crewline/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,10 +9,9 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {TextField} from '../../../components/inputs/TextField';
 import {showToast} from '../../../components/feedback/Toasts';
 import {ONE_TIME_CODE} from '../../../components/inputs/typing';
-import {
-  useCodeRequest,
-  usePasswordChange,
-} from '../../../hooks/data/useAccount';
+import {useSession} from '../../../contexts/SessionContext';
+import {useCodeRequest} from '../../../hooks/data/useAccount';
+import {useSave} from '../../../hooks/ui/useSave';
 import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 
 interface PasswordDialogProps {
@@ -32,9 +31,14 @@ export function PasswordDialog({
   const [password, setPassword] = useState('');
   const currentBox = usePasswordBox('current-password');
   const newBox = usePasswordBox('new-password');
-  const save = usePasswordChange(() => {
-    onClose();
-    showToast(t('password.saved'));
+  const {auth} = useSession();
+  const save = useSave({
+    schema: passwordChangeSchema,
+    send: auth.changePassword,
+    onSaved: () => {
+      onClose();
+      showToast(t('password.saved'));
+    },
   });
   const request = useCodeRequest(() => {
     setCodesSent(codesSent + 1);

@@ -5,7 +5,7 @@ import {
   type ExampleId,
   type NewAlertRule,
 } from '@crewline/domain';
-import {createOrganisation} from '../../server/src/organisations/createOrganisation';
+import {createOrganisation} from '../../server/src/accounts/createOrganisation';
 import {DEMO_PASSWORD} from '../logins';
 import {
   emailOf,

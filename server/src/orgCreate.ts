@@ -2,7 +2,7 @@ import {parseArgs} from 'node:util';
 import {systemClock} from './clock';
 import {openMigratedDatabase, runCommand} from './command';
 import {ApiError} from './http/errors';
-import {createOrganisation} from './organisations/createOrganisation';
+import {createOrganisation} from './accounts/createOrganisation';
 import {readSettings, SettingsError} from './settings';
 
 const USAGE =

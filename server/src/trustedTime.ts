@@ -1,14 +1,9 @@
-import type {Timestamp} from './db/columns';
 import type {ServerParts} from './services';
 
 /** A leap this small is believed at once, since a server may have been off for as long. */
 export const BELIEVED_LEAP_SECONDS = 24 * 3600;
 /** A larger one is believed once the clock has kept to it for this long. */
 const DOUBT_MS = 14 * 24 * 3600_000;
-
-export interface TimeTables {
-  trustedTime: Record<'trustedAt' | 'clockAt' | 'leaptAt', Timestamp>;
-}
 
 /** The true time is one of these two. They are the same unless the clock is in doubt. */
 export interface TimeBounds {

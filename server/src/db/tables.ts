@@ -4,7 +4,11 @@ import type {MediaTables} from '../media/tables';
 import type {OrganisationTables} from '../organisations/tables';
 import type {SubmissionTables} from '../submissions/tables';
 import type {TemplateTables} from '../templates/tables';
-import type {TimeTables} from '../trustedTime';
+import type {Timestamp} from './columns';
+
+interface TimeTables {
+  trustedTime: Record<'trustedAt' | 'clockAt' | 'leaptAt', Timestamp>;
+}
 
 export type Tables = TimeTables &
   AccountTables &

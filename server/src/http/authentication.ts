@@ -1,8 +1,9 @@
 import type {Member} from '@crewline/domain';
 import type {FastifyRequest} from 'fastify';
 import type {SignIn} from '../accounts/accessTokens';
+import type {SignInChecks} from '../accounts/signInChecks';
+import type {Directories} from '../organisations/directories';
 import type {Directory} from '../organisations/directory';
-import type {Services} from '../services';
 import {accessDenied, ApiError} from './errors';
 
 /** A signed-in person as an active member of one organisation. */
@@ -19,7 +20,7 @@ export function bearerToken(request: FastifyRequest): string {
 
 /** Checks that the sign-in has not been ended, and reads the organisation's revision in the same trip. */
 export async function confirmSignIn(
-  {signInChecks}: Services,
+  {signInChecks}: {signInChecks: SignInChecks},
   {sessionId}: SignIn,
   orgId: string | null = null,
 ): Promise<string | null> {
@@ -38,7 +39,7 @@ export function callerIn(
 }
 
 export async function findCaller(
-  services: Services,
+  services: {signInChecks: SignInChecks; directories: Directories},
   signIn: SignIn,
   orgId: string,
 ): Promise<Caller> {

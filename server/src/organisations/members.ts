@@ -5,11 +5,11 @@ import {
   type Member,
   type MemberChange,
 } from '@crewline/domain';
-import {deleteUnusedInvites} from '../accounts/invites/queries';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError} from '../http/errors';
 import {changeOrganisation} from './changeOrganisation';
+import {deleteUnusedInvites} from './deleteUnusedInvites';
 import {refuseLastAdmin, requireLiveUnit, requireMember} from './guards';
 import {withPrimaryUnit} from './primaryUnit';
 import {readPhone} from './regional';

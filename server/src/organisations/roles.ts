@@ -1,9 +1,9 @@
 import type {Member, Role} from '@crewline/domain';
-import {deleteUnusedInvites} from '../accounts/invites/queries';
 import type {Caller} from '../http/authentication';
 import {ApiError, notFound} from '../http/errors';
 import type {Services} from '../services';
 import {changeOrganisation} from './changeOrganisation';
+import {deleteUnusedInvites} from './deleteUnusedInvites';
 import {
   refuseLastAdmin,
   requireAdminOf,

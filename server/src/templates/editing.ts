@@ -8,7 +8,7 @@ import {
   type TemplateWithRules,
 } from '@crewline/domain';
 import type {Updateable} from 'kysely';
-import {followPublished, saveRule} from '../alerts/rules';
+import {followPublished, saveRule} from './alertRules';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError} from '../http/errors';

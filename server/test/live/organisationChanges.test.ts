@@ -77,7 +77,7 @@ test('a draft reaches the admins, and publishing it reaches everyone', async () 
   await client.next('organisation.changed');
 });
 
-test('a notice for more sockets than go at once reaches each of them', async () => {
+test('a message for more sockets than go at once reaches each of them', async () => {
   const clients = await Promise.all(
     Array.from({length: 50}, () => connectLive(server, company.id, farWorker)),
   );

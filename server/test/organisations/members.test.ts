@@ -85,7 +85,7 @@ describe('a profile', () => {
     }
   });
 
-  it('is the member’s own, while their standing is the admin’s', async () => {
+  it('is the member’s own, while their membership is the admin’s', async () => {
     const {worker, leader, admin, units} = company;
     for (const reply of [
       await change(worker, {phone: '021 555 0199'}, admin),

@@ -3,7 +3,7 @@ import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {refusal} from '../../../test/support/refusal';
 import {startTestServer, type TestServer} from '../../../test/support/server';
-import {createOrganisation} from '../../src/organisations/createOrganisation';
+import {createOrganisation} from '../../src/accounts/createOrganisation';
 import {inviteCodeOf, newAddress, signedIn} from '../accounts/steps';
 
 let server: TestServer;

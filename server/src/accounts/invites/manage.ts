@@ -2,10 +2,11 @@ import {administers, type Invite, type NewInvite} from '@crewline/domain';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
 import {notFound, refuseFields} from '../../http/errors';
+import {deleteUnusedInvites} from '../../organisations/deleteUnusedInvites';
 import {requireAdminOf, requireLiveUnit} from '../../organisations/guards';
 import type {Services} from '../../services';
 import {emailInvite} from './mail';
-import {deleteUnusedInvites, findUnusedInvites, issueInvite} from './queries';
+import {findUnusedInvites, issueInvite} from './queries';
 
 export async function listInvites(
   db: Db,

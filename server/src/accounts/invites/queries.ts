@@ -69,16 +69,6 @@ export function findUnusedInvites(
     .execute();
 }
 
-export async function deleteUnusedInvites(
-  db: Db,
-  filter: InviteFilter,
-): Promise<void> {
-  await db
-    .deleteFrom('invites')
-    .where(row => row.and({...filter, usedAt: null}))
-    .execute();
-}
-
 export interface OpenInvite extends Omit<Invite, 'sending'> {
   orgName: string;
   country: string;

@@ -7,7 +7,7 @@ import {
 import * as z from 'zod';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
 import type {Services} from '../../services';
-import {addRule, changeRule, deleteRule} from '../rules';
+import {addRule, changeRule, deleteRule} from '../../templates/alertRules';
 
 export function registerRuleRoutes(api: Api, {db}: Services): void {
   api.get(

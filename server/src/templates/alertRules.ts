@@ -14,7 +14,7 @@ import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {ApiError, notFound, refuseFields} from '../http/errors';
 import {changeOrganisation} from '../organisations/changeOrganisation';
-import {readFormHistories} from '../templates/queries';
+import {readFormHistories} from './queries';
 
 function readFormsFor(
   db: Db,

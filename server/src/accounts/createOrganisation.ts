@@ -1,10 +1,10 @@
 import {emailSchema, nameSchema, problemsOf} from '@crewline/domain';
 import * as z from 'zod';
-import {inviteLinkOf} from '../accounts/invites/codes';
-import {issueInvite} from '../accounts/invites/queries';
+import {inviteLinkOf} from './invites/codes';
+import {issueInvite} from './invites/queries';
 import {refuseFields} from '../http/errors';
 import type {Services} from '../services';
-import {readCountry, readTimeZone} from './regional';
+import {readCountry, readTimeZone} from '../organisations/regional';
 
 const newOrganisationSchema = z.object({
   name: nameSchema,

@@ -28,6 +28,8 @@ export const organisationSchema = z.object({
   chainChannels: z.array(channelSchema),
   /** Home leads its admins through set-up until one of them ends that. */
   settingUp: z.boolean().optional(),
+  /** False when the server has no text gateway. */
+  sendsTexts: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;

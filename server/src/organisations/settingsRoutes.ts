@@ -3,7 +3,12 @@ import {orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
 import {changeSettings} from './settings';
 
-export function registerSettingsRoutes(api: Api, {db}: Services): void {
+export function registerSettingsRoutes(
+  api: Api,
+  {db, smsSender}: Services,
+): void {
+  const sendsTexts = smsSender !== null;
+
   api.get(
     '/orgs/:orgId',
     {
@@ -14,7 +19,7 @@ export function registerSettingsRoutes(api: Api, {db}: Services): void {
         response: {200: organisationSchema},
       },
     },
-    ({caller}) => caller.directory.organisation,
+    ({caller}) => ({...caller.directory.organisation, sendsTexts}),
   );
 
   api.patch(
@@ -28,6 +33,9 @@ export function registerSettingsRoutes(api: Api, {db}: Services): void {
         response: {200: organisationSchema},
       },
     },
-    ({caller, body}) => changeSettings(db, caller, body),
+    async ({caller, body}) => ({
+      ...(await changeSettings(db, caller, body)),
+      sendsTexts,
+    }),
   );
 }

@@ -215,6 +215,9 @@ describe('channels', () => {
       {channel: 'sms', setUp: false, fault: null},
       {channel: 'push', setUp: true, fault: null},
     ]);
+    expect(await ok(company.leader.org.get(''))).toMatchObject({
+      sendsTexts: false,
+    });
     expect(await test('sms')).toMatchObject({
       sent: false,
       cause: 'channel_not_set_up',

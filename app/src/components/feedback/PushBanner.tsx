@@ -1,9 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {usePushPermission, useTurnOnPush} from '../../hooks/data/usePush';
-import {besidesPush} from '../../lib/besidesPush';
+import {useBesidesPush} from '../../hooks/data/useBesidesPush';
 import {Button} from '../basics/Button';
 import {Dialog} from '../dialogs/Dialog';
 import {Banner} from './Banner';
@@ -13,7 +12,7 @@ import {Text} from '../basics/Text';
 export function PushBanner(): ReactNode {
   const {t} = useTranslation(['alerts', 'common']);
   const {data: permission, refetch} = usePushPermission();
-  const reach = besidesPush(useWorkspace().membership);
+  const reach = useBesidesPush();
   const [explaining, setExplaining] = useState(false);
   const turnOn = useTurnOnPush(() => setExplaining(true));
   function finish(): void {

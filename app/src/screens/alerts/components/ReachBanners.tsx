@@ -8,7 +8,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {PushBanner} from '../../../components/feedback/PushBanner';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {usePushPermission} from '../../../hooks/data/usePush';
-import {besidesPush} from '../../../lib/besidesPush';
+import {useBesidesPush} from '../../../hooks/data/useBesidesPush';
 
 /** How alerts reach me, and what stands in their way. */
 export function ReachBanners(): ReactNode {
@@ -18,7 +18,7 @@ export function ReachBanners(): ReactNode {
   const granted = usePushPermission().data === 'granted';
   const onPress = (): void => navigation.navigate('Profile');
   const change = {label: t('push.change'), onPress};
-  const reach = besidesPush({phone, optIn});
+  const reach = useBesidesPush();
   const onlyCritical = reach === 'onlyCritical';
   const fill = onlyCritical ? 'high' : 'tint';
   return (

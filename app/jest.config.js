@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@bam.tech',
+  '@noble',
   '@notifee',
   'lucide-react-native',
   'nativewind',

@@ -1,10 +1,16 @@
 import type {Membership} from '@crewline/domain';
 import {createApi} from '../api/createApi';
 import {systemRuntime, type Runtime} from '../api/runtime';
-import {createEmitter, createStore, ignore, type Watched} from '../api/store';
-import type {Device} from '../device/ports';
+import {
+  createEmitter,
+  createStore,
+  ignore,
+  stopAll,
+  type Watched,
+} from '../api/store';
+import type {Device, Unsubscribe} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
-import {createOutbox} from './outbox/createOutbox';
+import {createOutbox, type Outbox} from './outbox/createOutbox';
 import type {OutboxParts} from './outbox/storage/memberStorage';
 import {createAuth, type Auth} from './people/auth';
 import {
@@ -14,6 +20,7 @@ import {
   type SessionDevice,
   type SessionState,
 } from './people/createSession';
+import {finishSignOut} from './people/finishSignOut';
 import {
   createWorkspace,
   type MemberParts,
@@ -36,14 +43,16 @@ interface Foreground {
 export interface Core {
   session: Session;
   auth: Auth;
-  /** Undefined unless this member is signed in. */
+  /** Undefined unless the device sends for this member. */
   member(signInId: string, memberId: string): MemberParts | undefined;
-  /** What is queued in all the person's organisations. Null while an outbox has not been read. */
-  unsentCount: Watched<number | null>;
+  /** The outboxes of everyone on the device, by sign-in: one for each of their organisations. It tells of changes within them too. */
+  outboxes: Watched<Map<string, Outbox[]>>;
   /** Stays at `starting` until the first `resume`, so a program with no screen only sends. */
   foreground: Watched<Foreground>;
   /** Screens have opened, or come back to the front. */
   resume(): void;
+  /** For a program that goes on after its core is done with. Nobody is signed out. */
+  stop(): void;
 }
 
 /** Opens what the device has stored, and starts sending it. */
@@ -56,6 +65,8 @@ export function createCore(
   const outboxChanges = createEmitter();
   /** By the prefix of their cache. */
   let members = new Map<string, MemberParts>();
+  let stopSignOuts: Unsubscribe = ignore;
+  let kept: string[] = [];
   let hasScreens = false;
 
   const member: Core['member'] = (signInId, memberId) =>
@@ -76,20 +87,43 @@ export function createCore(
     return {api, ...parts};
   }
 
-  /** What a person queued in one organisation does not wait for their return to it. */
-  function runOutboxes(state: SessionState): void {
+  function outboxesOf({signInId, me}: Account): Outbox[] {
+    return me.memberships.flatMap(
+      ({memberId}) => member(signInId, memberId)?.outbox ?? [],
+    );
+  }
+
+  /** What a person queued does not wait for their return, to the device or to that organisation. */
+  function runOutboxes(): void {
     const wanted = new Map<string, MemberParts>();
-    if ('me' in state) {
-      for (const held of state.me.memberships) {
-        const key = cachePrefix(state.signInId, held.memberId);
-        wanted.set(key, members.get(key) ?? startMember(state, held));
+    for (const account of session.accounts.get()) {
+      for (const held of account.me.memberships) {
+        const key = cachePrefix(account.signInId, held.memberId);
+        wanted.set(key, members.get(key) ?? startMember(account, held));
       }
     }
     for (const [key, {outbox}] of members) if (!wanted.has(key)) outbox.stop();
     members = wanted;
     outboxChanges.emit();
-    if ('serverUrl' in state)
-      clearOtherCaches(device, () => [...members.keys()]).catch(ignore);
+  }
+
+  function finishSignOuts(): void {
+    stopSignOuts();
+    stopSignOuts = stopAll(
+      session.accounts
+        .get()
+        .filter(({leftAtMs}) => leftAtMs !== undefined)
+        .map(leaver => finishSignOut(session, leaver, outboxesOf(leaver))),
+    );
+  }
+
+  function keptCaches(): string[] {
+    return session.accounts
+      .get()
+      .filter(({leftAtMs}) => leftAtMs === undefined)
+      .flatMap(({signInId, me}) =>
+        me.memberships.map(({memberId}) => cachePrefix(signInId, memberId)),
+      );
   }
 
   function runWorkspace(state: SessionState): void {
@@ -114,8 +148,15 @@ export function createCore(
       session.refreshMe().catch(ignore);
   }
 
+  session.accounts.subscribe(() => {
+    runOutboxes();
+    finishSignOuts();
+  });
+  const stopClearing = session.accounts.subscribe(() => {
+    kept = keptCaches();
+    clearOtherCaches(device, () => kept).catch(ignore);
+  });
   session.subscribe(() => {
-    runOutboxes(session.get());
     if (hasScreens) runWorkspace(session.get());
   });
   void session.reload();
@@ -125,17 +166,23 @@ export function createCore(
     auth: createAuth(session, runtime),
     member,
     foreground,
-    unsentCount: {
+    outboxes: {
       subscribe: outboxChanges.on,
-      get() {
-        const views = [...members.values()].map(({outbox}) => outbox.get());
-        return views.every(({status}) => status === 'ready')
-          ? views.reduce((sum, {count}) => sum + count, 0)
-          : null;
-      },
+      get: () =>
+        new Map(
+          session.accounts
+            .get()
+            .map(account => [account.signInId, outboxesOf(account)]),
+        ),
+    },
+    stop() {
+      stopClearing();
+      session.stop();
+      foreground.get().workspace?.stop();
     },
     resume() {
       if (hasScreens) {
+        session.lock.lockIfIdle();
         sendNow();
         foreground.get().workspace?.catchUp();
       } else {

@@ -93,6 +93,7 @@ function SessionScreens(): ReactNode {
           />
         </CentredScreen>
       );
+    case 'locked':
     case 'signedOut':
       return (
         <AppNavigator key="signedOut" firstScreen="SignIn">

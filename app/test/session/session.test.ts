@@ -6,10 +6,25 @@ import {signedIn} from '../../../test/support/nodeOutbox';
 import type {Api} from '../../src/api/createApi';
 import {until} from '../../src/api/store';
 import {UNITS} from '../../src/core/cache/queries';
-import {cut, holdReplies, losesReply, only, working} from '../support/link';
+import {
+  answers,
+  cut,
+  holdReplies,
+  losesReply,
+  only,
+  refuses,
+  working,
+  type Carrier,
+} from '../support/link';
 import {launchApp} from '../support/runningApp';
-import {drained, mendStorage, setScene, settled} from '../support/scene';
-import {MINUTE} from '../support/steeredTime';
+import {
+  drained,
+  mendStorage,
+  setScene,
+  settled,
+  storedKeys,
+} from '../support/scene';
+import {DAY, MINUTE} from '../support/steeredTime';
 
 const scene = setScene();
 
@@ -92,32 +107,35 @@ test('failed reads of storage and of the keystore are not a sign-out', async () 
   app.kill();
 });
 
-test('the next person sees and sends nothing of the last, whose report goes on their return', async () => {
+test('the next person sees nothing of the last, whose report goes out of sight', async () => {
   const {worker, leader} = scene.company;
   const app = await scene.open();
-  app.link.carrier = cut;
+  app.link.carrier = only('PUT', cut);
   await scene.fill(app.drafts, 'A draft').save();
   await scene.queue(app.drafts, 'Washout');
+  await settled(app.outbox);
   await app.session.signOut();
 
-  app.link.carrier = working;
   await app.signIn(leader);
   const theirs = app.member();
-  await app.outbox.sendNow();
-  app.time.advance(5 * MINUTE);
   await drained(theirs.outbox);
+  await until(theirs.drafts, ({status}) => status === 'ready');
   expect(theirs.drafts.get().drafts).toEqual([]);
-  expect(await scene.arrived()).toEqual([]);
+  expect(app.link.lines('/auth/logout')).toEqual([]);
+
+  app.link.carrier = working;
+  app.time.advance(5 * MINUTE);
+  await expect.poll(() => app.disk.secrets.size).toBe(1);
+  expect(app.link.lines('/auth/logout')).toHaveLength(1);
+  expect(await scene.arrived()).toMatchObject([{authorId: worker.id}]);
 
   await app.session.signOut();
   await app.signIn(worker);
-  const mine = app.member();
-  await drained(mine.outbox);
-  expect(mine.drafts.get().drafts).toHaveLength(1);
-  expect(await scene.arrived()).toMatchObject([{authorId: worker.id}]);
+  await expect.poll(() => app.member().drafts.get().drafts).toHaveLength(1);
 });
 
 test('a request begun for one person is never repeated with the next one’s token', async () => {
+  const {worker, leader} = scene.company;
   const app = await scene.open();
   const held = holdReplies();
   app.link.carrier = only('PUT', held.carrier);
@@ -125,14 +143,54 @@ test('a request begun for one person is never repeated with the next one’s tok
   await scene.queue(app.drafts, 'Washout');
   await held.answered;
   await app.session.signOut();
-  await app.signIn(scene.company.leader);
+  await app.signIn(leader);
 
   held.release();
-  expect((await settled(app.outbox)).entries).toMatchObject([
-    {state: 'waiting'},
+  await drained(app.outbox);
+  expect(await scene.arrived()).toMatchObject([{authorId: worker.id}]);
+  expect(signedIn(app.session).me.email).toBe(leader.email);
+});
+
+test('a report that is refused after sign-out ends the sign-in, and is there on their return', async () => {
+  const app = await scene.open();
+  app.link.carrier = cut;
+  await scene.queue(app.drafts, 'Washout');
+  await settled(app.outbox);
+  await app.session.signOut();
+
+  app.link.carrier = only('PUT', refuses(403, 'access_denied'));
+  app.time.advance(5 * MINUTE);
+  await expect.poll(() => app.disk.secrets.size).toBe(0);
+
+  await app.signIn(scene.company.worker);
+  expect((await settled(app.member().outbox)).entries).toMatchObject([
+    {state: 'needsAttention', item: {answers: {what: 'Washout'}}},
   ]);
-  expect(app.link.lines('PUT')).toHaveLength(1);
-  expect(signedIn(app.session).me.email).toBe(scene.company.leader.email);
+});
+
+test('a sign-out waits for signal however long, and 14 days for a report that keeps failing', async () => {
+  const app = await scene.open();
+  const tryAfter = async (days: number, carrier: Carrier): Promise<void> => {
+    app.link.carrier = carrier;
+    scene.server.clock.advance({days});
+    app.time.advance(days * DAY);
+    await settled(app.outbox);
+  };
+  const failing = only('PUT', answers(500));
+  app.link.carrier = cut;
+  await scene.queue(app.drafts, 'Washout');
+  await settled(app.outbox);
+  await app.session.signOut();
+
+  await tryAfter(13, failing);
+  await tryAfter(20, cut);
+  // One for each try, and one to learn whether the server answers.
+  await expect.poll(() => app.link.lines('/refresh').length).toBeGreaterThan(2);
+  expect(app.session.accounts.get()).toHaveLength(1);
+
+  await tryAfter(1, failing);
+  await expect.poll(() => app.disk.secrets.size).toBe(0);
+  expect(storedKeys(app, 'outbox')).toHaveLength(1);
 });
 
 test('sign-out works offline, and the token is revoked later, at its own server only', async () => {
@@ -172,6 +230,7 @@ test('a tab follows another tab’s sign-out and sign-in', async () => {
   expect(signedIn(other.session).membership.memberId).toBe(
     scene.company.leader.id,
   );
+  await until(other.session.accounts, ({length}) => length === 1);
   await expect(listUnits(other.api)).rejects.toMatchObject({status: 401});
 });
 

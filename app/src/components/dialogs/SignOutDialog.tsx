@@ -7,7 +7,7 @@ import {Banner} from '../feedback/Banner';
 import {Text} from '../basics/Text';
 import {useSession} from '../../contexts/SessionContext';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
-import {useWatched} from '../../hooks/data/useWatched';
+import {useWatchedPart} from '../../hooks/data/useWatched';
 
 interface SignOutDialogProps {
   /** Runs just before the sign-in ends. */
@@ -21,9 +21,15 @@ export function SignOutDialog({
 }: SignOutDialogProps): ReactNode {
   const {t} = useTranslation('account');
   const words = useErrorWords();
-  const {session, unsentCount} = useSession();
-  const signOut = useMutation({mutationFn: session.signOut});
-  const count = useWatched(unsentCount);
+  const {session, outboxes, state} = useSession();
+  const signInId = 'me' in state ? state.signInId : '';
+  const signOut = useMutation({mutationFn: () => session.signOut(signInId)});
+  const count = useWatchedPart(outboxes, all => {
+    const views = all.get(signInId)?.map(outbox => outbox.get()) ?? [];
+    return views.every(({status}) => status === 'ready')
+      ? views.reduce((sum, view) => sum + view.count, 0)
+      : null;
+  });
   const warns = count !== 0;
   const warning =
     count === null ? t('signOut.unknown') : t('signOut.unsent', {count});

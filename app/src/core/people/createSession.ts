@@ -8,17 +8,25 @@ import {signInEnded} from '../../api/http/apiError';
 import type {Client} from '../../api/http/client';
 import {sameJson} from '../../api/json';
 import type {Runtime} from '../../api/runtime';
-import {createStore, ignore, type Watched} from '../../api/store';
+import {createStore, ignore, stopAll, type Watched} from '../../api/store';
 import type {Device} from '../../device/ports';
 import {createCollection} from '../collection';
+import {createDeviceLock, type DeviceLock} from './deviceLock';
 import {correctTime, type ClockReading} from './serverClock';
 import {
+  accountsIn,
+  afterEnd,
+  afterExpiry,
+  afterSignIn,
+  afterSignOut,
   BLANK,
+  isSamePerson,
   recordSchema,
+  withAccount,
   withMe,
-  withoutAccount,
   type Issued,
   type SessionRecord,
+  type Sharer,
   type StoredAccount,
 } from './sessionRecord';
 import {createTokenKeeper, type TokenKeeper} from './tokens';
@@ -33,7 +41,25 @@ export interface Account {
   client: Client;
 }
 
-export interface SignedIn extends Account {
+/** `leftAtMs` is set once they have signed out, while their outboxes finish. */
+export type HeldAccount = Account & {leftAtMs?: number};
+
+/** The person at the device. */
+interface Present extends Account {
+  /** On a shared device, no other screen opens while it is `needed`. */
+  pin: 'none' | 'needed' | 'set';
+}
+
+/** All that a locked device shows of someone. */
+export interface ListedPerson {
+  signInId: string;
+  serverUrl: string;
+  name: string;
+  email: string;
+  needsSignIn: boolean;
+}
+
+export interface SignedIn extends Present {
   status: 'signedIn';
   membership: Membership;
 }
@@ -49,8 +75,16 @@ export type SessionState =
       /** The server ended the last sign-in. */
       expired: boolean;
     }
+  /** A shared device that nobody is using. */
+  | {
+      status: 'locked';
+      serverUrl: string | null;
+      people: ListedPerson[];
+      /** Rises each time that it is left alone. */
+      timesIdle: number;
+    }
   /** Also the state of a person with no active membership. */
-  | ({status: 'choosingOrganisation'} & Account)
+  | ({status: 'choosingOrganisation'} & Present)
   | SignedIn;
 
 /** Who is signed in on this device. It opens from storage with no signal, and follows other tabs. */
@@ -58,16 +92,23 @@ export interface Session extends Watched<SessionState> {
   reload(): Promise<void>;
   /** The device's time in milliseconds, corrected by the last known server offset. */
   now(): number;
-  /** Throws when nobody is signed in. */
+  /** The person at the device. Throws when there is none. */
   account(): Account;
+  /** Everyone whose outboxes this device sends. It changes before the state does. */
+  accounts: Watched<HeldAccount[]>;
+  lock: DeviceLock;
   /** Where a phone signs in next. Takes a `url` from `readServerAddress`. */
   setServerUrl(serverUrl: string): Promise<void>;
-  /** Signs this person in, and anyone else out. If they already are, only `me` is taken. */
+  /** Signs this person in, and unless the device is shared, anyone else out. If they are at it already, only `me` is taken. */
   begin(serverUrl: string, tokens: Tokens, me: Me): Promise<void>;
   chooseOrganisation(orgId: string): Promise<void>;
   refreshMe(): Promise<void>;
-  /** Works offline. The server is told as soon as it can be. */
-  signOut(): Promise<void>;
+  /** Works offline, by default on the person at the device. What they have queued goes on being sent. */
+  signOut(signInId?: string): Promise<void>;
+  /** Stops a sign-in for good. Its server is told as soon as it can be. */
+  end(signInId: string): Promise<void>;
+  /** Follows storage no longer, and sends for nobody. */
+  stop(): void;
 }
 
 export type SessionDevice = Pick<
@@ -75,18 +116,31 @@ export type SessionDevice = Pick<
   'fixedServerUrl' | 'storage' | 'secrets' | 'instances'
 >;
 
+function listed({id, serverUrl, me, orgId, pin}: Sharer): ListedPerson {
+  const {memberships, email} = me;
+  const held = memberships.find(one => one.orgId === orgId) ?? memberships[0];
+  const name = held?.name ?? email;
+  return {signInId: id, serverUrl, name, email, needsSignIn: !pin};
+}
+
 export function createSession(
   device: SessionDevice,
   runtime: Runtime,
 ): Session {
   const state = createStore<SessionState>({status: 'starting'});
   const stored = createCollection(device, 'session', recordSchema);
+  const accounts = createStore<HeldAccount[]>([]);
+  const lock = createDeviceLock({stored, runtime, onChange: follow});
   const keepers = new Map<string, TokenKeeper>();
   const revoking = new Set<string>();
   let clock: ClockReading | null = null;
   let shown: unknown;
+  let sending: unknown;
+  let stopped = false;
   let meAsked = 0;
   let meAnswered = 0;
+
+  const now = (): number => correctTime(runtime.now(), clock);
 
   async function change(
     edit: (record: SessionRecord) => SessionRecord,
@@ -97,18 +151,8 @@ export function createSession(
     });
   }
 
-  /** Does nothing once that sign-in has ended. */
-  function changeAccount(
-    id: string,
-    edit: (account: StoredAccount) => StoredAccount | 'expired',
-  ): Promise<void> {
-    return change(record => {
-      if (record.account?.id !== id) return record;
-      const account = edit(record.account);
-      return account === 'expired'
-        ? {...withoutAccount(record), expired: true}
-        : {...record, account};
-    });
+  function takeMe(id: string, me: Me): Promise<void> {
+    return change(record => withAccount(record, id, held => withMe(held, me)));
   }
 
   function keeperOf(issued: Issued): TokenKeeper {
@@ -122,7 +166,7 @@ export function createSession(
           change(record => ({...record, clock})).catch(ignore);
         },
         onExpired: () =>
-          void changeAccount(issued.id, () => 'expired').catch(ignore),
+          void change(record => afterExpiry(record, issued.id)).catch(ignore),
       });
     keepers.set(issued.id, keeper);
     return keeper;
@@ -136,18 +180,31 @@ export function createSession(
         toRevoke: record.toRevoke.filter(({id}) => id !== issued.id),
       }));
     } catch {
-      runtime.after(REVOKE_RETRY_MS, () => void revoke(issued));
+      runtime.after(REVOKE_RETRY_MS, () => stopped || void revoke(issued));
     }
   }
 
-  function stateOf({account, serverUrl, expired}: SessionRecord): SessionState {
+  function accountOf({id, serverUrl, me}: StoredAccount): Account {
+    const {client} = keeperOf({id, serverUrl});
+    return {signInId: id, serverUrl, me, client};
+  }
+
+  function stateOf(record: SessionRecord): SessionState {
+    const {sharers, expired} = record;
+    const sharer = lock.unlocked();
+    const account = record.account ?? sharer;
     if (!account) {
-      const nextUrl = device.fixedServerUrl ?? serverUrl;
-      return {status: 'signedOut', serverUrl: nextUrl, expired};
+      const serverUrl = device.fixedServerUrl ?? record.serverUrl;
+      if (!sharers) return {status: 'signedOut', serverUrl, expired};
+      const people = sharers.map(listed);
+      return {status: 'locked', serverUrl, people, timesIdle: lock.timesIdle()};
     }
-    const {id: signInId, orgId, ...rest} = account;
-    const common = {...rest, signInId, client: keeperOf(account).client};
-    const membership = rest.me.memberships.find(held => held.orgId === orgId);
+    const common: Present = {
+      ...accountOf(account),
+      pin: sharer ? (sharer.pin ? 'set' : 'needed') : 'none',
+    };
+    const {me, orgId} = account;
+    const membership = me.memberships.find(held => held.orgId === orgId);
     return membership
       ? {status: 'signedIn', membership, ...common}
       : {status: 'choosingOrganisation', ...common};
@@ -158,23 +215,33 @@ export function createSession(
     return 'me' in now ? now : undefined;
   }
 
+  function followAccounts(record: SessionRecord): void {
+    const held = accountsIn(record).filter(({expired}) => !expired);
+    const next = held.map(({id, me, leftAtMs}) => [id, me, leftAtMs]);
+    if (sameJson(next, sending)) return;
+    sending = next;
+    for (const {signInId} of accounts.get())
+      if (!held.some(({id}) => id === signInId)) keepers.get(signInId)?.end();
+    accounts.set(
+      held.map(one => ({...accountOf(one), leftAtMs: one.leftAtMs})),
+    );
+  }
+
   function follow(): void {
     const record = stored.get('') ?? BLANK;
-    const {account, serverUrl, expired, toRevoke} = record;
     clock ??= record.clock;
 
-    const last = present()?.signInId;
-    if (last && last !== account?.id) keepers.get(last)?.end();
-    for (const issued of toRevoke.filter(({id}) => !revoking.has(id))) {
+    followAccounts(record);
+    for (const issued of record.toRevoke.filter(({id}) => !revoking.has(id))) {
       revoking.add(issued.id);
       void revoke(issued);
     }
 
-    const {id, me, orgId} = account ?? {};
-    const visible = [id, me, orgId, serverUrl, expired];
+    const next = stateOf(record);
+    const visible = {...next, client: null};
     if (sameJson(visible, shown)) return;
     shown = visible;
-    state.set(stateOf(record));
+    state.set(next);
   }
 
   function requireAccount(): Account {
@@ -183,13 +250,17 @@ export function createSession(
     return account;
   }
 
-  stored.onChange(follow);
-  stored.followOthers();
+  const stopFollowing = stopAll([
+    stored.onChange(follow),
+    stored.followOthers(),
+  ]);
   return {
     get: state.get,
     subscribe: state.subscribe,
     account: requireAccount,
-    now: () => correctTime(runtime.now(), clock),
+    accounts,
+    lock,
+    now,
     reload: () =>
       stored.read('').then(follow, () => {
         if (shown === undefined) state.set({status: 'storageFailed'});
@@ -197,23 +268,37 @@ export function createSession(
     setServerUrl: serverUrl => change(record => ({...record, serverUrl})),
     async begin(serverUrl, tokens, me) {
       const last = present();
-      if (last?.serverUrl === serverUrl && last.me.email === me.email)
-        return changeAccount(last.signInId, account => withMe(account, me));
+      if (last && isSamePerson(last, {serverUrl, me}))
+        return takeMe(last.signInId, me);
       const issued = {id: runtime.newId(), serverUrl};
       await keeperOf(issued).keep(tokens);
-      const account = withMe({...issued, orgId: null}, me);
-      await change(record => ({...withoutAccount(record), serverUrl, account}));
+      const account = {...issued, ...withMe({orgId: null}, me)};
+      const add = (record: SessionRecord): SessionRecord =>
+        afterSignIn(record, account, now());
+      // If someone else has unlocked while this was on its way, they must not be asked for its PIN.
+      await (state.get().status === 'locked'
+        ? lock.admit(issued.id, add)
+        : change(add));
     },
-    chooseOrganisation: async orgId =>
-      changeAccount(requireAccount().signInId, held => ({...held, orgId})),
+    async chooseOrganisation(orgId) {
+      const {signInId} = requireAccount();
+      await change(record => withAccount(record, signInId, () => ({orgId})));
+    },
     async refreshMe() {
       const {signInId, client} = requireAccount();
       const turn = ++meAsked;
       const me = await client.get({schema: meSchema, path: '/me'});
       if (turn < meAnswered) return;
       meAnswered = turn;
-      await changeAccount(signInId, account => withMe(account, me));
+      await takeMe(signInId, me);
     },
-    signOut: () => change(withoutAccount),
+    signOut: (id = present()?.signInId) =>
+      change(record => afterSignOut(record, id, now())),
+    stop() {
+      stopped = true;
+      stopFollowing();
+      accounts.set([]);
+    },
+    end: id => change(record => afterEnd(record, id)),
   };
 }

@@ -63,6 +63,11 @@ export function createTokenKeeper(
     if (held?.token === token) held = null;
   }
 
+  /** A page that was frozen gave up its turn, and may wake with a reply that has been overtaken. */
+  async function replace(sent: string, successor: string): Promise<void> {
+    if ((await secrets.get(key)) === sent) await secrets.set(key, successor);
+  }
+
   /** A new access token, or null when the sign-in is definitely over. */
   async function redeem(): Promise<string | null> {
     try {
@@ -71,7 +76,7 @@ export function createTokenKeeper(
       const call = callWith(token, '/auth/refresh');
       const next = await transport.send(tokensSchema, call);
       // The old token works until its successor is used, so a failed write loses nothing.
-      await secrets.set(key, next.refreshToken).catch(ignore);
+      await replace(token, next.refreshToken).catch(ignore);
       return next.accessToken;
     } catch (error) {
       if (isRefusal(error, 'unauthenticated')) return null;

@@ -1,0 +1,50 @@
+import {meSchema} from '@crewline/domain';
+import AsyncLock from 'async-lock';
+import {ignore, stopAll} from '../../api/store';
+import type {Unsubscribe} from '../../device/ports';
+import type {Outbox} from '../outbox/createOutbox';
+import type {HeldAccount, Session} from './createSession';
+
+const LEAVING_DAYS = 14;
+
+function canSendNoMore(outbox: Outbox): boolean {
+  const {status, entries} = outbox.get();
+  return status === 'ready' && entries.every(({item}) => item.attention);
+}
+
+function hasTriedAll(outbox: Outbox): boolean {
+  const {status, entries} = outbox.get();
+  return (
+    status !== 'loading' &&
+    entries.every(({item, nextTryAtMs}) => item.attention || nextTryAtMs)
+  );
+}
+
+/** Ends the sign-in of someone who has signed out, once it can send no more. What is left waits for their return. */
+export function finishSignOut(
+  session: Pick<Session, 'now' | 'end'>,
+  {signInId, client, leftAtMs = 0}: HeldAccount,
+  outboxes: Outbox[],
+): Unsubscribe {
+  const reviews = new AsyncLock({maxPending: 1});
+
+  async function isFinished(): Promise<boolean> {
+    if (outboxes.every(canSendNoMore)) return true;
+    const days = Math.abs(session.now() - leftAtMs) / (24 * 3600_000);
+    if (days < LEAVING_DAYS || !outboxes.every(hasTriedAll)) return false;
+    // Having no signal is never a reason to give up, however long it lasts.
+    await client.get({schema: meSchema, path: '/me'});
+    return outboxes.every(hasTriedAll);
+  }
+
+  function review(): void {
+    reviews
+      .acquire(signInId, async () => {
+        if (await isFinished()) await session.end(signInId);
+      })
+      .catch(ignore);
+  }
+
+  review();
+  return stopAll(outboxes.map(outbox => outbox.subscribe(review)));
+}

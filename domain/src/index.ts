@@ -19,6 +19,7 @@ export * from './wire/common';
 export * from './wire/deliveries';
 export * from './wire/errors';
 export * from './wire/live';
+export * from './wire/media';
 export * from './wire/organisations';
 export * from './wire/submissions';
 export * from './wire/templates';

@@ -8,6 +8,7 @@ export const LIMITS = {
   photosPerRecord: 10,
   photoBytes: 2 * 1024 * 1024,
   photoEdgePx: 2048,
+  smallCopyEdgePx: 320,
   futureToleranceMs: 5 * 60_000,
   jsonBodyBytes: 2 * 1024 * 1024,
   fieldsPerForm: 200,

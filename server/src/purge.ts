@@ -1,7 +1,7 @@
 import {mendFutureStamps, purgeAccounts} from './accounts/purge';
 import {secondsAfter} from './clock';
 import type {Api} from './http/api';
-import {purgeUnusedMedia} from './media/purge';
+import {purgeAbandonedParts, purgeUnusedMedia} from './media/purge';
 import type {Services} from './services';
 import {BELIEVED_LEAP_SECONDS} from './trustedTime';
 
@@ -25,6 +25,7 @@ export function registerPurge(
       await purgeAccounts(db, surelyPast);
       await mendFutureStamps(db, latest);
       await purgeUnusedMedia(db, surelyPast);
+      await purgeAbandonedParts(db, surelyPast);
     },
   );
 

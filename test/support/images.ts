@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {createHash, hash, randomUUID} from 'node:crypto';
 import sharp, {type Sharp} from 'sharp';
 import {ok, type HttpClient, type Reply} from './http';
 
@@ -60,4 +60,16 @@ export async function uploadImage(
 ): Promise<string> {
   const {key} = await ok(postImage(person, orgId, bytes ?? (await makeJpeg())));
   return key;
+}
+
+/** Uploads a small copy that declares this full size, and gives its key. */
+export async function uploadSmallCopy(
+  person: {http: HttpClient},
+  orgId: string,
+  full: Buffer,
+  key: string = randomUUID(),
+): Promise<string> {
+  const declared = `fullBytes=${full.length}&fullSha256=${hash('sha256', full)}`;
+  const path = `/media?orgId=${orgId}&smallCopyOf=${key}&${declared}`;
+  return (await ok(person.http.post(path, fileForm(await makeJpeg())))).key;
 }

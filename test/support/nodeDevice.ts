@@ -1,4 +1,6 @@
-import {randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
+import {LIMITS} from '@crewline/domain';
+import sharp from 'sharp';
 import {
   createEmitter,
   createStore,
@@ -140,6 +142,13 @@ export function createNodeDevice(
           () => void disk.files.set(id, bytesIn(disk.loose, uri)),
         ),
       has: id => accessFile('read', id, () => disk.files.has(id)),
+      measure: id =>
+        accessFile('read', id, () => {
+          const file = disk.files.get(id);
+          return file
+            ? {bytes: file.length, sha256: hash('sha256', file)}
+            : null;
+        }),
       uri: id =>
         accessFile('read', id, () =>
           disk.files.has(id) ? `file:///${id}` : null,
@@ -169,11 +178,26 @@ export function createNodeDevice(
     photos: {
       capture: async () => device.offered.shift() ?? null,
       pick: async () => device.offered.splice(0),
-      shrink: async ({uri}) => ({uri, bytes: bytesIn(disk.loose, uri).length}),
+      // A photo is kept as it was offered, so that tests know its bytes. Its small copy is a real one.
+      async shrink({uri}, {longEdgePx, quality}) {
+        const photo = bytesIn(disk.loose, uri);
+        if (longEdgePx > LIMITS.smallCopyEdgePx)
+          return {uri, bytes: photo.length};
+        const small = await sharp(photo)
+          .resize(longEdgePx, longEdgePx, {
+            fit: 'inside',
+            withoutEnlargement: true,
+          })
+          .jpeg({quality: Math.round(quality * 100)})
+          .toBuffer();
+        return {...looseImage(disk, small), bytes: small.length};
+      },
     },
-    async upload({url, headers, fileId, type, onProgress, signal}) {
+    async upload({url, headers, fileId, range, type, onProgress, signal}) {
       const body = new FormData();
-      const bytes = new Uint8Array(bytesIn(disk.files, fileId));
+      const bytes = new Uint8Array(
+        bytesIn(disk.files, fileId).subarray(range?.start, range?.end),
+      );
       body.append('file', new Blob([bytes], {type}), fileId);
       const reply = await fetch(url, {method: 'POST', headers, body, signal});
       onProgress(1);

@@ -4,13 +4,14 @@ import type {Filing, Upload} from '../device/ports';
 import {failureOf, unreachable} from './http/apiError';
 import {createClient, type Client} from './http/client';
 import type {Runtime} from './runtime';
-import {createUpload, type UploadFile} from './upload';
+import {createUploads, type Uploads} from './upload';
 
 /** The calls of one member. A path that is given to it begins after `/orgs/{id}`. */
 export interface Api extends Client {
   putReport(id: string, report: Omit<NewSubmission, 'orgId'>): Promise<unknown>;
-  upload: UploadFile;
-  getImage(key: string): Promise<Blob>;
+  uploads: Uploads;
+  /** Without a `size`, the best copy that has arrived. */
+  getImage(key: string, size?: 'small'): Promise<Blob>;
   /** Saves every row that the filters match. */
   downloadCsv(
     filing: Filing,
@@ -31,10 +32,13 @@ export function createApi(
     ...createClient(transport, credentials, basePath),
     putReport: (id, report) =>
       client.put(z.unknown(), `/submissions/${id}`, {...report, orgId}),
-    upload: createUpload(client, orgId, upload, runtime),
-    getImage: key =>
+    uploads: createUploads(client, orgId, upload, runtime),
+    getImage: (key, size) =>
       credentials.authorised(headers =>
-        transport.getImage(`/media/${key}`, headers),
+        transport.getImage(
+          `/media/${key}${size ? `?size=${size}` : ''}`,
+          headers,
+        ),
       ),
     downloadCsv: (filing, filters, fileName) =>
       credentials.authorised(async headers => {

@@ -11,6 +11,7 @@ import {
 import type {Device, Unsubscribe} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
 import {createOutbox, type Outbox} from './outbox/createOutbox';
+import {createRightOfWay} from './outbox/sending/rightOfWay';
 import type {OutboxParts} from './outbox/storage/memberStorage';
 import {createAuth, type Auth} from './people/auth';
 import {
@@ -63,6 +64,7 @@ export function createCore(
   const session = createSession(device, runtime);
   const foreground = createStore<Foreground>({state: session.get()});
   const outboxChanges = createEmitter();
+  const rightOfWay = createRightOfWay();
   /** By the prefix of their cache. */
   let members = new Map<string, MemberParts>();
   let stopSignOuts: Unsubscribe = ignore;
@@ -82,7 +84,14 @@ export function createCore(
   ): MemberParts {
     const api = createApi(client, orgId, device.upload, runtime);
     const owner = {serverUrl, orgId, memberId};
-    const parts = createOutbox({device, owner, api, runtime, now: session.now});
+    const parts = createOutbox({
+      device,
+      owner,
+      api,
+      runtime,
+      rightOfWay,
+      now: session.now,
+    });
     parts.outbox.subscribe(outboxChanges.emit);
     return {api, ...parts};
   }

@@ -37,6 +37,7 @@ export function withoutHistory(
     skipped: [],
     reassignments: [],
     nextAlert: null,
+    smallCopies: [],
     authorContact: {email: '', phone: null},
   };
 }

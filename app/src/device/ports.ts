@@ -25,6 +25,8 @@ export type ImageType = 'image/jpeg' | 'image/png';
 export interface FileStore {
   keep(id: string, image: LooseImage): Promise<void>;
   has(id: string): Promise<boolean>;
+  /** Its length, and its digest in lower-case hex. Null when the file has gone. */
+  measure(id: string): Promise<{bytes: number; sha256: string} | null>;
   /** An address that `<Image>` can show, or null when the file has gone. */
   uri(id: string): Promise<string | null>;
   remove(id: string): Promise<void>;
@@ -60,7 +62,10 @@ export interface UploadRequest {
   headers: Record<string, string>;
   /** A file of the `FileStore`, sent as the multipart part `file`. */
   fileId: string;
+  /** Only these bytes of it, without `end` itself. */
+  range?: {start: number; end: number};
   type: ImageType;
+  /** A browser cannot tell, and never calls it. */
   onProgress(fraction: number): void;
   signal: AbortSignal;
 }

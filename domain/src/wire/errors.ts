@@ -29,6 +29,8 @@ export const ERROR_STATUS = {
   invalid_values: 422,
   /** Upload the images of the named fields again. */
   media_missing: 422,
+  /** The parts did not make up the declared image, and were dropped. */
+  wrong_image: 422,
   too_many_tries: 429,
   internal: 500,
   unavailable: 503,

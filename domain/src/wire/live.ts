@@ -29,12 +29,13 @@ export const pushMessageSchema = z.object({
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-/** Sent to everyone who may read the record. `submission.alerts`: its deliveries or its chase moved on. */
+/** Sent to everyone who may read the record. `submission.alerts`: its deliveries or its chase moved on. `submission.media`: its `smallCopies` changed. */
 export const RECORD_EVENTS = [
   'submission.created',
   'submission.status',
   'submission.comment',
   'submission.alerts',
+  'submission.media',
 ] as const;
 export type RecordEvent = (typeof RECORD_EVENTS)[number];
 

@@ -16,6 +16,7 @@ import {
   nextAlertSchema,
   reassignmentSchema,
 } from './deliveries';
+import {smallCopySchema} from './media';
 
 const statusSchema = z.enum(STATUSES);
 const rawAnswersSchema = z.record(z.string(), z.unknown());
@@ -113,6 +114,8 @@ export const submissionDetailSchema = submissionSchema.extend({
   skipped: z.array(deliverySchema.omit({state: true})).default([]),
   reassignments: z.array(reassignmentSchema).default([]),
   nextAlert: nextAlertSchema.nullable(),
+  /** Its photos whose full size has not arrived. */
+  smallCopies: z.array(smallCopySchema).default([]),
   authorContact: z.object({email: z.string(), phone: z.string().nullable()}),
 });
 export type SubmissionDetail = z.infer<typeof submissionDetailSchema>;
@@ -168,5 +171,3 @@ export const COUNT_CAP = 100;
 
 /** `GET /submissions/count` (my "Needs action") and `GET /alerts/count` (my unacknowledged alerts). */
 export const countSchema = z.object({count: z.number().int()});
-
-export const mediaKeySchema = z.object({key: idSchema});

@@ -13,6 +13,7 @@ import {settingUp} from './migrations/010-setting-up';
 import {trustedTime} from './migrations/011-trusted-time';
 import {alertTimers} from './migrations/012-alert-timers';
 import {textReplies} from './migrations/013-text-replies';
+import {smallCopies} from './migrations/014-small-copies';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '011-trusted-time': trustedTime,
   '012-alert-timers': alertTimers,
   '013-text-replies': textReplies,
+  '014-small-copies': smallCopies,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -4,11 +4,12 @@ import {confirmSignIn, findCaller} from '../http/authentication';
 import {accessDenied, notFound} from '../http/errors';
 import type {Services} from '../services';
 
-/** Lets through the uploader, and anyone who reads a record that holds the image. */
+/** The uploader may read and send. Anyone who reads a record that holds the image may read. */
 export async function checkMediaAccess(
   services: Services,
   signIn: SignIn,
   key: string,
+  wish: 'read' | 'send',
 ): Promise<void> {
   const {db} = services;
   const upload = await db
@@ -23,6 +24,7 @@ export async function checkMediaAccess(
 
   const {member, directory} = await findCaller(services, signIn, upload.orgId);
   if (upload.uploaderId === member.id) return;
+  if (wish === 'send') throw accessDenied();
 
   const holders = await db
     .selectFrom('submissionMedia')

@@ -1,5 +1,6 @@
 import {secondsAfter} from '../clock';
 import type {Db} from '../db/database';
+import {stopAwaiting} from './fullSize';
 
 /** A device that comes back later than this is told `media_missing`, and uploads again. */
 const GRACE_SECONDS = 7 * 24 * 3600;
@@ -15,6 +16,26 @@ export async function purgeUnusedMedia(db: Db, now: Date): Promise<number> {
       .execute(transaction => reviewBatch(transaction, uploadedBefore));
     total += deleted;
     if (reviewed < BATCH) return total;
+  }
+}
+
+/** Gives up on each full size of which nothing has come for a week. */
+export async function purgeAbandonedParts(db: Db, now: Date): Promise<void> {
+  const heardBefore = secondsAfter(now, -GRACE_SECONDS).toISOString();
+  for (let found = BATCH; found === BATCH;) {
+    found = await db.transaction().execute(async transaction => {
+      const due = await transaction
+        .selectFrom('media')
+        .select('key')
+        .where('awaitedSince', '<', heardBefore)
+        .limit(BATCH)
+        .forNoKeyUpdate()
+        .skipLocked()
+        .execute();
+      const keys = due.map(({key}) => key);
+      if (keys.length > 0) await stopAwaiting(transaction, keys);
+      return keys.length;
+    });
   }
 }
 

@@ -10,7 +10,14 @@ export interface MediaTables {
     contentType: string;
     createdAt: Timestamp;
     kept: Generated<boolean>;
+    /** The best copy that has arrived. */
     bytes: Buffer;
+    onlySmall: Generated<boolean>;
+    small: Buffer | null;
+    fullBytes: number | null;
+    fullSha256: string | null;
+    awaitedSince: Timestamp | null;
   };
+  mediaParts: {mediaKey: string; start: number; bytes: Buffer};
   submissionMedia: {mediaKey: string; submissionId: string};
 }

@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
-import {fileForm, makeJpeg, uploadImage} from '../../../test/support/images';
+import {
+  fileForm,
+  makeJpeg,
+  uploadImage,
+  uploadSmallCopy,
+} from '../../../test/support/images';
 import {reportOf} from '../../../test/support/organisation';
 import type {TestServer} from '../../../test/support/server';
 
@@ -57,6 +62,8 @@ export async function setUpRouteTable(
   };
   const form = {id: (await ok(admin.org.post('/templates', content))).id};
   const record = {id: (await company.submit()).id};
+  const photo = await makeJpeg({width: 640});
+  const small = {key: await uploadSmallCopy(worker, company.id, photo)};
   const role = {
     id: (await company.addPerson('Sione Fifita', [['worker', units.crew]])).id,
     unitId: await company.addUnit('Night shift', units.crew),
@@ -95,6 +102,14 @@ export async function setUpRouteTable(
       needs: 'worker',
       params: {key: await uploadImage(worker, company.id)},
     },
+    'GET /media/:key/full': {needs: 'worker', params: small},
+    'POST /media/:key/full': {
+      needs: 'worker',
+      params: small,
+      query: {offset: '0'},
+      body: fileForm(photo),
+    },
+    'DELETE /media/:key/full': {needs: 'worker', params: small},
     'PUT /submissions/:id': {
       needs: 'worker',
       params: {id: randomUUID()},

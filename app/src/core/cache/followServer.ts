@@ -63,6 +63,7 @@ export function followServer(
       case 'submission.status':
         return refreshKeys(history(event.submissionId), lists, count, alerts);
       case 'submission.comment':
+      case 'submission.media':
         return refreshKeys(history(event.submissionId));
       case 'submission.alerts':
         // These come in runs, and change nothing in a list but "overdue".

@@ -3,13 +3,17 @@ import {parseJson} from '../../api/json';
 import type {Cancel} from '../../api/runtime';
 import {createEmitter, ignore, stopAll, type Watched} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
-import type {OutboxItem} from './commands';
+import {isStillTried, type OutboxItem} from './commands';
 import {createDrafts, type Drafts} from './drafts/createDrafts';
 import {toOutboxView, type OutboxEntry, type OutboxView} from './outboxView';
 import {createQueue, type Queue} from './queue';
 import {createRepairs, type Repairs} from './repairs';
 import {createAttempt, receiptSchema, type Receipt} from './sending/attempt';
-import {createScheduler, type JobState} from './sending/scheduler';
+import {
+  createScheduler,
+  type Activity,
+  type JobState,
+} from './sending/scheduler';
 import {createSnapshot} from './snapshot';
 import {createMemberStorage, type OutboxParts} from './storage/memberStorage';
 
@@ -17,6 +21,8 @@ const REREAD_MS = 60_000;
 
 export interface Outbox
   extends Watched<OutboxView>, Repairs, Omit<Queue, 'report'> {
+  /** Unlike the view, it needs no timer, and Android stops those while the app is paused. */
+  activity: Watched<Activity>;
   /** Resets every backoff and tries everything. After a failed read, it reads again first. */
   sendNow(): Promise<void>;
   /** Called in every tab, in the same moment that the item leaves the view. */
@@ -29,7 +35,7 @@ export function createOutbox(parts: OutboxParts): {
   outbox: Outbox;
   drafts: Drafts;
 } {
-  const {device, owner, runtime, now} = parts;
+  const {device, owner, runtime, now, rightOfWay} = parts;
   const storage = createMemberStorage(parts);
   const {items} = storage;
   const collections = [items, storage.drafts];
@@ -43,7 +49,12 @@ export function createOutbox(parts: OutboxParts): {
     receipts.emit(receipt);
     device.instances.announce(receiptPrefix + JSON.stringify(receipt));
   });
-  const scheduler = createScheduler({...runtime, now}, attempt, view.outdate);
+  const scheduler = createScheduler(
+    {...runtime, now},
+    attempt,
+    rightOfWay,
+    view.outdate,
+  );
   const {report, ...queue} = createQueue(parts, storage);
   let cancelReread: Cancel = runtime.after(REREAD_MS, rereadNowAndThen);
   let stopped = false;
@@ -94,7 +105,7 @@ export function createOutbox(parts: OutboxParts): {
   items.onChange(id => {
     const item = items.get(id);
     if (!item) accepted.delete(id);
-    if (item && !item.attention) scheduler.add(item);
+    if (item && isStillTried(item)) scheduler.add(item);
     else scheduler.remove(id);
     view.outdate();
   });
@@ -124,13 +135,14 @@ export function createOutbox(parts: OutboxParts): {
       ...createRepairs(parts, storage),
       get: view.get,
       subscribe: view.subscribe,
+      activity: scheduler.activity,
       onReceipt: receipts.on,
       sendNow: () => load(unreadable()),
       stop() {
         stopped = true;
         stopListening();
         cancelReread();
-        scheduler.reset(false);
+        scheduler.stop();
       },
     },
   };

@@ -1,12 +1,16 @@
 import type {Damaged, LoadStatus} from '../collection';
 import {
   isReport,
+  laneOf,
   summaryOf,
   type OutboxItem,
+  type QueuedPhotos,
   type QueuedReport,
   type QueuedResponse,
+  type RecordItem,
 } from './commands';
 import type {UploadProgress} from './commands/command';
+import {photosLeft} from './commands/photos';
 
 export interface OutboxEntry<Item extends OutboxItem = OutboxItem> {
   /** When it needs attention, `item.attention` says why. */
@@ -25,10 +29,17 @@ export interface OutboxView {
   reports: OutboxEntry<QueuedReport>[];
   responses: OutboxEntry<QueuedResponse>[];
   /** The items on each record, by its id. */
-  byRecord: Map<string, OutboxItem[]>;
+  byRecord: Map<string, RecordItem[]>;
   damaged: Damaged[];
   /** Everything that has not been sent, damaged entries included. */
   count: number;
+  /** The full-size photos of reports that have arrived. They are in none of the above. */
+  photos: OutboxEntry<QueuedPhotos>[];
+  photoCount: number;
+}
+
+function isSpare(entry: OutboxEntry): entry is OutboxEntry<QueuedPhotos> {
+  return laneOf(entry.item) === 'spare';
 }
 
 export function toOutboxView(
@@ -36,8 +47,12 @@ export function toOutboxView(
   unordered: Iterable<OutboxEntry>,
   damaged: Damaged[],
 ): OutboxView {
-  const entries = [...unordered].sort((a, b) => a.item.order - b.item.order);
-  const byRecord = new Map<string, OutboxItem[]>();
+  const all = [...unordered].sort((a, b) => a.item.order - b.item.order);
+  const entries = all.filter(
+    (entry): entry is OutboxEntry<RecordItem> => !isSpare(entry),
+  );
+  const photos = all.filter(isSpare);
+  const byRecord = new Map<string, RecordItem[]>();
   for (const {item} of entries) {
     const {id} = summaryOf(item).record;
     byRecord.set(id, [...(byRecord.get(id) ?? []), item]);
@@ -54,5 +69,7 @@ export function toOutboxView(
     ),
     damaged,
     count: entries.length + damaged.length,
+    photos,
+    photoCount: photos.flatMap(({item}) => photosLeft(item)).length,
   };
 }

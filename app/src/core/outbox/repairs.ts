@@ -1,4 +1,4 @@
-import {filesOf, isReport, type OutboxItem} from './commands';
+import {commandOf, filesOf, isReport, type OutboxItem} from './commands';
 import {findLost, withoutImages} from './storage/imageIds';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
@@ -14,10 +14,7 @@ export interface Repairs {
 }
 
 function withoutUnsendable(item: OutboxItem): OutboxItem {
-  if (!isReport(item)) return item;
-  const {form, answers, attention} = item;
-  const fileIds = attention?.fileIds ?? [];
-  return {...item, answers: withoutImages(form.fields, answers, fileIds)};
+  return commandOf(item).without?.(item, item.attention?.fileIds ?? []) ?? item;
 }
 
 export function createRepairs(

@@ -36,6 +36,18 @@ export function createFileStore(store: UseStore): BrowserFileStore {
   return {
     read,
     has,
+    async measure(id) {
+      const blob = await read(id);
+      if (!blob) return null;
+      const digest = await crypto.subtle.digest(
+        'SHA-256',
+        await blob.arrayBuffer(),
+      );
+      const sha256 = Array.from(new Uint8Array(digest), byte =>
+        byte.toString(16).padStart(2, '0'),
+      ).join('');
+      return {bytes: blob.size, sha256};
+    },
     async keep(id, image) {
       const blob = await blobOf(image);
       const file = {type: blob.type, bytes: await blob.arrayBuffer()};

@@ -27,6 +27,11 @@ export const files: FileStore = {
     }
   },
   has: id => fs.exists(pathOf(id)),
+  async measure(id) {
+    if (!(await files.has(id))) return null;
+    const {size} = await fs.stat(pathOf(id));
+    return {bytes: Number(size), sha256: await fs.hash(pathOf(id), 'sha256')};
+  },
   async uri(id) {
     return (await files.has(id)) ? encodeURI(`file://${pathOf(id)}`) : null;
   },

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useShallow} from 'zustand/react/shallow';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {OutboxItem} from '../../core/outbox/commands';
+import type {RecordItem} from '../../core/outbox/commands';
 import type {OutboxView} from '../../core/outbox/outboxView';
 import {useErrorWords} from '../words/useErrorWords';
 import {useWatched, useWatchedPart} from './useWatched';
@@ -11,7 +11,7 @@ export function useOutbox(): OutboxView {
 }
 
 /** What I have done to a record that the server has not accepted, oldest first. */
-export function usePending(recordId: string): OutboxItem[] {
+export function usePending(recordId: string): RecordItem[] {
   return useWatchedPart(
     useWorkspace().outbox,
     useShallow(({byRecord}) => byRecord.get(recordId) ?? []),

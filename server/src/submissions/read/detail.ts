@@ -1,5 +1,6 @@
-import type {SubmissionDetail} from '@crewline/domain';
+import {mediaKeysOf, type SubmissionDetail} from '@crewline/domain';
 import {readAlertHistory} from '../../alerts/history';
+import {findSmallCopies} from '../../media/store';
 import type {Directory} from '../../organisations/directory';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
@@ -35,6 +36,10 @@ export async function readSubmissionDetail(
     ...presentSubmission(directory, form, row),
     ...alertHistory,
     fields: form.fields,
+    smallCopies: await findSmallCopies(
+      db,
+      mediaKeysOf(form.fields, row.answers),
+    ),
     events: events.map(event => presentEvent(directory, event)),
     comments: comments.map(comment => presentComment(directory, comment)),
     authorContact: {email: author?.email ?? '', phone: author?.phone ?? null},

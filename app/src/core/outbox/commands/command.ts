@@ -5,8 +5,10 @@ import {
 } from '@crewline/domain';
 import * as z from 'zod';
 import type {Api} from '../../../api/createApi';
+import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
 import type {Runtime} from '../../../api/runtime';
+import {UploadBlocked} from '../../../api/upload';
 import type {FileStore} from '../../../device/ports';
 import type {ShownRecord, Viewer} from '../../shownRecord';
 import type {Attention} from '../storage/format';
@@ -33,6 +35,12 @@ export interface UploadProgress {
   fraction: number;
 }
 
+/**
+ * `words` never wait for `pictures`. `spare` is no part of any record's news: it goes only
+ * while nothing else on the device is waiting, and is not counted as unsent.
+ */
+export type Lane = 'words' | 'pictures' | 'spare';
+
 export interface SendParts<Item> {
   api: Api;
   files: FileStore;
@@ -40,21 +48,29 @@ export interface SendParts<Item> {
   /** Stores how far it has got, for the next try. */
   note(change: Partial<Item>): Promise<void>;
   onProgress(progress: UploadProgress): void;
+  /** Aborts when the item must give way. */
+  signal: AbortSignal;
 }
 
 /** All that is particular to one kind of item in the outbox. */
-export interface Command<Item, Name = string> {
+export interface Command<Item, Name = string, Sequel = never> {
   /** As it is stored. Whatever one release stores must open in every later one. */
   schema: z.ZodType<Item>;
-  /** Tiny, and may stop a chase, so it never waits for photos of its own priority. */
+  /** Tiny, and may stop a chase, so it goes ahead of reports of its own priority. */
   goesFirst: boolean;
+  /** By default `words`. */
+  lane?(item: Item): Lane;
   summary(item: Item): Summary<Name>;
   /** The ids of the files that it holds. */
   files?(item: Item): string[];
+  /** The item with these images left out. */
+  without?(item: Item, fileIds: string[]): Item;
   /** Resolves with the body of a success, unread. */
   send(item: Item, parts: SendParts<Item>): Promise<unknown>;
   /** Whether the reply is Crewline's own, about the item with this id. Nothing else in it counts. */
   isReceipt(reply: unknown, id: string): boolean;
+  /** What is still to send once it has been accepted. */
+  sequel?(item: Item, parts: SendParts<Item>): Promise<Sequel | undefined>;
   /** What else that reply says, if this release can read it. */
   news(
     item: Item,
@@ -74,7 +90,7 @@ export function hasId(reply: unknown, id: string): boolean {
   return namedSchema.safeParse(reply).data?.id === id;
 }
 
-/** The item cannot be sent as it is, however often it is tried. */
+/** The item cannot be sent with these images. */
 export class Unsendable extends Error {
   readonly attention: Attention;
 
@@ -82,4 +98,22 @@ export class Unsendable extends Error {
     super(message);
     this.attention = {code, message, fields: {}, details: {}, fileIds};
   }
+}
+
+/** Whoever runs the proxy can cure this one, so its item is still tried. */
+export const UPLOAD_BLOCKED = 'upload_blocked';
+
+/** Blames these images if the failure is theirs, and gives any other back as it is. */
+export function blameImages(error: unknown, fileIds: string[]): unknown {
+  if (error instanceof UploadBlocked)
+    return new Unsendable(UPLOAD_BLOCKED, error.message, fileIds);
+  return isRefusal(
+    error,
+    'too_large',
+    'unsupported_media',
+    'wrong_image',
+    'id_taken',
+  )
+    ? new Unsendable(error.code, error.message, fileIds)
+    : error;
 }

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import {statusAction, type QueuedAction} from './action';
-import type {Command, Summary} from './command';
+import {UPLOAD_BLOCKED, type Command, type Lane, type Summary} from './command';
 import {comment} from './comment';
+import {photos, type QueuedPhotos} from './photos';
 import {report, type QueuedReport} from './report';
 
 /** Everything that the outbox can hold, by its stored `kind`. */
-const COMMANDS = {report, action: statusAction, comment};
+const COMMANDS = {report, action: statusAction, comment, photos};
 
 type Entry<Kind extends keyof typeof COMMANDS> = (typeof COMMANDS)[Kind];
 type NameOf<Item extends OutboxItem> = ReturnType<
@@ -16,15 +17,17 @@ export const itemSchema = z.union(
   Object.values(COMMANDS).map(({schema}) => schema),
 );
 export type OutboxItem = z.infer<typeof itemSchema>;
-/** An item about a record that already exists. */
-export type QueuedResponse = Exclude<OutboxItem, QueuedReport>;
-export type {QueuedReport};
+/** An item that makes or changes a record. */
+export type RecordItem = Exclude<OutboxItem, QueuedPhotos>;
+/** One about a record that already exists. */
+export type QueuedResponse = Exclude<RecordItem, QueuedReport>;
+export type {QueuedPhotos, QueuedReport};
 
 export function commandOf<Item extends OutboxItem>({
   kind,
-}: Item): Command<Item, NameOf<Item>> {
+}: Item): Command<Item, NameOf<Item>, OutboxItem> {
   // TypeScript cannot see that a kind picks the entry for its own items.
-  return COMMANDS[kind] as unknown as Command<Item, NameOf<Item>>;
+  return COMMANDS[kind] as unknown as Command<Item, NameOf<Item>, OutboxItem>;
 }
 
 export function summaryOf<Item extends OutboxItem>(
@@ -35,6 +38,15 @@ export function summaryOf<Item extends OutboxItem>(
 
 export function filesOf(item: OutboxItem): string[] {
   return commandOf(item).files?.(item) ?? [];
+}
+
+export function laneOf(item: OutboxItem): Lane {
+  return commandOf(item).lane?.(item) ?? 'words';
+}
+
+/** False for one that waits for its owner. */
+export function isStillTried({attention}: OutboxItem): boolean {
+  return !attention || attention.code === UPLOAD_BLOCKED;
 }
 
 /** Only a report comes from a draft, and can go back to being one. */

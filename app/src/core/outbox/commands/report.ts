@@ -8,6 +8,8 @@ import {
 import * as z from 'zod';
 import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
+import {UploadBlocked} from '../../../api/upload';
+import type {FileStore} from '../../../device/ports';
 import {withoutHistory, type ShownRecord, type Viewer} from '../../shownRecord';
 import {envelopeSchema, formCopySchema} from '../storage/format';
 import {
@@ -15,9 +17,18 @@ import {
   findLost,
   imagesIn,
   mapImages,
+  smallCopyOf,
+  withoutImages,
   type HeldImage,
 } from '../storage/imageIds';
-import {hasId, Unsendable, type Command, type SendParts} from './command';
+import {
+  blameImages,
+  hasId,
+  Unsendable,
+  type Command,
+  type SendParts,
+} from './command';
+import type {QueuedPhotos} from './photos';
 
 const schema = envelopeSchema.extend({
   kind: z.literal('report'),
@@ -34,29 +45,58 @@ export type QueuedReport = z.infer<typeof schema>;
 
 const arrivalSchema = z.looseObject({filledAt: z.string()});
 
-/** Uploads the images that are not done yet, then sends the record. */
+/** `firstId` is the file that goes before the record: the small copy, or else the image itself. */
+type ImageToSend = HeldImage & {firstId: string};
+
+function imagesToSend(
+  files: FileStore,
+  {form, answers}: QueuedReport,
+): Promise<ImageToSend[]> {
+  return Promise.all(
+    imagesIn(form.fields, answers).map(async image => {
+      const smallId = smallCopyOf(image.fileId);
+      const firstId = (await files.has(smallId)) ? smallId : image.fileId;
+      return {...image, firstId};
+    }),
+  );
+}
+
+/** The files without which the report cannot be sent. */
+export async function copiesSent(
+  files: FileStore,
+  item: QueuedReport,
+): Promise<string[]> {
+  return (await imagesToSend(files, item)).map(({firstId}) => firstId);
+}
+
+/** Uploads the small copies and signatures that are not done yet, then sends the record. */
 async function send(
   item: QueuedReport,
-  {api, files, runtime, note, onProgress}: SendParts<QueuedReport>,
+  {api, files, runtime, note, onProgress, signal}: SendParts<QueuedReport>,
 ): Promise<unknown> {
   const {id, form, unitId, answers, createdAt, queuedAt} = item;
-  const images = imagesIn(form.fields, answers);
+  const images = await imagesToSend(files, item);
   const uploads = {...item.uploads};
 
   async function upload(
-    {fileId, type}: HeldImage,
+    {fileId, firstId, type}: ImageToSend,
     done: number,
   ): Promise<void> {
     const total = images.length;
     const tell = (part: number): void =>
       onProgress({done, total, fraction: (done + part) / total});
     tell(0);
-    try {
-      uploads[fileId] = await api.upload({fileId, type, onProgress: tell});
-    } catch (error) {
-      if (!isRefusal(error, 'too_large', 'unsupported_media')) throw error;
-      throw new Unsendable(error.code, error.message, [fileId]);
-    }
+    const isSmall = firstId !== fileId;
+    const full = isSmall ? await files.measure(fileId) : null;
+    uploads[fileId] = await api.uploads.image(
+      {fileId: firstId, type, signal, onProgress: tell},
+      {
+        smallCopyOf: isSmall ? fileId : undefined,
+        fullBytes: full?.bytes,
+        fullSha256: full?.sha256,
+      },
+    );
+    tell(1);
     await note({uploads: {...uploads}});
   }
 
@@ -64,14 +104,26 @@ async function send(
     const pending = images.filter(({fileId}) => !uploads[fileId]);
     const lost = await findLost(
       files,
-      pending.map(({fileId}) => fileId),
+      pending.map(({firstId}) => firstId),
     );
     if (lost.length > 0) {
       const message = 'An image is no longer on this device.';
       throw new Unsendable('image_lost', message, lost);
     }
+
     let done = images.length - pending.length;
-    for (const image of pending) await upload(image, done++);
+    // The images after a blocked one are tried too, so that the person is asked only once.
+    let block: UploadBlocked | undefined;
+    for (const image of pending) {
+      await upload(image, done++).catch((error: unknown) => {
+        if (error instanceof UploadBlocked) block = error;
+        if (!block) throw blameImages(error, [image.fileId]);
+      });
+    }
+    const unsent = pending
+      .map(({fileId}) => fileId)
+      .filter(fileId => !uploads[fileId]);
+    if (block) throw blameImages(block, unsent);
 
     return api.putReport(id, {
       templateId: form.id,
@@ -146,17 +198,50 @@ export function queuedAsRecord(
   };
 }
 
-export const report: Command<QueuedReport, 'report'> = {
+async function fullSizePhotos(
+  item: QueuedReport,
+  {files, runtime}: SendParts<QueuedReport>,
+): Promise<QueuedPhotos | undefined> {
+  const fileIds = (await imagesToSend(files, item))
+    .filter(({fileId, firstId}) => firstId !== fileId)
+    .map(({fileId}) => fileId);
+  if (fileIds.length === 0) return undefined;
+  const {v, id, order, queuedAt} = item;
+  const {record, words: excerpt} = report.summary(item);
+  return {
+    v,
+    id: `${id}-photos`,
+    order,
+    queuedAt,
+    attention: null,
+    kind: 'photos',
+    record,
+    excerpt,
+    fileIds,
+    done: [],
+    leftOut: [],
+    sentAtMs: runtime.now(),
+  };
+}
+
+export const report: Command<QueuedReport, 'report', QueuedPhotos> = {
   schema,
   goesFirst: false,
+  lane: ({form, answers}) =>
+    photoKeysOf(form.fields, answers).length > 0 ? 'pictures' : 'words',
   summary: ({id, form, answers}) => ({
     record: {id, templateName: form.name, priority: form.defaultPriority},
     name: 'report',
     words: excerptOf(form.fields, answers),
   }),
   files: ({form, answers}) => fileIdsIn(form.fields, answers),
+  without: (item, fileIds) => ({
+    ...item,
+    answers: withoutImages(item.form.fields, item.answers, fileIds),
+  }),
   send,
   isReceipt: hasId,
+  sequel: fullSizePhotos,
   news({form}, reply) {
     const row = loose(submissionSchema).safeParse(reply).data;
     return {record: row && {...row, ...withoutHistory(form.fields)}};

@@ -9,9 +9,9 @@ import {ignore, type Watched} from '../../../api/store';
 import type {LooseImage, Unsubscribe} from '../../../device/ports';
 import type {Queue} from '../queue';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
-import {idsIn, withoutImages} from '../storage/imageIds';
+import {idsIn, smallCopyOf, withoutImages} from '../storage/imageIds';
 import type {OutboxParts} from '../storage/memberStorage';
-import {shrinkPhoto} from './shrinkPhoto';
+import {makeSmallCopy, shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
 
 type SubmitResult = {id: string} | {problems: Problems};
@@ -68,9 +68,13 @@ export function createDraftEditor(
     return Math.max(0, LIMITS.photosPerRecord - held.length);
   }
 
-  async function keep(image: LooseImage): Promise<string> {
+  async function keep(
+    image: LooseImage,
+    small?: LooseImage | null,
+  ): Promise<string> {
     const fileId = runtime.newId();
     await files.keep(fileId, image);
+    if (small) await files.keep(smallCopyOf(fileId), small).catch(ignore);
     return fileId;
   }
 
@@ -88,7 +92,7 @@ export function createDraftEditor(
       const full = photoRoom() === 0;
       const photo = full ? null : await shrinkPhoto(photos, original);
       if (photo) {
-        const fileId = await keep(photo);
+        const fileId = await keep(photo, await makeSmallCopy(photos, photo));
         setInput(fieldKey, [...idsIn(draft().inputs[fieldKey]), fileId]);
       } else {
         leftOut[full ? 'overLimit' : 'unreadable']++;

@@ -1,7 +1,9 @@
 import {LIMITS} from '@crewline/domain';
 import type {LooseImage, Photos} from '../../../device/ports';
 
-/** Photos go before their record, so on a weak signal their size is the alert's delay. */
+type Shrunk = Awaited<ReturnType<Photos['shrink']>>;
+
+/** About a minute at 50 kbit/s. */
 const SMALL_ENOUGH_BYTES = 350 * 1024;
 
 const STEPS = [
@@ -11,12 +13,16 @@ const STEPS = [
   {longEdgePx: 1024, quality: 0.5},
 ];
 
+/** Small copies go before their record, so on a weak signal their size is the alert's delay. */
+const SMALL_COPY_BYTES = 10_000;
+const SMALL_COPY_QUALITIES = [0.6, 0.5, 0.4, 0.3, 0.2];
+
 /** An upright JPEG of about 300 kB. Null when the device cannot make one from this file. */
 export async function shrinkPhoto(
   photos: Pick<Photos, 'shrink'>,
   original: LooseImage,
-): Promise<LooseImage | null> {
-  let usable: LooseImage | null = null;
+): Promise<Shrunk | null> {
+  let usable: Shrunk | null = null;
   for (const step of STEPS) {
     const shrunk = await photos.shrink(original, step).catch(() => null);
     if (!shrunk?.bytes) break;
@@ -24,4 +30,20 @@ export async function shrinkPhoto(
     if (shrunk.bytes <= SMALL_ENOUGH_BYTES) break;
   }
   return usable;
+}
+
+/** A JPEG of about 10 kB. Null when the photo is that small itself, or the device fails: it then goes whole. */
+export async function makeSmallCopy(
+  photos: Pick<Photos, 'shrink'>,
+  photo: Shrunk,
+): Promise<LooseImage | null> {
+  let copy: Shrunk | null = null;
+  for (const quality of SMALL_COPY_QUALITIES) {
+    if ((copy ?? photo).bytes <= SMALL_COPY_BYTES) break;
+    const to = {longEdgePx: LIMITS.smallCopyEdgePx, quality};
+    const shrunk = await photos.shrink(photo, to).catch(() => null);
+    if (!shrunk?.bytes) break;
+    copy = shrunk;
+  }
+  return copy;
 }

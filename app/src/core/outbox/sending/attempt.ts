@@ -5,8 +5,15 @@ import {
   unreachable,
 } from '../../../api/http/apiError';
 import {ignore} from '../../../api/store';
-import {commandOf, filesOf, itemSchema, type OutboxItem} from '../commands';
-import {Unsendable, type UploadProgress} from '../commands/command';
+import {
+  commandOf,
+  filesOf,
+  isStillTried,
+  itemSchema,
+  laneOf,
+  type OutboxItem,
+} from '../commands';
+import {Unsendable, UPLOAD_BLOCKED} from '../commands/command';
 import type {Attention} from '../storage/format';
 import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
 import type {Attempt} from './scheduler';
@@ -31,8 +38,7 @@ export function createAttempt(
   onReceipt: (receipt: Receipt) => void,
 ): Attempt {
   async function deliver(
-    id: string,
-    onProgress: (progress: UploadProgress) => void,
+    ...[id, controls]: Parameters<Attempt>
   ): Promise<void> {
     const amend = (change: object): Promise<OutboxItem | undefined> =>
       items.change(id, stored => stored && {...stored, ...change});
@@ -41,17 +47,29 @@ export function createAttempt(
       amend(change).then(ignore, ignore);
 
     // Another tab may have dealt with it while this one waited its turn.
-    const item = await items.read(id);
-    if (!item || item.attention) return;
+    // One that is tried again no longer needs attention, so that no repair changes it on its way.
+    const item = await items.change(id, stored =>
+      stored?.attention && isStillTried(stored)
+        ? {...stored, attention: null}
+        : undefined,
+    );
+    if (!item || item.attention || controls.signal.aborted) return;
+    const {send, isReceipt, sequel} = commandOf(item);
+    const parts = {api, files, runtime, note, ...controls};
     try {
-      const {send, isReceipt} = commandOf(item);
-      const reply = await send(item, {api, files, runtime, note, onProgress});
+      const reply = await send(item, parts);
       if (!isReceipt(reply, id)) throw unreachable(200);
-      onReceipt({item, reply});
+      try {
+        // Before the receipt, so that the outbox never looks finished between the two.
+        const next = await sequel?.(item, parts);
+        if (next) await items.change(next.id, () => next);
+      } finally {
+        if (laneOf(item) !== 'spare') onReceipt({item, reply});
+      }
     } catch (error) {
       const attention = attentionFor(error);
-      if (!attention) throw error;
-      await amend({attention});
+      if (attention) await amend({attention});
+      if (!attention || attention.code === UPLOAD_BLOCKED) throw error;
       return;
     }
     // The item goes last: if the app ends here, a resend is harmless and finishes the tidying.
@@ -60,9 +78,9 @@ export function createAttempt(
     await items.change(id, () => null);
   }
 
-  return (id, onProgress) =>
+  return (id, controls) =>
     instances
-      .exclusive(`${prefix}sending/${id}`, () => deliver(id, onProgress))
+      .exclusive(`${prefix}sending/${id}`, () => deliver(id, controls))
       .then(
         () => 'settled',
         (error: unknown) =>

@@ -31,8 +31,18 @@ export function imagesIn(
   );
 }
 
+/** The file id of a photo's small copy. A signature has none, nor has a photo that is small itself or that 1.0.0 stored. */
+export function smallCopyOf(fileId: string): string {
+  return `${fileId}-small`;
+}
+
+export function withSmallCopies(fileIds: readonly string[]): string[] {
+  return fileIds.flatMap(id => [id, smallCopyOf(id)]);
+}
+
+/** Every file that the images may have. */
 export function fileIdsIn(fields: readonly Field[], values: Values): string[] {
-  return imagesIn(fields, values).map(({fileId}) => fileId);
+  return withSmallCopies(imagesIn(fields, values).map(({fileId}) => fileId));
 }
 
 export async function findLost(

@@ -3,6 +3,7 @@ import type {Runtime} from '../../../api/runtime';
 import type {Device} from '../../../device/ports';
 import {createCollection, type Collection} from '../../collection';
 import {filesOf, isReport, itemSchema, type OutboxItem} from '../commands';
+import type {RightOfWay} from '../sending/rightOfWay';
 import {draftSchema, type Draft} from './format';
 import {fileIdsIn} from './imageIds';
 
@@ -15,6 +16,8 @@ export interface OutboxParts {
   owner: {serverUrl: string; orgId: string; memberId: string};
   api: Api;
   runtime: Runtime;
+  /** The same one for every outbox of the device. */
+  rightOfWay: RightOfWay;
   /** The corrected clock. */
   now(): number;
 }

@@ -3,7 +3,6 @@ import {
   canRead,
   conditionLevel,
   FIELD_TYPES,
-  isBlank,
   isKnown,
   ROLES,
   templateSchema,
@@ -15,6 +14,7 @@ import {
   type Template,
 } from '@crewline/domain';
 import type * as z from 'zod';
+import {survives} from '../api/http/loose';
 import {fieldOfRule} from './ruleSentence';
 
 // A newer server sends values that this release has never met. These say what it can still do with them.
@@ -66,17 +66,6 @@ function savesWhole(schema: z.ZodObject, item: object): boolean {
     data !== undefined &&
     Object.entries(item).every(
       ([key, part]) => !(key in data) || survives(part, data[key]),
-    )
-  );
-}
-
-function survives(given: unknown, read: unknown): boolean {
-  if (isBlank(given) || given === false) return true;
-  if (read === undefined) return false;
-  return (
-    typeof given !== 'object' ||
-    Object.entries(given as object).every(([key, part]) =>
-      survives(part, (read as Record<string, unknown>)[key]),
     )
   );
 }

@@ -7,6 +7,8 @@ import {
   REPLIES,
 } from '../../../test/support/newerServer';
 import {loose} from '../../src/api/http/loose';
+import {createTransport} from '../../src/api/http/transport';
+import {systemRuntime} from '../../src/api/runtime';
 import {loadI18n} from '../../src/i18n';
 import {en} from '../../src/i18n/locales/en';
 import {
@@ -97,6 +99,35 @@ test('a row that cannot be read is left out, and never just one of its questions
     loose(pageOf(templateSchema)).parse({items, nextCursor: null}).items,
   ).toMatchObject([{name: 'Kept'}]);
 });
+
+test.each([
+  [{type: NEW_VALUE}, '"1"'],
+  [{type: NEW_VALUE, min: 'A'}, undefined],
+  [{label: {en: 'What?'}}, undefined],
+])(
+  'a list with the question %j keeps the ETag %s, so that only a whole copy is reused',
+  async (field, etag) => {
+    const {sendIfChanged} = createTransport('https://crewline.test', {
+      ...systemRuntime,
+      httpAdapter: async config => ({
+        status: 200,
+        statusText: '',
+        headers: {etag: '"1"'},
+        data: JSON.stringify({
+          items: [formWith(field), formWith({})],
+          nextCursor: null,
+        }),
+        config,
+      }),
+    });
+    const reply = await sendIfChanged(
+      pageOf(templateSchema),
+      {method: 'GET', path: '/templates'},
+      undefined,
+    );
+    expect(reply?.etag).toBe(etag);
+  },
+);
 
 test.each([
   [{}, true],

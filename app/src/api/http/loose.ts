@@ -1,3 +1,4 @@
+import {isBlank} from '@crewline/domain';
 import * as z from 'zod';
 
 type Schema = z.core.$ZodType;
@@ -76,4 +77,16 @@ function loosenObject(shape: z.ZodRawShape, discriminator?: string): Schema {
     ),
   );
   return z.union([usual, ofNewKind]);
+}
+
+/** Whether every part that was set in `given` is still there once it has been read. */
+export function survives(given: unknown, read: unknown): boolean {
+  if (isBlank(given) || given === false) return true;
+  if (read === undefined || read === null) return false;
+  return (
+    typeof given !== 'object' ||
+    Object.entries(given as object).every(([key, part]) =>
+      survives(part, (read as Record<string, unknown>)[key]),
+    )
+  );
 }

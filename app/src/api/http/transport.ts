@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {parseJson} from '../json';
 import type {Runtime} from '../runtime';
 import {failureOf, unreachable} from './apiError';
-import {loose} from './loose';
+import {loose, survives} from './loose';
 import {cancelIfStalled} from './watchdog';
 
 export type Query = Record<string, string | number | undefined>;
@@ -103,7 +103,9 @@ export function createTransport(
       );
       if (etag && status === 304) return null;
       const value = readReply(schema, {status, body: data});
-      return {value, etag: headers.etag};
+      // A copy with a row or a setting left out must not pass as current once the app is updated.
+      const isWhole = survives(JSON.parse(data), value);
+      return {value, etag: isWhole ? headers.etag : undefined};
     },
     async getImage(path, headers) {
       const call: Call = {method: 'GET', path, headers};

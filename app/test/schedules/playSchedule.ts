@@ -8,14 +8,17 @@ import {
   never,
   type NodeDisk,
 } from '../../../test/support/nodeDevice';
+import {signedIn} from '../../../test/support/nodeOutbox';
 import type {MemberParts} from '../../src/core/workspace';
 import type {TestPerson} from '../../../test/support/organisation';
 import type {TestServer} from '../../../test/support/server';
 import {ApiError} from '../../src/api/http/apiError';
 import type {DraftEditor} from '../../src/core/outbox/drafts/draftEditor';
 import {imagesIn} from '../../src/core/outbox/storage/imageIds';
+import {PIN_TRIES} from '../../src/core/people/pin';
 import {answers, cut, losesReply, working, type Carrier} from '../support/link';
 import {launchApp, submit, type RunningApp} from '../support/runningApp';
+import {storedKeys} from '../support/scene';
 import {DAY, MINUTE} from '../support/steeredTime';
 import type {Fate, Schedule, Step} from './schedule';
 
@@ -43,9 +46,11 @@ export interface Played {
   disk: NodeDisk;
 }
 
+const PIN = '2580';
+
 class WriteFailure extends Error {}
 
-/** Plays the schedule. Then the faults stop, and each person returns to finish their drafts and send. */
+/** Plays the schedule. Then the faults stop, the device sends with nobody at it, and each person returns to finish their drafts. */
 export async function playSchedule(
   cast: Cast,
   schedule: Schedule,
@@ -60,6 +65,7 @@ export async function playSchedule(
   const lastReportOf = new Map<TestPerson, string>();
   let faults: Omit<Schedule, 'steps'> = {fates: [], storageFaults: []};
   let [person] = people;
+  let leavesBy: 'changeUser' | 'switchPerson' = 'changeUser';
   let photosTaken = 0;
   let running: {app: RunningApp; parts?: MemberParts} | undefined;
 
@@ -106,17 +112,32 @@ export async function playSchedule(
     ]);
   }
 
+  async function enter(app: RunningApp): Promise<unknown> {
+    const state = app.session.get();
+    const listed =
+      state.status === 'locked' &&
+      state.people.find(({email}) => email === person.email);
+    return listed && !listed.needsSignIn
+      ? app.session.lock.unlock(listed.signInId, PIN)
+      : app.signIn(person);
+  }
+
   async function signIn(run: NonNullable<typeof running>): Promise<void> {
     const {session} = run.app;
     await session.reload();
     const state = session.get();
+    if (disk.storage.get('session')?.includes('"expired":true'))
+      throw new Error('A fault signed someone out');
     if (state.status !== 'signedIn' || state.me.email !== person.email) {
-      if (state.status === 'signedOut' && state.expired)
-        throw new Error('A fault signed someone out');
-      await session.signOut();
       run.parts = undefined;
-      await run.app.signIn(person);
+      if (leavesBy === 'changeUser') await session.signOut();
+      else if ('me' in state) {
+        if (state.pin !== 'set') await session.lock.choosePin(PIN);
+        await session.lock.handOver();
+      }
+      await enter(run.app);
     }
+    if (signedIn(session).pin === 'needed') await session.lock.choosePin(PIN);
     run.parts ??= run.app.member();
     while (run.parts.drafts.get().status === 'loading' && running === run)
       await pause(1);
@@ -197,7 +218,17 @@ export async function playSchedule(
         );
         return (written.confirmed = true);
       }
+      case 'signOut':
+        return app.session.signOut();
+      case 'wrongPins': {
+        const {signInId} = signedIn(app.session);
+        for (let tries = 0; tries < PIN_TRIES; tries++)
+          await app.session.lock.unlock(signInId, '1470');
+        return;
+      }
       case 'changeUser':
+      case 'switchPerson':
+        leavesBy = step.kind;
         return (person = people[person === people[0] ? 1 : 0]);
       case 'restart':
         return end();
@@ -212,6 +243,21 @@ export async function playSchedule(
         await settle(parts, app);
         return app.time.advance(step.minutes * MINUTE);
     }
+  }
+
+  /** Whoever is locked out or signed out, everything queued goes and every sign-out ends. */
+  async function sendUnattended(): Promise<void> {
+    const app = launch();
+    await app.session.reload();
+    while (
+      storedKeys(app, 'outbox').length > 0 ||
+      app.session.accounts.get().some(({leftAtMs}) => leftAtMs)
+    ) {
+      await pause(2);
+      for (const outbox of [...app.outboxes.get().values()].flat())
+        if (outbox.activity.get() === 'waiting') await outbox.sendNow();
+    }
+    app.kill();
   }
 
   async function finishEverything(
@@ -240,6 +286,7 @@ export async function playSchedule(
 
   faults = {fates: [], storageFaults: []};
   end();
+  await sendUnattended();
   for (person of people) {
     if ([...disk.storage.keys()].some(key => key.includes(person.id)))
       await asPerson(finishEverything);

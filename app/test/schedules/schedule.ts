@@ -6,6 +6,9 @@ export type Step =
       kind:
         | 'comment'
         | 'changeUser'
+        | 'switchPerson'
+        | 'signOut'
+        | 'wrongPins'
         | 'restart'
         | 'expireTokens'
         | 'purgeUploads'
@@ -50,6 +53,9 @@ const step: fc.Arbitrary<Step> = fc.oneof(
       kind: fc.constantFrom(
         'comment',
         'changeUser',
+        'switchPerson',
+        'signOut',
+        'wrongPins',
         'restart',
         'expireTokens',
         'purgeUploads',

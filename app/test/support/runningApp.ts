@@ -22,7 +22,10 @@ import {createLink, type Link} from './link';
 import {createSteeredTime, type SteeredTime} from './steeredTime';
 
 /** One run of the app, below its screens. */
-export interface RunningApp extends Pick<Core, 'session' | 'auth' | 'resume'> {
+export interface RunningApp extends Pick<
+  Core,
+  'session' | 'auth' | 'resume' | 'outboxes'
+> {
   device: NodeDevice;
   disk: NodeDisk;
   link: Link;
@@ -61,6 +64,7 @@ export function launchApp(
     session,
     auth,
     resume,
+    outboxes: core.outboxes,
     async signIn(person) {
       await Promise.all([session.reload(), givePassword(server, person)]);
       await auth.signInWithPassword({email: person.email, password: PASSWORD});

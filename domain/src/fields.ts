@@ -71,6 +71,20 @@ export const fieldSchema = z
 export type Field = z.infer<typeof fieldSchema>;
 export type FieldInput = z.input<typeof fieldSchema>;
 
+/**
+ * Tells two sets of questions apart, since a restored server gives a lost version's number out again.
+ * It is FNV-1a over what a person reads. Released apps send it, so it can never change.
+ */
+export function fingerprintOf(fields: readonly Field[]): string {
+  const text = JSON.stringify(
+    fields.map(({key, type, label, options}) => [key, type, label, options]),
+  );
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(16);
+}
+
 export const fieldListSchema = z
   .array(fieldSchema)
   .max(LIMITS.fieldsPerForm)

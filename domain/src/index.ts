@@ -21,6 +21,7 @@ export * from './wire/errors';
 export * from './wire/live';
 export * from './wire/media';
 export * from './wire/organisations';
+export * from './wire/recovery';
 export * from './wire/submissions';
 export * from './wire/templates';
 export * from './wire/trends';

@@ -65,11 +65,22 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** `GET /me`: active memberships only. */
+const formerMembershipSchema = membershipSchema.pick({
+  orgId: true,
+  orgName: true,
+  memberId: true,
+  name: true,
+});
+export type FormerMembership = z.infer<typeof formerMembershipSchema>;
+
+/** `GET /me` */
 export const meSchema = z.object({
   email: z.string(),
   hasPassword: z.boolean(),
+  /** Active ones only. */
   memberships: z.array(membershipSchema),
+  /** Deactivated ones, if any. A device may still hold their unsent reports. */
+  formerMemberships: z.array(formerMembershipSchema).optional(),
 });
 export type Me = z.infer<typeof meSchema>;
 

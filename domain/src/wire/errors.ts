@@ -43,6 +43,8 @@ export const errorDetailsSchema = z.object({
   actedFirst: z
     .object({byName: z.string(), action: z.string(), at: z.string()})
     .optional(),
+  /** With `access_denied`, for a deactivated member. `adminsTold`: they can see that this report was refused. */
+  deactivated: z.object({adminsTold: z.boolean()}).optional(),
   /** With `breaks_rules`. */
   ruleIds: z.array(z.string()).optional(),
   /** The same rules whole, since the admin of one unit cannot list them. */

@@ -30,6 +30,8 @@ export const newSubmissionSchema = z.object({
   orgId: idSchema,
   templateId: idSchema,
   templateVersion: z.int32().min(1),
+  /** `fingerprintOf` the questions that were answered. */
+  fingerprint: z.string().max(64).nullish(),
   unitId: idSchema,
   answers: rawAnswersSchema,
   /** When the draft was started. */

@@ -1,4 +1,9 @@
-import type {Me, Membership, PasswordChange} from '@crewline/domain';
+import type {
+  FormerMembership,
+  Me,
+  Membership,
+  PasswordChange,
+} from '@crewline/domain';
 import type {Db} from '../db/database';
 import {ApiError, refuseFields} from '../http/errors';
 import {withPrimaryUnit} from '../organisations/primaryUnit';
@@ -33,6 +38,7 @@ export async function readMe(
     .execute();
 
   const memberships: Membership[] = [];
+  const former: FormerMembership[] = [];
   for (const {orgId, orgName, revision} of organisations) {
     const directory = await directories.at(orgId, revision);
     const member = directory.memberOfUser(userId);
@@ -42,8 +48,14 @@ export async function readMe(
         orgName,
         memberId: member.id,
       });
+    else if (member)
+      former.push({orgId, orgName, memberId: member.id, name: member.name});
   }
-  return {...(await readAccount(db, userId)), memberships};
+  return {
+    ...(await readAccount(db, userId)),
+    memberships,
+    formerMemberships: former.length > 0 ? former : undefined,
+  };
 }
 
 export async function changePassword(

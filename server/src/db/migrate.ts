@@ -14,6 +14,7 @@ import {trustedTime} from './migrations/011-trusted-time';
 import {alertTimers} from './migrations/012-alert-timers';
 import {textReplies} from './migrations/013-text-replies';
 import {smallCopies} from './migrations/014-small-copies';
+import {refusedReports} from './migrations/015-refused-reports';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -31,6 +32,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '012-alert-timers': alertTimers,
   '013-text-replies': textReplies,
   '014-small-copies': smallCopies,
+  '015-refused-reports': refusedReports,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

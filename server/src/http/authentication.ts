@@ -4,7 +4,7 @@ import type {SignIn} from '../accounts/accessTokens';
 import type {SignInChecks} from '../accounts/signInChecks';
 import type {Directories} from '../organisations/directories';
 import type {Directory} from '../organisations/directory';
-import {accessDenied, ApiError} from './errors';
+import {accessDenied, ApiError, deactivated} from './errors';
 
 /** A signed-in person as an active member of one organisation. */
 export interface Caller extends SignIn {
@@ -34,8 +34,20 @@ export function callerIn(
   {userId, sessionId}: SignIn,
 ): Caller {
   const member = directory.memberOfUser(userId);
-  if (!member?.active) throw accessDenied();
+  if (!member) throw accessDenied();
+  if (!member.active) throw deactivated();
   return {userId, sessionId, member, directory};
+}
+
+/** The organisation as it now stands, for a sign-in that lasts. It grants nothing. */
+export async function findDirectory(
+  services: Services,
+  signIn: SignIn,
+  orgId: string,
+): Promise<Directory> {
+  const revision = await confirmSignIn(services, signIn, orgId);
+  if (revision === null) throw accessDenied();
+  return services.directories.at(orgId, revision);
 }
 
 export async function findCaller(
@@ -43,7 +55,5 @@ export async function findCaller(
   signIn: SignIn,
   orgId: string,
 ): Promise<Caller> {
-  const revision = await confirmSignIn(services, signIn, orgId);
-  if (revision === null) throw accessDenied();
-  return callerIn(await services.directories.at(orgId, revision), signIn);
+  return callerIn(await findDirectory(services, signIn, orgId), signIn);
 }

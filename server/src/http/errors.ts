@@ -27,6 +27,15 @@ export function accessDenied(message = 'Access denied.'): ApiError {
   return new ApiError('access_denied', message);
 }
 
+/** `adminsTold`: they can see that this report was refused. */
+export function deactivated(adminsTold = false): ApiError {
+  return new ApiError(
+    'access_denied',
+    'Your membership of this organisation has been deactivated.',
+    {details: {deactivated: {adminsTold}}},
+  );
+}
+
 export function notFound(thing: string): ApiError {
   return new ApiError('not_found', `No such ${thing}.`);
 }

@@ -4,6 +4,13 @@ import pLimit from 'p-limit';
 import {POOL_SIZE} from '../db/database';
 import {joinLine} from '../db/deadlines';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** For a read whose question is too long for a GET. */
+    onlyReads?: boolean;
+  }
+}
+
 /**
  * After a restart every app reloads at once. Reads take turns at half of the pool, so that a
  * report, an alert or a hello never queues behind them.
@@ -14,10 +21,9 @@ export function makeReadsTakeTurns(app: FastifyInstance): void {
   const turnEnders = new WeakMap<FastifyReply, () => void>();
 
   app.addHook('onRequest', (request, reply, proceed) => {
-    const isRead =
-      request.method === 'GET' &&
-      request.routeOptions.config.access !== 'public';
-    if (!isRead) return proceed();
+    const {access, onlyReads = request.method === 'GET'} =
+      request.routeOptions.config;
+    if (!onlyReads || access === 'public') return proceed();
 
     const ended = new Promise<void>(end => {
       turnEnders.set(reply, end);

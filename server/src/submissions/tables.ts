@@ -41,6 +41,15 @@ export interface SubmissionTables {
     fromUnitId: string | null;
     toUnitId: string | null;
   };
+  refusedReports: {
+    orgId: string;
+    memberId: string;
+    id: string;
+    unitId: string | null;
+    templateName: string | null;
+    refusedAt: Timestamp;
+    dismissed: Generated<boolean>;
+  };
   comments: {
     id: string;
     submissionId: string;

@@ -68,6 +68,13 @@ export async function setUpRouteTable(
     id: (await company.addPerson('Sione Fifita', [['worker', units.crew]])).id,
     unitId: await company.addUnit('Night shift', units.crew),
   };
+  const refused = {id: randomUUID()};
+  const leaver = await company.addPerson('Kim Wu', [['worker', units.crew]]);
+  await ok(admin.org.patch(`/members/${leaver.id}`, {active: false}));
+  await leaver.http.put(
+    `/submissions/${refused.id}`,
+    reportOf(hazard, units.crew, {what: 'Slip'}),
+  );
 
   const table: Record<string, Row> = {
     'GET /health': {needs: 'anyone'},
@@ -165,6 +172,12 @@ export async function setUpRouteTable(
 
     'GET ~/submissions': {needs: 'worker'},
     'GET ~/submissions/count': {needs: 'worker'},
+    'POST ~/submissions/check': {
+      needs: 'worker',
+      body: {ids: [record.id], checkpoint: {fromMs: 0, toMs: 1, digest: 'old'}},
+    },
+    'GET ~/refused-reports': {needs: 'unitAdmin'},
+    'DELETE ~/refused-reports/:id': {needs: 'unitAdmin', params: refused},
     'GET ~/submissions.csv': {needs: 'worker'},
     'GET ~/submissions/:id': {needs: 'worker', params: record},
     'POST ~/submissions/:id/comments': {

@@ -1,6 +1,8 @@
 import {
   countSchema,
   pageOf,
+  sentCheckResultSchema,
+  sentCheckSchema,
   submissionDetailSchema,
   submissionQuerySchema,
   submissionSchema,
@@ -9,6 +11,7 @@ import {orgItemParams, orgParams, type Api} from '../../http/api';
 import {findReadableSubmission} from '../../records';
 import {sendIfChanged} from '../../http/replies';
 import type {Services} from '../../services';
+import {checkSent} from './checkSent';
 import {readSubmissionDetail} from './detail';
 import {countSubmissions, listSubmissions} from './list';
 
@@ -43,6 +46,20 @@ export function registerSubmissionReads(api: Api, services: Services): void {
     async ({caller}) => ({
       count: await countSubmissions(db, caller, {view: 'needsAction'}),
     }),
+  );
+
+  api.post(
+    '/orgs/:orgId/submissions/check',
+    {
+      config: {access: 'member', onlyReads: true},
+      schema: {
+        summary: 'Find which of the reports that I sent are missing',
+        params: orgParams,
+        body: sentCheckSchema,
+        response: {200: sentCheckResultSchema},
+      },
+    },
+    ({caller, body}) => checkSent(db, caller.member.id, body),
   );
 
   api.get(

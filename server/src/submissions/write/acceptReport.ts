@@ -1,6 +1,7 @@
 import {
   checkAnswers,
   covers,
+  fingerprintOf,
   mediaKeysOf,
   type NewSubmission,
   type Problems,
@@ -52,6 +53,12 @@ async function storeNew(
       'invalid_values',
       'This organisation has published no form with that templateId and templateVersion.',
       {fields: {templateVersion: 'not_found'}},
+    );
+  if (report.fingerprint && report.fingerprint !== fingerprintOf(form.fields))
+    throw new ApiError(
+      'invalid_values',
+      'That templateVersion has other questions than the ones that were answered.',
+      {fields: {templateVersion: 'invalid'}},
     );
   await requireUnit(db, caller, report.unitId);
   const plan = planRecord(caller, form, id, report, clock.now());

@@ -9,14 +9,18 @@ import {
 } from '@crewline/domain';
 import * as z from 'zod';
 import {orgItemParams, type Api} from '../../http/api';
-import {findCaller} from '../../http/authentication';
+import {callerIn, findDirectory} from '../../http/authentication';
+import {deactivated} from '../../http/errors';
 import type {Services} from '../../services';
 import {readSubmissionDetail} from '../read/detail';
 import {acceptReport} from './acceptReport';
 import {addComment} from './addComment';
 import {addEvent} from './addEvent';
+import {registerRefusedReports, tellAdmins} from './refusedReports';
 
 export function registerSubmissionWrites(api: Api, services: Services): void {
+  registerRefusedReports(api, services);
+
   api.put(
     '/submissions/:id',
     {
@@ -29,10 +33,17 @@ export function registerSubmissionWrites(api: Api, services: Services): void {
       },
     },
     async ({signIn, params, body}, reply) => {
-      const caller = await findCaller(services, signIn, body.orgId);
+      const directory = await findDirectory(services, signIn, body.orgId);
+      const member = directory.memberOfUser(signIn.userId);
+      if (member && !member.active) {
+        const report = {...body, ...params};
+        throw deactivated(
+          await tellAdmins(services, directory, member, report),
+        );
+      }
       const {isNew, submission} = await acceptReport(
         services,
-        caller,
+        callerIn(directory, signIn),
         params.id,
         body,
       );

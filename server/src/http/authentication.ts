@@ -12,6 +12,11 @@ export interface Caller extends SignIn {
   directory: Directory;
 }
 
+interface Lookups {
+  signInChecks: SignInChecks;
+  directories: Directories;
+}
+
 export function bearerToken(request: FastifyRequest): string {
   return (
     /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
@@ -41,7 +46,7 @@ export function callerIn(
 
 /** The organisation as it now stands, for a sign-in that lasts. It grants nothing. */
 export async function findDirectory(
-  services: Services,
+  services: Lookups,
   signIn: SignIn,
   orgId: string,
 ): Promise<Directory> {
@@ -51,7 +56,7 @@ export async function findDirectory(
 }
 
 export async function findCaller(
-  services: {signInChecks: SignInChecks; directories: Directories},
+  services: Lookups,
   signIn: SignIn,
   orgId: string,
 ): Promise<Caller> {

@@ -1,4 +1,6 @@
-import type {ServerParts} from './services';
+import type {FastifyBaseLogger} from 'fastify';
+import type {Clock} from './clock';
+import type {Database} from './db/database';
 
 /** A leap this small is believed at once, since a server may have been off for as long. */
 export const BELIEVED_LEAP_SECONDS = 24 * 3600;
@@ -27,7 +29,11 @@ export async function loadTrustedTime({
   database: {db},
   clock,
   log,
-}: ServerParts): Promise<TrustedTime> {
+}: {
+  database: Database;
+  clock: Clock;
+  log: FastifyBaseLogger;
+}): Promise<TrustedTime> {
   const saved = await db
     .selectFrom('trustedTime')
     .selectAll()

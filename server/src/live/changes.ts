@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {
   holdersAtOrAbove,
   holdsAnyRole,
@@ -30,6 +29,11 @@ export async function takeSnapshot(
   return {directory, publishedForms};
 }
 
+/** Every member is compared at every change. One query gave both values, so their keys are in one order. */
+function differ(one: unknown, other: unknown): boolean {
+  return JSON.stringify(one) !== JSON.stringify(other);
+}
+
 function sharedPart({directory, publishedForms}: Snapshot): unknown {
   return [directory.organisation, directory.chart.units, publishedForms];
 }
@@ -56,8 +60,8 @@ export function judgeChange(
   const before = earlier.directory.chart;
   const after = later.directory.chart;
 
-  const edited = after.people.filter(
-    member => !isDeepStrictEqual(before.person(member.id), member),
+  const edited = after.people.filter(member =>
+    differ(before.person(member.id), member),
   );
   const overMovedUnits = after.units
     .filter(({id, parentId}) => {
@@ -71,13 +75,13 @@ export function judgeChange(
     );
   const concerned = new Set([...edited, ...overMovedUnits].map(({id}) => id));
 
-  const reachesAll = !isDeepStrictEqual(sharedPart(earlier), sharedPart(later));
+  const reachesAll = differ(sharedPart(earlier), sharedPart(later));
   const unitsWithNewContacts = new Set<string | null>(
     edited.flatMap(member => {
       const was = before.person(member.id);
-      return isDeepStrictEqual(contactPart(was), contactPart(member))
-        ? []
-        : [...unitsAround(before, was), ...unitsAround(after, member)];
+      return differ(contactPart(was), contactPart(member))
+        ? [...unitsAround(before, was), ...unitsAround(after, member)]
+        : [];
     }),
   );
 

@@ -1,9 +1,12 @@
 import type {Invite} from '@crewline/domain';
 import type {Db} from '../db/database';
 
+export type InviteFilter = Pick<Invite, 'orgId'> &
+  Partial<Pick<Invite, 'id' | 'email' | 'unitId'>>;
+
 export async function deleteUnusedInvites(
   db: Db,
-  filter: {orgId: string} & Partial<Pick<Invite, 'id' | 'email' | 'unitId'>>,
+  filter: InviteFilter,
 ): Promise<void> {
   await db
     .deleteFrom('invites')

@@ -4,6 +4,7 @@ import {isQueued} from '../../alerts/queue/accountMail';
 import {secondsAfter} from '../../clock';
 import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
+import type {InviteFilter} from '../../organisations/deleteUnusedInvites';
 import {hashInviteCode, newInviteCode} from './codes';
 
 export const INVITE_DAYS = 14;
@@ -52,9 +53,6 @@ export async function issueInvite(
     .executeTakeFirstOrThrow();
   return {invite, code};
 }
-
-type InviteFilter = Pick<Invite, 'orgId'> &
-  Partial<Pick<Invite, 'id' | 'email' | 'unitId'>>;
 
 export function findUnusedInvites(
   db: Db,

@@ -6,8 +6,8 @@ import {VitePWA} from 'vite-plugin-pwa';
 import {rnw} from 'vite-plugin-rnw';
 import {checkScripts, precompress} from '../scripts/clientPlugins.ts';
 
-/** Gzipped, and before Sign in can show: a first visit may be on one bar of signal. */
-const MOST_KB = {app: 400, serviceWorker: 10};
+/** Gzipped: a first visit may be on one bar of signal. Sign in waits for `app`, and not for the worker. */
+const MOST_KB = {app: 400, serviceWorker: 120};
 
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));

@@ -1,4 +1,4 @@
-import {writeFile} from 'node:fs/promises';
+import {readdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
 import type {Plugin, Rolldown} from 'vite';
@@ -57,16 +57,24 @@ export function checkScripts(mostGzippedKb: number): Plugin {
 
 /** Writes the compressed copies that the server sends. */
 export function precompress(): Plugin {
+  let dir = '';
   return {
     name: 'precompress',
-    async writeBundle({dir = ''}, bundle) {
-      for (const [name, file] of Object.entries(bundle)) {
-        if (!/\.(js|css)$/.test(name)) continue;
-        const content = file.type === 'chunk' ? file.code : file.source;
-        const path = join(dir, name);
-        await writeFile(`${path}.gz`, gzipSync(content));
-        await writeFile(`${path}.br`, brotliCompressSync(content, BROTLI));
-      }
+    writeBundle: output => void (dir = output.dir ?? ''),
+    closeBundle: {
+      // After the service worker, which is built last.
+      order: 'post',
+      sequential: true,
+      async handler(error) {
+        if (error || !dir) return;
+        for (const name of await readdir(dir, {recursive: true})) {
+          if (!/\.(js|css)$/.test(name)) continue;
+          const path = join(dir, name);
+          const content = await readFile(path);
+          await writeFile(`${path}.gz`, gzipSync(content));
+          await writeFile(`${path}.br`, brotliCompressSync(content, BROTLI));
+        }
+      },
     },
   };
 }

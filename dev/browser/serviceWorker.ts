@@ -1,4 +1,6 @@
 import {openOnNotificationTap} from '../../app/web/worker/openOnNotificationTap';
+import {sendOnSync} from '../../app/web/worker/sendOnSync';
 
-// Notifications only. Keeping the app's files, as the release does, would hide edits.
+// Keeping the app's files, as the release does, would hide edits.
 openOnNotificationTap();
+sendOnSync();

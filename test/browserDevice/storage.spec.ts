@@ -93,3 +93,63 @@ test('two tabs take turns, and each hears only the other', async ({
     .poll(() => Promise.all(heard.map(list => list.jsonValue())))
     .toEqual([['tab 1'], ['tab 0']]);
 });
+
+test('a connection that is closed with no event is opened again', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({path: '/health'});
+  const found = await page.evaluate(async () => {
+    const {storage, files} = device;
+    const connections = new Set<IDBDatabase>();
+    const {transaction} = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...given) {
+      connections.add(this);
+      return transaction.apply(this, given);
+    };
+    await Promise.all([storage.set('draft', 'kept'), files.ids()]);
+    for (const connection of connections) connection.close();
+
+    await Promise.all([
+      storage.set('report', 'saved'),
+      storage.remove('draft'),
+      files.ids(),
+    ]);
+    return [await storage.keys(), connections.size];
+  });
+  expect(found).toEqual([['report'], 4]);
+});
+
+test('a frozen tab gives up its lock and its place in the queue, and goes on when it is back', async ({
+  openDevice,
+}) => {
+  const frozen = await openDevice({path: '/health'});
+  const other = await frozen.context().newPage();
+  await other.goto('/health');
+
+  const work = await frozen.evaluateHandle(async () => {
+    const done: string[] = [];
+    const finish = await new Promise<() => void>(begun => {
+      void device.instances
+        .exclusive('token', () => new Promise<void>(end => begun(() => end())))
+        .then(() => done.push('begun'));
+    });
+    const queued = device.instances.exclusive('token', async () =>
+      done.push('queued'),
+    );
+    await navigator.locks.query();
+    document.dispatchEvent(new Event('freeze'));
+    return {done, finish, queued};
+  });
+  await other.evaluate(() =>
+    device.instances.exclusive('token', async () => {}),
+  );
+  expect(await work.evaluate(({done}) => done)).toEqual([]);
+
+  const afterwards = await work.evaluate(async ({done, finish, queued}) => {
+    document.dispatchEvent(new Event('resume'));
+    finish();
+    await queued;
+    return done;
+  });
+  expect(afterwards).toEqual(['begun', 'queued']);
+});

@@ -13,7 +13,9 @@ import {headingOf} from '../support/steps/account';
 import {
   answerBox,
   attachPhotos,
+  loseSignal,
   onlyReportOf,
+  reportHazard,
   submitForm,
   tap,
 } from '../support/steps/forms';
@@ -26,22 +28,6 @@ import {
 
 const entry = (page: Page, text: string): Locator =>
   page.getByRole('group').filter({hasText: text});
-
-async function loseSignal(page: Page): Promise<void> {
-  await buttonOf(page, 'Hazard').waitFor();
-  await cutNetwork(page);
-}
-
-async function reportHazard(
-  page: Page,
-  text: string,
-  photos: Buffer[] = [],
-): Promise<void> {
-  await tap(page, 'Hazard');
-  await answerBox(page, 'What is the hazard?').fill(text);
-  if (photos.length > 0) await attachPhotos(page, photos);
-  await submitForm(page);
-}
 
 test('a worker follows a report from the outbox to the person who has it', async ({
   company,

@@ -41,6 +41,8 @@ async function edit(file: string, from: RegExp, to: string): Promise<void> {
   const text = await readFile(join(folder, file), 'utf8');
   expect(text).toMatch(from);
   await writeFile(join(folder, file), text.replace(from, to));
+  for (const ending of ['.gz', '.br'])
+    await rm(join(folder, file + ending), {force: true});
 }
 
 /** Changes the page and its entry in the service worker's list, as a build does. */

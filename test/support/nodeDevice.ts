@@ -8,7 +8,7 @@ import {
 } from '../../app/src/api/store';
 import {createInstances} from '../../app/src/device/native/instances';
 import type {
-  Device,
+  CoreDevice,
   KeyValueStore,
   LooseImage,
   Instances,
@@ -22,6 +22,7 @@ export interface NodeDisk extends Record<StoreName, Map<string, string>> {
   /** The system's cache folder, by address. */
   loose: Map<string, Buffer>;
   locks: Instances;
+  running: Set<NodeDevice>;
   announcements: Emitter<{from: NodeDevice; message: string}>;
 }
 
@@ -31,18 +32,7 @@ interface DiskAccess {
   key: string;
 }
 
-type Ports = Pick<
-  Device,
-  | StoreName
-  | 'fixedServerUrl'
-  | 'files'
-  | 'network'
-  | 'instances'
-  | 'photos'
-  | 'upload'
->;
-
-export interface NodeDevice extends Ports {
+export interface NodeDevice extends CoreDevice {
   disk: NodeDisk;
   /** Runs before each read and write. Replace it to fail one, or to end the app there. */
   beforeAccess(access: DiskAccess): void;
@@ -62,6 +52,7 @@ export function createNodeDisk(): NodeDisk {
     files: new Map(),
     loose: new Map(),
     locks: createInstances(),
+    running: new Set(),
     announcements: createEmitter(),
   };
 }
@@ -129,6 +120,7 @@ export function createNodeDevice(
     killed: new Promise(resolve => death.on(resolve)),
     kill() {
       alive = false;
+      disk.running.delete(device);
       death.emit();
     },
     storage: storeOf('storage'),
@@ -142,6 +134,7 @@ export function createNodeDevice(
           () => void disk.files.set(id, bytesIn(disk.loose, uri)),
         ),
       has: id => accessFile('read', id, () => disk.files.has(id)),
+      ids: () => accessFile('read', '', () => [...disk.files.keys()]),
       measure: id =>
         accessFile('read', id, () => {
           const file = disk.files.get(id);
@@ -169,6 +162,7 @@ export function createNodeDevice(
               await Promise.race([task().then(resolve, reject), device.killed]);
           });
         }),
+      isAlone: async () => disk.running.size === 1,
       announce: message => disk.announcements.emit({from: device, message}),
       onAnnounce: listener =>
         disk.announcements.on(({from, message}) => {
@@ -204,5 +198,6 @@ export function createNodeDevice(
       return {status: reply.status, body: await reply.text()};
     },
   };
+  disk.running.add(device);
   return device;
 }

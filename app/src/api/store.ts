@@ -1,5 +1,7 @@
 import {createStore as createVanillaStore} from 'zustand/vanilla';
-import type {Unsubscribe} from '../device/ports';
+import type {Unsubscribe, Watched} from '../device/ports';
+
+export type {Watched};
 
 export interface Emitter<Event> {
   emit(event: Event): void;
@@ -15,12 +17,6 @@ export function createEmitter<Event = void>(): Emitter<Event> {
       return () => void listeners.delete(listener);
     },
   };
-}
-
-/** A value to watch, in the shape that `useSyncExternalStore` takes. */
-export interface Watched<Value> {
-  get(): Value;
-  subscribe(listener: () => void): Unsubscribe;
 }
 
 export function createStore<Value>(

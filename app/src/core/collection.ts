@@ -1,6 +1,12 @@
 import type * as z from 'zod';
 import {parseJson} from '../api/json';
-import {createEmitter, createStore, type Watched} from '../api/store';
+import {
+  createEmitter,
+  createStore,
+  ignore,
+  stopAll,
+  type Watched,
+} from '../api/store';
 import type {Device, Unsubscribe} from '../device/ports';
 
 /** `failed`: some or all of it could not be read, so there may be more than is shown. */
@@ -16,6 +22,7 @@ export interface Damaged {
 export interface Collection<Value> {
   status: Watched<LoadStatus>;
   load(): Promise<void>;
+  /** Follows other tabs. If the browser erases the site's data meanwhile, what is in memory is put back. */
   followOthers(): Unsubscribe;
   onChange(listener: (id: string) => void): Unsubscribe;
   get(id: string): Value | undefined;
@@ -82,10 +89,15 @@ export function createCollection<Value>(
     onChange: changes.on,
     load: () => readEach().then(status.set, () => status.set('failed')),
     followOthers: () =>
-      instances.onAnnounce(key => {
-        if (key.startsWith(prefix))
-          read(key.slice(prefix.length)).catch(() => status.set('failed'));
-      }),
+      stopAll([
+        instances.onAnnounce(key => {
+          if (key.startsWith(prefix))
+            read(key.slice(prefix.length)).catch(() => status.set('failed'));
+        }),
+        storage.putBackIfErased?.(() =>
+          [...slots].map(([id, {text}]) => [prefix + id, text]),
+        ) ?? ignore,
+      ]),
     all: () => [...slots.values()].flatMap(({value}) => (value ? [value] : [])),
     damaged: () =>
       [...slots].flatMap(([id, {text, value}]) => (value ? [] : [{id, text}])),

@@ -8,31 +8,21 @@ import {
   stopAll,
   type Watched,
 } from '../api/store';
-import type {Device, Unsubscribe} from '../device/ports';
+import type {CoreDevice, Sender, Unsubscribe} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
 import {createOutbox, type Outbox} from './outbox/createOutbox';
 import {createRightOfWay} from './outbox/sending/rightOfWay';
-import type {OutboxParts} from './outbox/storage/memberStorage';
+import {removeStrayFiles} from './outbox/storage/strayFiles';
 import {createAuth, type Auth} from './people/auth';
 import {
   createSession,
   type Account,
   type Session,
-  type SessionDevice,
   type SessionState,
 } from './people/createSession';
 import {finishSignOut} from './people/finishSignOut';
-import {
-  createWorkspace,
-  type MemberParts,
-  type Workspace,
-  type WorkspaceDevice,
-} from './workspace';
-
-type CoreDevice = SessionDevice &
-  OutboxParts['device'] &
-  WorkspaceDevice &
-  Pick<Device, 'upload'>;
+import {createSender} from './sender';
+import {createWorkspace, type MemberParts, type Workspace} from './workspace';
 
 /** The two change together, so no screen sees one person's session with another's data. */
 interface Foreground {
@@ -41,7 +31,7 @@ interface Foreground {
 }
 
 /** The app without its screens. A running program has one. */
-export interface Core {
+export interface Core extends Pick<Sender, 'sendAll'> {
   session: Session;
   auth: Auth;
   /** Undefined unless the device sends for this member. */
@@ -168,6 +158,15 @@ export function createCore(
   session.subscribe(() => {
     if (hasScreens) runWorkspace(session.get());
   });
+  const sender = createSender(
+    session,
+    {
+      subscribe: outboxChanges.on,
+      get: () => [...members.values()].map(({outbox}) => outbox),
+    },
+    runtime,
+  );
+  device.background?.serve(sender);
   void session.reload();
 
   return {
@@ -175,6 +174,7 @@ export function createCore(
     auth: createAuth(session, runtime),
     member,
     foreground,
+    sendAll: sender.sendAll,
     outboxes: {
       subscribe: outboxChanges.on,
       get: () =>
@@ -190,12 +190,13 @@ export function createCore(
       foreground.get().workspace?.stop();
     },
     resume() {
+      sendNow();
       if (hasScreens) {
         session.lock.lockIfIdle();
-        sendNow();
         foreground.get().workspace?.catchUp();
       } else {
         hasScreens = true;
+        removeStrayFiles(device).catch(ignore);
         runWorkspace(session.get());
       }
     },

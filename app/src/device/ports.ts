@@ -3,6 +3,12 @@ import type {ComponentType, ReactNode, Ref} from 'react';
 
 export type Unsubscribe = () => void;
 
+/** A value to watch, in the shape that `useSyncExternalStore` takes. */
+export interface Watched<Value> {
+  get(): Value;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 /** Null means that nothing is stored. A read or write that fails rejects. */
 export interface SecretStore {
   get(key: string): Promise<string | null>;
@@ -10,8 +16,13 @@ export interface SecretStore {
   remove(key: string): Promise<void>;
 }
 
+/** Stored entries that the app also has in memory. */
+export type Remembered = () => [key: string, value: string][];
+
 export interface KeyValueStore extends SecretStore {
   keys(): Promise<string[]>;
+  /** Only a browser erases a store under a running app. */
+  putBackIfErased?(entries: Remembered): Unsubscribe;
 }
 
 /** An image in a place that the system may purge: a cache file, an object URL or a data URL. */
@@ -25,6 +36,7 @@ export type ImageType = 'image/jpeg' | 'image/png';
 export interface FileStore {
   keep(id: string, image: LooseImage): Promise<void>;
   has(id: string): Promise<boolean>;
+  ids(): Promise<string[]>;
   /** Its length, and its digest in lower-case hex. Null when the file has gone. */
   measure(id: string): Promise<{bytes: number; sha256: string} | null>;
   /** An address that `<Image>` can show, or null when the file has gone. */
@@ -37,13 +49,40 @@ export interface Network {
   watch(serverUrl: string, onChange: (online: boolean) => void): Unsubscribe;
 }
 
-/** Other running copies of the app that share this storage: browser tabs. A phone has none. */
+/** Other running copies of the app that share this storage: browser tabs and the service worker. A phone has none. */
 export interface Instances {
   /** Tasks of one name take turns, in this copy and across the others. */
   exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  /** True when no other copy has screens. */
+  isAlone(): Promise<boolean>;
   /** Reaches the other copies, not this one. */
   announce(message: string): void;
   onAnnounce(listener: (message: string) => void): Unsubscribe;
+}
+
+/** Everyone's outboxes, as the system's background tasks need them. */
+export interface Sender {
+  /** Tells whether there is anything to send, once that is known and at each change. */
+  onNeed(listener: (needed: boolean) => void): void;
+  /** Tries everything, and resolves with whether nothing is left to try again. */
+  sendAll(): Promise<boolean>;
+}
+
+/** What the outbox can count on once the app has left the screen: the system `sends` it, `tries` a few times, or it `waits`. */
+export type OnceLeft = 'sends' | 'tries' | 'waits';
+
+export interface Background extends Watched<OnceLeft> {
+  /** From now on, has the system send whatever is left when the app is not on screen. */
+  serve(sender: Sender): void;
+}
+
+/** By the browser's own prompt, by iOS's Add to Home Screen, or from the browser's menu. */
+export type InstallWay = 'prompt' | 'homeScreen' | 'menu';
+
+/** Null unless the browser may erase the app's storage, and the person has not declined. */
+export interface Installer extends Watched<InstallWay | null> {
+  prompt(): Promise<void>;
+  decline(): void;
 }
 
 export interface Photos {
@@ -201,6 +240,7 @@ export interface Device {
   files: FileStore;
   network: Network;
   instances: Instances;
+  background: Background;
   photos: Photos;
   upload: Upload;
   locator: Locator;
@@ -209,8 +249,24 @@ export interface Device {
   createPushGateway(source: PushSource): PushGateway;
   views: DeviceViews;
   filing?: Filing;
+  installer?: Installer;
   /** Until it is undone, a browser asks before its tab is closed or reloaded. */
   askBeforeClosing?(): Unsubscribe;
   /** A browser opens the page again, on the present release. It rejects, and stays, if that would not load. */
   reload?(): Promise<void>;
 }
+
+/** As much of it as the app needs without its screens. */
+export type CoreDevice = Pick<
+  Device,
+  | 'fixedServerUrl'
+  | 'storage'
+  | 'cache'
+  | 'secrets'
+  | 'files'
+  | 'network'
+  | 'instances'
+  | 'photos'
+  | 'upload'
+> &
+  Partial<Pick<Device, 'background'>>;

@@ -40,6 +40,10 @@ export const ReactNativeBlobUtil = {
   exists(path: string, done: (exists: boolean, isDirectory: boolean) => void) {
     done(disk.files.has(path), false);
   },
+  ls: async (folder: string) =>
+    [...disk.files.keys()]
+      .filter(path => path.startsWith(`${folder}/`))
+      .map(path => path.slice(folder.length + 1)),
   async writeFile(path: string, encoding: BufferEncoding, data: string) {
     disk.files.set(
       path,

@@ -1,6 +1,7 @@
 // Stand-ins for the native side of each library, written from its specification file and its Java and Objective-C.
 // They agree with our reading of that source. Only a phone can show that the reading is right.
 import {randomBytes} from 'node:crypto';
+import {RNBackgroundFetch} from './backgroundTasks';
 import {ReactNativeBlobUtil} from './blobUtil';
 import {ImagePicker, ImageResizer} from './gallery';
 import {RNCGeolocation} from './location';
@@ -18,6 +19,7 @@ export const nativeModules = {
   NotifeeApiModule,
   ReactNativeBlobUtil,
   RNAsyncStorage,
+  RNBackgroundFetch,
   RNCGeolocation,
   RNCNetInfo,
   RNKeychainManager,

@@ -1,6 +1,7 @@
 import type {AndroidChannel, Notification} from '@notifee/react-native';
-import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {phoneState} from './state';
+import {runHeadlessTask} from './system';
 
 const EVENT = 'app.notifee.notification-event';
 const EVENT_TYPES = {dismiss: 0, tap: 1};
@@ -27,16 +28,6 @@ export const NotifeeApiModule = {
   removeListeners: jest.fn(),
 };
 
-const headlessTasks = new Map<
-  string,
-  Parameters<typeof AppRegistry.registerHeadlessTask>[1]
->();
-jest
-  .spyOn(AppRegistry, 'registerHeadlessTask')
-  .mockImplementation(
-    (name, provider) => void headlessTasks.set(name, provider),
-  );
-
 export async function touchNotification(
   action: keyof typeof EVENT_TYPES,
   id: string,
@@ -49,5 +40,5 @@ export async function touchNotification(
   if (appIsIn === 'foreground') DeviceEventEmitter.emit(EVENT, event);
   else if (Platform.OS === 'ios')
     DeviceEventEmitter.emit(`${EVENT}-background`, event);
-  else await headlessTasks.get(EVENT)!()(event);
+  else await runHeadlessTask(EVENT, event);
 }

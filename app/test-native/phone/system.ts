@@ -1,4 +1,4 @@
-import {AppState, type AppStateStatus} from 'react-native';
+import {AppRegistry, AppState, type AppStateStatus} from 'react-native';
 import {phoneState} from './state';
 
 export const system = phoneState(() => ({languages: ['en-NZ']}));
@@ -18,4 +18,18 @@ jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
 export function moveApp(state: AppStateStatus): void {
   AppState.currentState = state;
   appStateListeners.forEach(listener => listener(state));
+}
+
+const headlessTasks = new Map<
+  string,
+  Parameters<typeof AppRegistry.registerHeadlessTask>[1]
+>();
+jest
+  .spyOn(AppRegistry, 'registerHeadlessTask')
+  .mockImplementation(
+    (name, provider) => void headlessTasks.set(name, provider),
+  );
+
+export function runHeadlessTask(name: string, data: object): Promise<void> {
+  return headlessTasks.get(name)!()(data);
 }

@@ -11,11 +11,7 @@ jest.mock('../../src/core/createCore', (): typeof CoreModule => {
   return {
     createCore(...parts) {
       const core = createCore(...parts);
-      mockProcess.end = () => {
-        const {workspace} = core.foreground.get();
-        workspace?.stop();
-        workspace?.outbox.stop();
-      };
+      mockProcess.end = () => core.stop();
       mockProcess.begin = () => Object.assign(core, createCore(...parts));
       return core;
     },

@@ -8,11 +8,11 @@ import {
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
 import {toOutboxView, type OutboxView} from '../../src/core/outbox/outboxView';
-import type {QueuedReport} from '../../src/core/outbox/commands';
+import type {OutboxItem, QueuedReport} from '../../src/core/outbox/commands';
 import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 
-const t = createI18n().getFixedT('en', 'home');
+const t = createI18n().getFixedT('en', ['home', 'common']);
 const at = '2027-03-01T00:00:00Z';
 
 const reportFor = (
@@ -38,7 +38,7 @@ const reportFor = (
   draftRevision: 1,
 });
 
-const holding = (...items: QueuedReport[]): OutboxView =>
+const holding = (...items: OutboxItem[]): OutboxView =>
   toOutboxView(
     'ready',
     items.map(item => ({
@@ -52,14 +52,59 @@ const holding = (...items: QueuedReport[]): OutboxView =>
 
 test('a report whose reply was lost is not said to be unknown to everyone', () => {
   const outbox = holding(reportFor('crew'), reportFor('yard'));
-  expect(outboxNews(outbox, ['from crew'], t)).toMatchObject({
+  expect(outboxNews(outbox, ['from crew'], 'waits', t)).toMatchObject({
     title: '2 reports in your outbox',
     message: expect.stringMatching(/^Nobody has been told yet/),
     worthACall: true,
   });
-  expect(outboxNews(outbox, ['from crew', 'from yard'], t)).toMatchObject({
+  expect(
+    outboxNews(outbox, ['from crew', 'from yard'], 'waits', t),
+  ).toMatchObject({
     message: expect.stringMatching(/^The server has what you sent/),
     worthACall: false,
+  });
+});
+
+test('Home says to keep Crewline open only on a device that needs it, also for photos alone', () => {
+  const report = reportFor('crew');
+  const photos: OutboxItem = {
+    ...report,
+    kind: 'photos',
+    record: {id: report.id, templateName: 'Hazard', priority: 'low'},
+    excerpt: null,
+    fileIds: ['near', 'far', 'sent'],
+    done: ['sent'],
+    leftOut: [],
+    sentAtMs: 0,
+  };
+  for (const outbox of [holding(report), holding(photos)]) {
+    const says = (['waits', 'tries', 'sends'] as const).map(onceLeft =>
+      outboxNews(outbox, [], onceLeft, t).message.includes(
+        'Keep Crewline open',
+      ),
+    );
+    expect(says).toEqual([true, false, false]);
+  }
+  expect(outboxNews(holding(photos), [], 'sends', t)).toMatchObject({
+    title: '2 full-size photos still to send',
+    message: expect.stringMatching(/^Your report has arrived/),
+    worthACall: false,
+  });
+});
+
+test('a blocked picture is not blamed on the signal', () => {
+  const attention = {
+    code: 'upload_blocked',
+    message: '',
+    fields: {},
+    details: {},
+    fileIds: ['near'],
+  };
+  const outbox = holding({...reportFor('crew'), attention});
+  expect(outboxNews(outbox, [], 'sends', t)).toMatchObject({
+    state: 'stuck',
+    message:
+      'Nobody has been told yet. The server answers, but a picture does not get through. You can send without it.',
   });
 });
 

@@ -1,7 +1,9 @@
+import '../withoutEval';
 import {clientsClaim} from 'workbox-core';
 import {createHandlerBoundToURL, precacheAndRoute} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
 import {openOnNotificationTap} from './openOnNotificationTap';
+import {sendOnSync} from './sendOnSync';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -15,3 +17,4 @@ void self.skipWaiting();
 clientsClaim();
 
 openOnNotificationTap();
+sendOnSync();

@@ -1,5 +1,6 @@
 import type {FieldInput, Submission} from '@crewline/domain';
 import {expect, type Locator, type Page} from '@playwright/test';
+import {cutNetwork} from '../browser/devices';
 import {ok} from '../http';
 import type {TestPerson} from '../organisation';
 
@@ -80,6 +81,24 @@ export async function attachPhotos(page: Page, files: Buffer[]): Promise<void> {
 export async function submitForm(page: Page): Promise<void> {
   await tap(page, 'Submit');
   await page.getByRole('heading', {name: 'Home', level: 1}).waitFor();
+}
+
+/** On Home, once the forms have come. */
+export async function loseSignal(page: Page): Promise<void> {
+  await page.getByRole('button', {name: 'Hazard', exact: true}).waitFor();
+  await cutNetwork(page);
+}
+
+/** From Home's shortcut. */
+export async function reportHazard(
+  page: Page,
+  text: string,
+  photos: Buffer[] = [],
+): Promise<void> {
+  await tap(page, 'Hazard');
+  await answerBox(page, 'What is the hazard?').fill(text);
+  if (photos.length > 0) await attachPhotos(page, photos);
+  await submitForm(page);
 }
 
 /** Waits for the person's one report to reach the server. */

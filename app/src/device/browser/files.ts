@@ -1,4 +1,4 @@
-import {del, get, promisifyRequest, set, type UseStore} from 'idb-keyval';
+import {del, get, keys, promisifyRequest, set, type UseStore} from 'idb-keyval';
 import type {FileStore} from '../ports';
 import {blobOf} from './looseImages';
 
@@ -36,6 +36,7 @@ export function createFileStore(store: UseStore): BrowserFileStore {
   return {
     read,
     has,
+    ids: () => keys<string>(store),
     async measure(id) {
       const blob = await read(id);
       if (!blob) return null;

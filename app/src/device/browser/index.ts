@@ -1,36 +1,28 @@
 import {createLivePushGateway} from '../livePushGateway';
 import type {Device} from '../ports';
+import {createBackground} from './background';
 import {download} from './download';
-import {createFileStore} from './files';
+import {countThisPage} from './instances';
+import {keepStorage} from './lastingStorage';
 import {locator} from './locator';
-import {network} from './network';
 import {createNotifications} from './notifications';
 import {askBeforeClosing, reload} from './page';
 import {permissions} from './permissions';
-import {photos} from './photos';
 import {PrintSheet} from './PrintSheet';
-import {createInstances} from './instances';
+import {createSendingDevice} from './sendingDevice';
 import {SignaturePad} from './SignaturePad';
-import {createKeyValueStore, openStore, persistOnFirstWrite} from './stores';
-import {createUpload} from './upload';
 
 export function createBrowserDevice(): Device {
-  const storage = createKeyValueStore(
-    persistOnFirstWrite(openStore('storage', 'strict')),
-  );
-  const files = createFileStore(openStore('files', 'strict'));
+  const sending = createSendingDevice(document);
+  const {storage, installer} = keepStorage(sending.storage);
+  countThisPage();
   return {
+    ...sending,
     kind: 'browser',
-    fixedServerUrl: location.origin,
     languages: () => [...navigator.languages],
     storage,
-    cache: createKeyValueStore(openStore('cache', 'relaxed')),
-    secrets: createKeyValueStore(openStore('secrets', 'strict')),
-    files,
-    network,
-    instances: createInstances(),
-    photos,
-    upload: createUpload(files),
+    installer,
+    background: createBackground(),
     locator,
     permissions,
     notifications: createNotifications(),

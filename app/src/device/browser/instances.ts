@@ -1,11 +1,68 @@
 import type {Instances} from '../ports';
 
-export function createInstances(): Instances {
+const OPEN_PAGES = 'open pages';
+
+/** Makes this page count in `isAlone` for as long as it lives. */
+export function countThisPage(): void {
+  void navigator.locks.request(
+    OPEN_PAGES,
+    {mode: 'shared'},
+    () => new Promise(() => {}),
+  );
+}
+
+/**
+ * A frozen page would keep its locks, and its place in their queues, until it is opened again. So it
+ * gives both up when `lifecycle` says `freeze`. A task that had begun goes on without its lock on
+ * `resume`, and one that had not queues again.
+ */
+export function createInstances(lifecycle?: EventTarget): Instances {
   // One channel both sends and listens, because a channel never hears itself.
   const channel = new BroadcastChannel('crewline');
+  const turns = new Set<AbortController>();
+  let thawed: Promise<unknown> | undefined;
+
+  lifecycle?.addEventListener('freeze', () => {
+    thawed = new Promise(resolve =>
+      lifecycle.addEventListener('resume', resolve, {once: true}),
+    );
+    for (const turn of turns) turn.abort();
+  });
+
+  async function exclusive<Result>(
+    name: string,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    await thawed;
+    const turn = new AbortController();
+    const {signal} = turn;
+    let result: Promise<Result> | undefined;
+    turns.add(turn);
+    try {
+      await navigator.locks.request(
+        name,
+        {signal},
+        () =>
+          new Promise(release => {
+            signal.addEventListener('abort', release);
+            result = task();
+            result.then(release, release);
+          }),
+      );
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      turns.delete(turn);
+    }
+    return result ?? exclusive(name, task);
+  }
+
   return {
-    exclusive: async (name, task) =>
-      navigator.locks.request(name, () => task()),
+    exclusive,
+    async isAlone() {
+      const {held = []} = await navigator.locks.query();
+      return held.filter(({name}) => name === OPEN_PAGES).length === 1;
+    },
     announce: message => channel.postMessage(message),
     onAnnounce(listener) {
       const pass = (event: MessageEvent<string>): void => listener(event.data);

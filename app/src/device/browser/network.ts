@@ -4,8 +4,8 @@ export const network: Network = {
   watch(_serverUrl, onChange) {
     const report = (): void => onChange(navigator.onLine);
     const watching = new AbortController();
-    window.addEventListener('online', report, {signal: watching.signal});
-    window.addEventListener('offline', report, {signal: watching.signal});
+    self.addEventListener('online', report, {signal: watching.signal});
+    self.addEventListener('offline', report, {signal: watching.signal});
     report();
     return () => watching.abort();
   },

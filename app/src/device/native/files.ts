@@ -2,10 +2,11 @@ import BlobUtil from 'react-native-blob-util';
 import type {FileStore, LooseImage} from '../ports';
 
 const {fs} = BlobUtil;
+const ENDING = '.image';
 
 /** Never store this path: iOS renames the app's folder on each update. */
 export function pathOf(id: string): string {
-  return `${fs.dirs.DocumentDir}/${id}.image`;
+  return `${fs.dirs.DocumentDir}/${id}${ENDING}`;
 }
 
 async function write(path: string, {uri}: LooseImage): Promise<void> {
@@ -27,6 +28,10 @@ export const files: FileStore = {
     }
   },
   has: id => fs.exists(pathOf(id)),
+  ids: async () =>
+    (await fs.ls(fs.dirs.DocumentDir))
+      .filter(name => name.endsWith(ENDING))
+      .map(name => name.slice(0, -ENDING.length)),
   async measure(id) {
     if (!(await files.has(id))) return null;
     const {size} = await fs.stat(pathOf(id));

@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import {createLivePushGateway} from '../livePushGateway';
 import type {Device} from '../ports';
+import {createBackground} from './background';
 import {createCamera} from './camera/createCamera';
 import {DateWheel} from './DateWheel';
 import {files} from './files';
@@ -34,6 +35,7 @@ export function createNativeDevice(): Device {
     files,
     network: createNetwork(),
     instances: createInstances(),
+    background: createBackground(),
     photos: {capture, pick, shrink},
     upload,
     locator: createLocator(),

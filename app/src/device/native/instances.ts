@@ -6,6 +6,7 @@ export function createInstances(): Instances {
   const lock = new AsyncLock({maxPending: Infinity});
   return {
     exclusive: (name, task) => lock.acquire(name, () => task()),
+    isAlone: async () => true,
     announce: () => {},
     onAnnounce: () => () => {},
   };

@@ -4,6 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CentredScreen} from '../../components/layout/CentredScreen';
 import {Banner} from '../../components/feedback/Banner';
+import {InstallOffer} from '../../components/feedback/InstallOffer';
 import {useSession} from '../../contexts/SessionContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
@@ -36,6 +37,7 @@ export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
       {invited !== undefined && (
         <Banner icon={Ticket} message={t('invite.signInFirst')} />
       )}
+      <InstallOffer beforeSignIn />
       <PasswordStep
         email={email}
         onChangeEmail={setEmail}

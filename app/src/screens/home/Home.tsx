@@ -2,6 +2,7 @@ import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {InstallOffer} from '../../components/feedback/InstallOffer';
 import {PushBanner} from '../../components/feedback/PushBanner';
 import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
@@ -40,6 +41,7 @@ export function Home(): ReactNode {
           <View className={column}>
             {responds && reporting}
             <Recent />
+            <InstallOffer />
           </View>
         </View>
       </TabScreen>

@@ -6,7 +6,11 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
+import {isStillTried} from '../../core/outbox/commands';
 import type {OutboxView} from '../../core/outbox/outboxView';
+import type {OnceLeft} from '../../device/ports';
+
+type Words = TFunction<['home', 'common']>;
 
 export interface OutboxNews {
   /** `stuck` will not clear without its owner. */
@@ -17,12 +21,27 @@ export interface OutboxNews {
   worthACall: boolean;
 }
 
-/** What Home says of the outbox. `receivedIds` are reports that the server lists, though its reply was lost. */
-export function outboxNews(
-  {status, entries, reports, damaged, count}: OutboxView,
+/** All that is left is the full-size photos of reports that have arrived. */
+function photoNews({photos, photoCount}: OutboxView, t: Words): OutboxNews {
+  const arrived = t('outbox.arrived', {count: photos.length});
+  const news = (state: OutboxNews['state'], message: string): OutboxNews => ({
+    state,
+    title: t('outbox.photos', {count: photoCount}),
+    message,
+    worthACall: false,
+  });
+  if (photos.some(({item}) => item.attention))
+    return news('stuck', `${arrived} ${t('outbox.photosStuck')}`);
+  const sending = photos.some(({state}) => state === 'sending');
+  return news(sending ? 'sending' : 'waiting', arrived);
+}
+
+function presentNews(
+  outbox: OutboxView,
   receivedIds: readonly string[],
-  t: TFunction<'home'>,
+  t: Words,
 ): OutboxNews {
+  const {status, entries, reports, damaged, count, photoCount} = outbox;
   if (status === 'failed') {
     return {
       state: 'unreadable',
@@ -31,6 +50,7 @@ export function outboxNews(
       worthACall: true,
     };
   }
+  if (count === 0 && photoCount > 0) return photoNews(outbox, t);
   if (count === 0) {
     return {
       state: 'empty',
@@ -48,7 +68,7 @@ export function outboxNews(
     ({item}) => item.attention || !receivedIds.includes(item.id),
   );
   const stuck =
-    damaged.length + entries.filter(({item}) => item.attention).length;
+    damaged.length + entries.filter(({item}) => !isStillTried(item)).length;
   const news = (state: OutboxNews['state'], sentence: string): OutboxNews => ({
     state,
     title,
@@ -57,6 +77,8 @@ export function outboxNews(
   });
 
   if (stuck > 0) return news('stuck', t('outbox.stuck', {count: stuck}));
+  if (entries.some(({item}) => item.attention))
+    return news('stuck', t('outbox.blocked'));
   if (entries.some(({state}) => state === 'sending'))
     return news('sending', t('outbox.sending'));
   if (untold) return news('waiting', t('outbox.saved', {count}));
@@ -64,6 +86,19 @@ export function outboxNews(
     'waiting',
     t(reports.length === count ? 'outbox.unconfirmed' : 'outbox.responses'),
   );
+}
+
+/** What Home says of the outbox. `receivedIds` are reports that the server lists, though its reply was lost. */
+export function outboxNews(
+  outbox: OutboxView,
+  receivedIds: readonly string[],
+  onceLeft: OnceLeft,
+  t: Words,
+): OutboxNews {
+  const news = presentNews(outbox, receivedIds, t);
+  if (news.state !== 'waiting' && news.state !== 'sending') return news;
+  const outlook = t(`common:onceLeft.${onceLeft}`);
+  return {...news, message: `${news.message} ${outlook}`};
 }
 
 /** The nearest leader with a phone, going up from the unit of the most urgent queued report. */

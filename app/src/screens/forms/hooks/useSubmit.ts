@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useKeepOpen} from '../../../hooks/words/useKeepOpen';
 import type {ScreenProps} from '../../../navigation/routes';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {useReadInputs} from './useReadInputs';
@@ -24,6 +25,7 @@ export function useSubmit(editor: DraftEditor): Submitting {
   const {t} = useTranslation('forms');
   const navigation = useNavigation<ScreenProps<'FillForm'>['navigation']>();
   const {live} = useWorkspace();
+  const keepOpen = useKeepOpen();
   const read = useReadInputs();
   const [state, setState] = useState<Submitting['state']>('idle');
   const [refused, setRefused] = useState<Problems>();
@@ -52,7 +54,7 @@ export function useSubmit(editor: DraftEditor): Submitting {
       );
     } else {
       if (live.get() === 'live') showToast(t('submit.sending'));
-      else showToast(t('submit.queued'), 'unsent');
+      else showToast(keepOpen(t('submit.queued')), 'unsent');
       setState('saved');
     }
   }

@@ -13,9 +13,11 @@ import {Icon, IconDisc} from '../../../components/basics/Icon';
 import {useHeldPresence} from '../../../components/layout/TapGuard';
 import {Heading, Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
+import {useDevice} from '../../../contexts/DeviceContext';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useOutbox} from '../../../hooks/data/useOutbox';
 import {useSubmissions} from '../../../hooks/data/useSubmissions';
+import {useWatched} from '../../../hooks/data/useWatched';
 import {outboxNews} from '../outboxNews';
 import {OutboxButtons} from './OutboxButtons';
 
@@ -29,12 +31,13 @@ const LOOKS = {
 
 /** It never shrinks, so the cards under it stay put while things are sent. */
 function NewsCard(): ReactNode {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['home', 'common']);
   const navigation = useNavigation();
   const received = useSubmissions({authorId: useSelf().id}).rows.map(
     ({id}) => id,
   );
-  const news = outboxNews(useOutbox(), received, t);
+  const onceLeft = useWatched(useDevice().background);
+  const news = outboxNews(useOutbox(), received, onceLeft, t);
   const [minHeight, setMinHeight] = useState(0);
 
   return (
@@ -63,10 +66,10 @@ function NewsCard(): ReactNode {
 
 /** Once it has been seen, it stays until Home is left, and says when all has gone. */
 export function OutboxCard(): ReactNode {
-  const {status, count} = useOutbox();
+  const {status, count, photoCount} = useOutbox();
   const {width} = useWindowDimensions();
   const focused = useIsFocused();
-  const needed = status === 'failed' || count > 0;
+  const needed = status === 'failed' || count + photoCount > 0;
   const [seen, setSeen] = useState(false);
   const staying = focused && (seen || needed);
   if (seen !== staying) setSeen(staying);

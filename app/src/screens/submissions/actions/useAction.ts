@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
+import {useKeepOpen} from '../../../hooks/words/useKeepOpen';
 import {useSave, type Save} from '../../../hooks/ui/useSave';
 import {isAction} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
@@ -19,6 +20,7 @@ export function useAction(
   const {t} = useTranslation('submissions');
   const {outbox, live} = useWorkspace();
   const words = useErrorWords();
+  const keepOpen = useKeepOpen();
 
   // A screen can lag the outbox by a moment, and still offer what has just been done.
   const isNew = ({id, unitId, handlerId}: ShownRecord): boolean =>
@@ -48,7 +50,8 @@ export function useAction(
         showToast(words.error(error), 'error');
         throw error;
       }
-      if (live.get() === 'offline') showToast(t('toast.saved'), 'unsent');
+      if (live.get() === 'offline')
+        showToast(keepOpen(t('toast.saved')), 'unsent');
     },
   });
 }

@@ -21,7 +21,7 @@ function namedBy(
   return active.length > 0 ? active.map(({id}) => id) : rule.recipientMemberIds;
 }
 
-/** Who is told when a record arrives, or has to wait anew. `rules` are those that match it. */
+/** Who is told when a record arrives, with the `rules` that match it, or has to wait anew, with none. */
 export function openingMessages(
   chain: Chain,
   record: RecordState,
@@ -29,7 +29,7 @@ export function openingMessages(
 ): PlannedMessage[] {
   const {priority, status} = record;
   // Sorted so that the rule credited with a shared delivery does not depend on their order.
-  const byRule = [...(status === 'escalated' ? [] : rules)]
+  const byRule = [...rules]
     .sort((a, b) => (a.id < b.id ? -1 : 1))
     .flatMap(rule =>
       namedBy(chain, record, rule).flatMap(id =>

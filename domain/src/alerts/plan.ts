@@ -21,7 +21,6 @@ export type AlertSetup = Chain & Audience;
 
 export interface AlertedRecord extends RecordState, Custody {
   overdue: boolean;
-  matchedRules: readonly AlertRule[];
 }
 
 /** The time since a record arrived, was escalated or was reassigned. */
@@ -34,7 +33,9 @@ export interface Wait {
 }
 
 /** What has just started a wait. */
-export type Opening = {kind: 'arrival'} | {kind: 'hop'; byMemberId: string};
+export type Opening =
+  | {kind: 'arrival'; rules: readonly AlertRule[]}
+  | {kind: 'hop'; byMemberId: string};
 
 /** People who are told of a record together. */
 export interface PlannedOccasion {
@@ -103,8 +104,11 @@ function unreached(
   );
 }
 
-/** When a delivery that an outage defeated gets a new round. */
-function roundMs({state, mayPass, triedAt}: PastDelivery): number {
+/** When a delivery that an outage defeated gets a new round. A text that may have gone is a last resort. */
+function roundMs(delivery: PastDelivery, path: Reach[]): number {
+  const {state, channel, cause, mayPass, triedAt} = delivery;
+  const mayHaveGone = channel === 'sms' && cause === 'timed_out';
+  if (mayHaveGone && path.includes('reached')) return Infinity;
   return state === 'failed' && mayPass && triedAt
     ? Date.parse(triedAt) + ROUND_MS
     : Infinity;
@@ -122,11 +126,15 @@ function dueOccasion(
   if (step && step.atMs <= nowMs)
     return {...step, messages: [...owed, ...step.messages], isTimed: true};
 
+  const path = reachOfPath(setup, record, wait);
   const climb =
-    !reachOfPath(setup, record, wait).some(isHopeful) &&
+    !path.some(isHopeful) &&
     planChaseStep(setup, record, wait.deliveries, true);
   if (!climb)
-    return {kind: 'retry', messages: owed.filter(one => roundMs(one) <= nowMs)};
+    return {
+      kind: 'retry',
+      messages: owed.filter(one => roundMs(one, path) <= nowMs),
+    };
   const had = new Set(wait.deliveries.map(routeOf));
   return {
     kind: 'chase',
@@ -183,7 +191,11 @@ export function planAlerts(
         messages:
           cause.kind === 'hop'
             ? hopMessages(setup, record, cause.byMemberId)
-            : openingMessages(setup, record, record.matchedRules),
+            : openingMessages(
+                setup,
+                record,
+                cause.kind === 'arrival' ? cause.rules : [],
+              ),
       }
     : dueOccasion(setup, record, cause, nowMs);
   const messages = trimmed(due.messages, before);
@@ -204,7 +216,7 @@ export function planAlerts(
   const lookAgainMs = Math.min(
     isStuck && path.includes('untried') ? nowMs : Infinity,
     nextChaseStep(setup, record, wait)?.atMs ?? Infinity,
-    ...unreached(setup, record, wait).map(roundMs),
+    ...unreached(setup, record, wait).map(one => roundMs(one, path)),
   );
   const everyoneTold =
     path.includes('reached') &&

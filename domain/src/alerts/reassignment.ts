@@ -17,7 +17,7 @@ export function waitingUnitId(
 ): string {
   const path = chart.pathUp(originUnitId);
   const place = path.findIndex(({id}) => id === unitId);
-  const height = place >= 0 ? place : Math.max(hops, 1);
+  const height = place >= 0 && hops > 0 ? place : hops;
   const candidates = path.slice(Math.min(height, path.length - 1));
   return candidates.find(({archived}) => !archived)?.id ?? unitId;
 }

@@ -16,7 +16,7 @@ export interface Audience {
 
 /**
  * Why a message would not be sent as things now stand, or null. Someone whom a rule names hears
- * of a record whoever has it. Anyone else is only being asked to respond.
+ * of a record whoever else has it. Anyone else is only being asked to respond.
  */
 export function whyNotSend(
   {chart, rules}: Audience,
@@ -24,7 +24,8 @@ export function whyNotSend(
   {memberId, channel, ruleId}: PlannedMessage,
 ): FailureCause | null {
   const member = chart.person(memberId);
-  if (!member || record.status === 'withdrawn') return 'not_needed';
+  if (!member || record.status === 'withdrawn' || record.handlerId === memberId)
+    return 'not_needed';
 
   const rule = rules.find(({id}) => id === ruleId);
   const holds = (unitId: string, roles: typeof READING_ROLES): boolean =>

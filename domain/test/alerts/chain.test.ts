@@ -54,7 +54,7 @@ describe('a chase', () => {
     more: Partial<AlertedRecord> = {},
     fates: Record<string, Fate> = {},
   ) {
-    let wait: Wait | Opening = {kind: 'arrival'};
+    let wait: Wait | Opening = {kind: 'arrival', rules: []};
     let nowMs = 0;
     return (chain: Chain, untilMinute: number): string[] => {
       const lines: string[] = [];

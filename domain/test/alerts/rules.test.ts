@@ -47,8 +47,13 @@ function filled(
 function arrive(chain: Chain, rules: AlertRule[], form = filled()) {
   const setup = {...chain, rules};
   const {priority, matched} = matchRules(rules, form);
-  const arrived = record({priority, matchedRules: matched});
-  const {occasion} = planAlerts(setup, arrived, {kind: 'arrival'}, 0);
+  const arrived = record({priority});
+  const {occasion} = planAlerts(
+    setup,
+    arrived,
+    {kind: 'arrival', rules: matched},
+    0,
+  );
   const messages = (occasion?.messages ?? []).filter(
     message => !whyNotSend(setup, arrived, message),
   );

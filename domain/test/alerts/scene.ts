@@ -92,7 +92,6 @@ export function record(more: Partial<AlertedRecord> = {}): AlertedRecord {
     handlerId: null,
     hops: 0,
     overdue: false,
-    matchedRules: [],
     ...more,
   };
 }

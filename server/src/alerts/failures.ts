@@ -4,9 +4,12 @@ import {
   covers,
   LIMITS,
   runsWholeOrganisation,
+  whyNotSend,
   type FailureGroup,
   type FailureGroupKey,
+  type PlannedMessage,
   type RecordPlace,
+  type RecordState,
 } from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
@@ -122,7 +125,7 @@ async function inGroups(
 
 /**
  * Puts the newest failure for each person, channel and record back in the queue, with a full set of
- * attempts, and takes the others off the list. Whether it is still needed is decided when it is sent.
+ * attempts, if it is still needed. The others leave the list, and stay failed in their histories.
  */
 export async function resendFailures(
   {db, clock}: Services,
@@ -130,24 +133,36 @@ export async function resendFailures(
   group?: FailureGroupKey,
 ): Promise<{count: number}> {
   const now = clock.now();
-  const {rows} = await sql`
-    with listed as (
-      select * from deliveries where ${await inGroups(db, caller, group)} order by id for update
-    ), newest as (
-      select distinct on (submission_id, member_id, channel) id from listed
+  const wanted = await inGroups(db, caller, group);
+  return db.transaction().execute(async transaction => {
+    const {rows: newest} = await sql<
+      PlannedMessage & RecordState & {id: string}
+    >`
+      with listed as (
+        update deliveries set dismissed = true
+        where id = any(array(select id from deliveries where ${wanted} order by id for update))
+        returning *
+      )
+      select distinct on (submission_id, member_id, channel) listed.id, member_id, channel, rule_id, status,
+        record.priority, record.unit_id, origin_unit_id, author_id, handler_id, waiting_since is not null as waiting
+      from listed join submissions record on record.id = submission_id
       where not exists (
         select from deliveries other
         where (submission_id, member_id, channel) = (listed.submission_id, listed.member_id, listed.channel)
           and state = 'pending'
       )
-      order by submission_id, member_id, channel, occasion desc
-    ), others as (
-      update deliveries set dismissed = true where id in (select id from listed except select id from newest)
-    )
-    update deliveries set state = 'pending', attempts = 0, cause = null, last_error = null, may_pass = false,
-      offered_at = null, tried_at = ${now}, due_at = ${now}
-    where id in (select id from newest) returning id`.execute(db);
-  return {count: rows.length};
+      order by submission_id, member_id, channel, occasion desc`.execute(
+      transaction,
+    );
+    const ids = newest
+      .filter(one => !whyNotSend(caller.directory, one, one))
+      .map(({id}) => id);
+    await sql`
+      update deliveries set state = 'pending', attempts = 0, cause = null, last_error = null, may_pass = false,
+        dismissed = false, offered_at = null, tried_at = ${now}, due_at = ${now}
+      where id = any(${ids})`.execute(transaction);
+    return {count: ids.length};
+  });
 }
 
 /** The deliveries stay failed in their records' histories. */

@@ -14,6 +14,7 @@ import {connectLive} from '../../../test/support/live';
 import {reportOf, type TestForm} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {startSmtpServer, type TestSmtpServer} from '../../../test/support/smtp';
+import {smtpFailure} from '../../src/alerts/channels/smtpFailure';
 import {createSmtpMailer} from '../../src/alerts/channels/smtpMailer';
 import {addRule, detailOf, expectArrival} from './story';
 
@@ -155,6 +156,23 @@ describe('an alert', () => {
 });
 
 describe('the mailer', () => {
+  it.each([
+    ['554 5.7.1 <jo@example.com>: Relay access denied', true],
+    ['530 5.7.0 Authentication required', true],
+    ['550 5.1.1 <relay@example.com>: User unknown', false],
+  ])(
+    'knows whether "%s" for a recipient is a fault of the channel',
+    (response, isChannelFault) => {
+      expect(
+        smtpFailure({
+          command: 'RCPT TO',
+          response,
+          responseCode: parseInt(response),
+        }),
+      ).toMatchObject({isChannelFault});
+    },
+  );
+
   it('names a wrong password without repeating it', async () => {
     const url = smtp.url.replace(smtp.password, 'hunter2');
     const misconfigured = createSmtpMailer({url, from: FROM});

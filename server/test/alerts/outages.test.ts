@@ -90,6 +90,20 @@ it('keeps the history short, and keeps trying, through hours of outage with the 
   ).toEqual([]);
 });
 
+it('repeats a text that may have gone only at a step, once someone else has been reached', async () => {
+  const {leader} = company;
+  await addRule(company, {priority: 'high', channels: ['sms']});
+  await ok(leader.org.patch(`/members/${leader.id}`, {optIn: {email: false}}));
+  const tries: string[] = [];
+  server.smsSender.handOver = async ({to}) => {
+    tries.push(to);
+    throw new SendFailure('timed_out');
+  };
+  await company.submit();
+  await pass(server, {minutes: 40});
+  expect(tries.filter(to => to === leader.phone)).toHaveLength(2);
+});
+
 describe('a message that is still to go', () => {
   it.each(['close', 'withdraw'] as const)(
     'asks for no response after a %s',
@@ -184,10 +198,13 @@ describe('Resend all', () => {
     ).toEqual([]);
   });
 
-  it('sends nothing about a record that has been closed', async () => {
-    await ok(act(company.leader, await failRepeatedly(), 'close'));
-    await resendAll();
+  it('sends nothing about a record that has been closed, and leaves its history alone', async () => {
+    const closed = await ok(
+      act(company.leader, await failRepeatedly(), 'close'),
+    );
+    expect(await resendAll()).toEqual({count: 0});
     await settled(server);
+    expect(await detailOf(company, closed)).toEqual(closed);
     expect(server.mailer.sent).toEqual([]);
   });
 });

@@ -153,4 +153,20 @@ describe('a record that waits', () => {
         lastTold: 'moved Mere Hall: email push sms',
       });
   });
+
+  it('below high moves with no alert, and comes back when its site is restored', async () => {
+    company = await addCompany(server);
+    await addRule(company, {priority: 'low'});
+    const record = await company.submit();
+    for (const [archived, unitName] of [
+      [true, 'North Region'],
+      [false, 'Crew 4'],
+    ]) {
+      await change(company.units.crew, {archived});
+      expect(await afterwards(record)).toMatchObject({
+        unitName,
+        lastTold: 'arrival Jo Park: email',
+      });
+    }
+  });
 });

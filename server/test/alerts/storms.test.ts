@@ -57,9 +57,10 @@ it('gives a manager one text a step for forty overdue reports, beyond the first 
   await ok(company.admin.org.patch('', {chaseSeconds: {critical: null}}));
 });
 
-it('leaves out of a summary what has been withdrawn, and sends a single one whole', async () => {
+it('leaves out of a summary what is withdrawn or already theirs, and sends a single one whole', async () => {
   await submitMany(5);
-  const [withdrawn, waiting] = await submitMany(2);
+  const [withdrawn, taken, waiting] = await submitMany(3);
+  await ok(act(company.leader, taken!, 'acknowledge'));
   await ok(act(company.worker, withdrawn!, 'withdraw'));
   await pass(server, {minutes: 1.1});
   expect(textsTo().slice(5)).toEqual([expect.stringContaining(waiting!.id)]);

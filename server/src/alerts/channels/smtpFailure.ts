@@ -43,8 +43,18 @@ function isRateLimit({response = ''}: SmtpError): boolean {
   );
 }
 
+/** Many servers keep their refusal of us, or of our sender, until a recipient is named. */
+function isAboutRecipient({command, response = ''}: SmtpError): boolean {
+  return (
+    command === 'RCPT TO' &&
+    !/^530|\b5\.1\.[78]\b|relay|sender|client host|authenticat/i.test(
+      response.replace(/\S*@\S*/g, ''),
+    )
+  );
+}
+
 export function smtpFailure(error: SmtpError): SendFailure {
-  const {code = 'no code', command, responseCode} = error;
+  const {code = 'no code', responseCode} = error;
   const fault = tlsFault(error);
   if (fault) return new SendFailure('tls', fault);
   if (code === 'EABORT' || code === 'ETIMEDOUT')
@@ -58,7 +68,7 @@ export function smtpFailure(error: SmtpError): SendFailure {
       `The mail server could not be reached (${code}).`,
     );
   if (isRateLimit(error)) return new RateLimited(responseCode);
-  const isChannelFault = command !== 'RCPT TO';
+  const isChannelFault = !isAboutRecipient(error);
   if (responseCode < 500)
     return new SendFailure(
       'deferred',
@@ -67,7 +77,7 @@ export function smtpFailure(error: SmtpError): SendFailure {
     );
   const refused = {
     EAUTH: 'the user name or password',
-    EENVELOPE: isChannelFault ? 'the sender’s address' : 'the address',
+    EENVELOPE: isChannelFault ? 'mail from this sender' : 'the address',
   }[code];
   return new SendFailure(
     'refused',

@@ -1,7 +1,5 @@
 import pLimit from 'p-limit';
 import type {Services} from '../../services';
-import {formOf} from '../../templates/formOf';
-import type {VersionKey} from '../../templates/versions';
 import {reviewAlerts} from './review';
 
 const BATCH = 50;
@@ -11,11 +9,10 @@ const AT_ONCE = 2;
 /** False when someone else has the record: they review it, or it stays due. */
 async function reviewRecord(
   services: Services,
-  due: VersionKey & {id: string; revision: string},
+  due: {id: string; orgId: string; revision: string},
 ): Promise<boolean> {
   const {db, directories, clock, log} = services;
   const directory = await directories.at(due.orgId, due.revision);
-  const form = await formOf(services, due);
   return db.transaction().execute(async transaction => {
     const record = await transaction
       .selectFrom('submissions')
@@ -28,7 +25,6 @@ async function reviewRecord(
     await reviewAlerts({
       transaction,
       directory,
-      form,
       record,
       now: clock.now(),
       log,
@@ -51,13 +47,7 @@ export async function reviewDueRecords(services: Services): Promise<boolean> {
     .selectFrom(timers.as('due'))
     .innerJoin('submissions', 'submissions.id', 'submissionId')
     .innerJoin('organisations', 'organisations.id', 'orgId')
-    .select([
-      'submissions.id',
-      'orgId',
-      'templateId',
-      'templateVersion',
-      'revision',
-    ])
+    .select(['submissions.id', 'orgId', 'revision'])
     .orderBy('priority', 'desc')
     .execute();
 

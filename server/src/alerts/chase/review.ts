@@ -1,13 +1,11 @@
 import {
   isFailure,
-  matchRules,
   planAlerts,
   routeOf,
   whyNotSend,
   type AlertPlan,
   type FailureCause,
   type Opening,
-  type TemplateContent,
 } from '@crewline/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import {sql} from 'kysely';
@@ -25,11 +23,10 @@ import {withWaiting, type SubmissionRow} from '../../records';
 import type {DeliveryRow} from '../tables';
 import {timerFor, waitOf} from './timers';
 
-/** A record whose lock the transaction holds, and what was read before that began. */
+/** A record whose lock the transaction holds, and the directory as it was read before that began. */
 export interface Review {
   transaction: Db;
   directory: Directory;
-  form: TemplateContent;
   record: SubmissionRow;
   now: Date;
   log: FastifyBaseLogger;
@@ -136,7 +133,7 @@ export async function reviewAlerts(
   review: Review,
   action?: Action,
 ): Promise<SubmissionRow> {
-  const {transaction, directory, form, record: found, now, log} = review;
+  const {transaction, directory, record: found, now, log} = review;
   const {id: submissionId, orgId, priority} = found;
   const {revision, hops} = await readFacts(review);
   // Taken before the deliveries are read, so that an outcome which comes later wakes it again.
@@ -152,10 +149,9 @@ export async function reviewAlerts(
     action && action.unitId !== found.unitId
       ? {kind: 'hop', byMemberId: action.byMemberId}
       : undefined;
-  const {matched} = matchRules(directory.rules, {...form, ...found});
   const plan = planAlerts(
     directory,
-    {...withWaiting(found), hops, matchedRules: matched},
+    {...withWaiting(found), hops},
     hop ?? waitOf(timer, deliveries),
     now.getTime(),
   );

@@ -7,7 +7,7 @@ import {chainDigest, wakeTimers} from './timers';
 
 const BATCH = 10;
 
-type Place = Omit<Custody, 'status' | 'hops'>;
+type Place = Omit<Custody, 'hops'>;
 
 /** The places, each shared by any number of open records, that those records have to leave. */
 async function placesToLeave(
@@ -15,16 +15,20 @@ async function placesToLeave(
   {chart, organisation}: Directory,
 ): Promise<Place[]> {
   const archived = chart.units.filter(unit => unit.archived).map(({id}) => id);
-  const places = sql`select handler_id, unit_id, origin_unit_id from submissions`;
+  const places = sql`select status, handler_id, unit_id, origin_unit_id from submissions`;
   const {rows} = await sql<Place>`
-    ${places} where org_id = ${organisation.id} and status in ('acknowledged', 'escalated')
+    ${places} where org_id = ${organisation.id}
+      and (status in ('acknowledged', 'escalated') or (status = 'submitted' and unit_id <> origin_unit_id))
     union
     ${places} where origin_unit_id = any(${archived}) and status = 'submitted'`.execute(
     db,
   );
-  // Hops only choose where a record goes, never whether.
+  // Further hops only choose where a record goes, never whether.
   return rows.filter(place =>
-    reassignmentOf(chart, {...place, status: 'escalated', hops: 1}),
+    reassignmentOf(chart, {
+      ...place,
+      hops: place.status === 'escalated' ? 1 : 0,
+    }),
   );
 }
 

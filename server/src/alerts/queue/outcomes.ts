@@ -63,7 +63,7 @@ export function resultOf(
 
 /**
  * Runs an update of deliveries that returns whole rows, with what follows from it: their records are
- * looked at again, and a success takes the same person's earlier failures off the admins' list.
+ * looked at again, and a success takes the same person's other failures off the admins' list.
  */
 export async function changeDeliveries(
   db: Db,
@@ -80,8 +80,8 @@ export async function changeDeliveries(
     mended as (
       update deliveries set dismissed = true
       where id = any(array(
-        select earlier.id from changed join deliveries earlier using (submission_id, member_id, channel)
-        where changed.state = 'sent' and earlier.occasion < changed.occasion and earlier.state = 'failed'
+        select other.id from changed join deliveries other using (submission_id, member_id, channel)
+        where changed.state = 'sent' and other.state = 'failed'
       ))
     )
     select distinct submission_id from changed where submission_id is not null`.execute(

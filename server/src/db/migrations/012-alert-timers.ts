@@ -41,8 +41,8 @@ create table reassignments (
   primary key (submission_id, position)
 );
 
-create index submissions_in_hand on submissions (org_id, handler_id, unit_id, origin_unit_id)
-  where status in ('acknowledged', 'escalated');
+create index submissions_in_hand on submissions (org_id, handler_id, unit_id, origin_unit_id, status)
+  where status in ('acknowledged', 'escalated') or (status = 'submitted' and unit_id <> origin_unit_id);
 
 alter table deliveries
   -- The subject is a record, or else the invite or one-time code with this hash.

@@ -2,27 +2,20 @@ import {applyAction, type NewEvent} from '@crewline/domain';
 import {reviewAlerts} from '../../alerts/chase/review';
 import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
-import {findReadableSubmission} from '../../records';
 import type {Services} from '../../services';
-import {formOf} from '../../templates/formOf';
 import type {SubmissionRow} from '../tables';
 import {lockReadableRecord} from './lockRecord';
 import {readPastEvents, refuseAction} from './refusals';
 
 /** Takes an action on a record, once for each event id, and gives the record as it then stands. */
-export async function addEvent(
-  services: Services,
+export function addEvent(
+  {db, clock, log}: Services,
   caller: Pick<Caller, 'member' | 'directory'>,
   submissionId: string,
   event: NewEvent,
 ): Promise<SubmissionRow> {
-  const {db, clock, log} = services;
   const {member, directory} = caller;
   const {id, action} = event;
-  const form = await formOf(
-    services,
-    await findReadableSubmission(db, caller, submissionId),
-  );
 
   return db.transaction().execute(async transaction => {
     const before = await lockReadableRecord(transaction, caller, submissionId);
@@ -77,7 +70,7 @@ export async function addEvent(
       .execute();
 
     return reviewAlerts(
-      {transaction, directory, form, record, now: at, log},
+      {transaction, directory, record, now: at, log},
       {byMemberId: member.id, unitId: before.unitId},
     );
   });

@@ -104,8 +104,8 @@ export function planRecord(
   };
   const plan = planAlerts(
     directory,
-    {...row, waiting: true, hops: 0, matchedRules: matched},
-    {kind: 'arrival'},
+    {...row, waiting: true, hops: 0},
+    {kind: 'arrival', rules: matched},
     now.getTime(),
   );
   return {

@@ -1,18 +1,22 @@
 import {files} from '../src/device/native/files';
 import {upload} from '../src/device/native/upload';
 import {uploads} from './phone/blobUtil';
-import {writeCacheFile} from './phone/disk';
+import {disk, writeCacheFile} from './phone/disk';
 import {settle} from './support/settle';
 
 const url = 'https://crewline.test/media?orgId=1';
 const onProgress = jest.fn();
 
-function send(signal = new AbortController().signal) {
+function send(
+  signal = new AbortController().signal,
+  range?: {start: number; end: number},
+) {
   const headers = {Authorization: 'Bearer token'};
   return upload({
     url,
     headers,
     fileId: 'a',
+    range,
     type: 'image/jpeg',
     onProgress,
     signal,
@@ -38,13 +42,33 @@ test('sends our copy as the part `file`, and follows no redirect', async () => {
   expect(transfer).toMatchObject({
     method: 'POST',
     url,
-    options: {followRedirect: false},
+    options: {followRedirect: false, timeout: 600_000},
     headers: {
       Authorization: 'Bearer token',
       'Content-Type': 'multipart/form-data',
     },
     parts: [{name: 'file', filename: 'a', type: 'image/jpeg', data: 'trench'}],
   });
+});
+
+test('a part holds only its own bytes, and leaves no file behind', async () => {
+  const before = [...disk.files.keys()];
+  const sending = send(undefined, {start: 1, end: 4});
+  const transfer = await startedTransfer();
+  transfer.fail('Connection reset');
+
+  await expect(sending).rejects.toThrow('Connection reset');
+  expect(transfer.parts).toMatchObject([{data: 'ren'}]);
+  expect([...disk.files.keys()]).toEqual(before);
+});
+
+test('a file is declared by its length and digest', async () => {
+  await files.keep('b', {uri: writeCacheFile('b.jpg', 'abc')});
+  expect(await files.measure('b')).toEqual({
+    bytes: 3,
+    sha256: 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  });
+  expect(await files.measure('gone')).toBeNull();
 });
 
 test('a refusal is an answer', async () => {

@@ -7,6 +7,7 @@ import {
   onlyReportOf,
   openForm,
   submitForm,
+  tap,
 } from '../support/steps/forms';
 
 test('Acceptance check 4: a report with two photos queues offline, outlives a reload, and reaches the leader', async ({
@@ -42,6 +43,10 @@ test('Acceptance check 4: a report with two photos queues offline, outlives a re
   });
   const photos = leader.getByRole('button', {name: /Photo/}).locator('img');
   await expect(photos).toHaveCount(2);
-  for (const photo of await photos.all())
-    await expect(photo).toHaveJSProperty('naturalWidth', 1600);
+  for (const name of ['Photo 1', 'Photo 2']) {
+    await tap(leader, name);
+    const viewer = leader.getByRole('dialog');
+    await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+    await tap(viewer, 'Dismiss');
+  }
 });

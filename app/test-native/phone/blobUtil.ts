@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import type {ReactNativeBlobUtilConfig} from 'react-native-blob-util';
 import {CACHE_DIR, disk} from './disk';
@@ -57,6 +58,14 @@ export const ReactNativeBlobUtil = {
     if (Platform.OS === 'ios' && disk.files.has(to)) return done('File exists');
     disk.files.set(to, disk.full ? '' : contents);
     done(disk.full ? 'No space left on device' : null);
+  },
+  stat(path: string, done: Done) {
+    done(null, {path, size: String(disk.files.get(path)!.length)});
+  },
+  hash: async (path: string, algorithm: string) =>
+    hash(algorithm, disk.files.get(path)!),
+  async slice(from: string, to: string, start: number, end: number) {
+    disk.files.set(to, disk.files.get(from)!.slice(start, end));
   },
   unlink(path: string, done: Done) {
     done(

@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Images from 'lucide-react-native/icons/images';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from './ConfirmDialog';
@@ -19,7 +20,7 @@ export function SignOutDialog({
   onConfirm,
   onClose,
 }: SignOutDialogProps): ReactNode {
-  const {t} = useTranslation('account');
+  const {t} = useTranslation(['account', 'outbox']);
   const words = useErrorWords();
   const {session, outboxes, state} = useSession();
   const signInId = 'me' in state ? state.signInId : '';
@@ -30,6 +31,12 @@ export function SignOutDialog({
       ? views.reduce((sum, view) => sum + view.count, 0)
       : null;
   });
+  const photoCount = useWatchedPart(outboxes, all =>
+    (all.get(signInId) ?? []).reduce(
+      (sum, outbox) => sum + outbox.get().photoCount,
+      0,
+    ),
+  );
   const warns = count !== 0;
   const warning =
     count === null ? t('signOut.unknown') : t('signOut.unsent', {count});
@@ -47,6 +54,12 @@ export function SignOutDialog({
       }}
       onCancel={onClose}>
       {warns && <Banner fill="high" icon={CloudOff} message={warning} />}
+      {photoCount > 0 && (
+        <Banner
+          icon={Images}
+          message={t('outbox:photos.atSignOut', {count: photoCount})}
+        />
+      )}
       <Text>{t('signOut.message')}</Text>
     </ConfirmDialog>
   );

@@ -1,3 +1,4 @@
+import type {SmallCopy} from '@crewline/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,6 +10,7 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {largestCopy, type Copy} from '../../hooks/data/useMedia';
 import {dotted} from '../../lib/lists';
 import {ThemeProvider} from '../../themes/ThemeProvider';
 import {IconButton} from '../basics/Button';
@@ -16,22 +18,34 @@ import {EmptyState} from '../feedback/EmptyState';
 import {NotLoaded} from '../feedback/NotLoaded';
 import {Overlay} from '../dialogs/Overlay';
 import {Heading, Text} from '../basics/Text';
+import {SmallCopyNote} from './SmallCopyNote';
 
 const ZOOM = 2.5;
+const CAPTION = 'px-5 pt-3 text-center';
 
 /** `useMediaUri` for images on the server, `useFileUri` for those on this device. */
-export type UseImage = (id: string) => UseQueryResult<string | null>;
+export type UseImage = (
+  id: string,
+  copy: Copy,
+) => UseQueryResult<string | null>;
 
 interface PictureProps {
   id: string;
   useImage: UseImage;
   label: string;
   scale: number;
+  smallCopies?: readonly SmallCopy[];
 }
 
-function Picture({id, useImage, label, scale}: PictureProps): ReactNode {
+function Picture({
+  id,
+  useImage,
+  label,
+  scale,
+  smallCopies,
+}: PictureProps): ReactNode {
   const {t} = useTranslation('submissions');
-  const image = useImage(id);
+  const image = useImage(id, largestCopy(id, smallCopies));
   const [room, setRoom] = useState({width: 0, height: 0});
   const down = useRef<ScrollView>(null);
   const across = useRef<ScrollView>(null);
@@ -64,23 +78,30 @@ function Picture({id, useImage, label, scale}: PictureProps): ReactNode {
     });
   }
   return (
-    <View
-      key="picture"
-      className="flex-1"
-      onLayout={event => setRoom(event.nativeEvent.layout)}>
-      <ScrollView ref={down} tabIndex={0}>
-        <ScrollView ref={across} tabIndex={0} horizontal nestedScrollEnabled>
-          <Image
-            accessible
-            aria-label={label}
-            source={{uri: image.data}}
-            resizeMode="contain"
-            style={size}
-            onLayout={centre}
-          />
+    <>
+      <View
+        className="flex-1"
+        onLayout={event => setRoom(event.nativeEvent.layout)}>
+        <ScrollView ref={down} tabIndex={0}>
+          <ScrollView ref={across} tabIndex={0} horizontal nestedScrollEnabled>
+            <Image
+              accessible
+              aria-label={label}
+              source={{uri: image.data}}
+              resizeMode="contain"
+              style={size}
+              onLayout={centre}
+            />
+          </ScrollView>
         </ScrollView>
-      </ScrollView>
-    </View>
+      </View>
+      {image.isPlaceholderData && (
+        <Text variant="detail" tone="soft" className={CAPTION}>
+          {t('smallCopy.loading')}
+        </Text>
+      )}
+      <SmallCopyNote ids={[id]} smallCopies={smallCopies} className={CAPTION} />
+    </>
   );
 }
 
@@ -90,6 +111,7 @@ interface PhotoViewerProps {
   startAt?: number;
   /** Must not change while the viewer is open. */
   useImage: UseImage;
+  smallCopies?: readonly SmallCopy[];
   onDismiss(): void;
 }
 
@@ -99,6 +121,7 @@ export function PhotoViewer({
   ids,
   startAt = 0,
   useImage,
+  smallCopies,
   onDismiss,
 }: PhotoViewerProps): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
@@ -137,6 +160,7 @@ export function PhotoViewer({
           <Picture
             id={id}
             useImage={useImage}
+            smallCopies={smallCopies}
             label={dotted(title, position)}
             scale={zoomed ? ZOOM : 1}
           />

@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
@@ -17,6 +17,8 @@ interface ThumbnailProps {
   label: string;
   /** `contain` shows a signature whole, on white. */
   fit?: 'cover' | 'contain';
+  /** Written across its foot. */
+  mark?: string;
   /** Gives it its size. */
   className: string;
   onPress(): void;
@@ -27,6 +29,7 @@ export function Thumbnail({
   image,
   label,
   fit = 'cover',
+  mark,
   className,
   onPress,
 }: ThumbnailProps): ReactNode {
@@ -34,8 +37,8 @@ export function Thumbnail({
   if (image.data) {
     return (
       <Touchable
-        aria-label={label}
-        className={`overflow-hidden rounded-xl ${fit === 'cover' ? 'bg-page' : 'border border-line bg-white'} ${className}`}
+        aria-label={mark ? `${label}: ${mark}` : label}
+        className={`justify-end overflow-hidden rounded-xl ${fit === 'cover' ? 'bg-page' : 'border border-line bg-white'} ${className}`}
         onPress={onPress}>
         <Image
           source={{uri: image.data}}
@@ -43,6 +46,13 @@ export function Thumbnail({
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
+        {mark !== undefined && (
+          <View className="bg-tint px-1 py-0.5">
+            <Text variant="captionLabel" className="text-center">
+              {mark}
+            </Text>
+          </View>
+        )}
       </Touchable>
     );
   }

@@ -3,7 +3,7 @@ import {parseJson} from '../../api/json';
 import type {Cancel} from '../../api/runtime';
 import {createEmitter, ignore, stopAll, type Watched} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
-import {isStillTried, type OutboxItem} from './commands';
+import {isStillTried, laneOf, type OutboxItem} from './commands';
 import {createDrafts, type Drafts} from './drafts/createDrafts';
 import {toOutboxView, type OutboxEntry, type OutboxView} from './outboxView';
 import {createQueue, type Queue} from './queue';
@@ -60,6 +60,7 @@ export function createOutbox(parts: OutboxParts): {
   let stopped = false;
   let wasOnline = true;
   let reads = 0;
+  let sentSoFar = 0;
 
   function entryOf(item: OutboxItem, job?: JobState): OutboxEntry {
     const trying = job?.sending ? 'sending' : 'waiting';
@@ -75,11 +76,17 @@ export function createOutbox(parts: OutboxParts): {
     return entry;
   }
 
+  function isInLine(item: OutboxItem): boolean {
+    return (
+      !accepted.has(item.id) && !item.attention && laneOf(item) !== 'spare'
+    );
+  }
+
   function buildView(): OutboxView {
     const jobs = scheduler.states();
     const unsent = items.all().filter(({id}) => !accepted.has(id));
     const shown = unsent.map(item => entryOf(item, jobs.get(item.id)));
-    return toOutboxView(items.status.get(), shown, items.damaged());
+    return toOutboxView(items.status.get(), shown, items.damaged(), sentSoFar);
   }
 
   /** Nothing starts while storage is being read, or a later item could overtake an earlier one. */
@@ -107,10 +114,12 @@ export function createOutbox(parts: OutboxParts): {
     if (!item) accepted.delete(id);
     if (item && isStillTried(item)) scheduler.add(item);
     else scheduler.remove(id);
+    if (sentSoFar > 0 && !items.all().some(isInLine)) sentSoFar = 0;
     view.outdate();
   });
   receipts.on(({item}) => {
     if (items.get(item.id)) accepted.add(item.id);
+    sentSoFar = items.all().some(isInLine) ? sentSoFar + 1 : 0;
     view.outdate();
   });
   const stopListening = stopAll([

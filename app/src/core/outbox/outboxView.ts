@@ -33,6 +33,8 @@ export interface OutboxView {
   damaged: Damaged[];
   /** Everything that has not been sent, damaged entries included. */
   count: number;
+  /** How many have gone since the line was last empty. */
+  sentSoFar: number;
   /** The full-size photos of reports that have arrived. They are in none of the above. */
   photos: OutboxEntry<QueuedPhotos>[];
   photoCount: number;
@@ -46,6 +48,7 @@ export function toOutboxView(
   status: LoadStatus,
   unordered: Iterable<OutboxEntry>,
   damaged: Damaged[],
+  sentSoFar = 0,
 ): OutboxView {
   const all = [...unordered].sort((a, b) => a.item.order - b.item.order);
   const entries = all.filter(
@@ -69,6 +72,7 @@ export function toOutboxView(
     ),
     damaged,
     count: entries.length + damaged.length,
+    sentSoFar,
     photos,
     photoCount: photos.flatMap(({item}) => photosLeft(item)).length,
   };

@@ -8,15 +8,20 @@ import type {HeldAccount, Session} from './createSession';
 const LEAVING_DAYS = 14;
 
 function canSendNoMore(outbox: Outbox): boolean {
-  const {status, entries} = outbox.get();
-  return status === 'ready' && entries.every(({item}) => item.attention);
+  const {status, entries, photos} = outbox.get();
+  return (
+    status === 'ready' &&
+    [...entries, ...photos].every(({item}) => item.attention)
+  );
 }
 
 function hasTriedAll(outbox: Outbox): boolean {
-  const {status, entries} = outbox.get();
+  const {status, entries, photos} = outbox.get();
   return (
     status !== 'loading' &&
-    entries.every(({item, nextTryAtMs}) => item.attention || nextTryAtMs)
+    [...entries, ...photos].every(
+      ({item, nextTryAtMs}) => item.attention || nextTryAtMs,
+    )
   );
 }
 

@@ -1,6 +1,9 @@
 import type {LooseImage, Photos} from '../ports';
 import {blobOf, looseImageOf} from './looseImages';
 
+/** Safari on iOS draws nothing on a larger canvas. */
+const MOST_CANVAS_PIXELS = 16_000_000;
+
 /** Must be called straight from a tap, or the browser opens nothing. */
 function chooseImages(options: {
   multiple?: boolean;
@@ -26,6 +29,44 @@ function chooseImages(options: {
   });
 }
 
+function draw(
+  source: ImageBitmap | OffscreenCanvas,
+  width: number,
+  height: number,
+): OffscreenCanvas {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d')!;
+  // JPEG has no transparency, and would show it as black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, width, height);
+  return canvas;
+}
+
+/** By halves, because Firefox and WebKit skip pixels in a larger step, and a hairline crack goes with them. */
+function scaleDown(
+  source: ImageBitmap | OffscreenCanvas,
+  width: number,
+  height: number,
+): OffscreenCanvas {
+  if (source.width <= width * 2 && source.height <= height * 2)
+    return draw(source, width, height);
+  const step = Math.max(
+    2,
+    Math.sqrt((source.width * source.height) / MOST_CANVAS_PIXELS),
+  );
+  const half = draw(
+    source,
+    Math.ceil(source.width / step),
+    Math.ceil(source.height / step),
+  );
+  const scaled = scaleDown(half, width, height);
+  // Safari counts a canvas against its memory limit until it is emptied or collected.
+  half.width = 0;
+  return scaled;
+}
+
 export const photos: Photos = {
   capture: async () =>
     (await chooseImages({capture: 'environment'}))[0] ?? null,
@@ -43,13 +84,7 @@ export const photos: Photos = {
     const width = Math.max(1, Math.round(bitmap.width * scale));
     const height = Math.max(1, Math.round(bitmap.height * scale));
 
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d')!;
-    // JPEG has no transparency, and would show it as black.
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(bitmap, 0, 0, width, height);
+    const canvas = scaleDown(bitmap, width, height);
     bitmap.close();
 
     const jpeg = await canvas.convertToBlob({type: 'image/jpeg', quality});

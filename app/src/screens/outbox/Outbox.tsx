@@ -1,3 +1,4 @@
+import {priorityRank} from '@crewline/domain';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
@@ -14,13 +15,32 @@ import {LiveChip} from '../../components/basics/LiveChip';
 import {Banner} from '../../components/feedback/Banner';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {summaryOf} from '../../core/outbox/commands';
+import type {OutboxEntry} from '../../core/outbox/outboxView';
 import {useOutbox} from '../../hooks/data/useOutbox';
 import {useSendNow} from './useSendNow';
 import {EntryCard} from './components/EntryCard';
+import {LineProgress} from './components/Progress';
+
+const STATE_ORDER = ['sending', 'needsAttention', 'waiting'];
+
+/** What is going now, then what needs its owner, then the rest as they will go. */
+function inShownOrder(
+  entries: OutboxEntry[],
+  photos: OutboxEntry[],
+): OutboxEntry[] {
+  const urgency = ({item}: OutboxEntry): number =>
+    priorityRank(summaryOf(item).record.priority);
+  return [entries, photos]
+    .flatMap(line => line.toSorted((a, b) => urgency(b) - urgency(a)))
+    .sort(
+      (a, b) => STATE_ORDER.indexOf(a.state) - STATE_ORDER.indexOf(b.state),
+    );
+}
 
 function Overview(): ReactNode {
   const {t} = useTranslation(['outbox', 'home', 'common']);
-  const {status, count} = useOutbox();
+  const {status, count, photos, photoCount} = useOutbox();
   const {onPress} = useSendNow();
 
   if (status === 'loading') return <NotLoaded queries={[]} />;
@@ -34,6 +54,10 @@ function Overview(): ReactNode {
         action={{label: t('common:actions.retry'), onPress}}
       />
     );
+  }
+  if (count === 0 && photos.length > 0) {
+    const message = t('photos.only', {count: Math.max(photoCount, 1)});
+    return <Banner icon={CloudCheck} fill="done" message={message} />;
   }
   return count === 0 ? (
     <EmptyState
@@ -50,10 +74,9 @@ function Overview(): ReactNode {
 export function Outbox(): ReactNode {
   const {t} = useTranslation('outbox');
   const {discard} = useWorkspace().outbox;
-  const {entries, damaged, count} = useOutbox();
+  const {entries, photos, damaged, count} = useOutbox();
   const sendNow = useSendNow();
-  const stuck = entries.filter(({state}) => state === 'needsAttention');
-  const moving = entries.filter(({state}) => state !== 'needsAttention');
+  const shown = inShownOrder(entries, photos);
 
   return (
     <InnerScreen
@@ -62,7 +85,7 @@ export function Outbox(): ReactNode {
       aside={<LiveChip />}
       scrolls={false}
       footer={
-        moving.length > 0 && (
+        shown.some(({item}) => !item.attention) && (
           <Button
             icon={RefreshCw}
             label={t('sendNow')}
@@ -74,13 +97,14 @@ export function Outbox(): ReactNode {
       <FlatList
         tabIndex={0}
         contentContainerClassName={INNER_CONTENT}
-        data={[...stuck, ...moving]}
+        data={shown}
         keyExtractor={({item}) => item.id}
         renderItem={({item}) => <EntryCard entry={item} />}
         windowSize={5}
         ListHeaderComponent={
           <View className="gap-2.5">
             <Overview />
+            <LineProgress />
             {damaged.map(entry => (
               <Card key={entry.id}>
                 <DamagedRow entry={entry} discard={discard} />

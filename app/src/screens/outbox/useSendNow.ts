@@ -3,14 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {until} from '../../api/store';
 import {showToast} from '../../components/feedback/Toasts';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import type {OutboxView} from '../../core/outbox/outboxView';
+import type {OutboxEntry, OutboxView} from '../../core/outbox/outboxView';
 
-function hasFailedTry({entries}: OutboxView): boolean {
-  return entries.some(({nextTryAtMs}) => nextTryAtMs !== null);
+/** Full-size photos are tried only when nothing else is left. */
+function triedIn({entries, photos}: OutboxView): OutboxEntry[] {
+  const moving = entries.filter(({item}) => !item.attention);
+  return moving.length > 0
+    ? moving
+    : photos.filter(({item}) => !item.attention);
+}
+
+function hasFailedTry(view: OutboxView): boolean {
+  return triedIn(view).some(({nextTryAtMs}) => nextTryAtMs !== null);
 }
 
 function isDecided(view: OutboxView): boolean {
-  return hasFailedTry(view) || view.entries.every(({item}) => item.attention);
+  return hasFailedTry(view) || triedIn(view).length === 0;
 }
 
 /** With no signal a try fails at once and changes nothing on screen, so this says that it was made. */

@@ -9,7 +9,8 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import type {OutboxEntry} from '../../../core/outbox/outboxView';
-import {summaryOf} from '../../../core/outbox/commands';
+import {laneOf, summaryOf} from '../../../core/outbox/commands';
+import {PhotoRepairs} from './PhotoRepairs';
 import {NextTry, UploadBar} from './Progress';
 import {Repairs} from './Repairs';
 
@@ -28,6 +29,8 @@ export const EntryCard = memo(function EntryCard({
   const navigation = useNavigation();
   const {dayAndTime} = useTimeWords();
   const {record, name, words} = summaryOf(item);
+  const isFullSize = laneOf(item) === 'spare';
+  const WaysOut = isFullSize ? PhotoRepairs : Repairs;
 
   return (
     <Card role="group" aria-label={record.templateName}>
@@ -38,7 +41,10 @@ export const EntryCard = memo(function EntryCard({
           <Text variant="heading" className="max-w-full">
             {record.templateName}
           </Text>
-          <Badge label={t(`state.${state}`)} fill={STATE_FILLS[state]} />
+          <Badge
+            label={t(`${isFullSize ? 'photos.state' : 'state'}.${state}`)}
+            fill={STATE_FILLS[state]}
+          />
         </View>
         {Boolean(words) && (
           <Text numberOfLines={item.attention ? undefined : 2}>{words}</Text>
@@ -48,8 +54,10 @@ export const EntryCard = memo(function EntryCard({
         </Text>
       </Touchable>
       {state === 'waiting' && <NextTry atMs={nextTryAtMs} />}
-      {state === 'sending' && <UploadBar progress={progress} />}
-      {item.attention && <Repairs item={item} attention={item.attention} />}
+      {state === 'sending' && (
+        <UploadBar progress={progress} isFullSize={isFullSize} />
+      )}
+      {item.attention && <WaysOut item={item} attention={item.attention} />}
     </Card>
   );
 });

@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
+import {Card} from '../../../components/layout/Card';
+import {useOutbox} from '../../../hooks/data/useOutbox';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {UploadProgress} from '../../../core/outbox/commands/command';
 
@@ -25,23 +27,20 @@ export function NextTry({atMs}: {atMs: number | null}): ReactNode {
   );
 }
 
-export function UploadBar({
-  progress,
+function Bar({
+  label,
+  fraction,
 }: {
-  progress: UploadProgress | null;
+  label: string;
+  fraction: number | undefined;
 }): ReactNode {
-  const {t} = useTranslation('outbox');
-  const percent = Math.round((progress?.fraction ?? 1) * 100);
-  const label =
-    progress && percent < 100
-      ? t('uploading', {number: progress.done + 1, total: progress.total})
-      : t('awaitingReceipt');
+  const percent = Math.round((fraction ?? 0) * 100);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Text variant="detail" tone="action" className="max-w-full">
         {label}
       </Text>
-      {progress && (
+      {fraction !== undefined && (
         <View
           role="progressbar"
           aria-label={label}
@@ -53,5 +52,37 @@ export function UploadBar({
         </View>
       )}
     </View>
+  );
+}
+
+export function UploadBar({
+  progress,
+  isFullSize,
+}: {
+  progress: UploadProgress | null;
+  isFullSize: boolean;
+}): ReactNode {
+  const {t} = useTranslation('outbox');
+  const label =
+    progress && progress.fraction < 1
+      ? t(isFullSize ? 'photos.uploading' : 'uploading', {
+          number: progress.done + 1,
+          total: progress.total,
+        })
+      : t('awaitingReceipt');
+  return <Bar label={label} fraction={progress?.fraction} />;
+}
+
+/** How far a long line has got. */
+export function LineProgress(): ReactNode {
+  const {t} = useTranslation('outbox');
+  const {sentSoFar: sent, count} = useOutbox();
+  const total = sent + count;
+  return (
+    sent > 0 && (
+      <Card>
+        <Bar label={t('sentSoFar', {sent, total})} fraction={sent / total} />
+      </Card>
+    )
   );
 }

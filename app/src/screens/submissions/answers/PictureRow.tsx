@@ -1,3 +1,4 @@
+import type {SmallCopy} from '@crewline/domain';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -5,7 +6,9 @@ import {
   PhotoViewer,
   type UseImage,
 } from '../../../components/records/PhotoViewer';
+import {SmallCopyNote} from '../../../components/records/SmallCopyNote';
 import {Thumbnail} from '../../../components/records/Thumbnail';
+import {largestCopy, type Copy} from '../../../hooks/data/useMedia';
 import type {Pictures} from './answerViews';
 
 const LOOKS = {
@@ -15,11 +18,12 @@ const LOOKS = {
 
 type SmallProps = Omit<ComponentProps<typeof Thumbnail>, 'image'> & {
   id: string;
+  copy: Copy;
   useImage: UseImage;
 };
 
-function Small({id, useImage, ...look}: SmallProps): ReactNode {
-  return <Thumbnail image={useImage(id)} {...look} />;
+function Small({id, copy, useImage, ...look}: SmallProps): ReactNode {
+  return <Thumbnail image={useImage(id, copy)} {...look} />;
 }
 
 /** Thumbnails that open the viewer. Mount it under a new key when `useImage` changes. */
@@ -28,7 +32,11 @@ export function PictureRow({
   ids,
   kind,
   useImage,
-}: Pictures & {useImage: UseImage}): ReactNode {
+  smallCopies,
+}: Pictures & {
+  useImage: UseImage;
+  smallCopies: readonly SmallCopy[] | undefined;
+}): ReactNode {
   const {t} = useTranslation('submissions');
   const [viewing, setViewing] = useState<number>();
   return (
@@ -37,18 +45,26 @@ export function PictureRow({
         <Small
           key={id}
           id={id}
+          copy={kind === 'photo' ? 'small' : largestCopy(id, smallCopies ?? [])}
+          mark={
+            largestCopy(id, smallCopies) === 'small'
+              ? t('smallCopy.mark')
+              : undefined
+          }
           useImage={useImage}
           label={t(`answers.${kind}`, {number: index + 1})}
           onPress={() => setViewing(index)}
           {...LOOKS[kind]}
         />
       ))}
+      <SmallCopyNote ids={ids} smallCopies={smallCopies} className="w-full" />
       {viewing !== undefined && (
         <PhotoViewer
           title={label}
           ids={ids}
           startAt={viewing}
           useImage={useImage}
+          smallCopies={smallCopies}
           onDismiss={() => setViewing(undefined)}
         />
       )}

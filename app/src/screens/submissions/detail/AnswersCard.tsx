@@ -20,6 +20,7 @@ export function AnswersCard({record}: {record: ShownDetail}): ReactNode {
       <PictureRow
         key={String(onDevice)}
         useImage={onDevice ? useFileUri : useMediaUri}
+        smallCopies={record.events.length > 0 ? record.smallCopies : undefined}
         {...pictures}
       />
     ),

@@ -51,6 +51,7 @@ function PrintJob({
             show={pictures => (
               <PrintedPictures
                 {...pictures}
+                smallCopies={record.smallCopies}
                 onLoad={id =>
                   setAwaited(ids => ids.filter(other => other !== id))
                 }

@@ -1,6 +1,13 @@
+import type {SmallCopy} from '@crewline/domain';
 import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {useMediaUri} from '../../../hooks/data/useMedia';
+import {Text} from '../../../components/basics/Text';
+import {
+  largestCopy,
+  useMediaUri,
+  type Copy,
+} from '../../../hooks/data/useMedia';
 import type {Pictures} from '../answers/answerViews';
 
 const FRAMES = {photo: 'h-64 w-[49%]', signature: 'h-28 w-72'};
@@ -12,17 +19,19 @@ interface Loading {
 
 function PrintedPicture({
   id,
+  copy,
   onLoad,
   onFail,
-}: Loading & {id: string}): ReactNode {
-  const {data, isError, isFetching} = useMediaUri(id);
+}: Loading & {id: string; copy: Copy}): ReactNode {
+  const {data, isError, isFetching, isPlaceholderData} = useMediaUri(id, copy);
   const fail = useEffectEvent(onFail);
   useEffect(() => {
     if (isError && !isFetching) fail();
   }, [isError, isFetching]);
 
   return (
-    data !== undefined && (
+    data !== undefined &&
+    !isPlaceholderData && (
       <Image
         source={{uri: data}}
         resizeMode="contain"
@@ -38,16 +47,25 @@ function PrintedPicture({
 export function PrintedPictures({
   ids,
   kind,
-  onLoad,
-  onFail,
-}: Pictures & Loading): ReactNode {
+  smallCopies,
+  ...loading
+}: Pictures & Loading & {smallCopies: readonly SmallCopy[]}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const pictures = ids.map(id => ({id, copy: largestCopy(id, smallCopies)}));
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
-      {ids.map(id => (
+      {pictures.map(({id, copy}) => (
         <View
           key={id}
           className={`overflow-hidden rounded-lg border border-line web:break-inside-avoid ${FRAMES[kind]}`}>
-          <PrintedPicture id={id} onLoad={onLoad} onFail={onFail} />
+          <View className="flex-1">
+            <PrintedPicture id={id} copy={copy} {...loading} />
+          </View>
+          {copy === 'small' && (
+            <Text variant="caption" className="p-1 text-center">
+              {t('smallCopy.printed')}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -44,7 +44,7 @@ const restrict = (files, patterns) => ({
   rules: {'no-restricted-imports': ['error', {patterns}]},
 });
 
-/** The folders of app/src, from the top. None imports from a row above its own. */
+/** The folders of app/src, from the top. None imports from a row above its own, but for the colours. */
 const LAYERS = [
   ['navigation', 'screens'],
   ['components'],
@@ -61,7 +61,7 @@ const WITHOUT_REACT = ['core', 'lib', 'api', 'i18n'];
 const layerRules = LAYERS.slice(1).flatMap((folders, index) => {
   const above = LAYERS.slice(0, index + 1).flat();
   const noneAbove = ban(
-    `\\.\\./(App|${above.join('|')})(/|$)`,
+    `\\.\\./(App|${above.join('|')})(/(?!palettes)|$)`,
     'Imports run from screens downward.',
   );
   return folders.map(folder =>

@@ -138,7 +138,7 @@ test('full sizes wait for a record in any outbox of the device, unless the serve
     .toEqual([]);
 });
 
-test('a report with no photos passes the small copies of a more urgent one', async () => {
+test('small copies give way to a more urgent report’s, and a report with no photos passes both', async () => {
   const emergency = await scene.addForm({
     name: 'Emergency',
     fields: scene.hazard.fields,
@@ -146,12 +146,17 @@ test('a report with no photos passes the small copies of a more urgent one', asy
   });
   const app = await scene.open();
   app.link.carrier = only('/media', crawls);
+  await queueWith(app, far);
+  await expect.poll(() => app.link.lines('/media')).toHaveLength(1);
   const editor = scene.fill(app.drafts, 'Rollover', emergency);
   await app.attach(editor, 'photos', near);
   await submit(editor);
   const id = await scene.queue(app.drafts, 'Loose rail');
   const view = await until(app.outbox, ({sentSoFar}) => sentSoFar === 1);
-  expect(view.entries).toMatchObject([{state: 'sending'}]);
+  expect(view.entries).toMatchObject([
+    {state: 'waiting', nextTryAtMs: null},
+    {state: 'sending'},
+  ]);
   expect(await scene.arrived()).toMatchObject([{id}]);
 });
 

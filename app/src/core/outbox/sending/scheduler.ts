@@ -67,8 +67,8 @@ export interface Scheduler {
 }
 
 /**
- * Decides what is tried when. Items go one at a time, except that a more urgent one starts beside
- * those in flight, and that no item waits for one of a slower lane.
+ * Decides what is tried when. Items go one at a time, except that a more urgent one starts at once,
+ * and that no item waits for one of a slower lane.
  */
 export function createScheduler(
   runtime: Pick<Runtime, 'now' | 'after'>,
@@ -86,13 +86,14 @@ export function createScheduler(
   let probing: Job | undefined;
 
   const stopGivingWay = rightOfWay.subscribe(() => {
-    if (rightOfWay.get()) abortSpare();
+    if (rightOfWay.get()) interrupt('spare');
     else startSoon();
   });
 
-  function abortSpare(): void {
-    for (const [{lane}, controller] of inFlight)
-      if (lane === 'spare') controller.abort();
+  /** They go on later from their last whole upload. */
+  function interrupt(lane: Lane, belowRank = Infinity): void {
+    for (const [job, controller] of inFlight)
+      if (job.lane === lane && job.rank < belowRank) controller.abort();
   }
 
   function firstOfEachRecord(): Map<string, Job> {
@@ -190,6 +191,8 @@ export function createScheduler(
     const {signal} = controller;
     job.resetInFlight = false;
     if (job.retry) job.retry.mayProbe = false;
+    // Sharing the link would double the wait for the more urgent alert.
+    if (job.lane === 'pictures') interrupt('pictures', job.rank);
     inFlight.set(job, controller);
     onChange();
     const outcome = await attempt(job.id, {
@@ -262,7 +265,7 @@ export function createScheduler(
     stop() {
       stopped = true;
       stopGivingWay();
-      abortSpare();
+      interrupt('spare');
       reset(false);
     },
   };

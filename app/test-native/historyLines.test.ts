@@ -12,13 +12,16 @@ const t = createI18n().getFixedT<['submissions', 'common']>('en', [
 ]);
 
 /** Each line after the arrival: its title, then its details. */
-function linesOf(changes: Partial<ShownDetail>): string[] {
+function linesOf(
+  changes: Partial<ShownDetail>,
+  when: (instant: string) => string = () => '',
+): string[] {
   const record = {...receivedRecord('a'), ...withoutHistory([]), ...changes};
   const wording = {
     t,
     record,
     chart: undefined,
-    when: () => '',
+    when,
     until: () => '1 h',
   };
   return historyOf(record, [])
@@ -112,6 +115,15 @@ test('a reminder that is the first to get through is an alert, and a text can be
   expect(
     linesOf(toJo(['sms sent'], {kind: 'reminder', deliveredAt: at(11)})),
   ).toEqual(['Jo alerted / Text delivered']);
+});
+
+test('a message that was held up says when it went', () => {
+  const sentAfter = (minutes: number): string[] =>
+    linesOf(toJo(['email sent'], {sentAt: at(10 + minutes)}), String);
+  expect(sentAfter(0)).toEqual([`Jo alerted / ${at(10)} / Email sent`]);
+  expect(sentAfter(30)).toEqual([
+    `Jo alerted / ${at(10)} / Email sent • ${at(40)}`,
+  ]);
 });
 
 test('it says why nobody was alerted, once the history has loaded', () => {

@@ -16,6 +16,7 @@ import {useChannelTest} from '../../../hooks/data/useDeliveries';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
+import {faultDetail} from '../faultDetail';
 
 const ICONS = {email: Mail, sms: MessageSquareText, push: Bell};
 
@@ -56,7 +57,12 @@ function ChannelRow({channel, setUp, fault}: ChannelStatus): ReactNode {
       />
       {fault && (
         <Text selectable variant="detail" tone="soft">
-          {dotted(t('since', {time: dayAndTime(fault.since)}), fault.lastError)}
+          {dotted(
+            t('since', {time: dayAndTime(fault.since)}),
+            faultDetail(fault),
+          )}
+          {'\n'}
+          {t('untilSent')}
         </Text>
       )}
       {result?.sent && !fault && (

@@ -2,7 +2,6 @@ import {
   failureCauseSchema,
   isFailure,
   isKnown,
-  type FailureCause,
   type FailureGroup,
 } from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
@@ -22,14 +21,7 @@ import {useSettleFailures} from '../../../hooks/data/useDeliveries';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
-
-/** For these the server's own words add a status code, which its operator will want. */
-const SERVICE_FAULTS: readonly FailureCause[] = [
-  'refused',
-  'unreachable',
-  'deferred',
-  'tls',
-];
+import {faultDetail} from '../faultDetail';
 
 function useSettle(): ReturnType<typeof useSettleFailures> {
   const {t} = useTranslation('deliveries');
@@ -63,7 +55,8 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
   const {dayAndTime} = useTimeWords();
   const words = useErrorWords();
   const settle = useSettle();
-  const {channel, cause, count, latestAt, lastError, memberName} = group;
+  const {channel, cause, count, latestAt, memberName} = group;
+  const detail = faultDetail(group);
   const causeKnown = isKnown(failureCauseSchema.options, cause);
   const title = dotted(
     t(`common:channel.${channel}`),
@@ -97,9 +90,9 @@ function FailureRow({group}: {group: FailureGroup}): ReactNode {
           <Text variant="detail">
             {isFailure(cause) && t(`remedy.${cause}`)}
           </Text>
-          {(SERVICE_FAULTS.includes(cause) || !causeKnown) && (
+          {detail !== null && (
             <Text selectable variant="detail" tone="soft">
-              {lastError}
+              {detail}
             </Text>
           )}
         </View>

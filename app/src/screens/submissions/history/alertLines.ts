@@ -24,6 +24,14 @@ const OUTCOME_LOOKS = {
   alertFor: {icon: Bell, tone: 'soft'},
 } as const;
 
+const LATE_MS = 60_000;
+
+/** The line bears the time of the first try, so a message that was held up needs its own. */
+function wentLate(message: Message): message is Message & {sentAt: string} {
+  const {at, sentAt} = message;
+  return sentAt !== null && Date.parse(sentAt) - Date.parse(at) >= LATE_MS;
+}
+
 /** "Jo Park (Crew 4)": with the nearest unit on the record's path where they hold a role. */
 function placedName(
   {memberId, memberName}: Message,
@@ -72,10 +80,7 @@ export function alertLine(
   const outcome = outcomeOf(messages, wording);
   const opened = messages.some(({state}) => state === 'read');
   const tried = messages.filter(({state}) => state !== 'skipped');
-  const results = (troubled: boolean): string[] =>
-    tried
-      .filter(({cause}) => Boolean(cause) === troubled)
-      .map(one => resultOf([one], t));
+  const isPlain = (one: Message): boolean => !one.cause && !wentLate(one);
   // A skipped channel is only news when it explains why they were not told.
   const skipped =
     messages.some(reached) || outcome === 'alerting'
@@ -87,8 +92,12 @@ export function alertLine(
     title: t(`history.${outcome}`, {name: placedName(first, wording)}),
     detail: [
       dotted(when(first.at), opened && t('delivery.opened')),
-      dotted(...results(false)),
-      ...results(true),
+      dotted(...tried.filter(isPlain).map(one => resultOf([one], t))),
+      ...tried
+        .filter(one => !isPlain(one))
+        .map(one =>
+          dotted(resultOf([one], t), wentLate(one) && when(one.sentAt)),
+        ),
       ...groupedBy(skipped, ({cause}) => cause).map(alike =>
         resultOf(alike, t),
       ),

@@ -1,4 +1,6 @@
 /// <reference lib="webworker" />
+import axios from 'axios';
+import {systemRuntime, type Runtime} from '../../src/api/runtime';
 import {createCore} from '../../src/core/createCore';
 import {
   requestSync,
@@ -18,6 +20,12 @@ const TRY_MS = 170_000;
 /** It starts one at the first sign of a network, which is often before anything can get through. */
 const GAPS_MS = [0, 2000, 8000, 20_000, 40_000, 60_000];
 
+const runtime: Runtime = {
+  ...systemRuntime,
+  // To tell of its progress, axios would stream the body, which Chromium refuses over HTTP/1.1.
+  httpAdapter: config =>
+    axios.getAdapter('fetch')({...config, onUploadProgress: undefined}),
+};
 let device: CoreDevice | undefined;
 
 const pause = (spanMs: number): Promise<void> =>
@@ -32,7 +40,7 @@ function waitForPages(signal: AbortSignal): Promise<boolean> {
 
 /** The core ends with the sending: outside a try, the browser may end the worker at any moment. */
 function sendAll(signal: AbortSignal): Promise<boolean> {
-  const core = createCore((device ??= createSendingDevice()));
+  const core = createCore((device ??= createSendingDevice()), runtime);
   return new Promise<boolean>((resolve, reject) => {
     signal.addEventListener('abort', () => resolve(false));
     core.sendAll().then(resolve, reject);

@@ -3,6 +3,8 @@ import type {KeyValueStore, Remembered} from '../ports';
 
 /** How browsers fail on a connection that they have closed, often with no `close` event. */
 const LOST_CONNECTION = ['InvalidStateError', 'UnknownError', 'AbortError'];
+/** Chromium also refuses a new one for a moment, while it erases the site's data. */
+const RETRY_GAPS_MS = [0, 100, 1000];
 
 /** With `strict` durability a write resolves once it is on disk, so it outlives a flat battery. */
 export function openStore(
@@ -54,11 +56,17 @@ export function openStore(
   };
 
   // Each task is one read or one whole write, so it is safe to repeat.
-  const withStore: UseStore = (mode, task) =>
-    tryOnce(mode, task).catch((error: unknown) => {
-      if (!isLostConnection(error)) throw error;
-      return tryOnce(mode, task);
-    });
+  const withStore: UseStore = async (mode, task) => {
+    for (const gapMs of RETRY_GAPS_MS) {
+      try {
+        return await tryOnce(mode, task);
+      } catch (error) {
+        if (!isLostConnection(error)) throw error;
+        await new Promise(resolve => setTimeout(resolve, gapMs));
+      }
+    }
+    return tryOnce(mode, task);
+  };
   return withStore;
 }
 

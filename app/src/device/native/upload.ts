@@ -1,5 +1,4 @@
 import BlobUtil from 'react-native-blob-util';
-import {v4 as uuid} from 'uuid';
 import type {Upload, UploadRequest} from '../ports';
 import {files, pathOf} from './files';
 
@@ -7,6 +6,8 @@ const {fs} = BlobUtil;
 
 /** Unless told, the library gives up after 60 s. The outbox watches progress and aborts, within 4 minutes. */
 const TIMEOUT_MS = 10 * 60_000;
+
+let partsCut = 0;
 
 async function post(
   path: string,
@@ -41,7 +42,7 @@ export const upload: Upload = async request => {
   if (!range) return post(pathOf(fileId), request);
 
   // The library sends only whole files. If the app ends here, the system clears its cache.
-  const part = `${fs.dirs.CacheDir}/${uuid()}.part`;
+  const part = `${fs.dirs.CacheDir}/${partsCut++}.part`;
   await fs.slice(pathOf(fileId), part, range.start, range.end);
   return post(part, request).finally(() => fs.unlink(part));
 };

@@ -13,9 +13,12 @@ const STEPS = [
   {longEdgePx: 1024, quality: 0.5},
 ];
 
-/** Small copies go before their record, so on a weak signal their size is the alert's delay. */
-const SMALL_COPY_BYTES = 10_000;
-const SMALL_COPY_QUALITIES = [0.6, 0.5, 0.4, 0.3, 0.2];
+/**
+ * Small copies go before their record, so on a weak signal their size is the alert's delay. With
+ * its headers and its reply, one of this size takes just under 2 s at 50 kbit/s.
+ */
+const SMALL_COPY_BYTES = 9000;
+const SMALL_COPY_QUALITIES = [0.6, 0.45, 0.35, 0.25, 0.2];
 
 /** An upright JPEG of about 300 kB. Null when the device cannot make one from this file. */
 export async function shrinkPhoto(
@@ -32,7 +35,7 @@ export async function shrinkPhoto(
   return usable;
 }
 
-/** A JPEG of about 10 kB. Null when the photo is that small itself, or the device fails: it then goes whole. */
+/** A JPEG of about 9 kB. Null when the photo is that small itself, or the device fails: it then goes whole. */
 export async function makeSmallCopy(
   photos: Pick<Photos, 'shrink'>,
   photo: Shrunk,

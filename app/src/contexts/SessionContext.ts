@@ -3,5 +3,5 @@ import type {SessionState} from '../core/people/createSession';
 import {createRequiredContext} from './requiredContext';
 
 export const [SessionContext, useSession] = createRequiredContext<
-  Pick<Core, 'session' | 'auth' | 'outboxes'> & {state: SessionState}
+  Pick<Core, 'session' | 'auth' | 'member' | 'outboxes'> & {state: SessionState}
 >('session');

@@ -1,4 +1,4 @@
-import type {Membership} from '@crewline/domain';
+import type {FormerMembership, Me} from '@crewline/domain';
 import {createApi} from '../api/createApi';
 import {systemRuntime, type Runtime} from '../api/runtime';
 import {
@@ -12,6 +12,7 @@ import type {CoreDevice, Sender, Unsubscribe} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
 import {createOutbox, type Outbox} from './outbox/createOutbox';
 import {createRightOfWay} from './outbox/sending/rightOfWay';
+import {dropAbandoned} from './outbox/sent/kept';
 import {removeStrayFiles} from './outbox/storage/strayFiles';
 import {createAuth, type Auth} from './people/auth';
 import {
@@ -46,6 +47,14 @@ export interface Core extends Pick<Sender, 'sendAll'> {
   stop(): void;
 }
 
+/** A deactivated member's outbox runs too, so that admins learn of what it holds, and its owner can reach that. */
+function withOutboxes({
+  memberships,
+  formerMemberships = [],
+}: Me): FormerMembership[] {
+  return [...memberships, ...formerMemberships];
+}
+
 /** Opens what the device has stored, and starts sending it. */
 export function createCore(
   device: CoreDevice,
@@ -70,7 +79,7 @@ export function createCore(
 
   function startMember(
     {client, serverUrl}: Account,
-    {orgId, memberId}: Membership,
+    {orgId, memberId}: FormerMembership,
   ): MemberParts {
     const api = createApi(client, orgId, device.upload, runtime);
     const owner = {serverUrl, orgId, memberId};
@@ -87,7 +96,7 @@ export function createCore(
   }
 
   function outboxesOf({signInId, me}: Account): Outbox[] {
-    return me.memberships.flatMap(
+    return withOutboxes(me).flatMap(
       ({memberId}) => member(signInId, memberId)?.outbox ?? [],
     );
   }
@@ -96,7 +105,7 @@ export function createCore(
   function runOutboxes(): void {
     const wanted = new Map<string, MemberParts>();
     for (const account of session.accounts.get()) {
-      for (const held of account.me.memberships) {
+      for (const held of withOutboxes(account.me)) {
         const key = cachePrefix(account.signInId, held.memberId);
         wanted.set(key, members.get(key) ?? startMember(account, held));
       }
@@ -154,6 +163,8 @@ export function createCore(
   const stopClearing = session.accounts.subscribe(() => {
     kept = keptCaches();
     clearOtherCaches(device, () => kept).catch(ignore);
+    const running = session.accounts.get().flatMap(({me}) => withOutboxes(me));
+    dropAbandoned(device, running, session.now()).catch(ignore);
   });
   session.subscribe(() => {
     if (hasScreens) runWorkspace(session.get());

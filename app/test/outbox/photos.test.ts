@@ -64,6 +64,7 @@ test('two photos with one file name each arrive once, under their field, across 
     await widthsOf(answers.after),
   ]).toEqual([[101], [102]]);
   expect(app.link.lines('/media')).toHaveLength(1);
+  await app.session.signOut();
   await expect.poll(() => app.disk.files.size).toBe(0);
 });
 

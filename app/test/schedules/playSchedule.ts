@@ -48,6 +48,11 @@ export interface Played {
 
 const PIN = '2580';
 
+/** The stored keys, other than those of sent reports. */
+export function unfinished({storage}: NodeDisk): string[] {
+  return [...storage.keys()].filter(key => !key.includes('/sent'));
+}
+
 class WriteFailure extends Error {}
 
 /** Plays the schedule. Then the faults stop, the device sends with nobody at it, and each person returns to finish their drafts. */
@@ -267,7 +272,7 @@ export async function playSchedule(
     const {outbox, drafts} = parts;
     await settle(parts, app);
     for (const draft of drafts.get().drafts) await send(drafts.edit(draft));
-    while ([...disk.storage.keys()].some(key => key.includes(person.id))) {
+    while (unfinished(disk).some(key => key.includes(person.id))) {
       await pause(2);
       const {entries} = outbox.get();
       const stuck = entries.find(({item}) => item.attention);
@@ -288,7 +293,7 @@ export async function playSchedule(
   end();
   await sendUnattended();
   for (person of people) {
-    if ([...disk.storage.keys()].some(key => key.includes(person.id)))
+    if (unfinished(disk).some(key => key.includes(person.id)))
       await asPerson(finishEverything);
   }
   end();

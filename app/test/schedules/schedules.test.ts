@@ -6,7 +6,12 @@ import {ok} from '../../../test/support/http';
 import {makeJpeg, makePng} from '../../../test/support/images';
 import {addOrganisation} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
-import {playSchedule, type Cast, type Written} from './playSchedule';
+import {
+  playSchedule,
+  unfinished,
+  type Cast,
+  type Written,
+} from './playSchedule';
 import {schedules, type Schedule} from './schedule';
 
 const SCHEDULES = Number(process.env.OUTBOX_SCHEDULES ?? 60);
@@ -109,7 +114,7 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
       .where('text', '=', text);
     expectOnce(await arrived.execute(), written);
   }
-  expect([...disk.storage.keys()]).toEqual(['session']);
+  expect(unfinished(disk)).toEqual(['session']);
   return [...reports.values()].filter(({confirmed}) => confirmed).length;
 }
 

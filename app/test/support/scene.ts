@@ -109,7 +109,7 @@ export function settled(outbox: Outbox): Promise<OutboxView> {
 
 export function storedKeys(
   {disk}: RunningApp,
-  kind: 'draft' | 'outbox',
+  kind: 'draft' | 'outbox' | 'sent',
 ): string[] {
   return [...disk.storage.keys()].filter(key => key.includes(`/${kind}/`));
 }

@@ -14,19 +14,29 @@ import {
   type Activity,
   type JobState,
 } from './sending/scheduler';
+import {aheadOfKept} from './sent/aheadOfKept';
+import {createSent, type Resent} from './sent/createSent';
 import {createSnapshot} from './snapshot';
 import {createMemberStorage, type OutboxParts} from './storage/memberStorage';
+import {createTakingBack, type TakingBack} from './takeBack';
 
 const REREAD_MS = 60_000;
 
 export interface Outbox
-  extends Watched<OutboxView>, Repairs, Omit<Queue, 'report'> {
+  extends
+    Watched<OutboxView>,
+    Repairs,
+    Omit<Queue, 'report'>,
+    Pick<TakingBack, 'takeBack'> {
   /** Unlike the view, it needs no timer, and Android stops those while the app is paused. */
   activity: Watched<Activity>;
   /** Resets every backoff and tries everything. After a failed read, it reads again first. */
   sendNow(): Promise<void>;
   /** Called in every tab, in the same moment that the item leaves the view. */
   onReceipt(listener: (receipt: Receipt) => void): Unsubscribe;
+  resent: Resent;
+  /** Erases what is kept of sent reports, when their author signs out. */
+  forgetSent(): Promise<void>;
   stop(): void;
 }
 
@@ -45,9 +55,23 @@ export function createOutbox(parts: OutboxParts): {
   const accepted = new Set<string>();
   const entries = new WeakMap<OutboxItem, OutboxEntry>();
   const view = createSnapshot(runtime, buildView);
-  const attempt = createAttempt(parts, storage, receipt => {
-    receipts.emit(receipt);
-    device.instances.announce(receiptPrefix + JSON.stringify(receipt));
+  const forWriting = aheadOfKept(parts, storage);
+  const {report, ...queue} = createQueue(...forWriting);
+  const repairs = createRepairs(...forWriting);
+  const sent = createSent(parts, storage);
+  const {takeBack, leave} = createTakingBack(parts, storage, {
+    ...queue,
+    ...repairs,
+    sent,
+    seemsOnline: () => wasOnline,
+  });
+  const attempt = createAttempt(parts, storage, {
+    leave,
+    keep: sent.keep,
+    onReceipt(receipt) {
+      receipts.emit(receipt);
+      device.instances.announce(receiptPrefix + JSON.stringify(receipt));
+    },
   });
   const scheduler = createScheduler(
     {...runtime, now},
@@ -55,7 +79,6 @@ export function createOutbox(parts: OutboxParts): {
     rightOfWay,
     view.outdate,
   );
-  const {report, ...queue} = createQueue(parts, storage);
   let cancelReread: Cancel = runtime.after(REREAD_MS, rereadNowAndThen);
   let stopped = false;
   let wasOnline = true;
@@ -97,6 +120,7 @@ export function createOutbox(parts: OutboxParts): {
     for (const {id} of storage.drafts.all())
       storage.dropLeftoverDraft(items.get(id)).catch(ignore);
     scheduler.reset(--reads === 0 && !stopped);
+    if (!stopped) sent.check();
   }
 
   function unreadable(): typeof collections {
@@ -105,6 +129,7 @@ export function createOutbox(parts: OutboxParts): {
 
   function rereadNowAndThen(): void {
     if (unreadable().length > 0) void load(unreadable());
+    sent.checkIfDue();
     cancelReread = runtime.after(REREAD_MS, rereadNowAndThen);
   }
 
@@ -123,7 +148,7 @@ export function createOutbox(parts: OutboxParts): {
     view.outdate();
   });
   const stopListening = stopAll([
-    ...collections.map(collection => collection.followOthers()),
+    ...[...collections, storage.sent].map(all => all.followOthers()),
     device.instances.onAnnounce(message => {
       if (!message.startsWith(receiptPrefix)) return;
       const text = message.slice(receiptPrefix.length);
@@ -138,10 +163,13 @@ export function createOutbox(parts: OutboxParts): {
   void load(collections);
 
   return {
-    drafts: createDrafts(parts, storage, report),
+    drafts: createDrafts(...forWriting, report),
     outbox: {
       ...queue,
-      ...createRepairs(parts, storage),
+      ...repairs,
+      takeBack,
+      resent: sent.resent,
+      forgetSent: sent.forget,
       get: view.get,
       subscribe: view.subscribe,
       activity: scheduler.activity,

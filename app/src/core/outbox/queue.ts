@@ -1,4 +1,9 @@
-import type {Action, Answers, Submission} from '@crewline/domain';
+import {
+  fingerprintOf,
+  type Action,
+  type Answers,
+  type Submission,
+} from '@crewline/domain';
 import {sameJson} from '../../api/json';
 import {ignore, until} from '../../api/store';
 import {
@@ -50,11 +55,13 @@ export function createQueue(
       ...envelope(id),
       kind: 'report',
       form,
+      fingerprint: fingerprintOf(form.fields),
       unitId,
       answers,
       uploads: {},
       createdAt,
       draftRevision: revision,
+      neverSent: true,
     };
     const held = await items.change(id, stored => (stored ? undefined : item));
     const same =

@@ -1,5 +1,7 @@
+import {v5 as derivedId} from 'uuid';
 import {commandOf, filesOf, isReport, type OutboxItem} from './commands';
-import {findLost, withoutImages} from './storage/imageIds';
+import {TAKEN_BACK} from './commands/command';
+import {findLost, smallCopyOf, withoutImages} from './storage/imageIds';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
 /** What the owner can do about an item that needs attention. On any other item these do nothing. */
@@ -11,15 +13,22 @@ export interface Repairs {
   reopenAsDraft(id: string): Promise<string | null>;
   /** Takes a damaged entry too. */
   discard(id: string): Promise<void>;
+  /** Discards it even if it needs no attention: for a former member, whose items cannot go. */
+  abandon(id: string): Promise<void>;
 }
 
 function withoutUnsendable(item: OutboxItem): OutboxItem {
   return commandOf(item).without?.(item, item.attention?.fileIds ?? []) ?? item;
 }
 
+/** Such a report is reopened unasked, so doing that again after a crash must not make a second draft. */
+function draftIdOfTakenBack(id: string): string {
+  return derivedId(id, derivedId.URL);
+}
+
 export function createRepairs(
   {device: {files, instances}, runtime, now}: OutboxParts,
-  {prefix, items, drafts, releaseFiles}: MemberStorage,
+  {prefix, items, drafts, releaseFiles, dropLeftoverDraft}: MemberStorage,
 ): Repairs {
   /** Null removes the item. Files that it no longer needs go after it. */
   async function replace(
@@ -41,20 +50,28 @@ export function createRepairs(
     if (!isReport(item) || !item.attention) return null;
     const {form, unitId, answers, createdAt, attention} = item;
     const lost = await findLost(files, filesOf(item));
-    const draftId = runtime.newId();
-    await drafts.change(draftId, () => ({
-      v: 1,
-      id: draftId,
-      form,
-      unitId,
-      inputs: withoutImages(form.fields, answers, [
-        ...lost,
-        ...attention.fileIds,
-      ]),
-      revision: 1,
-      createdAt,
-      updatedAt: new Date(now()).toISOString(),
-    }));
+    const draftId =
+      attention.code === TAKEN_BACK ? draftIdOfTakenBack(id) : runtime.newId();
+    await drafts.change(
+      draftId,
+      begun =>
+        begun ?? {
+          v: 1,
+          id: draftId,
+          form: attention.fields.templateVersion
+            ? {...form, isLost: true}
+            : form,
+          unitId,
+          inputs: withoutImages(form.fields, answers, [
+            ...lost.filter(fileId => lost.includes(smallCopyOf(fileId))),
+            ...attention.fileIds,
+          ]),
+          revision: 1,
+          createdAt,
+          updatedAt: new Date(now()).toISOString(),
+        },
+    );
+    await dropLeftoverDraft(item);
     await replace(id, () => null);
     return draftId;
   }
@@ -64,6 +81,11 @@ export function createRepairs(
     sendWithoutImages: id => replace(id, withoutUnsendable),
     reopenAsDraft: id =>
       instances.exclusive(`${prefix}reopening/${id}`, () => reopen(id)),
+    async abandon(id) {
+      const item = await items.read(id);
+      await items.change(id, () => null);
+      if (item) await releaseFiles(filesOf(item));
+    },
     async discard(id) {
       if (await items.read(id)) await replace(id, () => null);
       else await items.change(id, () => null);

@@ -45,7 +45,9 @@ export function finishSignOut(
   function review(): void {
     reviews
       .acquire(signInId, async () => {
-        if (await isFinished()) await session.end(signInId);
+        if (!(await isFinished())) return;
+        await Promise.all(outboxes.map(outbox => outbox.forgetSent()));
+        await session.end(signInId);
       })
       .catch(ignore);
   }

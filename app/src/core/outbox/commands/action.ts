@@ -6,10 +6,12 @@ import {
   type Action,
 } from '@crewline/domain';
 import * as z from 'zod';
+import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
 import type {ShownRecord, Viewer} from '../../shownRecord';
 import {envelopeSchema} from '../storage/format';
 import {hasId, recordLabelSchema, type Command} from './command';
+import {report, type QueuedReport} from './report';
 
 const schema = envelopeSchema.extend({
   kind: z.literal('action'),
@@ -22,6 +24,25 @@ const schema = envelopeSchema.extend({
   fromHandlerId: z.string().nullish(),
 });
 export type QueuedAction = z.infer<typeof schema>;
+
+export function withdrawalOf(
+  withdrawn: QueuedReport,
+  id: string,
+): QueuedAction {
+  const {v, order, queuedAt, unitId} = withdrawn;
+  return {
+    v,
+    id,
+    order,
+    queuedAt,
+    attention: null,
+    kind: 'action',
+    record: report.summary(withdrawn).record,
+    action: 'withdraw',
+    note: null,
+    fromUnitId: unitId,
+  };
+}
 
 const eventsSchema = z.object({events: z.array(z.unknown())});
 
@@ -72,6 +93,8 @@ export const statusAction: Command<QueuedAction, Action | 'takeOver'> = {
     const events = eventsSchema.safeParse(reply).data?.events ?? [];
     return events.some(event => hasId(event, id));
   },
+  isMoot: ({action}, error) =>
+    action === 'withdraw' && isRefusal(error, 'not_found'),
   news: (_item, reply) => ({
     record: loose(submissionDetailSchema).safeParse(reply).data,
   }),

@@ -48,6 +48,8 @@ export interface SendParts<Item> {
   /** Stores how far it has got, for the next try. */
   note(change: Partial<Item>): Promise<void>;
   onProgress(progress: UploadProgress): void;
+  /** The last step before a request that cannot be taken back. It rejects if the item must stay. */
+  leave(): Promise<void>;
   /** Aborts when the item must give way. */
   signal: AbortSignal;
 }
@@ -71,6 +73,8 @@ export interface Command<Item, Name = string, Sequel = never> {
   isReceipt(reply: unknown, id: string): boolean;
   /** What is still to send once it has been accepted. */
   sequel?(item: Item, parts: SendParts<Item>): Promise<Sequel | undefined>;
+  /** Whether this failure leaves it with nothing to do. */
+  isMoot?(item: Item, error: unknown): boolean;
   /** What else that reply says, if this release can read it. */
   news(
     item: Item,
@@ -99,6 +103,9 @@ export class Unsendable extends Error {
     this.attention = {code, message, fields: {}, details: {}, fileIds};
   }
 }
+
+/** Its author took it back, and it is on its way to being a draft. */
+export const TAKEN_BACK = 'taken_back';
 
 /** Whoever runs the proxy can cure this one, so its item is still tried. */
 export const UPLOAD_BLOCKED = 'upload_blocked';

@@ -46,7 +46,11 @@ export function laneOf(item: OutboxItem): Lane {
 
 /** False for one that waits for its owner. */
 export function isStillTried({attention}: OutboxItem): boolean {
-  return !attention || attention.code === UPLOAD_BLOCKED;
+  return (
+    !attention ||
+    attention.code === UPLOAD_BLOCKED ||
+    attention.details.deactivated !== undefined
+  );
 }
 
 /** Only a report comes from a draft, and can go back to being one. */

@@ -33,6 +33,8 @@ import type {QueuedPhotos} from './photos';
 const schema = envelopeSchema.extend({
   kind: z.literal('report'),
   form: formCopySchema,
+  /** Of the form's questions. */
+  fingerprint: z.string().optional(),
   unitId: z.string(),
   answers: answersSchema,
   /** Media keys of the images that are done, by file id. */
@@ -40,6 +42,12 @@ const schema = envelopeSchema.extend({
   createdAt: z.string(),
   /** A draft of this id and revision is a leftover of this report. */
   draftRevision: z.number(),
+  /** True until its request is about to leave. Without it, one may have. */
+  neverSent: z.boolean().optional(),
+  /** Its author took it back after a request may have left, so no other one does. */
+  takenBack: z.boolean().optional(),
+  /** It had arrived, and is going again because the server no longer has it. */
+  lostByServer: z.boolean().optional(),
 });
 export type QueuedReport = z.infer<typeof schema>;
 
@@ -72,7 +80,15 @@ export async function copiesSent(
 /** Uploads the small copies and signatures that are not done yet, then sends the record. */
 async function send(
   item: QueuedReport,
-  {api, files, runtime, note, onProgress, signal}: SendParts<QueuedReport>,
+  {
+    api,
+    files,
+    runtime,
+    note,
+    leave,
+    onProgress,
+    signal,
+  }: SendParts<QueuedReport>,
 ): Promise<unknown> {
   const {id, form, unitId, answers, createdAt, queuedAt} = item;
   const images = await imagesToSend(files, item);
@@ -100,6 +116,24 @@ async function send(
     await note({uploads: {...uploads}});
   }
 
+  async function put(): Promise<unknown> {
+    await leave();
+    return api.putReport(id, {
+      templateId: form.id,
+      templateVersion: form.version,
+      fingerprint: item.fingerprint,
+      unitId,
+      answers: mapImages(
+        form.fields,
+        answers,
+        fileId => uploads[fileId] ?? fileId,
+      ),
+      createdAt,
+      filledAt: queuedAt,
+      deviceNow: new Date(runtime.now()).toISOString(),
+    });
+  }
+
   async function uploadAndPut(): Promise<unknown> {
     const pending = images.filter(({fileId}) => !uploads[fileId]);
     const lost = await findLost(
@@ -125,15 +159,15 @@ async function send(
       .filter(fileId => !uploads[fileId]);
     if (block) throw blameImages(block, unsent);
 
-    return api.putReport(id, {
-      templateId: form.id,
-      templateVersion: form.version,
-      unitId,
-      answers: mapImages(form.fields, answers, fileId => uploads[fileId]),
-      createdAt,
-      filledAt: queuedAt,
-      deviceNow: new Date(runtime.now()).toISOString(),
-    });
+    return put();
+  }
+
+  /** A deactivated member's upload is refused in silence. Only the report itself tells the admins. */
+  async function putIfDeactivated(error: unknown): Promise<unknown> {
+    const wasUpload = images.some(({fileId}) => !uploads[fileId]);
+    if (wasUpload && isRefusal(error) && error.details.deactivated)
+      return put();
+    throw error;
   }
 
   async function uploadAgainIfMissing(error: unknown): Promise<unknown> {
@@ -157,7 +191,10 @@ async function send(
     return record;
   }
 
-  return uploadAndPut().catch(uploadAgainIfMissing).catch(findEarlierArrival);
+  return uploadAndPut()
+    .catch(putIfDeactivated)
+    .catch(uploadAgainIfMissing)
+    .catch(findEarlierArrival);
 }
 
 export function queuedAsRecord(

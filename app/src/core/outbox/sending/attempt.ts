@@ -31,11 +31,17 @@ function attentionFor(error: unknown): Attention | null {
   return {code, message, fields, details, fileIds: []};
 }
 
+interface Steps {
+  leave(item: OutboxItem): Promise<void>;
+  onReceipt(receipt: Receipt): void;
+  keep(item: OutboxItem): Promise<void>;
+}
+
 /** One try at one item, from reading it to recording what came of it. */
 export function createAttempt(
   {device: {files, instances}, api, runtime}: OutboxParts,
   {prefix, items, dropLeftoverDraft, releaseFiles}: MemberStorage,
-  onReceipt: (receipt: Receipt) => void,
+  {leave, onReceipt, keep}: Steps,
 ): Attempt {
   async function deliver(
     ...[id, controls]: Parameters<Attempt>
@@ -54,8 +60,15 @@ export function createAttempt(
         : undefined,
     );
     if (!item || item.attention || controls.signal.aborted) return;
-    const {send, isReceipt, sequel} = commandOf(item);
-    const parts = {api, files, runtime, note, ...controls};
+    const {send, isReceipt, isMoot, sequel} = commandOf(item);
+    const parts = {
+      api,
+      files,
+      runtime,
+      note,
+      leave: () => leave(item),
+      ...controls,
+    };
     try {
       const reply = await send(item, parts);
       if (!isReceipt(reply, id)) throw unreachable(200);
@@ -67,12 +80,15 @@ export function createAttempt(
         if (laneOf(item) !== 'spare') onReceipt({item, reply});
       }
     } catch (error) {
-      const attention = attentionFor(error);
-      if (attention) await amend({attention});
-      if (!attention || attention.code === UPLOAD_BLOCKED) throw error;
-      return;
+      if (!isMoot?.(item, error)) {
+        const attention = attentionFor(error);
+        if (attention) await amend({attention});
+        if (!attention || attention.code === UPLOAD_BLOCKED) throw error;
+        return;
+      }
     }
     // The item goes last: if the app ends here, a resend is harmless and finishes the tidying.
+    await keep(item);
     await dropLeftoverDraft(item);
     await releaseFiles(filesOf(item), id);
     await items.change(id, () => null);

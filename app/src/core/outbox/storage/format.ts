@@ -19,6 +19,8 @@ export const formCopySchema = z.object({
   unitIds: z.array(z.string()),
   defaultPriority: loose(prioritySchema),
   fields: z.array(loose(fieldSchema)),
+  /** The server has said that it does not have this version. */
+  isLost: z.boolean().optional(),
 });
 export type FormCopy = z.infer<typeof formCopySchema>;
 

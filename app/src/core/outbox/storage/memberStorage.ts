@@ -4,6 +4,7 @@ import type {Device} from '../../../device/ports';
 import {createCollection, type Collection} from '../../collection';
 import {filesOf, isReport, itemSchema, type OutboxItem} from '../commands';
 import type {RightOfWay} from '../sending/rightOfWay';
+import {keptSchema, type Kept} from '../sent/kept';
 import {draftSchema, type Draft} from './format';
 import {fileIdsIn} from './imageIds';
 
@@ -22,12 +23,14 @@ export interface OutboxParts {
   now(): number;
 }
 
-/** An owner's drafts and outbox items, and the files that they share. */
+/** An owner's drafts, outbox items and sent reports, and the files that they share. */
 export interface MemberStorage {
   /** Begins each of the owner's keys. */
   prefix: string;
   drafts: Collection<Draft>;
   items: Collection<OutboxItem>;
+  /** Read last, so that no report waits for it. */
+  sent: Collection<Kept>;
   /** Removes the files that no record holds, other than one that is about to go. */
   releaseFiles(
     fileIds: readonly string[],
@@ -48,19 +51,23 @@ export function createMemberStorage({
   const prefix = `member/${encodeURIComponent(serverUrl)}/${orgId}/${memberId}/`;
   const drafts = createCollection(device, `${prefix}draft/`, draftSchema);
   const items = createCollection(device, `${prefix}outbox/`, itemSchema);
+  const sent = createCollection(device, `${prefix}sent/`, keptSchema);
 
   return {
     prefix,
     drafts,
     items,
+    sent,
     async releaseFiles(fileIds, leavingItemId) {
       // A record that has not been read may need any of them.
       const unread = [drafts, items].some(all => all.status.get() !== 'ready');
       if (unread || fileIds.length === 0) return;
+      if (sent.status.get() === 'loading') await sent.load();
       const staying = items.all().filter(({id}) => id !== leavingItemId);
       const needed = [
         ...drafts.all().flatMap(filesOfDraft),
         ...staying.flatMap(filesOf),
+        ...sent.all().flatMap(kept => kept.fileIds),
       ];
       const unneeded = fileIds.filter(id => !needed.includes(id));
       await Promise.allSettled(unneeded.map(id => device.files.remove(id)));

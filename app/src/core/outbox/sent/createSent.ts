@@ -1,0 +1,183 @@
+import {MOST_CHECKED} from '@crewline/domain';
+import AsyncLock from 'async-lock';
+import {isRefusal} from '../../../api/http/apiError';
+import {ignore, type Watched} from '../../../api/store';
+import {isReport, summaryOf, type OutboxItem} from '../commands';
+import {withdrawalOf} from '../commands/action';
+import {copiesSent} from '../commands/report';
+import {createSnapshot} from '../snapshot';
+import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
+import {createComparison} from './compare';
+import {dropKeptOf, hasExpired, type Kept} from './kept';
+
+const CHECK_EVERY_MS = 3600_000;
+
+/** How many reports the server had lost and now has again, until their author has seen that. */
+export interface Resent extends Watched<number> {
+  dismiss(): Promise<void>;
+}
+
+/** A member's sent reports, kept in case the server is restored to a time before them. */
+export interface Sent {
+  /** Takes any item that is done with. It never rejects: full storage must not hold up the outbox. */
+  keep(item: OutboxItem): Promise<void>;
+  /** Its author has withdrawn it, or is about to. */
+  isWithdrawn(recordId: string): boolean;
+  /** Queues again whatever the server lacks. */
+  check(): void;
+  /** After a check that got no answer, and hourly for a tablet that nobody unlocks. */
+  checkIfDue(): void;
+  forget(): Promise<void>;
+  resent: Resent;
+}
+
+function isWithdrawal(item: OutboxItem): boolean {
+  return summaryOf(item).name === 'withdraw';
+}
+
+function wasResent({item}: Kept): boolean {
+  return isReport(item) && item.lostByServer === true;
+}
+
+export function createSent(
+  parts: OutboxParts,
+  {prefix, items, sent, releaseFiles}: MemberStorage,
+): Sent {
+  const {device, runtime, now} = parts;
+  const compare = createComparison(parts, prefix);
+  const checks = new AsyncLock({maxPending: 1});
+  const resent = createSnapshot(
+    runtime,
+    () => sent.all().filter(wasResent).length,
+  );
+  const keeping = new Set<Promise<void>>();
+  let checkedAtMs = -Infinity;
+  let isForgotten = false;
+  sent.onChange(resent.outdate);
+
+  /** Files that it no longer needs go after it. */
+  const change: (
+    ...edit: Parameters<typeof sent.change>
+  ) => Promise<void> = async (id, edit) => {
+    let held: string[] = [];
+    await sent.change(id, kept => {
+      held = kept?.fileIds ?? [];
+      return edit(kept);
+    });
+    await releaseFiles(held);
+  };
+
+  /** What was refused while the server lacked these records can go now. */
+  async function retryResponses(recordIds: string[]): Promise<void> {
+    for (const item of items.all()) {
+      if (item.attention?.code !== 'not_found') continue;
+      if (recordIds.includes(summaryOf(item).record.id))
+        await items.change(item.id, held => held && {...held, attention: null});
+    }
+  }
+
+  async function keep(item: OutboxItem): Promise<void> {
+    const {id} = summaryOf(item).record;
+    const kept: Kept = {v: 1, id, keptAtMs: now(), item, fileIds: []};
+    if (isWithdrawal(item)) await change(id, () => kept);
+    if (!isReport(item)) return;
+    if (item.lostByServer) await retryResponses([id]).catch(ignore);
+    const fileIds = await copiesSent(device.files, item);
+    await change(id, held =>
+      held && isWithdrawal(held.item) ? undefined : {...kept, fileIds},
+    );
+  }
+
+  function isWithdrawn(recordId: string): boolean {
+    return [sent.get(recordId)?.item, ...items.all()].some(
+      item =>
+        item?.kind === 'action' &&
+        item.record.id === recordId &&
+        isWithdrawal(item) &&
+        !item.attention?.details.actedFirst,
+    );
+  }
+
+  function sendAgain({id, item}: Kept): Promise<void> {
+    const again = isReport(item)
+      ? {...item, uploads: {}, neverSent: false, lostByServer: true}
+      : item;
+    // Its next try waits for this lock, or the copy that is kept after it could be the one removed here.
+    return device.instances.exclusive(
+      `${prefix}sending/${item.id}`,
+      async () => {
+        if ((await sent.read(id))?.item.id !== item.id) return;
+        if (isReport(item) && isWithdrawn(id)) return;
+        await items.change(item.id, queued => (queued ? undefined : again));
+        await sent.change(id, () => null);
+      },
+    );
+  }
+
+  async function dropOld(): Promise<Kept[]> {
+    const staying = sent
+      .all()
+      .filter(({keptAtMs}) => !hasExpired(keptAtMs, now()))
+      .sort((a, b) => b.keptAtMs - a.keptAtMs)
+      .slice(0, MOST_CHECKED);
+    const old = sent.all().filter(kept => !staying.includes(kept));
+    for (const {id} of old) await change(id, () => null);
+    return staying;
+  }
+
+  async function check(): Promise<void> {
+    if (sent.status.get() !== 'ready') await sent.load();
+    const kept = await dropOld();
+    if (kept.length === 0) return;
+    const {lost, withdrawnElsewhere} = await compare(kept);
+    for (const {item} of withdrawnElsewhere)
+      if (isReport(item)) await keep(withdrawalOf(item, runtime.newId()));
+    for (const one of lost.reverse()) await sendAgain(one);
+    const present = kept.filter(
+      one => isReport(one.item) && !lost.includes(one),
+    );
+    await retryResponses(present.map(({id}) => id));
+  }
+
+  function startCheck(): void {
+    async function noted(): Promise<void> {
+      checkedAtMs = now();
+      await check().catch((error: unknown) => {
+        if (!isRefusal(error)) checkedAtMs = -Infinity;
+      });
+    }
+    checks.acquire(prefix, noted).catch(ignore);
+  }
+
+  return {
+    async keep(item) {
+      if (isForgotten) return;
+      const work = keep(item).catch(ignore);
+      keeping.add(work);
+      await work;
+      keeping.delete(work);
+    },
+    isWithdrawn,
+    check: startCheck,
+    checkIfDue() {
+      if (Math.abs(now() - checkedAtMs) >= CHECK_EVERY_MS) startCheck();
+    },
+    async forget() {
+      isForgotten = true;
+      await Promise.all(keeping);
+      await dropKeptOf(device, prefix);
+    },
+    resent: {
+      get: resent.get,
+      subscribe: resent.subscribe,
+      async dismiss() {
+        for (const {id} of sent.all().filter(wasResent))
+          await sent.change(
+            id,
+            kept =>
+              kept && {...kept, item: {...kept.item, lostByServer: false}},
+          );
+      },
+    },
+  };
+}

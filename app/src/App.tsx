@@ -11,8 +11,8 @@ import {DeviceContext} from './contexts/DeviceContext';
 import type {Core} from './core/createCore';
 import type {Device} from './device/ports';
 import {createI18n} from './i18n';
+import {PersonScope} from './navigation/PersonScope';
 import {SessionGate} from './navigation/SessionGate';
-import {cameraLayout} from './screens/camera/cameraLayout';
 import {ThemeProvider, ThemeScope, useTheme} from './themes/ThemeProvider';
 
 function ThemedStatusBar(): ReactNode {
@@ -26,7 +26,6 @@ function ThemedStatusBar(): ReactNode {
 
 export function App({device, core}: {device: Device; core: Core}): ReactNode {
   const [i18n] = useState(createI18n);
-  const {CameraHost} = device.views;
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
@@ -35,9 +34,10 @@ export function App({device, core}: {device: Device; core: Core}): ReactNode {
             <ThemeScope className="flex-1 bg-page">
               <ThemedStatusBar />
               <CoreProvider core={core}>
-                <SessionGate />
+                <PersonScope>
+                  <SessionGate />
+                </PersonScope>
               </CoreProvider>
-              {CameraHost && <CameraHost layout={cameraLayout} />}
               <Toasts />
             </ThemeScope>
           </ThemeProvider>

@@ -118,6 +118,33 @@ test('a leader acknowledges one report from the list and escalates another', asy
   ).toBeOnTheScreen();
 });
 
+test('two people share a phone, which starts locked', async () => {
+  const enterPin = async (pin: string): Promise<void> => {
+    for (const digit of pin) await press(digit);
+  };
+  await launch();
+  await signIn();
+  await press(/^Profile/);
+  await press(/^Switch person/);
+  await enterPin('2580'.repeat(2));
+  await press('Add someone');
+  await type('Email address', workplace.leaderEmail);
+  await type('Password', workplace.password);
+  await press('Sign in');
+  await enterPin('7391'.repeat(2));
+  await screen.findByRole('button', {name: 'Profile, JP'});
+
+  await screen.unmountAsync();
+  await launch();
+  await press(/Tama Reed/);
+  await enterPin('7391');
+  await screen.findByText('Wrong PIN. 4 tries left.');
+  await enterPin('2580');
+  expect(
+    await screen.findByRole('button', {name: 'Profile, TR'}),
+  ).toBeOnTheScreen();
+});
+
 test('an invite link reaches another server only over HTTPS, once confirmed', async () => {
   let connections = 0;
   const other = createServer(socket => {

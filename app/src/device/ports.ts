@@ -250,6 +250,8 @@ export interface Device {
   views: DeviceViews;
   filing?: Filing;
   installer?: Installer;
+  /** A browser reloaded the page or took it from its history, so its address is not a link that someone followed. */
+  wasReopened?: boolean;
   /** Until it is undone, a browser asks before its tab is closed or reloaded. */
   askBeforeClosing?(): Unsubscribe;
   /** A browser opens the page again, on the present release. It rejects, and stays, if that would not load. */

@@ -6,15 +6,18 @@ import {
 } from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDevice} from '../contexts/DeviceContext';
+import {useSession} from '../contexts/SessionContext';
+import {useIsShared} from '../hooks/data/useAccount';
 import {useHeldLink} from './HeldLinkContext';
 import {dotted} from '../lib/lists';
-import {createLinking} from './linking';
-import type {Destination, RouteParams} from './routes';
+import {createLinking, opensOver} from './linking';
+import type {Destination, Entrance, RouteParams} from './routes';
 import {sectionOf} from './sections';
-import {useHoldOnExpiry} from './useHoldOnExpiry';
+import {useHoldPlace} from './useHoldPlace';
 import {useNavigationTheme} from './useNavigationTheme';
 
-type FirstScreen = 'SignIn' | 'ChooseOrganisation' | 'Tabs';
+type FirstScreen = Entrance | 'Tabs';
 
 function stackOf(
   firstScreen: FirstScreen,
@@ -37,27 +40,29 @@ export function AppNavigator({
   const theme = useNavigationTheme();
   const held = useHeldLink();
   const navigator = useNavigationContainerRef<RouteParams>();
-  useHoldOnExpiry(navigator);
+  const {kind, wasReopened} = useDevice();
+  const {state} = useSession();
+  const isShared = useIsShared();
+  const memberId = state.status === 'signedIn' ? state.membership.memberId : '';
+  useHoldPlace(navigator);
 
-  // After a sign-out the address bar still holds the last person's screen, which is not a link to follow.
-  const holdsLinks = useRef(!held.launched);
+  // The address bar can still hold the last person's screen, and so can a shared browser's history. Neither is a link to follow.
+  const [isLaunch] = useState(!held.launched && !(isShared && wasReopened));
+  const followsAddress = useRef(isLaunch);
   const [linking] = useState(() =>
     createLinking(
       firstScreen,
-      destination => {
-        if (holdsLinks.current) held.destination = destination;
-      },
-      !held.launched,
+      link => (held.destination = link),
+      isLaunch,
+      () => followsAddress.current,
     ),
   );
-  // An invite opens even for an account that has no organisation left.
-  const [destination] = useState(
-    firstScreen === 'Tabs' || held.destination?.name === 'AcceptInvite'
-      ? held.destination
-      : undefined,
-  );
+  const [destination] = useState(() => {
+    const wanted = held.destination ?? held.places.get(memberId);
+    return wanted && opensOver(firstScreen, wanted) ? wanted : undefined;
+  });
   const [initialState] = useState(
-    held.launched ? stackOf(firstScreen, destination) : undefined,
+    isLaunch ? undefined : stackOf(firstScreen, destination),
   );
 
   // Only the section: a shared browser's history must not name anyone's reports.
@@ -75,7 +80,8 @@ export function AppNavigator({
       documentTitle={{formatter: (_options, route) => titleOf(route)}}
       onReady={() => {
         held.launched = true;
-        holdsLinks.current = true;
+        followsAddress.current = !(isShared && kind === 'browser');
+        if (firstScreen === 'Tabs') held.places.delete(memberId);
         if (destination) held.destination = undefined;
       }}>
       {children}

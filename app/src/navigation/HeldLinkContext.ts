@@ -7,6 +7,8 @@ export interface HeldLink {
   destination?: Destination;
   /** The address that the app was started with is followed only once. */
   launched: boolean;
+  /** Where each member was when the device locked. */
+  places: Map<string, Destination>;
 }
 
 export const [HeldLinkContext, useHeldLink] =

@@ -78,6 +78,8 @@ function SessionScreens(): ReactNode {
   const {session, state} = useSession();
   // Fetched while Sign in shows, so that reporting never waits on it later.
   useOnDemand(loadMemberStack);
+  if ('me' in state && state.pin === 'needed')
+    return <AccountStack entrance="ChoosePin" />;
   switch (state.status) {
     case 'starting':
       return <Starting />;
@@ -93,19 +95,13 @@ function SessionScreens(): ReactNode {
           />
         </CentredScreen>
       );
-    case 'locked':
     case 'signedOut':
-      return (
-        <AppNavigator key="signedOut" firstScreen="SignIn">
-          <AccountStack signedIn={false} />
-        </AppNavigator>
-      );
+      return <AccountStack entrance="SignIn" />;
+    case 'locked':
+      // The key clears a sign-in that someone half typed and left.
+      return <AccountStack key={state.timesIdle} entrance="People" />;
     case 'choosingOrganisation':
-      return (
-        <AppNavigator key="choosing" firstScreen="ChooseOrganisation">
-          <AccountStack signedIn />
-        </AppNavigator>
-      );
+      return <AccountStack entrance="ChooseOrganisation" />;
     case 'signedIn':
       return (
         <MemberScreens key={`${state.signInId}/${state.membership.memberId}`} />
@@ -118,7 +114,7 @@ export function SessionGate(): ReactNode {
   const {i18n} = useTranslation();
   const device = useDevice();
   const {state} = useSession();
-  const [heldLink] = useState<HeldLink>({launched: false});
+  const [heldLink] = useState<HeldLink>({launched: false, places: new Map()});
 
   const language = preferredLanguage([
     ...(state.status === 'signedIn' ? [state.membership.language] : []),

@@ -4,12 +4,19 @@ import {
   type PathConfigMap,
 } from '@react-navigation/native';
 import {Linking} from 'react-native';
-import type {Destination, RouteName, RouteParams} from './routes';
+import {
+  ENTRANCES,
+  type Destination,
+  type RouteName,
+  type RouteParams,
+} from './routes';
 
 const SCHEME = 'crewline://';
 
 const PATHS: PathConfigMap<RouteParams> = {
   SignIn: 'sign-in',
+  People: 'people',
+  ChoosePin: 'pin',
   AcceptInvite: 'invite/:code?',
   ChooseOrganisation: 'organisations',
   Tabs: {
@@ -37,7 +44,16 @@ const PATHS: PathConfigMap<RouteParams> = {
   Deliveries: 'admin/deliveries',
 };
 
-const ENTRANCES: readonly RouteName[] = ['SignIn', 'ChooseOrganisation'];
+/** An invite opens even for an account that has no organisation left, but a PIN comes first. */
+export function opensOver(
+  firstScreen: RouteName,
+  {name}: Destination,
+): boolean {
+  return (
+    firstScreen === 'Tabs' ||
+    (name === 'AcceptInvite' && firstScreen !== 'ChoosePin')
+  );
+}
 
 /** A phone gets links to any server. An invite's link keeps its server, to be confirmed on that screen. */
 function asAppLink(url: string): string {
@@ -58,17 +74,19 @@ export function createLinking(
   firstScreen: RouteName,
   hold: (destination: Destination) => void,
   isLaunch: boolean,
+  isLink: () => boolean,
 ): LinkingOptions<RouteParams> {
   return {
     prefixes: [SCHEME],
     config: {path: 'app', initialRouteName: firstScreen, screens: PATHS},
 
     getStateFromPath(path, config) {
+      if (!isLink()) return {routes: [{name: firstScreen}]};
       const state = getStateFromPath(path, config);
       const target = state?.routes.at(-1) as Destination | undefined;
-      if (!target || ENTRANCES.includes(target.name)) return undefined;
-      if (firstScreen === 'Tabs' || target.name === 'AcceptInvite')
-        return state;
+      if (!target || ENTRANCES.some(name => name === target.name))
+        return undefined;
+      if (opensOver(firstScreen, target)) return state;
       hold(target);
       return undefined;
     },

@@ -9,7 +9,10 @@ export type TabParams = {
 };
 
 export type RouteParams = {
-  SignIn: {email?: string} | undefined;
+  /** `email` comes from an invite. `returning` is the earlier sign-in of someone on a shared device. */
+  SignIn: {email?: string; returning?: string} | undefined;
+  People: undefined;
+  ChoosePin: undefined;
   /** `server` is the address that an invite link named, on a phone. */
   AcceptInvite: {code?: string; server?: string} | undefined;
   ChooseOrganisation: undefined;
@@ -33,6 +36,14 @@ export type RouteParams = {
 };
 
 export type RouteName = keyof RouteParams;
+/** What opens before an organisation does. */
+export const ENTRANCES = [
+  'SignIn',
+  'People',
+  'ChoosePin',
+  'ChooseOrganisation',
+] as const;
+export type Entrance = (typeof ENTRANCES)[number];
 export type Destination = {
   [Name in RouteName]: {name: Name; params?: RouteParams[Name]};
 }[RouteName];

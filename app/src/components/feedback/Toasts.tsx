@@ -43,6 +43,10 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Taps pass through, so a toast never blocks the header under it. */
 export function Toasts(): ReactNode {
   const insets = useSafeAreaInsets();

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {useState, type ReactNode, type Ref} from 'react';
+import {useContext, useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {ActivityContext} from '../../contexts/ActivityContext';
 import {useTheme} from '../../themes/ThemeProvider';
 import {Icon} from '../basics/Icon';
 import {Labelled, type LabelledProps} from './Labelled';
@@ -30,6 +31,7 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactNode {
   const {colors} = useTheme();
+  const noteActivity = useContext(ActivityContext);
   const [focused, setFocused] = useState(false);
   const restingBorder = invalid ? 'border-error' : 'border-transparent';
   return (
@@ -47,6 +49,7 @@ export function TextBox({
         placeholderTextColor={colors.soft}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'} ${input.multiline ? 'web:max-h-72 web:[field-sizing:content]' : ''}`}
+        onChange={noteActivity}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

@@ -1,10 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useIsShared} from '../../hooks/data/useAccount';
 import {useIsDesk} from '../../themes/useIsDesk';
+import {IconButton} from '../basics/Button';
 import {Avatar, initialsOf} from '../people/Avatar';
 import {COLUMN, WIDE_COLUMN} from './column';
 import {Gradient} from '../basics/Gradient';
@@ -36,11 +40,13 @@ export function TabScreen({
   wide = false,
   children,
 }: TabScreenProps): ReactNode {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'account']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const {membership} = useWorkspace();
+  const {lock} = useSession().session;
+  const isShared = useIsShared();
   const column = wide ? WIDE_COLUMN : COLUMN;
 
   return (
@@ -56,6 +62,15 @@ export function TabScreen({
             </Heading>
             <LiveChip />
           </View>
+          {!isDesk && isShared && (
+            <IconButton
+              icon={Users}
+              fill="card"
+              tone="action"
+              label={t('account:people.switch')}
+              onPress={lock.handOver}
+            />
+          )}
           {!isDesk && (
             <Touchable
               aria-label={`${t('profile')}, ${initialsOf(membership.name)}`}

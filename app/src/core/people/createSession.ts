@@ -48,6 +48,8 @@ export type HeldAccount = Account & {leftAtMs?: number};
 interface Present extends Account {
   /** On a shared device, no other screen opens while it is `needed`. */
   pin: 'none' | 'needed' | 'set';
+  /** Nobody else is listed on the device. */
+  isAlone: boolean;
 }
 
 /** All that a locked device shows of someone. */
@@ -202,6 +204,7 @@ export function createSession(
     const common: Present = {
       ...accountOf(account),
       pin: sharer ? (sharer.pin ? 'set' : 'needed') : 'none',
+      isAlone: !sharers || sharers.length === 1,
     };
     const {me, orgId} = account;
     const membership = me.memberships.find(held => held.orgId === orgId);

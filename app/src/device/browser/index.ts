@@ -30,6 +30,8 @@ export function createBrowserDevice(): Device {
       createLivePushGateway({storage, permissions}, source),
     views: {SignaturePad},
     filing: {download, PrintSheet},
+    // Only an entry that the app has written has a state.
+    wasReopened: history.state !== null,
     askBeforeClosing,
     reload,
   };

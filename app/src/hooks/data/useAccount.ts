@@ -16,6 +16,11 @@ export function useMe(): Me | undefined {
   return 'me' in state ? state.me : undefined;
 }
 
+export function useIsShared(): boolean {
+  const {state} = useSession();
+  return 'me' in state ? state.pin !== 'none' : state.status === 'locked';
+}
+
 /** Null on a phone that has not been given one. */
 export function useServerUrl(): string | null {
   const {state} = useSession();

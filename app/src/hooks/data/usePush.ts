@@ -50,6 +50,8 @@ export function useReceivePushes(): void {
 
   useEffect(() => {
     function signInId(): string | null {
+      // A push can wake a device whose timers have stood still.
+      session.lock.lockIfIdle();
       const state = session.get();
       return state.status === 'signedIn' ? state.signInId : null;
     }

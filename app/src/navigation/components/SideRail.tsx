@@ -1,16 +1,20 @@
 import {ROLES} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar, initialsOf} from '../../components/people/Avatar';
 import {CountBadge} from '../../components/basics/Badge';
+import {Button} from '../../components/basics/Button';
 import {Icon} from '../../components/basics/Icon';
 import {Text} from '../../components/basics/Text';
 import {Touchable} from '../../components/basics/Touchable';
+import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useIsShared} from '../../hooks/data/useAccount';
 import {useMenu, type MenuItem} from '../useMenu';
 
 function RailItem({
@@ -42,10 +46,12 @@ function RailItem({
 }
 
 export function SideRail({current}: {current: string | undefined}): ReactNode {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'account']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const {membership} = useWorkspace();
+  const {lock} = useSession().session;
+  const isShared = useIsShared();
   const {tabs, extras} = useMenu();
   const highestRole = ROLES.filter(role =>
     membership.roles.some(held => held.role === role),
@@ -78,6 +84,16 @@ export function SideRail({current}: {current: string | undefined}): ReactNode {
           ))}
         </View>
       </ScrollView>
+      {isShared && (
+        <Button
+          fill="tint"
+          shape="small"
+          className="my-1.5"
+          icon={Users}
+          label={t('account:people.switch')}
+          onPress={lock.handOver}
+        />
+      )}
       <Touchable
         aria-label={`${t('profile')}, ${initialsOf(membership.name)}, ${membership.name}, ${details.join(', ')}`}
         className="flex-row items-center gap-2.5 py-1.5"

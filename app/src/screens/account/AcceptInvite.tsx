@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {CentredScreen} from '../../components/layout/CentredScreen';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useMe, useServerUrl} from '../../hooks/data/useAccount';
+import {useIsShared, useMe, useServerUrl} from '../../hooks/data/useAccount';
 import {judgeServer, serverName} from '../../lib/inviteLinks';
 import type {RouteParams, ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
@@ -70,11 +70,12 @@ export function AcceptInvite({
 }: ScreenProps<'AcceptInvite'>): ReactNode {
   const {t} = useTranslation(['account', 'common']);
   const me = useMe();
+  const isShared = useIsShared();
   return (
     <CentredScreen>
       <InviteSteps code={route.params?.code} server={route.params?.server} />
       <QuietButton
-        label={t(me ? 'common:actions.back' : 'invite.back')}
+        label={t(me || isShared ? 'common:actions.back' : 'invite.back')}
         onPress={navigation.goBack}
       />
     </CentredScreen>

@@ -10,7 +10,7 @@ import {CentredScreen} from '../../components/layout/CentredScreen';
 import {FieldError} from '../../components/inputs/Labelled';
 import {ListRow} from '../../components/layout/ListRow';
 import {useSession} from '../../contexts/SessionContext';
-import {useMe} from '../../hooks/data/useAccount';
+import {useIsShared, useMe} from '../../hooks/data/useAccount';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
 import {dotted} from '../../lib/lists';
 import type {ScreenProps} from '../../navigation/routes';
@@ -24,10 +24,11 @@ export function ChooseOrganisation({
 }: ScreenProps<'ChooseOrganisation'>): ReactNode {
   const {t} = useTranslation(['account', 'common']);
   const words = useErrorWords();
-  const {state} = useSession();
+  const {session, state} = useSession();
+  const isShared = useIsShared();
   const me = useMe();
   const choice = useMutation({
-    mutationFn: useSession().session.chooseOrganisation,
+    mutationFn: session.chooseOrganisation,
   });
   const [signingOut, setSigningOut] = useState(false);
   const presentId =
@@ -72,6 +73,12 @@ export function ChooseOrganisation({
         label={t('invite.have')}
         onPress={() => navigation.navigate('AcceptInvite')}
       />
+      {isShared && (
+        <QuietButton
+          label={t('people.switch')}
+          onPress={session.lock.handOver}
+        />
+      )}
       {presentId ? (
         <QuietButton
           label={t('common:actions.back')}

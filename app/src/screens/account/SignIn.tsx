@@ -18,7 +18,11 @@ export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
   const {state} = useSession();
   const {setting, withServer} = useServerSetting();
   const invited = route.params?.email;
-  const [email, setEmail] = useState(invited ?? '');
+  const returning =
+    state.status === 'locked'
+      ? state.people.find(({signInId}) => signInId === route.params?.returning)
+      : undefined;
+  const [email, setEmail] = useState(invited ?? returning?.email ?? '');
   const [codeSentTo, setCodeSentTo] = useState<string>();
 
   if (codeSentTo) {
@@ -48,6 +52,12 @@ export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
         label={t('invite.have')}
         onPress={() => navigation.navigate('AcceptInvite')}
       />
+      {state.status === 'locked' && (
+        <QuietButton
+          label={t('people.back')}
+          onPress={() => navigation.popTo('People')}
+        />
+      )}
       {setting}
     </CentredScreen>
   );

@@ -14,6 +14,7 @@ import {DetailsCard} from './components/DetailsCard';
 import {LanguageCard} from './components/LanguageCard';
 import {OptInCard} from './components/OptInCard';
 import {RolesCard} from './components/RolesCard';
+import {SharingCard} from './components/SharingCard';
 
 export function Profile(): ReactNode {
   const {t} = useTranslation(['common', 'account']);
@@ -51,6 +52,7 @@ export function Profile(): ReactNode {
       <LanguageCard />
       <RolesCard />
       <AccountCard />
+      <SharingCard />
 
       {signingOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
     </InnerScreen>

@@ -7,6 +7,7 @@ import {useSave, type Save} from '../../hooks/ui/useSave';
 import {useLanguage} from '../../hooks/words/useLanguage';
 import {editsTo, NEW_RULE, typedRuleSchema} from './ruleForm';
 import type {RuleScene} from './ruleScene';
+import {useUnsavedState} from '../../hooks/ui/useUnsavedState';
 
 export interface RuleDraft {
   scene: RuleScene;
@@ -23,9 +24,9 @@ export function useRuleDraft(
 ): RuleDraft {
   const language = useLanguage();
   const {addRule, changeRule} = useRuleChanges();
-  const [opened] = useState(saved ?? NEW_RULE);
-  const [rule, setRule] = useState<TestedRule>(opened);
-  const [newId] = useState(() => uuid());
+  const [opened] = useUnsavedState('opened', saved ?? NEW_RULE);
+  const [rule, setRule] = useUnsavedState<TestedRule>('rule', opened);
+  const [newId] = useUnsavedState('id', () => uuid());
   const [done, setDone] = useState(false);
   const save = useSave({
     schema: typedRuleSchema(scene.forms, language),

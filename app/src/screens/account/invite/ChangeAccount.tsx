@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useHeldLink} from '../../../navigation/HeldLinkContext';
-import {useMe} from '../../../hooks/data/useAccount';
+import {useIsShared, useMe} from '../../../hooks/data/useAccount';
 import {useSession} from '../../../contexts/SessionContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import type {InviteAddress} from '../../../lib/inviteLinks';
@@ -26,13 +26,17 @@ export function ChangeAccount({
   const words = useErrorWords();
   const held = useHeldLink();
   const me = useMe();
-  const setServerUrl = useMutation({
-    mutationFn: useSession().session.setServerUrl,
-  });
+  const {session} = useSession();
+  const isShared = useIsShared();
+  const setServerUrl = useMutation({mutationFn: session.setServerUrl});
   const [signingOut, setSigningOut] = useState(false);
 
   function hold(): void {
     held.destination = {name: 'AcceptInvite', params: address};
+  }
+  function handOver(): Promise<void> {
+    hold();
+    return session.lock.handOver();
   }
   async function goToSignIn(): Promise<void> {
     if (address.server) await setServerUrl.mutateAsync(address.server);
@@ -63,15 +67,19 @@ export function ChangeAccount({
         fill="high"
         title={t('invite.otherAccount.title')}
         hint={t(
-          address.server
+          address.server && !isShared
             ? 'invite.otherAccount.otherServer'
             : 'invite.otherAccount.hint',
           {email, present: me.email},
         )}
-        action={{
-          label: t('invite.otherAccount.go'),
-          onPress: () => setSigningOut(true),
-        }}
+        action={
+          isShared
+            ? {label: t('people.switch'), onPress: handOver}
+            : {
+                label: t('invite.otherAccount.go'),
+                onPress: () => setSigningOut(true),
+              }
+        }
       />
       {signingOut && (
         <SignOutDialog onConfirm={hold} onClose={() => setSigningOut(false)} />

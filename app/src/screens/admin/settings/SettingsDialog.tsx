@@ -1,5 +1,5 @@
 import {organisationChangeSchema, type Organisation} from '@crewline/domain';
-import {useState, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
@@ -11,6 +11,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {VERBATIM} from '../../../components/inputs/typing';
 import {useChangeSettings} from '../../../hooks/data/useOrganisation';
 import {useSave} from '../../../hooks/ui/useSave';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 export const SETTINGS = ['name', 'timeZone', 'country'] as const;
 
@@ -24,7 +25,11 @@ export function SettingsDialog({
   onClose,
 }: SettingsDialogProps): ReactNode {
   const {t} = useTranslation(['admin', 'common']);
-  const [values, setValues] = useState({name, timeZone, country});
+  const [values, setValues] = useUnsavedState('settings', {
+    name,
+    timeZone,
+    country,
+  });
   const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const save = useSave({
     schema: organisationChangeSchema,

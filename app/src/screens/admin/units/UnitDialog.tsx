@@ -16,6 +16,7 @@ import {useSelf, useUnitChanges} from '../../../hooks/data/useOrganisation';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useSave} from '../../../hooks/ui/useSave';
 import {usePlaceChoices} from '../components/usePlaceChoices';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 interface UnitDialogProps {
   chart: OrgChart;
@@ -37,7 +38,7 @@ export function UnitDialog({
   const units = useUnitChanges();
   const parents = usePlaceChoices(chart, t('unit.top'));
   const [{id, ...opened}] = useState(unit);
-  const [name, setName] = useState(unit.name);
+  const [name, setName] = useUnsavedState(`name/${id}`, unit.name);
   const [parentId, setParentId] = useState(unit.parentId);
   const moved = parentId !== opened.parentId;
   const misplaced =

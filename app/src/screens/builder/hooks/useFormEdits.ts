@@ -1,6 +1,6 @@
 import type {Template, TemplateChange, TemplateContent} from '@crewline/domain';
-import {useState} from 'react';
 import {sameJson} from '../../../api/json';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 export type Part = keyof TemplateContent;
 
@@ -34,9 +34,9 @@ function partsThatDiffer(edits: TemplateChange, from: TemplateChange): Part[] {
 
 /** Edits lie over the saved form, so a live refresh changes only the parts that are untouched here. */
 export function useFormEdits(saved: TemplateContent): FormEdits {
-  const [{edits, replaced}, setState] = useState<
+  const [{edits, replaced}, setState] = useUnsavedState<
     Record<'edits' | 'replaced', TemplateChange>
-  >({edits: {}, replaced: {}});
+  >('edits', {edits: {}, replaced: {}});
   const unsaved = partsThatDiffer(edits, saved);
 
   return {

@@ -16,6 +16,7 @@ import {moved} from '../reorder/places';
 import {useReorder} from '../reorder/useReorder';
 import {QuestionDialog} from './QuestionDialog';
 import {QuestionList} from './QuestionList';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 const BLANK: Omit<Field, 'key'> = {
   label: '',
@@ -46,7 +47,10 @@ export function QuestionsCard({
   const {t} = useTranslation('builder');
   const isDesk = useIsDesk();
   const [wantsArrows, setWantsArrows] = useState(false);
-  const [open, setOpen] = useState<Field>();
+  const [open, setOpen] = useUnsavedState<Field | undefined>(
+    'question',
+    undefined,
+  );
   const [lastMove, setLastMove] = useState('');
   const justAdded = useRef(false);
   const keys = fields.map(({key}) => key);

@@ -17,6 +17,7 @@ import type {ScrollView, TextInput} from 'react-native';
 import {sameJson} from '../../../api/json';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useLanguage} from '../../../hooks/words/useLanguage';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 const BOXES = ['label', 'options', 'min', 'max'] as const;
 type Box = (typeof BOXES)[number];
@@ -50,12 +51,14 @@ export function useTypedField(
   const words = useErrorWords();
   const language = useLanguage();
   const [start] = useState(() => writeField(opened, language));
-  const [typed, setTyped] = useState(start);
+  const [typed, setTyped] = useUnsavedState(`typed/${opened.key}`, start);
   const [refusal, setRefusal] = useState<{at: Box}>();
   const scrollRef = useRef<ScrollView>(null);
   const inputs = useRef<Partial<Record<Box, TextInput | null>>>({});
   const {field, problems} = readTypedField(typed, language);
-  const [options, setOptions] = useState(() => openOptions(opened, live));
+  const [options, setOptions] = useUnsavedState(`options/${opened.key}`, () =>
+    openOptions(opened, live),
+  );
 
   function identify(next: TypedOptions): void {
     setOptions(next);

@@ -11,11 +11,15 @@ import {useMe} from '../../../hooks/data/useAccount';
 import {useMemberChanges} from '../../../hooks/data/useMembers';
 import {useSave} from '../../../hooks/ui/useSave';
 import {ContactFields} from '../../../components/inputs/ContactFields';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);
   const {memberId, name, phone} = useWorkspace().membership;
-  const [contact, setContact] = useState({name, phone: phone ?? ''});
+  const [contact, setContact] = useUnsavedState('contact', {
+    name,
+    phone: phone ?? '',
+  });
   const save = useSave({
     schema: memberChangeSchema,
     send: useMemberChanges(memberId).change,

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
@@ -10,6 +10,7 @@ import {useSave} from '../../../hooks/ui/useSave';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {CHASED, typedChaseSchema, type TypedChase} from '../ruleForm';
 import {ChannelChips} from './ChannelChips';
+import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 export function ChaseDialog({
   saved,
@@ -19,7 +20,7 @@ export function ChaseDialog({
   onClose(): void;
 }): ReactNode {
   const {t} = useTranslation(['rules', 'common']);
-  const [chase, setChase] = useState(saved);
+  const [chase, setChase] = useUnsavedState('chase', saved);
   const save = useSave({
     schema: typedChaseSchema(useLanguage()),
     send: useChangeSettings(),

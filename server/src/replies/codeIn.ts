@@ -6,6 +6,7 @@ const ASSENT = new Set(
   yo me encargo lo tomo para encargarte gracias`.split(/\s+/),
 );
 
+const CODE = /^\d{4,9}$/;
 /** Accents, invisible marks and apostrophes. */
 const UNSEEN = /[\p{M}\p{Cf}'’]/gu;
 /** A question mark or any other emoji leaves the meaning in doubt. */
@@ -13,15 +14,18 @@ const BETWEEN_WORDS = /(?![?¿])[\p{P}\p{Cc}\p{Emoji_Modifier}👍👌✅✔]/gu
 
 /** The code that a text agrees to. Null when it says anything more, such as "can't take 4821". */
 export function codeIn(text: string): string | null {
-  const parts = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(UNSEEN, '')
-    .replace(BETWEEN_WORDS, ' ')
-    .match(/\d+|[^\d\s]+/g);
-  const rest = (parts ?? [])
+  const parts =
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(UNSEEN, '')
+      .replace(BETWEEN_WORDS, ' ')
+      .match(/\d+|[^\d\s]+/g) ?? [];
+  // Two codes are not one long one.
+  if (parts.filter(part => CODE.test(part)).length > 1) return null;
+  const rest = parts
     .map(part => (ASSENT.has(part) ? ' ' : part))
     .join('')
     .trim();
-  return /^\d{4,9}$/.test(rest) ? rest : null;
+  return CODE.test(rest) ? rest : null;
 }

@@ -31,6 +31,7 @@ test.each([
   '4821 👎',
   'Ravi will take 4821',
   '48 ok 21',
+  '4821 7599',
   '021 555 4821 00',
   'Driving, will reply later. > Critical: Hazard. Reply 4821 to take it.',
   'Liked “Reply 4821 to take it.”',

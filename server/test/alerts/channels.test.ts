@@ -159,7 +159,10 @@ describe('the mailer', () => {
   it.each([
     ['554 5.7.1 <jo@example.com>: Relay access denied', true],
     ['530 5.7.0 Authentication required', true],
-    ['550 5.1.1 <relay@example.com>: User unknown', false],
+    [
+      '550 5.1.1 <relay@example.com>: User unknown in relay recipient table',
+      false,
+    ],
   ])(
     'knows whether "%s" for a recipient is a fault of the channel',
     (response, isChannelFault) => {

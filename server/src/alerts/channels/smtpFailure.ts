@@ -47,7 +47,7 @@ function isRateLimit({response = ''}: SmtpError): boolean {
 function isAboutRecipient({command, response = ''}: SmtpError): boolean {
   return (
     command === 'RCPT TO' &&
-    !/^530|\b5\.1\.[78]\b|relay|sender|client host|authenticat/i.test(
+    !/^530|\b5\.1\.[78]\b|relay(?! recipient)|sender|client host|authenticat/i.test(
       response.replace(/\S*@\S*/g, ''),
     )
   );

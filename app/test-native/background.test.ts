@@ -1,3 +1,4 @@
+import '../src/device/native/polyfills';
 import {checkAnswers, type Submission, type Template} from '@crewline/domain';
 import {AppState, Platform} from 'react-native';
 import * as z from 'zod';
@@ -43,7 +44,7 @@ async function pocketAReport(what: string) {
   });
   await core.session.setServerUrl(workplace.serverUrl);
   const {memberships} = await core.auth.signInWithPassword(workplace);
-  const {memberId, primaryUnitId} = memberships[0]!;
+  const {orgId, memberId, primaryUnitId} = memberships[0]!;
   const {signInId, client} = core.session.account();
   const {drafts, outbox} = core.member(signInId, memberId)!;
   const token = await client.credentials.accessToken();
@@ -51,8 +52,7 @@ async function pocketAReport(what: string) {
     (
       await client.transport.send(z.any(), {
         method: 'GET',
-        path,
-        query: {orgId: memberships[0]!.orgId},
+        path: `/orgs/${orgId}${path}`,
         headers: {Authorization: `Bearer ${token}`},
       })
     ).items;

@@ -210,6 +210,28 @@ test.each([
   },
 );
 
+test('a report dated after a slow clock was put right offline is marked, and the next is not', async () => {
+  const {link, drafts, outbox, time, session} = await scene.open();
+  time.set(time.now() - HOUR);
+  await session.refreshMe();
+  link.carrier = cut;
+  time.set(time.now() + HOUR);
+  const unsure = await scene.queue(drafts, 'dated an hour late');
+  await settled(outbox);
+
+  // By then its time is no longer in the future, which the server would have noticed.
+  scene.server.clock.advance({hours: 2});
+  time.set(time.now() + 2 * HOUR);
+  link.carrier = working;
+  await outbox.sendNow();
+  await drained(outbox);
+  const sure = await scene.queue(drafts, 'after the server was heard');
+  await drained(outbox);
+
+  expect(await scene.record(unsure)).toMatchObject({clockSuspect: true});
+  expect(await scene.record(sure)).toMatchObject({clockSuspect: false});
+});
+
 test('two tabs send each report once, and both see the outbox empty', async () => {
   const one = await scene.open();
   one.link.carrier = cut;

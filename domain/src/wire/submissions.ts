@@ -40,6 +40,8 @@ export const newSubmissionSchema = z.object({
   filledAt: instantSchema,
   /** The device's clock as it sends. */
   deviceNow: instantSchema,
+  /** The device is unsure of the times above, even if its clock is right by now. */
+  clockSuspect: z.boolean().optional(),
 });
 export type NewSubmission = z.infer<typeof newSubmissionSchema>;
 

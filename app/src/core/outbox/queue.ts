@@ -1,5 +1,6 @@
 import {
   fingerprintOf,
+  LIMITS,
   type Action,
   type Answers,
   type Submission,
@@ -60,6 +61,7 @@ export function createQueue(
       answers,
       uploads: {},
       createdAt,
+      clockSuspect: Math.abs(now() - runtime.now()) > LIMITS.futureToleranceMs,
       draftRevision: revision,
       neverSent: true,
     };

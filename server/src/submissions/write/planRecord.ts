@@ -97,7 +97,8 @@ export function planRecord(
     priority,
     status: 'submitted',
     overdue: false,
-    clockSuspect: clockErrorMs > LIMITS.futureToleranceMs,
+    clockSuspect:
+      report.clockSuspect || clockErrorMs > LIMITS.futureToleranceMs,
     wellbeing: meanScale(fields, answers),
     contentHash: contentHash(report, answers),
     answers,

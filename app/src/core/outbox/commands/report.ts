@@ -40,6 +40,8 @@ const schema = envelopeSchema.extend({
   /** Media keys of the images that are done, by file id. */
   uploads: z.record(z.string(), z.string()),
   createdAt: z.string(),
+  /** It was dated on a corrected clock, and nothing tells whether that had been put right by then. */
+  clockSuspect: z.boolean().optional(),
   /** A draft of this id and revision is a leftover of this report. */
   draftRevision: z.number(),
   /** True until its request is about to leave. Without it, one may have. */
@@ -130,6 +132,7 @@ async function send(
       ),
       createdAt,
       filledAt: queuedAt,
+      clockSuspect: item.clockSuspect,
       deviceNow: new Date(runtime.now()).toISOString(),
     });
   }

@@ -195,7 +195,12 @@ test('an admin can open every screen, and edit nothing that the app does not und
     'admin/deliveries': ['Other channel', 'Other cause'],
   };
   for (const [path, texts] of Object.entries(screens)) {
-    await page.goto(path);
+    // As Back and Forward do, which saves starting the app for each screen.
+    await page.evaluate(address => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `/app/${path}`);
+    await expect(page).toHaveURL(`/app/${path}`);
     await expectShown(page, ...texts);
   }
   await expect(page.getByRole('button', {name: /^(Test|Resend)$/})).toHaveCount(

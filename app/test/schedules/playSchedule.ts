@@ -3,6 +3,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import type {Template} from '@crewline/domain';
 import {purgeUnusedMedia} from '../../../server/src/media/purge';
 import {
+  createNodeDevice,
   createNodeDisk,
   looseImage,
   never,
@@ -15,6 +16,7 @@ import type {TestServer} from '../../../test/support/server';
 import {ApiError} from '../../src/api/http/apiError';
 import type {DraftEditor} from '../../src/core/outbox/drafts/draftEditor';
 import {imagesIn} from '../../src/core/outbox/storage/imageIds';
+import {removeStrayFiles} from '../../src/core/outbox/storage/strayFiles';
 import {PIN_TRIES} from '../../src/core/people/pin';
 import {answers, cut, losesReply, working, type Carrier} from '../support/link';
 import {launchApp, submit, type RunningApp} from '../support/runningApp';
@@ -68,7 +70,11 @@ export async function playSchedule(
   };
   const {disk} = played;
   const lastReportOf = new Map<TestPerson, string>();
-  let faults: Omit<Schedule, 'steps'> = {fates: [], storageFaults: []};
+  let faults: Omit<Schedule, 'steps'> = {
+    fates: [],
+    partFates: [],
+    storageFaults: [],
+  };
   let [person] = people;
   let leavesBy: 'changeUser' | 'switchPerson' = 'changeUser';
   let photosTaken = 0;
@@ -88,7 +94,10 @@ export async function playSchedule(
           .then(never<never>, never<never>),
     };
     app.link.carrier = exchange =>
-      carriers[faults.fates.shift() ?? 'arrives'](exchange);
+      carriers[
+        faults[exchange.upload?.range ? 'partFates' : 'fates'].shift() ??
+          'arrives'
+      ](exchange);
     app.device.beforeAccess = ({kind}) => {
       const [next] = faults.storageFaults;
       if (kind === 'read' || !next || next.afterWrites-- > 0) return;
@@ -178,12 +187,7 @@ export async function playSchedule(
 
   async function settle({outbox}: MemberParts, app: RunningApp): Promise<void> {
     const busy = (): boolean =>
-      outbox.get().status === 'loading' ||
-      outbox
-        .get()
-        .entries.some(
-          ({state, nextTryAtMs}) => state !== 'needsAttention' && !nextTryAtMs,
-        );
+      ['reading', 'sending'].includes(outbox.activity.get());
     while (running?.app === app && busy()) await pause(2);
   }
 
@@ -289,7 +293,7 @@ export async function playSchedule(
     await asPerson((parts, app) => take(step, parts, app));
   await asPerson(settle);
 
-  faults = {fates: [], storageFaults: []};
+  faults = {fates: [], partFates: [], storageFaults: []};
   end();
   await sendUnattended();
   for (person of people) {
@@ -297,6 +301,8 @@ export async function playSchedule(
       await asPerson(finishEverything);
   }
   end();
+  // As the next start does, for a file whose draft was never saved or whose removal failed.
+  await removeStrayFiles(createNodeDevice(server.url, disk));
   return played;
 }
 

@@ -29,6 +29,8 @@ export interface Schedule {
   steps: Step[];
   /** One for each request, in order. Later requests arrive. */
   fates: Fate[];
+  /** The same for the parts of full-size photos, which come too late to meet many of those. */
+  partFates: Fate[];
   /** Each lets this many storage writes through, and then strikes before the next. */
   storageFaults: {afterWrites: number; kind: 'appEnds' | 'writeFails'}[];
 }
@@ -84,9 +86,10 @@ export const schedules: fc.Arbitrary<Schedule> = fc.noBias(
       .tuple(report, fc.array(step, {minLength: 1, maxLength: 7}))
       .map(([first, rest]) => [first, ...rest]),
     fates: fc.array(fate, {minLength: 4, maxLength: 16}),
+    partFates: fc.array(fate, {minLength: 2, maxLength: 10}),
     storageFaults: fc.array(
       fc.record({
-        afterWrites: fc.nat(14),
+        afterWrites: fc.nat(20),
         kind: fc.constantFrom('appEnds', 'appEnds', 'writeFails'),
       }),
       {maxLength: 4},

@@ -1,9 +1,10 @@
+import {hash} from 'node:crypto';
 import {mediaKeysOf, type FieldInput, type Template} from '@crewline/domain';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
-import {makeJpeg, makePng} from '../../../test/support/images';
+import {makeJpeg, makePhoto, makePng} from '../../../test/support/images';
 import {addOrganisation} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {
@@ -17,6 +18,17 @@ import {schedules, type Schedule} from './schedule';
 const SCHEDULES = Number(process.env.OUTBOX_SCHEDULES ?? 60);
 const SEED = Number(process.env.OUTBOX_SEED ?? 1);
 const SCHEDULES_PER_ORGANISATION = 20;
+
+/** All differ. Three in four go as a small copy and then two or three parts, and the rest go whole. */
+const photos = await Promise.all(
+  [...Array(16).keys()].map(async n =>
+    n % 4 === 1
+      ? makeJpeg({width: 9 + n, height: 8})
+      : sharp(await makePhoto(`${n}`))
+          .extract({left: 0, top: 0, width: 1600, height: 110 + 5 * n})
+          .toBuffer(),
+  ),
+);
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -49,19 +61,12 @@ async function addCast(): Promise<Cast> {
     people,
     unitId,
     forms: {routine: named('low'), urgent: named('medium')},
-    // Each image is known by its width.
-    photos: await Promise.all(
-      [...Array(16).keys()].map(n => makeJpeg({width: 9 + n, height: 8})),
-    ),
+    photos,
     signature: await makePng({width: 8, height: 8}),
   };
 }
 
-async function widthsOf(images: Buffer[]): Promise<number[]> {
-  return Promise.all(
-    images.map(async bytes => (await sharp(bytes).metadata()).width),
-  );
-}
+const digestOf = (image: Buffer): string => hash('sha256', image);
 
 async function storedImages(keys: string[]): Promise<Buffer[]> {
   if (keys.length === 0) return [];
@@ -99,7 +104,7 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
       const images = await storedImages(
         mediaKeysOf(cast.forms.routine.fields, answers),
       );
-      expect(await widthsOf(images)).toEqual(await widthsOf(written.images));
+      expect(images.map(digestOf)).toEqual(written.images.map(digestOf));
     }
   }
   for (const [text, written] of comments) {
@@ -115,6 +120,10 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
     expectOnce(await arrived.execute(), written);
   }
   expect(unfinished(disk)).toEqual(['session']);
+  const kept = [...disk.storage]
+    .filter(([key]) => key.includes('/sent/'))
+    .flatMap(([, text]) => JSON.parse(text).fileIds);
+  expect([...disk.files.keys()].filter(id => !kept.includes(id))).toEqual([]);
   return [...reports.values()].filter(({confirmed}) => confirmed).length;
 }
 

@@ -83,7 +83,7 @@ export function createScheduler(
   let stopped = false;
   /** When something was last queued, or got further. */
   let movedAtMs = -Infinity;
-  let probing: Job | undefined;
+  let probeDue = false;
 
   const stopGivingWay = rightOfWay.subscribe(() => {
     if (rightOfWay.get()) interrupt('spare');
@@ -111,17 +111,23 @@ export function createScheduler(
       .every(other => rank > other.rank);
   }
 
-  function startNext(): void {
-    const firsts = [...firstOfEachRecord().values()];
-    // One that the server keeps failing has no use for the link, and must not hold photos back for ever.
-    const waits = firsts.some(({retry}) => retry?.after !== 'failed');
-    rightOfWay.claim(jobs, waits && !stopped);
-    if (!running) return;
+  /** What could go, in the order that it should. */
+  function line(): Job[] {
     const spare = [...jobs.values()].filter(({lane}) => lane === 'spare');
-    const line = [...firsts, ...spare].sort(
-      (a, b) => b.rank - a.rank || a.order - b.order,
+    return [[...firstOfEachRecord().values()], spare].flatMap(group =>
+      group.sort((a, b) => b.rank - a.rank || a.order - b.order),
     );
-    for (const job of line) if (mayStart(job)) void run(job);
+  }
+
+  function startNext(): void {
+    const waiting = line();
+    // One that the server keeps failing has no use for the link, and must not hold photos back for ever.
+    const needsLink = waiting.some(
+      ({lane, retry}) => lane !== 'spare' && retry?.after !== 'failed',
+    );
+    rightOfWay.claim(jobs, needsLink && !stopped);
+    if (!running) return;
+    for (const job of waiting) if (mayStart(job)) void run(job);
     if (inFlight.size > 0) activity.set('sending');
     else activity.set(jobs.size > 0 ? 'waiting' : 'idle');
   }
@@ -154,13 +160,14 @@ export function createScheduler(
     };
   }
 
-  /** One job at a time finds out whether the link is back. */
-  function probeSoon(job: Job): void {
-    if (probing || Math.abs(runtime.now() - movedAtMs) > PROBE.forMs) return;
-    probing = job;
+  /** The head of the line finds out for all whether the link is back. */
+  function probeSoon(): void {
+    if (probeDue || Math.abs(runtime.now() - movedAtMs) > PROBE.forMs) return;
+    probeDue = true;
     runtime.after(PROBE.everyMs, () => {
-      probing = undefined;
-      if (job.retry) job.retry.mayProbe = true;
+      probeDue = false;
+      const head = line().find(({retry}) => retry?.after === 'unanswered');
+      if (head?.retry) head.retry.mayProbe = true;
       startSoon();
     });
   }
@@ -207,7 +214,7 @@ export function createScheduler(
     if (answered) noteMoved(job);
     if (jobs.get(job.id) === job && !job.resetInFlight && !signal.aborted) {
       if (job.retry?.after !== outcome) backOff(job, outcome);
-      if (outcome === 'unanswered') probeSoon(job);
+      if (outcome === 'unanswered') probeSoon();
     }
     release(
       ({retry, hurried}) =>

@@ -34,6 +34,7 @@ export interface Admission {
 async function unusedReplyCode(
   db: Db,
   {id, phone}: Member,
+  unstored: Text[],
 ): Promise<string | undefined> {
   const codes = CODE_LENGTHS.map(length =>
     String(randomInt(10 ** (length - 1), 10 ** length)),
@@ -49,7 +50,9 @@ async function unusedReplyCode(
     )
     .where('replyCode', 'in', codes)
     .execute();
-  return codes.find(code => used.every(({replyCode}) => replyCode !== code));
+  return codes.find(code =>
+    [...used, ...unstored].every(({replyCode}) => replyCode !== code),
+  );
 }
 
 async function storeTexts(db: Db, texts: Text[], now: Date): Promise<void> {
@@ -121,7 +124,8 @@ export function admitTexts(
           ...text,
           id: randomUUID(),
           replyCode: takesReply
-            ? (replyCode ?? (await unusedReplyCode(transaction, message.to)))
+            ? (replyCode ??
+              (await unusedReplyCode(transaction, message.to, texts)))
             : undefined,
         });
       }

@@ -54,7 +54,11 @@ test('iOS is asked before sign-in, and nobody is once storage lasts', async ({
   await expectAccessible(page);
   await tap(page, 'Show me how');
   await expect(page.getByText('Tap Share')).toBeVisible();
-  await tap(page, 'Done');
+  await page.goto('invite/ABCD');
+  await expect(
+    page.getByText('Home Screen before you sign in').last(),
+  ).toBeVisible();
+  await page.goto('');
 
   await page.evaluate(() => {
     navigator.storage.persisted = async () => true;

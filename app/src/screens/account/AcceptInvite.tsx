@@ -4,6 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CentredScreen} from '../../components/layout/CentredScreen';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {InstallOffer} from '../../components/feedback/InstallOffer';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useIsShared, useMe, useServerUrl} from '../../hooks/data/useAccount';
 import {judgeServer, serverName} from '../../lib/inviteLinks';
@@ -74,6 +75,7 @@ export function AcceptInvite({
   return (
     <CentredScreen>
       <InviteSteps code={route.params?.code} server={route.params?.server} />
+      {!me && <InstallOffer beforeSignIn />}
       <QuietButton
         label={t(me || isShared ? 'common:actions.back' : 'invite.back')}
         onPress={navigation.goBack}

@@ -1,4 +1,10 @@
-import {expect, expectAccessible, test} from '../support/browser';
+import {
+  cutNetwork,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  test,
+} from '../support/browser';
 import {makePhoto} from '../support/images';
 import {headingOf} from '../support/steps/account';
 import {
@@ -80,4 +86,48 @@ test('when a proxy turns pictures away, the worker is told so and can send witho
   await expectAccessible(page);
   await tap(page, 'Send without that picture');
   expect((await onlyReportOf(company.leader)).photoKeys).toEqual([]);
+});
+
+test('a line of reports shows what is going and how far it has got, and a blocked full size can be skipped', async ({
+  openAs,
+  company,
+}) => {
+  const page = await openAs(company.worker);
+  await buttonOf(page, 'Hazard').waitFor();
+  await cutNetwork(page);
+  for (const what of ['Slip', 'Rockfall', 'Washout']) {
+    await tap(page, 'Hazard');
+    await answerBox(page, 'What is the hazard?').fill(what);
+    if (what === 'Slip') await attachPhotos(page, [await makePhoto()]);
+    await submitForm(page);
+  }
+  await headingOf(page, '3 reports in your outbox').click();
+  await page
+    .context()
+    .route('**/full?offset=*', route => route.fulfill({status: 413}));
+  const lastReport = new Promise<() => unknown>(resolve =>
+    page
+      .context()
+      .route('**/submissions/*', route =>
+        route.request().postData()?.includes('Washout')
+          ? resolve(() => route.continue())
+          : route.continue(),
+      ),
+  );
+  await restoreNetwork(page);
+
+  const letThrough = await lastReport;
+  await expect(
+    page.getByRole('progressbar', {name: '2 of 3 sent'}),
+  ).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Hazard'}).first()).toContainText(
+    /Sending.*Washout/,
+  );
+  await letThrough();
+  await buttonOf(page, 'Skip the full size').waitFor();
+  await page.emulateMedia({colorScheme: 'dark'});
+  await page.waitForTimeout(800);
+  await tap(page, 'Skip the full size');
+  await tap(page.getByRole('dialog'), 'Discard');
+  await expect(headingOf(page, 'Your outbox is empty')).toBeVisible();
 });

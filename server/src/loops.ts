@@ -1,5 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import type {FastifyBaseLogger} from 'fastify';
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 
 /** A run that takes longer is left behind, so that the next can start. */
@@ -93,4 +94,15 @@ export function createLoops(log: FastifyBaseLogger): Loops {
     start: () => loops.forEach(loop => loop.wake()),
     stop: async () => void (await Promise.all(loops.map(loop => loop.stop()))),
   };
+}
+
+/** Works through a run's batch two at a time, leaving the pool to requests. One item's failure holds up no other. */
+export async function tryEach<Item, Result>(
+  batch: Item[],
+  work: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const inTurn = pLimit(2);
+  const tries = batch.map(item => inTurn(work, item));
+  await Promise.allSettled(tries);
+  return Promise.all(tries);
 }

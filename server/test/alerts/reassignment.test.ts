@@ -146,6 +146,7 @@ describe('a record that waits', () => {
     );
     const submitted = await company.submit();
     await change(company.units.crew, {archived: true});
+    await settled(server);
     await change(company.units.region, {archived: true});
     for (const record of [escalated, submitted])
       expect(await afterwards(record)).toMatchObject({

@@ -1,10 +1,8 @@
-import pLimit from 'p-limit';
+import {tryEach} from '../../loops';
 import type {Services} from '../../services';
 import {reviewAlerts} from './review';
 
 const BATCH = 50;
-/** The rest of the pool stays free for requests. */
-const AT_ONCE = 2;
 
 /** False when someone else has the record: they review it, or it stays due. */
 async function reviewRecord(
@@ -51,8 +49,6 @@ export async function reviewDueRecords(services: Services): Promise<boolean> {
     .orderBy('priority', 'desc')
     .execute();
 
-  const inTurn = pLimit(AT_ONCE);
-  const reviews = due.map(record => inTurn(reviewRecord, services, record));
-  await Promise.allSettled(reviews);
-  return (await Promise.all(reviews)).includes(true);
+  const reviewed = await tryEach(due, record => reviewRecord(services, record));
+  return reviewed.includes(true);
 }

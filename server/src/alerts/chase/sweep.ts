@@ -1,6 +1,7 @@
 import {reassignmentOf, type Custody} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
+import {tryEach} from '../../loops';
 import type {Directory} from '../../organisations/directory';
 import type {Services} from '../../services';
 import {chainDigest, wakeTimers} from './timers';
@@ -41,8 +42,9 @@ async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
       insert into alert_timers (submission_id, org_id, priority, since, due_at)
       select id, org_id, priority, ${now}, ${now}
       from submissions,
-        json_to_recordset(${JSON.stringify(places)}) as place ("handlerId" uuid, "unitId" uuid, "originUnitId" uuid)
-      where origin_unit_id = "originUnitId" and status in ('submitted', 'acknowledged', 'escalated')
+        json_to_recordset(${JSON.stringify(places)})
+          as place (status status, "handlerId" uuid, "unitId" uuid, "originUnitId" uuid)
+      where origin_unit_id = "originUnitId" and submissions.status = place.status
         and unit_id = "unitId" and handler_id is not distinct from "handlerId"
       order by id
       on conflict (submission_id) do update set due_at = excluded.due_at`.execute(
@@ -77,7 +79,8 @@ export async function sweepChangedOrganisations({
     )
     .limit(BATCH)
     .execute();
-  for (const {id, revision} of changed)
-    await sweep(db, await directories.at(id, revision), clock.now());
+  await tryEach(changed, async ({id, revision}) =>
+    sweep(db, await directories.at(id, revision), clock.now()),
+  );
   return changed.length > 0;
 }

@@ -18,6 +18,9 @@ interface StoredQuery {
   etag?: string;
 }
 
+/** What a stored text was made from. While each is the same object, it need not be written again. */
+type Sources = [answer: object, etag: string | undefined, ...Submission[]];
+
 const LOCK = 'cache';
 const STORED = [
   keys.organisation,
@@ -25,6 +28,10 @@ const STORED = [
   keys.submissions,
   keys.alerts,
 ];
+
+function answerIn(data: unknown): object {
+  return (isPaged(data) ? data.pages[0] : data) as object;
+}
 
 /** Raise the version only if a stored answer can no longer be opened. Older caches are then cleared. */
 export function cachePrefix(signInId: string, memberId: string): string {
@@ -51,22 +58,24 @@ export function createPersister(
   isOpen: () => boolean,
 ): {restore(): Promise<unknown>; save(): Promise<void>} {
   const {queryClient, records} = cache;
-  /** The objects that each stored text was made from. */
-  const written = new Map<string, unknown[]>();
+  const written = new Map<string, Sources>();
 
-  function pack({queryKey, state}: Query): [StoredQuery, unknown[]] {
-    let data = firstPageOnly(state.data);
-    const answer = (isPaged(data) ? data.pages[0] : data) as object;
+  function sourcesOf({queryKey, state}: Query): Sources {
+    const data = firstPageOnly(state.data);
+    const answer = answerIn(data);
     const rows = records.rowsOf(refsIn(queryKey, data));
-    const etag = cache.etags.get(answer);
+    return [answer, cache.etags.get(answer), ...rows];
+  }
+
+  function pack(
+    {queryKey, state}: Query,
+    [answer, etag, ...rows]: Sources,
+  ): StoredQuery {
+    let data = firstPageOnly(state.data);
     if (isUnder(queryKey, keys.lists))
       data = mapPages(data as Pages<RecordRef>, () => rows);
     if (isUnder(queryKey, keys.histories)) data = {...rows[0], ...answer};
-    const {dataUpdatedAt} = state;
-    return [
-      {queryKey, state: {data, dataUpdatedAt}, etag},
-      [answer, etag, ...rows],
-    ];
+    return {queryKey, state: {data, dataUpdatedAt: state.dataUpdatedAt}, etag};
   }
 
   async function read(key: string): Promise<void> {
@@ -79,14 +88,13 @@ export function createPersister(
       );
     if (isUnder(queryKey, keys.histories))
       data = records.holdDetail(loose(submissionDetailSchema).parse(data));
-    if (etag)
-      cache.etags.set((isPaged(data) ? data.pages[0] : data) as object, etag);
+    if (etag) cache.etags.set(answerIn(data), etag);
 
     const query = queryClient.getQueryCache().build(queryClient, {queryKey});
     if (query.state.data !== undefined) return;
     query.setData(data, {updatedAt: state.dataUpdatedAt, manual: true});
     query.invalidate();
-    written.set(key, pack(query)[1]);
+    written.set(key, sourcesOf(query));
   }
 
   async function write(): Promise<void> {
@@ -95,17 +103,18 @@ export function createPersister(
       predicate: ({queryKey, state}) =>
         state.data !== undefined && isUnder(queryKey, ...STORED),
     });
-    const packed = new Map(
-      queries.map(query => [prefix + query.queryHash, pack(query)]),
-    );
-    for (const key of [...written.keys()].filter(old => !packed.has(old)))
+    const gone = new Set(written.keys());
+    const changed = queries.flatMap(query => {
+      const key = prefix + query.queryHash;
+      const sources = sourcesOf(query);
+      gone.delete(key);
+      if (shallow(written.get(key), sources)) return [];
+      return {key, sources, text: JSON.stringify(pack(query, sources))};
+    });
+    for (const key of gone)
       await store.remove(key).then(() => written.delete(key), ignore);
-    for (const [key, [stored, sources]] of packed) {
-      if (shallow(written.get(key), sources)) continue;
-      await store
-        .set(key, JSON.stringify(stored))
-        .then(() => written.set(key, sources), ignore);
-    }
+    for (const {key, sources, text} of changed)
+      await store.set(key, text).then(() => written.set(key, sources), ignore);
   }
 
   return {

@@ -97,14 +97,16 @@ export function createScheduler(
   }
 
   function firstOfEachRecord(): Map<string, Job> {
-    const latestFirst = [...jobs.values()]
-      .filter(({lane}) => lane !== 'spare')
-      .sort((a, b) => b.order - a.order);
-    return new Map(latestFirst.map(job => [job.recordId, job]));
+    const firsts = new Map<string, Job>();
+    for (const job of jobs.values()) {
+      const ahead = firsts.get(job.recordId)?.order ?? Infinity;
+      if (job.lane !== 'spare' && job.order < ahead)
+        firsts.set(job.recordId, job);
+    }
+    return firsts;
   }
 
-  function mayStart({lane, rank, retry}: Job): boolean {
-    if (retry && !retry.mayProbe) return false;
+  function mayStart({lane, rank}: Job): boolean {
     if (lane === 'spare') return inFlight.size === 0 && !rightOfWay.get();
     return [...inFlight.keys()]
       .filter(other => other.lane === 'words' || other.lane === lane)
@@ -127,7 +129,13 @@ export function createScheduler(
     );
     rightOfWay.claim(jobs, needsLink && !stopped);
     if (!running) return;
-    for (const job of waiting) if (mayStart(job)) void run(job);
+    // If the best of a lane cannot start, or has just started, no other of it can.
+    const asked = new Set<Lane>();
+    for (const job of waiting) {
+      if (asked.has(job.lane) || (job.retry && !job.retry.mayProbe)) continue;
+      asked.add(job.lane);
+      if (mayStart(job)) void run(job);
+    }
     if (inFlight.size > 0) activity.set('sending');
     else activity.set(jobs.size > 0 ? 'waiting' : 'idle');
   }

@@ -73,7 +73,7 @@ test('a worker follows a report from the outbox to the person who has it', async
   await expect(card).toContainText('Sending now');
   const shortcutWas = await buttonOf(page, 'Hazard').boundingBox();
   await letThrough();
-  await expect(headingOf(page, 'Your outbox is empty')).toBeVisible();
+  await expect(headingOf(page, 'Your report has arrived')).toBeVisible();
   expect(await buttonOf(page, 'Hazard').boundingBox()).toEqual(shortcutWas);
 
   await actElsewhere(leader, await onlyReportOf(worker), 'acknowledge');

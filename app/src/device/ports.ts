@@ -247,6 +247,8 @@ export interface Device {
   permissions: Permissions;
   notifications: Notifications;
   createPushGateway(source: PushSource): PushGateway;
+  /** Opens the system's share sheet. Where there is none, it copies the text. */
+  shareText(text: string): Promise<'offered' | 'copied'>;
   views: DeviceViews;
   filing?: Filing;
   installer?: Installer;

@@ -2,6 +2,7 @@ import {checkAnswers, isBlank, type CheckedAnswers} from '../answers';
 import type {Field} from '../fields';
 import {optionIdOf, wordingOf} from '../options';
 import type {Problems} from '../problems';
+import {foldForSearch} from '../text';
 import type {Language} from '../wire/common';
 import {readTypedNumber} from './typedNumber';
 import {isSkippedTime} from './wallTime';
@@ -41,36 +42,51 @@ interface Restart {
   inputs: Inputs;
 }
 
-/** Chosen options in the other version's words. Other inputs stay as they are. */
-function reworded({from, to, inputs}: Restart): Inputs {
-  const moved = {...inputs};
-  for (const old of from) {
-    const newer = to.find(({key}) => key === old.key);
-    if (!newer) continue;
-    const reword = (chosen: unknown): unknown =>
-      wordingOf(newer, optionIdOf(old, chosen)) ?? chosen;
-    const input = inputs[old.key];
-    moved[old.key] = Array.isArray(input) ? input.map(reword) : reword(input);
-  }
-  return moved;
+/** The same question in the other version: by its key, or else by its words, as on a form that was built again. */
+function counterpartOf(old: Field, {from, to}: Restart): Field | undefined {
+  const readsAlike = ({label, type}: Field): boolean =>
+    type === old.type && foldForSearch(label) === foldForSearch(old.label);
+  const alike = to.filter(
+    field => readsAlike(field) && from.every(({key}) => key !== field.key),
+  );
+  const isClear = alike.length === 1 && from.filter(readsAlike).length === 1;
+  return (
+    to.find(({key, type}) => key === old.key && type === old.type) ??
+    (isClear ? alike[0] : undefined)
+  );
 }
 
-/** What moving a draft to another version keeps, and which answered questions it does not. */
+interface CarriedOver {
+  carried: Record<string, unknown>;
+  /** Answered questions whose answers do not carry. */
+  lost: Field[];
+}
+
+/** What moving a draft to another version keeps. Chosen options take that version's words. */
 export function carryOver(
   restart: Restart,
   read: ReadInputs,
   nowMs: number,
-): {carried: Record<string, unknown>; lost: Field[]} {
-  const {from, to} = restart;
-  const inputs = reworded(restart);
-  const {answers} = read(to, inputs, nowMs);
-  const types = new Map(to.map(({key, type}) => [key, type]));
-  const carries = ({key, type}: Field): boolean =>
-    key in answers && types.get(key) === type;
+): CarriedOver {
+  const moves = restart.from.flatMap(old => {
+    const newer = counterpartOf(old, restart);
+    if (!newer) return [];
+    const reword = (chosen: unknown): unknown =>
+      wordingOf(newer, optionIdOf(old, chosen)) ?? chosen;
+    const given = restart.inputs[old.key];
+    const input = Array.isArray(given) ? given.map(reword) : reword(given);
+    return {old, key: newer.key, input};
+  });
+  const inputsOf = (chosen: typeof moves): Record<string, unknown> =>
+    Object.fromEntries(chosen.map(({key, input}) => [key, input]));
+  const {answers} = read(restart.to, inputsOf(moves), nowMs);
+  const valid = moves.filter(({key}) => key in answers);
   return {
-    carried: Object.fromEntries(
-      from.filter(carries).map(({key}) => [key, inputs[key]]),
+    carried: inputsOf(valid),
+    lost: restart.from.filter(
+      field =>
+        !isBlank(restart.inputs[field.key]) &&
+        valid.every(({old}) => old !== field),
     ),
-    lost: from.filter(field => !carries(field) && !isBlank(inputs[field.key])),
   };
 }

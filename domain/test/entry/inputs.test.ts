@@ -3,6 +3,7 @@ import {
   carryOver,
   createInputReader,
   fieldListSchema,
+  fieldSchema,
   type Field,
   type FieldInput,
 } from '../../src';
@@ -65,4 +66,20 @@ test('a restart carries what is still valid as it was typed, and names the rest'
   const {carried, lost} = carryOver({from, to, inputs}, read, NOW);
   expect(carried).toEqual({depth: '1,5'});
   expect(lost.map(({key}) => key)).toEqual(['care', 'dropped']);
+});
+
+test('on a form that was built again, an answer goes by its question’s words if only one has them', () => {
+  const text = (key: string, label: string) =>
+    fieldSchema.parse({key, label, type: 'text'});
+  const from = [
+    text('a', 'What happened?'),
+    text('b', 'Name'),
+    text('c', 'Name'),
+  ];
+  const to = [text('x', 'what happened?'), text('y', 'Name')];
+  const inputs = {a: 'A slip', b: 'Jo', c: 'Sam'};
+  expect(carryOver({from, to, inputs}, read, NOW)).toEqual({
+    carried: {x: 'A slip'},
+    lost: from.slice(1),
+  });
 });

@@ -50,6 +50,9 @@ export function createRepairs(
     if (!isReport(item) || !item.attention) return null;
     const {form, unitId, answers, createdAt, attention} = item;
     const lost = await findLost(files, filesOf(item));
+    const isLost =
+      attention.code === 'invalid_values' &&
+      'templateVersion' in attention.fields;
     const draftId =
       attention.code === TAKEN_BACK ? draftIdOfTakenBack(id) : runtime.newId();
     await drafts.change(
@@ -58,9 +61,7 @@ export function createRepairs(
         begun ?? {
           v: 1,
           id: draftId,
-          form: attention.fields.templateVersion
-            ? {...form, isLost: true}
-            : form,
+          form: isLost ? {...form, isLost} : form,
           unitId,
           inputs: withoutImages(form.fields, answers, [
             ...lost.filter(fileId => lost.includes(smallCopyOf(fileId))),

@@ -10,6 +10,7 @@ import {askBeforeClosing, reload} from './page';
 import {permissions} from './permissions';
 import {PrintSheet} from './PrintSheet';
 import {createSendingDevice} from './sendingDevice';
+import {shareText} from './shareText';
 import {SignaturePad} from './SignaturePad';
 
 export function createBrowserDevice(): Device {
@@ -28,6 +29,7 @@ export function createBrowserDevice(): Device {
     notifications: createNotifications(),
     createPushGateway: source =>
       createLivePushGateway({storage, permissions}, source),
+    shareText,
     views: {SignaturePad},
     filing: {download, PrintSheet},
     // Only an entry that the app has written has a state.

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Platform, Share} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import {createLivePushGateway} from '../livePushGateway';
 import type {Device} from '../ports';
@@ -43,6 +43,7 @@ export function createNativeDevice(): Device {
     notifications: createNotifications({permissions, languages}),
     createPushGateway: source =>
       createLivePushGateway({storage, permissions}, source),
+    shareText: message => Share.share({message}).then(() => 'offered'),
     views: {
       SignaturePad,
       CameraHost,

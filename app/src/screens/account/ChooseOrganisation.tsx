@@ -14,6 +14,7 @@ import {useIsShared, useMe} from '../../hooks/data/useAccount';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
 import {dotted} from '../../lib/lists';
 import type {ScreenProps} from '../../navigation/routes';
+import {StrandedReports} from '../outbox/components/StrandedReports';
 import {Masthead} from './components/Masthead';
 import {NoMembership} from './components/NoMembership';
 import {QuietButton} from './components/QuietButton';
@@ -58,6 +59,7 @@ export function ChooseOrganisation({
   return (
     <CentredScreen>
       <Masthead title={t('organisations.title')} line={me?.email} />
+      <StrandedReports />
       {me?.memberships.length ? (
         <Card>
           {me.memberships.map(rowOf)}

@@ -8,10 +8,13 @@ import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useIsDesk} from '../../themes/useIsDesk';
+import {StrandedReports} from '../outbox/components/StrandedReports';
 import {Drafts} from './components/Drafts';
 import {FailedDeliveries} from './components/FailedDeliveries';
 import {OutboxCard} from './components/OutboxCard';
 import {Recent} from './components/Recent';
+import {RefusedReports} from './components/RefusedReports';
+import {Resent} from './components/Resent';
 import {Shortcuts} from './components/Shortcuts';
 import {Waiting} from './components/Waiting';
 
@@ -34,12 +37,15 @@ export function Home(): ReactNode {
         <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
           <View className={column}>
             <OutboxCard />
+            <Resent />
             <Waiting />
+            <RefusedReports />
             <FailedDeliveries />
             {responds ? <PushBanner /> : reporting}
           </View>
           <View className={column}>
             {responds && reporting}
+            <StrandedReports />
             <Recent />
             <InstallOffer />
           </View>

@@ -6,7 +6,7 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
-import {isStillTried} from '../../core/outbox/commands';
+import {UPLOAD_BLOCKED} from '../../core/outbox/commands/command';
 import type {OutboxView} from '../../core/outbox/outboxView';
 import type {OnceLeft} from '../../device/ports';
 
@@ -68,7 +68,10 @@ function presentNews(
     ({item}) => item.attention || !receivedIds.includes(item.id),
   );
   const stuck =
-    damaged.length + entries.filter(({item}) => !isStillTried(item)).length;
+    damaged.length +
+    entries.filter(
+      ({item: {attention}}) => attention && attention.code !== UPLOAD_BLOCKED,
+    ).length;
   const news = (state: OutboxNews['state'], sentence: string): OutboxNews => ({
     state,
     title,

@@ -3,7 +3,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
@@ -15,12 +15,13 @@ import {LiveChip} from '../../components/basics/LiveChip';
 import {Banner} from '../../components/feedback/Banner';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {summaryOf} from '../../core/outbox/commands';
+import {summaryOf, type QueuedReport} from '../../core/outbox/commands';
 import type {OutboxEntry} from '../../core/outbox/outboxView';
 import {useOutbox} from '../../hooks/data/useOutbox';
 import {useSendNow} from './useSendNow';
 import {EntryCard} from './components/EntryCard';
 import {LineProgress} from './components/Progress';
+import {TakeBackDialog} from './components/TakeBack';
 
 const STATE_ORDER = ['sending', 'needsAttention', 'waiting'];
 
@@ -76,6 +77,7 @@ export function Outbox(): ReactNode {
   const {discard} = useWorkspace().outbox;
   const {entries, photos, damaged, count} = useOutbox();
   const sendNow = useSendNow();
+  const [mistake, setMistake] = useState<QueuedReport>();
   const shown = inShownOrder(entries, photos);
 
   return (
@@ -99,7 +101,9 @@ export function Outbox(): ReactNode {
         contentContainerClassName={INNER_CONTENT}
         data={shown}
         keyExtractor={({item}) => item.id}
-        renderItem={({item}) => <EntryCard entry={item} />}
+        renderItem={({item}) => (
+          <EntryCard entry={item} onTakeBack={setMistake} />
+        )}
         windowSize={5}
         ListHeaderComponent={
           <View className="gap-2.5">
@@ -113,6 +117,12 @@ export function Outbox(): ReactNode {
           </View>
         }
       />
+      {mistake && (
+        <TakeBackDialog
+          report={mistake}
+          onClose={() => setMistake(undefined)}
+        />
+      )}
     </InnerScreen>
   );
 }

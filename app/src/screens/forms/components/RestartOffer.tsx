@@ -13,6 +13,9 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import type {FormCopy} from '../../../core/outbox/storage/format';
+import {ShareWords} from '../../../components/records/ShareWords';
+import {useSpeaker} from '../../../hooks/words/useSpeaker';
+import {answersAsText, answerWords} from '../../../lib/answerWords';
 import {canFill} from '../../../lib/understood';
 import {useFormUnits} from '../hooks/useFormUnits';
 import {useReadInputs} from '../hooks/useReadInputs';
@@ -23,23 +26,30 @@ interface RestartProps {
   newer: FormCopy;
 }
 
-function RestartDialog({
+/** `isLost`: the server no longer has the draft's form, so `newer` may be an older version, or another form. */
+export function RestartDialog({
   editor,
   form,
   newer,
+  isLost = false,
   onCancel,
-}: RestartProps & {onCancel(): void}): ReactNode {
+}: RestartProps & {isLost?: boolean; onCancel(): void}): ReactNode {
   const {t} = useTranslation('forms');
   const {now} = useWorkspace();
   const read = useReadInputs();
   const {inputs, unitId} = useWatchedPart(editor, ({draft}) => draft);
   const {units, usual} = useFormUnits(newer);
   const newUnit = units.some(({id}) => id === unitId) ? undefined : usual;
-  const {lost} = carryOver(
+  const speaker = useSpeaker();
+  const {carried, lost} = carryOver(
     {from: form.fields, to: newer.fields, inputs},
     read,
     now(),
   );
+  const reworded = form.fields.flatMap(({key, label: from}) => {
+    const to = newer.fields.find(field => field.key === key)?.label;
+    return isLost && key in carried && to !== from ? {key, from, to} : [];
+  });
 
   function restart(): void {
     if (newUnit) editor.setUnit(newUnit.id);
@@ -49,23 +59,36 @@ function RestartDialog({
 
   return (
     <ConfirmDialog
-      title={t('restart.title', {to: newer.version})}
+      title={
+        isLost
+          ? t('lostForm.title', {name: newer.name})
+          : t('restart.title', {to: newer.version})
+      }
       message={
         lost.length === 0
           ? t('restart.allCarry')
           : t('restart.lost', {count: lost.length})
       }
-      confirmLabel={t('restart.confirm')}
-      cancelLabel={t('restart.keep', {from: form.version})}
+      confirmLabel={t(isLost ? 'lostForm.confirm' : 'restart.confirm')}
+      cancelLabel={isLost ? undefined : t('restart.keep', {from: form.version})}
       onConfirm={restart}
       onCancel={onCancel}>
-      {lost.map(({key, label}) => (
-        <View key={key} className="flex-row items-center gap-2">
+      {lost.map(field => (
+        <View key={field.key} className="flex-row items-center gap-2">
           <Icon as={X} tone="error" size={18} />
-          <Text variant="label" className="flex-1">
-            {label}
-          </Text>
+          <View className="flex-1">
+            <Text variant="label">{field.label}</Text>
+            <Text selectable variant="detail" tone="soft">
+              {answerWords(field, inputs[field.key], speaker)}
+            </Text>
+          </View>
         </View>
+      ))}
+      {lost.length > 0 && (
+        <ShareWords text={answersAsText(lost, inputs, speaker)} />
+      )}
+      {reworded.map(({key, ...labels}) => (
+        <Text key={key}>{t('lostForm.reworded', labels)}</Text>
       ))}
       {newUnit && <Text>{t('restart.newUnit', {name: newUnit.name})}</Text>}
     </ConfirmDialog>

@@ -12,30 +12,40 @@ import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import {useSendNow} from '../../outbox/useSendNow';
 import {personToCall, type OutboxNews} from '../outboxNews';
 
-export function OutboxButtons({news}: {news: OutboxNews}): ReactNode {
-  const {t} = useTranslation(['home', 'outbox', 'common']);
-  const navigation = useNavigation();
-  const {membership} = useWorkspace();
+/** With no report queued, the nearest leader of `unitId`. */
+export function CallLeader({unitId}: {unitId?: string}): ReactNode {
+  const {t} = useTranslation('home');
+  const {memberId, primaryUnitId} = useWorkspace().membership;
   const chart = useOrgChart();
   const outbox = useOutbox();
   const openLink = useOpenLink();
-  const sendNow = useSendNow();
   const leader =
-    news.worthACall && chart
-      ? personToCall(chart, outbox, membership)
-      : undefined;
+    chart &&
+    personToCall(chart, outbox, {
+      memberId,
+      primaryUnitId: unitId ?? primaryUnitId,
+    });
+  return (
+    leader && (
+      <Button
+        icon={Phone}
+        shape="snug"
+        label={t('outbox.call', {name: leader.name})}
+        className="grow-[3]"
+        onPress={() => openLink(`tel:${leader.phone}`)}
+      />
+    )
+  );
+}
+
+export function OutboxButtons({news}: {news: OutboxNews}): ReactNode {
+  const {t} = useTranslation(['home', 'outbox', 'common']);
+  const navigation = useNavigation();
+  const sendNow = useSendNow();
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {leader && (
-        <Button
-          icon={Phone}
-          shape="snug"
-          label={t('outbox.call', {name: leader.name})}
-          className="grow-[3]"
-          onPress={() => openLink(`tel:${leader.phone}`)}
-        />
-      )}
+      {news.worthACall && <CallLeader />}
       {news.state === 'stuck' ? (
         <Button
           fill="tint"

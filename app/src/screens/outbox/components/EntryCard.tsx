@@ -9,10 +9,15 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import type {OutboxEntry} from '../../../core/outbox/outboxView';
-import {laneOf, summaryOf} from '../../../core/outbox/commands';
+import {
+  laneOf,
+  summaryOf,
+  type QueuedReport,
+} from '../../../core/outbox/commands';
 import {PhotoRepairs} from './PhotoRepairs';
 import {NextTry, UploadBar} from './Progress';
 import {Repairs} from './Repairs';
+import {TakeBackButton} from './TakeBack';
 
 const STATE_FILLS = {
   waiting: 'medium',
@@ -22,8 +27,10 @@ const STATE_FILLS = {
 
 export const EntryCard = memo(function EntryCard({
   entry: {item, state, progress, nextTryAtMs},
+  onTakeBack,
 }: {
   entry: OutboxEntry;
+  onTakeBack(report: QueuedReport): void;
 }): ReactNode {
   const {t} = useTranslation('outbox');
   const navigation = useNavigation();
@@ -58,6 +65,9 @@ export const EntryCard = memo(function EntryCard({
         <UploadBar progress={progress} isFullSize={isFullSize} />
       )}
       {item.attention && <WaysOut item={item} attention={item.attention} />}
+      {name === 'report' && !item.attention && (
+        <TakeBackButton recordId={record.id} onPress={onTakeBack} />
+      )}
     </Card>
   );
 });

@@ -7,10 +7,23 @@ import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import {isReport, type OutboxItem} from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
 import {idsIn} from '../../../core/outbox/storage/imageIds';
+import {TAKEN_BACK} from '../../../core/outbox/commands/command';
 
 export interface StuckItem {
   item: OutboxItem;
   attention: Attention;
+}
+
+/** Causes that the error's code alone would word falsely. */
+function causeOf({code, fields, details}: Attention) {
+  if (code === TAKEN_BACK) return 'takenBack';
+  if (details.deactivated) return 'deactivated';
+  if (code !== 'invalid_values') return undefined;
+  if (fields.templateVersion)
+    return fields.templateVersion === 'not_found'
+      ? 'formGone'
+      : 'otherQuestions';
+  return fields.unitId ? 'unitGone' : undefined;
 }
 
 /** Why an item was not sent, and the questions at fault. */
@@ -19,6 +32,8 @@ export function Reason({item, attention}: StuckItem): ReactNode {
   const refusalWords = useRefusalWords();
   const {problem} = useErrorWords();
   const {code, fields, fileIds} = attention;
+  const cause = causeOf(attention);
+  const refusal = cause ? t(`reason.${cause}`) : refusalWords(attention);
   const faults = isReport(item)
     ? item.form.fields.flatMap(({key, label}) => {
         const count = idsIn(item.answers[key]).filter(id =>
@@ -35,7 +50,7 @@ export function Reason({item, attention}: StuckItem): ReactNode {
       <Text variant="detailLabel" tone="on-high">
         {code === 'image_lost'
           ? t('reason.lost', {count: fileIds.length})
-          : refusalWords(attention)}
+          : refusal}
       </Text>
       {faults.map(({key, text}) => (
         <Text key={key} variant="detail" tone="on-high">

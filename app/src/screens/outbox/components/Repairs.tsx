@@ -6,9 +6,12 @@ import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {FieldError} from '../../../components/inputs/Labelled';
+import {ShareWords} from '../../../components/records/ShareWords';
+import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useRepairs} from '../../../hooks/data/useOutbox';
 import {isReport, type QueuedReport} from '../../../core/outbox/commands';
 import {withoutImages} from '../../../core/outbox/storage/imageIds';
+import {useReportText} from '../useReportText';
 import {Reason, type StuckItem} from './Reason';
 
 /** The server would refuse a report whose required photo or signature is left out. */
@@ -18,6 +21,11 @@ function canSpare({form, answers}: QueuedReport, fileIds: string[]): boolean {
     fileIds.length > 0 &&
     form.fields.every(({key, required}) => !required || !isBlank(rest[key]))
   );
+}
+
+function ShareReport({report}: {report: QueuedReport}): ReactNode {
+  const {name} = useWorkspace().membership;
+  return <ShareWords text={useReportText(report, name)} />;
 }
 
 export function Repairs({item, attention}: StuckItem): ReactNode {
@@ -59,6 +67,7 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
           }
         />
       )}
+      {report && !sparing && <ShareReport report={report} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           {...button}

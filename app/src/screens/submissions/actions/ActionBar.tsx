@@ -11,8 +11,10 @@ import {useProgress} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
+import type {QueuedReport} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
+import {TakeBackButton, TakeBackDialog} from '../../outbox/components/TakeBack';
 import {HopPreview} from './HopPreview';
 import {NoteDialog, type AskedAction} from './NoteDialog';
 import {useAction} from './useAction';
@@ -72,6 +74,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
     action: AskedAction;
     seen: ShownRecord;
   }>();
+  const [mistake, setMistake] = useState<QueuedReport>();
   const stopAsking = (): void => setAsking(undefined);
   const atTop = verdict(record, 'escalate') === 'at_top';
   const mayTakeOver = !record.waiting && may(record, 'take');
@@ -104,6 +107,9 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
         )}
         {may(record, 'close') && <Button {...asks('close')} />}
         {may(record, 'withdraw') && <Button {...asks('withdraw')} />}
+        {record.status === 'queued' && !record.needsAttention && (
+          <TakeBackButton recordId={record.id} onPress={setMistake} />
+        )}
       </View>
       {(atTop || mayTakeOver) && (
         <View className="flex-row flex-wrap items-center gap-x-2">
@@ -127,6 +133,12 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
       )}
       {!isKnown(['queued', ...STATUSES], record.status) && (
         <UpdateBanner to="act" />
+      )}
+      {mistake && (
+        <TakeBackDialog
+          report={mistake}
+          onClose={() => setMistake(undefined)}
+        />
       )}
       {asking && (
         <NoteDialog

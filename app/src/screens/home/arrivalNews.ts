@@ -1,0 +1,100 @@
+import {isSerious, priorityRank, type Submission} from '@crewline/domain';
+import dayjs from 'dayjs';
+import type {TFunction} from 'i18next';
+import type {ShownDetail} from '../../core/shownRecord';
+import {dotted} from '../../lib/lists';
+import {
+  groupedBy,
+  mayHaveArrived,
+  messagesOf,
+  reached,
+  type Message,
+} from '../submissions/history/messages';
+
+const NEWS_FOR_MS = 3600_000;
+const ARRIVED_TOGETHER_MS = 60_000;
+
+export interface ArrivalNews {
+  /** `unreached`: someone should have been alerted, and nobody is known to be. */
+  state: 'arrived' | 'alerting' | 'reached' | 'unreached';
+  title: string;
+  detail: string;
+  advice?: string;
+}
+
+const timeOf = (instant: string): string => dayjs(instant).format('HH:mm');
+
+/** My last report of the past hour. Of several that arrived together, the most urgent. `own` is newest first. */
+export function lastArrival(
+  own: readonly Submission[],
+  nowMs: number,
+): Submission | undefined {
+  const ageOf = ({submittedAt}: Submission): number =>
+    nowMs - Date.parse(submittedAt);
+  const [newest] = own;
+  if (!newest || ageOf(newest) > NEWS_FOR_MS) return undefined;
+  return own
+    .filter(row => ageOf(row) - ageOf(newest) < ARRIVED_TOGETHER_MS)
+    .filter(({status}) => status !== 'withdrawn')
+    .sort(
+      (a, b) =>
+        priorityRank(b.priority) - priorityRank(a.priority) ||
+        ageOf(a) - ageOf(b),
+    )[0];
+}
+
+/** Who knows of a report. Only a message that got through counts. */
+export function arrivalNews(
+  record: ShownDetail,
+  t: TFunction<'home'>,
+  resultOf: (message: Message) => string,
+): ArrivalNews {
+  const arrivedAt = t('arrival.at', {time: timeOf(record.submittedAt)});
+  const news = (
+    state: ArrivalNews['state'],
+    title: string,
+    advice?: string,
+  ): ArrivalNews => ({
+    state,
+    title,
+    detail: dotted(record.templateName, arrivedAt),
+    advice,
+  });
+  // A receipt holds no history, and so says nothing of alerts.
+  if (record.events.length === 0) return news('arrived', t('arrival.arrived'));
+
+  const messages = messagesOf(record).filter(
+    ({memberId}) => memberId !== record.authorId,
+  );
+  const through = messages.filter(reached);
+  const [first, second, ...more] = groupedBy(through, ({memberId}) => memberId);
+  if (first) {
+    const best = first.find(({deliveredAt}) => deliveredAt) ?? first[0];
+    const time = timeOf(best.deliveredAt ?? best.sentAt ?? best.at);
+    const names = {
+      name: best.memberName,
+      second: second?.[0].memberName,
+      more: more.length,
+    };
+    const who = more.length > 0 ? 'many' : second ? 'two' : 'one';
+    return {
+      state: 'reached',
+      title: t(`arrival.reached.${who}`, names),
+      detail: dotted(
+        record.templateName,
+        second ? arrivedAt : `${resultOf(best)} ${time}`,
+      ),
+    };
+  }
+  if (record.handlerName)
+    return news('reached', t('arrival.seen', {name: record.handlerName}));
+  if (messages.some(({state, cause}) => state === 'pending' && !cause))
+    return news('alerting', t('arrival.arrived'), t('arrival.alerting'));
+  if (messages.length === 0 && !isSerious(record.priority))
+    return news('arrived', t('arrival.arrived'), t('arrival.routine'));
+  return news(
+    'unreached',
+    t(messages.some(mayHaveArrived) ? 'arrival.unsure' : 'arrival.unreached'),
+    t('arrival.tellThem'),
+  );
+}

@@ -1,0 +1,81 @@
+import type {Delivery, Submission} from '@crewline/domain';
+import {expect, test} from 'vitest';
+import type {ShownDetail} from '../../src/core/shownRecord';
+import {createI18n} from '../../src/i18n';
+import {arrivalNews, lastArrival} from '../../src/screens/home/arrivalNews';
+
+const t = createI18n().getFixedT('en', 'home');
+const at = (minutes: number): string =>
+  new Date(minutes * 60_000).toISOString();
+
+function to(
+  name: string,
+  state: string,
+  rest: Partial<Delivery> = {},
+): Delivery {
+  const message = {
+    memberId: name,
+    memberName: name,
+    occasion: 1,
+    at: at(0),
+    cause: null,
+  };
+  return {...message, channel: 'sms', state, ...rest} as Delivery;
+}
+
+function titleOf(deliveries: Delivery[], rest: object = {}): string {
+  const record = {
+    authorId: 'Tama',
+    priority: 'critical',
+    submittedAt: at(0),
+    events: [{}],
+    skipped: [],
+    deliveries,
+    ...rest,
+  };
+  return arrivalNews(record as unknown as ShownDetail, t, () => '').title;
+}
+
+test('only people whom a message got through to are named', () => {
+  const tried = [to('Al', 'failed'), to('Bo', 'pending'), to('Tama', 'sent')];
+  expect(titleOf([...tried, to('Jo', 'sent'), to('Jo', 'read')])).toBe(
+    'Jo was alerted',
+  );
+  expect(titleOf(['A', 'B', 'C', 'D'].map(name => to(name, 'sent')))).toBe(
+    'A, B and 2 more were alerted',
+  );
+});
+
+test('with nobody reached it says so, unless nobody was due or it is too soon to know', () => {
+  for (const deliveries of [
+    [],
+    [to('Jo', 'failed')],
+    [to('Jo', 'pending', {cause: 'device_away'})],
+  ])
+    expect(titleOf(deliveries)).toBe('Nobody has been reached');
+  expect(titleOf([to('Jo', 'failed', {cause: 'timed_out'})])).toBe(
+    'Nobody is known to have been reached',
+  );
+  for (const title of [
+    titleOf([], {priority: 'low'}),
+    titleOf([], {events: []}),
+    titleOf([to('Jo', 'pending')]),
+  ])
+    expect(title).toBe('Your report has arrived');
+});
+
+test('of reports that arrived together the most urgent is told of, for an hour', () => {
+  const own = [
+    {id: 'routine', priority: 'low', submittedAt: at(30.5)},
+    {
+      id: 'mistake',
+      priority: 'critical',
+      submittedAt: at(30.2),
+      status: 'withdrawn',
+    },
+    {id: 'urgent', priority: 'high', submittedAt: at(30)},
+    {id: 'earlier', priority: 'critical', submittedAt: at(10)},
+  ] as Submission[];
+  expect(lastArrival(own, Date.parse(at(31)))?.id).toBe('urgent');
+  expect(lastArrival(own, Date.parse(at(91)))).toBeUndefined();
+});

@@ -22,6 +22,7 @@ import {answers, cut, losesReply, working, type Carrier} from '../support/link';
 import {launchApp, submit, type RunningApp} from '../support/runningApp';
 import {storedKeys} from '../support/scene';
 import {DAY, MINUTE} from '../support/steeredTime';
+import {loseSinceDump} from './loseSinceDump';
 import type {Fate, Schedule, Step} from './schedule';
 
 /** Two people who share a tablet. */
@@ -39,12 +40,18 @@ export interface Written {
   /** The screen said that it was saved. Otherwise the app ended or storage failed first. */
   confirmed: boolean;
   images: Buffer[];
+  /** A comment's record, or the one that a mistaken report would make. */
+  recordId?: string;
 }
 
 export interface Played {
   /** Both by their text, which is unique. */
   reports: Map<string, Written>;
   comments: Map<string, Written>;
+  /** Ids of reports that the screen said were taken back. */
+  takenBack: string[];
+  /** Ids of records that a restore lost or reopened. */
+  lost: string[];
   disk: NodeDisk;
 }
 
@@ -66,6 +73,8 @@ export async function playSchedule(
   const played: Played = {
     reports: new Map(),
     comments: new Map(),
+    takenBack: [],
+    lost: [],
     disk: createNodeDisk(),
   };
   const {disk} = played;
@@ -213,12 +222,32 @@ export async function playSchedule(
           await editor.setSignature('signed', looseImage(disk, cast.signature));
         return send(editor);
       }
+      case 'mistake': {
+        const {photos} = step;
+        await take(
+          {kind: 'report', photos, signed: false, urgent: true},
+          parts,
+          app,
+        );
+        const id = lastReportOf.get(person);
+        const queued = parts.outbox
+          .get()
+          .reports.find(({item}) => item.id === id);
+        if (!queued) return;
+        lastReportOf.delete(person);
+        played.reports.get(String(queued.item.answers.what))!.recordId = id;
+        if (!step.noticedAtOnce) await settle(parts, app);
+        await parts.outbox.takeBack(queued.item);
+        return played.takenBack.push(queued.item.id);
+      }
+      case 'restore':
+        return settle(parts, app);
       case 'comment': {
         const id = lastReportOf.get(person);
         if (!id) return;
         const [text, written] = [
           randomUUID(),
-          {author: person, confirmed: false, images: []},
+          {author: person, confirmed: false, images: [], recordId: id},
         ];
         played.comments.set(text, written);
         await parts.outbox.comment(
@@ -252,6 +281,59 @@ export async function playSchedule(
         await settle(parts, app);
         return app.time.advance(step.minutes * MINUTE);
     }
+  }
+
+  async function statusOf(id: string): Promise<string | undefined> {
+    const row = await server.database.db
+      .selectFrom('submissions')
+      .select('status')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    return row?.status;
+  }
+
+  /** It spares what the manual says is lost for good: reports of someone who has signed out, or that storage failed to keep. */
+  async function restore(dumped: number): Promise<void> {
+    end();
+    const {account, sharers} = JSON.parse(disk.storage.get('session')!);
+    const signedInNow = JSON.stringify([account, sharers]);
+    const held = (): {kind: string; id: string; text: string}[] =>
+      [...disk.storage].flatMap(([key, text]) => {
+        const [memberId = '', kind = '', id = ''] = key.split('/').slice(3);
+        return id.length === 36 &&
+          kind !== 'draft' &&
+          signedInNow.includes(memberId)
+          ? {kind, id, text}
+          : [];
+      });
+    const lost = await loseSinceDump(
+      server.database.db,
+      held().map(({id}) => id),
+      dumped,
+    );
+    played.lost.push(...lost);
+
+    async function isNoticed(id: string): Promise<boolean> {
+      const copies = held().filter(one => one.id === id);
+      if (copies.length !== 1 || copies[0]?.kind !== 'sent') return true;
+      const isWithdrawal = copies[0].text.includes('"action":"withdraw"');
+      const isQueued = held().some(
+        ({kind, text}) =>
+          kind === 'outbox' &&
+          text.includes(id) &&
+          text.includes('"action":"withdraw"'),
+      );
+      return (
+        isQueued || ((await statusOf(id)) === 'submitted') !== isWithdrawal
+      );
+    }
+    for (const id of lost)
+      while (!(await isNoticed(id)))
+        await asPerson(async (_parts, app) => {
+          for (const outbox of [...app.outboxes.get().values()].flat())
+            await outbox.sendNow();
+          await pause(10);
+        });
   }
 
   /** Whoever is locked out or signed out, everything queued goes and every sign-out ends. */
@@ -289,8 +371,10 @@ export async function playSchedule(
   }
 
   await asPerson(async () => (faults = structuredClone(schedule)));
-  for (const step of schedule.steps)
+  for (const step of schedule.steps) {
     await asPerson((parts, app) => take(step, parts, app));
+    if (step.kind === 'restore') await restore(step.dumped);
+  }
   await asPerson(settle);
 
   faults = {fates: [], partFates: [], storageFaults: []};

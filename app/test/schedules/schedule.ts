@@ -14,6 +14,9 @@ export type Step =
         | 'purgeUploads'
         | 'sendNow';
     }
+  | {kind: 'mistake'; photos: number; noticedAtOnce: boolean}
+  /** The dump holds this many of the schedule's reports and withdrawals. */
+  | {kind: 'restore'; dumped: number}
   | {kind: 'wait'; minutes: number};
 
 /** What becomes of one request. */
@@ -49,6 +52,15 @@ const report = fc.record({
 
 const step: fc.Arbitrary<Step> = fc.oneof(
   often(2, report),
+  often(
+    1,
+    fc.record({
+      kind: fc.constant('mistake'),
+      photos: fc.nat(1),
+      noticedAtOnce: fc.boolean(),
+    }),
+  ),
+  often(1, fc.record({kind: fc.constant('restore'), dumped: fc.nat(2)})),
   often(
     6,
     fc.record({

@@ -30,6 +30,7 @@ const photos = await Promise.all(
   ),
 );
 
+const met = {takenBack: 0, lost: 0};
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
@@ -68,14 +69,14 @@ async function addCast(): Promise<Cast> {
 
 const digestOf = (image: Buffer): string => hash('sha256', image);
 
-async function storedImages(keys: string[]): Promise<Buffer[]> {
+async function storedImages(keys: string[]) {
   if (keys.length === 0) return [];
   const rows = await server.database.db
     .selectFrom('media')
-    .select(['key', 'bytes'])
+    .select(['key', 'bytes', 'onlySmall', 'awaitedSince'])
     .where('key', 'in', keys)
     .execute();
-  return keys.map(key => rows.find(row => row.key === key)!.bytes);
+  return keys.map(key => rows.find(row => row.key === key)!);
 }
 
 /** What the screen never confirmed may be absent. Nothing may be there twice. */
@@ -88,26 +89,46 @@ function expectOnce(
 }
 
 async function check(cast: Cast, schedule: Schedule): Promise<number> {
-  const {reports, comments, disk} = await playSchedule(cast, schedule);
+  const {reports, comments, takenBack, lost, disk} = await playSchedule(
+    cast,
+    schedule,
+  );
   const {db} = server.database;
   const authors = cast.people.map(({id}) => id);
   const records = await db
     .selectFrom('submissions')
-    .select(['id', 'authorId', 'answers'])
+    .select(['id', 'authorId', 'answers', 'status'])
     .where('authorId', 'in', authors)
     .execute();
 
   for (const [text, written] of reports) {
-    const arrived = records.filter(({answers}) => answers.what === text);
+    const all = records.filter(({answers}) => answers.what === text);
+    // One that was taken back ends as a withdrawn record, or as a draft that is then sent.
+    const isWithdrawn = all.some(({status}) => status === 'withdrawn');
+    const arrived = all.filter(({status}) => status !== 'withdrawn');
+    if (isWithdrawn || lost.includes(written.recordId!))
+      written.confirmed = false;
     expectOnce(arrived, written);
-    for (const {answers} of arrived) {
+    for (const {id, answers} of arrived) {
       const images = await storedImages(
         mediaKeysOf(cast.forms.routine.fields, answers),
       );
-      expect(images.map(digestOf)).toEqual(written.images.map(digestOf));
+      // A full size that had left the device before a restore cannot come back.
+      const wasLost = lost.includes(written.recordId ?? id);
+      const expected = written.images.map((image, index) =>
+        wasLost && images[index]?.onlySmall ? 'given up' : digestOf(image),
+      );
+      expect(
+        images.map(({bytes, onlySmall, awaitedSince}) =>
+          onlySmall && !awaitedSince ? 'given up' : digestOf(bytes),
+        ),
+      ).toEqual(expected);
     }
   }
+  const alive = records.filter(({status}) => status !== 'withdrawn');
+  expect(alive.filter(({id}) => takenBack.includes(id))).toEqual([]);
   for (const [text, written] of comments) {
+    if (lost.includes(written.recordId!)) written.confirmed = false;
     const arrived = db
       .selectFrom('comments')
       .select('authorId')
@@ -124,6 +145,8 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
     .filter(([key]) => key.includes('/sent/'))
     .flatMap(([, text]) => JSON.parse(text).fileIds);
   expect([...disk.files.keys()].filter(id => !kept.includes(id))).toEqual([]);
+  met.takenBack += takenBack.length;
+  met.lost += lost.length;
   return [...reports.values()].filter(({confirmed}) => confirmed).length;
 }
 
@@ -141,7 +164,12 @@ test(
       }),
       {seed: SEED, numRuns: SCHEDULES, endOnFailure: true, timeout: 60_000},
     );
-    await annotate(`${confirmed} reports in ${played} schedules`);
+    await annotate(
+      `${confirmed} reports in ${played} schedules: ${met.takenBack} taken back, ${met.lost} lost by a restore`,
+    );
     expect(confirmed).toBeGreaterThan(SCHEDULES);
+    expect(Math.min(met.takenBack, met.lost)).toBeGreaterThanOrEqual(
+      Math.floor(SCHEDULES / 30),
+    );
   },
 );

@@ -24,12 +24,14 @@ interface Differences {
   /** Reports that the server lacks, and withdrawals that it has forgotten. */
   lost: Kept[];
   withdrawnElsewhere: Kept[];
+  /** Withdrawals of records that the server lacks, and that stay out. */
+  gone: Kept[];
 }
 
 function verdictOn(
   {id, item}: Kept,
   {missing, withdrawn}: SentCheckResult,
-): keyof Differences | 'same' | 'gone' {
+): keyof Differences | 'same' {
   if (missing.includes(id)) return isReport(item) ? 'lost' : 'gone';
   if (withdrawn.includes(id))
     return isReport(item) ? 'withdrawnElsewhere' : 'same';
@@ -68,6 +70,7 @@ export function createComparison(
     if (asked.length > 0) await stored.change('', () => next).catch(ignore);
     return {
       lost: judged('lost'),
+      gone: judged('gone'),
       withdrawnElsewhere: judged('withdrawnElsewhere'),
     };
   }

@@ -2,7 +2,13 @@ import {MOST_CHECKED} from '@crewline/domain';
 import AsyncLock from 'async-lock';
 import {isRefusal} from '../../../api/http/apiError';
 import {ignore, type Watched} from '../../../api/store';
-import {isReport, summaryOf, type OutboxItem} from '../commands';
+import {
+  filesOf,
+  isReport,
+  laneOf,
+  summaryOf,
+  type OutboxItem,
+} from '../commands';
 import {withdrawalOf} from '../commands/action';
 import {copiesSent} from '../commands/report';
 import {createSnapshot} from '../snapshot';
@@ -76,6 +82,18 @@ export function createSent(
     }
   }
 
+  async function dropPhotosOf(recordIds: string[]): Promise<void> {
+    for (const item of items.all()) {
+      if (
+        laneOf(item) !== 'spare' ||
+        !recordIds.includes(summaryOf(item).record.id)
+      )
+        continue;
+      await items.change(item.id, () => null);
+      await releaseFiles(filesOf(item));
+    }
+  }
+
   async function keep(item: OutboxItem): Promise<void> {
     const {id} = summaryOf(item).record;
     const kept: Kept = {v: 1, id, keptAtMs: now(), item, fileIds: []};
@@ -129,10 +147,11 @@ export function createSent(
     if (sent.status.get() !== 'ready') await sent.load();
     const kept = await dropOld();
     if (kept.length === 0) return;
-    const {lost, withdrawnElsewhere} = await compare(kept);
+    const {lost, withdrawnElsewhere, gone} = await compare(kept);
     for (const {item} of withdrawnElsewhere)
       if (isReport(item)) await keep(withdrawalOf(item, runtime.newId()));
     for (const one of lost.reverse()) await sendAgain(one);
+    await dropPhotosOf(gone.map(({id}) => id));
     const present = kept.filter(
       one => isReport(one.item) && !lost.includes(one),
     );

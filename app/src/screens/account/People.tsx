@@ -93,6 +93,7 @@ export function People({navigation}: ScreenProps<'People'>): ReactNode {
         shape="pill"
         fill="card"
         tone="action"
+        className="border border-line"
         icon={UserPlus}
         label={t('people.add')}
         onPress={() => navigation.navigate('SignIn')}

@@ -74,7 +74,8 @@ export function PinPad({error, busy, onEnter}: PinPadProps): ReactNode {
           />
         ))}
       </View>
-      <View className="min-h-5">
+      {/* Room for two lines, so that the keys stay under the finger. */}
+      <View className="min-h-10 justify-center">
         <FieldError message={problem} />
       </View>
       {ROWS.map((row, place) => (

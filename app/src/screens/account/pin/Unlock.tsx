@@ -49,7 +49,7 @@ export function Unlock({
           <EmptyState
             icon={LogIn}
             title={t('people.signInAgain')}
-            hint={t('people.signInHint')}
+            hint={t(needsSignIn ? 'people.noPinHint' : 'people.signInHint')}
             action={{label: t('signIn'), onPress: signIn}}
           />
         </>

@@ -2,6 +2,7 @@ import {meSchema} from '@crewline/domain';
 import AsyncLock from 'async-lock';
 import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
+import {isStillTried} from '../outbox/commands';
 import type {Outbox} from '../outbox/createOutbox';
 import type {HeldAccount, Session} from './createSession';
 
@@ -11,7 +12,7 @@ function canSendNoMore(outbox: Outbox): boolean {
   const {status, entries, photos} = outbox.get();
   return (
     status === 'ready' &&
-    [...entries, ...photos].every(({item}) => item.attention)
+    ![...entries, ...photos].some(({item}) => isStillTried(item))
   );
 }
 
@@ -20,7 +21,7 @@ function hasTriedAll(outbox: Outbox): boolean {
   return (
     status !== 'loading' &&
     [...entries, ...photos].every(
-      ({item, nextTryAtMs}) => item.attention || nextTryAtMs,
+      ({item, nextTryAtMs}) => !isStillTried(item) || nextTryAtMs,
     )
   );
 }

@@ -23,7 +23,7 @@ import {launchApp, submit, type RunningApp} from '../support/runningApp';
 import {storedKeys} from '../support/scene';
 import {DAY, MINUTE} from '../support/steeredTime';
 import {loseSinceDump} from './loseSinceDump';
-import type {Fate, Schedule, Step} from './schedule';
+import type {BackgroundRun, Fate, Schedule, Step} from './schedule';
 
 /** Two people who share a tablet. */
 export interface Cast {
@@ -88,6 +88,7 @@ export async function playSchedule(
   let leavesBy: 'changeUser' | 'switchPerson' = 'changeUser';
   let photosTaken = 0;
   let running: {app: RunningApp; parts?: MemberParts} | undefined;
+  const backgroundRuns = new Set<RunningApp>();
 
   function launch(): RunningApp {
     const app = launchApp(server, disk);
@@ -117,9 +118,26 @@ export async function playSchedule(
     return app;
   }
 
-  function end(app = running?.app): void {
-    app?.kill();
-    if (running?.app === app) running = undefined;
+  /** Without an argument, it ends all that runs on the device. */
+  function end(only?: RunningApp): void {
+    for (const app of only ? [only] : [running?.app, ...backgroundRuns]) {
+      if (!app) continue;
+      app.kill();
+      backgroundRuns.delete(app);
+      if (running?.app === app) running = undefined;
+    }
+  }
+
+  /** Resolves with whether the run said that nothing was left. */
+  async function runInBackground({accesses}: BackgroundRun): Promise<boolean> {
+    const app = launch();
+    const {beforeAccess, killed} = app.device;
+    backgroundRuns.add(app);
+    app.device.beforeAccess = access =>
+      accesses-- > 0 ? beforeAccess(access) : end(app);
+    const allSent = await Promise.race([app.sendAll(), killed]);
+    end(app);
+    return allSent === true;
   }
 
   /** False when the app ended, or showed an error, before the work was done. */
@@ -196,6 +214,7 @@ export async function playSchedule(
 
   async function settle({outbox}: MemberParts, app: RunningApp): Promise<void> {
     const busy = (): boolean =>
+      backgroundRuns.size > 0 ||
       ['reading', 'sending'].includes(outbox.activity.get());
     while (running?.app === app && busy()) await pause(2);
   }
@@ -268,6 +287,15 @@ export async function playSchedule(
       case 'switchPerson':
         leavesBy = step.kind;
         return (person = people[person === people[0] ? 1 : 0]);
+      case 'backgroundRun': {
+        if (step.appIs === 'paused') return app.sendAll();
+        // Both go for the same items and tokens, while the next steps are taken.
+        if (step.appIs === 'open') {
+          void runInBackground(step);
+          return parts.outbox.sendNow();
+        }
+        return;
+      }
       case 'restart':
         return end();
       case 'expireTokens':
@@ -373,6 +401,13 @@ export async function playSchedule(
   await asPerson(async () => (faults = structuredClone(schedule)));
   for (const step of schedule.steps) {
     await asPerson((parts, app) => take(step, parts, app));
+    if (step.kind === 'backgroundRun' && step.appIs === 'ended') {
+      end();
+      const isSendable = ([key, text]: [string, string]): boolean =>
+        key.includes('/outbox/') && !JSON.parse(text).attention;
+      if ((await runInBackground(step)) && [...disk.storage].some(isSendable))
+        throw new Error('A background run ended with something left to send');
+    }
     if (step.kind === 'restore') await restore(step.dumped);
   }
   await asPerson(settle);

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
+/** A paused phone runs its one core. Otherwise the run has its own, as a service worker does. */
+export interface BackgroundRun {
+  kind: 'backgroundRun';
+  appIs: 'open' | 'paused' | 'ended';
+  /** The system cuts a core of its own short after this many reads and writes. */
+  accesses: number;
+}
+
 export type Step =
+  | BackgroundRun
   | {kind: 'report'; photos: number; signed: boolean; urgent: boolean}
   | {
       kind:
@@ -50,8 +59,15 @@ const report = fc.record({
   urgent: fc.boolean(),
 });
 
+const backgroundRun = fc.record({
+  kind: fc.constant('backgroundRun'),
+  appIs: fc.constantFrom('open', 'open', 'paused', 'ended'),
+  accesses: fc.oneof(fc.integer({min: 5, max: 40}), fc.constant(Infinity)),
+});
+
 const step: fc.Arbitrary<Step> = fc.oneof(
   often(2, report),
+  often(3, backgroundRun),
   often(
     1,
     fc.record({

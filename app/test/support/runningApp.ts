@@ -24,7 +24,7 @@ import {createSteeredTime, type SteeredTime} from './steeredTime';
 /** One run of the app, below its screens. */
 export interface RunningApp extends Pick<
   Core,
-  'session' | 'auth' | 'resume' | 'outboxes'
+  'session' | 'auth' | 'resume' | 'outboxes' | 'sendAll'
 > {
   device: NodeDevice;
   disk: NodeDisk;
@@ -65,6 +65,7 @@ export function launchApp(
     auth,
     resume,
     outboxes: core.outboxes,
+    sendAll: core.sendAll,
     async signIn(person) {
       await Promise.all([session.reload(), givePassword(server, person)]);
       await auth.signInWithPassword({email: person.email, password: PASSWORD});

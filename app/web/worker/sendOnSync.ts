@@ -19,6 +19,7 @@ interface SyncEvent extends ExtendableEvent {
 const TRY_MS = 170_000;
 /** It starts one at the first sign of a network, which is often before anything can get through. */
 const GAPS_MS = [0, 2000, 8000, 20_000, 40_000, 60_000];
+const RELEASE_CHECK_MS = 2000;
 
 const runtime: Runtime = {
   ...systemRuntime,
@@ -32,10 +33,17 @@ const pause = (spanMs: number): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, spanMs));
 
 /** False when a page stays on screen, still sending, for the whole try. */
-function waitForPages(signal: AbortSignal): Promise<boolean> {
-  return navigator.locks
-    .request(SENDING_ON_SCREEN, {signal}, () => true)
-    .catch(() => false);
+async function waitForPages(timeUp: AbortSignal): Promise<boolean> {
+  while (!timeUp.aborted) {
+    const signal = AbortSignal.timeout(RELEASE_CHECK_MS);
+    const isFree = await navigator.locks
+      .request(SENDING_ON_SCREEN, {signal}, () => true)
+      .catch(() => false);
+    if (isFree) return true;
+    // It cannot take over until this try has ended. The page then asks it for another.
+    if (self.registration.waiting) throw new Error('A new release is waiting');
+  }
+  return false;
 }
 
 /** The core ends with the sending: outside a try, the browser may end the worker at any moment. */

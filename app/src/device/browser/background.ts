@@ -49,6 +49,7 @@ export function createBackground(): Background {
       });
       document.addEventListener('visibilitychange', arrange);
       void navigator.serviceWorker?.ready.then(review);
+      navigator.serviceWorker?.addEventListener('controllerchange', review);
     },
   };
 }

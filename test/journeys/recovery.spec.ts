@@ -169,3 +169,42 @@ test('after a restore one report goes again, and one moves off a version that wa
   await tap(page, 'Got it');
   await expect(page.getByText('this device has sent it again')).toBeHidden();
 });
+
+test('a report whose form and unit a restore took moves to ones that are there', async ({
+  company,
+  openAs,
+  server,
+}) => {
+  const {admin, worker, units} = company;
+  const restore = await saveState(server);
+  const yard = await company.addUnit('Yard', units.crew);
+  await company.addForm({
+    name: 'Yard check',
+    unitIds: [yard],
+    fields: [{...WHAT, key: 'other'}],
+  });
+  const page = await openAs(worker);
+  await buttonOf(page, 'Yard check').waitFor();
+  await cutNetwork(page);
+  await report(page, 'Oil by the gate', 'Yard check');
+  await restore();
+  await restoreNetwork(page);
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  await signIn(page, server, worker);
+
+  await tap(page, 'Open outbox');
+  await tap(page, 'Reopen as a draft');
+  await tap(page, 'Move to another form');
+  await page.getByRole('radio', {name: 'Hazard'}).click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /All your answers carry over.*will be for Crew 4/,
+  );
+  await tap(page.getByRole('dialog'), 'Move');
+  await submitForm(page);
+  await expect(headingOf(page, 'Your report has arrived')).toBeVisible();
+  expect(await onlyReportOf(admin)).toMatchObject({
+    templateName: 'Hazard',
+    unitId: units.crew,
+    answers: {what: 'Oil by the gate'},
+  });
+});

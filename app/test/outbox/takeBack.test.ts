@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
-import {makeJpeg} from '../../../test/support/images';
+import {makeJpeg, makePhoto} from '../../../test/support/images';
 import {until} from '../../src/api/store';
 import type {QueuedReport} from '../../src/core/outbox/commands';
 import {cut, holdReplies, losesReply, only, working} from '../support/link';
@@ -164,4 +164,22 @@ test('a deactivated worker’s report with a photo is made known to admins, and 
   await app.outbox.sendNow();
   await expect.poll(() => storedKeys(app, 'outbox')).toEqual([]);
   expect([await statuses(), await refused()]).toEqual([['submitted'], []]);
+});
+
+test('a refused report holds up nobody else’s full-size photos', async () => {
+  const {admin, worker, leader} = scene.company;
+  const app = await scene.open();
+  await ok(admin.org.patch(`/members/${worker.id}`, {active: false}));
+  await queue(app);
+  await settled(app.outbox);
+  await app.session.lock.choosePin('2580');
+  await app.session.lock.handOver();
+  await app.signIn(leader);
+
+  const next = {...app, ...app.member()};
+  await drained(next.outbox);
+  await queue(next, await makePhoto());
+  await expect
+    .poll(() => storedKeys(app, 'outbox'))
+    .toEqual([expect.stringContaining(worker.id)]);
 });

@@ -13,7 +13,7 @@ import {
   laneOf,
   type OutboxItem,
 } from '../commands';
-import {Unsendable, UPLOAD_BLOCKED} from '../commands/command';
+import {Unsendable} from '../commands/command';
 import type {Attention} from '../storage/format';
 import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
 import type {Attempt} from './scheduler';
@@ -83,7 +83,7 @@ export function createAttempt(
       if (!isMoot?.(item, error)) {
         const attention = attentionFor(error);
         if (attention) await amend({attention});
-        if (!attention || attention.code === UPLOAD_BLOCKED) throw error;
+        if (!attention || isStillTried({...item, attention})) throw error;
         return;
       }
     }

@@ -106,7 +106,7 @@ test('the newer of a detail and its rows gives the status', () => {
 test('a request made afterwards is believed, even from a server that was restored to an earlier day', () => {
   const records = createRecords();
   records.hold([receivedRecord('a', {status: 'closed', updatedAt: at(20)})]);
-  expect(records.rowsOf(records.hold([record], Date.now() + 1))).toEqual([
+  expect(records.rowsOf(records.hold([record], records.now()))).toEqual([
     record,
   ]);
 });

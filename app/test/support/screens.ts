@@ -36,6 +36,20 @@ export async function openWorkspace(
   return app;
 }
 
+export async function reconnect(
+  app: Workspace & RunningApp,
+  meanwhile?: () => unknown,
+): Promise<void> {
+  app.link.sockets = 'silent';
+  app.link.dropSockets();
+  await until(app.live, state => state !== 'live');
+  await meanwhile?.();
+  app.link.sockets = 'working';
+  app.live.check();
+  await until(app.live, state => state === 'live');
+  await quiet(app);
+}
+
 /** Watches a list as its screen would. */
 export async function showList(
   {cache}: Workspace,

@@ -5,7 +5,7 @@ import {until} from '../../src/api/store';
 import {keys} from '../../src/core/cache/keys';
 import {cut, only, type Link} from '../support/link';
 import {setScene} from '../support/scene';
-import {openWorkspace, quiet, showList} from '../support/screens';
+import {openWorkspace, quiet, reconnect, showList} from '../support/screens';
 
 const scene = setScene();
 type App = Awaited<ReturnType<typeof openWorkspace>>;
@@ -19,17 +19,6 @@ function listenTo(link: Link): string[] {
     return answer;
   };
   return heard;
-}
-
-async function reconnect(app: App, meanwhile?: () => unknown): Promise<void> {
-  app.link.sockets = 'silent';
-  app.link.dropSockets();
-  await until(app.live, state => state !== 'live');
-  await meanwhile?.();
-  app.link.sockets = 'working';
-  app.live.check();
-  await until(app.live, state => state === 'live');
-  await quiet(app);
 }
 
 function rename(unitId: string, name: string): Promise<unknown> {

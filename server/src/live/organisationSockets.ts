@@ -1,5 +1,7 @@
+import {hash} from 'node:crypto';
 import {readersOf, type Member, type ServerMessage} from '@crewline/domain';
 import pLimit from 'p-limit';
+import manifest from '../../package.json' with {type: 'json'};
 import type {Signal} from '../db/signals';
 import type {Directory} from '../organisations/directory';
 import type {Services} from '../services';
@@ -22,6 +24,12 @@ export interface OrganisationSockets {
   revise(revision: string): Promise<void>;
   /** Catches up after a gap in the signals. */
   resume(): Promise<void>;
+}
+
+/** A new release or a text gateway also changes what apps have been told, with no change to the organisation. */
+function revisionToTell({smsSender}: Services, {revision}: Directory): string {
+  const sources = [revision, manifest.version, smsSender !== null];
+  return hash('sha256', sources.join(), 'base64url').slice(0, 22);
 }
 
 export function createOrganisationSockets(
@@ -70,13 +78,13 @@ export function createOrganisationSockets(
   }
 
   async function follow(directory: Directory): Promise<void> {
-    const {revision} = directory;
     const earlier = known;
-    if (earlier?.directory.revision === revision) return;
+    if (earlier?.directory.revision === directory.revision) return;
     known = await takeSnapshot(db, directory);
     if (!earlier) return;
 
     const urgencyFor = judgeChange(earlier, known);
+    const revision = revisionToTell(services, directory);
     const changed = {type: 'organisation.changed', revision} as const;
     for (const userId of peers.userIds()) {
       closeUnlessActive(directory, userId);
@@ -112,7 +120,10 @@ export function createOrganisationSockets(
       inTurn(directory => {
         peer.admitted = true;
         closeUnlessActive(directory, userId);
-        peer.send({type: 'ready', revision: directory.revision});
+        peer.send({
+          type: 'ready',
+          revision: revisionToTell(services, directory),
+        });
       }),
 
     announce: signal =>

@@ -23,10 +23,10 @@ export function registerUnitRoutes(api: Api, {db}: Services): void {
         response: {200: pageOf(unitSchema)},
       },
     },
-    ({caller, query}) => ({
+    async ({caller, query}) => ({
       items:
         query.view === 'mine'
-          ? unitsNeededBy(caller)
+          ? await unitsNeededBy(db, caller)
           : [...caller.directory.chart.units],
       nextCursor: null,
     }),

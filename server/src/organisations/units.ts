@@ -1,5 +1,6 @@
 import {
   canMoveUnit,
+  coveredUnits,
   hasLiveChildren,
   holdsAnyRole,
   placementProblem,
@@ -8,6 +9,7 @@ import {
   type Unit,
   type UnitChange,
 } from '@crewline/domain';
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError, notFound, refuseFields} from '../http/errors';
@@ -15,11 +17,31 @@ import {changeOrganisation} from './changeOrganisation';
 import {requireAdminOf} from './guards';
 import {unitsInLine} from './people';
 
-/** The units in line with the member's roles. An admin needs them all, since their rights depend on the whole tree. */
-export function unitsNeededBy({member, directory: {chart}}: Caller): Unit[] {
-  const needed = new Set(
-    holdsAnyRole(member, ['admin']) ? chart.units : unitsInLine(chart, member),
+/**
+ * The units that are or were in line with the member's roles, since drafts, queued reports and
+ * histories outlast a move. An admin needs them all: their rights depend on the whole tree.
+ */
+export async function unitsNeededBy(
+  db: Db,
+  {member, directory: {chart}}: Caller,
+): Promise<Unit[]> {
+  if (holdsAnyRole(member, ['admin'])) return [...chart.units];
+  const idsOf = (units: Unit[]): string[] => units.map(({id}) => id);
+  const inLine = unitsInLine(chart, member);
+  const {rows} = await sql<{id: string; wasCovered: boolean}>`
+    select unit_id as id, true as was_covered from role_assignments
+    where org_id = ${member.orgId} and member_id = ${member.id} and unit_id is not null
+    union
+    select unit_id, true from unit_moves where from_parent_id = any(${idsOf(coveredUnits(chart, member))})
+    union
+    select from_parent_id, false from unit_moves where unit_id = any(${idsOf(inLine)})`.execute(
+    db,
   );
+  const former = rows.flatMap(({id, wasCovered}) => [
+    ...chart.pathUp(id),
+    ...(wasCovered ? chart.subtree(id) : []),
+  ]);
+  const needed = new Set([...inLine, ...former]);
   return chart.units.filter(unit => needed.has(unit));
 }
 

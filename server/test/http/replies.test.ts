@@ -174,3 +174,15 @@ test('my units are those in line with my roles, and all of them for an admin', a
   expect(await names(worker, '')).toEqual(all);
   expect(await names(worker, '?view=')).toEqual(all);
 });
+
+test('my units keep those that a move took out of my line', async () => {
+  const {admin, worker, regionManager, units} = company;
+  const south = await company.addUnit('South Region', units.hq);
+  await company.addUnit('Crew 9', south);
+  await ok(admin.org.patch(`/units/${units.crew}`, {parentId: south}));
+
+  for (const {org} of [worker, regionManager])
+    expect((await ok(org.get('/units?view=mine'))).items).toMatchObject(
+      ['Crew 4', 'HQ', 'North Region', 'South Region'].map(name => ({name})),
+    );
+});

@@ -1,6 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {LIVE_CLOSE} from '@crewline/domain';
-import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {connectLive, type LiveClient} from '../../../test/support/live';
@@ -140,4 +147,20 @@ test('a report is checked against the version that replaced a lost one', async (
     .where(row => row.and({templateId: hazard.id, version: 2}))
     .execute();
   expect(await publishAndFill('kept')).toEqual({kept: 'Gate 3'});
+});
+
+test('a restart keeps the revision, unless the text gateway has come or gone', async () => {
+  const settings: Parameters<typeof startTestServer>[0] = {};
+  const own = await startTestServer(settings);
+  onTestFinished(() => own.stop());
+  const {id, worker} = await addCompany(own);
+  const revisionNow = async () =>
+    (await connectLive(own, id, worker)).received('ready')[0]?.revision;
+
+  const first = await revisionNow();
+  await own.restart();
+  expect(await revisionNow()).toBe(first);
+  await own.restart(() => (settings.smsSender = null));
+  expect(await ok(worker.org.get(''))).toMatchObject({sendsTexts: false});
+  expect(await revisionNow()).not.toBe(first);
 });

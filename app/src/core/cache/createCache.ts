@@ -1,5 +1,6 @@
 import {QueryClient} from '@tanstack/query-core';
 import type {Api} from '../../api/createApi';
+import {createEtags} from './etags';
 import {isUnder, keys} from './keys';
 import {editCached, firstPageOnly, rowsOf, type Pages} from './pages';
 import type {Cache} from './queries';
@@ -30,7 +31,8 @@ export function createQueryClient(): QueryClient {
 
 export function createCache(api: Api): Cache {
   const queryClient = createQueryClient();
-  return {api, queryClient, records: createRecords(), etags: new WeakMap()};
+  const records = createRecords();
+  return {api, queryClient, records, etags: createEtags(records)};
 }
 
 /** Lets go of what was fetched longest ago, and then of the records that nothing refers to. */

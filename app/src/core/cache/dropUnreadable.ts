@@ -1,7 +1,12 @@
-import {createOrgChart, type Submission, type Unit} from '@crewline/domain';
-import type {Query} from '@tanstack/query-core';
+import {
+  createOrgChart,
+  type RoleHolder,
+  type Submission,
+  type Unit,
+} from '@crewline/domain';
+import {replaceEqualDeep, type Query} from '@tanstack/query-core';
 import {isRefusal} from '../../api/http/apiError';
-import {stopAll} from '../../api/store';
+import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
 import {mayRead} from '../../lib/understood';
 import type {Session} from '../people/createSession';
@@ -9,35 +14,65 @@ import {isUnder, keys} from './keys';
 import type {Cache} from './queries';
 import type {Refresh} from './refresher';
 
+interface Scope {
+  units: Unit[];
+  me: RoleHolder;
+}
+
+/** A new role's part of the tree has not been fetched yet. */
+function treeLags({units, me}: Scope): boolean {
+  return me.roles.some(
+    ({unitId}) => unitId !== null && !units.some(({id}) => id === unitId),
+  );
+}
+
 /** Takes records out of the cache once a changed tree, a changed role or a 403 shows that they are no longer mine to read. */
 export function dropUnreadable(
-  cache: Cache,
+  {queryClient, records}: Cache,
   refresh: Refresh,
   session: Session,
 ): Unsubscribe {
-  const {queryClient, records} = cache;
+  let scope = readScope();
+
+  function readScope(): Scope | undefined {
+    const units = queryClient.getQueryData<Unit[]>(keys.units);
+    const state = session.get();
+    if (!units || state.status !== 'signedIn') return undefined;
+    const {memberId: id, roles} = state.membership;
+    return {units, me: {id, roles}};
+  }
 
   function drop(isLost: (record: Submission) => boolean): void {
     const ids = records.drop(isLost);
     if (ids.length === 0) return;
-    // Roles and tree arrive apart, so the server has the last word, and must give it in full.
-    cache.etags = new WeakMap();
     void queryClient.resetQueries({
       queryKey: keys.histories,
       predicate: ({queryKey, state}) =>
         state.data !== undefined && ids.includes(String(queryKey.at(-1))),
     });
     queryClient.removeQueries({queryKey: keys.media, type: 'inactive'});
+    // Roles and tree arrive apart, so the server has the last word.
     refresh({queryKey: keys.lists});
   }
 
-  function checkScope(): void {
-    const units = queryClient.getQueryData<Unit[]>(keys.units);
-    const state = session.get();
-    if (!units || state.status !== 'signedIn') return;
+  function dropOutside({units, me}: Scope): void {
     const chart = createOrgChart(units, []);
-    const {memberId: id, roles} = state.membership;
-    drop(record => !mayRead(chart, {id, roles}, record));
+    drop(record => !mayRead(chart, me, record));
+  }
+
+  /** For records that come after the change: in a late reply, or stored by another tab. */
+  function checkAgain(): void {
+    if (scope && !treeLags(scope)) dropOutside(scope);
+  }
+
+  function checkScope(): void {
+    const before = scope;
+    scope = replaceEqualDeep(before, readScope());
+    if (scope) dropOutside(scope);
+    if (scope === before) return;
+    const queryKey = keys.submissions;
+    for (const {promise} of queryClient.getQueryCache().findAll({queryKey}))
+      promise?.then(checkAgain, ignore);
   }
 
   function onDenied(query: Query): void {
@@ -50,6 +85,7 @@ export function dropUnreadable(
     if (!isUnder(queryKey, keys.me)) refresh({queryKey: keys.me});
   }
 
+  checkAgain();
   return stopAll([
     session.subscribe(checkScope),
     queryClient.getQueryCache().subscribe(event => {

@@ -2,6 +2,7 @@ import type {Query, QueryClient, QueryKey} from '@tanstack/query-core';
 import {isUnreachable} from '../../api/http/apiError';
 import type {Live, LiveEvent} from '../../api/live/createLive';
 import type {Cancel, Runtime} from '../../api/runtime';
+import {stopAll} from '../../api/store';
 import {isUnder, keys} from './keys';
 import type {Refresh} from './refresher';
 
@@ -31,7 +32,9 @@ export function followServer(
   const {lists, count, history, alerts} = keys;
   let cancelPoll = runtime.after(POLL_MS, poll);
   let cancelSettling: Cancel | null = null;
+  /** Forgotten when what is held may have moved on, since a failover can bring the same one back. */
   let revision: string | undefined;
+  const answers = new WeakMap<Query, unknown>();
 
   function refreshKeys(...chosen: QueryKey[]): void {
     for (const queryKey of chosen) refresh({queryKey});
@@ -40,7 +43,7 @@ export function followServer(
   /** Asks again for whatever may have changed. An image never does. */
   function refreshAll(newRevision?: string): void {
     const unrevised = newRevision !== undefined && newRevision === revision;
-    revision = newRevision ?? revision;
+    revision = newRevision;
     refresh({
       predicate(query) {
         if (isUnder(query.queryKey, keys.media)) return isUnanswered(query);
@@ -86,7 +89,15 @@ export function followServer(
     }
   }
 
-  const stopListening = live.onEvent(onEvent);
+  const stopListening = stopAll([
+    live.onEvent(onEvent),
+    queryClient.getQueryCache().subscribe(({type, query}) => {
+      if (type !== 'updated' || !isUnder(query.queryKey, ...REVISED)) return;
+      const {data} = query.state;
+      if ((answers.get(query) ?? data) !== data) revision = undefined;
+      answers.set(query, data);
+    }),
+  ]);
   return {
     pollSoon() {
       cancelPoll();

@@ -7,7 +7,7 @@ import type {Device} from '../../device/ports';
 import {isUnder, keys} from './keys';
 import {firstPageOnly, isPaged, mapPages, type Pages} from './pages';
 import type {Cache} from './queries';
-import {refsIn, type RecordRef} from './records';
+import {refsIn, rowsIn, type RecordRef} from './records';
 
 export type CacheDevice = Pick<Device, 'cache' | 'instances'>;
 
@@ -83,12 +83,13 @@ export function createPersister(
     const {queryKey, state, etag} = JSON.parse(text) as StoredQuery;
     let {data} = state;
     if (isUnder(queryKey, keys.lists))
-      data = mapPages(data as Pages<RecordRef>, rows =>
-        records.hold(rows as Submission[]),
+      data = mapPages(data as Pages<RecordRef>, page =>
+        records.hold(page as Submission[]),
       );
     if (isUnder(queryKey, keys.histories))
       data = records.holdDetail(loose(submissionDetailSchema).parse(data));
-    if (etag) cache.etags.set(answerIn(data), etag);
+    const rows = rowsIn(queryKey, answerIn(state.data));
+    cache.etags.set(answerIn(data), etag, rows);
 
     const query = queryClient.getQueryCache().build(queryClient, {queryKey});
     if (query.state.data !== undefined) return;

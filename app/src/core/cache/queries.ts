@@ -19,17 +19,17 @@ import {
 import type * as z from 'zod';
 import type {Api} from '../../api/createApi';
 import type {Read} from '../../api/http/client';
+import type {Etags} from './etags';
 import {keys} from './keys';
 import type {Pages} from './pages';
-import type {History, RecordRef, Records} from './records';
+import {rowsIn, type History, type RecordRef, type Records} from './records';
 
 /** What the server has told one member. */
 export interface Cache {
   api: Api;
   queryClient: QueryClient;
   records: Records;
-  /** By the answer that each came with. An answer that is edited here is another object, and so has none. */
-  etags: WeakMap<object, string | undefined>;
+  etags: Etags;
 }
 
 export interface PlainQuery<Data> {
@@ -77,17 +77,18 @@ const submissionPageSchema = pageOf(submissionSchema);
 /** Answers with `held` itself when the server's answer is the same. */
 async function fetchIfChanged<Reply, Data extends object>(
   cache: Cache,
+  queryKey: QueryKey,
   read: Read<Reply>,
   held: Data | undefined,
-  keep: (reply: Reply, askedAtMs: number) => Data,
+  keep: (reply: Reply, askedAt: number) => Data,
 ): Promise<Data> {
-  const askedAtMs = Date.now();
+  const askedAt = cache.records.now();
   const etag = held && cache.etags.get(held);
   const reply = await cache.api.getIfChanged(read, etag);
   if (!reply) return held as Data;
   // Done here and not by the query, whose own copy would have no tag.
-  const data = replaceEqualDeep(held, keep(reply.value, askedAtMs));
-  cache.etags.set(data, reply.etag);
+  const data = replaceEqualDeep(held, keep(reply.value, askedAt));
+  cache.etags.set(data, reply.etag, rowsIn(queryKey, reply.value));
   return data;
 }
 
@@ -95,11 +96,11 @@ function taggedQuery<Reply, Data extends object>(
   cache: Cache,
   queryKey: QueryKey,
   read: Read<Reply>,
-  keep: (reply: Reply, askedAtMs: number) => Data,
+  keep: (reply: Reply, askedAt: number) => Data,
 ): PlainQuery<Data> {
   const held = (): Data | undefined => cache.queryClient.getQueryData(queryKey);
   const queryFn = (): Promise<Data> =>
-    fetchIfChanged(cache, read, held(), keep);
+    fetchIfChanged(cache, queryKey, read, held(), keep);
   return {queryKey, queryFn, structuralSharing: false};
 }
 
@@ -114,8 +115,10 @@ export function listQuery<Item>(
       cursor = page.nextCursor ?? undefined;
       return page.items;
     };
-    const held = cache.queryClient.getQueryData<Item[]>(options.queryKey);
-    let items = await fetchIfChanged(cache, {schema, path, query}, held, keep);
+    const {queryKey} = options;
+    const held = cache.queryClient.getQueryData<Item[]>(queryKey);
+    const first = {schema, path, query};
+    let items = await fetchIfChanged(cache, queryKey, first, held, keep);
     while (cursor) {
       const next = {schema, path, query: {...query, cursor}};
       items = [...items, ...keep(await cache.api.get(next))];
@@ -129,7 +132,7 @@ export function pagedQuery<Row, Kept>(
   cache: Cache,
   queryKey: QueryKey,
   read: Read<Page<Row>>,
-  keep: (rows: Row[], askedAtMs: number) => Kept[],
+  keep: (rows: Row[], askedAt: number) => Kept[],
 ): PagedQuery<Kept> {
   return {
     queryKey,
@@ -137,9 +140,10 @@ export function pagedQuery<Row, Kept>(
       const data = cache.queryClient.getQueryData<Pages<Kept>>(queryKey);
       return fetchIfChanged(
         cache,
+        queryKey,
         {...read, query: {...read.query, cursor: pageParam ?? undefined}},
         data?.pages[data.pageParams.indexOf(pageParam)],
-        (page, askedAtMs) => ({...page, items: keep(page.items, askedAtMs)}),
+        (page, askedAt) => ({...page, items: keep(page.items, askedAt)}),
       );
     },
     structuralSharing: false,

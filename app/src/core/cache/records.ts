@@ -1,5 +1,6 @@
 import {
   submissionSchema,
+  type Page,
   type Submission,
   type SubmissionDetail,
   type Template,
@@ -20,9 +21,11 @@ export type History = Omit<
 
 /** Each record once, by id, whichever list, history or receipt told of it. */
 export interface Records extends Watched<ReadonlyMap<string, Submission>> {
-  /** `askedAtMs` is when their request began. Without it, only a later `updatedAt` replaces what is held. */
-  hold(rows: readonly Submission[], askedAtMs?: number): RecordRef[];
-  holdDetail(detail: SubmissionDetail, askedAtMs?: number): History;
+  /** Counts up with each call. The device's clock can be set back, so it orders nothing here. */
+  now(): number;
+  /** `askedAt` is `now()` when their request began. Without it, they count as asked for before all others. */
+  hold(rows: readonly Submission[], askedAt?: number): RecordRef[];
+  holdDetail(detail: SubmissionDetail, askedAt?: number): History;
   /** Leaves out those that have been dropped. */
   rowsOf(refs: readonly RecordRef[]): Submission[];
   /** Answers with the ids of those that went. */
@@ -35,6 +38,25 @@ export function refsIn(queryKey: QueryKey, data: unknown): RecordRef[] {
   return isPaged(data) ? rowsOf(data) : [data as History];
 }
 
+function split(detail: SubmissionDetail): [Submission, History] {
+  const part = (inRow: boolean): object =>
+    Object.fromEntries(
+      Object.entries(detail).filter(
+        ([key]) => key in submissionSchema.shape === inRow,
+      ),
+    );
+  const {id, updatedAt} = detail;
+  return [part(true) as Submission, {...part(false), id, updatedAt} as History];
+}
+
+/** The records that an answer held when the server gave it. */
+export function rowsIn(queryKey: QueryKey, reply: unknown): Submission[] {
+  if (isUnder(queryKey, keys.lists)) return (reply as Page<Submission>).items;
+  return isUnder(queryKey, keys.histories)
+    ? [split(reply as SubmissionDetail)[0]]
+    : [];
+}
+
 export function isOlder(
   one: Pick<Submission, 'updatedAt'>,
   other: Pick<Submission, 'updatedAt'>,
@@ -44,18 +66,28 @@ export function isOlder(
 
 export function createRecords(): Records {
   const {get, set, subscribe} = createStore(new Map<string, Submission>());
-  const heardAtMs = new WeakMap<Submission, number>();
+  const times = new WeakMap<Submission, {askedAt: number; heardAt: number}>();
+  let moment = 0;
+  const now = (): number => ++moment;
 
-  function hold(rows: readonly Submission[], askedAtMs = 0): RecordRef[] {
+  /** Replies can pass each other. A later request wins outright, since a restored server goes back in time. */
+  function isPassed(row: Submission, askedAt: number, by: Submission): boolean {
+    const other = times.get(by);
+    if (!other || other.heardAt < askedAt) return false;
+    // Names and "overdue" change without `updatedAt`.
+    return row.updatedAt === by.updatedAt
+      ? askedAt < other.askedAt
+      : isOlder(row, by);
+  }
+
+  function hold(rows: readonly Submission[], askedAt = 0): RecordRef[] {
     const all = new Map(get());
     for (const row of rows) {
       const held = all.get(row.id);
-      // Replies can pass each other. A later request wins outright, since a restored server goes back in time.
-      const passed = held && (heardAtMs.get(held) ?? 0) >= askedAtMs;
-      if (passed && isOlder(row, held)) continue;
+      if (held && isPassed(row, askedAt, held)) continue;
       const kept = replaceEqualDeep(held, row);
       all.set(row.id, kept);
-      heardAtMs.set(kept, Date.now());
+      times.set(kept, {askedAt, heardAt: now()});
     }
     set(all);
     return rows.map(({id}) => ({id}));
@@ -64,17 +96,12 @@ export function createRecords(): Records {
   return {
     get,
     subscribe,
+    now,
     hold,
-    holdDetail(detail, askedAtMs) {
-      const part = (inRow: boolean): object =>
-        Object.fromEntries(
-          Object.entries(detail).filter(
-            ([key]) => key in submissionSchema.shape === inRow,
-          ),
-        );
-      hold([part(true) as Submission], askedAtMs);
-      const {id, updatedAt} = detail;
-      return {...part(false), id, updatedAt} as History;
+    holdDetail(detail, askedAt) {
+      const [row, history] = split(detail);
+      hold([row], askedAt);
+      return history;
     },
     rowsOf: refs => refs.flatMap(({id}) => get().get(id) ?? []),
     drop(isUnwanted) {

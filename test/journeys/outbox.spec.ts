@@ -12,7 +12,6 @@ import {makeJpeg} from '../support/images';
 import {headingOf} from '../support/steps/account';
 import {
   answerBox,
-  attachPhotos,
   loseSignal,
   onlyReportOf,
   reportHazard,

@@ -108,7 +108,7 @@ export function listQuery<Item>(
   cache: Cache,
   list: List<Item>,
 ): PlainQuery<Item[]> {
-  const {item, schema, path, query, ...options} = list;
+  const {schema, path, query, ...options} = list;
   async function queryFn(): Promise<Item[]> {
     let cursor: string | undefined;
     const keep = (page: Page<Item>): Item[] => {

@@ -1,5 +1,5 @@
 import type {SubmissionFilters} from '@crewline/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {Caller} from '../../http/authentication';
 import {
   allOf,

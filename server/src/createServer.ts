@@ -17,6 +17,7 @@ import {makeReadsTakeTurns} from './http/readTurns';
 import {compressReplies, protectReplies, tagReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {compileSerializer} from './http/serialization';
+import {RequestThatDeclinesOffers} from './http/upgradeOffers';
 import {compileValidator} from './http/validation';
 import {registerLive} from './live';
 import {createLoops} from './loops';
@@ -73,6 +74,7 @@ export async function createServer(
     logController: new RequestLog(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: parts.trustProxy,
+    http: {IncomingMessage: RequestThatDeclinesOffers},
     // Ends a connection that has gone silent. A slow upload that still moves goes on.
     connectionTimeout: 120_000,
     // A request that reaches a stopping server is answered like any other.

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import type {Api} from '../http/api';
+import {LIVE_PATH} from '../http/upgradeOffers';
 import type {Services} from '../services';
 import {createConversation} from './conversation';
 import {startHub} from './hub';
@@ -10,7 +11,7 @@ const SWEEP_MS = 1000;
 
 const SOCKET_OPTIONS = {
   noServer: true,
-  path: '/live',
+  path: LIVE_PATH,
   clientTracking: false,
   maxPayload: 4096,
   // A device that has lost its signal never answers a close, and must not hold up a restart.

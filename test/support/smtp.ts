@@ -1,14 +1,9 @@
 import {once} from 'node:events';
-import {readFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 import type {Mail} from '../../server/src/senders';
-
-/** Self-signed, and only for 127.0.0.1. */
-const [cert, key] = ['crt', 'key'].map(kind =>
-  readFileSync(new URL(`tls/loopback.${kind}`, import.meta.url), 'utf8'),
-) as [string, string];
+import {makeCertificate} from './certificate';
 
 interface ReceivedMail extends Mail {
   headers: ParsedMail['headers'];
@@ -35,6 +30,7 @@ export async function startSmtpServer(
   options: SMTPServerOptions = {},
 ): Promise<TestSmtpServer> {
   const password = crypto.randomUUID();
+  const {cert, key} = await makeCertificate();
   const server = new SMTPServer({
     cert,
     key,

@@ -52,8 +52,9 @@ test('gives up in time when only an old fix comes', async () => {
 });
 
 if (Platform.OS === 'ios') {
-  test('waits past a remembered fix for a new one', async () => {
+  test('waits past a remembered fix and "location unknown" for a new fix', async () => {
     const locating = locate(WAIT_MS);
+    refuseSatellites();
     sendSatelliteFix(5, HOUR_MS);
     sendSatelliteFix(12);
     expect(await locating).toMatchObject({accuracyM: 12});

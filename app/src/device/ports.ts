@@ -94,6 +94,8 @@ export interface Photos {
     image: LooseImage,
     to: {longEdgePx: number; /** 0 to 1. */ quality: number},
   ): Promise<LooseImage & {bytes: number}>;
+  /** A phone's loose images are files. It deletes them all when the last hold is let go. */
+  holdLooseImages?(): Unsubscribe;
 }
 
 export interface UploadRequest {
@@ -252,6 +254,8 @@ export interface Device {
   views: DeviceViews;
   filing?: Filing;
   installer?: Installer;
+  /** The link that opened an iPhone's screens, which `Linking` does not know. */
+  launchLink?: string;
   /** A browser reloaded the page or took it from its history, so its address is not a link that someone followed. */
   wasReopened?: boolean;
   /** Until it is undone, a browser asks before its tab is closed or reloaded. */

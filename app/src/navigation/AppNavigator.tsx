@@ -40,7 +40,7 @@ export function AppNavigator({
   const theme = useNavigationTheme();
   const held = useHeldLink();
   const navigator = useNavigationContainerRef<RouteParams>();
-  const {kind, wasReopened} = useDevice();
+  const {kind, wasReopened, launchLink} = useDevice();
   const {state} = useSession();
   const isShared = useIsShared();
   const memberId = state.status === 'signedIn' ? state.membership.memberId : '';
@@ -53,7 +53,7 @@ export function AppNavigator({
     createLinking(
       firstScreen,
       link => (held.destination = link),
-      isLaunch,
+      isLaunch ? {link: launchLink} : null,
       () => followsAddress.current,
     ),
   );

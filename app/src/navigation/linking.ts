@@ -73,7 +73,7 @@ function asAppLink(url: string): string {
 export function createLinking(
   firstScreen: RouteName,
   hold: (destination: Destination) => void,
-  isLaunch: boolean,
+  launch: {link?: string} | null,
   isLink: () => boolean,
 ): LinkingOptions<RouteParams> {
   return {
@@ -93,7 +93,7 @@ export function createLinking(
 
     // Phones only: in a browser React Navigation reads the address bar.
     async getInitialURL() {
-      const url = isLaunch ? await Linking.getInitialURL() : null;
+      const url = launch && (launch.link ?? (await Linking.getInitialURL()));
       return url && asAppLink(url);
     },
     subscribe(open) {

@@ -8,6 +8,7 @@ type Fix = Awaited<ReturnType<Locator['locate']>>;
 
 /** Both systems can answer with a remembered fix, whatever `maximumAge` says. */
 const REMEMBERED_FIX_GRACE_MS = 10_000;
+const POSITION_UNAVAILABLE = 2;
 
 function fixOf({coords, timestamp}: GeolocationResponse): Fix {
   return {
@@ -32,7 +33,11 @@ function satelliteFix(
         if (Platform.OS === 'android') finish({...fix, takenAtMs: Date.now()});
         else if (fix.takenAtMs >= oldestMs) finish(fix);
       },
-      () => finish(null),
+      ({code}) => {
+        // iOS says that the position is unknown, and goes on looking.
+        if (Platform.OS === 'android' || code !== POSITION_UNAVAILABLE)
+          finish(null);
+      },
       {enableHighAccuracy: true, distanceFilter: 0},
     );
 

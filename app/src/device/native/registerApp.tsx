@@ -1,26 +1,34 @@
-import type {ComponentType, ReactNode} from 'react';
+import {useState, type ComponentType, type ReactNode} from 'react';
 import {AppRegistry, Platform} from 'react-native';
 import {name} from '../../../app.json';
 import type {Device} from '../ports';
 import {MapPin} from './MapPin';
 
-/** From Android's MainActivity. */
 interface LaunchProps {
+  /** From Android's MainActivity. */
   hasMapsKey?: boolean;
+  /** From iOS's SceneDelegate. */
+  launchLink?: string;
 }
+
+/** iOS's AppDelegate mounts this to run the bundle without a scene. */
+const NoScreens = (): null => null;
 
 export function registerApp<Props extends {device: Device}>(
   App: ComponentType<Props>,
   props: Props,
 ): void {
-  const {device} = props;
-  const withMap = {...device, views: {...device.views, MapPin}};
-
-  function Root({hasMapsKey}: LaunchProps): ReactNode {
+  function Root({hasMapsKey, launchLink}: LaunchProps): ReactNode {
     // Apple's map needs no key. Google's ends the app without one.
     const hasMap = Platform.OS === 'ios' || hasMapsKey;
-    return <App {...props} device={hasMap ? withMap : device} />;
+    const [device] = useState<Device>({
+      ...props.device,
+      launchLink,
+      views: {...props.device.views, MapPin: hasMap ? MapPin : undefined},
+    });
+    return <App {...props} device={device} />;
   }
 
   AppRegistry.registerComponent(name, () => Root);
+  AppRegistry.registerComponent('NoScreens', () => NoScreens);
 }

@@ -80,8 +80,13 @@ test('a refusal leads to the settings, and the camera starts on return', async (
   expect(camera.running).toBe(true);
 });
 
-test('a tablet with no camera is pointed to the gallery', async () => {
+test('a tablet with no camera is pointed to the gallery, once that is known', async () => {
+  let finishLoading = (): void => {};
+  camera.loaded = new Promise(resolve => (finishLoading = resolve));
   camera.lenses = [];
   await openCamera();
+  expect(screen.queryByText('No camera found')).toBeNull();
+
+  await act(async () => finishLoading());
   expect(screen.getByText('No camera found')).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
+import {Platform} from 'react-native';
+import {files} from '../src/device/native/files';
+import {holdLooseImages} from '../src/device/native/looseImages';
 import {pick, shrink} from '../src/device/native/photos';
-import {contentsAt, writeCacheFile} from './phone/disk';
+import {contentsAt, disk, writeCacheFile} from './phone/disk';
 import {gallery, ImagePicker} from './phone/gallery';
+import {settle} from './support/settle';
 
 const SIZE = {longEdgePx: 2048, quality: 0.57};
 
@@ -41,4 +45,23 @@ test('an empty file is refused', async () => {
   await expect(
     shrink({uri: writeCacheFile('a.jpg', '')}, SIZE),
   ).rejects.toThrow('Unable to load');
+});
+
+test('originals and resized copies go once nothing holds them, and other files stay', async () => {
+  const id = '0f8fad5b-d9cb-469f-a165-70867728950e';
+  const [first, second] = [holdLooseImages(), holdLooseImages()];
+  const uri = writeCacheFile('VisionCamera_4417.jpg', 'taken');
+  if (Platform.OS === 'ios')
+    disk.files.set(`/app/first install/tmp/${id.toUpperCase()}.jpg`, 'picked');
+  else writeCacheFile(`rn_image_picker_lib_temp_${id}.heic`, 'picked');
+  writeCacheFile(`${id}.JPEG`, 'resized');
+  writeCacheFile('0.part', 'being sent');
+
+  first();
+  await settle();
+  await files.keep(id, {uri});
+  second();
+  await settle();
+  expect([...disk.files.values()]).toEqual(['being sent', 'taken']);
+  expect(await files.has(id)).toBe(true);
 });

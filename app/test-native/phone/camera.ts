@@ -13,6 +13,7 @@ export const camera = phoneState(() => ({
     CameraDevice,
     'position' | 'hasFlash'
   >[],
+  loaded: Promise.resolve(),
   running: false,
 }));
 
@@ -37,6 +38,8 @@ function Camera({isActive, onStarted, onStopped}: CameraViewProps): null {
 export const visionCamera = {
   Camera,
   usePhotoOutput: () => photoOutput,
-  useCameraDevice: (position: TargetCameraPosition) =>
-    camera.lenses.find(lens => lens.position === position),
+  async getDefaultCameraDevice(position: TargetCameraPosition) {
+    await camera.loaded;
+    return camera.lenses.find(lens => lens.position === position);
+  },
 };

@@ -146,6 +146,18 @@ test('a slow upload that still moves goes on, and shows its progress', async () 
   expect(app.link.lines('/media')).toHaveLength(2);
 });
 
+test("a phone's temporary copies are held until the draft has its own", async () => {
+  const app = await scene.open();
+  app.device.photos.holdLooseImages = () => () => app.disk.loose.clear();
+  const id = await queueWith(app, await photo(101), await photo(102));
+  expect(app.disk.loose.size).toBe(0);
+
+  await drained(app.outbox);
+  expect(await widthsOf((await scene.record(id)).photoKeys)).toEqual([
+    101, 102,
+  ]);
+});
+
 test('the draft is saved before the camera opens', async () => {
   const first = await scene.open();
   first.device.photos.capture = () => {

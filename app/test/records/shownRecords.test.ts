@@ -134,6 +134,13 @@ test("times follow the organisation's zone across a clock change", () => {
   expect(clock('2026-09-26T14:00:00Z')).toBe('27 Sep 03:00');
 });
 
+test("a zone that the device lacks reads as the device's own", () => {
+  const instant = '2026-09-26T14:00:00Z';
+  expect(zonedTime(instant, 'America/Not_Yet_Named').format()).toBe(
+    zonedTime(instant, undefined).format(),
+  );
+});
+
 test('an unsent take shows as mine only while the record is with whoever I saw', () => {
   const holderAfter = (
     handlerId: string | null,

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, type ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TypingScrollView} from '../layout/TypingScrollView';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {IconButton} from '../basics/Button';
 import {Overlay} from './Overlay';
@@ -49,14 +50,13 @@ export function Dialog({
               />
             </View>
             {scrolls ? (
-              <ScrollView
+              <TypingScrollView
                 ref={scrollRef}
                 tabIndex={0}
                 className="grow-0"
-                contentContainerClassName="gap-4"
-                keyboardShouldPersistTaps="handled">
+                contentContainerClassName="gap-4">
                 {children}
-              </ScrollView>
+              </TypingScrollView>
             ) : (
               children
             )}

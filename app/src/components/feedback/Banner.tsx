@@ -25,7 +25,7 @@ export function Banner({
     <View
       role="status"
       className={`flex-row flex-wrap items-center justify-end rounded-2xl ${FILLS[fill].background}`}>
-      <View className="min-w-[66%] flex-1 flex-row items-center gap-3 px-4 py-3">
+      <View className="grow basis-[66%] flex-row items-center gap-3 px-4 py-3">
         <Icon as={icon} tone={tone} />
         <Text variant="detail" tone={tone} className="flex-1">
           {message}

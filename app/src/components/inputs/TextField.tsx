@@ -46,6 +46,8 @@ export function TextBox({
         aria-label={label}
         aria-invalid={invalid}
         numberOfLines={compact ? 1 : undefined}
+        // A phone's box grows with its text, and iOS then scrolls the page to the caret.
+        scrollEnabled={false}
         placeholderTextColor={colors.soft}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 p-3 font-rubik text-[1rem] text-text web:outline-none ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'} ${input.multiline ? 'web:max-h-72 web:[field-sizing:content]' : ''}`}

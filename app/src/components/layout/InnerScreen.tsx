@@ -59,7 +59,7 @@ export function InnerScreen({
       <View className={`${column} pb-2.5 pt-3`} style={{marginTop: insets.top}}>
         <View className="gap-2.5 rounded-2xl bg-card p-2.5">
           <View className="flex-row flex-wrap items-center justify-end gap-2">
-            <View className="min-h-12 min-w-[58%] flex-1 flex-row items-center gap-2.5">
+            <View className="min-h-12 grow basis-[58%] flex-row items-center gap-2.5">
               {!asPane && (
                 <IconButton
                   icon={ArrowLeft}

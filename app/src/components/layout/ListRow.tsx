@@ -28,7 +28,7 @@ export function ListRow({
     <View className="min-h-12 flex-row items-center gap-3">
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="min-w-[55%] shrink grow basis-text-[7rem]">
+        <View className="shrink grow basis-text-[7rem] web:min-w-[55%]">
           <Text>{title}</Text>
           {Boolean(detail) && (
             <Text variant="detail" tone="soft">

@@ -1,5 +1,6 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, View} from 'react-native';
+import {type ScrollView, View} from 'react-native';
+import {TypingScrollView} from './TypingScrollView';
 
 interface ScreenBodyProps {
   scrolls: boolean;
@@ -17,13 +18,12 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactNode {
   if (!scrolls) return <View className="flex-1">{children}</View>;
   return (
-    <ScrollView
+    <TypingScrollView
       ref={scrollRef}
       tabIndex={0}
       className="flex-1"
-      contentContainerClassName={contentClassName}
-      keyboardShouldPersistTaps="handled">
+      contentContainerClassName={contentClassName}>
       {children}
-    </ScrollView>
+    </TypingScrollView>
   );
 }

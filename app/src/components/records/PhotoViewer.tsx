@@ -34,6 +34,7 @@ interface PictureProps {
   useImage: UseImage;
   label: string;
   scale: number;
+  onWhite: boolean;
   smallCopies?: readonly SmallCopy[];
 }
 
@@ -42,6 +43,7 @@ function Picture({
   useImage,
   label,
   scale,
+  onWhite,
   smallCopies,
 }: PictureProps): ReactNode {
   const {t} = useTranslation('submissions');
@@ -80,7 +82,7 @@ function Picture({
   return (
     <>
       <View
-        className="flex-1"
+        className={`flex-1 ${onWhite ? 'bg-white' : ''}`}
         onLayout={event => setRoom(event.nativeEvent.layout)}>
         <ScrollView ref={down} tabIndex={0}>
           <ScrollView ref={across} tabIndex={0} horizontal nestedScrollEnabled>
@@ -112,6 +114,8 @@ interface PhotoViewerProps {
   /** Must not change while the viewer is open. */
   useImage: UseImage;
   smallCopies?: readonly SmallCopy[];
+  /** For a signature, which may be dark ink on nothing. */
+  onWhite?: boolean;
   onDismiss(): void;
 }
 
@@ -122,6 +126,7 @@ export function PhotoViewer({
   startAt = 0,
   useImage,
   smallCopies,
+  onWhite = false,
   onDismiss,
 }: PhotoViewerProps): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
@@ -162,6 +167,7 @@ export function PhotoViewer({
             useImage={useImage}
             smallCopies={smallCopies}
             label={dotted(title, position)}
+            onWhite={onWhite}
             scale={zoomed ? ZOOM : 1}
           />
         )}

@@ -40,6 +40,9 @@ export function SignaturePad({
         clearTimeout(timer);
         resolve(image);
       });
+      // The page wipes its white whenever it sizes an empty canvas. These two draw it all again, ground first.
+      canvas.current?.undo();
+      canvas.current?.redo();
       canvas.current?.readSignature();
     });
   }

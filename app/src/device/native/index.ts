@@ -7,6 +7,7 @@ import {createCamera} from './camera/createCamera';
 import {DateWheel} from './DateWheel';
 import {files} from './files';
 import {createLocator} from './locator';
+import {clearLooseImages, holdLooseImages} from './looseImages';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
@@ -25,6 +26,8 @@ export function createNativeDevice(): Device {
   const storage = openStore('storage');
   const permissions = createPermissions(storage);
   const {capture, CameraHost} = createCamera(permissions);
+  // The app may have ended while it held some.
+  void clearLooseImages();
   return {
     kind: 'phone',
     fixedServerUrl: null,
@@ -36,7 +39,7 @@ export function createNativeDevice(): Device {
     network: createNetwork(),
     instances: createInstances(),
     background: createBackground(),
-    photos: {capture, pick, shrink},
+    photos: {capture, pick, shrink, holdLooseImages},
     upload,
     locator: createLocator(),
     permissions,

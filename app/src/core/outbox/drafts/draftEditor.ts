@@ -124,11 +124,14 @@ export function createDraftEditor(
     async addPhotos(fieldKey, from) {
       // The system may end the app while the camera or the gallery is open.
       await copy.save();
-      const chosen = await choose(from);
-      return attach(() => keepPhotos(fieldKey, chosen));
+      return choose(from)
+        .then(chosen => attach(() => keepPhotos(fieldKey, chosen)))
+        .finally(photos.holdLooseImages?.());
     },
     setSignature: (fieldKey, signature) =>
-      attach(async () => setInput(fieldKey, await keep(signature))),
+      attach(async () => setInput(fieldKey, await keep(signature))).finally(
+        photos.holdLooseImages?.(),
+      ),
     removeImage(fileId) {
       const {form, inputs} = draft();
       copy.edit({inputs: withoutImages(form.fields, inputs, [fileId])});

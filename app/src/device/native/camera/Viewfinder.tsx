@@ -1,9 +1,10 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
-  useCameraDevice,
+  getDefaultCameraDevice,
   usePhotoOutput,
+  type CameraDevice,
 } from 'react-native-vision-camera';
 import type {CameraControlsProps, CameraLayout, LooseImage} from '../../ports';
 
@@ -13,14 +14,26 @@ interface ViewfinderProps {
   onPhoto(image: LooseImage): void;
 }
 
+/** Undefined while the cameras load, and null if there is none. The library's own hook does not tell those apart. */
+function useLens(): CameraDevice | null | undefined {
+  const [lens, setLens] = useState<CameraDevice | null>();
+  useEffect(() => {
+    getDefaultCameraDevice('back')
+      .then(back => back ?? getDefaultCameraDevice('front'))
+      .then(
+        found => setLens(found ?? null),
+        () => setLens(null),
+      );
+  }, []);
+  return lens;
+}
+
 export function Viewfinder({
   layout: {Controls, NoCamera},
   isActive,
   onPhoto,
 }: ViewfinderProps): ReactNode {
-  const back = useCameraDevice('back');
-  const front = useCameraDevice('front');
-  const lens = back ?? front;
+  const lens = useLens();
   const output = usePhotoOutput({containerFormat: 'jpeg'});
   const [running, setRunning] = useState(false);
   const [flash, setFlash] = useState(false);
@@ -39,26 +52,28 @@ export function Viewfinder({
     }
   }
 
-  if (!lens) return <NoCamera />;
+  if (lens === null) return <NoCamera />;
   return (
     <Controls
       running={running}
       step={step}
-      flash={lens.hasFlash ? flash : undefined}
+      flash={lens?.hasFlash ? flash : undefined}
       onFlash={setFlash}
       onTake={takePhoto}>
-      <Camera
-        style={StyleSheet.absoluteFill}
-        device={lens}
-        outputs={[output]}
-        isActive={isActive}
-        resizeMode="contain"
-        enableNativeZoomGesture
-        enableNativeTapToFocusGesture
-        onStarted={() => setRunning(true)}
-        onStopped={() => setRunning(false)}
-        onError={() => setStep('failed')}
-      />
+      {lens && (
+        <Camera
+          style={StyleSheet.absoluteFill}
+          device={lens}
+          outputs={[output]}
+          isActive={isActive}
+          resizeMode="contain"
+          enableNativeZoomGesture
+          enableNativeTapToFocusGesture
+          onStarted={() => setRunning(true)}
+          onStopped={() => setRunning(false)}
+          onError={() => setStep('failed')}
+        />
+      )}
     </Controls>
   );
 }

@@ -46,7 +46,7 @@ export const AlertCard = memo(function AlertCard({
         <PriorityBadge priority={alert.priority} />
       </View>
       <View className={LINE}>
-        <Text variant="detail" tone="soft" className="min-w-[50%] flex-1">
+        <Text variant="detail" tone="soft" className="min-w-0 grow basis-[50%]">
           {line}
         </Text>
         <ProgressBadge record={{...alert, unsent}} />

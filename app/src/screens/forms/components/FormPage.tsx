@@ -1,6 +1,7 @@
 import type {Problems} from '@crewline/domain';
 import {memo, useCallback, useRef, useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {type ScrollView, View} from 'react-native';
+import {TypingScrollView} from '../../../components/layout/TypingScrollView';
 import {createStore} from '../../../api/store';
 import {INNER_CONTENT} from '../../../components/layout/InnerScreen';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -33,10 +34,9 @@ export const FormPage = memo(function FormPage(
   }, []);
 
   return (
-    <ScrollView
+    <TypingScrollView
       ref={scroller}
       className="flex-1"
-      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({nativeEvent}) => offset.set(nativeEvent.contentOffset.y)}>
       <View ref={page} collapsable={false} className={INNER_CONTENT}>
@@ -47,6 +47,6 @@ export const FormPage = memo(function FormPage(
         <Readers editor={editor} />
         <DiscardDraft editor={editor} />
       </View>
-    </ScrollView>
+    </TypingScrollView>
   );
 });

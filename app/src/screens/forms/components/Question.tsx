@@ -48,7 +48,7 @@ export function Question({
         <Heading
           variant="label"
           aria-label={required ? t('requiredLabel', {label}) : undefined}
-          className="min-w-[50%] flex-1">
+          className="min-w-0 grow basis-[50%]">
           {required ? `${label}\u00a0*` : label}
         </Heading>
         {aside}

@@ -125,7 +125,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
             <Text
               variant="detail"
               tone="soft"
-              className="min-w-[50%] flex-1 px-1 text-right">
+              className="min-w-0 grow basis-[50%] px-1 text-right">
               {t('hop.atTop', {unit: record.unitName})}
             </Text>
           )}

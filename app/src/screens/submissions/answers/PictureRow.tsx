@@ -63,6 +63,7 @@ export function PictureRow({
           title={label}
           ids={ids}
           startAt={viewing}
+          onWhite={kind === 'signature'}
           useImage={useImage}
           smallCopies={smallCopies}
           onDismiss={() => setViewing(undefined)}

@@ -46,7 +46,7 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
       keyboardShouldPersistTaps="handled">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
         <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
-        <View className="min-w-[35%] flex-1">
+        <View className="grow basis-[35%]">
           <Text variant="label" aria-live="polite">
             {t('bulk.chosen', {count: toClose.length})}
           </Text>

@@ -86,7 +86,7 @@ function RecordCard({
             variant="heading"
             tone={tone}
             numberOfLines={2}
-            className="min-w-[58%] flex-1">
+            className="min-w-0 grow basis-[58%]">
             {row.templateName}
           </Text>
           <PriorityBadge priority={row.priority} />

@@ -5,7 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, View} from 'react-native';
+import {ActivityIndicator, Modal, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../components/basics/Button';
 import {Heading} from '../../components/basics/Text';
@@ -84,8 +84,15 @@ function Controls({
   const {t} = useTranslation('camera');
   return (
     <>
-      <View className="flex-1 overflow-hidden rounded-2xl bg-black">
+      <View className="flex-1 justify-center overflow-hidden rounded-2xl bg-black">
         {children}
+        {!running && step === 'aiming' && (
+          <ActivityIndicator
+            size="large"
+            color="white"
+            aria-label={t('starting')}
+          />
+        )}
       </View>
       {step === 'failed' && (
         <Banner icon={CameraOff} fill="high" message={t('failed')} />

@@ -2,6 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
+import {DialogSteps} from '../../../components/dialogs/Overlay';
 import {InviteDialog, type InviteDialogProps} from './InviteDialog';
 
 export function InviteButton(
@@ -17,7 +18,11 @@ export function InviteButton(
         className="grow"
         onPress={() => setOpen(true)}
       />
-      {open && <InviteDialog {...place} onClose={() => setOpen(false)} />}
+      {open && (
+        <DialogSteps>
+          <InviteDialog {...place} onClose={() => setOpen(false)} />
+        </DialogSteps>
+      )}
     </>
   );
 }

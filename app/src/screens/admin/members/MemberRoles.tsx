@@ -10,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
+import {DialogSteps} from '../../../components/dialogs/Overlay';
 import {Card} from '../../../components/layout/Card';
 import {RoleRow} from '../../../components/people/RoleRow';
 import {Text} from '../../../components/basics/Text';
@@ -64,35 +65,38 @@ export function MemberRoles({
         label={t('role.add')}
         onPress={() => setStep({to: 'set'})}
       />
-      {step?.to === 'set' && (
-        <RoleDialog
-          chart={chart}
-          member={member}
-          held={step.held}
-          onRemove={held => setStep({to: 'remove', held})}
-          onClose={close}
-        />
-      )}
-      {step?.to === 'remove' && (
-        <LetGoDialog
-          after={{
-            ...member,
-            roles: member.roles.filter(
-              ({unitId}) => unitId !== step.held.unitId,
-            ),
-          }}
-          words={{
-            ...t('role.remove', {
-              name: member.name,
-              role: roleWords(step.held),
-              returnObjects: true,
-            }),
-            ...(member.id === self.id &&
-              step.held.role === 'admin' && {message: t('role.ownAdmin')}),
-          }}
-          make={() => removeRole(step.held.unitId)}
-          onClose={close}
-        />
+      {step && (
+        <DialogSteps>
+          {step.to === 'set' ? (
+            <RoleDialog
+              chart={chart}
+              member={member}
+              held={step.held}
+              onRemove={held => setStep({to: 'remove', held})}
+              onClose={close}
+            />
+          ) : (
+            <LetGoDialog
+              after={{
+                ...member,
+                roles: member.roles.filter(
+                  ({unitId}) => unitId !== step.held.unitId,
+                ),
+              }}
+              words={{
+                ...t('role.remove', {
+                  name: member.name,
+                  role: roleWords(step.held),
+                  returnObjects: true,
+                }),
+                ...(member.id === self.id &&
+                  step.held.role === 'admin' && {message: t('role.ownAdmin')}),
+              }}
+              make={() => removeRole(step.held.unitId)}
+              onClose={close}
+            />
+          )}
+        </DialogSteps>
       )}
     </Card>
   );

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DialogSteps} from '../../../components/dialogs/Overlay';
 import {ChoiceDialog} from '../../../components/dialogs/ChoiceDialog';
 import {Banner} from '../../../components/feedback/Banner';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -40,25 +41,28 @@ export function MoveOffer({
             : undefined
         }
       />
-      {moving?.to && (
-        <RestartDialog
-          isLost
-          editor={editor}
-          form={form}
-          newer={moving.to}
-          onCancel={stop}
-        />
-      )}
-      {moving && !moving.to && (
-        <ChoiceDialog
-          title={t('lostForm.choose')}
-          choices={offered.map(({id, name}) => ({value: id, label: name}))}
-          chosen={undefined}
-          onPress={chosen =>
-            setMoving({to: offered.find(({id}) => id === chosen)})
-          }
-          onDismiss={() => setMoving(now => (now?.to ? now : undefined))}
-        />
+      {moving && (
+        <DialogSteps>
+          {moving.to ? (
+            <RestartDialog
+              isLost
+              editor={editor}
+              form={form}
+              newer={moving.to}
+              onCancel={stop}
+            />
+          ) : (
+            <ChoiceDialog
+              title={t('lostForm.choose')}
+              choices={offered.map(({id, name}) => ({value: id, label: name}))}
+              chosen={undefined}
+              onPress={chosen =>
+                setMoving({to: offered.find(({id}) => id === chosen)})
+              }
+              onDismiss={() => setMoving(now => (now?.to ? now : undefined))}
+            />
+          )}
+        </DialogSteps>
       )}
     </>
   );

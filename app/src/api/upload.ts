@@ -4,10 +4,11 @@ import {
   type FullSize,
   type MediaQuery,
 } from '@crewline/domain';
-import * as z from 'zod';
+import type * as z from 'zod';
 import type {Upload, UploadRequest} from '../device/ports';
 import {isUnreachable} from './http/apiError';
 import type {Client} from './http/client';
+import {ping} from './http/ping';
 import {noContent, readReply, type AuthHeaders} from './http/transport';
 import {cancelIfStalled, STALL_MS} from './http/watchdog';
 import type {Runtime} from './runtime';
@@ -15,7 +16,6 @@ import type {Runtime} from './runtime';
 const LONGEST_PATIENCE_MS = 4 * 60_000;
 /** A 5xx or a cut connection can be chance once or twice. */
 const FAILURES_BEYOND_CHANCE = 3;
-const PING = {schema: z.object({status: z.literal('ok')}), path: '/ping'};
 
 type FileToSend = Omit<UploadRequest, 'url' | 'headers'>;
 
@@ -36,6 +36,8 @@ export interface Uploads {
   fullSize(key: string): Promise<FullSize>;
   part(key: string, file: Required<FileToSend>): Promise<FullSize>;
   giveUpFullSize(key: string): Promise<void>;
+  /** An earlier try found these blocked, perhaps in another run, so one more failure confirms it. */
+  suspect(fileIds: string[]): void;
 }
 
 export function createUploads(
@@ -92,7 +94,11 @@ export function createUploads(
     const count =
       status === 413 ? FAILURES_BEYOND_CHANCE : (failures.get(fileId) ?? 0) + 1;
     const stands =
-      count === 1 || (await client.get(PING).then(Boolean, () => false));
+      count === 1 ||
+      (await ping(transport).then(
+        () => true,
+        () => false,
+      ));
     failures.set(fileId, stands ? count : 0);
     return stands && count >= FAILURES_BEYOND_CHANCE;
   }
@@ -128,5 +134,8 @@ export function createUploads(
       return send(fullSizeSchema, url, file);
     },
     giveUpFullSize: key => client.delete(noContent, fullPath(key)),
+    suspect(fileIds) {
+      for (const id of fileIds) failures.set(id, FAILURES_BEYOND_CHANCE);
+    },
   };
 }

@@ -10,6 +10,7 @@ import {
 } from '../api/store';
 import type {CoreDevice, Sender, Unsubscribe} from '../device/ports';
 import {cachePrefix, clearOtherCaches} from './cache/persister';
+import {listenForSignal} from './listenForSignal';
 import {createOutbox, type Outbox} from './outbox/createOutbox';
 import {createRightOfWay} from './outbox/sending/rightOfWay';
 import {dropAbandoned} from './outbox/sent/kept';
@@ -67,6 +68,7 @@ export function createCore(
   /** By the prefix of their cache. */
   let members = new Map<string, MemberParts>();
   let stopSignOuts: Unsubscribe = ignore;
+  let stopListening: Unsubscribe = ignore;
   let kept: string[] = [];
   let hasScreens = false;
 
@@ -78,11 +80,11 @@ export function createCore(
   }
 
   function startMember(
-    {client, serverUrl}: Account,
+    {client, serverUrl, me: {email}}: Account,
     {orgId, memberId}: FormerMembership,
   ): MemberParts {
     const api = createApi(client, orgId, device.upload, runtime);
-    const owner = {serverUrl, orgId, memberId};
+    const owner = {serverUrl, email, orgId, memberId};
     const parts = createOutbox({
       device,
       owner,
@@ -146,6 +148,9 @@ export function createCore(
         ? createWorkspace(device, runtime, session, state, shown)
         : undefined;
       workspace?.live.onEvent(({type}) => type === 'refetch' && sendNow());
+      stopListening();
+      if (!workspace)
+        stopListening = listenForSignal(session, outboxesOf, runtime);
     }
     foreground.set({state, workspace});
     // The stored list of organisations may be old, and no workspace is there to refresh it.
@@ -199,6 +204,7 @@ export function createCore(
       stopClearing();
       session.stop();
       foreground.get().workspace?.stop();
+      stopListening();
     },
     resume() {
       sendNow();

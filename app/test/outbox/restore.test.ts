@@ -4,6 +4,7 @@ import {expect, test} from 'vitest';
 import {saveState} from '../../../test/support/earlierState';
 import {ok} from '../../../test/support/http';
 import {makeJpeg, makePhoto} from '../../../test/support/images';
+import type {TestPerson} from '../../../test/support/organisation';
 import {until} from '../../src/api/store';
 import {cut, only, working} from '../support/link';
 import {submit, type RunningApp} from '../support/runningApp';
@@ -90,6 +91,45 @@ test('kept reports outlast a sign-in that the restore ended', async () => {
   await until(app.session, ({status}) => status === 'signedOut');
   await app.signIn(scene.company.worker);
   await expect.poll(words).toEqual(['Lost']);
+});
+
+test('someone whom a restore forgot gets their reports and drafts back on joining again, and nobody else does', async () => {
+  const {addPerson, units} = scene.company;
+  const join = (name: string): Promise<TestPerson> =>
+    addPerson(name, [['worker', units.crew]]);
+  const restore = await saveState(scene.server);
+  const {email, ...newcomer} = await join('Ana Ruiz');
+  const app = await scene.open({...newcomer, email});
+  await send(app, 'Sent', await makePhoto());
+  await confirm(app, 1);
+  await scene.fill(app.drafts, 'Half done').save();
+  app.link.carrier = cut;
+  await scene.queue(app.drafts, 'Unsent');
+  await settled(app.outbox);
+
+  await restore();
+  app.link.carrier = working;
+  await app.outbox.sendNow();
+  await until(app.session, ({status}) => status === 'signedOut');
+  await app.signIn(await join('Li Wen'));
+  await app.sendAll();
+  expect(await words()).toEqual([]);
+
+  const again = {...(await join('Ana Ruiz')), email};
+  await scene.server.database.db
+    .updateTable('users')
+    .set({email})
+    .where('id', '=', again.userId)
+    .execute();
+  await app.session.signOut();
+  await app.signIn(again);
+  await expect.poll(words).toEqual(['Sent', 'Unsent']);
+  const authors = (await scene.arrived()).map(({authorId}) => authorId);
+  expect(authors).toEqual([again.id, again.id]);
+  expect(app.member().drafts.get().drafts).toMatchObject([
+    {inputs: {what: 'Half done'}},
+  ]);
+  expect([...app.disk.storage.keys()].join()).not.toContain(newcomer.id);
 });
 
 test('no withdrawn report comes back alive, wherever and whenever it was withdrawn', async () => {

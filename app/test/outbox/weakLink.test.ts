@@ -101,6 +101,46 @@ test('the record goes after its small copies and counts as sent, and its full si
   );
 });
 
+test('a tab shows how far another has got, though it opened in the middle of a part', async () => {
+  const sender = await scene.open();
+  sender.link.carrier = partsFrom(1, crawls);
+  await queueWith(sender, near, far);
+  await expect.poll(() => partStarts(sender)).toHaveLength(2);
+
+  const tab = await scene.reopen(sender);
+  const shown = (): unknown => tab.outbox.get().photos[0]?.progress;
+  const after = (bytes: number): unknown => ({
+    done: 0,
+    total: 2,
+    fraction: bytes / near.length / 2,
+  });
+  await expect.poll(shown).toEqual(after(16_384));
+  sender.link.seen.findLast(({upload}) => upload)?.upload?.onProgress(0.5);
+  await expect.poll(shown).toEqual(after(24_576));
+});
+
+test('full sizes wait out a deactivation, and go after their author has signed out', async () => {
+  const {admin, worker} = scene.company;
+  const setActive = (active: boolean): Promise<unknown> =>
+    ok(admin.org.patch(`/members/${worker.id}`, {active}));
+  const app = await scene.open();
+  app.link.carrier = partsFrom(1, cut);
+  const id = await queueWith(app, near);
+  await reaches(app.outbox, 'waiting');
+  await setActive(false);
+  app.link.carrier = working;
+  await app.outbox.sendNow();
+  await until(app.outbox, ({photos}) => photos[0]?.state === 'needsAttention');
+
+  await app.session.signOut();
+  await setActive(true);
+  await app.sendAll();
+  await expectWhole(app, id, near);
+  await expect
+    .poll(() => [app.disk.files.size, app.disk.secrets.size])
+    .toEqual([0, 0]);
+});
+
 test('a part on its way is cancelled for a comment on its own record, and goes on afterwards', async () => {
   const app = await scene.open();
   app.link.carrier = partsFrom(1, crawls);
@@ -266,6 +306,22 @@ test.each([
     await expectWhole(app, id, near);
   },
 );
+
+test('a restart does not put the blame back on the signal', async () => {
+  const first = await scene.open();
+  first.link.carrier = only('/media', answers(502));
+  await queueWith(first, near);
+  for (const minutes of [1, 2, 0]) {
+    await reaches(first.outbox, 'waiting');
+    first.time.advance(minutes * MINUTE);
+  }
+  first.kill();
+
+  const app = await scene.reopen(first);
+  await reaches(app.outbox, 'waiting');
+  expect(app.link.lines('POST /media')).toHaveLength(1);
+  expect(app.outbox.get().entries).toMatchObject([{state: 'needsAttention'}]);
+});
 
 test('full sizes that a proxy stops can be given up, and readers are told', async () => {
   const app = await scene.open();

@@ -3,8 +3,9 @@ import {ok} from '../../../test/support/http';
 import {signedIn} from '../../../test/support/nodeOutbox';
 import type {TestPerson} from '../../../test/support/organisation';
 import {until} from '../../src/api/store';
+import {countUnsentReports} from '../../src/core/outbox/storage/owners';
 import {isObvious} from '../../src/core/people/pin';
-import {cut, only, working} from '../support/link';
+import {answers, cut, only, working} from '../support/link';
 import type {RunningApp} from '../support/runningApp';
 import {
   fillStorage,
@@ -67,6 +68,35 @@ test('people take turns with no signal, and a locked device sends for each of th
     ['Rockfall', scene.company.leader.id],
     ['Washout', scene.company.worker.id],
   ]);
+});
+
+test('a locked device notices that the signal is back, though its network flag never changed', async () => {
+  const app = await sharedTablet();
+  app.resume();
+  await app.lock.unlock(app.worker, WORKERS);
+  await queueOffline(app, 'Washout');
+  const {outbox} = app.member();
+  await app.lock.handOver();
+  const pass = async (spanMs: number): Promise<void> => {
+    app.time.advance(spanMs);
+    await scene.arrived();
+    await settled(outbox);
+  };
+  for (const minutes of [1, 2, 4]) await pass(minutes * MINUTE);
+
+  // A server that answers and fails gets one early try, and then the usual gaps.
+  app.link.carrier = only('PUT', answers(500));
+  app.link.seen = [];
+  await pass(15 * SECOND);
+  await expect.poll(() => app.link.lines('PUT')).toHaveLength(1);
+  await pass(15 * SECOND);
+  app.link.carrier = cut;
+  await pass(15 * SECOND);
+  expect(app.link.lines('PUT')).toHaveLength(1);
+
+  app.link.carrier = working;
+  app.time.advance(15 * SECOND);
+  await expect.poll(scene.arrived).toHaveLength(1);
 });
 
 test('the same PIN is stored differently for two people', async () => {
@@ -266,6 +296,14 @@ test.each<[string, boolean, () => Promise<unknown>]>([
   expect(app.session.get()).toMatchObject({
     people: [{needsSignIn}, {needsSignIn: false}],
   });
+  const {worker, leader} = scene.company;
+  const counts = [worker, leader].map(({email}) =>
+    countUnsentReports(app.device.storage, {
+      serverUrl: scene.server.url,
+      email,
+    }),
+  );
+  expect(await Promise.all(counts)).toEqual([1, 0]);
 });
 
 test('a device stays shared until its last person says that it is theirs', async () => {

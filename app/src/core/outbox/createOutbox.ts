@@ -18,6 +18,7 @@ import {aheadOfKept} from './sent/aheadOfKept';
 import {createSent, type Resent} from './sent/createSent';
 import {createSnapshot} from './snapshot';
 import {createMemberStorage, type OutboxParts} from './storage/memberStorage';
+import {createClaim} from './storage/owners';
 import {createTakingBack, type TakingBack} from './takeBack';
 
 const REREAD_MS = 60_000;
@@ -47,6 +48,8 @@ export function createOutbox(parts: OutboxParts): {
 } {
   const {device, owner, runtime, now, rightOfWay} = parts;
   const storage = createMemberStorage(parts);
+  const claim = createClaim(device, owner);
+  const claimed = claim.make().catch(ignore);
   const {items} = storage;
   const collections = [items, storage.drafts];
   const receiptPrefix = `${storage.prefix}receipt/`;
@@ -116,6 +119,7 @@ export function createOutbox(parts: OutboxParts): {
   async function load(unread: typeof collections): Promise<void> {
     reads++;
     scheduler.reset(false);
+    await claimed;
     await Promise.all(unread.map(collection => collection.load()));
     for (const {id} of storage.drafts.all())
       storage.dropLeftoverDraft(items.get(id)).catch(ignore);
@@ -149,6 +153,7 @@ export function createOutbox(parts: OutboxParts): {
   });
   const stopListening = stopAll([
     ...[...collections, storage.sent].map(all => all.followOthers()),
+    claim.putBackIfErased(),
     device.instances.onAnnounce(message => {
       if (!message.startsWith(receiptPrefix)) return;
       const text = message.slice(receiptPrefix.length);
@@ -169,7 +174,7 @@ export function createOutbox(parts: OutboxParts): {
       ...repairs,
       takeBack,
       resent: sent.resent,
-      forgetSent: sent.forget,
+      forgetSent: () => sent.forget().then(claim.drop),
       get: view.get,
       subscribe: view.subscribe,
       activity: scheduler.activity,

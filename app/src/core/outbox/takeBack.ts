@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import {ping} from '../../api/http/ping';
 import {ignore} from '../../api/store';
 import {isReport, type OutboxItem, type QueuedReport} from './commands';
 import {withdrawalOf} from './commands/action';
@@ -78,8 +78,7 @@ export function createTakingBack(
       if (!item.neverSent) return;
       // A request with no answer may still have arrived. So with no signal, something else fails first.
       await api.credentials.accessToken();
-      if (!seemsOnline())
-        await api.transport.send(z.object({}), {method: 'GET', path: '/ping'});
+      if (!seemsOnline()) await ping(api.transport);
 
       let stays = false;
       await items

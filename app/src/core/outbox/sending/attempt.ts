@@ -13,10 +13,12 @@ import {
   laneOf,
   type OutboxItem,
 } from '../commands';
-import {Unsendable} from '../commands/command';
+import {Unsendable, UPLOAD_BLOCKED} from '../commands/command';
 import type {Attention} from '../storage/format';
+import {withSmallCopies} from '../storage/imageIds';
 import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
 import type {Attempt} from './scheduler';
+import {sendInTurn} from './sendInTurn';
 
 /** The server's answer to an item that it accepted. */
 export const receiptSchema = z.object({item: itemSchema, reply: z.unknown()});
@@ -54,11 +56,13 @@ export function createAttempt(
 
     // Another tab may have dealt with it while this one waited its turn.
     // One that is tried again no longer needs attention, so that no repair changes it on its way.
-    const item = await items.change(id, stored =>
-      stored?.attention && isStillTried(stored)
-        ? {...stored, attention: null}
-        : undefined,
-    );
+    const item = await items.change(id, stored => {
+      if (!stored?.attention || !isStillTried(stored)) return undefined;
+      const {code, fileIds} = stored.attention;
+      if (code === UPLOAD_BLOCKED)
+        api.uploads.suspect(withSmallCopies(fileIds));
+      return {...stored, attention: null};
+    });
     if (!item || item.attention || controls.signal.aborted) return;
     const {send, isReceipt, isMoot, sequel} = commandOf(item);
     const parts = {
@@ -95,13 +99,14 @@ export function createAttempt(
   }
 
   return (id, controls) =>
-    instances
-      .exclusive(`${prefix}sending/${id}`, () => deliver(id, controls))
-      .then(
-        () => 'settled',
-        (error: unknown) =>
-          isUnreachable(error) && error.status === null
-            ? 'unanswered'
-            : 'failed',
-      );
+    sendInTurn(
+      instances,
+      `${prefix}sending/${id}`,
+      controls.onProgress,
+      onProgress => deliver(id, {...controls, onProgress}),
+    ).then(
+      () => 'settled',
+      (error: unknown) =>
+        isUnreachable(error) && error.status === null ? 'unanswered' : 'failed',
+    );
 }

@@ -7,6 +7,7 @@ import type {RightOfWay} from '../sending/rightOfWay';
 import {keptSchema, type Kept} from '../sent/kept';
 import {draftSchema, type Draft} from './format';
 import {fileIdsIn} from './imageIds';
+import {prefixOf, type Owner} from './owners';
 
 /** What every part of one member's outbox works with. */
 export interface OutboxParts {
@@ -14,7 +15,7 @@ export interface OutboxParts {
     Device,
     'storage' | 'instances' | 'files' | 'photos' | 'network'
   >;
-  owner: {serverUrl: string; orgId: string; memberId: string};
+  owner: Owner;
   api: Api;
   runtime: Runtime;
   /** The same one for every outbox of the device. */
@@ -46,9 +47,9 @@ export function filesOfDraft({form, inputs}: Draft): string[] {
 
 export function createMemberStorage({
   device,
-  owner: {serverUrl, orgId, memberId},
+  owner,
 }: OutboxParts): MemberStorage {
-  const prefix = `member/${encodeURIComponent(serverUrl)}/${orgId}/${memberId}/`;
+  const prefix = prefixOf(owner);
   const drafts = createCollection(device, `${prefix}draft/`, draftSchema);
   const items = createCollection(device, `${prefix}outbox/`, itemSchema);
   const sent = createCollection(device, `${prefix}sent/`, keptSchema);

@@ -32,13 +32,16 @@ export function createSending(
   const unrecorded: Outcome[] = [];
   const unannounced: {submissionId: string}[] = [];
   const latestAnswers = new Map<Channel, SendFailure | null>();
+  /** Where the last claim had no room for all that may be due. */
+  let backlogged: Channel[] = [];
 
   const tally: Tally = {
     mailPace: createMailPace(clock),
     outcome(outcome) {
       underWay.delete(outcome.claim.id);
       unrecorded.push(outcome);
-      sending.wake();
+      recording.wake();
+      if (backlogged.includes(outcome.claim.channel)) sending.wake();
     },
     answer(channel, failure) {
       if (!failure || failure.isChannelFault)
@@ -77,12 +80,15 @@ export function createSending(
       ...underWay.keys(),
       ...unrecorded.map(one => one.claim.id),
     ];
-    const claims = await claimDeliveries(
-      db,
-      CHANNELS.map(vacancyOn),
-      busyIds,
-      clock.now(),
-    );
+    const vacancies = CHANNELS.map(vacancyOn);
+    const claims = await claimDeliveries(db, vacancies, busyIds, clock.now());
+    backlogged = vacancies
+      .filter(
+        ({channel, lowest, slots}) =>
+          lowest !== 'low' ||
+          claims.filter(one => one.channel === channel).length >= slots,
+      )
+      .map(({channel}) => channel);
     for (const one of claims) underWay.set(one.id, one);
     const batch = attemptAll(services, claims, tally).then(() => {
       batches.delete(batch);
@@ -102,11 +108,12 @@ export function createSending(
   }
 
   const sending = loops.create(
-    {name: 'send alerts', everyMs: 1000, restMs: 10},
-    async () => {
-      await record();
-      await claim();
-    },
+    {name: 'send alerts', everyMs: 1000, restMs: 2},
+    claim,
+  );
+  const recording = loops.create(
+    {name: 'record what was sent', everyMs: 1000, restMs: 10},
+    record,
   );
   const announcing = loops.create(
     {name: 'update open histories', everyMs: 60_000, restMs: 200},
@@ -128,6 +135,7 @@ export function createSending(
         Promise.all(batches),
         delay(DRAIN_MS, undefined, {ref: false}),
       ]);
+      await recording.stop();
       await record()
         .then(announce)
         .catch((err: unknown) =>

@@ -39,7 +39,7 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
   const navigation = useNavigation();
   const {membership} = useWorkspace();
   const outboxCount = useOutbox().count;
-  const alertCount = useUnacknowledgedAlertCount().data;
+  const alertCount = useUnacknowledgedAlertCount();
 
   function item(
     name: keyof typeof ICONS,

@@ -1,4 +1,5 @@
 import {clientMessageSchema, type ClientMessage} from '@crewline/domain';
+import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 import {findCaller, type Caller} from '../http/authentication';
 import {ApiError} from '../http/errors';
@@ -6,10 +7,20 @@ import {confirmPush, pendingPushes} from '../alerts/queue/receipts';
 import type {Services} from '../services';
 import type {Hub} from './hub';
 import type {Peer} from './peer';
-import {pushTokensOf, registerPushToken} from './pushTokens';
+import {
+  pushTokensOf,
+  registerPushTokens,
+  type Registration,
+} from './pushTokens';
 
-/** After a restart every device says hello at once. The rest of the pool stays free for reports. */
+/** The rest of the pool stays free for reports. */
 const QUERIES_AT_ONCE = 4;
+/** After a restart every device says hello at once, so those that come together share their queries. */
+const TOGETHER = {
+  cache: false,
+  maxBatchSize: 100,
+  batchScheduleFn: (dispatch: () => void) => setTimeout(dispatch, 10),
+};
 
 type Hello = Extract<ClientMessage, {type: 'hello'}>;
 
@@ -33,6 +44,15 @@ function readMessage(text: string): ClientMessage {
 
 export function createConversation(services: Services, hub: Hub): Conversation {
   const sparingly = pLimit(QUERIES_AT_ONCE);
+  const registrations = new DataLoader(
+    (all: readonly Registration[]) =>
+      sparingly(registerPushTokens, services.db, all).then(() => all),
+    TOGETHER,
+  );
+  const missedPushes = new DataLoader(
+    (userIds: readonly string[]) => sparingly(pendingPushes, services, userIds),
+    TOGETHER,
+  );
 
   function fail(peer: Peer, error: unknown): void {
     if (!peer.isOpen) return;
@@ -54,7 +74,7 @@ export function createConversation(services: Services, hub: Hub): Conversation {
   }
 
   async function sendPendingPushes(peer: Peer, caller: Caller): Promise<void> {
-    for (const push of await pendingPushes(services, caller)) peer.send(push);
+    for (const push of await missedPushes.load(caller.userId)) peer.send(push);
   }
 
   async function greet(
@@ -73,16 +93,13 @@ export function createConversation(services: Services, hub: Hub): Conversation {
     peer.identify(identity, expiresAt);
     const sockets = hub.join(peer, identity);
 
-    await sparingly(async () => {
-      if (!peer.isOpen) return;
-      const caller = await callerOf(peer);
-      if (pushToken) {
-        await registerPushToken(services.db, signIn, pushToken);
-        peer.pushToken = pushToken;
-      }
-      await sockets.admit(peer, signIn.userId);
-      if (pushToken) await sendPendingPushes(peer, caller);
-    });
+    const caller = await callerOf(peer);
+    if (pushToken) {
+      await registrations.load({...signIn, token: pushToken});
+      peer.pushToken = pushToken;
+    }
+    await sockets.admit(peer, signIn.userId);
+    if (pushToken) await sendPendingPushes(peer, caller);
   }
 
   async function answer(peer: Peer, text: string): Promise<void> {
@@ -102,7 +119,7 @@ export function createConversation(services: Services, hub: Hub): Conversation {
   async function resendPushes(peer: Peer): Promise<void> {
     if (!peer.isOpen || !peer.admitted || !peer.pushToken) return;
     const caller = await callerOf(peer);
-    const owned = await pushTokensOf(services.db, caller.member.id);
+    const owned = await sparingly(pushTokensOf, services.db, caller.member.id);
     if (owned.some(({token}) => token === peer.pushToken))
       await sendPendingPushes(peer, caller);
   }
@@ -110,7 +127,6 @@ export function createConversation(services: Services, hub: Hub): Conversation {
   return {
     answer: (peer, text) =>
       answer(peer, text).catch(error => fail(peer, error)),
-    resendPushes: peer =>
-      sparingly(resendPushes, peer).catch(error => fail(peer, error)),
+    resendPushes: peer => resendPushes(peer).catch(error => fail(peer, error)),
   };
 }

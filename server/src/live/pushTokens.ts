@@ -2,16 +2,22 @@ import {sql} from 'kysely';
 import type {SignIn} from '../accounts/accessTokens';
 import type {Db} from '../db/database';
 
+export type Registration = SignIn & {token: string};
+
 /** The last account to register a token owns it. A mere reconnection writes nothing. */
-export async function registerPushToken(
+export async function registerPushTokens(
   db: Db,
-  {userId, sessionId}: SignIn,
-  token: string,
+  registrations: readonly Registration[],
 ): Promise<void> {
+  const latest = new Map(registrations.map(one => [one.token, one]));
   await sql`
     insert into push_tokens (token, user_id, session_id)
-    select ${token}, ${userId}, ${sessionId}
-    where not exists (select from push_tokens where token = ${token} and session_id = ${sessionId})
+    select token, "userId", "sessionId"
+    from json_to_recordset(${JSON.stringify([...latest.values()])})
+      as asked (token text, "userId" uuid, "sessionId" uuid)
+    where (select session_id from push_tokens where token = asked.token) is distinct from "sessionId"
+      and (select true from sessions where id = "sessionId" for key share)
+    order by token
     on conflict (token) do update set user_id = excluded.user_id, session_id = excluded.session_id
   `.execute(db);
 }

@@ -1,9 +1,5 @@
 import {alertSchema, countSchema, pageOf, type Alert} from '@crewline/domain';
-import {
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
 import {mapPages, type Pages} from '../../core/cache/pages';
@@ -22,9 +18,15 @@ export function useAlerts(
   );
 }
 
-export function useUnacknowledgedAlertCount(): UseQueryResult<number> {
+/** The server is asked to count only when they fill more than the list holds. */
+export function useUnacknowledgedAlertCount(): number | undefined {
   const {cache} = useWorkspace();
-  return useQuery(countQuery(cache, keys.alertCount, '/alerts/count'));
+  const {rows, isKnown, hasMore} = useAlerts('unacknowledged');
+  const {data: counted = 0} = useQuery({
+    ...countQuery(cache, keys.alertCount, '/alerts/count'),
+    enabled: hasMore,
+  });
+  return isKnown ? Math.max(rows.length, hasMore ? counted : 0) : undefined;
 }
 
 /** Marks my alerts on a record as read. If the server cannot be told, they show as unread again later. */

@@ -36,27 +36,34 @@ function asSent({clock}: Services): RawBuilder<unknown> {
 }
 
 /** A device belongs to an account, and takes its pushes from every organisation. */
-function unconfirmedPushTo({userId}: Caller): RawBuilder<boolean> {
+function unconfirmedPushTo(
+  userId: string | RawBuilder<unknown>,
+): RawBuilder<boolean> {
   return sql`state = 'pending' and channel = 'push' and attempts > 0
     and member_id = any(array(select id from members where user_id = ${userId} and active))`;
 }
 
-/** What a device missed while it was away, and is still worth saying. */
+/** What each account's devices missed while they were away, and is still worth saying. */
 export async function pendingPushes(
   services: Services,
-  caller: Caller,
-): Promise<PushMessage[]> {
-  const {rows} = await sql<QueuedAlert>`
-    select id, kind, channel, facts.* from (
-      select * from deliveries where ${unconfirmedPushTo(caller)}
+  userIds: readonly string[],
+): Promise<PushMessage[][]> {
+  const {rows} = await sql<QueuedAlert & {userId: string}>`
+    select account as user_id, id, kind, channel, facts.*
+    from unnest(${[...new Set(userIds)]}::uuid[]) account, lateral (
+      select * from deliveries where ${unconfirmedPushTo(sql`account`)}
       order by priority desc, at desc limit ${sql.lit(MOST_AT_ONCE)}
     ) delivery, ${ALERT_FACTS}
     order by delivery.priority desc, at desc`.execute(services.db);
   const alerts = await Promise.all(
     rows.map(row => prepareAlert(services, row)),
   );
-  return alerts.flatMap(alert =>
-    alert instanceof SendFailure ? [] : asPush(alert.message),
+  return userIds.map(userId =>
+    alerts.flatMap((alert, index) =>
+      alert instanceof SendFailure || rows[index]?.userId !== userId
+        ? []
+        : asPush(alert.message),
+    ),
   );
 }
 
@@ -68,7 +75,7 @@ export async function confirmPush(
 ): Promise<void> {
   const isStored = await settle(
     services,
-    sql`${asSent(services)} where id = ${deliveryId} and ${unconfirmedPushTo(caller)}`,
+    sql`${asSent(services)} where id = ${deliveryId} and ${unconfirmedPushTo(caller.userId)}`,
   );
   if (!isStored)
     await sendSignal(services.db, {

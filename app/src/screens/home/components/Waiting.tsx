@@ -73,7 +73,7 @@ export function Waiting(): ReactNode {
   const self = useSelf();
   const oversees = holdsAnyRole(self, READING_ROLES);
   const needingAction = useNeedsActionCount(oversees).data;
-  const unacknowledged = useUnacknowledgedAlertCount().data;
+  const unacknowledged = useUnacknowledgedAlertCount();
   const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
     (a, b) => priorityRank(b.priority) - priorityRank(a.priority),
   );

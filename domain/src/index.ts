@@ -25,3 +25,4 @@ export * from './wire/recovery';
 export * from './wire/submissions';
 export * from './wire/templates';
 export * from './wire/trends';
+export * from './wire/workbook';

@@ -32,6 +32,7 @@ const OTHER_BODIES: Record<
   },
   '/media/:key': {answers: ['image/jpeg', 'image/png']},
   '/orgs/:orgId/submissions.csv': {answers: ['text/csv']},
+  '/orgs/:orgId/submissions.xlsx': {answers: [domain.WORKBOOK_TYPE]},
 };
 
 function fileAnswer(types: string[]): object {

@@ -1,5 +1,4 @@
 import type {Page} from '@playwright/test';
-import {parse} from 'csv-parse/sync';
 import {DESK, expect, PHONE, test} from '../support/browser';
 import {
   addQuestion,
@@ -15,7 +14,7 @@ import {
   tap,
 } from '../support/steps/forms';
 import {
-  exportCsv,
+  exportRows,
   openList,
   printRecord,
   rowOf,
@@ -23,6 +22,13 @@ import {
 } from '../support/steps/submissions';
 
 const NAME = 'Injury and Illness Incident Report';
+
+function cellOf(type: string, answer: string): unknown {
+  if (!answer) return null;
+  // A time of day is a time on the spreadsheet's day zero.
+  if (type === 'Time') return new Date(`1899-12-30T${answer}Z`);
+  return type === 'Date' ? new Date(answer) : answer;
+}
 
 /** The 18 items of Form 301, by the U.S. Occupational Safety and Health Administration, with a made-up case. */
 const ITEMS = (
@@ -130,14 +136,9 @@ test('OSHA Form 301 is built, filled, exported and printed', async ({
   await expect(page.getByRole('list', {name: 'History'})).toContainText(
     'Received',
   );
-  expect(
-    parse(await exportCsv(page), {bom: true, columns: true}),
-  ).toMatchObject([
+  expect(await exportRows(page)).toMatchObject([
     Object.fromEntries(
-      ITEMS.map(({type, label, answer}) => [
-        label,
-        type === 'Yes or no' ? answer.toLowerCase() : answer,
-      ]),
+      ITEMS.map(({type, label, answer}) => [label, cellOf(type, answer)]),
     ),
   ]);
 

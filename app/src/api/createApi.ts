@@ -1,6 +1,10 @@
-import type {NewSubmission, SubmissionFilters} from '@crewline/domain';
+import {
+  WORKBOOK_TYPE,
+  type NewSubmission,
+  type SubmissionFilters,
+} from '@crewline/domain';
 import * as z from 'zod';
-import type {Filing, Upload} from '../device/ports';
+import type {Download, DownloadedFile, Upload} from '../device/ports';
 import {failureOf, unreachable} from './http/apiError';
 import {createClient, type Client} from './http/client';
 import type {Runtime} from './runtime';
@@ -12,12 +16,12 @@ export interface Api extends Client {
   uploads: Uploads;
   /** Without a `size`, the best copy that has arrived. */
   getImage(key: string, size?: 'small'): Promise<Blob>;
-  /** Saves every row that the filters match. */
-  downloadCsv(
-    filing: Filing,
+  /** Every row that the filters match. */
+  getWorkbook(
+    download: Download,
     filters: SubmissionFilters,
     fileName: string,
-  ): Promise<void>;
+  ): Promise<DownloadedFile>;
 }
 
 export function createApi(
@@ -40,13 +44,17 @@ export function createApi(
           headers,
         ),
       ),
-    downloadCsv: (filing, filters, fileName) =>
+    getWorkbook: (download, filters, fileName) =>
       credentials.authorised(async headers => {
-        const url = transport.urlOf(`${basePath}/submissions.csv`, filters);
-        const {status, body} = await filing
-          .download({url, headers, fileName})
-          .catch(() => Promise.reject(unreachable()));
-        if (status !== 200) throw failureOf(status, body);
+        const url = transport.urlOf(`${basePath}/submissions.xlsx`, filters);
+        const answer = await download({
+          url,
+          headers,
+          fileName,
+          type: WORKBOOK_TYPE,
+        }).catch(() => Promise.reject(unreachable()));
+        if ('status' in answer) throw failureOf(answer.status, answer.body);
+        return answer;
       }),
   };
 }

@@ -152,14 +152,27 @@ export interface PushSource {
   onPush(listener: (push: PushMessage) => void): Unsubscribe;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  type: string;
+}
+
+/** Among the person's downloads, or given to the system's share sheet or another app. */
+export type HandedOver = 'saved' | 'offered';
+
+export interface DownloadedFile {
+  handOver(): Promise<HandedOver>;
+}
+
+/** Fetches the answer to a GET as a file, or else gives the refusal. It rejects unless the whole answer came. */
+export type Download = (
+  request: DownloadRequest,
+) => Promise<DownloadedFile | {status: number; body: string}>;
+
 /** The filed record. Only the browser client has it. */
 export interface Filing {
-  /** Saves the answer to a GET as a file, and resolves with its status. An error's body is not saved. */
-  download(request: {
-    url: string;
-    headers: Record<string, string>;
-    fileName: string;
-  }): Promise<{status: number; body: string}>;
   /** Lays its children out as pages on their own, and opens the print dialog once `ready`. */
   PrintSheet: ComponentType<{
     children: ReactNode;
@@ -245,6 +258,7 @@ export interface Device {
   background: Background;
   photos: Photos;
   upload: Upload;
+  download: Download;
   locator: Locator;
   permissions: Permissions;
   notifications: Notifications;

@@ -31,6 +31,15 @@ export const uploads = phoneState(() => ({
   byTask: new Map<string, Transfer>(),
 }));
 
+export const downloads = phoneState(() => ({
+  answer: {status: 200, body: ''},
+  isCut: false,
+  asked: [] as Pick<Transfer, 'options' | 'url' | 'headers'>[],
+  /** What other apps can see: contents by folder and name. */
+  saved: {} as Record<string, string | undefined>,
+  opened: [] as string[],
+}));
+
 export const ReactNativeBlobUtil = {
   getConstants: () => ({
     CacheDir: CACHE_DIR,
@@ -110,7 +119,26 @@ export const ReactNativeBlobUtil = {
   cancelRequest(taskId: string) {
     uploads.byTask.get(taskId)!.cancelled = true;
   },
-  fetchBlob: jest.fn(),
+  async fetchBlob(
+    options: ReactNativeBlobUtilConfig,
+    _taskId: string,
+    _method: string,
+    url: string,
+    headers: Record<string, string>,
+    _body: unknown,
+    done: Done,
+  ) {
+    const {status, body} = await Promise.resolve(downloads.answer);
+    downloads.asked.push({options, url, headers});
+    disk.files.set(options.path!, body);
+    if (downloads.isCut) done('Download interrupted.');
+    else done(null, 'path', options.path, {status});
+  },
+  readFile: async (path: string) => disk.files.get(path),
+  async copyToMediaStore({name}: {name: string}, folder: string, path: string) {
+    downloads.saved[`${folder}/${name}`] = disk.files.get(path);
+  },
+  actionViewIntent: async (path: string) => downloads.opened.push(path) > 0,
   enableUploadProgressReport: jest.fn(),
   emitExpiredEvent: jest.fn(),
   addListener: jest.fn(),

@@ -2,14 +2,16 @@ import type {Language} from '@crewline/domain';
 import {createInstance} from 'i18next';
 import enAccounts from './locales/en/accounts.json' with {type: 'json'};
 import enAlerts from './locales/en/alerts.json' with {type: 'json'};
+import enExport from './locales/en/export.json' with {type: 'json'};
 import enReplies from './locales/en/replies.json' with {type: 'json'};
 import esAccounts from './locales/es/accounts.json' with {type: 'json'};
 import esAlerts from './locales/es/alerts.json' with {type: 'json'};
+import esExport from './locales/es/export.json' with {type: 'json'};
 import esReplies from './locales/es/replies.json' with {type: 'json'};
 
 /** Gives plain text. A value named `count` picks the plural form. */
 export type Translate = (
-  key: `${'accounts' | 'alerts' | 'replies'}:${string}`,
+  key: `${'accounts' | 'alerts' | 'export' | 'replies'}:${string}`,
   values?: Record<string, string | number>,
 ) => string;
 
@@ -18,8 +20,18 @@ void i18n.init({
   initAsync: false,
   fallbackLng: 'en',
   resources: {
-    en: {accounts: enAccounts, alerts: enAlerts, replies: enReplies},
-    es: {accounts: esAccounts, alerts: esAlerts, replies: esReplies},
+    en: {
+      accounts: enAccounts,
+      alerts: enAlerts,
+      export: enExport,
+      replies: enReplies,
+    },
+    es: {
+      accounts: esAccounts,
+      alerts: esAlerts,
+      export: esExport,
+      replies: esReplies,
+    },
   } satisfies Record<Language, object>,
   // Texts and pushes are not HTML. `composeMail` escapes what is.
   interpolation: {escapeValue: false},

@@ -5,29 +5,34 @@ import {
 } from '@crewline/domain';
 import {orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
-import {exportSubmissions} from './csv/export';
+import {CSV} from './export/csv';
+import {exportSubmissions} from './export/export';
+import {WORKBOOK} from './export/workbook';
 import {readTrends} from './trends';
 
 export function registerReports(api: Api, services: Services): void {
-  api.get(
-    '/orgs/:orgId/submissions.csv',
-    {
-      config: {access: 'member'},
-      exposeHeadRoute: false,
-      schema: {
-        summary: 'Export every row of a list as CSV',
-        params: orgParams,
-        querystring: submissionFiltersSchema,
+  for (const format of [CSV, WORKBOOK]) {
+    const fileName = `submissions.${format.extension}`;
+    api.get(
+      `/orgs/:orgId/${fileName}`,
+      {
+        config: {access: 'member'},
+        exposeHeadRoute: false,
+        schema: {
+          summary: format.summary,
+          params: orgParams,
+          querystring: submissionFiltersSchema,
+        },
       },
-    },
-    async ({caller, query}, reply) => {
-      const csv = await exportSubmissions(services, caller, query);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="submissions.csv"')
-        .send(csv);
-    },
-  );
+      async ({caller, query}, reply) => {
+        const file = await exportSubmissions(services, caller, query, format);
+        return reply
+          .type(format.contentType)
+          .header('content-disposition', `attachment; filename="${fileName}"`)
+          .send(file);
+      },
+    );
+  }
 
   api.get(
     '/orgs/:orgId/trends',

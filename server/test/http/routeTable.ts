@@ -179,6 +179,7 @@ export async function setUpRouteTable(
     'GET ~/refused-reports': {needs: 'unitAdmin'},
     'DELETE ~/refused-reports/:id': {needs: 'unitAdmin', params: refused},
     'GET ~/submissions.csv': {needs: 'worker'},
+    'GET ~/submissions.xlsx': {needs: 'worker'},
     'GET ~/submissions/:id': {needs: 'worker', params: record},
     'POST ~/submissions/:id/comments': {
       needs: 'worker',

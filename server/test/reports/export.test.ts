@@ -38,8 +38,8 @@ test('text stays text and a number a number, across two versions of a form', asy
   ]);
 
   expect(await exported(company.leader)).toMatchObject([
-    {Version: '2', Notes: "'=1+1", "'=Door": "'-5", '°C': ''},
-    {Version: '1', Notes: prose, "'=Door": '', '°C': '-5'},
+    {Version: '2', Notes: "'=1+1", Note: '', "'=Door": "'-5", '°C': ''},
+    {Version: '1', Notes: prose, Note: prose, "'=Door": '', '°C': '-5'},
   ]);
   const {headers, body} = await company.leader.org.get('/submissions.csv');
   expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');

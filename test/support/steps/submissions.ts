@@ -4,6 +4,7 @@ import type {Action, Submission, SubmissionDetail} from '@crewline/domain';
 import {expect, type Locator, type Page} from '@playwright/test';
 import {ok} from '../http';
 import type {TestPerson} from '../organisation';
+import {sheetsOf, type SheetRow} from '../workbook';
 
 export function buttonOf(within: Page | Locator, name: string): Locator {
   return within.getByRole('button', {name, exact: true});
@@ -83,8 +84,12 @@ export async function printRecord(
 }
 
 /** The list as it is filtered, from a desk. */
-export async function exportCsv(page: Page): Promise<string> {
+export async function exportRows(page: Page): Promise<SheetRow[]> {
   const download = page.waitForEvent('download');
-  await buttonOf(page, 'Export CSV').click();
-  return readFile(await (await download).path(), 'utf8');
+  await buttonOf(page, 'Export spreadsheet').click();
+  const file = await download;
+  expect(file.suggestedFilename()).toMatch(/^submissions-[\d-]{10}\.xlsx$/);
+  return Object.values(
+    await sheetsOf(await readFile(await file.path())),
+  ).flat();
 }

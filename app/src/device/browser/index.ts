@@ -31,7 +31,8 @@ export function createBrowserDevice(): Device {
       createLivePushGateway({storage, permissions}, source),
     shareText,
     views: {SignaturePad},
-    filing: {download, PrintSheet},
+    download,
+    filing: {PrintSheet},
     // Only an entry that the app has written has a state.
     wasReopened: history.state !== null,
     askBeforeClosing,

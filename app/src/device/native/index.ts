@@ -5,6 +5,7 @@ import type {Device} from '../ports';
 import {createBackground} from './background';
 import {createCamera} from './camera/createCamera';
 import {DateWheel} from './DateWheel';
+import {download} from './download';
 import {files} from './files';
 import {createLocator} from './locator';
 import {clearLooseImages, holdLooseImages} from './looseImages';
@@ -41,6 +42,7 @@ export function createNativeDevice(): Device {
     background: createBackground(),
     photos: {capture, pick, shrink, holdLooseImages},
     upload,
+    download,
     locator: createLocator(),
     permissions,
     notifications: createNotifications({permissions, languages}),

@@ -2,13 +2,13 @@ import {Readable} from 'node:stream';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {OrgChart, SubmissionFilters} from '@crewline/domain';
 import {findCaller, type Caller} from '../../http/authentication';
+import {translate} from '../../messages/translate';
 import type {Services} from '../../services';
-import {localTimeWriter} from '../localTime';
 import {FIRST_BATCH_ROWS, readBatch, sizeAfter, type ExportRow} from './batch';
 import {planColumns} from './columns';
-import {recordHeadings, writeHeadings, writeLines} from './lines';
+import type {Chunk, ExportFormat} from './format';
 
-// Small enough that the CSV writer's scraps are collected young.
+// Small enough that a writer's scraps are collected young.
 const ROWS_PER_CHUNK = 50;
 
 interface Batch {
@@ -17,20 +17,19 @@ interface Batch {
   isLast: boolean;
 }
 
-/** Every row of a list as CSV, made only as fast as it is read. */
+/** Every row of a list as a file, made only as fast as it is read. */
 export async function exportSubmissions(
   services: Services,
   caller: Caller,
   filters: SubmissionFilters,
+  format: ExportFormat,
 ): Promise<Readable> {
   const {id: orgId, timeZone} = caller.directory.organisation;
-  const writeTime = localTimeWriter(timeZone);
-  const columns = await planColumns(
-    services,
-    caller,
-    filters,
-    recordHeadings(timeZone),
-  );
+  const t = translate(format.languageFor(caller.member));
+  const {columns, layoutOf} = await planColumns(services, caller, filters, {
+    t,
+    joinsWordings: format.joinsWordings,
+  });
 
   // A long download ends when its reader loses access.
   const currentReader = (): Promise<Caller> =>
@@ -45,18 +44,20 @@ export async function exportSubmissions(
     return {chart: reader.directory.chart, rows, isLast: rows.length < size};
   }
 
-  async function* write({chart, rows}: Batch): AsyncGenerator<string> {
+  async function* split({chart, rows}: Batch): AsyncGenerator<Chunk> {
     // Rows are let go as they are written.
     while (rows.length > 0) {
-      const chunk = rows.splice(0, ROWS_PER_CHUNK);
-      yield writeLines(chunk, columns, chart, writeTime);
+      const lines = rows.splice(0, ROWS_PER_CHUNK).flatMap(row => {
+        const layout = layoutOf(row.templateId, row.templateVersion);
+        return layout ? {row, layout} : [];
+      });
+      yield {chart, lines};
       // A fast reader never makes us wait, which would stall the next batch and every other request.
       await nextTurn();
     }
   }
 
-  async function* chunks(batch: Batch): AsyncGenerator<string> {
-    yield writeHeadings(columns);
+  async function* chunks(batch: Batch): AsyncGenerator<Chunk> {
     while (!batch.isLast) {
       // PostgreSQL works on the next batch while this one is written.
       const next = fetchBatch(
@@ -66,13 +67,14 @@ export async function exportSubmissions(
       );
       // A reader who leaves never awaits it.
       next.catch(() => undefined);
-      yield* write(batch);
+      yield* split(batch);
       batch = await next;
     }
-    yield* write(batch);
+    yield* split(batch);
   }
 
   // Read before the answer starts, so that a bad filter still gets its error.
   const opening = await fetchBatch(caller, FIRST_BATCH_ROWS);
-  return Readable.from(chunks(opening), {objectMode: false});
+  const file = format.write({columns, chunks: chunks(opening), timeZone, t});
+  return Readable.from(file, {objectMode: false});
 }

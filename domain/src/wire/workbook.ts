@@ -1,0 +1,3 @@
+/** What `GET /submissions.xlsx` answers with. */
+export const WORKBOOK_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {TapShield} from './components/basics/TapShield';
 import {Toasts} from './components/feedback/Toasts';
 import {CoreProvider} from './contexts/CoreProvider';
 import {DeviceContext} from './contexts/DeviceContext';
@@ -39,6 +40,7 @@ export function App({device, core}: {device: Device; core: Core}): ReactNode {
                 </PersonScope>
               </CoreProvider>
               <Toasts />
+              <TapShield />
             </ThemeScope>
           </ThemeProvider>
         </SafeAreaProvider>

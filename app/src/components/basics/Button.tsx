@@ -38,6 +38,7 @@ export function Button({
   const {colors} = useTheme();
   return (
     <Touchable
+      caption={label}
       disabled={disabled || busy}
       aria-busy={busy}
       className={`max-w-full flex-row items-center justify-center gap-2 py-2 ${SHAPES[shape]} ${FILLS[fill].background} ${className}`}

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {createContext, useContext, useState, type ReactNode} from 'react';
 import {Modal, Platform, type ModalProps} from 'react-native';
 import {ThemeScope} from '../../themes/ThemeProvider';
+import {TapShield} from '../basics/TapShield';
 
 interface OverlayProps {
   /** For screen readers. */
@@ -52,7 +53,10 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const contents = (
     <HasWindow value={false}>
-      <ThemeScope className={`flex-1 ${className}`}>{children}</ThemeScope>
+      <ThemeScope className={`flex-1 ${className}`}>
+        {children}
+        <TapShield />
+      </ThemeScope>
     </HasWindow>
   );
   if (useContext(HasWindow)) return contents;

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Modal, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../components/basics/Button';
+import {TapShield} from '../../components/basics/TapShield';
 import {Heading} from '../../components/basics/Text';
 import {Banner} from '../../components/feedback/Banner';
 import {EmptyState} from '../../components/feedback/EmptyState';
@@ -67,6 +68,7 @@ function Frame({
               />
             )}
           </View>
+          <TapShield />
         </ThemeScope>
       </ThemeProvider>
     </Modal>

@@ -10,7 +10,7 @@ import type {ScreenProps} from '../../../navigation/routes';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import {useReadInputs} from './useReadInputs';
 
-/** Long enough that the second half of a double tap does not land on the tab bar. */
+/** Long enough for Saved to be seen. */
 const LINGER_MS = 300;
 
 export interface Submitting {

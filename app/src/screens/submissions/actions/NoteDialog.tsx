@@ -1,4 +1,4 @@
-import {LIMITS} from '@crewline/domain';
+import {fitsLength, LIMITS} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
@@ -38,6 +38,9 @@ export function NoteDialog({
       onDone();
     },
   );
+  const problem = fitsLength(note, LIMITS.comment)
+    ? t('ask.close.required')
+    : t('tooLong', {limit: LIMITS.comment});
   return (
     <ConfirmDialog
       title={t(`ask.${action}.title`, {
@@ -56,8 +59,11 @@ export function NoteDialog({
         label={t(`ask.${action}.note`)}
         hint={t(`ask.${action}.hint`)}
         value={note}
-        error={save.problemAt('note') && t('tooLong', {limit: LIMITS.comment})}
-        onChangeText={setNote}
+        error={save.problemAt('note') && problem}
+        onChangeText={text => {
+          setNote(text);
+          if (save.failure) save.reset();
+        }}
       />
     </ConfirmDialog>
   );

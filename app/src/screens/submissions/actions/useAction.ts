@@ -1,4 +1,10 @@
-import {newEventSchema, type Action} from '@crewline/domain';
+import {
+  isSerious,
+  LIMITS,
+  newEventSchema,
+  requiredText,
+  type Action,
+} from '@crewline/domain';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {showToast} from '../../../components/feedback/Toasts';
@@ -10,6 +16,14 @@ import {isAction} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 
 const noteSchema = z.object({note: newEventSchema.shape.note});
+const requiredNoteSchema = z.object({note: requiredText(LIMITS.comment)});
+
+/** The app's rule, not the server's: programs and items queued by an older release close without one. */
+function needsNote(records: readonly ShownRecord[], action: Action): boolean {
+  return (
+    action === 'close' && records.some(({priority}) => isSerious(priority))
+  );
+}
 
 /** Puts an action in the outbox, for each record as the person saw it. */
 export function useAction(
@@ -37,7 +51,7 @@ export function useAction(
       );
 
   return useSave({
-    schema: noteSchema,
+    schema: needsNote(records, action) ? requiredNoteSchema : noteSchema,
     onSaved,
     async send({note}) {
       try {

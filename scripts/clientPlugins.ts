@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {readdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
@@ -12,7 +13,18 @@ type Script = Pick<
 >;
 
 const holdsLanguage = ({moduleIds}: Script): boolean =>
-  moduleIds.some(id => id.includes('/i18n/locales/'));
+  moduleIds.some(id => /\/i18n\/locales\/\w+\/common\.json$/.test(id));
+
+/** The namespaces that a script's screens ask for, and that it does not hold. */
+function missingTexts({moduleIds}: Script): string[] {
+  return moduleIds
+    .filter(id => /\/app\/src\/.*\.tsx?$/.test(id))
+    .flatMap(
+      id => readFileSync(id, 'utf8').match(/useTranslation\([^)]*/g) ?? [],
+    )
+    .flatMap(call => call.match(/(?<=')\w+(?=')/g) ?? [])
+    .filter(name => !moduleIds.some(id => id.endsWith(`/en/${name}.json`)));
+}
 
 /** What the first screen needs in the heaviest language: the entry, that language, and all that they import. */
 export function firstScreenKb(scripts: Script[]): number {
@@ -45,6 +57,13 @@ export function checkScripts(mostGzippedKb: number): Plugin {
       );
       for (const {fileName, code, moduleIds} of scripts)
         checkBundle({name: fileName, code, sources: moduleIds});
+      const missing = scripts
+        .filter(({isEntry}) => isEntry)
+        .flatMap(missingTexts);
+      if (missing.length > 0)
+        this.error(
+          `The first screens use the members' texts: ${missing.join(', ')}.`,
+        );
       const kb = firstScreenKb(scripts);
       // An unminified build is for debugging, and may weigh what it likes.
       if (kb > mostGzippedKb && this.environment.config.build.minify)

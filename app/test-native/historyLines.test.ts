@@ -1,15 +1,16 @@
 import type {Delivery, StatusEvent} from '@crewline/domain';
 import {withoutHistory, type ShownDetail} from '../src/core/shownRecord';
 import {createI18n} from '../src/i18n';
+import {withMemberTexts} from '../src/i18n/memberTexts';
 import {historyOf} from '../src/screens/submissions/history/entries';
 import {lineOf} from '../src/screens/submissions/history/lines';
 import type {Message} from '../src/screens/submissions/history/messages';
 import {at, receivedRecord} from '../test/records/scene';
 
-const t = createI18n().getFixedT<['submissions', 'common']>('en', [
-  'submissions',
-  'common',
-]);
+const t = withMemberTexts(createI18n()).getFixedT<['submissions', 'common']>(
+  'en',
+  ['submissions', 'common'],
+);
 
 /** Each line after the arrival: its title, then its details. */
 function linesOf(

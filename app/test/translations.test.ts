@@ -2,7 +2,9 @@ import {ERROR_STATUS, PROBLEMS} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {preferredLanguage} from '../src/i18n';
 import {en} from '../src/i18n/locales/en';
+import {enMembers} from '../src/i18n/locales/en/members';
 import {es} from '../src/i18n/locales/es';
+import {esMembers} from '../src/i18n/locales/es/members';
 
 /** Each text replaced by the names of the values that it takes. */
 function outline(texts: object | string): unknown {
@@ -15,6 +17,7 @@ function outline(texts: object | string): unknown {
 
 test('Spanish has every English text, with the same values in it', () => {
   expect(outline(es)).toEqual(outline(en));
+  expect(outline(esMembers)).toEqual(outline(enMembers));
 });
 
 test('every refusal and problem has words', () => {

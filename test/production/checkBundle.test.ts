@@ -43,8 +43,8 @@ test('the first screen weighs its entry, what that imports and the heaviest lang
   const kb = firstScreenKb([
     script('main', 1, 'shared'),
     script('shared', 2, 'main'),
-    script('i18n/locales/es', 8, 'shared'),
-    script('i18n/locales/mi', 4),
+    script('i18n/locales/es/common.json', 8, 'shared'),
+    script('i18n/locales/mi/common.json', 4),
     script('builder', 16, 'shared'),
   ]);
   expect(Math.round(kb)).toBe(1 + 2 + 8);

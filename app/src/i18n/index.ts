@@ -6,12 +6,13 @@ import {
   type ResourceLanguage,
 } from 'i18next';
 import {en} from './locales/en';
+import type {enMembers} from './locales/en/members';
 import spanishName from './locales/es/language.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof en & typeof enMembers;
   }
 }
 
@@ -39,13 +40,15 @@ export function speak(
   void instance.changeLanguage(language);
 }
 
+/** With every text, for use away from the screens. */
 export async function loadI18n(language: Language): Promise<i18n> {
-  const instance = createI18n();
+  const {withMemberTexts} = await import('./memberTexts');
+  const instance = withMemberTexts(createI18n());
   speak(instance, language, await TEXTS[language]());
   return instance;
 }
 
-/** It speaks English, and knows what each language calls itself. */
+/** It speaks the first screens' English, and knows what each language calls itself. */
 export function createI18n(): i18n {
   const instance = createInstance();
   void instance.init({

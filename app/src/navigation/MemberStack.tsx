@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {withMemberTexts} from '../i18n/memberTexts';
 import {AcceptInvite} from '../screens/account/AcceptInvite';
 import {ChooseOrganisation} from '../screens/account/ChooseOrganisation';
 import {AdminsOnly} from '../screens/admin/components/AdminsOnly';
@@ -31,6 +33,9 @@ const Trends = onDemand('Trends', () => import('../screens/trends/Trends'));
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function MemberStack(): ReactNode {
+  const {i18n} = useTranslation();
+  // Before any screen renders, which an effect would not be.
+  useState(() => withMemberTexts(i18n));
   return (
     <Stack.Navigator
       initialRouteName="Tabs"

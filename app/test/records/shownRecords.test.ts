@@ -1,6 +1,7 @@
 import type {SubmissionFilters, Template} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
+import {withMemberTexts} from '../../src/i18n/memberTexts';
 import {bestKnown, createRecords} from '../../src/core/cache/records';
 import {withoutHistory, type ShownRecord} from '../../src/core/shownRecord';
 import {shownRows, withPending} from '../../src/core/outbox/overlay';
@@ -121,7 +122,7 @@ test.each<[Partial<ShownRecord>, string]>([
   [{status: 'closed', unsent: true}, 'Not sent yet'],
   [{status: 'withdrawn', waiting: false}, 'Withdrawn'],
 ])('%j stands as "%s"', (changes, label) => {
-  const t = createI18n().getFixedT(null, 'submissions');
+  const t = withMemberTexts(createI18n()).getFixedT(null, 'submissions');
   expect(progressOf({...record, ...changes}, t, () => '3 min').label).toBe(
     label,
   );

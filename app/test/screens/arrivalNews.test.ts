@@ -2,9 +2,10 @@ import type {Delivery, Submission} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import type {ShownDetail} from '../../src/core/shownRecord';
 import {createI18n} from '../../src/i18n';
+import {withMemberTexts} from '../../src/i18n/memberTexts';
 import {arrivalNews, lastArrival} from '../../src/screens/home/arrivalNews';
 
-const t = createI18n().getFixedT('en', 'home');
+const t = withMemberTexts(createI18n()).getFixedT('en', 'home');
 const at = (minutes: number): string =>
   new Date(minutes * 60_000).toISOString();
 

@@ -7,12 +7,13 @@ import {
 } from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
+import {withMemberTexts} from '../../src/i18n/memberTexts';
 import {toOutboxView, type OutboxView} from '../../src/core/outbox/outboxView';
 import type {OutboxItem, QueuedReport} from '../../src/core/outbox/commands';
 import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 
-const t = createI18n().getFixedT('en', ['home', 'common']);
+const t = withMemberTexts(createI18n()).getFixedT('en', ['home', 'common']);
 const at = '2027-03-01T00:00:00Z';
 
 const reportFor = (

@@ -21,7 +21,7 @@ export function DiscardDialog({
   onClose,
   ...dialog
 }: DiscardDialogProps): ReactNode {
-  const {t} = useTranslation(['forms', 'common']);
+  const {t} = useTranslation(['outbox', 'common']);
   const discarding = useMutation({
     mutationFn: () => discard(),
     onSuccess() {
@@ -32,7 +32,7 @@ export function DiscardDialog({
   return (
     <ConfirmDialog
       destructive
-      confirmLabel={t('discard.confirm')}
+      confirmLabel={t('repair.discard')}
       busy={discarding.isPending}
       error={discarding.isError ? t('common:errors.unknown') : undefined}
       onConfirm={() => discarding.mutate()}

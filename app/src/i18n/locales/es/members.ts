@@ -1,0 +1,23 @@
+import admin from './admin.json';
+import alerts from './alerts.json';
+import builder from './builder.json';
+import deliveries from './deliveries.json';
+import forms from './forms.json';
+import home from './home.json';
+import profile from './profile.json';
+import rules from './rules.json';
+import submissions from './submissions.json';
+import trends from './trends.json';
+
+export const esMembers = {
+  admin,
+  alerts,
+  builder,
+  deliveries,
+  forms,
+  home,
+  profile,
+  rules,
+  submissions,
+  trends,
+};

@@ -83,6 +83,8 @@ function readNumber(
   return {value: raw};
 }
 
+const foldedOptions = new WeakMap<readonly string[], string[]>();
+
 /** The option that was meant: the exact one, or the only one that differs just in case or spacing. */
 export function findOption(
   options: readonly string[],
@@ -90,11 +92,22 @@ export function findOption(
 ): string | undefined {
   if (typeof typed !== 'string') return undefined;
   if (options.includes(typed)) return typed;
+  // Folded once, or a choice of 200 would fold 200 options 200 times.
+  const all = foldedOptions.get(options) ?? options.map(foldForSearch);
+  foldedOptions.set(options, all);
   const folded = foldForSearch(typed);
-  const alike = options.filter(option => foldForSearch(option) === folded);
+  const alike = options.filter((_option, index) => all[index] === folded);
   return alike.length === 1 ? alike[0] : undefined;
 }
 
+/** Repeats are forgiven, but a list longer than any answer could be is not looked into. */
+function isTooLongToRead(raw: unknown): boolean {
+  return Array.isArray(raw) && raw.length > LIMITS.optionsPerField;
+}
+
+const readPhotos = readWith(
+  z.array(idSchema).transform(keys => [...new Set(keys)]),
+);
 const readDateTime = readWith(
   z.union([
     z.iso.datetime({offset: true}),
@@ -114,7 +127,7 @@ const READERS: {[Type in FieldType]: Reader<AnswerByType[Type]>} = {
   },
   multiChoice: (raw, {options}) => {
     if (!Array.isArray(raw)) return {problem: 'invalid'};
-    if (raw.length > LIMITS.optionsPerField) return {problem: 'too_many'};
+    if (isTooLongToRead(raw)) return {problem: 'too_many'};
     const chosen = raw.map(typed => findOption(options, typed));
     return chosen.every(option => option !== undefined)
       ? {value: [...new Set(chosen)]}
@@ -129,7 +142,8 @@ const READERS: {[Type in FieldType]: Reader<AnswerByType[Type]>} = {
       Date.parse(reading.value ?? '') > nowMs + LIMITS.futureToleranceMs;
     return tooLate ? {problem: 'in_future'} : reading;
   },
-  photo: readWith(z.array(idSchema).transform(keys => [...new Set(keys)])),
+  photo: raw =>
+    isTooLongToRead(raw) ? {problem: 'too_many_photos'} : readPhotos(raw),
   location: raw => {
     if (typeof raw !== 'object') return {problem: 'invalid'};
     const parts = Object.entries(raw ?? {}).filter(

@@ -11,6 +11,8 @@ export function countCodePoints(text: string): number {
 }
 
 export function fitsLength(text: string, limit: number): boolean {
+  // A code point takes one or two units, so a far longer text need not be counted.
+  if (text.length > 2 * limit) return false;
   return text.length <= limit || countCodePoints(text) <= limit;
 }
 

@@ -13,12 +13,13 @@ import {handleError} from './http/errorHandler';
 import {notFound} from './http/errors';
 import {registerHealth} from './http/health';
 import {parseJsonBodies} from './http/jsonBodies';
-import {makeReadsTakeTurns} from './http/readTurns';
 import {compressReplies, protectReplies, tagReplies} from './http/replies';
 import {RequestLog} from './http/requestLog';
 import {compileSerializer} from './http/serialization';
 import {RequestThatDeclinesOffers} from './http/upgradeOffers';
 import {compileValidator} from './http/validation';
+import {makeRequestsTakeTurns} from './limits/requestTurns';
+import {cutOffStalls, LONGEST_UPLOAD_MS} from './limits/stalls';
 import {registerLive} from './live';
 import {createLoops} from './loops';
 import {registerMedia} from './media';
@@ -54,11 +55,13 @@ const AREAS = [
 export async function createServer(
   parts: ServerParts,
 ): Promise<FastifyInstance> {
-  const {db} = parts.database;
+  const {db, unreserved} = parts.database;
   const directories = createDirectories(db);
   const services: Services = {
     ...parts,
-    db,
+    database: {...parts.database, ...unreserved},
+    db: unreserved.db,
+    wholePool: parts.database,
     trustedTime: await loadTrustedTime(parts),
     accessTokens: createAccessTokens(parts.jwtSecret, parts.clock),
     signInChecks: createSignInChecks(parts.database),
@@ -72,11 +75,13 @@ export async function createServer(
   const app = Fastify({
     loggerInstance: parts.log,
     logController: new RequestLog(),
-    bodyLimit: LIMITS.jsonBodyBytes,
+    // `parseJsonBodies` raises it for routes that need a sign-in.
+    bodyLimit: LIMITS.anonymousBodyBytes,
     trustProxy: parts.trustProxy,
     http: {IncomingMessage: RequestThatDeclinesOffers},
     // Ends a connection that has gone silent. A slow upload that still moves goes on.
     connectionTimeout: 120_000,
+    requestTimeout: LONGEST_UPLOAD_MS,
     // A request that reaches a stopping server is answered like any other.
     return503OnClosing: false,
     frameworkErrors: handleError,
@@ -89,6 +94,7 @@ export async function createServer(
     throw notFound('address');
   });
   drainOnClose(app);
+  cutOffStalls(app, services);
   app.addHook('onClose', () => services.listener.stop());
   app.addHook('onReady', async () => services.loops.start());
   app.addHook('onClose', () => services.loops.stop());
@@ -98,7 +104,7 @@ export async function createServer(
     tagReplies(api);
     protectReplies(api);
     await compressReplies(api);
-    makeReadsTakeTurns(api);
+    makeRequestsTakeTurns(api);
     guardRoutes(api, services);
     for (const register of AREAS)
       await register(api.withTypeProvider<ZodTypeProvider>(), services);

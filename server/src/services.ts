@@ -38,9 +38,10 @@ export interface ServerParts {
   beforeRoutes?(app: FastifyInstance): unknown;
 }
 
-/** What routes and background work are given. */
+/** What routes and background work are given. `database` and `db` leave the reserved connections alone. */
 export interface Services extends ServerParts {
   db: Db;
+  wholePool: Database;
   trustedTime: TrustedTime;
   accessTokens: AccessTokens;
   signInChecks: SignInChecks;
@@ -49,4 +50,10 @@ export interface Services extends ServerParts {
   recordWriter: RecordWriter;
   listener: Listener;
   loops: Loops;
+}
+
+/** For what a report needs to arrive and its alerts to go: this work may also use the reserved connections. */
+export function withWholePool(services: Services): Services {
+  const {wholePool} = services;
+  return {...services, database: wholePool, db: wholePool.db};
 }

@@ -23,6 +23,8 @@ export const ERROR_STATUS = {
   last_admin: 409,
   invite_used: 409,
   invite_expired: 409,
+  /** The record holds all the comments that it can, or all that it can from this member. */
+  comments_full: 409,
   too_large: 413,
   unsupported_media: 415,
   invalid_answers: 422,
@@ -32,6 +34,10 @@ export const ERROR_STATUS = {
   /** The parts did not make up the declared image, and were dropped. */
   wrong_image: 422,
   too_many_tries: 429,
+  /** Too much is under way or waiting. Nothing was done. */
+  busy: 429,
+  /** The member has uploaded all that they may for now. */
+  upload_limit: 429,
   internal: 500,
   unavailable: 503,
 } as const;

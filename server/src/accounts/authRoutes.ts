@@ -9,7 +9,7 @@ import {
 import * as z from 'zod';
 import type {Api} from '../http/api';
 import {ApiError} from '../http/errors';
-import type {Services} from '../services';
+import {withWholePool, type Services} from '../services';
 import type {OnProof} from './attempts';
 import {requestCode, withCode} from './oneTimeCodes';
 import {withPassword} from './passwords';
@@ -22,7 +22,7 @@ export function registerAuthRoutes(api: Api, services: Services): void {
   api.post(
     '/auth/login',
     {
-      config: {access: 'public'},
+      config: {access: 'public', line: 'passwords'},
       schema: {
         summary: 'Sign in with a password',
         body: loginSchema,
@@ -80,7 +80,7 @@ export function registerAuthRoutes(api: Api, services: Services): void {
         response: {200: tokensSchema},
       },
     },
-    ({body}) => refreshSession(services, body.refreshToken),
+    ({body}) => refreshSession(withWholePool(services), body.refreshToken),
   );
 
   api.post(

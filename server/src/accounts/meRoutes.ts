@@ -20,7 +20,7 @@ export function registerMeRoutes(api: Api, services: Services): void {
   api.put(
     '/me/password',
     {
-      config: {access: 'signedIn'},
+      config: {access: 'signedIn', line: 'passwords'},
       schema: {
         summary: 'Set my password and end my other sign-ins',
         body: passwordChangeSchema,

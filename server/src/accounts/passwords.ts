@@ -1,8 +1,12 @@
 import {hash, verify} from '@node-rs/argon2';
 import type {Db} from '../db/database';
 import type {ApiError} from '../http/errors';
+import {createLine} from '../limits/line';
 import type {Services} from '../services';
 import {countAttempt, inTurn, refuseOverLimit, type OnProof} from './attempts';
+
+/** The process has four worker threads, which images, compression and name look-ups need too. */
+const hashing = createLine({atOnce: [2]});
 
 /** Keyboards differ in how they encode an accented letter. */
 function normalised(password: string): string {
@@ -11,14 +15,15 @@ function normalised(password: string): string {
 
 /** The library's default is argon2id with 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(normalised(password));
+  return hashing.run([], () => hash(normalised(password)));
 }
 
 async function matches(
   stored: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (stored) return verify(stored, normalised(password));
+  if (stored)
+    return hashing.run([], () => verify(stored, normalised(password)));
   // The same work either way, so the time taken does not tell who has an account.
   await hashPassword(password);
   return false;

@@ -1,5 +1,5 @@
 import type {Api} from '../http/api';
-import type {Services} from '../services';
+import {withWholePool, type Services} from '../services';
 import {createAlertWork} from './background';
 import {registerAlertRoutes} from './routes/alerts';
 import {registerChannelRoutes} from './routes/channels';
@@ -8,7 +8,7 @@ import {registerHeldRoute} from './routes/held';
 import {registerRuleRoutes} from './routes/rules';
 
 export function registerAlerts(api: Api, services: Services): void {
-  const sending = createAlertWork(services);
+  const sending = createAlertWork(withWholePool(services));
   api.addHook('onClose', () => sending.stop());
 
   registerRuleRoutes(api, services);

@@ -4,17 +4,22 @@ import {
   PostgresDialect,
   type PostgresPoolClient,
 } from 'kysely';
+import pTimeout from 'p-timeout';
 import pg from 'pg';
-import {DEADLINES, sessionSettings, type Deadlines} from './deadlines';
+import {createLine} from '../limits/line';
+import {
+  DEADLINES,
+  sessionSettings,
+  WaitedTooLong,
+  type Deadlines,
+} from './deadlines';
 import {isDatabaseOutage} from './outage';
 import type {Tables} from './tables';
 
 /** The pool or a transaction. */
 export type Db = Kysely<Tables>;
 
-export interface Database {
-  url: string;
-  deadlines: Deadlines;
+interface Connections {
   db: Db;
   /**
    * The same pool, but each connection parses and plans a statement only once. For hot statements
@@ -25,7 +30,15 @@ export interface Database {
   allowing(statementMs: number): Db;
 }
 
+export interface Database extends Connections {
+  url: string;
+  deadlines: Deadlines;
+  /** The same pool, less the connections that are reserved for reports and alerts. */
+  unreserved: Connections;
+}
+
 export const POOL_SIZE = 16;
+export const RESERVED_CONNECTIONS = 4;
 
 const {builtins, getTypeParser} = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (
@@ -40,11 +53,43 @@ types.setTypeParser(builtins.TIMESTAMPTZ, text =>
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
+type NameOf = (text: string) => string;
+type Lend = (wanted: Deadlines, nameOf?: NameOf) => Promise<PostgresPoolClient>;
+
+/** Lends no more than the unreserved connections at once. */
+function sparingReserve(lend: Lend): Lend {
+  const line = createLine({atOnce: [POOL_SIZE - RESERVED_CONNECTIONS]});
+  return async (wanted, nameOf) => {
+    const turn = line.join([]);
+    try {
+      if (turn.wait)
+        await pTimeout(turn.wait, {
+          milliseconds: wanted.connect,
+          fallback: () =>
+            Promise.reject(
+              new WaitedTooLong('No connection came free in time'),
+            ),
+        });
+      const client = await lend(wanted, nameOf);
+      return {
+        ...client,
+        release() {
+          client.release();
+          turn.end();
+        },
+      };
+    } catch (error) {
+      turn.end();
+      throw error;
+    }
+  };
+}
+
 /** One use of a pooled connection. `pg` prepares the statements that `nameOf` gives a name. */
 function borrow(
   client: pg.PoolClient,
   {statement, answer}: Deadlines,
-  nameOf?: (text: string) => string,
+  nameOf?: NameOf,
 ): PostgresPoolClient {
   let outage: Error | undefined;
 
@@ -95,14 +140,14 @@ export function openDatabase(url: string, deadlines = DEADLINES): Database {
     return client;
   }
 
-  function queryWithin(
-    wanted: Deadlines,
-    nameOf?: (text: string) => string,
-  ): Db {
+  const lendAny: Lend = async (wanted, nameOf) =>
+    borrow(await connect(wanted), wanted, nameOf);
+
+  function queryWithin(lend: Lend, wanted: Deadlines, nameOf?: NameOf): Db {
     return new Kysely<Tables>({
       dialect: new PostgresDialect({
         pool: {
-          connect: async () => borrow(await connect(wanted), wanted, nameOf),
+          connect: () => lend(wanted, nameOf),
           end: () => pool.end(),
         },
       }),
@@ -118,11 +163,16 @@ export function openDatabase(url: string, deadlines = DEADLINES): Database {
     return name;
   }
 
+  const connectionsFrom = (lend: Lend): Connections => ({
+    db: queryWithin(lend, deadlines),
+    prepared: queryWithin(lend, deadlines, nameOf),
+    allowing: statement => queryWithin(lend, {...deadlines, statement}),
+  });
+
   return {
     url,
     deadlines,
-    db: queryWithin(deadlines),
-    prepared: queryWithin(deadlines, nameOf),
-    allowing: statement => queryWithin({...deadlines, statement}),
+    ...connectionsFrom(lendAny),
+    unreserved: connectionsFrom(sparingReserve(lendAny)),
   };
 }

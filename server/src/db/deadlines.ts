@@ -30,19 +30,4 @@ export function sessionSettings({statement, idle}: Deadlines): string {
     set tcp_keepalives_interval = 1`;
 }
 
-/** After a restart, every device's reads stand in one line. */
-const LONGEST_LINE_MS = 60_000;
-
 export class WaitedTooLong extends Error {}
-
-/**
- * For work that waits in line before it asks for a connection. Call the result when its turn comes:
- * it gives an error to fail with if that is too late, so a line behind a dead database stays short.
- */
-export function joinLine(): () => WaitedTooLong | undefined {
-  const endMs = performance.now() + LONGEST_LINE_MS;
-  return () =>
-    performance.now() > endMs
-      ? new WaitedTooLong('Waited too long for a turn at the database')
-      : undefined;
-}

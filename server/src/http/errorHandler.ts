@@ -5,7 +5,10 @@ import {ApiError} from './errors';
 function asRefusal(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return new ApiError('too_large', 'A JSON body can be 2 MB at most.');
+    return new ApiError(
+      'too_large',
+      'A JSON body can be 2 MB at most, or 16 kB where no sign-in is needed.',
+    );
   }
   const status = error.statusCode ?? 500;
   return status < 500 ? new ApiError('malformed', error.message) : undefined;

@@ -19,12 +19,15 @@ const TRIAL_WRITE = sql`
 const OK = {status: 'ok'} as const;
 const response = {200: z.object({status: z.literal('ok')})};
 
-export function registerHealth(api: Api, {db, log, loops}: Services): void {
+export function registerHealth(
+  api: Api,
+  {wholePool, log, loops}: Services,
+): void {
   const verdicts = new LRUCache<'canStore', boolean>({
     max: 1,
     ttl: VERDICT_MS,
     fetchMethod: () =>
-      TRIAL_WRITE.execute(db).then(
+      TRIAL_WRITE.execute(wholePool.db).then(
         () => true,
         (err: unknown) => {
           log.error({err}, 'The database cannot store a report');
@@ -36,7 +39,7 @@ export function registerHealth(api: Api, {db, log, loops}: Services): void {
   api.get(
     '/health',
     {
-      config: {access: 'public'},
+      config: {access: 'public', line: 'none'},
       schema: {
         summary:
           'Answers 503 when this process cannot store a report, or its background work has stalled',
@@ -59,7 +62,7 @@ export function registerHealth(api: Api, {db, log, loops}: Services): void {
   api.get(
     '/ping',
     {
-      config: {access: 'public'},
+      config: {access: 'public', line: 'none'},
       schema: {
         summary: 'Answers 200 whenever the server can be reached',
         response,

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import type {Api} from '../http/api';
 import {LIVE_PATH} from '../http/upgradeOffers';
-import type {Services} from '../services';
+import {withWholePool, type Services} from '../services';
 import {createConversation} from './conversation';
 import {startHub} from './hub';
 import {Peer} from './peer';
@@ -20,8 +20,8 @@ const SOCKET_OPTIONS = {
 
 export function registerLive(api: Api, services: Services): void {
   const {clock, listener} = services;
-  const hub = startHub(services);
-  const conversation = createConversation(services, hub);
+  const hub = startHub(withWholePool(services));
+  const conversation = createConversation(withWholePool(services), hub);
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
   const peers = new Set<Peer>();
 

@@ -19,10 +19,12 @@ import {receiveFile, UPLOAD_LIMITS} from './receiveFile';
 import {readBestCopy, readSmallCopy, storeImage} from './store';
 
 const config = {access: 'token'} as const;
+/** `receiveFile` takes the turn, once the file has come. */
+const uploadConfig = {...config, line: 'none'} as const;
 const params = z.object({key: z.string()});
 
 function addRoutes(api: Api, services: Services): void {
-  const {db, database, trustedTime} = services;
+  const {db, database, wholePool, trustedTime} = services;
 
   async function allowedKey(
     request: {params: {key: string}; signIn: SignIn},
@@ -37,7 +39,7 @@ function addRoutes(api: Api, services: Services): void {
   api.post(
     '/media',
     {
-      config,
+      config: uploadConfig,
       schema: {
         summary:
           'Upload a JPEG or PNG, or a small copy of one, as the multipart part "file"',
@@ -50,7 +52,7 @@ function addRoutes(api: Api, services: Services): void {
       const {signIn, query} = request;
       const {member} = await findCaller(services, signIn, query.orgId);
       const image = await prepareImage(await receiveFile(request));
-      const key = await storeImage(database.prepared, image, {
+      const key = await storeImage(wholePool.prepared, image, {
         ...query,
         uploaderId: member.id,
         createdAt: trustedTime.bounds().latest,
@@ -95,7 +97,7 @@ function addRoutes(api: Api, services: Services): void {
   api.post(
     '/media/:key/full',
     {
-      config,
+      config: uploadConfig,
       schema: {
         summary:
           'Add the next bytes of a full size, as the multipart part "file"',

@@ -15,8 +15,7 @@ function tooLarge(): ApiError {
   return new ApiError('too_large', 'An image can be 2 MB at most.');
 }
 
-/** The bytes of the multipart part `file`. */
-export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   const statedLength = Number(request.headers['content-length']);
   if (statedLength > LIMITS.photoBytes + ENVELOPE_BYTES) throw tooLarge();
 
@@ -37,4 +36,11 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
     'malformed',
     'Send the image as multipart/form-data, whole, in a part named "file".',
   );
+}
+
+/** The bytes of the multipart part `file`. An account's files are then dealt with one at a time. */
+export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  const file = await readFilePart(request);
+  await request.turns.workIn('uploads');
+  return file;
 }

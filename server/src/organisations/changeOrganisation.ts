@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
-import {joinLine} from '../db/deadlines';
 import {sendSignal} from '../db/signals';
 import {callerIn, type Caller} from '../http/authentication';
+import {createLine, type Line} from '../limits/line';
 import {readDirectory} from './directory';
 
 /**
@@ -15,30 +15,34 @@ export function changeOrganisation<Result>(
   caller: Caller,
   change: (transaction: Db, caller: Caller) => Promise<Result>,
 ): Promise<Result> {
-  const orgId = caller.member.orgId;
-  return inNextRevision(db, orgId, async (transaction, previous) => {
+  const {id, orgId} = caller.member;
+  async function changeLatest(
+    transaction: Db,
+    previous: string,
+  ): Promise<Result> {
     const directory =
       previous === caller.directory.revision
         ? caller.directory
         : await readDirectory(transaction, orgId);
     return change(transaction, callerIn(directory, caller));
-  });
+  }
+  return inNextRevision(db, orgId, changeLatest, id);
 }
 
-/** For each pool, the end of each organisation's line of changes. */
-const lines = new WeakMap<Db, Map<string, Promise<unknown>>>();
+/** One for each pool. */
+const lines = new WeakMap<Db, Line>();
 
-/** Changes wait in line here before they take a connection, so a burst of them leaves the pool free for reports. */
+/** Changes wait in line before they take a connection. Organisations take turns, and so do the members of each. */
 export function inNextRevision<Result>(
   db: Db,
   orgId: string,
   change: (transaction: Db, previousRevision: string) => Promise<Result>,
+  byMemberId = '',
 ): Promise<Result> {
-  const tooLate = joinLine();
-  async function run(): Promise<Result> {
-    const error = tooLate();
-    if (error) throw error;
-    return db.transaction().execute(async transaction => {
+  const line = lines.get(db) ?? createLine({atOnce: [4, 1]});
+  lines.set(db, line);
+  return line.run([orgId, byMemberId], () =>
+    db.transaction().execute(async transaction => {
       const {revision} = await transaction
         .selectFrom('organisations')
         .select('revision')
@@ -47,15 +51,8 @@ export function inNextRevision<Result>(
         .executeTakeFirstOrThrow();
       await renewRevision(transaction, orgId);
       return change(transaction, revision);
-    });
-  }
-
-  const last = lines.get(db) ?? new Map<string, Promise<unknown>>();
-  const turn = last.get(orgId)?.then(run, run) ?? run();
-  lines.set(db, last.set(orgId, turn));
-  return turn.finally(() => {
-    if (last.get(orgId) === turn) last.delete(orgId);
-  });
+    }),
+  );
 }
 
 /** Locks the organisation until the transaction ends, and then makes every process reload its directory. */

@@ -4,16 +4,17 @@ import {hashSecret} from '../accounts/hashSecret';
 import {fitsGsm, withPlainPunctuation} from '../alerts/channels/textAlphabet';
 import type {Api} from '../http/api';
 import {accessDenied} from '../http/errors';
-import type {Services} from '../services';
+import {withWholePool, type Services} from '../services';
 import {answerText} from './answerText';
 
 /** A text of 255 parts, which is the most that there can be. */
 const LONGEST_TEXT_BYTES = 128 * 1024;
 const UCS_2 = '2';
 
-function isReplyKey({textReplyKey}: Services, given = ''): boolean {
+function isReplyKey({textReplyKey}: Services, given: unknown): boolean {
   return (
     !!textReplyKey &&
+    typeof given === 'string' &&
     timingSafeEqual(hashSecret(given), hashSecret(textReplyKey))
   );
 }
@@ -33,7 +34,14 @@ export async function registerReplies(
     scope.post(
       '/texts/incoming',
       {
-        config: {access: 'public'},
+        config: {access: 'public', line: 'none'},
+        // Before the body, which may be longer than a stranger's.
+        async onRequest({query}) {
+          if (!isReplyKey(services, query.key))
+            throw accessDenied(
+              'The key must be the server’s KANNEL_REPLY_KEY.',
+            );
+        },
         schema: {
           summary:
             'Take a reply from the text gateway, and give what to text back',
@@ -41,12 +49,14 @@ export async function registerReplies(
           headers: z.looseObject({'x-kannel-from': z.string().default('')}),
         },
       },
-      async ({query, headers, body}, reply) => {
-        if (!isReplyKey(services, query.key))
-          throw accessDenied('The key must be the server’s KANNEL_REPLY_KEY.');
+      async ({headers, body}, reply) => {
         const text = typeof body === 'string' ? body : '';
         const answer = withPlainPunctuation(
-          await answerText(services, headers['x-kannel-from'], text),
+          await answerText(
+            withWholePool(services),
+            headers['x-kannel-from'],
+            text,
+          ),
         );
         if (!fitsGsm(answer)) void reply.header('x-kannel-coding', UCS_2);
         return reply.type('text/plain; charset=utf-8').send(answer);

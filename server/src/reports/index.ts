@@ -16,7 +16,7 @@ export function registerReports(api: Api, services: Services): void {
     api.get(
       `/orgs/:orgId/${fileName}`,
       {
-        config: {access: 'member'},
+        config: {access: 'member', line: 'exports'},
         exposeHeadRoute: false,
         schema: {
           summary: format.summary,
@@ -37,7 +37,7 @@ export function registerReports(api: Api, services: Services): void {
   api.get(
     '/orgs/:orgId/trends',
     {
-      config: {access: 'managerOrAdmin'},
+      config: {access: 'managerOrAdmin', line: 'trends'},
       schema: {
         summary: 'Read counts, response times and wellbeing by week',
         params: orgParams,

@@ -80,6 +80,8 @@ const routesNeeding = (caller: Caller): string[] =>
   );
 const writes = (): string[] =>
   Object.keys(table).filter(route => !route.startsWith('GET'));
+const takingJson = (): string[] =>
+  writes().filter(route => route !== 'POST /texts/incoming');
 
 async function expectEach(
   routes: string[],
@@ -147,11 +149,10 @@ test('a deactivated member is 403, whatever roles they held', async () => {
 });
 
 test('a malformed body is 400', async () => {
-  const takeJson = writes().filter(route => route !== 'POST /texts/incoming');
   for (const body of ['{"name": ', '{"__proto__": {"active": true}}'])
-    await expectEach(takeJson, {body}, 400);
+    await expectEach(takingJson(), {body}, 400);
   const takeBodies = writes().filter(route => table[route]!.body);
-  for (const body of ['[]', '"text"', '['.repeat(50_000) + ']'.repeat(50_000)])
+  for (const body of ['[]', '"text"', '['.repeat(8000) + ']'.repeat(8000)])
     await expectEach(takeBodies, {body}, 400);
 });
 
@@ -177,7 +178,7 @@ test.each(['application/x-www-form-urlencoded', 'text/plain'])(
 
 test('an oversized body or image is 413', async () => {
   await expectEach(
-    writes(),
+    takingJson(),
     {body: `"${'x'.repeat(LIMITS.jsonBodyBytes)}"`},
     413,
   );

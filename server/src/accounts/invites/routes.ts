@@ -42,7 +42,7 @@ export function registerInviteRoutes(api: Api, services: Services): void {
   api.post(
     '/invites/:code/accept',
     {
-      config: {access: 'public'},
+      config: {access: 'public', line: 'passwords'},
       schema: {
         summary: 'Accept an invite',
         params: codeParams,

@@ -60,7 +60,7 @@ export function registerChannelRoutes(api: Api, services: Services): void {
   api.get(
     '/texts/reports/:id',
     {
-      config: {access: 'public'},
+      config: {access: 'public', line: 'none'},
       schema: {
         summary:
           'Take the text gateway’s report on one text, at its signed address',

@@ -14,22 +14,21 @@ export async function readSubmissionDetail(
   row: SubmissionRow,
 ): Promise<SubmissionDetail> {
   const {db} = services;
-  const [form, events, comments, alertHistory] = await Promise.all([
-    formOf(services, row),
-    db
-      .selectFrom('statusEvents')
-      .selectAll()
-      .where('submissionId', '=', row.id)
-      .orderBy('position')
-      .execute(),
-    db
-      .selectFrom('comments')
-      .selectAll()
-      .where('submissionId', '=', row.id)
-      .orderBy('position')
-      .execute(),
-    readAlertHistory(services, directory, row),
-  ]);
+  // One query after another, so that a read's turn holds one connection.
+  const form = await formOf(services, row);
+  const events = await db
+    .selectFrom('statusEvents')
+    .selectAll()
+    .where('submissionId', '=', row.id)
+    .orderBy('position')
+    .execute();
+  const comments = await db
+    .selectFrom('comments')
+    .selectAll()
+    .where('submissionId', '=', row.id)
+    .orderBy('position')
+    .execute();
+  const alertHistory = await readAlertHistory(services, directory, row);
   const author = directory.chart.person(row.authorId);
 
   return {

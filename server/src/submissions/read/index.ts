@@ -51,7 +51,7 @@ export function registerSubmissionReads(api: Api, services: Services): void {
   api.post(
     '/orgs/:orgId/submissions/check',
     {
-      config: {access: 'member', onlyReads: true},
+      config: {access: 'member', line: 'reads'},
       schema: {
         summary: 'Find which of the reports that I sent are missing',
         params: orgParams,

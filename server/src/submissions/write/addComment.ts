@@ -5,6 +5,7 @@ import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
 import type {Services} from '../../services';
 import {presentComment} from '../present';
+import {refuseIfCommentsFull} from './commentLimits';
 import {lockReadableRecord} from './lockRecord';
 import {readPastEvents, refuseComment} from './refusals';
 
@@ -33,6 +34,7 @@ export function addComment(
       const past = await readPastEvents(transaction, submissionId);
       throw refuseComment(caller, record, past);
     }
+    await refuseIfCommentsFull(transaction, submissionId, member.id);
 
     const at = clock.now().toISOString();
     const comment = {id, submissionId, authorId: member.id, text, at};

@@ -11,7 +11,7 @@ import * as z from 'zod';
 import {orgItemParams, type Api} from '../../http/api';
 import {callerIn, findDirectory} from '../../http/authentication';
 import {deactivated} from '../../http/errors';
-import type {Services} from '../../services';
+import {withWholePool, type Services} from '../../services';
 import {readSubmissionDetail} from '../read/detail';
 import {acceptReport} from './acceptReport';
 import {addComment} from './addComment';
@@ -19,12 +19,13 @@ import {addEvent} from './addEvent';
 import {registerRefusedReports, tellAdmins} from './refusedReports';
 
 export function registerSubmissionWrites(api: Api, services: Services): void {
+  const urgent = withWholePool(services);
   registerRefusedReports(api, services);
 
   api.put(
     '/submissions/:id',
     {
-      config: {access: 'token'},
+      config: {access: 'token', line: 'reports'},
       schema: {
         summary: 'Send a report. Sending the same one again changes nothing.',
         params: z.object({id: idSchema}),
@@ -42,7 +43,7 @@ export function registerSubmissionWrites(api: Api, services: Services): void {
         );
       }
       const {isNew, submission} = await acceptReport(
-        services,
+        urgent,
         callerIn(directory, signIn),
         params.id,
         body,

@@ -57,7 +57,7 @@ test('silence climbs the tree on screen, until someone takes the report', async 
 
   server.clock.advance({minutes: 5});
   const alert = rowOf(base, 'No response at Crew 4');
-  await expect(alert).toHaveAccessibleName(/Unread Hazard Critical.*Waiting/);
+  await expect(alert).toHaveAccessibleName(/Unread Hazard Critical.*Overdue/);
   await expect
     .poll(() => smtp.received.map(({to}) => to))
     .toContain(company.baseManager.email);

@@ -1,4 +1,4 @@
-import type {Template} from '@crewline/domain';
+import type {Template, Unit} from '@crewline/domain';
 import {
   cutNetwork,
   DESK,
@@ -19,6 +19,7 @@ import {
   openQuestion,
   publishForm,
   questionRows,
+  startForm,
   startFromExample,
 } from '../support/steps/builder';
 import {tap} from '../support/steps/forms';
@@ -171,7 +172,7 @@ test("a unit's admin is told which rule an edit would break, then confirms and a
   await expect(row).toContainText('Archived');
 });
 
-test("another admin's publish keeps what is typed here, and what only they changed", async ({
+test('two admins edit one form, and neither loses anything', async ({
   openAs,
   company,
 }) => {
@@ -180,28 +181,101 @@ test("another admin's publish keeps what is typed here, and what only they chang
     viewport: DESK,
     path: `admin/forms/${hazard.id}`,
   });
+  const path = `/templates/${hazard.id}`;
   await addQuestion(page, {label: 'Who saw it?'});
+  await openQuestion(page, 'Photos');
+  await boxOf(page, 'Question').fill('Pictures');
+  await tap(page, 'Done');
   await boxOf(page, 'Description').fill('Anything that could hurt');
 
-  const fields = [{key: 'what', label: 'What is it?', type: 'longText'}];
-  await ok(
-    admin.org.patch(`/templates/${hazard.id}`, {name: 'Danger', fields}),
+  // Theirs arrives while this one is on its way.
+  await page.route(
+    `**${path}`,
+    async route => {
+      const fields = [
+        {key: 'what', label: 'What is it?', type: 'longText'},
+        {key: 'where', label: 'Where is it?', type: 'text'},
+      ];
+      await ok(admin.org.patch(path, {name: 'Danger', fields}));
+      await ok(admin.org.post(`${path}/publish`, {}));
+      await route.continue();
+    },
+    {times: 1},
   );
-  await ok(admin.org.post(`/templates/${hazard.id}/publish`, {}));
+  await tap(page, 'Publish');
   await expect(boxOf(page, 'Form name')).toHaveValue('Danger');
+  await tap(page, 'Compare changes');
+  await expect(page.getByRole('dialog')).toContainText(
+    'TheirsRemovedYoursPictures',
+  );
+  await expectAccessible(page);
+  await tap(page, 'Keep mine');
   await expect(
-    page.getByText('Someone else has just changed'),
+    page.getByText('They are shown here with yours'),
   ).toBeInViewport();
-  await expect(questionRows(page)).toHaveCount(3);
 
   await publishForm(page);
   expect(await formNamed(admin, 'Danger')).toMatchObject({
     version: 3,
     description: 'Anything that could hurt',
     fields: [
-      {key: 'what'},
-      {label: 'Photos', key: expect.not.stringMatching('photos')},
+      {label: 'What is it?'},
+      {label: 'Pictures', key: expect.not.stringMatching('photos')},
       {label: 'Who saw it?'},
+      {label: 'Where is it?'},
     ],
   });
+});
+
+test('a lost reply makes one form or unit, a repeated name is warned of, and drafts can be discarded', async ({
+  openAs,
+  company,
+}) => {
+  const {admin, hazard} = company;
+  await ok(admin.org.patch(`/templates/${hazard.id}`, {description: 'Oops'}));
+  const page = await openAs(admin, {path: 'admin/forms'});
+  async function loseReply(path: string, button: string): Promise<void> {
+    await page.route(`**/orgs/*${path}`, async route => {
+      if (route.request().method() !== 'POST') return route.continue();
+      await ok(admin.org.post(path, route.request().postDataJSON()));
+      await route.abort();
+    });
+    await tap(page, button);
+    await expect(page.getByRole('alert')).toContainText('cannot reach');
+    await page.unrouteAll({behavior: 'wait'});
+  }
+
+  await startForm(page, ' hazard');
+  await expect(page.getByText('Another form already has')).toBeInViewport();
+  await boxOf(page, 'Form name').fill('Spill');
+  await loseReply('/templates', 'Save draft');
+  await tap(page, 'Save draft');
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await formNamed(admin, 'Spill');
+
+  await boxOf(page, 'Description').fill('Not saved');
+  await tap(page, 'Discard this form');
+  await confirm(page, 'Discard');
+  await rowTitled(page, 'Hazard').click();
+  await tap(page, 'Discard these edits');
+  await confirm(page, 'Discard');
+  await expect(rowTitled(page, 'Hazard')).not.toContainText('Unpublished');
+  expect((await ok(admin.org.get('/templates'))).items).toMatchObject([
+    {name: 'Hazard', version: 1, unpublished: null},
+  ]);
+
+  await page.goto(`admin/units/${company.units.region}`);
+  await rowTitled(page, 'Add a unit under it').click();
+  await boxOf(page, 'Unit name').fill('crew 4');
+  await expect(page.getByText('A unit here already has')).toBeInViewport();
+  await loseReply('/units', 'Save');
+  await boxOf(page, 'Unit name').fill('Crew 5');
+  await confirm(page, 'Save');
+  const {items} = await ok(admin.org.get('/units'));
+  expect(items.map(({name}: Unit) => name).sort()).toEqual([
+    'Crew 4',
+    'Crew 5',
+    'HQ',
+    'North Region',
+  ]);
 });

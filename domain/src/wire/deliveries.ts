@@ -122,9 +122,10 @@ export const alertSchema = z.object({
   unitName: z.string(),
   at: instantSchema,
   read: z.boolean(),
-  /** These three describe the record as it now stands. */
+  /** The rest describe the record as it now stands. */
   status: z.enum(STATUSES),
   waiting: z.boolean(),
+  overdue: z.boolean().default(false),
   /** Null also for someone who cannot read the record. */
   handlerName: z.string().nullable(),
 });

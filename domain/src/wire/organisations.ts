@@ -56,6 +56,8 @@ export const unitSchema = z.object({
 export type Unit = z.infer<typeof unitSchema>;
 
 export const newUnitSchema = z.object({
+  /** With the client's own id, sending it again adds nothing. */
+  id: idSchema.optional(),
   name: nameSchema,
   parentId: idSchema.nullable().default(null),
 });

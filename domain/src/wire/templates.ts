@@ -23,6 +23,11 @@ export const templateContentSchema = z.object({
 });
 export type TemplateContent = z.infer<typeof templateContentSchema>;
 
+export function contentOf(form: TemplateContent): TemplateContent {
+  const {name, description, unitIds, defaultPriority, fields} = form;
+  return {name, description, unitIds, defaultPriority, fields};
+}
+
 const {shape} = templateContentSchema;
 export const newTemplateSchema = templateContentSchema.extend({
   description: shape.description.default(''),
@@ -43,7 +48,12 @@ export const templateWithRulesSchema = newTemplateSchema.extend({
 });
 export type TemplateWithRules = z.infer<typeof templateWithRulesSchema>;
 
-export const templateChangeSchema = templateContentSchema.partial();
+/** The form's `updatedAt` as the admin saw it. If it has changed since, the answer is `conflict`. */
+const seenAt = instantSchema.optional();
+
+export const templateChangeSchema = templateContentSchema
+  .partial()
+  .extend({seenAt});
 export type TemplateChange = z.infer<typeof templateChangeSchema>;
 
 /**
@@ -62,6 +72,19 @@ export const templateSchema = templateContentSchema.extend({
 });
 export type Template = z.infer<typeof templateSchema>;
 
+/** What the next Publish would hold. */
+export function latestContent(form: Template): TemplateContent {
+  return contentOf(form.unpublished ?? form);
+}
+
+/** A row of `GET /templates/names`: a form that my records may be on, even if nobody can fill it now. */
+export const templateNameSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  archived: z.boolean(),
+});
+export type TemplateName = z.infer<typeof templateNameSchema>;
+
 /** A draft may be empty. A published form must reach someone and ask something. */
 export function publishProblems({fields, unitIds}: TemplateContent): Problems {
   const problems: Problems = {};
@@ -71,6 +94,8 @@ export function publishProblems({fields, unitIds}: TemplateContent): Problems {
 }
 
 export const publishSchema = z.object({
+  seenAt,
   /** Rules named by a `breaks_rules` refusal that the admin confirms the new version does not need. */
   confirmRuleIds: z.array(idSchema).max(LIMITS.pageRows).default([]),
 });
+export type Publishing = z.infer<typeof publishSchema>;

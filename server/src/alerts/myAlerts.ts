@@ -35,7 +35,7 @@ export async function listAlerts(
     .innerJoin('submissions', 'submissions.id', 'submissionId')
     .selectAll('mine')
     .select(['orgId', 'templateId', 'templateVersion'])
-    .select(['status', 'waitingSince', 'handlerId'])
+    .select(['status', 'waitingSince', 'overdue', 'handlerId'])
     .select(['authorId', 'originUnitId', 'submissions.unitId as heldByUnitId'])
     .orderBy('at', 'desc')
     .orderBy('mine.id', 'desc')
@@ -53,6 +53,7 @@ export async function listAlerts(
     read: row.read,
     status: row.status,
     waiting: row.waitingSince !== null,
+    overdue: row.overdue,
     handlerName:
       row.handlerId &&
       canRead(chart, member, {...row, unitId: row.heldByUnitId})

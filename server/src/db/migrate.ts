@@ -15,6 +15,7 @@ import {alertTimers} from './migrations/012-alert-timers';
 import {textReplies} from './migrations/013-text-replies';
 import {smallCopies} from './migrations/014-small-copies';
 import {refusedReports} from './migrations/015-refused-reports';
+import {draftForms} from './migrations/016-draft-forms';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '013-text-replies': textReplies,
   '014-small-copies': smallCopies,
   '015-refused-reports': refusedReports,
+  '016-draft-forms': draftForms,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -72,15 +72,24 @@ function checkArchiving(chart: OrgChart, {id, parentId, archived}: Unit): void {
   }
 }
 
+/** A repeat of the same id changes nothing, and gives the unit as it now is. */
 export function addUnit(db: Db, admin: Caller, unit: NewUnit): Promise<Unit> {
-  return changeOrganisation(db, admin, (transaction, caller) => {
+  return changeOrganisation(db, admin, async (transaction, caller) => {
+    const repeated = unit.id && caller.directory.chart.unit(unit.id);
+    if (repeated) {
+      requireAdminOf(caller, repeated.id);
+      return repeated;
+    }
     checkPlacement(caller.directory.chart, null, unit.parentId);
     requireAdminOf(caller, unit.parentId);
     return transaction
       .insertInto('units')
       .values({...unit, orgId: caller.member.orgId})
+      .onConflict(conflict => conflict.doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(
+        () => new ApiError('id_taken', 'This id has been used.'),
+      );
   });
 }
 

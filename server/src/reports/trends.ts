@@ -6,9 +6,10 @@ import {
   filteredUnits,
   inOrganisation,
   isAmong,
-  isReadable,
   passesFilters,
+  touches,
 } from '../submissions/read/conditions';
+import {reachOf} from '../submissions/read/units';
 import {localTimeWriter} from './localTime';
 import {readPublishedForms} from './publishedForms';
 import {readBacklog, readTallies, type Tally} from './trendQueries';
@@ -45,7 +46,7 @@ export async function readTrends(
   const inRange = passesFilters(caller, {from, to});
   const inScope = allOf(
     inOrganisation(caller),
-    isReadable(caller),
+    touches(reachOf(caller).reads),
     isAmong('originUnitId', filteredUnits(caller, query)),
     passesFilters(caller, {templateId: query.templateId}),
   );

@@ -2,6 +2,7 @@ import {
   canEditForm,
   publishProblems,
   rulesBrokenBy,
+  runsWholeOrganisation,
   type AlertRule,
   type Field,
   type Problems,
@@ -10,23 +11,48 @@ import {
 } from '@crewline/domain';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError, refuseFields} from '../http/errors';
+import type {OwnedTemplate} from './queries';
 
 function refuseAny(problems: Problems): void {
   if (Object.keys(problems).length > 0) throw refuseFields(problems);
 }
 
-export function requireEditor(
-  {directory, member}: Caller,
-  form: Template | TemplateContent,
+type OwnedForm = TemplateContent & Pick<OwnedTemplate, 'ownerId'>;
+
+/** A form with no units is in nobody's scope, so it is for its owner and for admins of the whole organisation. */
+export function isEditor(
+  {directory: {chart}, member}: Caller,
+  form: OwnedForm,
+): boolean {
+  return (
+    canEditForm(chart, member, form) &&
+    (form.unitIds.length > 0 ||
+      form.ownerId === member.id ||
+      runsWholeOrganisation(chart, member))
+  );
+}
+
+export function requireEditor(caller: Caller, form: OwnedForm): void {
+  if (isEditor(caller, form)) return;
+  throw accessDenied(
+    form.unitIds.length > 0
+      ? 'This needs an admin of every unit of the form.'
+      : 'This is another admin’s draft.',
+  );
+}
+
+export function requireUnchanged(
+  {updatedAt}: Template,
+  seenAt = updatedAt,
 ): void {
-  if (!canEditForm(directory.chart, member, form))
-    throw accessDenied('This needs an admin of every unit of the form.');
+  if (Date.parse(seenAt) !== Date.parse(updatedAt))
+    throw new ApiError('conflict', 'This form has changed since you read it.');
 }
 
 export function checkUnits(caller: Caller, content: TemplateContent): void {
   if (!content.unitIds.every(id => caller.directory.chart.unit(id)))
     throw refuseFields({unitIds: 'not_found'});
-  requireEditor(caller, content);
+  requireEditor(caller, {...content, ownerId: caller.member.id});
 }
 
 /** Answers, rules and export columns go by key, so a published key stays with one field of one type. */

@@ -1,17 +1,19 @@
 import {isDeepStrictEqual} from 'node:util';
 import {
+  contentOf,
+  latestContent,
   runsWholeOrganisation,
   withOptionIds,
+  type Publishing,
   type Template,
   type TemplateChange,
-  type TemplateContent,
   type TemplateWithRules,
 } from '@crewline/domain';
 import type {Updateable} from 'kysely';
 import {followPublished, saveRule} from './alertRules';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
-import {accessDenied, ApiError} from '../http/errors';
+import {accessDenied, ApiError, notFound} from '../http/errors';
 import {changeOrganisation} from '../organisations/changeOrganisation';
 import type {Services} from '../services';
 import {
@@ -20,21 +22,12 @@ import {
   checkRules,
   checkUnits,
   requireEditor,
+  requireUnchanged,
 } from './checks';
 import {readPublishedKeys, readTemplate, readTemplates} from './queries';
 import type {TemplateTables} from './tables';
 
 type RowChange = Updateable<TemplateTables['templates']>;
-
-function contentOf({
-  name,
-  description,
-  unitIds,
-  defaultPriority,
-  fields,
-}: Template): TemplateContent {
-  return {name, description, unitIds, defaultPriority, fields};
-}
 
 interface TemplateEdit {
   template: Template;
@@ -52,10 +45,14 @@ function changeTemplate(
   return changeOrganisation(db, admin, async (transaction, caller) => {
     const template = await readTemplate(transaction, caller.member.orgId, id);
     requireEditor(caller, template);
+    // It stands for the form's state in `seenAt`, so it moves on whatever the clock does.
+    const updatedAt = new Date(
+      Math.max(clock.now().getTime(), Date.parse(template.updatedAt) + 1),
+    );
     const update = (row: RowChange): Promise<unknown> =>
       transaction
         .updateTable('templates')
-        .set({...row, updatedAt: clock.now()})
+        .set({...row, updatedAt})
         .where('id', '=', id)
         .execute();
     await change({template, transaction, caller, update});
@@ -88,7 +85,13 @@ export function addTemplate(
     const draft = {...content, fields: withOptionIds(content.fields)};
     await transaction
       .insertInto('templates')
-      .values({id, orgId, draft: JSON.stringify(draft), updatedAt: clock.now()})
+      .values({
+        id,
+        orgId,
+        ownerId: caller.member.id,
+        draft: JSON.stringify(draft),
+        updatedAt: clock.now(),
+      })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(
@@ -107,12 +110,12 @@ export function saveDraft(
   services: Services,
   admin: Caller,
   id: string,
-  edits: TemplateChange,
+  {seenAt, ...edits}: TemplateChange,
 ): Promise<Template> {
   return changeTemplate(services, admin, id, async edit => {
     const {template, transaction, caller, update} = edit;
     const current = contentOf(template);
-    const saved = template.unpublished ?? current;
+    const saved = latestContent(template);
     const draft = {...saved, ...edits};
     checkUnits(caller, draft);
     checkKeys(
@@ -122,8 +125,13 @@ export function saveDraft(
     );
     const live = template.version > 0 ? current : undefined;
     draft.fields = withOptionIds(draft.fields, saved.fields, live?.fields);
-    return update({
+    // As when a save is repeated after a lost reply.
+    if (isDeepStrictEqual(draft, saved)) return;
+    requireUnchanged(template, seenAt);
+    await update({
       draft: isDeepStrictEqual(draft, live) ? null : JSON.stringify(draft),
+      // Whoever takes its last unit away must not lose it.
+      ownerId: saved.unitIds.length > 0 ? caller.member.id : undefined,
     });
   });
 }
@@ -133,11 +141,12 @@ export function publishTemplate(
   services: Services,
   admin: Caller,
   id: string,
-  confirmedRuleIds: readonly string[],
+  {confirmRuleIds, seenAt}: Publishing,
 ): Promise<Template> {
   return changeTemplate(services, admin, id, async edit => {
     const {template, transaction, caller, update} = edit;
-    const content = template.unpublished ?? contentOf(template);
+    requireUnchanged(template, seenAt);
+    const content = latestContent(template);
     checkComplete(content);
 
     const version = template.version + 1;
@@ -153,7 +162,7 @@ export function publishTemplate(
     await update({status: 'published', version, draft: null});
     // Last, since only a rule that has followed the new version can be judged. A refusal undoes it all.
     const rules = await followPublished(transaction, caller, id);
-    checkRules(rules, template, content.fields, confirmedRuleIds);
+    checkRules(rules, template, content.fields, confirmRuleIds);
   });
 }
 
@@ -165,4 +174,37 @@ export function archiveTemplate(
   return changeTemplate(services, admin, id, ({update}) =>
     update({status: 'archived'}),
   );
+}
+
+/** Its alert rules go with it. A repeat changes nothing. */
+export function deleteTemplate(
+  db: Db,
+  admin: Caller,
+  id: string,
+  seenAt?: string,
+): Promise<void> {
+  const {orgId} = admin.member;
+  return changeOrganisation(db, admin, async (transaction, caller) => {
+    const [template] = await readTemplates(transaction, {orgId, id});
+    if (template) {
+      requireEditor(caller, template);
+      requireUnchanged(template, seenAt);
+      if (template.version > 0)
+        throw new ApiError(
+          'conflict',
+          'A form that has been published can only be archived.',
+        );
+    }
+    await transaction
+      .updateTable('templates')
+      .set({deleted: true})
+      .where(row => row.and({orgId, id}))
+      .returning('id')
+      .executeTakeFirstOrThrow(() => notFound('form'));
+    await transaction
+      .updateTable('alertRules')
+      .set({deleted: true})
+      .where(row => row.and({orgId, templateId: id}))
+      .execute();
+  });
 }

@@ -2,18 +2,21 @@ import {
   pageOf,
   publishSchema,
   templateChangeSchema,
+  templateNameSchema,
   templateSchema,
   templateWithRulesSchema,
 } from '@crewline/domain';
+import * as z from 'zod';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
 import {
   addTemplate,
   archiveTemplate,
+  deleteTemplate,
   publishTemplate,
   saveDraft,
 } from './editing';
-import {listTemplates, showTemplate} from './reading';
+import {listTemplateNames, listTemplates, showTemplate} from './reading';
 
 export function registerTemplates(api: Api, services: Services): void {
   const {db} = services;
@@ -30,6 +33,22 @@ export function registerTemplates(api: Api, services: Services): void {
     },
     async ({caller}) => ({
       items: await listTemplates(db, caller),
+      nextCursor: null,
+    }),
+  );
+
+  api.get(
+    '/orgs/:orgId/templates/names',
+    {
+      config: {access: 'member'},
+      schema: {
+        summary: 'Name every form that my units have had, archived ones too',
+        params: orgParams,
+        response: {200: pageOf(templateNameSchema)},
+      },
+    },
+    async ({caller}) => ({
+      items: await listTemplateNames(db, caller),
       nextCursor: null,
     }),
   );
@@ -88,7 +107,7 @@ export function registerTemplates(api: Api, services: Services): void {
       },
     },
     ({caller, params, body}) =>
-      publishTemplate(services, caller, params.id, body.confirmRuleIds),
+      publishTemplate(services, caller, params.id, body),
   );
 
   api.post(
@@ -102,5 +121,23 @@ export function registerTemplates(api: Api, services: Services): void {
       },
     },
     ({caller, params}) => archiveTemplate(services, caller, params.id),
+  );
+
+  api.delete(
+    '/orgs/:orgId/templates/:id',
+    {
+      config: {access: 'admin'},
+      schema: {
+        summary:
+          'Discard a form that was never published, with its alert rules',
+        params: orgItemParams,
+        querystring: publishSchema.pick({seenAt: true}),
+        response: {204: z.undefined()},
+      },
+    },
+    async ({caller, params, query}, reply) => {
+      await deleteTemplate(db, caller, params.id, query.seenAt);
+      return reply.code(204).send();
+    },
   );
 }

@@ -3,16 +3,19 @@ import type {
   FormHistory,
   Template,
   TemplateContent,
+  TemplateName,
 } from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {notFound} from '../http/errors';
 
+export type OwnedTemplate = Template & {ownerId: string | null};
+
 /** As an admin sees them, unpublished edits included. */
 export async function readTemplates(
   db: Db,
   filter: {orgId: string; id?: string},
-): Promise<Template[]> {
+): Promise<OwnedTemplate[]> {
   const rows = await db
     .selectFrom('templates')
     .leftJoin('templateVersions as live', join =>
@@ -22,7 +25,7 @@ export async function readTemplates(
     )
     .selectAll('templates')
     .select(sql<TemplateContent>`coalesce(live.content, draft)`.as('content'))
-    .where(row => row.and(filter))
+    .where(row => row.and({...filter, deleted: false}))
     .execute();
   return rows.map(({content, draft, ...template}) => ({
     ...template,
@@ -35,10 +38,27 @@ export async function readTemplate(
   db: Db,
   orgId: string,
   id: string,
-): Promise<Template> {
+): Promise<OwnedTemplate> {
   const [template] = await readTemplates(db, {orgId, id});
   if (!template) throw notFound('form');
   return template;
+}
+
+/** The forms that have, in any version, been given to one of these units. */
+export async function readNamesGivenTo(
+  db: Db,
+  orgId: string,
+  unitIds: readonly string[],
+): Promise<TemplateName[]> {
+  const {rows} = await sql<TemplateName>`
+    select id, live.content ->> 'name' as name, status = 'archived' as archived
+    from templates
+      join template_versions live on live.template_id = id and live.version = templates.version
+    where org_id = ${orgId} and exists (
+      select from template_versions
+      where template_id = id and content -> 'unitIds' ?| ${unitIds}
+    )`.execute(db);
+  return rows;
 }
 
 /** The key of every field in any published version. */

@@ -1,22 +1,35 @@
 import {
-  canEditForm,
   coveredUnits,
   formReaches,
   type Template,
+  type TemplateName,
 } from '@crewline/domain';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied} from '../http/errors';
-import {readTemplate, readTemplates} from './queries';
+import {unitsNeededBy} from '../organisations/units';
+import {isEditor} from './checks';
+import {
+  readNamesGivenTo,
+  readTemplate,
+  readTemplates,
+  type OwnedTemplate,
+} from './queries';
+
+type Named = Pick<Template, 'id' | 'name'>;
+
+function byName(a: Named, b: Named): number {
+  return a.name.localeCompare(b.name) || a.id.localeCompare(b.id);
+}
 
 /** The forms that the caller may edit, whole, and the live version of those that they can fill. */
-function seenBy(
-  {directory: {chart}, member}: Caller,
-  templates: Template[],
-): Template[] {
-  const myUnits = coveredUnits(chart, member).filter(unit => !unit.archived);
+function seenBy(caller: Caller, templates: OwnedTemplate[]): Template[] {
+  const {chart} = caller.directory;
+  const myUnits = coveredUnits(chart, caller.member).filter(
+    unit => !unit.archived,
+  );
   return templates.flatMap(template => {
-    if (canEditForm(chart, member, template)) return template;
+    if (isEditor(caller, template)) return template;
     const fillable =
       template.status === 'published' &&
       myUnits.some(unit => formReaches(chart, template.unitIds, unit.id));
@@ -29,9 +42,16 @@ export async function listTemplates(
   caller: Caller,
 ): Promise<Template[]> {
   const templates = await readTemplates(db, {orgId: caller.member.orgId});
-  return seenBy(caller, templates).sort(
-    (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
-  );
+  return seenBy(caller, templates).sort(byName);
+}
+
+export async function listTemplateNames(
+  db: Db,
+  caller: Caller,
+): Promise<TemplateName[]> {
+  const unitIds = (await unitsNeededBy(db, caller)).map(({id}) => id);
+  const names = await readNamesGivenTo(db, caller.member.orgId, unitIds);
+  return names.sort(byName);
 }
 
 export async function showTemplate(

@@ -10,6 +10,8 @@ export interface TemplateTables {
     version: Generated<number>;
     draft: Json<TemplateContent> | null;
     updatedAt: Timestamp;
+    ownerId: string | null;
+    deleted: Generated<boolean>;
   };
   templateVersions: {
     templateId: string;

@@ -66,6 +66,9 @@ describe('a waiting record', () => {
     await expect
       .poll(() => detailOf(company, record))
       .toMatchObject({overdue: true});
+    expect(
+      (await ok(company.baseManager.org.get('/alerts'))).items,
+    ).toMatchObject([{waiting: true, overdue: true}]);
 
     for (let reminder = 0; reminder < 3; reminder++) {
       server.clock.advance({minutes: 5});

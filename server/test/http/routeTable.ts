@@ -164,11 +164,16 @@ export async function setUpRouteTable(
     'DELETE ~/members/:id/roles/:unitId': {needs: 'unitAdmin', params: role},
 
     'GET ~/templates': {needs: 'worker'},
+    'GET ~/templates/names': {needs: 'worker'},
     'GET ~/templates/:id': {needs: 'worker', params: {id: hazard.id}},
     'POST ~/templates': {needs: 'unitAdmin', body: content},
     'PATCH ~/templates/:id': {needs: 'unitAdmin', params: form, body: content},
     'POST ~/templates/:id/publish': {needs: 'unitAdmin', params: form},
     'POST ~/templates/:id/archive': {needs: 'unitAdmin', params: form},
+    'DELETE ~/templates/:id': {
+      needs: 'unitAdmin',
+      params: {id: (await ok(admin.org.post('/templates', content))).id},
+    },
 
     'GET ~/submissions': {needs: 'worker'},
     'GET ~/submissions/count': {needs: 'worker'},

@@ -2,8 +2,10 @@ import {
   allowedActions,
   canRead,
   holdsAnyRole,
+  oversees,
   PRIORITIES,
   priorityRank,
+  READING_ROLES,
   STATUSES,
 } from '@crewline/domain';
 import fc from 'fast-check';
@@ -123,8 +125,12 @@ async function checkLists(
 
   if (!holdsAnyRole(person, ['manager', 'admin'])) return;
   const {total} = await ok(person.org.get(`/trends?to=${DAYS.at(-1)}`));
-  const withdrawn = expectedIds(world, person, {status: 'withdrawn'});
-  expect(total).toBe(expectedIds(world, person).length - withdrawn.length);
+  const counted = world.records.filter(
+    record =>
+      record.status !== 'withdrawn' &&
+      oversees(world.chart, person, record, READING_ROLES),
+  );
+  expect(total).toBe(counted.length);
 }
 
 async function checkRecords(

@@ -130,6 +130,26 @@ describe('the list', () => {
   );
 
   test.each([
+    ['comes twice', 'America/Havana', '2026-11-01T00:00:00-04:00'],
+    ['is skipped', 'America/Havana', '2026-03-08T01:00:00-04:00'],
+    ['is an hour late', 'America/Santiago', '2026-04-05T00:00:00-04:00'],
+    ['is an hour early', 'America/Nuuk', '2026-03-29T00:00:00-01:00'],
+  ])(
+    'a day whose midnight %s starts at its first moment',
+    async (_kind, timeZone, start) => {
+      await ok(company.admin.org.patch('', {timeZone}));
+      const [before, first] = await add(
+        {submittedAt: new Date(Date.parse(start) - 1).toISOString()},
+        {submittedAt: start},
+      );
+      const from = start.slice(0, 10);
+      const to = new Date(Date.parse(from) - 1).toISOString().slice(0, 10);
+      expect(await listedIds(company.leader, {from})).toEqual([first]);
+      expect(await listedIds(company.leader, {to})).toEqual([before]);
+    },
+  );
+
+  test.each([
     ['limit=201', 'limit'],
     ['limit=0', 'limit'],
     ['status=lost', 'status'],

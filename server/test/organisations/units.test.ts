@@ -38,6 +38,26 @@ describe('units', () => {
     expect((await ok(worker.org.get('/units'))).items).toContainEqual(moved);
   });
 
+  it('are added once, however often their id is sent', async () => {
+    const {admin, units} = company;
+    const yard = {id: crypto.randomUUID(), name: 'Yard', parentId: units.hq};
+    const send = (by = admin) => by.org.post('/units', yard);
+    expect(await Promise.all([ok(send()), ok(send())])).toMatchObject([
+      yard,
+      yard,
+    ]);
+    expect((await ok(admin.org.get('/units'))).items).toHaveLength(4);
+
+    const local = await company.addPerson('Lee Chan', [['admin', units.crew]]);
+    expect((await send(local)).status).toBe(403);
+    const rival = (await addCompany(server)).admin;
+    expect(
+      await rival.org.post('/units', {...yard, parentId: null}),
+    ).toMatchObject({
+      body: {error: {code: 'id_taken'}},
+    });
+  });
+
   it('cannot move under themselves', async () => {
     const {region, crew} = company.units;
     for (const parentId of [region, crew]) {

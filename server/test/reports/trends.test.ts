@@ -142,3 +142,18 @@ test('trends are for managers and admins, over a bounded range', async () => {
     400,
   );
 });
+
+test('my own reports from a unit that I do not oversee are not counted', async () => {
+  const {hq, crew} = company.units;
+  const yard = await company.addUnit('Yard', hq);
+  const manager = await company.addPerson('Li Wen', [
+    ['manager', yard],
+    ['worker', crew],
+  ]);
+  await add({authorId: manager.id}, {authorId: manager.id, originUnitId: yard});
+  expect(await ok(manager.org.get('/trends'))).toMatchObject({
+    total: 1,
+    byUnit: [{name: 'Yard', count: 1}],
+    backlog: {open: 1, waiting: 1},
+  });
+});

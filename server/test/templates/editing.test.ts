@@ -155,6 +155,83 @@ describe('a form', () => {
     expect((await edit(other.hazard.id, {name: 'Ours'})).status).toBe(404);
   });
 
+  it('is still named to its units once it is archived or given to others', async () => {
+    const {hazard, leader, units} = company;
+    const office = await company.addUnit('Office', units.hq);
+    await company.addForm({name: 'Desk check', unitIds: [office]});
+    await ok(add({name: 'Unfinished'}));
+    await ok(archive(hazard.id));
+    const {id} = await ok(add());
+    await ok(publish(id));
+    await ok(edit(id, {name: 'Office spill', unitIds: [office]}));
+    await ok(publish(id));
+
+    expect((await ok(leader.org.get('/templates/names'))).items).toEqual([
+      {id: hazard.id, name: 'Hazard', archived: true},
+      {id, name: 'Office spill', archived: false},
+    ]);
+  });
+
+  it('is not saved, published or discarded from an old view, even if the clock goes back', async () => {
+    const {org} = company.admin;
+    const {id, updatedAt: seenAt} = await ok(add({fields: [what]}));
+    server.clock.set(seenAt);
+    const first = await ok(edit(id, {fields: [what, day], seenAt}));
+    expect(await ok(edit(id, {fields: [what, day], seenAt}))).toEqual(first);
+
+    for (const reply of [
+      await edit(id, {fields: [what, {...what, key: 'who'}], seenAt}),
+      await org.post(`/templates/${id}/publish`, {seenAt}),
+      await org.delete(`/templates/${id}?seenAt=${seenAt}`),
+    ])
+      expect(reply.body.error.code).toBe('conflict');
+    expect(await ok(read(id, company.admin))).toEqual(first);
+    await ok(org.post(`/templates/${id}/publish`, {seenAt: first.updatedAt}));
+  });
+
+  it('can be discarded with its rules until it is published, and stays gone', async () => {
+    const {admin, hazard} = company;
+    const rule = {
+      condition: {kind: 'always'},
+      priority: 'low',
+      channels: ['email'],
+      recipientRoles: ['leader'],
+    };
+    const {id} = await ok(add({alertRules: [rule]}));
+    const discard = async (formId: string) =>
+      (await admin.org.delete(`/templates/${formId}`)).status;
+
+    expect([await discard(id), await discard(id)]).toEqual([204, 204]);
+    expect((await add({id})).body.error.code).toBe('id_taken');
+    expect((await publish(id)).status).toBe(404);
+    expect(await discard(hazard.id)).toBe(409);
+    expect(await discard((await addCompany(server)).hazard.id)).toBe(404);
+    expect(await formsOf(admin)).toEqual(['Hazard']);
+    expect((await ok(admin.org.get('/alert-rules'))).items).toEqual([]);
+  });
+
+  it('is for its owner and the organisation’s admins while it has no units', async () => {
+    const {crew, region} = company.units;
+    const owner = await company.addPerson('Lee Chan', [['admin', crew]]);
+    const other = await company.addPerson('Sam Okoro', [['admin', region]]);
+    const {id} = await ok(add({unitIds: []}, owner));
+    await ok(edit(id, {description: 'Fuel or oil'}));
+
+    expect(await formsOf(other)).toEqual(['Hazard']);
+    for (const reply of [
+      await read(id, other),
+      await add({id}, other),
+      await edit(id, {unitIds: [region]}, other),
+      await archive(id, other),
+      await other.org.delete(`/templates/${id}`),
+    ])
+      expect(reply.status).toBe(403);
+
+    await ok(edit(id, {unitIds: [crew]}, owner));
+    await ok(edit(id, {unitIds: []}, other));
+    expect(await formsOf(other)).toEqual(['Hazard', 'Spill']);
+  });
+
   it('is edited by a unit admin only when they run all of its units', async () => {
     const {hazard, units} = company;
     const local = await company.addPerson('Lee Chan', [

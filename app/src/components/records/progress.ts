@@ -40,11 +40,11 @@ export function progressOf(
   if (!record.waiting)
     return {label: t('progress.hasIt', {name}), fill: 'tint'};
 
-  const fill = isSerious(record.priority) ? 'high' : 'low';
-  if (!waitingSince) return {label: t('progress.waiting'), fill};
-  const waited = spanSince(waitingSince);
+  const waited = waitingSince ? spanSince(waitingSince) : undefined;
   if (record.overdue)
     return {label: t('progress.overdue'), fill: 'critical', waited};
+  const fill = isSerious(record.priority) ? 'high' : 'low';
+  if (!waited) return {label: t('progress.waiting'), fill};
   if (status === 'escalated')
     return {label: t('progress.with', {unit: record.unitName}), fill, waited};
   return {label: t('progress.waitingFor', {span: waited}), fill};

@@ -72,7 +72,7 @@ export function followServer(
         // These come in runs, and change nothing in a list but "overdue".
         cancelSettling ??= runtime.after(DELIVERIES_SETTLE_MS, () => {
           cancelSettling = null;
-          refreshKeys(lists, keys.deliveries);
+          refreshKeys(lists, keys.alertLists, keys.deliveries);
         });
         return refreshKeys(history(event.submissionId));
       case 'alert.delivered':

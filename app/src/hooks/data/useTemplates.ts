@@ -1,6 +1,7 @@
 import {
   fillableUnits,
   priorityRank,
+  type Publishing,
   type Template,
   type TemplateChange,
   type TemplateWithRules,
@@ -19,16 +20,17 @@ export function useTemplates(): UseQueryResult<Template[]> {
 export function useTemplateChanges(): {
   create(template: TemplateWithRules): Promise<Template>;
   update(id: string, change: TemplateChange): Promise<Template>;
-  publish(id: string, confirmRuleIds?: string[]): Promise<Template>;
+  publish(id: string, publishing: Publishing): Promise<Template>;
   archive(id: string): Promise<Template>;
+  remove(id: string, seenAt: string): Promise<void>;
 } {
-  const {save} = useListChanges(TEMPLATES);
+  const {save, remove} = useListChanges(TEMPLATES);
   return {
     create: template => save('post', '', template),
     update: (id, change) => save('patch', `/${id}`, change),
-    publish: (id, confirmRuleIds) =>
-      save('post', `/${id}/publish`, {confirmRuleIds}),
+    publish: (id, publishing) => save('post', `/${id}/publish`, publishing),
     archive: id => save('post', `/${id}/archive`, {}),
+    remove: (id, seenAt) => remove(id, `?seenAt=${encodeURIComponent(seenAt)}`),
   };
 }
 

@@ -2,6 +2,7 @@ import {
   EXAMPLE_IDS,
   exampleForm,
   exampleRules,
+  latestContent,
   type TemplateContent,
 } from '@crewline/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -38,27 +39,33 @@ export function FormBuilder({
   const {id} = route.params;
   if (id === newId) setNewId(uuid());
   const form = known?.forms.find(other => other.id === id);
+  // If it goes while it is open, what is on screen can still be saved as a new form.
+  const [last, setLast] = useState(form);
+  if (form && form !== last && understandsForm(form)) setLast(form);
+  const gone = !form && last?.id === id ? last : undefined;
   const example = EXAMPLE_IDS.find(name => name === route.params.example);
   const start = useMemo(
     () => ({
       ...(example ? exampleForm(example, language) : BLANK),
+      ...(gone && latestContent(gone)),
       id: newId,
       alertRules: example ? exampleRules(example, language) : [],
     }),
-    [example, language, newId],
+    [example, gone, language, newId],
   );
 
-  if (known && (form ? understandsForm(form) : id === 'new')) {
+  if (known && (form ? understandsForm(form) : gone || id === 'new')) {
     return (
       <GestureHandlerRootView>
         <FormEditor
           // A new form keeps its editor through its first save.
-          key={form?.id ?? newId}
+          key={id === 'new' ? newId : id}
           chart={known.chart}
           form={form}
           start={start}
+          hasGone={gone !== undefined}
           onCreated={() => navigation.replaceParams({id: newId})}
-          onPublished={() => {
+          onFinished={() => {
             if (navigation.isFocused()) navigation.popTo('Forms');
           }}
         />

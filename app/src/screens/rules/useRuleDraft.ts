@@ -2,7 +2,7 @@ import type {AlertRule, AlertRuleContent, TestedRule} from '@crewline/domain';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {sameJson} from '../../api/json';
-import {useRuleChanges} from '../../hooks/data/useAlertRules';
+import {useAlertRules, useRuleChanges} from '../../hooks/data/useAlertRules';
 import {useSave, type Save} from '../../hooks/ui/useSave';
 import {useLanguage} from '../../hooks/words/useLanguage';
 import {editsTo, NEW_RULE, typedRuleSchema} from './ruleForm';
@@ -15,6 +15,8 @@ export interface RuleDraft {
   change(part: Partial<TestedRule>): void;
   save: Save<AlertRuleContent>;
   unsaved: boolean;
+  /** The saved rules besides this one. */
+  others: AlertRule[];
 }
 
 export function useRuleDraft(
@@ -23,6 +25,7 @@ export function useRuleDraft(
   onSaved: () => void,
 ): RuleDraft {
   const language = useLanguage();
+  const rules = useAlertRules().data ?? [];
   const {addRule, changeRule} = useRuleChanges();
   const [opened] = useUnsavedState('opened', saved ?? NEW_RULE);
   const [rule, setRule] = useUnsavedState<TestedRule>('rule', opened);
@@ -50,6 +53,7 @@ export function useRuleDraft(
     scene,
     rule,
     save,
+    others: rules.filter(({id}) => id !== (saved?.id ?? newId)),
     unsaved: !done && !sameJson(rule, opened),
     change(part) {
       if (save.busy) return;

@@ -60,8 +60,10 @@ export function passesFilters(
       fields: {from: 'above_max'},
     });
   }
-  const startOf = (day: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`(${day})::timestamp at time zone ${organisation.timeZone}`;
+  // Of two midnights PostgreSQL takes the second, so the end of the day before is asked for too.
+  const startOf = (day: RawBuilder<unknown>): RawBuilder<unknown> => sql`least(
+    (${day})::timestamp at time zone ${organisation.timeZone},
+    (${day} - interval '1 second') at time zone ${organisation.timeZone} + interval '1 second')`;
 
   return allOf(
     status && sql`status = ${status}`,

@@ -8,7 +8,9 @@ import {
 } from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
+import {RepeatedName} from '../../../components/feedback/RepeatedName';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {TextField} from '../../../components/inputs/TextField';
 import {showToast} from '../../../components/feedback/Toasts';
@@ -21,7 +23,7 @@ import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 interface UnitDialogProps {
   chart: OrgChart;
   /** Without an id, a new one. */
-  unit: NewUnit & {id?: string};
+  unit: NewUnit;
   onSaved?(unit: Unit): void;
   onClose(): void;
 }
@@ -44,6 +46,19 @@ export function UnitDialog({
   const misplaced =
     (!id || moved) && placementProblem(chart, id ?? null, parentId);
 
+  const [newId] = useUnsavedState('id', () => uuid());
+  const neighbours = chart
+    .childrenOf(parentId)
+    .filter(other => !other.archived && other.id !== (id ?? newId));
+
+  async function add(values: NewUnit): Promise<Unit> {
+    // After a lost reply, this gives the unit as it was first sent.
+    const added = await units.add({...values, id: newId});
+    return added.name === values.name && added.parentId === values.parentId
+      ? added
+      : units.change(newId, values);
+  }
+
   const save = useSave({
     schema: newUnitSchema,
     // Only what was edited goes, so another admin's rename or move stands.
@@ -53,7 +68,7 @@ export function UnitDialog({
             name: name === opened.name ? undefined : values.name,
             parentId: moved ? parentId : undefined,
           })
-        : units.add(values),
+        : add(values),
     onSaved(saved) {
       onClose();
       onSaved?.(saved);
@@ -77,6 +92,11 @@ export function UnitDialog({
         value={name}
         onChangeText={setName}
         onSubmitEditing={submit}
+      />
+      <RepeatedName
+        name={name}
+        others={neighbours}
+        message={t('unit.repeatedName')}
       />
       {administers(chart, self, opened.parentId) && (
         <SelectField

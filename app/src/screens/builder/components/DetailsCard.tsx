@@ -1,6 +1,7 @@
 import {
   coveredUnits,
   fitsLength,
+  latestContent,
   LIMITS,
   PRIORITIES,
   type OrgChart,
@@ -10,9 +11,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/layout/Card';
 import {ChipGroup} from '../../../components/basics/Chip';
+import {RepeatedName} from '../../../components/feedback/RepeatedName';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {TextField} from '../../../components/inputs/TextField';
 import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useTemplates} from '../../../hooks/data/useTemplates';
 import {toggled} from '../../../lib/lists';
 import {unitChoices} from '../../../lib/units';
 import type {FormEdits} from '../hooks/useFormEdits';
@@ -20,12 +23,14 @@ import type {FormSaving} from '../hooks/useFormSaving';
 import type {Anchor} from '../hooks/useProblemInView';
 
 interface DetailsCardProps extends Pick<FormSaving, 'problemAt'> {
+  formId: string;
   chart: OrgChart;
   edits: FormEdits;
   anchor: Anchor;
 }
 
 export function DetailsCard({
+  formId,
   chart,
   edits: {content, change},
   problemAt,
@@ -33,6 +38,9 @@ export function DetailsCard({
 }: DetailsCardProps): ReactNode {
   const {t} = useTranslation(['builder', 'common']);
   const self = useSelf();
+  const otherForms = (useTemplates().data ?? [])
+    .filter(({id, status}) => id !== formId && status !== 'archived')
+    .flatMap(form => [form, latestContent(form)]);
   const {unitIds} = content;
   const units = useMemo(() => {
     const offered = coveredUnits(chart, self, ['admin'])
@@ -63,6 +71,11 @@ export function DetailsCard({
           onChangeText={name => change({name})}
         />
       </View>
+      <RepeatedName
+        name={content.name}
+        others={otherForms}
+        message={t('form.repeatedName')}
+      />
       <View ref={anchor('description')}>
         <TextField
           multiline

@@ -1,11 +1,14 @@
 import {
+  contentOf,
+  latestContent,
   runsWholeOrganisation,
   type OrgChart,
   type Template,
 } from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import FileX from 'lucide-react-native/icons/file-x';
 import Info from 'lucide-react-native/icons/info';
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {useAnimatedRef} from 'react-native-reanimated';
@@ -14,7 +17,7 @@ import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
 import {Banner} from '../../../components/feedback/Banner';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {dotted, toggled} from '../../../lib/lists';
-import {latestContent, useFormEdits} from '../hooks/useFormEdits';
+import {useFormEdits} from '../hooks/useFormEdits';
 import {useFormSaving, type SavingEvents} from '../hooks/useFormSaving';
 import {useProblemInView} from '../hooks/useProblemInView';
 import {asDraft, offeredRules, type FormStart} from '../offeredRules';
@@ -22,6 +25,7 @@ import {QuestionsCard} from '../questions/QuestionsCard';
 import {ArchiveButton} from './ArchiveButton';
 import {BrokenRulesDialog} from './BrokenRulesDialog';
 import {DetailsCard} from './DetailsCard';
+import {DiscardButton} from './DiscardButton';
 import {OfferedRulesCard} from './OfferedRulesCard';
 import {SaveBar} from './SaveBar';
 
@@ -30,17 +34,25 @@ interface FormEditorProps extends SavingEvents {
   /** Undefined until a new form is first saved. */
   form: Template | undefined;
   start: FormStart;
+  /** It was discarded, or left my units, while it was open. */
+  hasGone: boolean;
 }
 
 export function FormEditor({
   chart,
   form,
   start,
+  hasGone,
   ...events
 }: FormEditorProps): ReactNode {
   const {t} = useTranslation('builder');
   const scroll = useAnimatedRef<ScrollView>();
-  const edits = useFormEdits(form ? latestContent(form) : start);
+  const edits = useFormEdits(
+    useMemo(
+      () => (form ? latestContent(form) : contentOf(start)),
+      [form, start],
+    ),
+  );
   const mayAddRules = runsWholeOrganisation(chart, useSelf());
   const [declined, setDeclined] = useState<number[]>([]);
   const offered = form ? [] : offeredRules(start, edits.content);
@@ -71,7 +83,11 @@ export function FormEditor({
         {status === 'archived' && (
           <Banner icon={Archive} fill="high" message={t('notice.archived')} />
         )}
+        {hasGone && (
+          <Banner icon={FileX} fill="high" message={t('notice.gone')} />
+        )}
         <DetailsCard
+          formId={form?.id ?? start.id}
           chart={chart}
           edits={edits}
           problemAt={saving.problemAt}
@@ -93,9 +109,10 @@ export function FormEditor({
             liveFields={form && version > 0 ? form.fields : []}
             error={saving.problemAt('fields') && t('form.needsQuestion')}
             scroll={scroll}
-            onChange={fields => edits.change({fields})}
+            onChange={(fields, opened) => edits.change({fields}, opened)}
           />
         </View>
+        {form && <DiscardButton form={form} discard={saving.discard} />}
       </View>
       {form && saving.brokenRules.length > 0 && (
         <BrokenRulesDialog form={form} saving={saving} />

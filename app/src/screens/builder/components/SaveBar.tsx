@@ -1,6 +1,6 @@
 import type {Template} from '@crewline/domain';
 import Users from 'lucide-react-native/icons/users';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
@@ -8,6 +8,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {Banner} from '../../../components/feedback/Banner';
 import type {FormEdits} from '../hooks/useFormEdits';
 import type {FormSaving} from '../hooks/useFormSaving';
+import {ConflictDialog} from './ConflictDialog';
 
 interface SaveBarProps {
   form: Template | undefined;
@@ -19,11 +20,36 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   const {t} = useTranslation('builder');
   const isSaved = form !== undefined && edits.unsaved.length === 0;
   const isLive = isSaved && form.status === 'published' && !form.unpublished;
+  const [conflict] = edits.conflicts;
+  const [comparing, setComparing] = useState(false);
+  if (comparing && !conflict) setComparing(false);
+
+  if (conflict) {
+    return (
+      <View className="flex-1 gap-2">
+        <Banner
+          icon={Users}
+          fill="high"
+          message={t('conflict.notice', {count: edits.conflicts.length})}
+        />
+        <Button
+          label={t('conflict.compare')}
+          onPress={() => setComparing(true)}
+        />
+        {comparing && (
+          <ConflictDialog
+            key={JSON.stringify(conflict)}
+            conflict={conflict}
+            edits={edits}
+            onDismiss={() => setComparing(false)}
+          />
+        )}
+      </View>
+    );
+  }
   return (
     <View className="flex-1 gap-2">
-      {edits.overtaken && (
-        <Banner icon={Users} fill="high" message={t('notice.overtaken')} />
-      )}
+      {edits.isMerged && <Banner icon={Users} message={t('notice.merged')} />}
       {saving.brokenRules.length === 0 && <FieldError message={saving.error} />}
       <View className="flex-row flex-wrap gap-2">
         <Button

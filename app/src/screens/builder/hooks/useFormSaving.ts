@@ -1,4 +1,5 @@
 import {
+  contentOf,
   publishProblems,
   publishSchema,
   templateContentSchema,
@@ -13,8 +14,9 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 import {useSave} from '../../../hooks/ui/useSave';
 import {withoutSpentKeys} from '../fieldKeys';
+import type {Part} from '../mergeForms';
 import type {FormStart} from '../offeredRules';
-import {pickParts, type FormEdits, type Part} from './useFormEdits';
+import type {FormEdits} from './useFormEdits';
 
 /** In the screen's order. */
 export const CHECKED_PARTS: Part[] = [
@@ -34,13 +36,16 @@ const savingSchema = templateContentSchema
 
 export interface SavingEvents {
   onCreated(): void;
-  onPublished(): void;
+  /** It has been published or discarded. */
+  onFinished(): void;
 }
 
 export interface FormSaving {
   saveDraft(): void;
   /** Confirms the broken rules that are on show. */
   publish(): void;
+  /** Drops what has not been published: the edits, or else the whole form. */
+  discard(seen: Template): Promise<void>;
   busy: false | 'draft' | 'publish';
   /** A part's problem shows until that part is edited. */
   problemAt(part: Part): string | undefined;
@@ -56,7 +61,7 @@ export function useFormSaving(
   form: Template | undefined,
   ifNew: Pick<FormStart, 'id' | 'alertRules'>,
   {content, unsaved, settle}: FormEdits,
-  {onCreated, onPublished}: SavingEvents,
+  {onCreated, onFinished}: SavingEvents,
 ): FormSaving {
   const {t} = useTranslation('builder');
   const templates = useTemplateChanges();
@@ -66,13 +71,13 @@ export function useFormSaving(
   }>();
   const [brokenRules, setBrokenRules] = useState<AlertRule[]>([]);
   const [mayExist, setMayExist] = useState(false);
-  const [published, setPublished] = useState<number>();
+  const [finishes, setFinishes] = useState(0);
 
   // A render later, when the leave guard knows that the edits are saved.
-  const finish = useEffectEvent(onPublished);
+  const finish = useEffectEvent(onFinished);
   useEffect(() => {
-    if (published) finish();
-  }, [published]);
+    if (finishes > 0) finish();
+  }, [finishes]);
 
   async function create(checked: TemplateContent): Promise<Template> {
     setMayExist(true);
@@ -90,7 +95,11 @@ export function useFormSaving(
 
   function store(checked: TemplateContent): Promise<Template> {
     if (!form) return create(checked);
-    const change = pickParts(checked, unsaved);
+    if (unsaved.length === 0) return Promise.resolve(form);
+    const change = {
+      ...Object.fromEntries(unsaved.map(part => [part, checked[part]])),
+      seenAt: form.updatedAt,
+    };
     return templates.update(form.id, change).catch(error => {
       if (
         !isRefusal(error) ||
@@ -102,12 +111,15 @@ export function useFormSaving(
     });
   }
 
-  async function publish(id: string, confirmRuleIds: string[]): Promise<void> {
+  async function publish(
+    {id, updatedAt: seenAt}: Template,
+    confirmRuleIds: string[],
+  ): Promise<void> {
     try {
-      const {version} = await templates.publish(id, confirmRuleIds);
+      const {version} = await templates.publish(id, {confirmRuleIds, seenAt});
       setBrokenRules([]);
       showToast(t('form.published', {version}));
-      setPublished(version);
+      setFinishes(finishes + 1);
     } catch (error) {
       if (!isRefusal(error) || !error.details.rules) throw error;
       setBrokenRules(error.details.rules);
@@ -117,9 +129,8 @@ export function useFormSaving(
   const save = useSave({
     schema: savingSchema,
     async send({publishing, ...checked}) {
-      const saved = await store(checked);
-      settle(saved);
-      if (publishing) await publish(saved.id, publishing.confirmRuleIds);
+      const saved = await settle(store(checked));
+      if (publishing) await publish(saved, publishing.confirmRuleIds);
       else showToast(t('form.saved'));
     },
   });
@@ -135,6 +146,15 @@ export function useFormSaving(
         ...content,
         publishing: {confirmRuleIds: brokenRules.map(({id}) => id)},
       });
+    },
+    async discard(seen) {
+      const {id, version, updatedAt: seenAt} = seen;
+      await settle<unknown>(
+        version > 0
+          ? templates.update(id, {...contentOf(seen), seenAt})
+          : templates.remove(id, seenAt),
+      );
+      setFinishes(finishes + 1);
     },
     busy: save.busy && tried !== undefined && tried.as,
     problemAt: part =>

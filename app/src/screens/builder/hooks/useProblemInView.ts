@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useRef, type RefCallback} from 'react';
 import type {ScrollView, View} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
-import type {Part} from './useFormEdits';
+import type {Part} from '../mergeForms';
 import {CHECKED_PARTS, type FormSaving} from './useFormSaving';
 
 const MARGIN_PX = 16;

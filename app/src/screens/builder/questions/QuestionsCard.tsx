@@ -34,7 +34,8 @@ interface QuestionsCardProps {
   liveFields: readonly Field[];
   error: string | undefined;
   scroll: AnimatedRef<ScrollView>;
-  onChange(fields: Field[]): void;
+  /** `opened` is the question that the dialog started from. */
+  onChange(fields: Field[], opened?: Field): void;
 }
 
 export function QuestionsCard({
@@ -70,7 +71,7 @@ export function QuestionsCard({
 
   function keep(field: Field): void {
     justAdded.current = !keys.includes(field.key);
-    onChange(withField(fields, field, liveFields));
+    onChange(withField(fields, field, liveFields), open);
   }
 
   function showAdded(): void {
@@ -131,7 +132,11 @@ export function QuestionsCard({
           onDone={keep}
           onRemove={
             keys.includes(open.key)
-              ? () => onChange(fields.filter(({key}) => key !== open.key))
+              ? () =>
+                  onChange(
+                    fields.filter(({key}) => key !== open.key),
+                    open,
+                  )
               : undefined
           }
           onClose={() => setOpen(undefined)}

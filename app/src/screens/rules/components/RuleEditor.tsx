@@ -1,5 +1,6 @@
 import type {AlertRule} from '@crewline/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Copy from 'lucide-react-native/icons/copy';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,6 +13,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useRuleSentence} from '../../../hooks/words/useRuleSentence';
+import {understandsRule} from '../../../lib/understood';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import type {RuleScene} from '../ruleScene';
 import {useRuleDraft} from '../useRuleDraft';
@@ -35,6 +37,13 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
     onDone();
   });
   const {rule, change, save} = draft;
+  const sentence = sentenceOf(rule);
+  const isRepeated = draft.others.some(
+    other =>
+      other.templateId === rule.templateId &&
+      understandsRule(other, scene.forms) &&
+      sentenceOf(other) === sentence,
+  );
 
   return (
     <InnerScreen
@@ -42,6 +51,9 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
       title={t(saved ? 'editor.title' : 'list.add')}
       footer={
         <View className="flex-1 gap-2">
+          {isRepeated && (
+            <Banner icon={Copy} fill="high" message={t('editor.repeated')} />
+          )}
           <FieldError message={save.errorBeyond()} />
           <Button
             label={t('editor.save')}
@@ -56,7 +68,7 @@ export function RuleEditor({scene, saved, onDone}: RuleEditorProps): ReactNode {
           <ThenCard {...draft} />
         </View>
         <View className={isDesk ? 'flex-1 gap-2.5' : 'gap-2.5'}>
-          <Banner icon={BellRing} message={sentenceOf(rule)} />
+          <Banner icon={BellRing} message={sentence} />
           <ReachCard scene={scene} rule={rule} />
           <Card>
             <SwitchRow

@@ -85,6 +85,7 @@ test('a tablet with no camera is pointed to the gallery, once that is known', as
   camera.loaded = new Promise(resolve => (finishLoading = resolve));
   camera.lenses = [];
   await openCamera();
+  expect(screen.getByLabelText('Starting the camera')).toBeOnTheScreen();
   expect(screen.queryByText('No camera found')).toBeNull();
 
   await act(async () => finishLoading());

@@ -2,11 +2,18 @@ import {randomUUID} from 'node:crypto';
 import {PRIORITIES, type PushMessage} from '@crewline/domain';
 import {AndroidImportance} from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {createDutyService} from '../src/device/native/dutyService';
+import {listenToNotifications} from '../src/device/native/notificationEvents';
 import {createNotifications} from '../src/device/native/notifications';
 import {createPermissions} from '../src/device/native/permissions';
 import {openStore} from '../src/device/native/stores';
-import type {Notifications} from '../src/device/ports';
-import {shade, touchNotification} from './phone/notifications';
+import type {DutyService, Notifications} from '../src/device/ports';
+import {
+  CrewlineDuty,
+  NotifeeApiModule,
+  shade,
+  touchNotification,
+} from './phone/notifications';
 import {changeAllInSettings} from './phone/permissions';
 import {settle} from './support/settle';
 
@@ -22,14 +29,15 @@ const push: PushMessage = {
 };
 const opened = jest.fn();
 let notifications: Notifications;
+let duty: DutyService;
 
 beforeEach(async () => {
   const permissions = createPermissions(openStore('storage'));
   await permissions.request('notifications');
-  notifications = createNotifications({
-    permissions,
-    languages: () => ['es-MX'],
-  });
+  const device = {permissions, languages: () => ['es-MX']};
+  const onEvent = listenToNotifications();
+  notifications = createNotifications(device, onEvent);
+  duty = createDutyService(CrewlineDuty, device, onEvent);
 });
 
 test('one delivery is one notification, until all are dismissed', async () => {
@@ -125,6 +133,51 @@ if (Platform.OS === 'android') {
     await expect(notifications.show(push)).rejects.toThrow(
       'critical priority are off',
     );
+  });
+
+  test('the service keeps its task and the processor until it stops, and then leaves only its notice', async () => {
+    await duty.run({title: 'On duty', body: 'Connected'});
+    const finished = jest.fn();
+    void shade.serviceTask!.then(finished);
+    await duty.sound(push);
+    await notifications.dismissAll();
+    expect(shade.shown.size).toBe(2);
+    expect(finished).not.toHaveBeenCalled();
+    expect(CrewlineDuty.keepAwake.mock.calls).toEqual([[true]]);
+
+    await duty.stop({title: 'Not on duty', body: 'No alarms'});
+    await settle();
+    expect([...shade.shown.values()]).toMatchObject([{title: 'Not on duty'}]);
+    expect(finished).toHaveBeenCalled();
+    expect(NotifeeApiModule.stopForegroundService).toHaveBeenCalled();
+    expect(CrewlineDuty.keepAwake).toHaveBeenLastCalledWith(false);
+    expect(CrewlineDuty.ring).toHaveBeenLastCalledWith(false);
+  });
+
+  test('the phone rings until the last alarm is silenced, and a button opens no record', async () => {
+    const answered = jest.fn();
+    duty.onAnswer(answered);
+    await duty.sound(push, 'Acknowledge');
+    await duty.sound({...push, deliveryId: 'second'});
+    await touchNotification('button', `duty/${deliveryId}`, 'background');
+    notifications.onOpen(opened);
+    await settle();
+    expect(answered.mock.calls).toEqual([[record.submissionId, 'button']]);
+    expect(opened).not.toHaveBeenCalled();
+
+    await duty.silence(deliveryId);
+    expect(CrewlineDuty.ring).toHaveBeenLastCalledWith(true);
+    await duty.silence('second');
+    expect(CrewlineDuty.ring).toHaveBeenLastCalledWith(false);
+    expect(shade.shown.size).toBe(0);
+  });
+
+  test('an alarm that could not be seen does not ring, and is the first obstacle', async () => {
+    expect(await duty.findObstacle()).toBe('battery');
+    shade.blockedChannels.add('duty/alarm');
+    expect(await duty.findObstacle()).toBe('notifications');
+    await expect(duty.sound(push)).rejects.toThrow('are off');
+    expect(CrewlineDuty.ring).not.toHaveBeenCalled();
   });
 } else {
   test('serious alerts break through Focus, and low ones are silent', async () => {

@@ -141,6 +141,28 @@ export interface Notifications {
   dismissAll(): Promise<void>;
 }
 
+export type NotificationWords = Pick<PushMessage, 'title' | 'body'>;
+
+/** A setting of the phone that could keep an alarm from its owner. */
+export type DutyObstacle = 'notifications' | 'battery';
+
+/** Keeps the app running with no screen, and sounds alarms. `dismissAll` leaves its notifications alone. */
+export interface DutyService {
+  /** Starts it, or rewords its standing notification. Rejects if the system refuses. */
+  run(status: NotificationWords): Promise<void>;
+  /** Also ends every alarm, and leaves the notice in their place. */
+  stop(notice?: NotificationWords): Promise<void>;
+  /** Sounds until it is answered or silenced. Rejects when it could not be shown. */
+  sound(push: PushMessage, button?: string): Promise<void>;
+  silence(deliveryId: string): Promise<void>;
+  /** The system lets the app run until the listener has finished. */
+  onAnswer(
+    listener: (submissionId: string, how: 'tap' | 'button') => Promise<void>,
+  ): void;
+  findObstacle(): Promise<DutyObstacle | null>;
+  openSettings(obstacle: DutyObstacle): Promise<void>;
+}
+
 export interface PushGateway {
   /** This device's token, or null while it may not show notifications. Never prompts. */
   register(): Promise<string | null>;
@@ -268,6 +290,8 @@ export interface Device {
   views: DeviceViews;
   filing?: Filing;
   installer?: Installer;
+  /** Only Android lets an app stay connected. */
+  dutyService?: DutyService;
   /** The link that opened an iPhone's screens, which `Linking` does not know. */
   launchLink?: string;
   /** A browser reloaded the page or took it from its history, so its address is not a link that someone followed. */

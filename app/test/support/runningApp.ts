@@ -26,6 +26,8 @@ export interface RunningApp extends Pick<
   Core,
   'session' | 'auth' | 'resume' | 'outboxes' | 'sendAll'
 > {
+  core: Core;
+  runtime: Runtime;
   device: NodeDevice;
   disk: NodeDisk;
   link: Link;
@@ -57,6 +59,8 @@ export function launchApp(
   const {session, auth, resume} = core;
 
   return {
+    core,
+    runtime,
     device,
     disk: device.disk,
     link,

@@ -98,6 +98,8 @@ export interface Session extends Watched<SessionState> {
   account(): Account;
   /** Everyone whose outboxes this device sends. It changes before the state does. */
   accounts: Watched<HeldAccount[]>;
+  /** The person at the device, also behind the lock, until they hand it over. It changes before the state does. */
+  holder: Watched<Account | undefined>;
   lock: DeviceLock;
   /** Where a phone signs in next. Takes a `url` from `readServerAddress`. */
   setServerUrl(serverUrl: string): Promise<void>;
@@ -132,6 +134,7 @@ export function createSession(
   const state = createStore<SessionState>({status: 'starting'});
   const stored = createCollection(device, 'session', recordSchema);
   const accounts = createStore<HeldAccount[]>([]);
+  const holder = createStore<Account | undefined>(undefined);
   const lock = createDeviceLock({stored, runtime, onChange: follow});
   const keepers = new Map<string, TokenKeeper>();
   const revoking = new Set<string>();
@@ -235,6 +238,8 @@ export function createSession(
     clock ??= record.clock;
 
     followAccounts(record);
+    const holderId = record.account?.id ?? record.unlockedId;
+    holder.set(accounts.get().find(({signInId}) => signInId === holderId));
     for (const issued of record.toRevoke.filter(({id}) => !revoking.has(id))) {
       revoking.add(issued.id);
       void revoke(issued);
@@ -262,6 +267,7 @@ export function createSession(
     subscribe: state.subscribe,
     account: requireAccount,
     accounts,
+    holder,
     lock,
     now,
     reload: () =>
@@ -288,7 +294,7 @@ export function createSession(
       await change(record => withAccount(record, signInId, () => ({orgId})));
     },
     async refreshMe() {
-      const {signInId, client} = requireAccount();
+      const {signInId, client} = holder.get() ?? requireAccount();
       const turn = ++meAsked;
       const me = await client.get({schema: meSchema, path: '/me'});
       if (turn < meAnswered) return;

@@ -6,15 +6,18 @@ import {createBackground} from './background';
 import {createCamera} from './camera/createCamera';
 import {DateWheel} from './DateWheel';
 import {download} from './download';
+import {createDutyService} from './dutyService';
 import {files} from './files';
 import {createLocator} from './locator';
 import {clearLooseImages, holdLooseImages} from './looseImages';
 import {createNetwork} from './network';
+import {listenToNotifications} from './notificationEvents';
 import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
 import {pick, shrink} from './photos';
 import {createInstances} from './instances';
 import {SignaturePad} from './SignaturePad';
+import NativeDuty from './specs/NativeDuty';
 import {openStore, secrets} from './stores';
 import {upload} from './upload';
 
@@ -27,6 +30,7 @@ export function createNativeDevice(): Device {
   const storage = openStore('storage');
   const permissions = createPermissions(storage);
   const {capture, CameraHost} = createCamera(permissions);
+  const onNotificationEvent = listenToNotifications();
   // The app may have ended while it held some.
   void clearLooseImages();
   return {
@@ -45,7 +49,17 @@ export function createNativeDevice(): Device {
     download,
     locator: createLocator(),
     permissions,
-    notifications: createNotifications({permissions, languages}),
+    notifications: createNotifications(
+      {permissions, languages},
+      onNotificationEvent,
+    ),
+    dutyService: NativeDuty
+      ? createDutyService(
+          NativeDuty,
+          {permissions, languages},
+          onNotificationEvent,
+        )
+      : undefined,
     createPushGateway: source =>
       createLivePushGateway({storage, permissions}, source),
     shareText: message => Share.share({message}).then(() => 'offered'),

@@ -1,15 +1,14 @@
 import {pushMessageSchema} from '@crewline/domain';
-import notifee, {
-  EventType,
-  type Event,
-  type Notification,
-} from '@notifee/react-native';
+import notifee, {EventType, type Notification} from '@notifee/react-native';
 import type {Notifications, OpenedNotification} from '../ports';
+import {ANSWER_BUTTON, type OnNotificationEvent} from './notificationEvents';
 
 const openedSchema = pushMessageSchema.pick({orgId: true, submissionId: true});
 
 /** Listens from now on, and holds a tap until the app is ready to hear it. */
-export function listenForTaps(): Notifications['onOpen'] {
+export function listenForTaps(
+  onEvent: OnNotificationEvent,
+): Notifications['onOpen'] {
   const listeners = new Set<(opened: OpenedNotification) => void>();
   // The tap that starts the app comes twice: as an event, and as the initial notification.
   const tappedIds = new Set<string>();
@@ -29,20 +28,19 @@ export function listenForTaps(): Notifications['onOpen'] {
     report();
   }
 
-  async function onEvent({type, detail}: Event): Promise<void> {
+  onEvent(async ({type, detail}) => {
     if (type === EventType.PRESS) onTap(detail.notification);
-  }
-
-  notifee.onBackgroundEvent(onEvent);
-  notifee.onForegroundEvent(onEvent);
+  });
 
   return listener => {
     listeners.add(listener);
     queueMicrotask(report);
     // Not sooner: Android reads it from the activity, which a background start does not have.
-    void notifee
-      .getInitialNotification()
-      .then(initial => onTap(initial?.notification));
+    void notifee.getInitialNotification().then(initial => {
+      // The library also keeps a press of a button, which opened nothing.
+      if (initial?.pressAction?.id !== ANSWER_BUTTON)
+        onTap(initial?.notification);
+    });
     return () => void listeners.delete(listener);
   };
 }

@@ -2,12 +2,25 @@ import {isSerious, type Priority, type PushMessage} from '@crewline/domain';
 import notifee, {
   AndroidImportance,
   type Notification,
+  type NotificationAndroid,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {loadI18n, preferredLanguage} from '../../i18n';
 import palettes from '../../themes/palettes.json';
 import type {Device, Notifications} from '../ports';
+import type {OnNotificationEvent} from './notificationEvents';
 import {listenForTaps} from './notificationTaps';
+
+/** Begins the id of each notification that On duty looks after. */
+export const DUTY_PREFIX = 'duty/';
+
+export const ANDROID_LOOK: NotificationAndroid = {
+  smallIcon: 'ic_notification',
+  color: palettes.light.action,
+  showTimestamp: true,
+  // Without this, a tap does not open the app.
+  pressAction: {id: 'default'},
+};
 
 /** One Android channel a priority. Once a phone has a channel, only its owner can raise the importance. */
 const IMPORTANCE: Record<Priority, AndroidImportance> = {
@@ -27,7 +40,7 @@ function asPlainText(text: string): string {
     : text;
 }
 
-function notificationOf({
+export function notificationOf({
   deliveryId,
   orgId,
   submissionId,
@@ -41,14 +54,10 @@ function notificationOf({
     body: asPlainText(body),
     data: submissionId ? {orgId, submissionId} : {orgId},
     android: {
+      ...ANDROID_LOOK,
       channelId: priority,
       importance: IMPORTANCE[priority],
-      smallIcon: 'ic_notification',
-      color: palettes.light.action,
       onlyAlertOnce: true,
-      showTimestamp: true,
-      // Without this, a tap does not open the app.
-      pressAction: {id: 'default'},
     },
     ios: {
       ...(priority !== 'low' && {sound: 'default'}),
@@ -57,10 +66,19 @@ function notificationOf({
   };
 }
 
-export function createNotifications({
-  permissions,
-  languages,
-}: Pick<Device, 'permissions' | 'languages'>): Notifications {
+export async function dismissWhere(
+  test: (id: string) => boolean,
+): Promise<void> {
+  const shown = await notifee.getDisplayedNotifications();
+  await notifee.cancelDisplayedNotifications(
+    shown.flatMap(({id}) => id ?? []).filter(test),
+  );
+}
+
+export function createNotifications(
+  {permissions, languages}: Pick<Device, 'permissions' | 'languages'>,
+  onEvent: OnNotificationEvent,
+): Notifications {
   async function openChannel(priority: Priority): Promise<void> {
     // The name shows in the system's settings, so it takes the system's language.
     const {t} = await loadI18n(preferredLanguage(languages()));
@@ -82,7 +100,7 @@ export function createNotifications({
       if (Platform.OS === 'android') await openChannel(push.priority);
       await notifee.displayNotification(notificationOf(push));
     },
-    onOpen: listenForTaps(),
-    dismissAll: () => notifee.cancelDisplayedNotifications(),
+    onOpen: listenForTaps(onEvent),
+    dismissAll: () => dismissWhere(id => !id.startsWith(DUTY_PREFIX)),
   };
 }

@@ -12,6 +12,7 @@ import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import type {PermissionState} from '../../device/ports';
 import {showPushes} from '../../lib/showPushes';
+import {useIsOnDuty} from './useDuty';
 
 const keys = {permission: ['push', 'permission']} as const;
 
@@ -47,8 +48,11 @@ export function useReceivePushes(): void {
   const {live} = useWorkspace();
   const gateway = useMemo(() => device.createPushGateway(live), [device, live]);
   const {dataUpdatedAt: checkedAt, refetch} = usePushPermission();
+  const isOnDuty = useIsOnDuty();
 
   useEffect(() => {
+    // The core shows them then, with or without screens.
+    if (isOnDuty) return;
     function signInId(): string | null {
       // A push can wake a device whose timers have stood still.
       session.lock.lockIfIdle();
@@ -62,7 +66,7 @@ export function useReceivePushes(): void {
       confirm: live.confirmPush,
       stillSignedIn: () => signInId() === mine,
     });
-  }, [device, gateway, live, session]);
+  }, [device, gateway, live, session, isOnDuty]);
 
   useEffect(() => {
     gateway.register().then(live.setPushToken, ignore);

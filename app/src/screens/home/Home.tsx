@@ -2,6 +2,7 @@ import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {DutyCard} from '../../components/feedback/DutyCard';
 import {InstallOffer} from '../../components/feedback/InstallOffer';
 import {PushBanner} from '../../components/feedback/PushBanner';
 import {TapGuard} from '../../components/layout/TapGuard';
@@ -41,6 +42,7 @@ export function Home(): ReactNode {
             <Waiting />
             <RefusedReports />
             <FailedDeliveries />
+            <DutyCard />
             {responds ? <PushBanner /> : reporting}
           </View>
           <View className={column}>

@@ -5,8 +5,10 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/feedback/Banner';
+import {DutyCard} from '../../../components/feedback/DutyCard';
 import {PushBanner} from '../../../components/feedback/PushBanner';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useIsOnDuty} from '../../../hooks/data/useDuty';
 import {usePushPermission} from '../../../hooks/data/usePush';
 import {useBesidesPush} from '../../../hooks/data/useBesidesPush';
 
@@ -16,6 +18,7 @@ export function ReachBanners(): ReactNode {
   const navigation = useNavigation();
   const {phone, optIn} = useWorkspace().membership;
   const granted = usePushPermission().data === 'granted';
+  const isOnDuty = useIsOnDuty();
   const onPress = (): void => navigation.navigate('Profile');
   const change = {label: t('push.change'), onPress};
   const reach = useBesidesPush();
@@ -23,8 +26,9 @@ export function ReachBanners(): ReactNode {
   const fill = onlyCritical ? 'high' : 'tint';
   return (
     <>
+      <DutyCard />
       <PushBanner />
-      {granted && optIn.push && (
+      {granted && optIn.push && !isOnDuty && (
         <Banner
           icon={BellRing}
           fill={fill}

@@ -7,19 +7,23 @@ import {PushBanner} from '../../../components/feedback/PushBanner';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useDuty} from '../../../hooks/data/useDuty';
 import {useMemberSetting} from '../../../hooks/data/useMembers';
 
 function OptIn({channel}: {channel: Channel}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);
   const {memberId, optIn, phone} = useWorkspace().membership;
   const {save, saving, error} = useMemberSetting(memberId);
+  const details = {
+    email: 'email',
+    sms: phone ? 'sms' : 'needsPhone',
+    push: useDuty() ? 'pushOrDuty' : 'push',
+  } as const;
   return (
     <>
       <SwitchRow
         title={t(`common:channel.${channel}`)}
-        detail={t(
-          `optIn.${channel === 'sms' && !phone ? 'needsPhone' : channel}`,
-        )}
+        detail={t(`optIn.${details[channel]}`)}
         value={saving?.optIn?.[channel] ?? optIn[channel]}
         onChange={on => save({optIn: {[channel]: on}})}
       />

@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {isUnreachable} from '../../../api/http/apiError';
 import {useMarkAlertsRead} from '../../../hooks/data/useAlerts';
+import {useSilenceAlarm} from '../../../hooks/data/useDuty';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 
 /** Marks my alerts on the open record as read: those that come while it is open too, and on one that I am denied. */
@@ -17,6 +18,7 @@ export function useReadAlerts(
     ({memberId}) => memberId === self.id,
   )?.occasion;
 
+  useSilenceAlarm(id);
   useEffect(() => {
     if (answered) markRead(id);
   }, [id, answered, myLatest, markRead]);

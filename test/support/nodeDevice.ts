@@ -71,6 +71,22 @@ export function never<Result>(): Promise<Result> {
   return new Promise(() => {});
 }
 
+const smallCopies = new Map<string, Promise<Buffer>>();
+
+/** Made once, since tests attach the same few photos again and again. */
+function smallCopyOf(photo: Buffer, quality: number): Promise<Buffer> {
+  const name = `${hash('sha1', photo)} ${quality}`;
+  const edge = LIMITS.smallCopyEdgePx;
+  const copy =
+    smallCopies.get(name) ??
+    sharp(photo)
+      .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
+      .jpeg({quality: Math.round(quality * 100)})
+      .toBuffer();
+  smallCopies.set(name, copy);
+  return copy;
+}
+
 /** The ports that the session and the outbox need, in memory, with a real upload. */
 export function createNodeDevice(
   fixedServerUrl: string | null,
@@ -177,13 +193,7 @@ export function createNodeDevice(
         const photo = bytesIn(disk.loose, uri);
         if (longEdgePx > LIMITS.smallCopyEdgePx)
           return {uri, bytes: photo.length};
-        const small = await sharp(photo)
-          .resize(longEdgePx, longEdgePx, {
-            fit: 'inside',
-            withoutEnlargement: true,
-          })
-          .jpeg({quality: Math.round(quality * 100)})
-          .toBuffer();
+        const small = await smallCopyOf(photo, quality);
         return {...looseImage(disk, small), bytes: small.length};
       },
     },

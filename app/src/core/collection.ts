@@ -29,6 +29,8 @@ export interface Collection<Value> {
   all(): Value[];
   damaged(): Damaged[];
   read(id: string): Promise<Value | undefined>;
+  /** Asks storage, since memory can be a step behind another tab. Damaged entries are not tested. */
+  holdsAny(test: (value: Value) => boolean): Promise<boolean>;
   /** `edit` answers with the new record, null to remove it, or undefined to leave it. */
   change(
     id: string,
@@ -69,11 +71,22 @@ export function createCollection<Value>(
   };
   const read: Collection<Value>['read'] = id => change(id, () => undefined);
 
-  async function readEach(): Promise<LoadStatus> {
-    const stored = (await storage.keys())
+  async function storedIds(): Promise<string[]> {
+    return (await storage.keys())
       .filter(key => key.startsWith(prefix))
       .map(key => key.slice(prefix.length));
-    const ids = new Set([...stored, ...slots.keys()]);
+  }
+
+  async function holdsAny(test: (value: Value) => boolean): Promise<boolean> {
+    const ids = await storedIds();
+    const values = await Promise.all(ids.map(read));
+    if (values.some(value => value && test(value))) return true;
+    // One that has gone since the keys were listed may have left a successor.
+    return ids.some(id => !slots.has(id)) && holdsAny(test);
+  }
+
+  async function readEach(): Promise<LoadStatus> {
+    const ids = new Set([...(await storedIds()), ...slots.keys()]);
     // One entry that cannot be read must not hide the others.
     const results = await Promise.allSettled([...ids].map(read));
     return results.some(result => result.status === 'rejected')
@@ -85,6 +98,7 @@ export function createCollection<Value>(
     status,
     get,
     read,
+    holdsAny,
     change,
     onChange: changes.on,
     load: () => readEach().then(status.set, () => status.set('failed')),

@@ -8,7 +8,13 @@ import type {TestPerson} from '../../../test/support/organisation';
 import {until} from '../../src/api/store';
 import {cut, only, working} from '../support/link';
 import {submit, type RunningApp} from '../support/runningApp';
-import {drained, setScene, settled, storedKeys} from '../support/scene';
+import {
+  drained,
+  mendStorage,
+  setScene,
+  settled,
+  storedKeys,
+} from '../support/scene';
 import {DAY} from '../support/steeredTime';
 
 const scene = setScene();
@@ -161,6 +167,41 @@ test('no withdrawn report comes back alive, wherever and whenever it was withdra
   await confirm(app, 2);
   expect(await words()).toEqual(['In the dump', 'Standing']);
   await drained(app.outbox);
+});
+
+test('a withdrawal that storage could not note still keeps its report out', async () => {
+  const app = await scene.open();
+  const restore = await saveState(scene.server);
+  const record = await scene.record(await send(app, 'Withdrawn'));
+  await send(app, 'Standing');
+  app.device.beforeAccess = ({kind, key}) => {
+    if (kind === 'write' && key.includes('/sent/'))
+      throw new Error('No space left');
+  };
+  await app.outbox.act(record, 'withdraw');
+  await app.sendAll();
+
+  await restore();
+  mendStorage(app);
+  await app.sendAll();
+  await expect.poll(words).toContain('Standing');
+  await tidied(app);
+  expect(await words()).toEqual(['Standing']);
+});
+
+test('a full size that could not be removed goes at the next start, though its report is kept', async () => {
+  const app = await scene.open();
+  app.device.beforeAccess = ({store, kind}) => {
+    if (store === 'files' && kind === 'remove') throw new Error('Busy');
+  };
+  const {photoKeys} = await scene.record(
+    await send(app, 'Sent', await makePhoto()),
+  );
+  app.kill();
+  (await scene.launch(app.disk)).resume();
+  await expect
+    .poll(() => [...app.disk.files.keys()])
+    .toEqual([`${photoKeys[0]}-small`]);
 });
 
 test('with 500 kept and nothing changed, one small request settles it, also after a restart', async () => {

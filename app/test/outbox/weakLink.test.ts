@@ -7,6 +7,7 @@ import type {Outbox} from '../../src/core/outbox/createOutbox';
 import {
   answers,
   cut,
+  holdReplies,
   losesReply,
   only,
   refuses,
@@ -14,7 +15,13 @@ import {
   type Carrier,
 } from '../support/link';
 import {submit} from '../support/runningApp';
-import {drained, setScene, settled, type Scene} from '../support/scene';
+import {
+  drained,
+  mendStorage,
+  setScene,
+  settled,
+  type Scene,
+} from '../support/scene';
 import {DAY, MINUTE, SECOND} from '../support/steeredTime';
 
 type App = Awaited<ReturnType<Scene['open']>>;
@@ -117,6 +124,31 @@ test('a tab shows how far another has got, though it opened in the middle of a p
   await expect.poll(shown).toEqual(after(16_384));
   sender.link.seen.findLast(({upload}) => upload)?.upload?.onProgress(0.5);
   await expect.poll(shown).toEqual(after(24_576));
+});
+
+test.each([
+  'another tab hears of its receipt',
+  'they cannot be queued at first',
+])('a sign-out waits for a report’s full sizes when %s', async when => {
+  const app = await scene.open();
+  const put = holdReplies();
+  app.link.carrier = only('PUT', put.carrier);
+  const id = await queueWith(app, near);
+  await put.answered;
+  if (when.includes('tab')) await scene.reopen(app);
+  else
+    app.device.beforeAccess = ({kind, key}) => {
+      if (kind !== 'write' || !key.endsWith('-photos')) return;
+      mendStorage(app);
+      throw new Error('No space left');
+    };
+  await app.session.signOut();
+  put.release();
+  await drained(app.outbox);
+  await scene.arrived();
+  await app.sendAll();
+  await until(app.session.accounts, ({length}) => length === 0);
+  expect((await scene.record(id)).smallCopies).toEqual([]);
 });
 
 test('full sizes wait out a deactivation, and go after their author has signed out', async () => {

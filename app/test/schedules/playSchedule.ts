@@ -56,10 +56,11 @@ export interface Played {
 }
 
 const PIN = '2580';
+const UNATTENDED_MS = 45_000;
 
-/** The stored keys, other than those of sent reports. */
+/** The stored keys, other than those of sent reports and of whose records are where. */
 export function unfinished({storage}: NodeDisk): string[] {
-  return [...storage.keys()].filter(key => !key.includes('/sent'));
+  return [...storage.keys()].filter(key => !/\/sent|^owner\//.test(key));
 }
 
 class WriteFailure extends Error {}
@@ -368,10 +369,13 @@ export async function playSchedule(
   async function sendUnattended(): Promise<void> {
     const app = launch();
     await app.session.reload();
+    const giveUp = AbortSignal.timeout(UNATTENDED_MS);
     while (
       storedKeys(app, 'outbox').length > 0 ||
       app.session.accounts.get().some(({leftAtMs}) => leftAtMs)
     ) {
+      if (giveUp.aborted)
+        throw new Error(`Never finished: ${JSON.stringify([...disk.storage])}`);
       await pause(2);
       for (const outbox of [...app.outboxes.get().values()].flat())
         if (outbox.activity.get() === 'waiting') await outbox.sendNow();

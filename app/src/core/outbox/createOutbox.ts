@@ -4,6 +4,7 @@ import type {Cancel} from '../../api/runtime';
 import {createEmitter, ignore, stopAll, type Watched} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
 import {isStillTried, laneOf, type OutboxItem} from './commands';
+import {TAKEN_BACK} from './commands/command';
 import {createDrafts, type Drafts} from './drafts/createDrafts';
 import {toOutboxView, type OutboxEntry, type OutboxView} from './outboxView';
 import {createQueue, type Queue} from './queue';
@@ -36,6 +37,8 @@ export interface Outbox
   /** Called in every tab, in the same moment that the item leaves the view. */
   onReceipt(listener: (receipt: Receipt) => void): Unsubscribe;
   resent: Resent;
+  /** Whether storage holds anything that gets further without its owner. */
+  hasWorkLeft(): Promise<boolean>;
   /** Erases what is kept of sent reports, when their author signs out. */
   forgetSent(): Promise<void>;
   stop(): void;
@@ -174,6 +177,10 @@ export function createOutbox(parts: OutboxParts): {
       ...repairs,
       takeBack,
       resent: sent.resent,
+      hasWorkLeft: () =>
+        items.holdsAny(
+          item => isStillTried(item) || item.attention?.code === TAKEN_BACK,
+        ),
       forgetSent: () => sent.forget().then(claim.drop),
       get: view.get,
       subscribe: view.subscribe,

@@ -64,7 +64,7 @@ export function createTakingBack(
     }
     await reopenAsDraft(id);
     // In case it did leave, in a run that could not note that.
-    await sent.keep(withdrawal);
+    await sent.keep(withdrawal).catch(ignore);
     return 'draft';
   };
 

@@ -35,7 +35,11 @@ export function finishSignOut(
   const reviews = new AsyncLock({maxPending: 1});
 
   async function isFinished(): Promise<boolean> {
-    if (outboxes.every(canSendNoMore)) return true;
+    if (outboxes.every(canSendNoMore)) {
+      // A report leaves the view on its receipt, which can be before its full sizes join it.
+      const left = await Promise.all(outboxes.map(one => one.hasWorkLeft()));
+      return !left.includes(true);
+    }
     const days = Math.abs(session.now() - leftAtMs) / (24 * 3600_000);
     if (days < LEAVING_DAYS || !outboxes.every(hasTriedAll)) return false;
     // Having no signal is never a reason to give up, however long it lasts.

@@ -48,11 +48,11 @@ export function createAttempt(
   async function deliver(
     ...[id, controls]: Parameters<Attempt>
   ): Promise<void> {
-    const amend = (change: object): Promise<OutboxItem | undefined> =>
-      items.change(id, stored => stored && {...stored, ...change});
     // Full storage must not stop the sending that would free it.
     const note = (change: object): Promise<void> =>
-      amend(change).then(ignore, ignore);
+      items
+        .change(id, stored => stored && {...stored, ...change})
+        .then(ignore, ignore);
 
     // Another tab may have dealt with it while this one waited its turn.
     // One that is tried again no longer needs attention, so that no repair changes it on its way.
@@ -86,7 +86,11 @@ export function createAttempt(
     } catch (error) {
       if (!isMoot?.(item, error)) {
         const attention = attentionFor(error);
-        if (attention) await amend({attention});
+        // Not over a mark that its author has made meanwhile, by taking it back.
+        if (attention)
+          await items.change(id, stored =>
+            stored?.attention === null ? {...stored, attention} : undefined,
+          );
         if (!attention || isStillTried({...item, attention})) throw error;
         return;
       }

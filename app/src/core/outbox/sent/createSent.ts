@@ -25,7 +25,10 @@ export interface Resent extends Watched<number> {
 
 /** A member's sent reports, kept in case the server is restored to a time before them. */
 export interface Sent {
-  /** Takes any item that is done with. It never rejects: full storage must not hold up the outbox. */
+  /**
+   * Takes any item that is done with. Full storage must not hold up the outbox, so it rejects only for
+   * a withdrawal: with that forgotten, a restore would bring its report back.
+   */
   keep(item: OutboxItem): Promise<void>;
   /** Its author has withdrawn it, or is about to. */
   isWithdrawn(recordId: string): boolean;
@@ -171,10 +174,11 @@ export function createSent(
   return {
     async keep(item) {
       if (isForgotten) return;
-      const work = keep(item).catch(ignore);
+      const work: Promise<void> = keep(item).finally(() =>
+        keeping.delete(work),
+      );
       keeping.add(work);
-      await work;
-      keeping.delete(work);
+      await (isWithdrawal(item) ? work : work.catch(ignore));
     },
     isWithdrawn,
     check: startCheck,
@@ -183,7 +187,7 @@ export function createSent(
     },
     async forget() {
       isForgotten = true;
-      await Promise.all(keeping);
+      await Promise.allSettled(keeping);
       await dropKeptOf(device, prefix);
     },
     resent: {

@@ -1,14 +1,27 @@
 import {randomUUID} from 'node:crypto';
-import {LIMITS} from '@crewline/domain';
+import {FIELD_TYPES, LIMITS} from '@crewline/domain';
+import fc from 'fast-check';
 import type {InjectOptions, RouteOptions} from 'fastify';
 import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import type * as z from 'zod';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {fileForm, makeJpeg} from '../../../test/support/images';
+import {reportOf} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
+import {
+  hugeTexts,
+  hugeValues,
+  placesIn,
+  valueAt,
+  withJsonAt,
+} from './hugeValues';
 import {CALLERS, setUpRouteTable, type Caller, type Row} from './routeTable';
 import {ODD_TEXTS, withOneOddValue} from './oddValues';
+
+const HUGE_RUNS = Number(process.env.HUGE_RUNS ?? 1);
+const HUGE_SEED = Number(process.env.HUGE_SEED ?? 1);
+const REPLY_KEY = randomUUID();
 
 const registered = new Map<string, RouteOptions>();
 let server: TestServer;
@@ -19,6 +32,7 @@ let tokens: Record<Caller, string>;
 
 beforeAll(async () => {
   server = await startTestServer({
+    textReplyKey: REPLY_KEY,
     beforeRoutes: app =>
       app.addHook('onRoute', route => {
         const name = `${route.method} ${route.url.replace('/orgs/:orgId', '~')}`;
@@ -46,6 +60,7 @@ afterAll(() => server.stop());
 
 type Change = Pick<Row, 'params' | 'query'> & {
   token?: string;
+  headers?: Record<string, string>;
   body?: object | string;
 };
 
@@ -66,6 +81,7 @@ async function statusOf(route: string, change: Change = {}): Promise<number> {
     headers: {
       ...(token && {authorization: `Bearer ${token}`}),
       ...(!(body instanceof FormData) && {'content-type': 'application/json'}),
+      ...change.headers,
     },
     body,
   });
@@ -194,6 +210,111 @@ test('an oversized body or image is 413', async () => {
   for (const image of [heavy, vast])
     await expectEach(['POST /media'], {body: fileForm(image)}, 413);
 });
+
+/** What a request needs to get further than its row does. Its ids are new, or it would count as a repeat. */
+async function furtherRequests(): Promise<(route: string) => Change> {
+  const form = await company.addForm({
+    name: 'Everything',
+    unitIds: [company.units.crew],
+    fields: FIELD_TYPES.map(type => ({
+      key: type,
+      label: type,
+      type,
+      options: type.endsWith('Choice') ? ['A', 'B'] : undefined,
+    })),
+  });
+  const blanks = Object.fromEntries(FIELD_TYPES.map(type => [type, undefined]));
+  return route => {
+    const {body} = table[route]!;
+    if (route === 'PUT /submissions/:id')
+      return {
+        params: {id: randomUUID()},
+        body: reportOf(form, company.units.crew, blanks),
+      };
+    if (route === 'POST /texts/incoming')
+      return {
+        query: {key: REPLY_KEY},
+        headers: {'x-kannel-from': company.leader.phone},
+        body: '1234',
+      };
+    return {body: body && 'id' in body ? {...body, id: randomUUID()} : body};
+  };
+}
+
+/** Each place in a route's request with each kind of huge value, as the changes that put one there. */
+function* hugeChanges(
+  route: string,
+  usual: () => Change,
+): Generator<[place: string, changes: fc.Arbitrary<Change>]> {
+  const {url, method, schema} = registered.get(route)!;
+  const {body = {}, headers} = usual();
+  const names = {
+    params: url.match(/(?<=:)\w+/g) ?? [],
+    query: Object.keys((schema?.querystring as z.ZodObject)?.shape ?? {}),
+    headers: Object.keys(headers ?? {authorization: ''}),
+  };
+  for (const part of ['params', 'query', 'headers'] as const)
+    for (const name of names[part])
+      for (const texts of hugeTexts(table[route]!.query?.[name]))
+        yield [
+          name,
+          texts.map(text => ({
+            ...usual(),
+            [part]: {...usual()[part], [name]: text},
+          })),
+        ];
+
+  if (body instanceof FormData) {
+    const file = body.get('file') as File;
+    for (const texts of hugeTexts(file.name))
+      yield [
+        'parts',
+        fc.tuple(texts, fc.constantFrom(0, 1, 2000)).map(([text, others]) => {
+          const parts = new FormData();
+          for (let count = 0; count < others; count++)
+            parts.append(`a[${count}]`, '1');
+          parts.append('file', file, text);
+          return {body: parts};
+        }),
+      ];
+  } else if (method !== 'GET') {
+    for (const path of placesIn(schema?.body as z.ZodType, body))
+      for (const values of hugeValues(valueAt(body, path), 150_000))
+        yield [
+          ['body', ...path].join('.'),
+          values.map(json => ({
+            ...usual(),
+            body: withJsonAt(usual().body ?? {}, path, json),
+          })),
+        ];
+  }
+}
+
+test(
+  'no wide, deep or long value, at any place in any request, is a server error',
+  {timeout: 120_000 * HUGE_RUNS},
+  async ({annotate}) => {
+    const further = await furtherRequests();
+    const statuses: number[] = [];
+    let seed = HUGE_SEED * 100_000;
+    for (const route of registered.keys())
+      for (const [place, changes] of hugeChanges(route, () => further(route)))
+        for (const change of fc.sample(changes, {
+          seed: seed++,
+          numRuns: HUGE_RUNS,
+          unbiased: true,
+        })) {
+          const status = await statusOf(route, change);
+          statuses.push(status);
+          expect.soft(status, `${route}, ${place}`).toBeLessThan(500);
+        }
+    await annotate(`${statuses.length} requests to ${registered.size} routes`);
+    // They get past the first checks, and some past them all.
+    expect([...new Set(statuses)]).toEqual(
+      expect.arrayContaining([200, 201, 400, 413, 422]),
+    );
+  },
+);
 
 test('an odd value in a path is refused', async () => {
   for (const [route, {url}] of registered) {

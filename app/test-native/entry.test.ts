@@ -24,6 +24,10 @@ beforeAll(
   () => void Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false}),
 );
 
+afterEach(
+  () => void jest.mocked(Linking.getInitialURL).mockResolvedValue(null),
+);
+
 async function press(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEventAsync.press(
     await screen.findByRole(role, {name, disabled: false}),
@@ -145,6 +149,21 @@ test('two people share a phone, which starts locked', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a code email’s link signs its person in, after saying who that signs out', async () => {
+  await launch();
+  await signIn();
+  await screen.findByRole('button', {name: 'Profile, TR'});
+  await screen.unmountAsync();
+
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(workplace.signInLink);
+  await launch();
+  await screen.findByText(`This signs ${workplace.email} out.`, {exact: false});
+  await press('Sign in on this device');
+  expect(
+    await screen.findByRole('button', {name: 'Profile, RN'}),
+  ).toBeOnTheScreen();
+});
+
 test('an invite link reaches another server only over HTTPS, once confirmed', async () => {
   let connections = 0;
   const other = createServer(socket => {
@@ -156,7 +175,7 @@ test('an invite link reaches another server only over HTTPS, once confirmed', as
   const launchFrom = (scheme: string): Promise<void> => {
     jest
       .mocked(Linking.getInitialURL)
-      .mockResolvedValueOnce(`${scheme}://${host}/app/invite/ABCD`);
+      .mockResolvedValue(`${scheme}://${host}/app/invite/ABCD`);
     return launch();
   };
 

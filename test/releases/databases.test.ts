@@ -39,6 +39,21 @@ test.each(fixtures)(
   },
 );
 
+test('a sign-in of 1.0.0 goes on, and signing out with its token ends a copy', async () => {
+  const [id, refreshToken] = [crypto.randomUUID(), 'x'.repeat(43)];
+  const {server} = await upgradeFrom(
+    '1.0.0.json.br',
+    `insert into sessions select '${id}', id, now() from users limit 1;
+    insert into refresh_tokens (hash, session_id, expires_at)
+    select sha256('${refreshToken}'), '${id}', max(expires_at) from refresh_tokens`,
+  );
+  const refresh = (tokens: object) =>
+    server.anonymous.post('/auth/refresh', tokens);
+  const copy = await ok(refresh(await ok(refresh({refreshToken}))));
+  await ok(server.anonymous.post('/auth/logout', {refreshToken}));
+  expect((await refresh(copy)).status).toBe(401);
+});
+
 test('the rules of 1.0.0 follow the options that it reworded, and its set-up stays over', async () => {
   const [form, newOrganisation] = [crypto.randomUUID(), crypto.randomUUID()];
   const content = (options: string[]): string => {

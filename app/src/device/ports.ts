@@ -262,6 +262,14 @@ export interface DeviceViews {
   DateWheel?: ComponentType<DateWheelProps>;
 }
 
+/** Whole links. Navigation sees them without their fragment. */
+export interface Links {
+  /** Hears the link that started the app, and each one after it. */
+  follow(listener: (url: string) => void): Unsubscribe;
+  /** Takes the fragment out of a browser's address bar. */
+  forget(): void;
+}
+
 /** Everything that differs between a phone and a browser. An entry point hands it in. */
 export interface Device {
   kind: 'phone' | 'browser';
@@ -287,6 +295,7 @@ export interface Device {
   createPushGateway(source: PushSource): PushGateway;
   /** Opens the system's share sheet. Where there is none, it copies the text. */
   shareText(text: string): Promise<'offered' | 'copied'>;
+  links: Links;
   views: DeviceViews;
   filing?: Filing;
   installer?: Installer;

@@ -18,6 +18,7 @@ import {useSession} from '../contexts/SessionContext';
 import {preferredLanguage, speak, TEXTS} from '../i18n';
 import {AppNavigator} from './AppNavigator';
 import {PartNotLoaded} from './onDemand';
+import {SignInLinks} from './SignInLinks';
 
 const loadMemberStack = () => import('./MemberStack');
 
@@ -137,7 +138,13 @@ export function SessionGate(): ReactNode {
       <View className="flex-1" {...{lang: i18n.language}}>
         {failed && <LanguageNotLoaded language={language} onRetry={retry} />}
         <ErrorBoundary>
-          {started ? <SessionScreens /> : <Starting />}
+          {started ? (
+            <SignInLinks>
+              <SessionScreens />
+            </SignInLinks>
+          ) : (
+            <Starting />
+          )}
         </ErrorBoundary>
       </View>
     </HeldLinkContext>

@@ -9,6 +9,8 @@ export interface Workplace {
   leaderEmail: string;
   adminEmail: string;
   password: string;
+  /** From a code email to the region's manager. */
+  signInLink: string;
 }
 
 /** Serves for the length of the test file. The result is filled in before its first test. */

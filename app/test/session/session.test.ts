@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {issueInvite} from '../../../server/src/accounts/invites/queries';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
+import {createNodeDisk} from '../../../test/support/nodeDevice';
 import {signedIn} from '../../../test/support/nodeOutbox';
 import type {Api} from '../../src/api/createApi';
 import {until} from '../../src/api/store';
@@ -70,6 +71,69 @@ test('lost refresh replies, in two tabs at once, sign nobody out', async () => {
       Array(2).fill(carrier === working ? 'answered' : 'unreachable'),
     );
   }
+});
+
+async function refreshTwice(api: Api): Promise<void> {
+  for (let count = 0; count < 2; count++) {
+    scene.server.clock.advance({minutes: 16});
+    expect(await listUnits(api)).toHaveLength(3);
+  }
+}
+
+test('a refresh that arrives after those of another tab signs nobody out', async () => {
+  const task = await scene.open();
+  const tab = await scene.reopen(task);
+  task.link.carrier = only('/auth/refresh', cut);
+  await expect(refreshTwice(task.api)).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
+  task.kill();
+  await refreshTwice(tab.api);
+
+  const late = task.link.seen.find(({line}) => line.includes('/auth/refresh'));
+  expect((await late!.pass()).status).toBe(401);
+  await refreshTwice(tab.api);
+});
+
+test('a page that wakes and sends a token that another has replaced signs nobody out', async () => {
+  const frozen = await scene.open();
+  const tab = await scene.reopen(frozen);
+  // As in a browser, it gives up its turn when it freezes.
+  frozen.device.instances.exclusive = (_name, task) => task();
+  frozen.link.carrier = only('/auth/refresh', async ({pass}) => {
+    frozen.link.carrier = working;
+    await refreshTwice(tab.api);
+    return pass();
+  });
+  await refreshTwice(frozen.api);
+  await refreshTwice(tab.api);
+});
+
+test('a keystore that takes no writes for a while signs nobody out', async () => {
+  const {api, device} = await scene.open();
+  await refreshTwice(api);
+  device.beforeAccess = ({store, kind}) => {
+    if (store === 'secrets' && kind === 'write') throw new Error('No room');
+  };
+  await refreshTwice(api);
+  await refreshTwice(api);
+  device.beforeAccess = () => {};
+  await refreshTwice(api);
+});
+
+test('a copy of the whole device stops working when the device next refreshes', async () => {
+  const owner = await scene.open();
+  const copy = await scene.launch({
+    ...createNodeDisk(),
+    storage: new Map(owner.disk.storage),
+    secrets: new Map(owner.disk.secrets),
+  });
+  const {api} = copy.member();
+  await refreshTwice(api);
+
+  await expect(listUnits(owner.api)).rejects.toMatchObject({status: 401});
+  await expect.poll(() => owner.disk.secrets.size).toBe(0);
+  await expect(listUnits(api)).rejects.toMatchObject({status: 401});
 });
 
 test('a sign-in that the server has ended returns to Sign in, and its outbox waits', async () => {

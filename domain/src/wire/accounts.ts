@@ -40,9 +40,14 @@ export const codeVerifySchema = z.object({
   email: emailSchema,
   code: oneTimeCode,
 });
-export const refreshSchema = z.object({
+export const logoutSchema = z.object({
   refreshToken: z.string().min(1).max(200),
 });
+export const refreshSchema = logoutSchema.extend({
+  /** The same on every refresh from one device, so that a request of its own that arrives late is not taken for a copy. */
+  deviceId: z.string().max(200).optional(),
+});
+export type Refresh = z.infer<typeof refreshSchema>;
 
 /** `PUT /me/password` → 204. Needs the current password or a fresh one-time code. */
 export const passwordChangeSchema = z.object({

@@ -51,6 +51,10 @@ export const errorDetailsSchema = z.object({
     .optional(),
   /** With `access_denied`, for a deactivated member. `adminsTold`: they can see that this report was refused. */
   deactivated: z.object({adminsTold: z.boolean()}).optional(),
+  /** With a 429 that ends at a known time. The `Retry-After` header says the same. */
+  retryAfterSeconds: z.number().optional(),
+  /** With `too_many_tries`: which limit was met, such as `wrongPassword`, `wrongCode` or `codeRequest`. */
+  limit: z.string().optional(),
   /** With `breaks_rules`. */
   ruleIds: z.array(z.string()).optional(),
   /** The same rules whole, since the admin of one unit cannot list them. */

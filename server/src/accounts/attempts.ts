@@ -13,13 +13,14 @@ const ALLOWANCES: Record<AttemptKind, {most: number; seconds: number}> = {
   sameTextAnswer: {most: 3, seconds: 24 * 3600},
 };
 
+/** The cause, and the way in that stays open, since the tries may be a stranger's. */
 const REFUSALS = {
   codeRequest:
-    'An address can ask for 5 codes an hour. Use the last one, or try again later.',
+    'This address has asked for 5 codes in an hour. Use the link in the newest email',
   wrongCode:
-    'This address has had 10 wrong codes in a day. Use your password, or try again tomorrow.',
+    'This address has had 10 wrong codes in a day. Use the link in the email',
   wrongPassword:
-    'This address has had 10 wrong passwords. Use a one-time code, or try again in 15 minutes.',
+    'This address has had 10 wrong passwords. Ask for a one-time code',
 };
 
 /** What a right password or code unlocks. It runs in the transaction that accepted it. */
@@ -47,32 +48,56 @@ export async function inTurn<Result>(
   return outcome;
 }
 
+/** Undefined while the address is within its limit. */
+async function limitedUntil(
+  db: Db,
+  kind: AttemptKind,
+  address: string,
+  now: Date,
+): Promise<string | undefined> {
+  const {most, seconds} = ALLOWANCES[kind];
+  const lastAllowed = await db
+    .selectFrom('attempts')
+    .select('expiresAt')
+    .where('address', '=', address)
+    .where('kind', '=', kind)
+    .where('expiresAt', '>', now.toISOString())
+    .where('expiresAt', '<=', furthestEnd(now, seconds).toISOString())
+    .orderBy('expiresAt', 'desc')
+    .offset(most - 1)
+    .executeTakeFirst();
+  return lastAllowed?.expiresAt;
+}
+
 export async function isOverLimit(
   db: Db,
   kind: AttemptKind,
   address: string,
   now: Date,
 ): Promise<boolean> {
-  const {most, seconds} = ALLOWANCES[kind];
-  const {count} = await db
-    .selectFrom('attempts')
-    .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('address', '=', address)
-    .where('kind', '=', kind)
-    .where('expiresAt', '>', now.toISOString())
-    .where('expiresAt', '<=', furthestEnd(now, seconds).toISOString())
-    .executeTakeFirstOrThrow();
-  return count >= most;
+  return (await limitedUntil(db, kind, address, now)) !== undefined;
+}
+
+function inWords(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes > 60) return `${Math.ceil(minutes / 60)} hours`;
+  return minutes > 1 ? `${minutes} minutes` : 'a minute';
 }
 
 export async function refuseOverLimit(
   db: Db,
-  kind: keyof typeof REFUSALS,
+  limit: keyof typeof REFUSALS,
   address: string,
   now: Date,
 ): Promise<void> {
-  if (await isOverLimit(db, kind, address, now))
-    throw new ApiError('too_many_tries', REFUSALS[kind]);
+  const until = await limitedUntil(db, limit, address, now);
+  if (!until) return;
+  const seconds = Math.ceil((Date.parse(until) - now.getTime()) / 1000);
+  throw new ApiError(
+    'too_many_tries',
+    `${REFUSALS[limit]}, or try again in ${inWords(seconds)}.`,
+    {details: {limit, retryAfterSeconds: seconds}},
+  );
 }
 
 export async function countAttempt(
@@ -83,6 +108,18 @@ export async function countAttempt(
 ): Promise<void> {
   const expiresAt = secondsAfter(now, ALLOWANCES[kind].seconds);
   await db.insertInto('attempts').values({address, kind, expiresAt}).execute();
+}
+
+export async function forgetAttempts(
+  db: Db,
+  kind: AttemptKind,
+  address: string,
+): Promise<void> {
+  await db
+    .deleteFrom('attempts')
+    .where('address', '=', address)
+    .where('kind', '=', kind)
+    .execute();
 }
 
 /** Those that a fast clock stamped do not count now, and must not start to when their time comes. */

@@ -2,6 +2,7 @@ import {
   codeRequestSchema,
   codeVerifySchema,
   loginSchema,
+  logoutSchema,
   refreshSchema,
   tokensSchema,
   type Tokens,
@@ -13,7 +14,7 @@ import {withWholePool, type Services} from '../services';
 import type {OnProof} from './attempts';
 import {requestCode, withCode} from './oneTimeCodes';
 import {withPassword} from './passwords';
-import {endSession, refreshSession, startSession} from './sessions';
+import {refreshSession, signOut, startSession} from './sessions';
 
 export function registerAuthRoutes(api: Api, services: Services): void {
   const signIn: OnProof<Tokens> = (transaction, userId) =>
@@ -80,7 +81,7 @@ export function registerAuthRoutes(api: Api, services: Services): void {
         response: {200: tokensSchema},
       },
     },
-    ({body}) => refreshSession(withWholePool(services), body.refreshToken),
+    ({body, log}) => refreshSession(withWholePool(services), body, log),
   );
 
   api.post(
@@ -89,12 +90,12 @@ export function registerAuthRoutes(api: Api, services: Services): void {
       config: {access: 'public'},
       schema: {
         summary: 'Sign out',
-        body: refreshSchema,
+        body: logoutSchema,
         response: {204: z.undefined()},
       },
     },
-    async ({body}, reply) => {
-      await endSession(services.db, body.refreshToken);
+    async ({body, log}, reply) => {
+      await signOut(services, body.refreshToken, log);
       return reply.code(204).send();
     },
   );

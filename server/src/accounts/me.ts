@@ -9,7 +9,7 @@ import {ApiError, refuseFields} from '../http/errors';
 import {withPrimaryUnit} from '../organisations/primaryUnit';
 import type {Services} from '../services';
 import type {SignIn} from './accessTokens';
-import {withCode} from './oneTimeCodes';
+import {endCodes, withCode} from './oneTimeCodes';
 import {hashPassword, withPassword} from './passwords';
 import {endOtherSessions} from './sessions';
 
@@ -73,6 +73,7 @@ export async function changePassword(
       .where('id', '=', signIn.userId)
       .execute();
     await endOtherSessions(transaction, signIn);
+    await endCodes(transaction, email);
   }
 
   if (code) return withCode(services, {email, code}, store);

@@ -21,7 +21,12 @@ export async function purgeAccounts(db: Db, now: Date): Promise<void> {
         .having(({fn}) => fn.max('expiresAt'), '<=', cutoff),
     )
     .execute();
-  for (const table of ['refreshTokens', 'oneTimeCodes', 'attempts'] as const) {
+  for (const table of [
+    'refreshTokens',
+    'oneTimeCodes',
+    'signInLinks',
+    'attempts',
+  ] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', cutoff).execute();
   }
   await db
@@ -39,6 +44,7 @@ const SECONDS_LEFT = [
   ['refreshTokens', REFRESH_SECONDS],
   ['invites', INVITE_DAYS * 24 * 3600],
   ['oneTimeCodes', 0],
+  ['signInLinks', 0],
 ] as const;
 
 /** Shortens the life of what a fast clock stamped. */

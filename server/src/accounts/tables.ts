@@ -15,17 +15,30 @@ export interface AccountTables {
     passwordHash: string | null;
     createdAt: Timestamp;
   };
-  sessions: {id: Generated<string>; userId: string; createdAt: Timestamp};
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    createdAt: Timestamp;
+    deviceHash: Buffer | null;
+  };
   refreshTokens: {
     hash: Buffer;
     sessionId: string;
     position: Generated<number>;
+    parent: number;
     expiresAt: Timestamp;
   };
+  unsignedRefreshTokens: {hash: Buffer; sessionId: string};
   oneTimeCodes: {
     email: string;
     hash: Buffer;
     triesLeft: number;
+    expiresAt: Timestamp;
+  };
+  signInLinks: {
+    email: string;
+    hash: Buffer;
+    shortHash: Buffer;
     expiresAt: Timestamp;
   };
   attempts: {

@@ -16,6 +16,7 @@ import {textReplies} from './migrations/013-text-replies';
 import {smallCopies} from './migrations/014-small-copies';
 import {refusedReports} from './migrations/015-refused-reports';
 import {draftForms} from './migrations/016-draft-forms';
+import {signInLinks} from './migrations/017-sign-in-links';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '014-small-copies': smallCopies,
   '015-refused-reports': refusedReports,
   '016-draft-forms': draftForms,
+  '017-sign-in-links': signInLinks,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

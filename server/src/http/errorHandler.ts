@@ -34,5 +34,7 @@ export function handleError(
   const refusal = asRefusal(error);
   if (!refusal) request.log.error({err: error}, 'Request failed');
   const {status, body} = refusal ?? asFailure(error);
+  const wait = body.error.details?.retryAfterSeconds;
+  if (wait) void reply.header('retry-after', wait);
   void reply.code(status).send(body);
 }

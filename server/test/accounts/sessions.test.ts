@@ -1,3 +1,4 @@
+import {LIVE_CLOSE, type Tokens} from '@crewline/domain';
 import {
   beforeAll,
   beforeEach,
@@ -8,10 +9,13 @@ import {
 } from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
+import {connectLive} from '../../../test/support/live';
 import {startTestServer, type TestServer} from '../../../test/support/server';
+import {hashSecret} from '../../src/accounts/hashSecret';
 import {purgeAccounts} from '../../src/accounts/purge';
 import {startListener} from '../../src/db/listener';
 import type {Signal} from '../../src/db/signals';
+import {createLog} from '../../src/log';
 import {
   fetchCode,
   inviteCodeOf,
@@ -23,17 +27,21 @@ import {
 
 let server: TestServer;
 let company: Company;
+let log: string[] = [];
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({
+    log: createLog({write: line => log.push(line)}),
+  });
   return () => server.stop();
 });
 beforeEach(async () => {
   company = await addCompany(server);
+  log = [];
 });
 
-const refresh = ({refreshToken}: {refreshToken: string}) =>
-  server.anonymous.post('/auth/refresh', {refreshToken});
+const refresh = ({refreshToken}: {refreshToken: string}, deviceId?: string) =>
+  server.anonymous.post('/auth/refresh', {refreshToken, deviceId});
 const logout = ({refreshToken}: {refreshToken: string}) =>
   server.anonymous.post('/auth/logout', {refreshToken});
 
@@ -50,15 +58,12 @@ describe('refreshing', () => {
     expect((await signedIn(server, second).get('/me')).status).toBe(200);
   });
 
-  it('survives a lost reply, and ends old tokens once a later one is used', async () => {
+  it('survives a lost reply', async () => {
     const first = await joinCrew(server, company, {});
-    const lost = await ok(refresh(first));
+    await ok(refresh(first));
     server.clock.advance({days: 30});
     const second = await ok(refresh(first));
     const third = await ok(refresh(second));
-
-    expect((await refresh(first)).status).toBe(401);
-    expect((await refresh(lost)).status).toBe(401);
     expect((await refresh(third)).status).toBe(200);
   });
 
@@ -83,6 +88,98 @@ describe('refreshing', () => {
       server.clock.advance({days});
       expect((await refresh(tokens)).status).toBe(status);
     }
+  });
+});
+
+describe('a superseded token', () => {
+  const endings = () => log.filter(line => line.includes('sign-in was ended'));
+  const refreshTwice = async (
+    tokens: Tokens,
+    deviceId?: string,
+  ): Promise<Tokens> =>
+    ok(refresh(await ok(refresh(tokens, deviceId)), deviceId));
+
+  async function expectEnded(tokens: Tokens): Promise<void> {
+    expect((await signedIn(server, tokens).get('/me')).status).toBe(401);
+    expect((await refresh(tokens)).status).toBe(401);
+    expect(endings().map(line => JSON.parse(line))).toMatchObject([
+      {level: 'warn', userId: expect.any(String), reqId: expect.any(String)},
+    ]);
+  }
+
+  it.each([
+    ['refreshes', (owner: Tokens) => refresh(owner), 401],
+    ['refreshes from the app', (owner: Tokens) => refresh(owner, 'phone'), 401],
+    ['signs out', logout, 204],
+  ])(
+    'ends its copy, and no other sign-in, when the owner %s',
+    async (_, use, status) => {
+      const owner = await joinCrew(server, company);
+      const login = {email: owner.email, password: PASSWORD};
+      const laptop = await ok(server.anonymous.post('/auth/login', login));
+      const copy = await refreshTwice(owner);
+      const live = await connectLive(server, company.id, {
+        accessToken: () => copy.accessToken,
+      });
+
+      expect((await use(owner)).status).toBe(status);
+
+      await expectEnded(copy);
+      expect((await live.closed).code).toBe(LIVE_CLOSE.unauthenticated);
+      expect(log.join()).not.toContain(owner.refreshToken);
+      expect((await refresh(laptop)).status).toBe(200);
+    },
+  );
+
+  it('is known however long its copy has gone on', async () => {
+    const owner = await joinCrew(server, company, {});
+    let copy: Tokens = owner;
+    for (let count = 0; count < 3; count++) {
+      copy = await refreshTwice(copy);
+      server.clock.advance({days: 60});
+      await purgeAccounts(server.database.db, server.clock.now());
+    }
+    await ok(logout(owner));
+    await expectEnded(copy);
+  });
+
+  it('is what two holders come to who take turns', async () => {
+    const first = await joinCrew(server, company, {});
+    const [one, other] = [await ok(refresh(first)), await ok(refresh(first))];
+    const [behind, ahead] = [await ok(refresh(one)), await ok(refresh(other))];
+    expect((await refresh(behind)).status).toBe(401);
+    await expectEnded(ahead);
+  });
+
+  it('is only refused when it comes late from the device that moved on', async () => {
+    const first = await joinCrew(server, company, {});
+    const latest = await refreshTwice(first, 'phone');
+    expect((await refresh(first, 'phone')).status).toBe(401);
+    expect((await refresh(latest, 'phone')).status).toBe(200);
+    expect(log.join()).toContain('late request');
+  });
+
+  it('cannot be made up from the sign-in’s id', async () => {
+    const first = await joinCrew(server, company, {});
+    const latest = await refreshTwice(first);
+    const forged = {
+      refreshToken: first.refreshToken.replace(/[^.]+$/, 'A'.repeat(43)),
+    };
+    expect((await refresh(forged)).status).toBe(401);
+    await ok(logout(forged));
+    expect((await refresh(latest)).status).toBe(200);
+  });
+
+  it('is not what a restore makes of a newer one', async () => {
+    const dumped = await refreshTwice(await joinCrew(server, company, {}));
+    const lost = await ok(refresh(dumped));
+    await server.database.db
+      .deleteFrom('refreshTokens')
+      .where('hash', '=', hashSecret(lost.refreshToken))
+      .execute();
+    expect((await refresh(lost)).status).toBe(401);
+    expect((await refresh(dumped)).status).toBe(200);
+    expect(endings()).toEqual([]);
   });
 });
 
@@ -169,6 +266,7 @@ describe('the purge', () => {
     for (const table of [
       'refreshTokens',
       'oneTimeCodes',
+      'signInLinks',
       'attempts',
       'invites',
     ] as const) {

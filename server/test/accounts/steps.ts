@@ -33,6 +33,11 @@ export function inviteCodeOf(server: TestServer, email: string): string {
   return readLatest(server, email, /\/app\/invite\/(\w+)/);
 }
 
+/** The long code in the link of the latest mail. */
+export function longCodeOf(server: TestServer, email: string): string {
+  return readLatest(server, email, /&code=(\w+)/);
+}
+
 /** Asks for a one-time code and reads it from the mail. */
 export async function fetchCode(
   server: TestServer,

@@ -47,6 +47,10 @@ export const inviteCodeFor = (
   inbox: Mail[],
   address: string,
 ): Promise<string> => mailed(inbox, address, /(?:\w{4}-){6}\w{4}/);
+export const signInLinkFor = (
+  inbox: Mail[],
+  address: string,
+): Promise<string> => mailed(inbox, address, /http\S+\/app\/sign-in#\S+/);
 export const oneTimeCodeFor = (
   inbox: Mail[],
   address: string,

@@ -20,14 +20,17 @@ import {sameJson} from '../../api/json';
 import type {Runtime} from '../../api/runtime';
 import {ignore} from '../../api/store';
 import type {Session} from './createSession';
-import {bearer} from './tokens';
+import {bearer, post} from './tokens';
 
 /** The ways in which a person proves who they are. */
 export interface Auth {
   signInWithPassword(login: {email: string; password: string}): Promise<Me>;
   requestCode(email: string): Promise<void>;
-  signInWithCode(proof: {email: string; code: string}): Promise<Me>;
   /** `serverUrl` is for a link that names another server, once the person has confirmed it. */
+  signInWithCode(
+    proof: {email: string; code: string},
+    serverUrl?: string,
+  ): Promise<Me>;
   previewInvite(code: string, serverUrl?: string): Promise<InvitePreview>;
   /** Signs the invited person in. If they already are, it adds the membership and stays in the present organisation. */
   acceptInvite(
@@ -40,10 +43,6 @@ export interface Auth {
 
 function invitePath(code: string): string {
   return `/invites/${encodeURIComponent(code.trim())}`;
-}
-
-function post(path: string, body: unknown): Call {
-  return {method: 'POST', path, body};
 }
 
 export function createAuth(session: Session, runtime: Runtime): Auth {
@@ -91,7 +90,8 @@ export function createAuth(session: Session, runtime: Runtime): Auth {
     signInWithPassword: login => enter(post('/auth/login', login)),
     requestCode: async email =>
       transportTo().send(noContent, post('/auth/code/request', {email})),
-    signInWithCode: proof => enter(post('/auth/code/verify', proof), proof),
+    signInWithCode: (proof, serverUrl) =>
+      enter(post('/auth/code/verify', proof), proof, serverUrl),
     previewInvite: async (code, serverUrl) =>
       transportTo(serverUrl).send(invitePreviewSchema, {
         method: 'GET',

@@ -38,8 +38,8 @@ export function bearer(accessToken: string): AuthHeaders {
   return {Authorization: `Bearer ${accessToken}`};
 }
 
-function callWith(refreshToken: string, path: string): Call {
-  return {method: 'POST', path, body: {refreshToken}};
+export function post(path: string, body: unknown): Call {
+  return {method: 'POST', path, body};
 }
 
 export function createTokenKeeper(
@@ -70,22 +70,25 @@ export function createTokenKeeper(
 
   /** A new access token, or null when the sign-in is definitely over. */
   async function redeem(): Promise<string | null> {
+    const token = await secrets.get(key);
+    if (token === null) return null;
     try {
-      const token = await secrets.get(key);
-      if (token === null) return null;
-      const call = callWith(token, '/auth/refresh');
+      const call = post('/auth/refresh', {refreshToken: token, deviceId: id});
       const next = await transport.send(tokensSchema, call);
       // The old token works until its successor is used, so a failed write loses nothing.
       await replace(token, next.refreshToken).catch(ignore);
       return next.accessToken;
     } catch (error) {
-      if (isRefusal(error, 'unauthenticated')) return null;
-      throw unreachable();
+      if (!isRefusal(error, 'unauthenticated')) throw error;
+      // The refusal of a token that another tab has replaced says nothing of the sign-in.
+      return (await secrets.get(key)) === token ? null : redeem();
     }
   }
 
   async function refresh(): Promise<string> {
-    const token = await instances.exclusive(key, redeem);
+    const token = await instances.exclusive(key, redeem).catch(() => {
+      throw unreachable();
+    });
     if (!ended && token === null) onExpired();
     if (ended || token === null) throw signInEnded();
     hold(token);
@@ -125,7 +128,10 @@ export function createTokenKeeper(
       instances.exclusive(key, async () => {
         const token = await secrets.get(key);
         if (token === null) return;
-        await transport.send(noContent, callWith(token, '/auth/logout'));
+        await transport.send(
+          noContent,
+          post('/auth/logout', {refreshToken: token}),
+        );
         await secrets.remove(key);
       }),
   };

@@ -4,6 +4,7 @@ import {createBackground} from './background';
 import {download} from './download';
 import {countThisPage} from './instances';
 import {keepStorage} from './lastingStorage';
+import {createLinks} from './links';
 import {locator} from './locator';
 import {createNotifications} from './notifications';
 import {askBeforeClosing, reload} from './page';
@@ -30,6 +31,7 @@ export function createBrowserDevice(): Device {
     createPushGateway: source =>
       createLivePushGateway({storage, permissions}, source),
     shareText,
+    links: createLinks(),
     views: {SignaturePad},
     download,
     filing: {PrintSheet},

@@ -4,7 +4,12 @@ import {BackHandler, Platform} from 'react-native';
 
 /** While `active`, Android's Back undoes a step within the screen instead of leaving it. */
 export function useBackButton(active: boolean, stepBack: () => void): void {
-  const listening = useIsFocused() && active && Platform.OS === 'android';
+  useBackAnywhere(useIsFocused() && active, stepBack);
+}
+
+/** The same for what lies over every screen. */
+export function useBackAnywhere(active: boolean, stepBack: () => void): void {
+  const listening = active && Platform.OS === 'android';
   const onBack = useEffectEvent(stepBack);
   useEffect(() => {
     if (!listening) return undefined;

@@ -89,6 +89,7 @@
                 <data android:scheme="https" />
                 <data android:host="${linkHost}" />
                 <data android:pathPrefix="/app/invite/" />
+                <data android:path="/app/sign-in" />
                 <data android:pathPrefix="/app/submissions/" />
             </intent-filter>
         </activity>

@@ -10,6 +10,7 @@ import {useSession} from '../../../contexts/SessionContext';
 import {useCodeRequest} from '../../../hooks/data/useAccount';
 import {useSave} from '../../../hooks/ui/useSave';
 import {useBackButton} from '../../../hooks/ui/useBackButton';
+import {codeIn} from '../../../lib/signInLinks';
 import {Failure} from '../components/Failure';
 import {Masthead} from '../components/Masthead';
 import {PillField} from '../components/PillField';
@@ -32,7 +33,7 @@ export function CodeStep({
     showToast(t('code.resent'));
   });
   useBackButton(true, onBack);
-  const submit = (): void => signIn.submit({email, code});
+  const submit = (): void => signIn.submit({email, code: codeIn(code)});
   const askAgain = (): void => request.submit({email});
   const isWrong = isRefusal(signIn.failure, 'bad_code');
 

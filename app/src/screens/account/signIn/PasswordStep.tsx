@@ -17,8 +17,6 @@ import {PillField} from '../components/PillField';
 import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 import type {ServerSetting} from '../components/useServerSetting';
 
-const ANSWERED_BY_A_CODE = ['bad_credentials', 'too_many_tries'] as const;
-
 interface PasswordStepProps extends Pick<ServerSetting, 'withServer'> {
   email: string;
   onChangeEmail(email: string): void;
@@ -38,9 +36,8 @@ export function PasswordStep({
   const {auth} = useSession();
   const signIn = useSave({schema: loginSchema, send: auth.signInWithPassword});
   const request = useCodeRequest(onCodeSent);
-  const refusal = ANSWERED_BY_A_CODE.find(code =>
-    isRefusal(signIn.failure, code),
-  );
+  const isWrong = isRefusal(signIn.failure, 'bad_credentials');
+  const notSent = request.errorBeyond('email');
 
   function submit(): void {
     request.reset();
@@ -71,12 +68,12 @@ export function PasswordStep({
         icon={Lock}
         label={t('password')}
         enterKeyHint="go"
-        error={refusal ? t(`refused.${refusal}`) : signIn.problemAt('password')}
+        error={isWrong ? t('wrongPassword') : signIn.problemAt('password')}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submit}
       />
-      {!refusal && (
+      {!isWrong && (
         <Failure
           failure={signIn.failure}
           message={signIn.errorBeyond('email', 'password')}
@@ -97,11 +94,11 @@ export function PasswordStep({
         busy={request.busy}
         onPress={askForCode}
       />
-      {isRefusal(request.failure, 'too_many_tries') ? (
+      {notSent && isRefusal(request.failure, 'too_many_tries') ? (
         <Banner
           fill="high"
           icon={KeyRound}
-          message={t('code.tooMany')}
+          message={notSent}
           action={{
             label: t('code.enter'),
             onPress: () => onCodeSent(email.trim()),
@@ -110,7 +107,7 @@ export function PasswordStep({
       ) : (
         <Failure
           failure={request.failure}
-          message={request.errorBeyond('email')}
+          message={notSent}
           onRetry={askForCode}
         />
       )}

@@ -12,6 +12,7 @@ import {ONE_TIME_CODE} from '../../../components/inputs/typing';
 import {useSession} from '../../../contexts/SessionContext';
 import {useCodeRequest} from '../../../hooks/data/useAccount';
 import {useSave} from '../../../hooks/ui/useSave';
+import {codeIn} from '../../../lib/signInLinks';
 import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 
 interface PasswordDialogProps {
@@ -50,7 +51,9 @@ export function PasswordDialog({
   const askForCode = (): void => request.submit({email});
   const submit = (): void =>
     save.submit(
-      byCode ? {password, code: proof} : {password, currentPassword: proof},
+      byCode
+        ? {password, code: codeIn(proof)}
+        : {password, currentPassword: proof},
     );
 
   if (!hasPassword && !byCode) {

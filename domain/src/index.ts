@@ -5,6 +5,7 @@ export * from './answers';
 export * from './entry';
 export * from './examples';
 export * from './fields';
+export * from './formsLost';
 export * from './limits';
 export * from './options';
 export * from './orgChart';

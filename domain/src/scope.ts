@@ -13,6 +13,10 @@ export interface RecordPlace {
   unitId: string;
 }
 
+export function outranks(role: Role, other: Role): boolean {
+  return ROLES.indexOf(role) > ROLES.indexOf(other);
+}
+
 export function holdsAnyRole(
   person: Pick<RoleHolder, 'roles'>,
   roles: readonly Role[],

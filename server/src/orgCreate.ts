@@ -32,12 +32,14 @@ await runCommand(async () => {
   const settings = readSettings(process.env, ['DATABASE_URL', 'PUBLIC_URL']);
   const {db} = await openMigratedDatabase(settings.DATABASE_URL);
   try {
-    const {orgId, inviteLink} = await createOrganisation(
+    const {orgId, isNew, inviteLink} = await createOrganisation(
       {db, clock: systemClock, publicUrl: settings.PUBLIC_URL},
       given,
     );
     process.stdout.write(
-      `Made ${given.name} (${orgId}).\n` +
+      (isNew
+        ? `Made ${given.name} (${orgId}).\n`
+        : `${given.name} (${orgId}) already exists, and nobody has joined it. Its earlier link no longer works.\n`) +
         `Give this link to ${given.email} alone. It works once, for 14 days:\n` +
         `${inviteLink}\n`,
     );

@@ -41,7 +41,7 @@ test('a pasted list of addresses gets a result for each', async ({
   await openAdmin(page, 'Members');
   await tap(page, 'Invite people');
   await box.fill(pasted);
-  await tap(page, 'Send 3 invites');
+  await tap(page, 'Preview');
   await expect(errorBeside(selectOf(page, 'Unit'))).toHaveText(
     'This is required',
   );
@@ -52,16 +52,16 @@ test('a pasted list of addresses gets a result for each', async ({
   const retryUntil = (outcome: string): Promise<void> =>
     expect(async () => {
       clock.advance({minutes: 2});
-      await expect(results.nth(2)).toContainText(outcome, {timeout: 1500});
+      await expect(results.nth(1)).toContainText(outcome, {timeout: 1500});
     }).toPass({timeout: 30_000});
   mailer.handOver = ({to}) =>
     to === li
       ? Promise.reject(new SendFailure('refused', 'Mailbox full', false))
       : Promise.resolve();
-  await tap(page, 'Send 3 invites');
+  await tap(page, 'Preview');
+  await tap(page, 'Send 2 invites');
   await expect(results).toHaveText([
     'sam.example.comThis is not an email address',
-    `${worker.email}This person already has that role there`,
     `${li}Waiting to go out. You need not stay here.`,
     `${ana}Invite sent`,
   ]);
@@ -73,7 +73,7 @@ test('a pasted list of addresses gets a result for each', async ({
 
   await test.step('what was not sent stays in the box, through a lost signal too', async () => {
     await tap(page, 'Edit the rest');
-    await expect(box).toHaveValue(`sam.example.com\n${worker.email}`);
+    await expect(box).toHaveValue('sam.example.com');
     await box.fill(sam);
     await cutNetwork(page);
     await tap(page, 'Send invite');
@@ -107,6 +107,69 @@ test('a pasted list of addresses gets a result for each', async ({
   await expect(page.getByRole('radio', {name: 'Invited 2'})).toBeVisible();
   const revoked = await inviteCodeFor(mailer.sent, sam);
   expect((await anonymous.get(`/invites/${revoked}`)).status).toBe(404);
+});
+
+test('a pasted sheet is checked a person at a time, and a mistaken invite is shown', async ({
+  company: {admin, leader, units},
+  openAs,
+}) => {
+  const [ana, li, sam, boss] = ['ana', 'li', 'sam', 'boss'].map(name =>
+    newAddress(name),
+  );
+  for (const email of [li, leader.email])
+    await ok(
+      admin.org.post('/invites', {email, role: 'admin', unitId: units.hq}),
+    );
+  const heading = 'Name\tEmail\tSite\tRole\tSupervisor';
+  const samsRow = `Sam Okoro\t${sam}\tCrew 9\tWorker\t${boss}`;
+  const page = await openAs(admin, {path: 'admin/members'});
+  const rows = page.getByRole('dialog').getByRole('group');
+  await tap(page, 'Invite people');
+  await boxOf(page, 'Email addresses').fill(
+    [
+      'New starters\t\t\t\t',
+      heading,
+      `Ana Ruiz\t${ana}\tnorth region\tTeam leader\t${boss}`,
+      `Li Wen\t${li}\tCrew 4\tWorker\t${boss}`,
+      `Jo Park\t${leader.email}\tCrew 4\tWorker\t${boss}`,
+      samsRow,
+    ].join('\n'),
+  );
+  await tap(page, 'Preview');
+  await expect(rows).toContainText([
+    'Already invited as “Admin, HQ”',
+    'There is no unit “Crew 9”',
+    `Ana Ruiz${ana}Leader, North Region`,
+    'Already a member (Leader, Crew 4)',
+  ]);
+  await expect(rows).toHaveCount(4);
+  await expectAccessible(page);
+  await tap(page, 'Revoke that invite');
+  await tap(page, 'Send 2 invites');
+  await expect(headingOf(page, '2 of 3 invites sent')).toBeVisible();
+  expect((await ok(admin.org.get('/invites'))).items).toMatchObject([
+    {email: ana, role: 'leader', unitId: units.region},
+    {email: leader.email, role: 'admin', unitId: units.hq},
+    {email: li, role: 'worker', unitId: units.crew},
+  ]);
+  await tap(page, 'Edit the rest');
+  await expect(boxOf(page, 'Email addresses')).toHaveValue(
+    `${heading}\n${samsRow}`,
+  );
+  await confirm(page, 'Cancel');
+
+  await expect(
+    page.getByText('1 open invite is to someone who has joined'),
+  ).toBeVisible();
+  await tap(page, 'Show');
+  const mistaken = page.getByRole('group', {name: leader.email});
+  await expect(mistaken).toContainText('Already a member as “Leader, Crew 4”');
+  await page.getByRole('radio', {name: /^Active/}).click();
+  await rowTitled(page, 'Jo Park').click();
+  await expect(headingOf(page, 'Open invites')).toBeVisible();
+  await tap(mistaken, 'Revoke');
+  await confirm(page, 'Revoke');
+  await expect(headingOf(page, 'Open invites')).toBeHidden();
 });
 
 test('an admin changes roles, deactivates and reactivates, and cannot remove the last admin', async ({

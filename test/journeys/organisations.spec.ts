@@ -7,7 +7,7 @@ import {
   inviteLinkFor,
   openProfile,
 } from '../support/steps/account';
-import {rowTitled} from '../support/steps/admin';
+import {confirm, rowTitled} from '../support/steps/admin';
 import {answerBox, openForm, submitForm, tap} from '../support/steps/forms';
 import {buttonOf} from '../support/steps/submissions';
 
@@ -50,6 +50,22 @@ test('a contractor joins a second organisation and moves between the two', async
     await expect(
       page.getByRole('group', {name: 'What is the hazard?'}),
     ).toContainText('Washout');
+    await tap(page, 'Back');
+  });
+
+  await test.step('a new number is offered to both', async () => {
+    await openProfile(page);
+    await tap(page, 'Edit name and phone');
+    await expect(boxOf(page, 'Mobile number')).toHaveValue(/^\+64 21 \d+ \d+$/);
+    await boxOf(page, 'Mobile number').fill('(+33) 6 12 34 56 78');
+    await expect(
+      page.getByRole('switch', {name: /other organisations too Rimu Quarry/}),
+    ).toBeChecked();
+    await confirm(page, 'Save');
+    await expect(page.getByText('+33 6 12 34 56 78')).toBeVisible();
+    expect((await ok(worker.http.get('/me'))).memberships).toMatchObject(
+      Array(2).fill({phone: '+33612345678'}),
+    );
     await tap(page, 'Back');
   });
 

@@ -64,7 +64,9 @@ test('an address invited with capitals and a space signs in by password and by c
     await phone.fill('(021) 555-0101');
     await tap(page, 'Accept invite');
     await openProfile(page);
-    await expect(page.getByText(`Ana Ruiz${email}+64215550101`)).toBeVisible();
+    await expect(
+      page.getByText(`Ana Ruiz${email}+64 21 555 0101`),
+    ).toBeVisible();
     await signOut(page);
   });
 

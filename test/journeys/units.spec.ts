@@ -13,9 +13,14 @@ import {tap} from '../support/steps/forms';
 import {buttonOf} from '../support/steps/submissions';
 
 test('an admin adds, renames, moves, archives and restores units', async ({
-  company: {admin, units},
+  company: {admin, units, addForm},
   openAs,
 }) => {
+  await addForm({
+    name: 'Pre-start',
+    unitIds: [units.region],
+    fields: [{key: 'ok', label: 'All well?', type: 'yesNo'}],
+  });
   const page = await openAs(admin, {viewport: DESK});
   await openAdmin(page, 'Units');
   await addUnit(page, 'Sawmill', 'Top of the tree');
@@ -39,6 +44,9 @@ test('an admin adds, renames, moves, archives and restores units', async ({
     );
     await expectAccessible(page);
     await choose(page, 'Sits under', 'Sawmill');
+    await expect(page.getByRole('dialog')).toContainText(
+      'Ravi Nair, Jo Park, Tama Reed will no longer be able to fill in: Hazard.',
+    );
     await confirm(page, 'Save');
     await tap(page, 'Back');
     await expect(rowTitled(page, 'Northland')).toBeVisible();
@@ -53,6 +61,9 @@ test('an admin adds, renames, moves, archives and restores units', async ({
   });
 
   await tap(page, 'Archive');
+  await expect(page.getByRole('dialog')).toContainText(
+    'Jo Park, Tama Reed will no longer be able to fill in: Pre-start.',
+  );
   await confirm(page, 'Archive');
   await tap(page, 'Back');
   await expect(page.getByText('Nothing matches “crew”')).toBeVisible();

@@ -1,3 +1,4 @@
+import {withPlainDigits} from '@crewline/domain';
 import {readServerAddress} from '../api/serverAddress';
 
 export interface InviteAddress {
@@ -13,7 +14,9 @@ const INVITE_LINK =
 export function readInvite(typed: string): InviteAddress | null {
   const [, server, linked] = INVITE_LINK.exec(typed) ?? [];
   if (linked) return {code: linked, server};
-  const code = typed.replace(/[^a-z0-9]/gi, '').toUpperCase();
+  const code = withPlainDigits(typed.normalize('NFKC'))
+    .replace(/[^a-z0-9]/gi, '')
+    .toUpperCase();
   return /^\w{1,64}$/.test(code) && !/[/@]/.test(typed) ? {code} : null;
 }
 

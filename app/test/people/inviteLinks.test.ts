@@ -4,6 +4,7 @@ import {judgeServer, readInvite} from '../../src/lib/inviteLinks';
 test.each([
   [' abcd-ef12 3456\n', {code: 'ABCDEF123456'}],
   ['ABCD–EF12.', {code: 'ABCDEF12'}],
+  ['ＡＢcd-EF١२', {code: 'ABCDEF12'}],
   ['crewline://app/invite/ABCD', {code: 'ABCD'}],
   [
     'Accept the invite: <https://safety.example.org:8443/app/invite/ABCD?from=mail>',

@@ -1,4 +1,5 @@
 export * from './addresses';
+export * from './digits';
 export * from './inputs';
 export * from './typedField';
 export * from './typedNumber';

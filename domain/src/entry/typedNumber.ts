@@ -1,4 +1,5 @@
 import type {Language} from '../wire/common';
+import {withPlainDigits} from './digits';
 
 type TypedNumber =
   | {value: number}
@@ -21,23 +22,13 @@ const SPELLINGS = [
   /^([+-]?) ?(\d*|[1-9]\d{0,2}(?: \d{3})+)\u066b(\d*)$/,
 ];
 
-/** Arabic, Persian, Devanagari, Bengali, Gurmukhi, Thai, Burmese and full-width. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xe50, 0x1040, 0xff10];
-
-function plainDigit(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find(first => code >= first && code <= first + 9);
-  return zero === undefined ? character : String(code - zero);
-}
-
-/** Not Unicode's own folding, which would turn 5² into 52. */
 function inPlainCharacters(typed: string): string {
-  return typed
+  return withPlainDigits(typed)
     .replace(/[\u061c\u200e\u200f]/g, '')
     .trim()
-    .replace(/[\u2013\u2212\uff0d]/g, '-')
+    .replace(/[\u2013\u2212]/g, '-')
     .replace(/[\s'\u2019\u066c]/g, ' ')
-    .replace(/[^ -~]/g, plainDigit);
+    .replace(/[\uff0b-\uff0e]/g, fullWidth => fullWidth.normalize('NFKC'));
 }
 
 /** The number that a person typed, or why it is not certain. It never guesses. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {withPlainDigits} from '../entry/digits';
 import {LIMITS} from '../limits';
 import {
   emailSchema,
@@ -22,7 +23,7 @@ const newPassword = z
 const oneTimeCode = z
   .string()
   .max(40)
-  .overwrite(code => code.replace(/[\s-]/g, ''))
+  .overwrite(code => withPlainDigits(code).replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
   .min(1, 'required');
 
 export const tokensSchema = z.object({
@@ -116,6 +117,8 @@ export const inviteSchema = z.object({
   emailed: z.boolean(),
   /** The email is still in the queue. When it is neither, tell the admin, and offer Resend. */
   sending: z.boolean().default(false),
+  /** Its sender no longer runs its unit, so it cannot be accepted until another admin resends it. */
+  ended: z.boolean().default(false),
   expiresAt: instantSchema,
   usedAt: instantSchema.nullable(),
 });
@@ -133,6 +136,8 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 export const inviteAcceptanceSchema = z.object({
   name: nameSchema,
   phone: typedPhoneSchema.optional(),
+  /** As in a member's change. */
+  phoneEverywhere: z.boolean().optional(),
   password: newPassword.optional(),
   language: languageSchema.optional(),
 });

@@ -118,6 +118,8 @@ export const memberChangeSchema = z
   .object({
     name: nameSchema,
     phone: typedPhoneSchema,
+    /** Whether my other organisations get `phone` too. By default, those that had the number it replaces do. */
+    phoneEverywhere: z.boolean(),
     language: languageSchema,
     optIn: optInSchema.partial(),
     active: z.boolean(),

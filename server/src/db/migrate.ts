@@ -17,6 +17,7 @@ import {smallCopies} from './migrations/014-small-copies';
 import {refusedReports} from './migrations/015-refused-reports';
 import {draftForms} from './migrations/016-draft-forms';
 import {signInLinks} from './migrations/017-sign-in-links';
+import {inviteSenders} from './migrations/018-invite-senders';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -37,6 +38,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '015-refused-reports': refusedReports,
   '016-draft-forms': draftForms,
   '017-sign-in-links': signInLinks,
+  '018-invite-senders': inviteSenders,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -16,28 +16,46 @@ export function changeOrganisation<Result>(
   change: (transaction: Db, caller: Caller) => Promise<Result>,
 ): Promise<Result> {
   const {id, orgId} = caller.member;
-  async function changeLatest(
-    transaction: Db,
-    previous: string,
-  ): Promise<Result> {
+  return inNextRevision(db, orgId, asLatest(caller, change), id);
+}
+
+/** For a write that rests on the directory and leaves it as it is. No change can pass between its checks and its end. */
+export function betweenChanges<Result>(
+  db: Db,
+  caller: Caller,
+  write: (transaction: Db, caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  const {id, orgId} = caller.member;
+  return whileLocked(db, orgId, asLatest(caller, write), id);
+}
+
+type LockedWork<Result> = (
+  transaction: Db,
+  revision: string,
+) => Promise<Result>;
+
+function asLatest<Result>(
+  caller: Caller,
+  work: (transaction: Db, caller: Caller) => Promise<Result>,
+): LockedWork<Result> {
+  return async (transaction, revision) => {
     const directory =
-      previous === caller.directory.revision
+      revision === caller.directory.revision
         ? caller.directory
-        : await readDirectory(transaction, orgId);
-    return change(transaction, callerIn(directory, caller));
-  }
-  return inNextRevision(db, orgId, changeLatest, id);
+        : await readDirectory(transaction, caller.member.orgId);
+    return work(transaction, callerIn(directory, caller));
+  };
 }
 
 /** One for each pool. */
 const lines = new WeakMap<Db, Line>();
 
-/** Changes wait in line before they take a connection. Organisations take turns, and so do the members of each. */
-export function inNextRevision<Result>(
+/** Work waits in line before it takes a connection. Organisations take turns, and so do the members of each. */
+function whileLocked<Result>(
   db: Db,
   orgId: string,
-  change: (transaction: Db, previousRevision: string) => Promise<Result>,
-  byMemberId = '',
+  work: LockedWork<Result>,
+  byMemberId: string,
 ): Promise<Result> {
   const line = lines.get(db) ?? createLine({atOnce: [4, 1]});
   lines.set(db, line);
@@ -49,10 +67,23 @@ export function inNextRevision<Result>(
         .where('id', '=', orgId)
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow();
-      await renewRevision(transaction, orgId);
-      return change(transaction, revision);
+      return work(transaction, revision);
     }),
   );
+}
+
+/** `change` is given the revision that it replaces. */
+export function inNextRevision<Result>(
+  db: Db,
+  orgId: string,
+  change: LockedWork<Result>,
+  byMemberId = '',
+): Promise<Result> {
+  const renewed: LockedWork<Result> = async (transaction, previous) => {
+    await renewRevision(transaction, orgId);
+    return change(transaction, previous);
+  };
+  return whileLocked(db, orgId, renewed, byMemberId);
 }
 
 /** Locks the organisation until the transaction ends, and then makes every process reload its directory. */

@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {
   canManageMember,
   covers,
+  holdsAnyRole,
   type Member,
   type MemberChange,
 } from '@crewline/domain';
@@ -9,10 +10,11 @@ import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError} from '../http/errors';
 import {changeOrganisation} from './changeOrganisation';
-import {deleteUnusedInvites} from './deleteUnusedInvites';
+import {deleteUnusedInvites, endUnauthorisedInvites} from './endInvites';
 import {refuseLastAdmin, requireLiveUnit, requireMember} from './guards';
+import {readPhone} from './phoneNumbers';
 import {withPrimaryUnit} from './primaryUnit';
-import {readPhone} from './regional';
+import {sharePhone} from './sharePhone';
 
 /** A client may send back the whole member. Only what differs needs a right. */
 function differences(shown: Member, given: MemberChange): MemberChange {
@@ -53,7 +55,7 @@ function checkChange(
   }
 }
 
-export function changeMember(
+function storeChange(
   db: Db,
   by: Caller,
   id: string,
@@ -75,11 +77,31 @@ export function changeMember(
       .set({...change, phone, optIn: JSON.stringify(optIn)})
       .where('id', '=', id)
       .execute();
-    if (change.active === false)
+    if (change.active === false) {
       await deleteUnusedInvites(transaction, {
         orgId: member.orgId,
         email: member.email,
       });
+      if (holdsAnyRole(member, ['admin']))
+        await endUnauthorisedInvites(transaction, member.orgId);
+    }
     return withPrimaryUnit(chart, {...member, ...change, phone, optIn});
   });
+}
+
+export async function changeMember(
+  db: Db,
+  by: Caller,
+  id: string,
+  {phoneEverywhere, ...given}: MemberChange,
+): Promise<Member> {
+  const member = await storeChange(db, by, id, given);
+  if (id === by.member.id && given.phone !== undefined)
+    await sharePhone(db, {
+      userId: by.userId,
+      before: by.member.phone,
+      after: member.phone,
+      everywhere: phoneEverywhere,
+    });
+  return member;
 }

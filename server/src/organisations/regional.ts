@@ -1,12 +1,7 @@
 import {sql} from 'kysely';
-import {
-  isSupportedCountry,
-  parsePhoneNumberFromString,
-  type CountryCode,
-  type PhoneNumber,
-} from 'libphonenumber-js';
+import {isSupportedCountry, type CountryCode} from 'libphonenumber-js/max';
 import type {Db} from '../db/database';
-import {ApiError, refuseFields} from '../http/errors';
+import {ApiError} from '../http/errors';
 
 export function readCountry(typed: string): CountryCode {
   const country = typed.trim().toUpperCase();
@@ -16,35 +11,6 @@ export function readCountry(typed: string): CountryCode {
     'The country must be a two-letter code, such as NZ, GB or US.',
     {fields: {country: 'invalid'}},
   );
-}
-
-/** No +1 number starts this way. Another country's ten digits, read as +1, pass the check of length. */
-const MISREAD_AS_NORTH_AMERICAN = /^\+1[01]/;
-
-/** A range that the library does not know may be new, so it passes at an ordinary length. */
-function isPlausible(phone: PhoneNumber): boolean {
-  return (
-    phone.isValid() ||
-    (phone.isPossible() &&
-      /^\d{8,11}$/.test(phone.nationalNumber) &&
-      !MISREAD_AS_NORTH_AMERICAN.test(phone.number))
-  );
-}
-
-/** Gives E.164, or null for a blank. An extension is refused, since a text cannot reach one. */
-export function readPhone(
-  typed: string | null,
-  country: string,
-): string | null {
-  if (!typed) return null;
-  // Numbers copied from a phone's contacts come wrapped in invisible direction marks.
-  const phone = parsePhoneNumberFromString(typed.replace(/\p{Cf}/gu, ''), {
-    defaultCountry: readCountry(country),
-    extract: false,
-  });
-  if (!phone || phone.ext || !isPlausible(phone))
-    throw refuseFields({phone: 'invalid_phone'});
-  return phone.number;
 }
 
 function isKnownToIntl(timeZone: string): boolean {

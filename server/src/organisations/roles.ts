@@ -3,7 +3,7 @@ import type {Caller} from '../http/authentication';
 import {ApiError, notFound} from '../http/errors';
 import type {Services} from '../services';
 import {changeOrganisation} from './changeOrganisation';
-import {deleteUnusedInvites} from './deleteUnusedInvites';
+import {deleteUnusedInvites, endUnauthorisedInvites} from './endInvites';
 import {
   refuseLastAdmin,
   requireAdminOf,
@@ -57,6 +57,8 @@ export function changeRole(
     await assignRole(transaction, {orgId, memberId, unitId}, role, clock.now());
     // An older invite to this unit would undo the change when accepted.
     await deleteUnusedInvites(transaction, {orgId, email, unitId});
+    if (held?.role === 'admin')
+      await endUnauthorisedInvites(transaction, orgId);
 
     const roles = member.roles
       .filter(seat => seat !== held)

@@ -50,6 +50,9 @@ export interface OrganisationTables {
     unitId: string | null;
     codeHash: Buffer;
     emailed: boolean;
+    /** Null for an organisation's first invite, and for those of release 1.0.0. */
+    senderId: string | null;
+    ended: Generated<boolean>;
     expiresAt: Timestamp;
     usedAt: Timestamp | null;
   };

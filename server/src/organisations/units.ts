@@ -14,6 +14,7 @@ import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, ApiError, notFound, refuseFields} from '../http/errors';
 import {changeOrganisation} from './changeOrganisation';
+import {deleteUnusedInvites, endUnauthorisedInvites} from './endInvites';
 import {requireAdminOf} from './guards';
 import {unitsInLine} from './people';
 
@@ -121,6 +122,10 @@ export function changeUnit(
       .set({name, parentId, archived})
       .where('id', '=', id)
       .execute();
+    const {orgId} = unit;
+    if (archived) await deleteUnusedInvites(transaction, {orgId, unitId: id});
+    if (parentId !== unit.parentId)
+      await endUnauthorisedInvites(transaction, orgId);
     return changed;
   });
 }

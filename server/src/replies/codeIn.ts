@@ -1,3 +1,5 @@
+import {withPlainDigits} from '@crewline/domain';
+
 /** Words that may stand beside a code, without their accents. No mix of them can mean "no". */
 const ASSENT = new Set(
   `reply code ok okay k yes y yep yeah ack acknowledge acknowledged confirm confirmed
@@ -15,7 +17,7 @@ const BETWEEN_WORDS = /(?![?¿])[\p{P}\p{Cc}\p{Emoji_Modifier}👍👌✅✔]/gu
 /** The code that a text agrees to. Null when it says anything more, such as "can't take 4821". */
 export function codeIn(text: string): string | null {
   const parts =
-    text
+    withPlainDigits(text)
       .normalize('NFKD')
       .toLowerCase()
       .replace(UNSEEN, '')

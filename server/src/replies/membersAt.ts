@@ -1,7 +1,7 @@
 import type {Language} from '@crewline/domain';
 import {sql} from 'kysely';
-import {parsePhoneNumberFromString as parsePhone} from 'libphonenumber-js';
 import type {Db} from '../db/database';
+import {parsePhone} from '../organisations/phoneNumbers';
 
 export interface PhoneOwner {
   id: string;

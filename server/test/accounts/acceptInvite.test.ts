@@ -86,6 +86,7 @@ describe('an invite to a new address', () => {
     )![0];
     for (const typed of [
       printed,
+      printed.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]!),
       ` ${printed.toLowerCase().replaceAll('-', ' ')} `,
       printed.replaceAll('-', '–').replaceAll('0', 'O').replaceAll('1', 'l'),
     ]) {

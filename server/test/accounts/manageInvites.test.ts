@@ -40,6 +40,7 @@ describe('an admin’s invites', () => {
       unitId: company.units.crew,
       emailed: true,
       sending: false,
+      ended: false,
       expiresAt: expect.any(String),
       usedAt: null,
     });

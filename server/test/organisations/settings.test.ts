@@ -69,6 +69,35 @@ describe('a new organisation', () => {
     });
   });
 
+  it('is made once, and asking again replaces a lost link', async () => {
+    const email = newAddress();
+    const both = await Promise.all([
+      create({email, country: 'nz'}),
+      create({email, country: 'nz'}),
+    ]);
+    expect(both.map(({isNew}) => isNew).sort()).toEqual([false, true]);
+    server.clock.advance({days: 20});
+    const again = await create({
+      name: ' rimu  Roading',
+      email: email.toUpperCase(),
+      timeZone: 'Pacific/Auckland',
+    });
+    for (const {orgId, inviteCode} of both) {
+      expect(orgId).toBe(again.orgId);
+      expect(
+        (await server.anonymous.get(`/invites/${inviteCode}`)).status,
+      ).toBe(404);
+    }
+    expect((await create()).orgId).not.toBe(again.orgId);
+
+    const admin = await accept(again.inviteCode);
+    expect(await ok(admin.get(`/orgs/${again.orgId}`))).toMatchObject({
+      country: 'NZ',
+      timeZone: 'Pacific/Auckland',
+    });
+    await expect(create({email})).rejects.toThrow('already exists');
+  });
+
   it('names a bad value', async () => {
     await expect(create({name: ' '})).rejects.toThrow('name is required');
     await expect(create({email: 'nobody'})).rejects.toThrow(

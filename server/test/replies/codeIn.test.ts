@@ -16,6 +16,8 @@ test.each([
   'I’ll take it: 4821',
   '4821 👍🏽',
   '４８２１',
+  '٤٨٢١',
+  'ok ४८२१',
   '\u200e4821\u200e',
 ])('%j agrees', text => expect(codeIn(text)).toBe('4821'));
 

@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {usePhoneWords} from '../../hooks/words/usePhoneWords';
 import {Avatar} from './Avatar';
 import {Card} from '../layout/Card';
 import {Icon} from '../basics/Icon';
@@ -36,6 +37,7 @@ export function PersonCard({
   aside,
 }: PersonCardProps): ReactNode {
   const {t} = useTranslation('profile');
+  const phoneWords = usePhoneWords();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -44,7 +46,10 @@ export function PersonCard({
         {aside}
       </View>
       <ContactLine icon={Mail} text={email} />
-      <ContactLine icon={Phone} text={phone ?? t('noPhone')} />
+      <ContactLine
+        icon={Phone}
+        text={phone ? phoneWords(phone) : t('noPhone')}
+      />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import {withPlainDigits} from '@crewline/domain';
 import {useRef} from 'react';
 import {Platform, type ViewProps} from 'react-native';
 import {nearestRow, rowsFrom, type Column} from './columns';
@@ -42,7 +43,8 @@ export function useSpinControls(
   function rowTyped({key, timeStamp}: KeyPress): number | undefined {
     if (key.length > 1) return undefined;
     const goesOn = timeStamp - typed.current.atMs < TYPING_PAUSE_MS;
-    const text = (goesOn ? typed.current.text : '') + key.toLowerCase();
+    const text =
+      (goesOn ? typed.current.text : '') + withPlainDigits(key).toLowerCase();
     typed.current = {text, atMs: timeStamp};
     return rowsFrom(column.first, column.last).find(row => {
       const label = column.labelOf(row).toLowerCase();

@@ -1,4 +1,4 @@
-import {inviteSchema, type Invite, type RoleAssignment} from '@crewline/domain';
+import {inviteSchema, type Invite, type NewInvite} from '@crewline/domain';
 import {
   useMutation,
   useQuery,
@@ -12,7 +12,7 @@ import {
   inviteEach,
   type InviteOutcome,
   type InviteRun,
-} from '../../lib/inviteEach';
+} from '../../lib/invites/inviteEach';
 import {useListChanges} from './useList';
 
 // `/live` does not tell of another admin's invites, or of mail that has gone out.
@@ -28,13 +28,12 @@ export function useInvites(): UseQueryResult<Invite[]> {
 }
 
 export function useSendInvites(): (
-  emails: string[],
-  assignment: RoleAssignment,
+  invites: NewInvite[],
   run: InviteRun,
 ) => Promise<InviteOutcome[]> {
   const {save} = useListChanges(INVITES);
-  return (emails, assignment, run) =>
-    inviteEach(emails, email => save('post', '', {email, ...assignment}), run);
+  return (invites, run) =>
+    inviteEach(invites, invite => save('post', '', invite), run);
 }
 
 export function useResendInvite(): UseMutationResult<Invite, Error, string> {

@@ -11,6 +11,7 @@ import {PersonCard} from '../../components/people/PersonCard';
 import {useMemberChart} from '../../hooks/data/useMembers';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import type {ScreenProps} from '../../navigation/routes';
+import {OpenInvites} from './invites/OpenInvites';
 import {ActivationButton} from './members/ActivationButton';
 import {MemberRoles} from './members/MemberRoles';
 import {PrimaryUnit} from './members/PrimaryUnit';
@@ -35,6 +36,7 @@ export function Member({route}: ScreenProps<'Member'>): ReactNode {
         <Banner fill="high" icon={UserX} message={t('member.isDeactivated')} />
       )}
       <MemberRoles chart={chart} member={member} />
+      <OpenInvites chart={chart} email={member.email} />
       {canManageMember(chart, self, member) ? (
         <>
           <PrimaryUnit chart={chart} member={member} />

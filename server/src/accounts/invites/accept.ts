@@ -1,11 +1,13 @@
-import type {InviteAcceptance, Tokens} from '@crewline/domain';
+import {outranks, type InviteAcceptance, type Tokens} from '@crewline/domain';
 import type {Db} from '../../db/database';
 import {accessDenied, ApiError} from '../../http/errors';
 import {inNextRevision} from '../../organisations/changeOrganisation';
-import {readPhone} from '../../organisations/regional';
+import {readPhone} from '../../organisations/phoneNumbers';
 import {assignRole} from '../../organisations/roleAssignments';
+import {sharePhone} from '../../organisations/sharePhone';
 import type {Services} from '../../services';
 import type {SignIn} from '../accessTokens';
+import {languageOf} from '../languageOf';
 import {hashPassword} from '../passwords';
 import {continueSession, startSession} from '../sessions';
 import {openInvite, type OpenInvite} from './queries';
@@ -44,22 +46,25 @@ async function createUser(
 
 async function join(
   transaction: Db,
-  {id, orgId, unitId, role, country}: OpenInvite,
+  invite: OpenInvite,
   userId: string,
   {name, phone, language}: InviteAcceptance,
   now: Date,
 ): Promise<void> {
-  // A member who accepts a further role and leaves the number blank keeps the one they have.
-  const profile = {
-    name,
-    language,
-    phone: readPhone(phone ?? null, country) ?? undefined,
-  };
+  const {id, orgId, email, unitId, role} = invite;
   const member = await transaction
     .insertInto('members')
-    .values({orgId, userId, primaryUnitId: unitId, ...profile})
+    .values({
+      orgId,
+      userId,
+      primaryUnitId: unitId,
+      name,
+      phone,
+      // The one that is given is only the device's, so a language that the person has comes first.
+      language: (await languageOf(transaction, email)) ?? language,
+    })
     .onConflict(conflict =>
-      conflict.columns(['orgId', 'userId']).doUpdateSet(profile),
+      conflict.columns(['orgId', 'userId']).doUpdateSet({name, phone}),
     )
     .returning(['id', 'active'])
     .executeTakeFirstOrThrow();
@@ -67,12 +72,14 @@ async function join(
     throw accessDenied(
       'Your membership is deactivated. Ask an admin to reactivate it.',
     );
-  await assignRole(
-    transaction,
-    {orgId, memberId: member.id, unitId},
-    role,
-    now,
-  );
+  const seat = {orgId, memberId: member.id, unitId};
+  const held = await transaction
+    .selectFrom('roleAssignments')
+    .select('role')
+    .where(row => row.and({...seat, endedAt: null}))
+    .executeTakeFirst();
+  if (!held || outranks(role, held.role))
+    await assignRole(transaction, seat, role, now);
   await transaction
     .updateTable('invites')
     .set({usedAt: now})
@@ -91,25 +98,36 @@ export async function acceptInvite(
   const {
     orgId,
     email,
+    country,
     userId: accountId,
   } = await openInvite(services.db, code, now);
   const signIn = accountId
     ? requireSignInAs(services, accountId, accessToken)
     : null;
+  // A member who accepts a further role and leaves the number blank keeps the one they have.
+  const phone = readPhone(acceptance.phone ?? null, country) ?? undefined;
   const passwordHash =
     !signIn && acceptance.password
       ? await hashPassword(acceptance.password)
       : null;
 
-  return inNextRevision(services.db, orgId, async transaction => {
+  const tokens = await inNextRevision(services.db, orgId, async transaction => {
     // Read again under the lock, so that of two requests with one code, one wins.
     const invite = await openInvite(transaction, code, now);
     const userId =
       signIn?.userId ??
       (await createUser(transaction, {email, passwordHash, createdAt: now}));
-    await join(transaction, invite, userId, acceptance, now);
+    await join(transaction, invite, userId, {...acceptance, phone}, now);
     return signIn
       ? continueSession(services, transaction, signIn.sessionId)
       : startSession(services, transaction, userId);
   });
+  if (signIn && phone && acceptance.phoneEverywhere)
+    await sharePhone(services.db, {
+      userId: signIn.userId,
+      before: null,
+      after: phone,
+      everywhere: true,
+    });
+  return tokens;
 }

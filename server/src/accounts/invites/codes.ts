@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {withPlainDigits} from '@crewline/domain';
 import {hashSecret} from '../hashSecret';
 
 /** Crockford's alphabet, which leaves out the letters that look like digits. */
@@ -15,7 +16,7 @@ export function newInviteCode(): string {
 /** The same hash however the code was typed. */
 export function hashInviteCode(typed: string): Buffer {
   return hashSecret(
-    typed
+    withPlainDigits(typed.normalize('NFKC'))
       .toUpperCase()
       .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
       .replace(/O/g, '0')

@@ -1,8 +1,14 @@
-import {administers, type Invite, type NewInvite} from '@crewline/domain';
+import {
+  administers,
+  outranks,
+  type Invite,
+  type NewInvite,
+} from '@crewline/domain';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
 import {notFound, refuseFields} from '../../http/errors';
-import {deleteUnusedInvites} from '../../organisations/deleteUnusedInvites';
+import {betweenChanges} from '../../organisations/changeOrganisation';
+import {deleteUnusedInvites} from '../../organisations/endInvites';
 import {requireAdminOf, requireLiveUnit} from '../../organisations/guards';
 import type {Services} from '../../services';
 import {emailInvite} from './mail';
@@ -18,12 +24,8 @@ export async function listInvites(
   );
 }
 
-/** An invite is not in the directory until it is accepted, so a pasted list of addresses reloads nothing. */
-export async function sendInvite(
-  services: Services,
-  caller: Caller,
-  invite: NewInvite,
-): Promise<Invite> {
+/** The invite as it can be made. A member keeps a higher role, so that is the one that it names. */
+function checkInvite(caller: Caller, invite: NewInvite): NewInvite {
   const {chart} = caller.directory;
   requireLiveUnit(chart, invite.unitId, 'unitId');
   requireAdminOf(caller, invite.unitId);
@@ -31,20 +33,32 @@ export async function sendInvite(
   const existing = chart.people.find(({email}) => email === invite.email);
   if (existing && !existing.active)
     throw refuseFields({email: 'deactivated'}, 'conflict');
-  if (
-    existing?.roles.some(
-      ({role, unitId}) => role === invite.role && unitId === invite.unitId,
-    )
-  )
+  const held = existing?.roles.find(({unitId}) => unitId === invite.unitId);
+  if (held?.role === invite.role)
     throw refuseFields({email: 'already_member'}, 'conflict');
+  return held && outranks(held.role, invite.role)
+    ? {...invite, ...held}
+    : invite;
+}
 
-  const issued = await issueInvite(
+/** An invite is not in the directory until it is accepted, so a pasted list of addresses reloads nothing. */
+export async function sendInvite(
+  services: Services,
+  admin: Caller,
+  invite: NewInvite,
+): Promise<Invite> {
+  const issued = await betweenChanges(
     services.db,
-    caller.member.orgId,
-    invite,
-    services.trustedTime.bounds().latest,
+    admin,
+    (transaction, caller) =>
+      issueInvite(
+        transaction,
+        caller.member.orgId,
+        {...checkInvite(caller, invite), senderId: caller.member.id},
+        services.trustedTime.bounds().latest,
+      ),
   );
-  return emailInvite(services, caller, issued);
+  return emailInvite(services, admin, issued);
 }
 
 async function inviteInScope(

@@ -4,7 +4,7 @@ import {isQueued} from '../../alerts/queue/accountMail';
 import {secondsAfter} from '../../clock';
 import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
-import type {InviteFilter} from '../../organisations/deleteUnusedInvites';
+import type {InviteFilter} from '../../organisations/endInvites';
 import {hashInviteCode, newInviteCode} from './codes';
 
 export const INVITE_DAYS = 14;
@@ -16,6 +16,7 @@ const COLUMNS = [
   'role',
   'unitId',
   'emailed',
+  'ended',
   'expiresAt',
   'usedAt',
   isQueued(sql`code_hash`).as('sending'),
@@ -26,11 +27,11 @@ export interface IssuedInvite {
   code: string;
 }
 
-/** An address has one unused invite for a unit. Issuing it again replaces its role, code and expiry. */
+/** An address has one unused invite for a unit. Issuing it again replaces its role, code, sender and expiry. */
 export async function issueInvite(
   db: Db,
   orgId: string,
-  {email, role, unitId}: NewInvite,
+  {email, role, unitId, senderId}: NewInvite & {senderId?: string},
   now: Date,
 ): Promise<IssuedInvite> {
   const code = newInviteCode();
@@ -38,6 +39,8 @@ export async function issueInvite(
     role,
     codeHash: hashInviteCode(code),
     emailed: false,
+    senderId: senderId ?? null,
+    ended: false,
     expiresAt: secondsAfter(now, INVITE_DAYS * 24 * 3600),
   };
   const invite = await db
@@ -106,7 +109,7 @@ export async function openInvite(
       'invite_used',
       'This invite has been used. Sign in instead.',
     );
-  if (new Date(invite.expiresAt) <= now)
+  if (invite.ended || new Date(invite.expiresAt) <= now)
     throw new ApiError(
       'invite_expired',
       'This invite has expired. Ask your admin to send it again.',

@@ -73,7 +73,7 @@ export async function queueAccountMail(
 /** Whether the invite or code in a table named `delivery` can still be used. */
 export const SECRET_IS_LIVE = sql`case delivery.kind
   when 'invite' then exists (
-    select from invites where code_hash = delivery.secret_hash and used_at is null
+    select from invites where code_hash = delivery.secret_hash and used_at is null and not ended
   )
   when 'code' then exists (
     select from one_time_codes where hash = delivery.secret_hash and expires_at > delivery.tried_at

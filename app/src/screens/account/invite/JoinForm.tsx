@@ -9,7 +9,10 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useAcceptInvite, useMe} from '../../../hooks/data/useAccount';
 import {preferredLanguage} from '../../../i18n';
 import type {InviteAddress} from '../../../lib/inviteLinks';
-import {ContactFields} from '../../../components/inputs/ContactFields';
+import {
+  ContactFields,
+  type Contact,
+} from '../../../components/inputs/ContactFields';
 import {Failure} from '../components/Failure';
 import {usePasswordBox} from '../../../components/inputs/usePasswordBox';
 
@@ -23,10 +26,9 @@ export function JoinForm({
   const {t, i18n} = useTranslation('account');
   const navigation = useNavigation();
   const memberships = useMe()?.memberships ?? [];
-  const known =
-    memberships.find(({orgName}) => orgName === invite.orgName) ??
-    memberships[0];
-  const [contact, setContact] = useState({
+  const here = memberships.find(({orgName}) => orgName === invite.orgName);
+  const known = here ?? memberships[0];
+  const [contact, setContact] = useState<Contact>({
     name: known?.name ?? '',
     phone: known?.phone ?? '',
   });
@@ -63,6 +65,12 @@ export function JoinForm({
         />
         <ContactFields
           value={contact}
+          // A blank number changes none that they have.
+          others={
+            contact.phone.trim()
+              ? memberships.filter(other => other !== here)
+              : []
+          }
           problemAt={accept.problemAt}
           onChange={setContact}
           onSubmit={invite.hasAccount ? submit : undefined}

@@ -1,3 +1,4 @@
+import {withPlainDigits} from '@crewline/domain';
 import Delete from 'lucide-react-native/icons/delete';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -33,7 +34,8 @@ export function PinPad({error, busy, onEnter}: PinPadProps): ReactNode {
   useAnnouncement(problem);
   useEffect(() => pad.current?.focus(), []);
 
-  function press(key: string): void {
+  function press(pressed: string): void {
+    const key = withPlainDigits(pressed);
     if (key === ERASE) return setTyped(typed.slice(0, -1));
     if (busy || !/^\d$/.test(key)) return;
     const pin = typed + key;

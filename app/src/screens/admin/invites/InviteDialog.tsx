@@ -1,31 +1,41 @@
-import {readAddresses, type OrgChart} from '@crewline/domain';
-import {useMemo, useRef, useState, type ReactNode} from 'react';
+import type {Member, OrgChart} from '@crewline/domain';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
-import {TextField} from '../../../components/inputs/TextField';
-import {VERBATIM} from '../../../components/inputs/typing';
 import {useSendInvites} from '../../../hooks/data/useInvites';
-import {useKeptText} from '../../../hooks/data/useKeptText';
 import {useSave} from '../../../hooks/ui/useSave';
-import {leftToRetry} from '../../../lib/inviteEach';
 import {
-  chosenRoleSchema,
-  RoleFields,
-  type ChosenRole,
-} from '../members/RoleFields';
-import {InviteResults, type Results} from './InviteResults';
-
-const MOST_ADDRESSES = 500;
-
-const invitesSchema = chosenRoleSchema.extend({
-  addresses: z.array(z.string()).min(1, 'invalid_email').max(MOST_ADDRESSES),
-});
+  isWorthRetrying,
+  type InviteOutcome,
+} from '../../../lib/invites/inviteEach';
+import type {PlannedInvite} from '../../../lib/invites/planInvites';
+import {InviteForm} from './InviteForm';
+import {InvitePreview} from './InvitePreview';
+import {InviteResults} from './InviteResults';
+import {useInvitePlan, type InvitePlan} from './useInvitePlan';
 
 export interface InviteDialogProps {
-  chart: OrgChart;
+  chart: OrgChart<Member>;
   unitId?: string;
   onClose(): void;
+}
+
+/** The plan as it was when Send was pressed. Each invite that goes changes the live one. */
+type SentPlan = Pick<InvitePlan, 'paste' | 'rows'>;
+
+/** The pasted text, cut down to these people. */
+function textOf({paste}: SentPlan, rows: PlannedInvite[]): string {
+  const lines = rows.flatMap(row => row.lines);
+  return (
+    lines.length > 0 && paste.headingLine
+      ? [paste.headingLine, ...lines]
+      : lines
+  ).join('\n');
+}
+
+function rowsOf({rows}: SentPlan, outcomes: InviteOutcome[]): PlannedInvite[] {
+  const emails = new Set(outcomes.map(({wanted}) => wanted.email));
+  return rows.filter(({person}) => emails.has(person.email ?? ''));
 }
 
 export function InviteDialog({
@@ -35,84 +45,83 @@ export function InviteDialog({
 }: InviteDialogProps): ReactNode {
   const {t} = useTranslation('admin');
   const sendInvites = useSendInvites();
-  const [text, setText] = useKeptText('invites');
-  const [chosen, setChosen] = useState<ChosenRole>({role: 'worker', unitId});
-  const [done, setDone] = useState(0);
-  const [results, setResults] = useState<Results>();
+  const plan = useInvitePlan(chart, unitId);
+  const [previewing, setPreviewing] = useState(false);
+  const [run, setRun] = useState<
+    SentPlan & {done: number; outcomes?: InviteOutcome[]}
+  >();
   const stopped = useRef(false);
-  const {addresses, unreadable} = useMemo(() => readAddresses(text), [text]);
+  const {paste, rows} = run ?? plan;
+  const problems = rows.filter(row => row.kind === 'problem');
 
   const save = useSave({
-    schema: invitesSchema,
-    send({addresses: emails, ...assignment}) {
+    schema: z.custom<SentPlan>(),
+    async send(sent) {
       stopped.current = false;
-      setDone(0);
-      return sendInvites(emails, assignment, {
-        onProgress: setDone,
-        isStopped: () => stopped.current,
-      });
-    },
-    onSaved(outcomes) {
-      const left = outcomes
-        .filter(({invite}) => !invite)
-        .map(({email}) => email);
-      setText([...unreadable, ...left].join('\n'));
-      setResults({outcomes, unreadable});
+      setRun({...sent, done: 0});
+      const outcomes = await sendInvites(
+        sent.rows.flatMap(row => (row.kind === 'ready' ? row.invite : [])),
+        {
+          onProgress: done => setRun({...sent, done}),
+          isStopped: () => stopped.current,
+        },
+      );
+      const unsent = rowsOf(
+        sent,
+        outcomes.filter(({invite}) => !invite),
+      );
+      plan.setText(textOf(sent, [...problems, ...unsent]));
+      setRun({...sent, done: outcomes.length, outcomes});
     },
   });
+  const send = (): void => save.submit({paste, rows});
 
-  if (results) {
+  if (run?.outcomes) {
+    const toRetry = rowsOf(run, run.outcomes.filter(isWorthRetrying));
     return (
       <InviteResults
-        {...results}
-        onEdit={() => setResults(undefined)}
+        outcomes={run.outcomes}
+        problems={problems}
+        onEdit={() => {
+          setPreviewing(false);
+          setRun(undefined);
+        }}
         onDone={() => {
-          setText(leftToRetry(results.outcomes).join('\n'));
+          plan.setText(textOf(run, toRetry));
           onClose();
         }}
       />
     );
   }
-  return (
-    <ConfirmDialog
-      title={t('invite.title')}
-      confirmLabel={
-        save.busy
-          ? t('invite.progress', {done, total: addresses.length})
-          : t('invite.send', {count: addresses.length || 1})
-      }
-      cancelLabel={save.busy ? t('invite.stop') : undefined}
-      busy={save.busy}
-      error={save.errorBeyond('addresses', 'unitId')}
-      onConfirm={() => save.submit({...chosen, addresses})}
-      onCancel={save.busy ? () => (stopped.current = true) : onClose}>
-      <TextField
-        {...VERBATIM}
-        multiline
-        inputMode="email"
-        autoComplete="off"
-        readOnly={save.busy}
-        label={t('invite.addresses')}
-        hint={t('invite.addressesHint')}
-        error={
-          addresses.length > MOST_ADDRESSES
-            ? t('invite.tooMany', {most: MOST_ADDRESSES})
-            : addresses.length === 0
-              ? save.problemAt('addresses')
-              : undefined
-        }
-        value={text}
-        onChangeText={setText}
-      />
-      <RoleFields
+  if (previewing) {
+    return (
+      <InvitePreview
         chart={chart}
-        value={chosen}
-        unitError={save.problemAt('unitId')}
-        onChange={next => {
-          setChosen(next);
-          if (save.failure) save.reset();
-        }}
+        rows={rows}
+        skipped={paste.skipped}
+        done={run?.done}
+        onSend={send}
+        onBack={
+          run ? () => (stopped.current = true) : () => setPreviewing(false)
+        }
       />
-    </ConfirmDialog>
+    );
+  }
+  // For one new address, the form already shows all that a preview would.
+  const isPlain =
+    !paste.headingLine &&
+    rows.length <= 1 &&
+    rows.every(({kind}) => kind === 'ready');
+  return (
+    <InviteForm
+      chart={chart}
+      plan={plan}
+      confirmLabel={
+        isPlain ? t('invite.send', {count: 1}) : t('invite.preview')
+      }
+      busy={save.busy}
+      onConfirm={isPlain ? send : () => setPreviewing(true)}
+      onCancel={onClose}
+    />
   );
 }

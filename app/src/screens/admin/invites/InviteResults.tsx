@@ -11,8 +11,9 @@ import {Icon} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {useInvites, useResendInvite} from '../../../hooks/data/useInvites';
 import {useReason} from '../../../hooks/words/useReason';
-import type {InviteOutcome} from '../../../lib/inviteEach';
+import type {InviteOutcome} from '../../../lib/invites/inviteEach';
 import {MAIL_STATES, mailStateOf} from './mailState';
+import {ProblemLine, type ProblemRow} from './PlannedRow';
 
 const ICONS = {
   notEmailed: {as: CircleAlert, tone: 'error'},
@@ -20,9 +21,12 @@ const ICONS = {
   sent: {as: CircleCheck, tone: 'on-done'},
 } as const;
 
-export interface Results {
+interface InviteResultsProps {
   outcomes: InviteOutcome[];
-  unreadable: string[];
+  /** The rows that were not sent. */
+  problems: ProblemRow[];
+  onEdit(): void;
+  onDone(): void;
 }
 
 interface Result {
@@ -65,41 +69,38 @@ function ResultRow({email, invite, reason}: Result): ReactNode {
   );
 }
 
-const rank = ({invite}: Result): number =>
+const rank = ({invite}: InviteOutcome): number =>
   invite ? MAIL_STATES.indexOf(mailStateOf(invite)) : -1;
 
 /** What became of each address, problems first. */
 export function InviteResults({
   outcomes,
-  unreadable,
+  problems,
   onEdit,
   onDone,
-}: Results & {onEdit(): void; onDone(): void}): ReactNode {
+}: InviteResultsProps): ReactNode {
   const {t} = useTranslation(['admin', 'common']);
   const reasonOf = useReason();
   const latest = new Map(useInvites().data?.map(invite => [invite.id, invite]));
-  const results: Result[] = [
-    ...unreadable.map(email => ({email, reason: t('invite.unreadable')})),
-    ...outcomes
-      .toSorted((a, b) => rank(a) - rank(b))
-      .map(({email, invite, error}) => ({
-        email,
-        invite: invite && (latest.get(invite.id) ?? invite),
-        reason: reasonOf(error) ?? t('invite.stopped'),
-      })),
-  ];
+  const results = outcomes
+    .toSorted((a, b) => rank(a) - rank(b))
+    .map(({wanted: {email}, invite, error}): Result => ({
+      email,
+      invite: invite && (latest.get(invite.id) ?? invite),
+      reason: reasonOf(error) ?? t('invite.stopped'),
+    }));
 
   return (
     <Dialog
       title={t('invite.results', {
         sent: results.filter(({invite}) => invite?.emailed).length,
-        count: results.length,
+        count: problems.length + results.length,
       })}
       scrolls={false}
       onDismiss={onDone}
       footer={
         <>
-          {results.some(({invite}) => !invite) && (
+          {(problems.length > 0 || results.some(({invite}) => !invite)) && (
             <Button
               fill="tint"
               label={t('invite.editRest')}
@@ -118,9 +119,13 @@ export function InviteResults({
         tabIndex={0}
         className="grow-0"
         contentContainerClassName="gap-2"
-        data={results}
-        keyExtractor={({email}) => email}
-        renderItem={({item}) => <ResultRow {...item} />}
+        data={[...problems, ...results]}
+        keyExtractor={item =>
+          'person' in item ? item.person.line : item.email
+        }
+        renderItem={({item}) =>
+          'person' in item ? <ProblemLine {...item} /> : <ResultRow {...item} />
+        }
       />
     </Dialog>
   );

@@ -1,10 +1,12 @@
 import type {Invite, OrgChart} from '@crewline/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '../../../components/basics/Badge';
 import {Button} from '../../../components/basics/Button';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
+import {Banner} from '../../../components/feedback/Banner';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {ListRow} from '../../../components/layout/ListRow';
 import {showToast} from '../../../components/feedback/Toasts';
@@ -18,9 +20,11 @@ import {mailStateOf} from './mailState';
 export function InviteRow({
   chart,
   invite,
+  warning,
 }: {
   chart: OrgChart;
   invite: Invite;
+  warning?: string;
 }): ReactNode {
   const {t} = useTranslation('admin');
   const {date, nowMs} = useTimeWords();
@@ -31,8 +35,8 @@ export function InviteRow({
   const [revoking, setRevoking] = useState(false);
   const {id, email, expiresAt} = invite;
   const mail = mailStateOf(invite);
-  const state =
-    mail === 'sent' && Date.parse(expiresAt) <= nowMs ? 'expired' : mail;
+  const hasExpired = mail === 'sent' && Date.parse(expiresAt) <= nowMs;
+  const state = invite.ended ? 'ended' : hasExpired ? 'expired' : mail;
 
   return (
     <View role="group" aria-label={email} className="gap-1.5 py-1">
@@ -43,6 +47,7 @@ export function InviteRow({
             detail={dotted(
               roleWords(invite),
               state === 'sent' && t('invites.until', {date: date(expiresAt)}),
+              state === 'ended' && t('invites.whyEnded'),
             )}
             badge={
               state !== 'sent' && (
@@ -75,6 +80,9 @@ export function InviteRow({
           />
         </View>
       </View>
+      {warning !== undefined && (
+        <Banner fill="high" icon={TriangleAlert} message={warning} />
+      )}
       <FieldError
         message={
           resend.isSuccess && state === 'notEmailed'

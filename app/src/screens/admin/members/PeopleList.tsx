@@ -18,6 +18,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {SearchBox} from '../../../components/inputs/SearchBox';
 import {InviteRow} from '../invites/InviteRow';
 import {mailStateOf} from '../invites/mailState';
+import {useExtraInvites} from '../invites/useExtraInvites';
 import {MemberRow} from './MemberRow';
 import {useRoleWords} from './useRoleWords';
 
@@ -49,8 +50,17 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
     };
   }, [chart, invites, query, roleWords]);
   const notEmailed = invites.filter(
-    invite => mailStateOf(invite) === 'notEmailed',
+    invite => !invite.ended && mailStateOf(invite) === 'notEmailed',
   ).length;
+  const extra = useExtraInvites(chart, invites);
+  const ended = invites.filter(invite => invite.ended).length;
+  const rankOf = (invite: Invite): number =>
+    invite.ended || extra.has(invite.id) ? 0 : 1;
+  const warnings = [
+    notEmailed > 0 && t('invites.notEmailedCount', {count: notEmailed}),
+    ended > 0 && t('invites.endedCount', {count: ended}),
+    extra.size > 0 && t('invites.extraCount', {count: extra.size}),
+  ].filter(warning => warning !== false);
   const views = VIEWS.filter(
     each =>
       each !== 'deactivated' || each === view || found.deactivated.length > 0,
@@ -85,11 +95,12 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
                 />
               ))}
             </View>
-            {notEmailed > 0 && (
+            {warnings.map(warning => (
               <Banner
+                key={warning}
                 fill="high"
                 icon={MailWarning}
-                message={t('invites.notEmailedCount', {count: notEmailed})}
+                message={warning}
                 action={
                   view === 'invited'
                     ? undefined
@@ -99,15 +110,23 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
                       }
                 }
               />
-            )}
+            ))}
           </>
         }
-        items={found[view]}
+        items={
+          view === 'invited'
+            ? found.invited.toSorted((a, b) => rankOf(a) - rankOf(b))
+            : found[view]
+        }
         renderRow={item =>
           'roles' in item ? (
             <MemberRow chart={chart} member={item} />
           ) : (
-            <InviteRow chart={chart} invite={item} />
+            <InviteRow
+              chart={chart}
+              invite={item}
+              warning={extra.get(item.id)}
+            />
           )
         }
         empty={

@@ -10,6 +10,7 @@ import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {useSelf, useUnitChanges} from '../../../hooks/data/useOrganisation';
+import {FormsLost} from './FormsLost';
 import {UnitDialog} from './UnitDialog';
 
 export function UnitActions({
@@ -86,8 +87,11 @@ export function UnitActions({
           words={t(`unit.${dialog}`, {name, returnObjects: true})}
           destructive={dialog === 'archive'}
           make={() => change(id, {archived: dialog === 'archive'})}
-          onClose={close}
-        />
+          onClose={close}>
+          {dialog === 'archive' && (
+            <FormsLost archived chart={chart} unitId={id} />
+          )}
+        </ChangeDialog>
       )}
     </Card>
   );

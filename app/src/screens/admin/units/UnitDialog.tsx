@@ -19,6 +19,7 @@ import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useSave} from '../../../hooks/ui/useSave';
 import {usePlaceChoices} from '../components/usePlaceChoices';
 import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
+import {FormsLost} from './FormsLost';
 
 interface UnitDialogProps {
   chart: OrgChart;
@@ -113,6 +114,9 @@ export function UnitDialog({
             save.reset();
           }}
         />
+      )}
+      {id !== undefined && moved && !misplaced && (
+        <FormsLost chart={chart} unitId={id} parentId={parentId} />
       )}
     </ConfirmDialog>
   );

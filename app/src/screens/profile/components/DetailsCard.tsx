@@ -10,16 +10,22 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useMe} from '../../../hooks/data/useAccount';
 import {useMemberChanges} from '../../../hooks/data/useMembers';
 import {useSave} from '../../../hooks/ui/useSave';
-import {ContactFields} from '../../../components/inputs/ContactFields';
+import {
+  ContactFields,
+  type Contact,
+} from '../../../components/inputs/ContactFields';
 import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 
 function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation(['profile', 'common']);
   const {memberId, name, phone} = useWorkspace().membership;
-  const [contact, setContact] = useUnsavedState('contact', {
+  const [contact, setContact] = useUnsavedState<Contact>('contact', {
     name,
     phone: phone ?? '',
   });
+  const others = useMe()?.memberships.filter(
+    other => other.memberId !== memberId,
+  );
   const save = useSave({
     schema: memberChangeSchema,
     send: useMemberChanges(memberId).change,
@@ -39,6 +45,7 @@ function DetailsDialog({onClose}: {onClose(): void}): ReactNode {
       onCancel={onClose}>
       <ContactFields
         value={contact}
+        others={others ?? []}
         problemAt={save.problemAt}
         onChange={setContact}
         onSubmit={submit}

@@ -8,10 +8,12 @@ import {IconButton} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
 import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import type {ShownDetail} from '../../../core/shownRecord';
+import {usePhoneWords} from '../../../hooks/words/usePhoneWords';
 
 export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const {t} = useTranslation('submissions');
   const openLink = useOpenLink();
+  const phoneWords = usePhoneWords();
   const name = record.authorName;
   const {phone, email} = record.authorContact;
   return (
@@ -21,7 +23,7 @@ export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
         <View className="flex-1">
           <Text>{name}</Text>
           <Text selectable variant="detail" tone="soft">
-            {phone ?? email}
+            {phone ? phoneWords(phone) : email}
           </Text>
         </View>
       </View>

@@ -24,7 +24,9 @@ test('on a desk each record has an address, Back retraces them, and covered ones
   const comment = page.getByLabel('Add a comment');
 
   async function expectOpen({id, excerpt}: typeof gate): Promise<void> {
-    await expect(page).toHaveURL(`submissions/${id}`);
+    await expect(page).toHaveURL(
+      ({pathname}) => pathname === `/app/submissions/${id}`,
+    );
     await expect(question(page, 'What is the hazard?')).toContainText(excerpt!);
     await expect(rowOf(page, excerpt!)).toHaveAttribute('aria-current', 'true');
   }
@@ -56,7 +58,7 @@ test('on a desk each record has an address, Back retraces them, and covered ones
   await page.reload();
   await expect(comment).toHaveValue('Half a thought');
   await openList(page);
-  await expect(page).toHaveURL('submissions');
+  await expect(page).toHaveURL('submissions?view=all');
   await expect(
     page.getByRole('heading', {name: 'Choose a submission'}),
   ).toBeVisible();

@@ -1,15 +1,39 @@
-import {DESK, expect, expectAccessible, test} from '../support/browser';
+import type {JSHandle, Page} from '@playwright/test';
+import {
+  cutNetwork,
+  DESK,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  test,
+} from '../support/browser';
 import {makePng, uploadImage} from '../support/images';
 import {EVERY_FIELD, question} from '../support/steps/forms';
 import {
   actElsewhere,
   buttonOf,
+  expectConnection,
   exportRows,
   openList,
   printRecord,
   rowOf,
   showAll,
 } from '../support/steps/submissions';
+
+/** What is on the sheet when the browser next prints. */
+function watchPaper(
+  page: Page,
+): Promise<JSHandle<{text: string; pictures: number}>> {
+  return page.evaluateHandle(() => {
+    const seen = {text: '', pictures: 0};
+    addEventListener('beforeprint', () => {
+      const sheet = document.querySelector('.print-sheet')!;
+      seen.text = sheet.textContent;
+      seen.pictures = sheet.querySelectorAll('img').length;
+    });
+    return seen;
+  });
+}
 
 test('base filters, exports and prints a record with every kind of answer, from another time zone', async ({
   company,
@@ -53,6 +77,9 @@ test('base filters, exports and prints a record with every kind of answer, from 
   });
   await openList(page);
   await showAll(page);
+  await expect(
+    page.getByRole('heading', {name: 'Today • Pacific/Auckland'}),
+  ).toBeVisible();
 
   await test.step('the export holds what the filters show', async () => {
     await buttonOf(page, 'Filter').click();
@@ -93,15 +120,7 @@ test('base filters, exports and prints a record with every kind of answer, from 
   });
 
   await test.step("paper has everything, in the organisation's time", async () => {
-    const paper = await page.evaluateHandle(() => {
-      const seen = {text: '', pictures: 0};
-      addEventListener('beforeprint', () => {
-        const sheet = document.querySelector('.print-sheet')!;
-        seen.text = sheet.textContent;
-        seen.pictures = sheet.querySelectorAll('img').length;
-      });
-      return seen;
-    });
+    const paper = await watchPaper(page);
     await printRecord(page);
     const {text, pictures} = await paper.jsonValue();
     expect(pictures).toBe(3);
@@ -114,6 +133,32 @@ test('base filters, exports and prints a record with every kind of answer, from 
       'Ravi NairEscalatedEmail sent',
     ])
       expect(text).toContain(part);
-    expect(text).not.toContain('Today');
+    expect(text).not.toMatch(/Today|may have changed/);
+  });
+
+  await test.step('Ctrl+P gives the same pages, and with no signal they say how old they are', async () => {
+    const sheet = page.locator('.print-sheet');
+    await expect(sheet).toHaveCount(0);
+    await cutNetwork(page);
+    await expectConnection(page, 'Offline');
+    await page.getByLabel('Add a comment').press('Control+p');
+    await expect(sheet).toContainText(
+      /may have changed since.*Who saw it\?Not answered/s,
+    );
+    await page.pdf();
+    await expect(sheet).toHaveCount(0);
+  });
+
+  await test.step('so does the browser’s menu, which waits for nothing', async () => {
+    await restoreNetwork(page);
+    await page.reload();
+    await expect(buttonOf(page, 'Print')).toBeEnabled();
+    await expect(page.locator('img')).toHaveCount(3);
+    const paper = await watchPaper(page);
+    await page.pdf();
+    expect(await paper.jsonValue()).toEqual({
+      text: expect.stringContaining('Who saw it?Not answered'),
+      pictures: 3,
+    });
   });
 });

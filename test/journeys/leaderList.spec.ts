@@ -30,7 +30,7 @@ test('a long list scrolls on, and live changes move nothing that the reader is l
 
   await actElsewhere(company.regionManager, records[51]!, 'acknowledge');
   await submit('Fresh slip');
-  await expect(rowOf(page, 'Rut 51.')).toContainText('Handled');
+  await expect(rowOf(page, 'Rut 51.')).toContainText('Left this list');
   await expect(buttonOf(page, '1 new submission')).toBeVisible();
   expect(await reading.boundingBox()).toEqual(place);
 

@@ -195,6 +195,8 @@ export type Download = (
 
 /** The filed record. Only the browser client has it. */
 export interface Filing {
+  /** Takes over the browser's own Print. Its `menu` does not wait: it prints what the listener has rendered. */
+  onPrint(listener: (by: 'shortcut' | 'menu') => void): Unsubscribe;
   /** Lays its children out as pages on their own, and opens the print dialog once `ready`. */
   PrintSheet: ComponentType<{
     children: ReactNode;
@@ -303,6 +305,11 @@ export interface Device {
   dutyService?: DutyService;
   /** The link that opened an iPhone's screens, which `Linking` does not know. */
   launchLink?: string;
+  /** What one browser tab keeps through a reload, apart from the others. */
+  tab?: {
+    get(key: string): string | null;
+    set(key: string, value: string): void;
+  };
   /** A browser reloaded the page or took it from its history, so its address is not a link that someone followed. */
   wasReopened?: boolean;
   /** Until it is undone, a browser asks before its tab is closed or reloaded. */
@@ -324,4 +331,4 @@ export type CoreDevice = Pick<
   | 'photos'
   | 'upload'
 > &
-  Partial<Pick<Device, 'background'>>;
+  Partial<Pick<Device, 'tab' | 'background'>>;

@@ -1,6 +1,7 @@
 import dayjs, {type ConfigType} from 'dayjs';
 import 'dayjs/locale/es';
 import type {TFunction} from 'i18next';
+import {dayOf} from './zonedTime';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -13,7 +14,7 @@ export interface TimeWords {
   /** "1 Mar 2027" */
   date(time: ConfigType): string;
   /** "Today", "Yesterday", "Monday", then the date. */
-  day(time: ConfigType): string;
+  day(time: ConfigType, timeZone?: string): string;
   /** "Today, 02:04" */
   dayAndTime(time: ConfigType): string;
   /** "Just now", "10 min ago", "3 h ago", then the day. */
@@ -37,15 +38,16 @@ export function createTimeWords(
       return t('time.days', {amount: Math.floor(ms / DAY_MS)});
     },
     date: time => local(time).format('D MMM YYYY'),
-    day(time) {
-      const daysBack = local(nowMs)
-        .startOf('day')
-        .diff(local(time).startOf('day'), 'day');
+    day(time, timeZone) {
+      const day = dayOf(time, timeZone);
+      // As UTC midnights, which no clock change disturbs.
+      const daysBack =
+        (Date.parse(dayOf(nowMs, timeZone)) - Date.parse(day)) / DAY_MS;
       if (daysBack === 0) return t('time.today');
       if (daysBack === 1) return t('time.yesterday');
       return daysBack > 1 && daysBack < 7
-        ? local(time).format('dddd')
-        : words.date(time);
+        ? local(day).format('dddd')
+        : words.date(day);
     },
     dayAndTime: time => `${words.day(time)}, ${local(time).format('HH:mm')}`,
     ago(time) {

@@ -47,7 +47,9 @@ export function AppNavigator({
   useHoldPlace(navigator);
 
   // The address bar can still hold the last person's screen, and so can a shared browser's history. Neither is a link to follow.
-  const [isLaunch] = useState(!held.launched && !(isShared && wasReopened));
+  // Nor is the address of a tab that was put to sleep on Sign in, holding a link, while its person signed in elsewhere.
+  const isOldAddress = isShared || (firstScreen === 'Tabs' && held.destination);
+  const [isLaunch] = useState(!held.launched && !(wasReopened && isOldAddress));
   const followsAddress = useRef(isLaunch);
   const [linking] = useState(() =>
     createLinking(
@@ -82,7 +84,8 @@ export function AppNavigator({
         held.launched = true;
         followsAddress.current = !(isShared && kind === 'browser');
         if (firstScreen === 'Tabs') held.places.delete(memberId);
-        if (destination) held.destination = undefined;
+        if (destination && (firstScreen === 'Tabs' || !isLaunch))
+          held.destination = undefined;
       }}>
       {children}
     </NavigationContainer>

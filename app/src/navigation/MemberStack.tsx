@@ -13,6 +13,7 @@ import {MemberFrame} from './components/MemberFrame';
 import {onDemand} from './onDemand';
 import type {RouteParams} from './routes';
 import {Tabs} from './Tabs';
+import {withEveryStep} from './withEveryStep';
 
 const loadAdmin = () => import('./adminScreens');
 const Admin = onDemand('Admin', loadAdmin);
@@ -39,6 +40,7 @@ export function MemberStack(): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName="Tabs"
+      UNSTABLE_router={withEveryStep}
       screenOptions={{headerShown: false}}
       layout={({state, children}) => (
         <MemberFrame state={state}>{children}</MemberFrame>

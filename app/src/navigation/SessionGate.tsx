@@ -13,7 +13,7 @@ import {useOnDemand} from '../hooks/ui/useOnDemand';
 import {Masthead} from '../screens/account/components/Masthead';
 import {useTheme} from '../themes/ThemeProvider';
 import {AccountStack} from './AccountStack';
-import {HeldLinkContext, type HeldLink} from './HeldLinkContext';
+import {createHeldLink, HeldLinkContext} from './HeldLinkContext';
 import {useSession} from '../contexts/SessionContext';
 import {preferredLanguage, speak, TEXTS} from '../i18n';
 import {AppNavigator} from './AppNavigator';
@@ -115,7 +115,7 @@ export function SessionGate(): ReactNode {
   const {i18n} = useTranslation();
   const device = useDevice();
   const {state} = useSession();
-  const [heldLink] = useState<HeldLink>({launched: false, places: new Map()});
+  const [heldLink] = useState(() => createHeldLink(device));
 
   const language = preferredLanguage([
     ...(state.status === 'signedIn' ? [state.membership.language] : []),

@@ -1,9 +1,11 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
   type PathConfigMap,
 } from '@react-navigation/native';
 import {Linking} from 'react-native';
+import {TAB_PATHS, withTabsInRecord, withTabsUnderRecord} from './listAddress';
 import {
   ENTRANCES,
   type Destination,
@@ -19,14 +21,7 @@ const PATHS: PathConfigMap<RouteParams> = {
   ChoosePin: 'pin',
   AcceptInvite: 'invite/:code?',
   ChooseOrganisation: 'organisations',
-  Tabs: {
-    screens: {
-      Home: 'home',
-      NewForm: 'forms',
-      Submissions: 'submissions',
-      Alerts: 'alerts',
-    },
-  },
+  Tabs: {screens: TAB_PATHS},
   FillForm: 'forms/:templateId/:draftId?',
   Outbox: 'outbox',
   Submission: 'submissions/:id',
@@ -80,9 +75,12 @@ export function createLinking(
     prefixes: [SCHEME],
     config: {path: 'app', initialRouteName: firstScreen, screens: PATHS},
 
+    getPathFromState: (state, config) =>
+      getPathFromState(withTabsInRecord(state), config),
     getStateFromPath(path, config) {
       if (!isLink()) return {routes: [{name: firstScreen}]};
-      const state = getStateFromPath(path, config);
+      const named = getStateFromPath(path, config);
+      const state = named && withTabsUnderRecord(named);
       const target = state?.routes.at(-1) as Destination | undefined;
       if (!target || ENTRANCES.some(name => name === target.name))
         return undefined;

@@ -1,10 +1,11 @@
+import type {SubmissionFilters} from '@crewline/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabParams = {
   Home: undefined;
   NewForm: undefined;
-  Submissions: undefined;
+  Submissions: Omit<SubmissionFilters, 'authorId'> | undefined;
   Alerts: undefined;
 };
 

@@ -2,10 +2,12 @@ import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useHeldLink} from './HeldLinkContext';
 import {useSession} from '../contexts/SessionContext';
-import type {Destination, RouteParams} from './routes';
+import type {Destination, RouteName, RouteParams} from './routes';
 import {sectionOf} from './sections';
 
-/** Keeps the open screen for someone who is put out by a lock, or by the end of their sign-in. */
+const EDITORS: string[] = ['FormBuilder', 'AlertRule'] satisfies RouteName[];
+
+/** Keeps the open screen for someone who is put out by a lock, by another organisation's link, or by the end of their sign-in. */
 export function useHoldPlace(
   navigator: NavigationContainerRef<RouteParams>,
 ): void {
@@ -16,8 +18,15 @@ export function useHoldPlace(
     if (!('me' in mine)) return;
     return session.subscribe(() => {
       const state = session.get();
+      const hasSwitched =
+        state.status === 'signedIn' &&
+        mine.status === 'signedIn' &&
+        state.membership.orgId !== mine.membership.orgId;
       const top =
-        navigator.isReady() && navigator.getRootState()?.routes.at(-1);
+        navigator.isReady() &&
+        navigator
+          .getRootState()
+          ?.routes.findLast(({name}) => !hasSwitched || EDITORS.includes(name));
       if (!top) return;
       const {name, params} = top;
       const place = {name, params} as Destination;
@@ -25,7 +34,10 @@ export function useHoldPlace(
       if (state.status === 'signedOut' && state.expired) {
         if (name === 'Submission' || name === 'AcceptInvite')
           held.destination = place;
-      } else if (state.status === 'locked' && mine.status === 'signedIn') {
+      } else if (
+        (hasSwitched || state.status === 'locked') &&
+        mine.status === 'signedIn'
+      ) {
         if (name !== 'Tabs' && sectionOf(top))
           held.places.set(mine.membership.memberId, place);
       }

@@ -55,7 +55,7 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
   }
   const tab = (screen: keyof TabParams, count = 0): MenuItem =>
     item(screen, count, () =>
-      navigation.navigate('Tabs', {screen}, {pop: true}),
+      navigation.navigate('Tabs', {screen, merge: true}, {pop: true}),
     );
   const extra = (name: 'Trends' | 'Admin', roles: Role[]): MenuItem[] =>
     holdsAnyRole(membership, roles)

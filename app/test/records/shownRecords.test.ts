@@ -116,6 +116,7 @@ test.each<[Partial<ShownRecord>, string]>([
   [{}, 'Waiting 3 min'],
   [{status: 'escalated', unitName: 'HQ'}, 'With HQ'],
   [{status: 'escalated', overdue: true}, 'Overdue'],
+  [{overdue: true, waitingSince: undefined}, 'Overdue'],
   [{status: 'escalated', waiting: false, handlerName: 'Jo'}, 'Jo has it'],
   [{status: 'closed', waiting: false, handlerName: 'Jo'}, 'Closed by Jo'],
   [{status: 'closed', waiting: false, handlerName: null}, 'Someone responded'],

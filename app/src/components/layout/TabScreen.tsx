@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSession} from '../../contexts/SessionContext';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
@@ -28,6 +28,7 @@ interface TabScreenProps {
   toolbar?: ReactNode;
   /** False when the children scroll by themselves. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Room for two columns of cards. */
   wide?: boolean;
   children: ReactNode;
@@ -37,6 +38,7 @@ export function TabScreen({
   title,
   toolbar,
   scrolls = true,
+  scrollRef,
   wide = false,
   children,
 }: TabScreenProps): ReactNode {
@@ -82,7 +84,10 @@ export function TabScreen({
         </View>
         {toolbar}
       </View>
-      <ScreenBody scrolls={scrolls} contentClassName={`${column} ${SPACING}`}>
+      <ScreenBody
+        scrolls={scrolls}
+        scrollRef={scrollRef}
+        contentClassName={`${column} ${SPACING}`}>
         {children}
       </ScreenBody>
     </KeyboardAvoidingView>

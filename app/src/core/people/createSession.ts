@@ -4,6 +4,7 @@ import {
   type Membership,
   type Tokens,
 } from '@crewline/domain';
+import * as z from 'zod';
 import {signInEnded} from '../../api/http/apiError';
 import type {Client} from '../../api/http/client';
 import {sameJson} from '../../api/json';
@@ -11,6 +12,7 @@ import type {Runtime} from '../../api/runtime';
 import {createStore, ignore, stopAll, type Watched} from '../../api/store';
 import type {Device} from '../../device/ports';
 import {createCollection} from '../collection';
+import {createTabValue} from '../tabValue';
 import {createDeviceLock, type DeviceLock} from './deviceLock';
 import {correctTime, type ClockReading} from './serverClock';
 import {
@@ -117,7 +119,7 @@ export interface Session extends Watched<SessionState> {
 
 export type SessionDevice = Pick<
   Device,
-  'fixedServerUrl' | 'storage' | 'secrets' | 'instances'
+  'fixedServerUrl' | 'storage' | 'secrets' | 'instances' | 'tab'
 >;
 
 function listed({id, serverUrl, me, orgId, pin}: Sharer): ListedPerson {
@@ -133,6 +135,12 @@ export function createSession(
 ): Session {
   const state = createStore<SessionState>({status: 'starting'});
   const stored = createCollection(device, 'session', recordSchema);
+  // Each tab keeps its organisation. The stored one is where a new tab starts.
+  const opened = createTabValue(
+    device,
+    'organisation',
+    z.object({id: z.string(), orgId: z.string()}),
+  );
   const accounts = createStore<HeldAccount[]>([]);
   const holder = createStore<Account | undefined>(undefined);
   const lock = createDeviceLock({stored, runtime, onChange: follow});
@@ -209,8 +217,11 @@ export function createSession(
       pin: sharer ? (sharer.pin ? 'set' : 'needed') : 'none',
       isAlone: !sharers || sharers.length === 1,
     };
-    const {me, orgId} = account;
-    const membership = me.memberships.find(held => held.orgId === orgId);
+    const kept = opened.get();
+    const {orgId} = kept?.id === account.id ? kept : account;
+    const membership = account.me.memberships.find(
+      held => held.orgId === orgId,
+    );
     return membership
       ? {status: 'signedIn', membership, ...common}
       : {status: 'choosingOrganisation', ...common};
@@ -249,6 +260,8 @@ export function createSession(
     const visible = {...next, client: null};
     if (sameJson(visible, shown)) return;
     shown = visible;
+    if (next.status === 'signedIn')
+      opened.set({id: next.signInId, orgId: next.membership.orgId});
     state.set(next);
   }
 
@@ -292,6 +305,8 @@ export function createSession(
     async chooseOrganisation(orgId) {
       const {signInId} = requireAccount();
       await change(record => withAccount(record, signInId, () => ({orgId})));
+      opened.set({id: signInId, orgId});
+      follow();
     },
     async refreshMe() {
       const {signInId, client} = holder.get() ?? requireAccount();

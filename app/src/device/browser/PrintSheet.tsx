@@ -1,7 +1,30 @@
-import {useEffect, useEffectEvent} from 'react';
-import {createPortal} from 'react-dom';
+import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {createPortal, flushSync} from 'react-dom';
 import type {Filing} from '../ports';
 import './printSheet.css';
+
+export const onPrint: Filing['onPrint'] = listener => {
+  const listening = new AbortController();
+  const {signal} = listening;
+  window.addEventListener(
+    'keydown',
+    event => {
+      const isCommand =
+        (event.ctrlKey || event.metaKey) && !event.altKey && !event.shiftKey;
+      if (!isCommand || event.key.toLowerCase() !== 'p') return;
+      event.preventDefault();
+      listener('shortcut');
+    },
+    // A text box keeps its keys from bubbling.
+    {signal, capture: true},
+  );
+  window.addEventListener(
+    'beforeprint',
+    () => flushSync(() => listener('menu')),
+    {signal},
+  );
+  return () => listening.abort();
+};
 
 export const PrintSheet: Filing['PrintSheet'] = ({
   children,
@@ -11,8 +34,7 @@ export const PrintSheet: Filing['PrintSheet'] = ({
 }) => {
   const finish = useEffectEvent(onDone);
 
-  useEffect(() => {
-    if (!ready) return;
+  useLayoutEffect(() => {
     // The title names a saved PDF, and stands at the foot of each page.
     const screenTitle = document.title;
     document.title = title;
@@ -20,15 +42,19 @@ export const PrintSheet: Filing['PrintSheet'] = ({
     style.setProperty('--sheet-title', `"${CSS.escape(title)}"`);
     const afterPrint = (): void => finish();
     window.addEventListener('afterprint', afterPrint);
-    // The dialog blocks the page, so React finishes its work first.
-    const opening = setTimeout(() => window.print());
     return () => {
-      clearTimeout(opening);
       window.removeEventListener('afterprint', afterPrint);
       document.title = screenTitle;
       style.removeProperty('--sheet-title');
     };
-  }, [ready, title]);
+  }, [title]);
+
+  useEffect(() => {
+    if (!ready) return;
+    // The dialog blocks the page, so React finishes its work first.
+    const opening = setTimeout(() => window.print());
+    return () => clearTimeout(opening);
+  }, [ready]);
 
   return createPortal(
     <div className="print-sheet">{children}</div>,

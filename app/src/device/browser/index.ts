@@ -9,10 +9,11 @@ import {locator} from './locator';
 import {createNotifications} from './notifications';
 import {askBeforeClosing, reload} from './page';
 import {permissions} from './permissions';
-import {PrintSheet} from './PrintSheet';
+import {onPrint, PrintSheet} from './PrintSheet';
 import {createSendingDevice} from './sendingDevice';
 import {shareText} from './shareText';
 import {SignaturePad} from './SignaturePad';
+import {tab} from './tab';
 
 export function createBrowserDevice(): Device {
   const sending = createSendingDevice(document);
@@ -34,7 +35,8 @@ export function createBrowserDevice(): Device {
     links: createLinks(),
     views: {SignaturePad},
     download,
-    filing: {PrintSheet},
+    filing: {onPrint, PrintSheet},
+    tab,
     // Only an entry that the app has written has a state.
     wasReopened: history.state !== null,
     askBeforeClosing,

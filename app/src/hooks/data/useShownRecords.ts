@@ -71,15 +71,3 @@ export function useShownRecord(id: string): OpenedRecord {
     query,
   };
 }
-
-/** By id. Only admins are given archived forms, so those that have shown up in a list are added. */
-export function useFormNames(): Map<string, string> {
-  const rows = [...useWorkspace().cache.records.get().values()];
-  const forms = useTemplates().data ?? [];
-  return new Map([
-    ...rows.map(row => [row.templateId, row.templateName] as const),
-    ...forms
-      .filter(({version}) => version > 0)
-      .map(form => [form.id, form.name] as const),
-  ]);
-}

@@ -5,7 +5,7 @@ import {useWorkspace} from '../../contexts/WorkspaceContext';
 
 const setAside = new Map<string, unknown>();
 
-/** `useState` for edits that are not stored. If the device locks, they are there when that member next opens this. */
+/** `useState` for edits that are not stored. If the device locks or another organisation opens, they are there when that member next opens this. */
 export function useUnsavedState<Value>(
   name: string,
   first: Value | (() => Value),
@@ -21,7 +21,10 @@ export function useUnsavedState<Value>(
   useEffect(() => {
     setAside.delete(key);
     return () => {
-      if (session.get().status === 'locked') setAside.set(key, value);
+      const now = session.get();
+      const hasSwitched =
+        now.status === 'signedIn' && now.membership.memberId !== memberId;
+      if (hasSwitched || now.status === 'locked') setAside.set(key, value);
     };
   }, [session, key, value]);
   return [value, setValue];

@@ -7,6 +7,7 @@ import {PushNotifier} from '../../screens/alerts/PushNotifier';
 import {OutcomeToasts} from '../../screens/submissions/actions/OutcomeToasts';
 import {SubmissionList} from '../../screens/submissions/SubmissionList';
 import {useIsDesk} from '../../themes/useIsDesk';
+import {listParamsIn} from '../listAddress';
 import type {RouteParams} from '../routes';
 import {sectionOf} from '../sections';
 import {SideRail} from './SideRail';
@@ -48,7 +49,7 @@ export function MemberFrame({state, children}: MemberFrameProps): ReactNode {
         className={`flex-1 flex-row ${isDesk && section !== 'Submissions' ? 'pl-3' : ''}`}>
         {isDesk && section === 'Submissions' && (
           <View className="w-[43%] min-w-[300px] max-w-[480px]">
-            <SubmissionList openId={openId} />
+            <SubmissionList params={listParamsIn(state)} openId={openId} />
           </View>
         )}
         <View className="flex-1">{children}</View>

@@ -12,6 +12,7 @@ import {QuietButton} from './components/QuietButton';
 import {useServerSetting} from './components/useServerSetting';
 import {CodeStep} from './signIn/CodeStep';
 import {PasswordStep} from './signIn/PasswordStep';
+import {useCodeSentTo} from './signIn/useCodeSentTo';
 
 export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
   const {t} = useTranslation('account');
@@ -22,8 +23,10 @@ export function SignIn({navigation, route}: ScreenProps<'SignIn'>): ReactNode {
     state.status === 'locked'
       ? state.people.find(({signInId}) => signInId === route.params?.returning)
       : undefined;
-  const [email, setEmail] = useState(invited ?? returning?.email ?? '');
-  const [codeSentTo, setCodeSentTo] = useState<string>();
+  const [codeSentTo, setCodeSentTo] = useCodeSentTo();
+  const [email, setEmail] = useState(
+    codeSentTo ?? invited ?? returning?.email ?? '',
+  );
 
   if (codeSentTo) {
     return (

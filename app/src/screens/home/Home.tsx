@@ -1,7 +1,7 @@
 import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {DutyCard} from '../../components/feedback/DutyCard';
 import {InstallOffer} from '../../components/feedback/InstallOffer';
 import {PushBanner} from '../../components/feedback/PushBanner';
@@ -16,6 +16,7 @@ import {OutboxCard} from './components/OutboxCard';
 import {Recent} from './components/Recent';
 import {RefusedReports} from './components/RefusedReports';
 import {Resent} from './components/Resent';
+import {ScrollToNews} from './components/ScrollToNews';
 import {Shortcuts} from './components/Shortcuts';
 import {Waiting} from './components/Waiting';
 
@@ -23,6 +24,7 @@ import {Waiting} from './components/Waiting';
 export function Home(): ReactNode {
   const {t} = useTranslation();
   const isDesk = useIsDesk();
+  const scroller = useRef<ScrollView>(null);
   const responds = holdsAnyRole(useSelf(), RESPONDING_ROLES);
   const reporting = (
     <>
@@ -34,7 +36,8 @@ export function Home(): ReactNode {
 
   return (
     <TapGuard>
-      <TabScreen title={t('tabs.Home')} wide={isDesk}>
+      <TabScreen title={t('tabs.Home')} wide={isDesk} scrollRef={scroller}>
+        <ScrollToNews scroller={scroller} />
         <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
           <View className={column}>
             <OutboxCard />

@@ -1,8 +1,11 @@
+import {idSchema} from '@crewline/domain';
 import {useIsFocused} from '@react-navigation/native';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PriorityBadge} from '../../components/basics/Badge';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {InnerScreen} from '../../components/layout/InnerScreen';
 import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useLiveState} from '../../hooks/data/useLive';
@@ -21,6 +24,7 @@ import {QueuedBanner} from './detail/QueuedBanner';
 import {RefusedResponse} from './detail/RefusedResponse';
 import {useReadAlerts} from './detail/useReadAlerts';
 import {PrintButton} from './filing/PrintButton';
+import {usePrinting} from './filing/usePrinting';
 import {useIsWideDesk} from './useIsWideDesk';
 
 function OpenRecord({id}: {id: string}): ReactNode {
@@ -33,18 +37,20 @@ function OpenRecord({id}: {id: string}): ReactNode {
   const {record, responses, query} = useShownRecord(id);
   useReadAlerts(id, query);
   useOpenElsewhere(id, query.error);
+  const printing = usePrinting(query);
 
   if (!record) {
     return (
       <InnerScreen title={t('title')} asPane={isDesk}>
         <NotLoaded queries={[query]} />
+        {printing?.sheet}
       </InnerScreen>
     );
   }
 
   const queued = record.status === 'queued';
-  const print = !queued && (
-    <PrintButton record={query.data} round={isWideDesk} />
+  const print = !queued && printing && (
+    <PrintButton printing={printing} round={isWideDesk} />
   );
   const origin =
     (isWideDesk && chart && unitTrail(chart, record.originUnitId)) ||
@@ -73,6 +79,21 @@ function OpenRecord({id}: {id: string}): ReactNode {
         outOfTouch={!queued && (offline || query.isError)}
       />
       {!isWideDesk && print}
+      {printing?.sheet}
+    </InnerScreen>
+  );
+}
+
+function BrokenLink(): ReactNode {
+  const {t} = useTranslation('submissions');
+  return (
+    <InnerScreen title={t('title')} asPane={useIsDesk()}>
+      <EmptyState
+        icon={Unlink}
+        fill="high"
+        title={t('brokenLink.title')}
+        hint={t('brokenLink.hint')}
+      />
     </InnerScreen>
   );
 }
@@ -82,5 +103,10 @@ export function SubmissionDetail({
   route,
 }: ScreenProps<'Submission'>): ReactNode {
   const id = route.params.id.toLowerCase();
-  return useIsFocused() && <OpenRecord key={id} id={id} />;
+  if (!useIsFocused()) return null;
+  return idSchema.safeParse(id).success ? (
+    <OpenRecord key={id} id={id} />
+  ) : (
+    <BrokenLink />
+  );
 }

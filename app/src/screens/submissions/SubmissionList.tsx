@@ -8,11 +8,20 @@ import {ListToolbar} from './list/ListToolbar';
 import {RecordList} from './list/RecordList';
 import {useListChoices} from './list/useListChoices';
 
-/** `openId` is the record that a desk shows beside it. */
-export function SubmissionList({openId}: {openId?: string}): ReactNode {
+interface SubmissionListProps {
+  /** Its tab's. */
+  params: object | undefined;
+  /** The record that a desk shows beside it. */
+  openId?: string;
+}
+
+export function SubmissionList({
+  params,
+  openId,
+}: SubmissionListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const choices = useListChoices();
+  const choices = useListChoices(params);
   const filters = {...choices.scope, ...choices.filters};
 
   const open = useCallback(

@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,8 @@ import {SubmissionList} from './SubmissionList';
 /** On a desk the frame holds the list, and the tab is the empty pane beside it. */
 export function Submissions(): ReactNode {
   const {t} = useTranslation('submissions');
-  if (!useIsDesk()) return <SubmissionList />;
+  const {params} = useRoute();
+  if (!useIsDesk()) return <SubmissionList params={params} />;
   return (
     <View className="my-4 flex-1 items-center justify-center rounded-3xl bg-page p-6">
       <View className="w-full max-w-form">

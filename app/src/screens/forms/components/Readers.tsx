@@ -1,4 +1,5 @@
 import {
+  coveredUnits,
   readersOf,
   type Contact,
   type OrgChart,
@@ -13,6 +14,7 @@ import {Icon} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
+import {useLiveState} from '../../../hooks/data/useLive';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
@@ -56,10 +58,15 @@ export const Readers = memo(function Readers({
 }): ReactNode {
   const {t} = useTranslation('forms');
   const chart = useOrgChart();
-  const authorId = useSelf().id;
+  const self = useSelf();
+  const authorId = self.id;
+  const offline = useLiveState() === 'offline';
   const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
   const [open, setOpen] = useState(false);
-  if (!chart?.unit(unitId)) return null;
+  const unit = chart?.unit(unitId);
+  if (!chart || !unit) return null;
+  // My contacts are those of my units, and a draft can outlast a move.
+  const isMyUnit = coveredUnits(chart, self).includes(unit);
 
   const report = {authorId, unitId, originUnitId: unitId};
   const readers = [...readersOf(chart, report)].filter(
@@ -73,14 +80,14 @@ export const Readers = memo(function Readers({
       mayRead(chart, person, report),
   );
 
-  function summary(): string {
-    if (possibleReaders.length > 0) return t('readers.unsure');
+  function names(): string {
     const [nearest, ...others] = readers;
     if (!nearest) return t('readers.nobody');
     return others.length === 0
       ? t('readers.only', {name: nearest.name})
       : t('readers.several', {name: nearest.name, count: others.length});
   }
+  const doubt = !isMyUnit ? 'moved' : possibleReaders.length > 0 && 'unsure';
 
   return (
     <>
@@ -89,17 +96,15 @@ export const Readers = memo(function Readers({
         onPress={() => setOpen(true)}>
         <Icon as={Eye} tone="soft" size={18} />
         <Text variant="detail" tone="soft" className="flex-1">
-          {summary()}
+          {doubt
+            ? t(`readers.${doubt}`, {unit: unit.name})
+            : dotted(names(), offline && t('readers.lastKnown'))}
         </Text>
       </Touchable>
       {open && (
         <Dialog title={t('readers.title')} onDismiss={() => setOpen(false)}>
           <Text tone="soft">
-            {t(
-              possibleReaders.length > 0
-                ? 'readers.unsureHint'
-                : 'readers.hint',
-            )}
+            {t(doubt ? `readers.${doubt}Hint` : 'readers.hint')}
           </Text>
           {[...readers, ...possibleReaders].map(reader => (
             <Reader key={reader.id} {...{chart, reader, report}} />

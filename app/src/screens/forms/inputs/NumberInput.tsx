@@ -4,6 +4,7 @@ import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Button, IconButton} from '../../../components/basics/Button';
+import {Text} from '../../../components/basics/Text';
 import {TextBox} from '../../../components/inputs/TextField';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {Question} from '../components/Question';
@@ -34,16 +35,16 @@ export function NumberInput({
   }, [text]);
   const problem = refused || settled === text ? question.problem : undefined;
 
-  function range(): string {
+  function range(as: 'number' | 'limits'): string {
     if (min === null)
       return max === null
         ? t('number.any')
-        : t('number.atMost', {max: write(max)});
+        : t(`${as}.atMost`, {max: write(max)});
     return max === null
-      ? t('number.atLeast', {min: write(min)})
-      : t('number.between', {min: write(min), max: write(max)});
+      ? t(`${as}.atLeast`, {min: write(min)})
+      : t(`${as}.between`, {min: write(min), max: write(max)});
   }
-  const wanted = range();
+  const wanted = range('number');
 
   return (
     <Question
@@ -54,10 +55,16 @@ export function NumberInput({
         above_max: wanted,
         ambiguous_number: t('problems.ambiguous'),
       }}>
+      {/* Not a placeholder, which a narrow box would cut to another number. */}
+      {(min !== null || max !== null) && (
+        <Text variant="detail" tone="soft">
+          {range('limits')}
+        </Text>
+      )}
       <TextBox
         ref={box}
         label={label}
-        placeholder={wanted}
+        placeholder={t('number.any')}
         inputMode="decimal"
         autoComplete="off"
         aria-invalid={problem !== undefined}

@@ -48,9 +48,11 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
               aria-label={t('photo.adding')}
             />
           )}
-          <Text variant="detail" tone="soft">
-            {t('count', {used: limit - room, limit})}
-          </Text>
+          {ids.length + room > 0 && (
+            <Text variant="detail" tone="soft">
+              {t('count', {used: ids.length, limit: ids.length + room})}
+            </Text>
+          )}
         </>
       }>
       <View className="flex-row flex-wrap gap-2">
@@ -81,7 +83,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
       </View>
       {room === 0 && (
         <Text variant="detail" tone="soft">
-          {t('photo.full', {limit})}
+          {t(ids.length > 0 ? 'photo.full' : 'photo.fullElsewhere', {limit})}
         </Text>
       )}
       <FieldError message={leftOut('unreadable')} />

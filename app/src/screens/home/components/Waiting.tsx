@@ -42,7 +42,14 @@ function CountTile({
   return (
     <Touchable
       className={`min-h-16 max-w-full grow basis-text-[8.5rem] rounded-xl px-3.5 py-2.5 ${background}`}
-      onPress={() => navigation.navigate('Tabs', {screen})}>
+      onPress={() =>
+        navigation.navigate(
+          'Tabs',
+          screen === 'Submissions'
+            ? {screen, params: {view: 'needsAction'}}
+            : {screen},
+        )
+      }>
       <Text variant="title" tone={tone}>
         {count === undefined ? '–' : formatCount(count)}
       </Text>

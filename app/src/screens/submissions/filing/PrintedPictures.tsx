@@ -23,23 +23,36 @@ function PrintedPicture({
   onLoad,
   onFail,
 }: Loading & {id: string; copy: Copy}): ReactNode {
+  const {t} = useTranslation('submissions');
   const {data, isError, isFetching, isPlaceholderData} = useMediaUri(id, copy);
   const fail = useEffectEvent(onFail);
   useEffect(() => {
     if (isError && !isFetching) fail();
   }, [isError, isFetching]);
 
+  // A browser's menu prints at once, so the thumbnail stands in, and as `defaultSource` shows without loading.
+  const isWhole = data !== undefined && !isPlaceholderData;
   return (
-    data !== undefined &&
-    !isPlaceholderData && (
-      <Image
-        source={{uri: data}}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-        onLoad={() => onLoad(id)}
-        onError={onFail}
-      />
-    )
+    <>
+      <View className="flex-1">
+        {data !== undefined && (
+          <Image
+            key={String(isWhole)}
+            source={{uri: data}}
+            defaultSource={{uri: data}}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+            onLoad={isWhole ? () => onLoad(id) : undefined}
+            onError={onFail}
+          />
+        )}
+      </View>
+      {(!isWhole || copy === 'small') && (
+        <Text variant="caption" className="p-1 text-center">
+          {t(isWhole ? 'smallCopy.printed' : 'filing.pictureNotLoaded')}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -50,7 +63,6 @@ export function PrintedPictures({
   smallCopies,
   ...loading
 }: Pictures & Loading & {smallCopies: readonly SmallCopy[]}): ReactNode {
-  const {t} = useTranslation('submissions');
   const pictures = ids.map(id => ({id, copy: largestCopy(id, smallCopies)}));
   return (
     <View className="flex-row flex-wrap gap-2 pt-1">
@@ -58,14 +70,7 @@ export function PrintedPictures({
         <View
           key={id}
           className={`overflow-hidden rounded-lg border border-line web:break-inside-avoid ${FRAMES[kind]}`}>
-          <View className="flex-1">
-            <PrintedPicture id={id} copy={copy} {...loading} />
-          </View>
-          {copy === 'small' && (
-            <Text variant="caption" className="p-1 text-center">
-              {t('smallCopy.printed')}
-            </Text>
-          )}
+          <PrintedPicture id={id} copy={copy} {...loading} />
         </View>
       ))}
     </View>

@@ -31,17 +31,23 @@ function Section({
   );
 }
 
-interface PrintedRecordProps extends Pick<Medium, 'show'> {
+export interface Printable {
   record: SubmissionDetail;
   organisation: Organisation;
+  /** When the server last gave the record. */
+  knownAtMs: number;
+  /** A change since then would not have been heard of. */
+  mayBeOld: boolean;
 }
 
 /** Paper is read years later and elsewhere, so every time is absolute and in the organisation's zone. */
 export function PrintedRecord({
   record,
   organisation: {name, timeZone},
+  knownAtMs,
+  mayBeOld,
   show,
-}: PrintedRecordProps): ReactNode {
+}: Printable & Pick<Medium, 'show'>): ReactNode {
   const {t, i18n} = useTranslation(['submissions', 'common']);
   const {membership, now} = useWorkspace();
   const chart = useOrgChart();
@@ -77,10 +83,16 @@ export function PrintedRecord({
         <Text variant="caption" tone="soft">
           {dotted(
             t('filing.printed', {name: membership.name, time: when(now())}),
+            t('filing.knownAt', {time: when(knownAtMs)}),
             t('filing.zone', {zone: timeZone}),
           )}
         </Text>
       </View>
+      {mayBeOld && (
+        <Text variant="label">
+          {t('filing.mayBeOld', {time: when(knownAtMs)})}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-y-3 rounded-xl border border-line p-4">
         {facts.map(([fact, value]) => (
           <Fact key={fact} label={t(`facts.${fact}`)} className="w-1/3 pr-2">

@@ -1,20 +1,22 @@
-import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Heading} from '../../../components/basics/Text';
+import {useOrganisation} from '../../../hooks/data/useOrganisation';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownRecord} from '../../../core/shownRecord';
-
-function groupOf({status, submittedAt}: ShownRecord): string {
-  return status === 'queued' ? status : dayjs(submittedAt).format('YYYY-MM-DD');
-}
+import {dotted} from '../../../lib/lists';
+import {dayOf} from '../../../lib/zonedTime';
+import {useListZone} from './useListZone';
 
 function GroupName({row}: {row: ShownRecord}): ReactNode {
   const {t} = useTranslation();
   const {day} = useTimeWords();
+  const {zone, isElsewhere} = useListZone();
   return (
     <Heading variant="label" className="px-3 pb-2 pt-1">
-      {row.status === 'queued' ? t('status.queued') : day(row.submittedAt)}
+      {row.status === 'queued'
+        ? t('status.queued')
+        : dotted(day(row.submittedAt, zone), isElsewhere && zone)}
     </Heading>
   );
 }
@@ -27,6 +29,9 @@ export function DayHeading({
   row: ShownRecord;
   above: ShownRecord | undefined;
 }): ReactNode {
+  const zone = useOrganisation().data?.timeZone;
+  const groupOf = ({status, submittedAt}: ShownRecord): string =>
+    status === 'queued' ? status : dayOf(submittedAt, zone);
   return above && groupOf(above) === groupOf(row) ? null : (
     <GroupName row={row} />
   );

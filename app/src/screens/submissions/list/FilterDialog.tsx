@@ -4,15 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {ChipGroup} from '../../../components/basics/Chip';
+import {Text} from '../../../components/basics/Text';
 import {Dialog} from '../../../components/dialogs/Dialog';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {DateField} from '../../../components/wheel/DateField';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import {useFormNames} from '../../../hooks/data/useShownRecords';
+import {useFormNames} from '../../../hooks/data/useFormNames';
 import {unitChoices} from '../../../lib/units';
 import {ExportButton} from '../filing/ExportButton';
 import {useIsWideDesk} from '../useIsWideDesk';
 import type {Filters, ListChoices} from './useListChoices';
+import {useListZone} from './useListZone';
 
 const HALF = 'min-w-[45%] max-w-full grow basis-text-[9rem]';
 
@@ -27,6 +29,7 @@ export function FilterDialog({
   const isWideDesk = useIsWideDesk();
   const chart = useOrgChart();
   const self = useSelf();
+  const {zone, isElsewhere} = useListZone();
   const forms = [...useFormNames()]
     .map(([value, label]) => ({value, label}))
     .sort((a, b) => a.label.localeCompare(b.label));
@@ -111,6 +114,11 @@ export function FilterDialog({
           onChange={day => change({to: day})}
         />
       </View>
+      {isElsewhere && (
+        <Text variant="detail" tone="soft">
+          {t('filter.zone', {zone})}
+        </Text>
+      )}
       {!isWideDesk && !backwards && (
         <ExportButton filters={{...choices.scope, ...filters}} />
       )}

@@ -8,7 +8,7 @@ import {Chip} from '../../../components/basics/Chip';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
-import {useFormNames} from '../../../hooks/data/useShownRecords';
+import {useFormNames} from '../../../hooks/data/useFormNames';
 import {useNeedsActionCount} from '../../../hooks/data/useSubmissions';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
@@ -62,8 +62,8 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
       message={dotted(
         status && t(`common:status.${status}`),
         priority && t(`common:priority.${priority}`),
-        templateId && formNames.get(templateId),
-        unitId && chart?.unit(unitId)?.name,
+        templateId && (formNames.get(templateId) ?? t('filter.oneForm')),
+        unitId && (chart?.unit(unitId)?.name ?? t('filter.oneUnit')),
         from && `${t('filter.from')} ${date(from)}`,
         to && `${t('filter.to')} ${date(to)}`,
       )}

@@ -4,8 +4,9 @@ import {
   RESPONDING_ROLES,
   type SubmissionFilters,
 } from '@crewline/domain';
-import {useState} from 'react';
 import {useSelf} from '../../../hooks/data/useOrganisation';
+import {useSetListParams} from '../../../navigation/listAddress';
+import {readListParams} from './readListParams';
 
 type ListView = NonNullable<SubmissionFilters['view']>;
 export type Filters = Omit<SubmissionFilters, 'view' | 'authorId'>;
@@ -21,10 +22,10 @@ export interface ListChoices {
   setFilters(filters: Filters): void;
 }
 
-export function useListChoices(): ListChoices {
+export function useListChoices(params: object | undefined): ListChoices {
   const self = useSelf();
-  const [chosenView, setView] = useState<ListView>();
-  const [filters, setFilters] = useState<Filters>({});
+  const {view: chosenView, ...filters} = readListParams(params);
+  const setParams = useSetListParams();
   const usualView = holdsAnyRole(self, RESPONDING_ROLES)
     ? 'needsAction'
     : 'all';
@@ -37,7 +38,7 @@ export function useListChoices(): ListChoices {
     scope: view ? {view} : {authorId: self.id},
     filters,
     isFiltered: Object.values(filters).some(Boolean),
-    setView,
-    setFilters,
+    setView: next => setParams({...filters, view: next}),
+    setFilters: next => setParams({...next, view: chosenView}),
   };
 }

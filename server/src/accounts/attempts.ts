@@ -4,11 +4,12 @@ import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import type {AttemptKind} from './tables';
 
-/** Per email address or phone number. A whole crew can share one network address, so nothing is counted by that. */
+/** Per email address, phone number or member. A whole crew can share one network address, so nothing is counted by that. */
 const ALLOWANCES: Record<AttemptKind, {most: number; seconds: number}> = {
   codeRequest: {most: 5, seconds: 3600},
   wrongCode: {most: 10, seconds: 24 * 3600},
   wrongPassword: {most: 10, seconds: 15 * 60},
+  profileChange: {most: 60, seconds: 10 * 60},
   wrongReplyCode: {most: 5, seconds: 3600},
   sameTextAnswer: {most: 3, seconds: 24 * 3600},
 };
@@ -21,6 +22,8 @@ const REFUSALS = {
     'This address has had 10 wrong codes in a day. Use the link in the email',
   wrongPassword:
     'This address has had 10 wrong passwords. Ask for a one-time code',
+  profileChange:
+    'You have changed your profile 60 times in 10 minutes. Leave it as it is',
 };
 
 /** What a right password or code unlocks. It runs in the transaction that accepted it. */

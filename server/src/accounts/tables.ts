@@ -5,6 +5,7 @@ export type AttemptKind =
   | 'codeRequest'
   | 'wrongCode'
   | 'wrongPassword'
+  | 'profileChange'
   | 'wrongReplyCode'
   | 'sameTextAnswer';
 

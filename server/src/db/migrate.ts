@@ -18,6 +18,7 @@ import {refusedReports} from './migrations/015-refused-reports';
 import {draftForms} from './migrations/016-draft-forms';
 import {signInLinks} from './migrations/017-sign-in-links';
 import {inviteSenders} from './migrations/018-invite-senders';
+import {limits} from './migrations/019-limits';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '016-draft-forms': draftForms,
   '017-sign-in-links': signInLinks,
   '018-invite-senders': inviteSenders,
+  '019-limits': limits,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -6,6 +6,7 @@ import type {Db} from '../db/database';
 import {sendSignals} from '../db/signals';
 import {ApiError, notFound} from '../http/errors';
 import {prepareImage} from './prepareImage';
+import {chargeUpload} from './uploadLimits';
 
 /** Bounds the rows that one image can take. */
 const SHORTEST_PART_BYTES = 1024;
@@ -59,7 +60,11 @@ export async function stopAwaiting(
 }
 
 /** Puts the whole in the small copy's place, cleaned like any upload. */
-async function join(transaction: Db, {key, sha256}: FullSize): Promise<void> {
+async function join(
+  transaction: Db,
+  {key, sha256}: FullSize,
+  sender: {orgId: string; uploaderId: string; at: Date},
+): Promise<void> {
   const parts = await transaction
     .selectFrom('mediaParts')
     .select('bytes')
@@ -75,7 +80,9 @@ async function join(transaction: Db, {key, sha256}: FullSize): Promise<void> {
       'The parts are not the image that was declared with the small copy.',
     );
   }
-  const image = await prepareImage(file);
+  const image = await prepareImage(file, sender.orgId);
+  const growth = image.bytes.length - file.length;
+  if (growth > 0) await chargeUpload(transaction, {...sender, bytes: growth});
   await transaction
     .updateTable('media')
     .set(({ref}) => ({...image, small: ref('bytes'), onlySmall: false}))
@@ -94,10 +101,11 @@ export async function addPart(
     // Locked in a statement of its own, so the next one sees a part that came at the same moment.
     const before = await transaction
       .selectFrom('media')
-      .select('awaitedSince')
+      .select(['orgId', 'uploaderId', 'awaitedSince'])
       .where('key', '=', key)
       .forNoKeyUpdate()
-      .executeTakeFirst();
+      .executeTakeFirstOrThrow(() => notFound('image'));
+    const sender = {...before, at: now};
     const full = await readFullSize(transaction, key);
     if (part.start !== full.received || full.received === full.bytes)
       return full;
@@ -110,6 +118,7 @@ export async function addPart(
         `${left} bytes are left to send, and only the last part can be under 1,024.`,
       );
     }
+    await chargeUpload(transaction, {...sender, bytes: length});
     await transaction
       .insertInto('mediaParts')
       .values({mediaKey: key, ...part})
@@ -122,10 +131,10 @@ export async function addPart(
         .set({awaitedSince: now})
         .where('key', '=', key)
         .execute();
-      if (!before?.awaitedSince) await tellReaders(transaction, [key]);
+      if (!before.awaitedSince) await tellReaders(transaction, [key]);
       return after;
     }
-    return join(transaction, full).then(
+    return join(transaction, full, sender).then(
       () => after,
       // A refusal is thrown after the commit, so that the bad parts stay dropped.
       (error: unknown) =>

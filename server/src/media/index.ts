@@ -51,7 +51,7 @@ function addRoutes(api: Api, services: Services): void {
     async (request, reply) => {
       const {signIn, query} = request;
       const {member} = await findCaller(services, signIn, query.orgId);
-      const image = await prepareImage(await receiveFile(request));
+      const image = await prepareImage(await receiveFile(request), query.orgId);
       const key = await storeImage(wholePool.prepared, image, {
         ...query,
         uploaderId: member.id,

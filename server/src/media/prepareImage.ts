@@ -1,6 +1,7 @@
 import {LIMITS} from '@crewline/domain';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import {ApiError} from '../http/errors';
+import {createLine} from '../limits/line';
 import {formatOf} from './formats';
 
 export interface Image {
@@ -13,12 +14,23 @@ const UPRIGHT = 1;
 // No image is seen twice, so the cache would only hold memory.
 sharp.cache(false);
 
+/** A file of a few kilobytes can take a worker thread for a second. One organisation never has both turns. */
+const decoding = createLine({atOnce: [2, 1]});
+
+/** Null when the image cannot be decoded. */
+export function redraw(image: Sharp, orgId: string): Promise<Buffer | null> {
+  return decoding.run([orgId], () => image.toBuffer().catch(() => null));
+}
+
 function refuseDamaged(): never {
   throw new ApiError('unsupported_media', 'The image is cut short or damaged.');
 }
 
 /** An upload as it is stored: upright, and with no tags. Only one that needs turning is decoded. */
-export async function prepareImage(file: Buffer): Promise<Image> {
+export async function prepareImage(
+  file: Buffer,
+  orgId: string,
+): Promise<Image> {
   if (file.length === 0)
     throw new ApiError('unsupported_media', 'The file is empty.');
   const format = formatOf(file);
@@ -43,7 +55,10 @@ export async function prepareImage(file: Buffer): Promise<Image> {
   const parts = format.pictureParts(file) ?? refuseDamaged();
   if (orientation !== UPRIGHT) {
     const turned = sharp(file).autoOrient().toFormat(format.name);
-    return {contentType, bytes: await turned.toBuffer().catch(refuseDamaged)};
+    return {
+      contentType,
+      bytes: (await redraw(turned, orgId)) ?? refuseDamaged(),
+    };
   }
   const length = parts.reduce((sum, part) => sum + part.length, 0);
   return {

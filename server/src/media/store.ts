@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS, type MediaQuery, type SmallCopy} from '@crewline/domain';
+import {sql} from 'kysely';
 import sharp from 'sharp';
 import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import {formatOf} from './formats';
-import type {Image} from './prepareImage';
+import {redraw, type Image} from './prepareImage';
+import {chargeUpload} from './uploadLimits';
 
 interface Upload extends MediaQuery {
   uploaderId: string;
@@ -19,27 +21,27 @@ export async function storeImage(
   image: Image,
   {smallCopyOf, fullBytes, fullSha256, ...upload}: Upload,
 ): Promise<string> {
-  const stored = await db
-    .insertInto('media')
-    .values({
-      key: smallCopyOf ?? randomUUID(),
-      ...upload,
-      ...image,
-      onlySmall: smallCopyOf !== undefined,
-      fullBytes: fullBytes ?? null,
-      fullSha256: fullSha256 ?? null,
-      awaitedSince: fullSha256 ? upload.createdAt : null,
-    })
+  const {orgId, uploaderId, createdAt} = upload;
+  const stored = await chargeUpload(
+    db,
+    {uploaderId, bytes: image.bytes.length, at: createdAt},
     // The first image under a key stands. A repeat only puts off the purge.
-    .onConflict(conflict =>
-      conflict
-        .column('key')
-        .doUpdateSet({createdAt: upload.createdAt})
-        .where('media.uploaderId', '=', upload.uploaderId),
-    )
-    .returning(['key', 'fullSha256'])
-    .executeTakeFirst();
-  if (!stored || (fullSha256 && fullSha256 !== stored.fullSha256))
+    charge => sql<{key: string | null; fullSha256: string | null}>`
+      with charged as (${charge}), stored as (
+        insert into media (
+          key, org_id, uploader_id, created_at, content_type, bytes,
+          only_small, full_bytes, full_sha256, awaited_since
+        )
+        select ${smallCopyOf ?? randomUUID()}, ${orgId}, member_id, ${createdAt}, ${image.contentType}, ${image.bytes},
+          ${smallCopyOf !== undefined}, ${fullBytes ?? null}, ${fullSha256 ?? null}, ${fullSha256 ? createdAt : null}
+        from charged
+        on conflict (key) do update set created_at = excluded.created_at
+          where media.uploader_id = excluded.uploader_id
+        returning key, full_sha256
+      )
+      select stored.* from charged left join stored on true`,
+  );
+  if (!stored.key || (fullSha256 && fullSha256 !== stored.fullSha256))
     throw new ApiError('id_taken', 'This key already holds another image.');
   return stored.key;
 }
@@ -60,6 +62,7 @@ export async function readSmallCopy(
   const found = await db
     .selectFrom('media')
     .select(({eb, fn, ref, or}) => [
+      'orgId',
       fn.coalesce('small', 'bytes').as('bytes'),
       or([ref('onlySmall'), eb('small', 'is not', null)]).as('isSmall'),
     ])
@@ -70,11 +73,12 @@ export async function readSmallCopy(
   let small = found.bytes;
   if (!found.isSmall) {
     const edge = LIMITS.smallCopyEdgePx;
-    small = await sharp(found.bytes)
-      .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
-      .toBuffer()
-      // An upload is not decoded, so it may have damage that a screen forgives.
-      .catch(() => found.bytes);
+    const shrunk = sharp(found.bytes).resize(edge, edge, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
+    // An upload is not decoded, so it may have damage that a screen forgives.
+    small = (await redraw(shrunk, found.orgId)) ?? found.bytes;
     await db.updateTable('media').set({small}).where('key', '=', key).execute();
   }
   return {contentType: `image/${formatOf(small)?.name}`, bytes: small};

@@ -7,6 +7,7 @@ import {
   roleChangeSchema,
 } from '@crewline/domain';
 import * as z from 'zod';
+import {countAttempt, refuseOverLimit} from '../accounts/attempts';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
 import {changeMember} from './members';
@@ -61,8 +62,17 @@ export function registerMemberRoutes(api: Api, services: Services): void {
         response: {200: memberSchema},
       },
     },
-    ({caller, params, body}) =>
-      changeMember(services.db, caller, params.id, body),
+    async ({caller, params, body}) => {
+      const {db, clock} = services;
+      const isOwn = params.id === caller.member.id;
+      // Anyone may make this change, and each makes every process read the organisation again.
+      if (isOwn)
+        await refuseOverLimit(db, 'profileChange', params.id, clock.now());
+      const member = await changeMember(services.db, caller, params.id, body);
+      if (isOwn)
+        await countAttempt(db, 'profileChange', params.id, clock.now());
+      return member;
+    },
   );
 
   api.put(

@@ -5,7 +5,8 @@ import {expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
 import type {TestPerson} from '../../../test/support/organisation';
 import {refusal} from '../../../test/support/refusal';
-import {act} from '../alerts/story';
+import {act, readAllPages} from '../alerts/story';
+import {addRecords} from '../lists/records';
 import {setScene, tally, times} from './scene';
 
 const scene = setScene();
@@ -62,6 +63,21 @@ test('a member who reads no answers is made only 16, and can still report', asyn
   await expect
     .poll(() => greedy.worker.org.get('/units'))
     .toMatchObject({status: 200});
+});
+
+test('a page of long records ends early, and the next ones hold the rest', async () => {
+  const {server, greedy} = scene;
+  const answers = {what: '🌲'.repeat(5000)};
+  const ids = await addRecords(
+    server,
+    greedy,
+    times(150, () => ({answers})),
+  );
+  const path = '/submissions?limit=200';
+
+  expect((await ok(greedy.leader.org.get(path))).items).toHaveLength(100);
+  const listed = await readAllPages(greedy.leader, path);
+  expect(listed.map(({id}) => id).sort()).toEqual(ids.toSorted());
 });
 
 test('500 reports sent at once are all taken', async () => {

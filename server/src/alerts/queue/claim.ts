@@ -8,12 +8,18 @@ import {MOST_ATTEMPTS} from './retries';
 
 export const LEASE_SECONDS = 20;
 const MOST_SUMMED_UP = 5000;
+/** Invites and codes take their turns as one more organisation. The index on deliveries names it too. */
+export const NO_ORGANISATION = '00000000-0000-0000-0000-000000000000';
 
 /** Room for more sends on one channel. */
 export interface Vacancy {
   channel: Channel;
   lowest: Priority;
   slots: number;
+  /** The organisations that have had a turn, the latest last. */
+  served: string[];
+  /** An organisation that gets none of it. */
+  except?: string;
 }
 
 interface Lease {
@@ -31,25 +37,36 @@ export type AlertClaim = Lease &
 export type Claim =
   AlertClaim | (Lease & {sealedMail: Buffer; isLive: boolean});
 
-/** Leases due deliveries, most urgent first. `busyIds` are those that this process has not finished with. */
+/**
+ * Leases due deliveries: the most urgent first, and among those, the organisation's whose last turn is
+ * longest ago. `busyIds` are those that this process has not finished with.
+ */
 export async function claimDeliveries(
   db: Db,
   vacancies: Vacancy[],
   busyIds: string[],
   now: Date,
 ): Promise<Claim[]> {
-  const due = (which: RawBuilder<unknown>) => sql`array(
-    select id from deliveries
-    where state = 'pending' and due_at <= ${now} and id <> all(${busyIds}) and ${which}
-    for update skip locked
-  )`;
+  const isDue = sql`state = 'pending' and due_at <= ${now} and id <> all(${busyIds})`;
+  const none = sql`${sql.lit(NO_ORGANISATION)}::uuid`;
   const dueIds = [
-    ...vacancies.map(({channel, lowest, slots}) =>
-      due(sql`offered_at is null and not held and channel = ${channel} and priority >= ${lowest}
-        order by priority desc, due_at limit ${slots}`),
+    ...vacancies.map(
+      ({channel, lowest, slots, served, except = null}) => sql`array(
+        select head.id from (select id as owner from organisations union all select ${none}) owners, lateral (
+          select id, priority, due_at from deliveries
+          where ${isDue} and offered_at is null and not held
+            and channel = ${channel} and coalesce(org_id, ${none}) = owner and priority >= ${lowest}
+          order by priority desc, due_at limit ${slots} for update skip locked
+        ) head
+        where owner is distinct from ${except}
+        order by priority desc, array_position(${served}, owner) nulls first, due_at limit ${slots}
+      )`,
     ),
     // A member's held texts come due together, and take one slot between them.
-    due(sql`held order by due_at limit ${MOST_SUMMED_UP}`),
+    sql`array(
+      select id from deliveries where ${isDue} and held
+      order by due_at limit ${MOST_SUMMED_UP} for update skip locked
+    )`,
   ];
   // A subquery sees the row as it was before this statement.
   const {rows} = await sql<Claim>`

@@ -1,21 +1,15 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {CHANNELS, isSerious, type Channel} from '@crewline/domain';
+import type {Channel} from '@crewline/domain';
 import type {Loop} from '../../loops';
 import type {Services} from '../../services';
-import {CHANNEL_TABLE} from '../channels/channels';
 import {noteChannel} from '../channels/health';
 import type {SendFailure} from '../channels/sendFailure';
 import {signalHistories} from '../history';
 import {attemptAll, type Tally} from './attempt';
-import {
-  claimDeliveries,
-  LEASE_SECONDS,
-  renewLeases,
-  type Claim,
-  type Vacancy,
-} from './claim';
+import {claimDeliveries, LEASE_SECONDS, renewLeases, type Claim} from './claim';
 import {createMailPace} from './mailPace';
 import {recordOutcomes, type Outcome} from './outcomes';
+import {createSlotSharing} from './slotSharing';
 
 /** How long a shutdown waits for sends under way. The lease recovers the rest. */
 const DRAIN_MS = 3000;
@@ -49,20 +43,7 @@ export function createSending(
     },
   };
 
-  /** The last slot is kept for an alert more urgent than those in the others. */
-  function vacancyOn(channel: Channel): Vacancy {
-    const busy = [...underWay.values()].filter(one => one.channel === channel);
-    const slots = CHANNEL_TABLE[channel].slots(services);
-    const free = Math.max(slots - 1, 1) - busy.length;
-    if (free <= 0) {
-      const lowest = busy.some(one => isSerious(one.queuedAs))
-        ? 'critical'
-        : 'high';
-      return {channel, lowest, slots: Math.max(slots - busy.length, 0)};
-    }
-    const isPaced = channel === 'email' && tally.mailPace.room() <= 0;
-    return {channel, lowest: isPaced ? 'high' : 'low', slots: free};
-  }
+  const sharing = createSlotSharing(services, tally.mailPace);
 
   async function record(): Promise<void> {
     const count = unrecorded.length;
@@ -80,7 +61,7 @@ export function createSending(
       ...underWay.keys(),
       ...unrecorded.map(one => one.claim.id),
     ];
-    const vacancies = CHANNELS.map(vacancyOn);
+    const vacancies = sharing.vacanciesBeside([...underWay.values()]);
     const claims = await claimDeliveries(db, vacancies, busyIds, clock.now());
     backlogged = vacancies
       .filter(
@@ -89,6 +70,7 @@ export function createSending(
           claims.filter(one => one.channel === channel).length >= slots,
       )
       .map(({channel}) => channel);
+    sharing.noteServed(claims);
     for (const one of claims) underWay.set(one.id, one);
     const batch = attemptAll(services, claims, tally).then(() => {
       batches.delete(batch);

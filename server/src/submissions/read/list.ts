@@ -18,20 +18,33 @@ type ListQuery = SubmissionFilters & {limit: number; cursor?: string};
 
 const ROW_DIGEST = sql<string>`encode(sha256(convert_to(submissions::text, 'UTF8')), 'base64')`;
 
+/** A record can be a few bytes or a megabyte, so a page ends early once its answers weigh this much. */
+const PAGE_BYTES = 2e6;
+
 async function readPage(
   services: Services,
   {directory}: Caller,
   query: ListQuery,
   ids: string[],
 ): Promise<Page<Submission>> {
-  const rows = await services.db
-    .selectFrom('submissions')
+  const {descending} = orderOf(query);
+  const bytesBefore = sql<number>`coalesce(sum(octet_length(answers::text)) over (
+    order by ${descending} rows between unbounded preceding and 1 preceding
+  ), 0)`;
+  const page = await services.db
+    .selectFrom(({selectFrom}) =>
+      selectFrom('submissions')
+        .selectAll()
+        .select(bytesBefore.as('bytesBefore'))
+        .where('id', '=', sql<string>`any(${ids})`)
+        .as('weighed'),
+    )
     .selectAll()
-    .where('id', '=', sql<string>`any(${ids})`)
-    .orderBy(orderOf(query).descending)
+    .where('bytesBefore', '<', PAGE_BYTES)
+    .orderBy(descending)
+    .limit(query.limit)
     .execute();
 
-  const page = rows.slice(0, query.limit);
   const last = page.at(-1);
   return {
     items: await Promise.all(
@@ -39,7 +52,7 @@ async function readPage(
         presentSubmission(directory, await formOf(services, row), row),
       ),
     ),
-    nextCursor: last && rows.length > query.limit ? cursorAt(last) : null,
+    nextCursor: last && ids.length > page.length ? cursorAt(last) : null,
   };
 }
 

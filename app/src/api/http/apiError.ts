@@ -74,3 +74,8 @@ export function isUnreachable(
 ): error is ApiError & {kind: 'unreachable'} {
   return error instanceof ApiError && error.kind === 'unreachable';
 }
+
+/** The same request may well succeed in a moment. */
+export function mayPass(error: unknown): boolean {
+  return isUnreachable(error) || isRefusal(error, 'busy');
+}

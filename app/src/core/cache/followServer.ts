@@ -1,5 +1,5 @@
 import type {Query, QueryClient, QueryKey} from '@tanstack/query-core';
-import {isUnreachable} from '../../api/http/apiError';
+import {mayPass} from '../../api/http/apiError';
 import type {Live, LiveEvent} from '../../api/live/createLive';
 import type {Cancel, Runtime} from '../../api/runtime';
 import {stopAll} from '../../api/store';
@@ -20,7 +20,7 @@ const REVISED = [
   keys.alertRules,
 ];
 
-const isUnanswered = ({state}: Query): boolean => isUnreachable(state.error);
+const isUnanswered = ({state}: Query): boolean => mayPass(state.error);
 
 /** Keeps the cache in step: by `/live` while it is up, and by polling while it is down. */
 export function followServer(

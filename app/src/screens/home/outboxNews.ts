@@ -6,7 +6,7 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
-import {UPLOAD_BLOCKED} from '../../core/outbox/commands/command';
+import {isUploadHeldUp} from '../../core/outbox/commands/command';
 import type {OutboxView} from '../../core/outbox/outboxView';
 import type {OnceLeft} from '../../device/ports';
 
@@ -70,7 +70,7 @@ function presentNews(
   const stuck =
     damaged.length +
     entries.filter(
-      ({item: {attention}}) => attention && attention.code !== UPLOAD_BLOCKED,
+      ({item: {attention}}) => attention && !isUploadHeldUp(attention),
     ).length;
   const news = (state: OutboxNews['state'], sentence: string): OutboxNews => ({
     state,

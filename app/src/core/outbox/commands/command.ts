@@ -107,8 +107,12 @@ export class Unsendable extends Error {
 /** Its author took it back, and it is on its way to being a draft. */
 export const TAKEN_BACK = 'taken_back';
 
-/** Whoever runs the proxy can cure this one, so its item is still tried. */
 export const UPLOAD_BLOCKED = 'upload_blocked';
+
+/** A proxy can be put right, and a limit lifts, so such an item is still tried. It can also go without its images. */
+export function isUploadHeldUp({code}: Attention): boolean {
+  return code === UPLOAD_BLOCKED || code === 'upload_limit';
+}
 
 /** Blames these images if the failure is theirs, and gives any other back as it is. */
 export function blameImages(error: unknown, fileIds: string[]): unknown {
@@ -117,6 +121,7 @@ export function blameImages(error: unknown, fileIds: string[]): unknown {
   return isRefusal(
     error,
     'too_large',
+    'upload_limit',
     'unsupported_media',
     'wrong_image',
     'id_taken',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {statusAction, type QueuedAction} from './action';
-import {UPLOAD_BLOCKED, type Command, type Lane, type Summary} from './command';
+import {isUploadHeldUp, type Command, type Lane, type Summary} from './command';
 import {comment} from './comment';
 import {photos, type QueuedPhotos} from './photos';
 import {report, type QueuedReport} from './report';
@@ -48,7 +48,7 @@ export function laneOf(item: OutboxItem): Lane {
 export function isStillTried({attention}: OutboxItem): boolean {
   return (
     !attention ||
-    attention.code === UPLOAD_BLOCKED ||
+    isUploadHeldUp(attention) ||
     attention.details.deactivated !== undefined
   );
 }

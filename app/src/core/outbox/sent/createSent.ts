@@ -1,6 +1,6 @@
 import {MOST_CHECKED} from '@crewline/domain';
 import AsyncLock from 'async-lock';
-import {isRefusal} from '../../../api/http/apiError';
+import {isRefusal, mayPass} from '../../../api/http/apiError';
 import {ignore, type Watched} from '../../../api/store';
 import {
   filesOf,
@@ -165,7 +165,7 @@ export function createSent(
     async function noted(): Promise<void> {
       checkedAtMs = now();
       await check().catch((error: unknown) => {
-        if (!isRefusal(error)) checkedAtMs = -Infinity;
+        if (mayPass(error) || !isRefusal(error)) checkedAtMs = -Infinity;
       });
     }
     checks.acquire(prefix, noted).catch(ignore);

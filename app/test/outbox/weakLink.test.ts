@@ -135,8 +135,12 @@ test.each([
   app.link.carrier = only('PUT', put.carrier);
   const id = await queueWith(app, near);
   await put.answered;
-  if (when.includes('tab')) await scene.reopen(app);
-  else
+  if (when.includes('tab')) {
+    const tab = await scene.reopen(app);
+    await until(tab.outbox.activity, activity => activity === 'sending');
+    // Until its view is at rest, it would hear of the receipt a moment late.
+    for (let turn = 0; turn < 3; turn++) tab.time.advance(SECOND);
+  } else
     app.device.beforeAccess = ({kind, key}) => {
       if (kind !== 'write' || !key.endsWith('-photos')) return;
       mendStorage(app);

@@ -29,7 +29,7 @@ function titleOf(deliveries: Delivery[], rest: object = {}): string {
     authorId: 'Tama',
     priority: 'critical',
     submittedAt: at(0),
-    events: [{}],
+    events: [{byMemberId: 'Tama'}],
     skipped: [],
     deliveries,
     ...rest,
@@ -63,6 +63,13 @@ test('with nobody reached it says so, unless nobody was due or it is too soon to
     titleOf([to('Jo', 'pending')]),
   ])
     expect(title).toBe('Your report has arrived');
+});
+
+test('a leader who escalated it has seen it, though nobody has it now', () => {
+  const events = [{byMemberId: 'Tama'}, {byMemberId: 'Jo', byName: 'Jo'}];
+  expect(titleOf([to('Ravi', 'failed')], {events, handlerName: null})).toBe(
+    'Jo has seen your report',
+  );
 });
 
 test('of reports that arrived together the most urgent is told of, for an hour', () => {

@@ -10,6 +10,8 @@ import {createI18n} from '../../src/i18n';
 import {withMemberTexts} from '../../src/i18n/memberTexts';
 import {toOutboxView, type OutboxView} from '../../src/core/outbox/outboxView';
 import type {OutboxItem, QueuedReport} from '../../src/core/outbox/commands';
+import {withdrawalOf} from '../../src/core/outbox/commands/action';
+import {outlookAtSignOut} from '../../src/core/people/finishSignOut';
 import {salvage} from '../../src/core/outbox/storage/salvage';
 import {outboxNews, personToCall} from '../../src/screens/home/outboxNews';
 
@@ -93,19 +95,68 @@ test('Home says to keep Crewline open only on a device that needs it, also for p
   });
 });
 
+const BLOCKED = {
+  code: 'upload_blocked',
+  message: '',
+  fields: {},
+  details: {},
+  fileIds: ['near'],
+};
+
 test('a blocked picture is not blamed on the signal', () => {
-  const attention = {
-    code: 'upload_blocked',
-    message: '',
-    fields: {},
-    details: {},
-    fileIds: ['near'],
-  };
-  const outbox = holding({...reportFor('crew'), attention});
+  const outbox = holding({...reportFor('crew'), attention: BLOCKED});
   expect(outboxNews(outbox, [], 'sends', t)).toMatchObject({
     state: 'stuck',
     message:
       'Nobody has been told yet. The server answers, but a picture does not get through. You can send without it.',
+  });
+});
+
+test('nobody is invited to send without a picture that the form requires', () => {
+  const report = reportFor('crew');
+  const [field] = exampleForm('hazard', 'en').fields.filter(
+    ({type}) => type === 'photo',
+  );
+  const outbox = holding({
+    ...report,
+    form: {...report.form, fields: [{...field!, required: true}]},
+    answers: {[field!.key]: ['near']},
+    attention: BLOCKED,
+  });
+  expect(outboxNews(outbox, [], 'sends', t).message).toMatch(
+    /a picture that the form requires does not get through\.$/,
+  );
+});
+
+test('a report that the server lost is neither untold nor received, whatever an old list holds', () => {
+  const outbox = holding({...reportFor('crew'), lostByServer: true});
+  for (const listed of [[], ['from crew']])
+    expect(outboxNews(outbox, listed, 'sends', t).message).toMatch(
+      /^It is saved on this device/,
+    );
+});
+
+test('a report that is being taken back is not promised, or worth a call', () => {
+  const report = {...reportFor('crew'), takenBack: true};
+  const outbox = holding(report, withdrawalOf(report, 'withdrawal'));
+  expect(outboxNews(outbox, [], 'sends', t)).toMatchObject({
+    message: expect.stringMatching(/^Nobody else can see your actions/),
+    worthACall: false,
+  });
+});
+
+test('signing out promises to send only what is still tried', () => {
+  const refused = {...BLOCKED, code: 'invalid_values'};
+  const views = [
+    holding(reportFor('crew'), {...reportFor('yard'), attention: BLOCKED}),
+    holding({...reportFor('depot'), attention: refused}),
+    toOutboxView('ready', [], [{id: 'torn', text: '{'}]),
+  ];
+  expect(outlookAtSignOut(views)).toEqual({
+    isKnown: true,
+    going: 2,
+    photosGoing: 0,
+    staying: 2,
   });
 });
 

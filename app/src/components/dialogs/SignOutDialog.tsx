@@ -3,11 +3,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useShallow} from 'zustand/react/shallow';
 import {ConfirmDialog} from './ConfirmDialog';
 import {Banner} from '../feedback/Banner';
 import {Text} from '../basics/Text';
 import {useSession} from '../../contexts/SessionContext';
+import {outlookAtSignOut} from '../../core/people/finishSignOut';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
+import {useKeepOpen} from '../../hooks/words/useKeepOpen';
 import {useWatchedPart} from '../../hooks/data/useWatched';
 
 interface SignOutDialogProps {
@@ -25,21 +28,14 @@ export function SignOutDialog({
   const {session, outboxes, state} = useSession();
   const signInId = 'me' in state ? state.signInId : '';
   const signOut = useMutation({mutationFn: () => session.signOut(signInId)});
-  const count = useWatchedPart(outboxes, all => {
-    const views = all.get(signInId)?.map(outbox => outbox.get()) ?? [];
-    return views.every(({status}) => status === 'ready')
-      ? views.reduce((sum, view) => sum + view.count, 0)
-      : null;
-  });
-  const photoCount = useWatchedPart(outboxes, all =>
-    (all.get(signInId) ?? []).reduce(
-      (sum, outbox) => sum + outbox.get().photoCount,
-      0,
+  const keepOpen = useKeepOpen();
+  const {isKnown, going, photosGoing, staying} = useWatchedPart(
+    outboxes,
+    useShallow(all =>
+      outlookAtSignOut(all.get(signInId)?.map(({get}) => get()) ?? []),
     ),
   );
-  const warns = count !== 0;
-  const warning =
-    count === null ? t('signOut.unknown') : t('signOut.unsent', {count});
+  const warns = !isKnown || going + staying > 0;
   return (
     <ConfirmDialog
       destructive={warns}
@@ -53,11 +49,27 @@ export function SignOutDialog({
         signOut.mutate();
       }}
       onCancel={onClose}>
-      {warns && <Banner fill="high" icon={CloudOff} message={warning} />}
-      {photoCount > 0 && (
+      {!isKnown && (
+        <Banner fill="high" icon={CloudOff} message={t('signOut.unknown')} />
+      )}
+      {staying > 0 && (
+        <Banner
+          fill="high"
+          icon={CloudOff}
+          message={t('outbox:stayingAtSignOut', {count: staying})}
+        />
+      )}
+      {going > 0 && (
+        <Banner
+          fill="high"
+          icon={CloudOff}
+          message={keepOpen(t('signOut.unsent', {count: going}))}
+        />
+      )}
+      {photosGoing > 0 && (
         <Banner
           icon={Images}
-          message={t('outbox:photos.atSignOut', {count: photoCount})}
+          message={keepOpen(t('outbox:photos.atSignOut', {count: photosGoing}))}
         />
       )}
       <Text>{t('signOut.message')}</Text>

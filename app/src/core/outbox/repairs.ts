@@ -1,5 +1,12 @@
+import {isBlank} from '@crewline/domain';
 import {v5 as derivedId} from 'uuid';
-import {commandOf, filesOf, isReport, type OutboxItem} from './commands';
+import {
+  commandOf,
+  filesOf,
+  isReport,
+  type OutboxItem,
+  type QueuedReport,
+} from './commands';
 import {TAKEN_BACK} from './commands/command';
 import {findLost, smallCopyOf, withoutImages} from './storage/imageIds';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
@@ -19,6 +26,20 @@ export interface Repairs {
 
 function withoutUnsendable(item: OutboxItem): OutboxItem {
   return commandOf(item).without?.(item, item.attention?.fileIds ?? []) ?? item;
+}
+
+/** The server would refuse a report whose required photo or signature is left out. */
+export function canGoWithoutImages({
+  form,
+  answers,
+  attention,
+}: QueuedReport): boolean {
+  const fileIds = attention?.fileIds ?? [];
+  const rest = withoutImages(form.fields, answers, fileIds);
+  return (
+    fileIds.length > 0 &&
+    form.fields.every(({key, required}) => !required || !isBlank(rest[key]))
+  );
 }
 
 /** Such a report is reopened unasked, so doing that again after a crash must not make a second draft. */

@@ -3,10 +3,30 @@ import AsyncLock from 'async-lock';
 import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
 import {isStillTried} from '../outbox/commands';
+import {photosLeft} from '../outbox/commands/photos';
 import type {Outbox} from '../outbox/createOutbox';
+import type {OutboxView} from '../outbox/outboxView';
 import type {HeldAccount, Session} from './createSession';
 
 const LEAVING_DAYS = 14;
+
+/** What a sign-out would go on sending, and how many items it would leave for their owner's return. */
+export function outlookAtSignOut(views: OutboxView[]): {
+  isKnown: boolean;
+  going: number;
+  photosGoing: number;
+  staying: number;
+} {
+  const entries = views.flatMap(view => view.entries).map(({item}) => item);
+  const photos = views.flatMap(view => view.photos).map(({item}) => item);
+  const untried = [...entries, ...photos].filter(item => !isStillTried(item));
+  return {
+    isKnown: views.every(({status}) => status === 'ready'),
+    going: entries.filter(isStillTried).length,
+    photosGoing: photos.filter(isStillTried).flatMap(photosLeft).length,
+    staying: untried.length + views.flatMap(view => view.damaged).length,
+  };
+}
 
 function canSendNoMore(outbox: Outbox): boolean {
   const {status, entries, photos} = outbox.get();

@@ -1,53 +1,36 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/basics/Button';
+import {Banner} from '../../components/feedback/Banner';
 import {Card} from '../../components/layout/Card';
 import {CentredScreen} from '../../components/layout/CentredScreen';
-import {ListRow} from '../../components/layout/ListRow';
-import {Avatar} from '../../components/people/Avatar';
+import {useDevice} from '../../contexts/DeviceContext';
 import {useSession} from '../../contexts/SessionContext';
-import type {ListedPerson} from '../../core/people/createSession';
-import {useWatchedPart} from '../../hooks/data/useWatched';
+import {isStillTried} from '../../core/outbox/commands';
+import {useWatched, useWatchedPart} from '../../hooks/data/useWatched';
 import {useBackButton} from '../../hooks/ui/useBackButton';
-import {dotted} from '../../lib/lists';
 import type {ScreenProps} from '../../navigation/routes';
 import {Masthead} from './components/Masthead';
+import {PersonRow} from './components/PersonRow';
 import {Unlock} from './pin/Unlock';
 
-interface PersonRowProps {
-  person: ListedPerson;
-  hasNamesake: boolean;
-  onPress(): void;
-}
-
-function PersonRow({
-  person: {signInId, name, email, needsSignIn},
-  hasNamesake,
-  onPress,
-}: PersonRowProps): ReactNode {
-  const {t} = useTranslation('account');
-  const unsent = useWatchedPart(useSession().outboxes, all => {
-    const reports = all.get(signInId)?.flatMap(one => one.get().reports) ?? [];
-    const refused = reports.filter(({item}) => item.attention).length;
-    const waiting = reports.length - refused;
-    return dotted(
-      waiting > 0 && t('people.waiting', {count: waiting}),
-      refused > 0 && t('people.refused', {count: refused}),
+/** Home says this too, but nobody sees Home while the device is locked. */
+function KeepOpen(): ReactNode {
+  const {t} = useTranslation();
+  const onceLeft = useWatched(useDevice().background);
+  const isSending = useWatchedPart(useSession().outboxes, all => {
+    const views = [...all.values()].flat().map(({get}) => get());
+    return views.some(({entries, photos}) =>
+      [...entries, ...photos].some(({item}) => isStillTried(item)),
     );
   });
   return (
-    <ListRow
-      className="py-1"
-      leading={<Avatar name={name} />}
-      title={name}
-      detail={dotted(
-        hasNamesake && email,
-        needsSignIn && t('people.signInAgain'),
-        unsent,
-      )}
-      onPress={onPress}
-    />
+    isSending &&
+    onceLeft === 'waits' && (
+      <Banner icon={CloudOff} fill="high" message={t('onceLeft.waits')} />
+    )
   );
 }
 

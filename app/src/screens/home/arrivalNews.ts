@@ -86,8 +86,12 @@ export function arrivalNews(
       ),
     };
   }
-  if (record.handlerName)
-    return news('reached', t('arrival.seen', {name: record.handlerName}));
+  // Not only whoever has it: after an escalation, nobody does.
+  const response = record.events.findLast(
+    ({byMemberId}) => byMemberId !== record.authorId,
+  );
+  if (response)
+    return news('reached', t('arrival.seen', {name: response.byName}));
   if (messages.some(({state, cause}) => state === 'pending' && !cause))
     return news('alerting', t('arrival.arrived'), t('arrival.alerting'));
   if (messages.length === 0 && !isSerious(record.priority))

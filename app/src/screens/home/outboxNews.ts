@@ -6,7 +6,9 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
+import {isStillTried} from '../../core/outbox/commands';
 import {isUploadHeldUp} from '../../core/outbox/commands/command';
+import {canGoWithoutImages} from '../../core/outbox/repairs';
 import type {OutboxView} from '../../core/outbox/outboxView';
 import type {OnceLeft} from '../../device/ports';
 
@@ -64,14 +66,17 @@ function presentNews(
     reports.length === count ? 'outbox.reports' : 'outbox.items',
     {count},
   );
-  const untold = reports.some(
-    ({item}) => item.attention || !receivedIds.includes(item.id),
+  // A list from before a restore still holds what the server has lost.
+  const toArrive = reports.filter(
+    ({item: {id, attention, lostByServer, takenBack}}) =>
+      !takenBack && (attention || lostByServer || !receivedIds.includes(id)),
   );
+  const untold = toArrive.some(({item}) => !item.lostByServer);
   const stuck =
-    damaged.length +
-    entries.filter(
-      ({item: {attention}}) => attention && !isUploadHeldUp(attention),
-    ).length;
+    damaged.length + entries.filter(({item}) => !isStillTried(item)).length;
+  const blocked = reports.filter(
+    ({item}) => item.attention && isUploadHeldUp(item.attention),
+  );
   const news = (state: OutboxNews['state'], sentence: string): OutboxNews => ({
     state,
     title,
@@ -80,11 +85,13 @@ function presentNews(
   });
 
   if (stuck > 0) return news('stuck', t('outbox.stuck', {count: stuck}));
-  if (entries.some(({item}) => item.attention))
-    return news('stuck', t('outbox.blocked'));
+  if (blocked.length > 0) {
+    const canGo = blocked.every(({item}) => canGoWithoutImages(item));
+    return news('stuck', t(canGo ? 'outbox.blocked' : 'outbox.blockedNeeded'));
+  }
   if (entries.some(({state}) => state === 'sending'))
     return news('sending', t('outbox.sending'));
-  if (untold) return news('waiting', t('outbox.saved', {count}));
+  if (toArrive.length > 0) return news('waiting', t('outbox.saved', {count}));
   return news(
     'waiting',
     t(reports.length === count ? 'outbox.unconfirmed' : 'outbox.responses'),

@@ -67,7 +67,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
         </View>
       }
       footer={<ActionBar record={record} />}>
-      {queued && <QueuedBanner refused={Boolean(record.needsAttention)} />}
+      {queued && <QueuedBanner recordId={record.id} />}
       {responses.map(item => (
         <RefusedResponse key={item.id} record={record} item={item} />
       ))}

@@ -1,4 +1,3 @@
-import {isBlank} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,18 +9,9 @@ import {ShareWords} from '../../../components/records/ShareWords';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useRepairs} from '../../../hooks/data/useOutbox';
 import {isReport, type QueuedReport} from '../../../core/outbox/commands';
-import {withoutImages} from '../../../core/outbox/storage/imageIds';
+import {canGoWithoutImages} from '../../../core/outbox/repairs';
 import {useReportText} from '../useReportText';
 import {Reason, type StuckItem} from './Reason';
-
-/** The server would refuse a report whose required photo or signature is left out. */
-function canSpare({form, answers}: QueuedReport, fileIds: string[]): boolean {
-  const rest = withoutImages(form.fields, answers, fileIds);
-  return (
-    fileIds.length > 0 &&
-    form.fields.every(({key, required}) => !required || !isBlank(rest[key]))
-  );
-}
 
 function ShareReport({report}: {report: QueuedReport}): ReactNode {
   const {name} = useWorkspace().membership;
@@ -34,7 +24,7 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
   const repairs = useRepairs(item.id);
   const [discarding, setDiscarding] = useState(false);
   const report = isReport(item) ? item : undefined;
-  const sparing = report !== undefined && canSpare(report, attention.fileIds);
+  const sparing = report !== undefined && canGoWithoutImages(report);
   const subject = report ? 'report' : 'response';
   const button = {
     shape: 'small',

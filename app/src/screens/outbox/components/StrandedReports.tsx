@@ -62,9 +62,11 @@ function StrandedReport({
 }
 
 function ReportsOf(former: Former): ReactNode {
-  return useWatched(former.outbox).reports.map(({item}) => (
-    <StrandedReport key={item.id} report={item} {...former} />
-  ));
+  return useWatched(former.outbox)
+    .reports.filter(({item}) => !item.takenBack)
+    .map(({item}) => (
+      <StrandedReport key={item.id} report={item} {...former} />
+    ));
 }
 
 /** What I had queued for organisations that have since deactivated me. It needs no membership. */

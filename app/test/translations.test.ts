@@ -1,6 +1,6 @@
 import {ERROR_STATUS, PROBLEMS} from '@crewline/domain';
 import {expect, test} from 'vitest';
-import {preferredLanguage} from '../src/i18n';
+import {loadI18n, preferredLanguage} from '../src/i18n';
 import {en} from '../src/i18n/locales/en';
 import {enMembers} from '../src/i18n/locales/en/members';
 import {es} from '../src/i18n/locales/es';
@@ -15,7 +15,9 @@ function outline(texts: object | string): unknown {
   );
 }
 
-test('Spanish has every English text, with the same values in it', () => {
+test('Spanish has every English text, with the same values in it', async () => {
+  // Loading must leave the texts as they were.
+  await loadI18n('en');
   expect(outline(es)).toEqual(outline(en));
   expect(outline(esMembers)).toEqual(outline(enMembers));
 });

@@ -55,7 +55,8 @@ export function createI18n(): i18n {
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: {en, es: {language: spanishName}},
+    // i18next adds later texts to the object that it is given.
+    resources: {en: {...en}, es: {language: spanishName}},
     initAsync: false,
     // React never reads text as markup.
     interpolation: {escapeValue: false},

@@ -101,7 +101,7 @@ export function planChaseStep(
 
   const untried = path.find(hasUntried);
   if (untried) return stepTo(untried, 'chase');
-  if (skipReminders) return hasUntried(admins) ? stepTo(admins, 'chase') : null;
+  if (skipReminders) return stepTo(admins, 'chase');
   if (remindersTo(top, past) < QUICK_REMINDERS) return stepTo(top, 'reminder');
 
   // An admin whom a rule copied at the start has yet to hear that nobody responded.

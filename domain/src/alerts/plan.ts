@@ -114,7 +114,7 @@ function roundMs(delivery: PastDelivery, path: Reach[]): number {
     : Infinity;
 }
 
-/** In order: the timed step, the next level when nobody has been reached, and a new round. */
+/** In order: the timed step, the next level or channel when nobody has been reached, and a new round. */
 function dueOccasion(
   setup: AlertSetup,
   record: RecordState,
@@ -127,18 +127,15 @@ function dueOccasion(
     return {...step, messages: [...owed, ...step.messages], isTimed: true};
 
   const path = reachOfPath(setup, record, wait);
-  const climb =
-    !path.some(isHopeful) &&
-    planChaseStep(setup, record, wait.deliveries, true);
-  if (!climb)
-    return {
-      kind: 'retry',
-      messages: owed.filter(one => roundMs(one, path) <= nowMs),
-    };
+  const climb = path.some(isHopeful)
+    ? null
+    : planChaseStep(setup, record, wait.deliveries, true);
   const had = new Set(wait.deliveries.map(routeOf));
+  const untried = climb?.messages.filter(one => !had.has(routeOf(one)));
+  if (untried?.length) return {kind: 'chase', messages: untried};
   return {
-    kind: 'chase',
-    messages: climb.messages.filter(message => !had.has(routeOf(message))),
+    kind: 'retry',
+    messages: owed.filter(one => roundMs(one, path) <= nowMs),
   };
 }
 

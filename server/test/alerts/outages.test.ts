@@ -265,3 +265,19 @@ describe('an invite or a code', () => {
     ]);
   });
 });
+
+it('tries the last person’s other channels at once when a rule chose one that cannot reach them', async () => {
+  const {admin, leader, regionManager, baseManager} = company;
+  for (const {id} of [leader, regionManager])
+    await ok(admin.org.patch(`/members/${id}`, {active: false}));
+  await addRule(company, {
+    priority: 'high',
+    channels: ['push'],
+    recipientRoles: [],
+    recipientMemberIds: [baseManager.id, admin.id],
+  });
+  await company.submit();
+  await settled(server);
+  expect(server.mailer.sent.map(({to}) => to)).toContain(baseManager.email);
+  expect(errors).toEqual([]);
+});

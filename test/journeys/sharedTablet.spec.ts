@@ -16,8 +16,10 @@ import {
 } from '../support/steps/alerts';
 import {
   answerBox,
+  loseSignal,
   onlyReportOf,
   openForm,
+  reportHazard,
   submitForm,
   tap,
 } from '../support/steps/forms';
@@ -110,6 +112,30 @@ test('three people report on one tablet with no signal, and it sends for all of 
     });
   await expect(tablet.getByText(/to be sent/)).toHaveCount(0);
   await expect(headingOf(tablet, 'Who is using this?')).toBeVisible();
+});
+
+test('a locked tablet says what its reports wait for', async ({
+  company: {worker},
+  server,
+  openAs,
+}) => {
+  const tablet = await openAs(worker);
+  await tablet.evaluate('delete ServiceWorkerRegistration.prototype.sync');
+  await loseSignal(tablet);
+  await reportHazard(tablet, 'Frayed winch rope');
+  await startSharing(tablet, PIN);
+  const keepOpen = tablet.getByText('Keep Crewline open:');
+  await expect(keepOpen).toBeVisible();
+
+  await server.database.db
+    .deleteFrom('sessions')
+    .where('userId', '=', worker.userId)
+    .execute();
+  await restoreNetwork(tablet);
+  await expect(
+    tablet.getByText('Sign in again to send 1 report'),
+  ).toBeVisible();
+  await expect(keepOpen).toBeHidden();
 });
 
 test('an idle tablet locks over a half-filled form, which only its author gets back', async ({

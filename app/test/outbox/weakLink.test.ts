@@ -167,6 +167,9 @@ test('full sizes wait out a deactivation, and go after their author has signed o
   app.link.carrier = working;
   await app.outbox.sendNow();
   await until(app.outbox, ({photos}) => photos[0]?.state === 'needsAttention');
+  expect((await scene.record(id)).smallCopies).toMatchObject([
+    {fullSizeComing: false},
+  ]);
 
   await app.session.signOut();
   await setActive(true);

@@ -92,13 +92,14 @@ export async function findSmallCopies(
   if (keys.length === 0) return [];
   const rows = await db
     .selectFrom('media')
-    .select(['key', 'awaitedSince'])
+    .innerJoin('members', 'members.id', 'uploaderId')
+    .select(['key', 'awaitedSince', 'active'])
     .where('key', 'in', keys)
     .where('onlySmall', '=', true)
     .orderBy('key')
     .execute();
-  return rows.map(({key, awaitedSince}) => ({
+  return rows.map(({key, awaitedSince, active}) => ({
     key,
-    fullSizeComing: awaitedSince !== null,
+    fullSizeComing: awaitedSince !== null && active,
   }));
 }

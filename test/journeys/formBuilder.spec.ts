@@ -251,7 +251,16 @@ test('a lost reply makes one form or unit, a repeated name is warned of, and dra
   await loseReply('/templates', 'Save draft');
   await tap(page, 'Save draft');
   await expect(page.getByText('Draft saved')).toBeVisible();
-  await formNamed(admin, 'Spill');
+  const spill = await formNamed(admin, 'Spill');
+
+  await test.step('one that someone else discards can still be saved', async () => {
+    await boxOf(page, 'Description').fill('Fuel or oil');
+    await ok(admin.org.delete(`/templates/${spill.id}`));
+    await expect(page.getByText('This form has been discarded')).toBeVisible();
+    await tap(page, 'Save draft');
+    await expect(page).not.toHaveURL(`admin/forms/${spill.id}`);
+    expect((await formNamed(admin, 'Spill')).description).toBe('Fuel or oil');
+  });
 
   await boxOf(page, 'Description').fill('Not saved');
   await tap(page, 'Discard this form');
@@ -263,6 +272,17 @@ test('a lost reply makes one form or unit, a repeated name is warned of, and dra
   expect((await ok(admin.org.get('/templates'))).items).toMatchObject([
     {name: 'Hazard', version: 1, unpublished: null},
   ]);
+
+  const addRule = () =>
+    company.addRule({
+      condition: {kind: 'always'},
+      priority: 'low',
+      channels: ['email'],
+      recipientRoles: ['leader'],
+    });
+  await addRule();
+  await page.goto(`admin/alert-rules/${await addRule()}`);
+  await expect(page.getByText('Another rule already says')).toBeInViewport();
 
   await page.goto(`admin/units/${company.units.region}`);
   await rowTitled(page, 'Add a unit under it').click();

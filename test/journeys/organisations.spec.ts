@@ -1,4 +1,5 @@
 import {expect, expectAccessible, signIn, test} from '../support/browser';
+import {addCompany} from '../support/company';
 import {ok} from '../support/http';
 import {addOrganisation} from '../support/organisation';
 import {
@@ -111,4 +112,57 @@ test('a member accepts a further role where they already are', async ({
   await tap(page, 'Accept invite');
   await openProfile(page);
   await expect(buttonOf(page, 'Trends')).toBeVisible();
+});
+
+test('another organisation’s link in a second tab leaves the first tab’s builder alone', async ({
+  company: {admin, hazard},
+  server,
+  openAs,
+}) => {
+  const other = await addCompany(server);
+  await ok(
+    other.admin.org.post('/invites', {
+      email: admin.email,
+      role: 'leader',
+      unitId: other.units.crew,
+    }),
+  );
+  const code = (await inviteLinkFor(server.mailer.sent, admin.email))
+    .split('/')
+    .at(-1);
+  await ok(admin.http.post(`/invites/${code}/accept`, {name: admin.name}));
+  const first = await openAs(admin);
+  const mine = rowTitled(first, 'Kauri Forestry').filter({hasText: 'Admin'});
+  await mine.click();
+  await headingOf(first, 'Home').waitFor();
+  await first.goto(`admin/forms/${hazard.id}`);
+  const description = boxOf(first, 'Description');
+  await description.fill('Half a thought');
+
+  const second = await first.context().newPage();
+  const {id} = await other.submit();
+  await second.goto(`submissions/${id}`);
+  await expect(buttonOf(second, 'Acknowledge')).toBeVisible();
+
+  await tap(first, 'Save draft');
+  await expect(first.getByText('Draft saved')).toBeVisible();
+  await first.reload();
+  await expect(description).toHaveValue('Half a thought');
+
+  await test.step('and its notification, in the same tab, sets the work aside', async () => {
+    await description.fill('A whole thought');
+    await first.evaluate(
+      data =>
+        navigator.serviceWorker.dispatchEvent(
+          new MessageEvent('message', {data}),
+        ),
+      `?tappedOrg=${other.id}&tappedSubmission=${id}`,
+    );
+    await buttonOf(first, 'Acknowledge').waitFor();
+    await tap(first, 'Back');
+    await openProfile(first);
+    await tap(first, 'Switch organisation');
+    await mine.click();
+    await expect(description).toHaveValue('A whole thought');
+  });
 });

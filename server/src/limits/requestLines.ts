@@ -71,6 +71,13 @@ export const REQUEST_LINES = {
     waiting: FOR_AN_ACCOUNT,
     until: 'delivered',
   },
+  // Each mostly waits to hear how its email went.
+  invites: {
+    by: account,
+    atOnce: [Infinity, 200],
+    waiting: FOR_AN_ACCOUNT,
+    until: 'answered',
+  },
   passwords: {
     by: network,
     atOnce: [6, 3],

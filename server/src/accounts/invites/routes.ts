@@ -78,7 +78,7 @@ export function registerInviteRoutes(api: Api, services: Services): void {
   api.post(
     '/orgs/:orgId/invites',
     {
-      config: {access: 'admin'},
+      config: {access: 'admin', line: 'invites'},
       schema: {
         summary: 'Invite an address by email',
         params: orgParams,
@@ -93,7 +93,7 @@ export function registerInviteRoutes(api: Api, services: Services): void {
   api.post(
     '/orgs/:orgId/invites/:id/resend',
     {
-      config: {access: 'admin'},
+      config: {access: 'admin', line: 'invites'},
       schema: {
         summary: 'Send an invite again, with a new code',
         params: orgItemParams,

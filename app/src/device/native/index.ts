@@ -8,7 +8,7 @@ import {DateWheel} from './DateWheel';
 import {download} from './download';
 import {createDutyService} from './dutyService';
 import {files} from './files';
-import {links} from './links';
+import {createLinks} from './links';
 import {createLocator} from './locator';
 import {clearLooseImages, holdLooseImages} from './looseImages';
 import {createNetwork} from './network';
@@ -64,7 +64,7 @@ export function createNativeDevice(): Device {
     createPushGateway: source =>
       createLivePushGateway({storage, permissions}, source),
     shareText: message => Share.share({message}).then(() => 'offered'),
-    links,
+    links: createLinks(),
     views: {
       SignaturePad,
       CameraHost,

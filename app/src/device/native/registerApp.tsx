@@ -2,6 +2,7 @@ import {useState, type ComponentType, type ReactNode} from 'react';
 import {AppRegistry, Platform} from 'react-native';
 import {name} from '../../../app.json';
 import type {Device} from '../ports';
+import {createLinks} from './links';
 import {MapPin} from './MapPin';
 
 interface LaunchProps {
@@ -24,6 +25,7 @@ export function registerApp<Props extends {device: Device}>(
     const [device] = useState<Device>({
       ...props.device,
       launchLink,
+      links: createLinks(launchLink),
       views: {...props.device.views, MapPin: hasMap ? MapPin : undefined},
     });
     return <App {...props} device={device} />;

@@ -72,7 +72,7 @@ export function formatCount(count: number): string {
   return count >= COUNT_CAP ? `${COUNT_CAP - 1}+` : String(count);
 }
 
-/** A number on a tab. Nothing at zero. */
+/** A number on a tab, which grows only as much as the tab's label. Nothing at zero. */
 export function CountBadge({
   count,
   className = '',
@@ -84,7 +84,11 @@ export function CountBadge({
   return (
     <View
       className={`min-w-5 items-center rounded-full bg-critical px-1.5 py-0.5 ${className}`}>
-      <Text variant="captionLabel" tone="on-critical">
+      <Text
+        variant="captionLabel"
+        tone="on-critical"
+        maxFontSizeMultiplier={1.25}
+        className="web:!text-[length:min(0.75rem,15px)] web:!leading-[1.3333]">
         {formatCount(count)}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -59,4 +59,18 @@ export function Heading({
   ...rest
 }: TextProps & {level?: 1 | 2 | 3}): ReactNode {
   return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
+}
+
+/** One that never scrolls away, and so grows less than other text. */
+export function PinnedHeading({
+  className = '',
+  ...rest
+}: ComponentProps<typeof Heading>): ReactNode {
+  return (
+    <Heading
+      maxFontSizeMultiplier={1.5}
+      className={`web:!text-[length:min(1.125rem,27px)] web:!leading-[1.3333] ${className}`}
+      {...rest}
+    />
+  );
 }

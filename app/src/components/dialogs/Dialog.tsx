@@ -7,7 +7,7 @@ import {TypingScrollView} from '../layout/TypingScrollView';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {IconButton} from '../basics/Button';
 import {Overlay} from './Overlay';
-import {Heading} from '../basics/Text';
+import {PinnedHeading} from '../basics/Text';
 
 interface DialogProps {
   title: string;
@@ -40,9 +40,9 @@ export function Dialog({
           style={{marginTop: insets.top, marginBottom: insets.bottom}}>
           <View className="max-h-[760px] w-full max-w-dialog shrink gap-3 rounded-3xl bg-card p-4">
             <View className="flex-row items-center gap-3">
-              <Heading className="flex-1" numberOfLines={3}>
+              <PinnedHeading className="flex-1" numberOfLines={3}>
                 {title}
-              </Heading>
+              </PinnedHeading>
               <IconButton
                 icon={X}
                 label={t('actions.dismiss')}

@@ -8,7 +8,7 @@ import {useIsDesk} from '../../themes/useIsDesk';
 import {IconButton} from '../basics/Button';
 import {COLUMN, WIDE_COLUMN} from './column';
 import {ScreenBody} from './ScreenBody';
-import {Heading, Text} from '../basics/Text';
+import {PinnedHeading, Text} from '../basics/Text';
 
 const SPACING = 'gap-2.5 pb-6';
 
@@ -68,14 +68,9 @@ export function InnerScreen({
                 />
               )}
               <View className={`flex-1 ${asPane ? 'pl-1.5' : ''}`}>
-                {/* The header never scrolls away, so it grows less than other text. */}
-                <Heading
-                  level={1}
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.5}
-                  className="web:!text-[length:min(1.125rem,27px)] web:!leading-[1.3333]">
+                <PinnedHeading level={1} numberOfLines={2}>
                   {title}
-                </Heading>
+                </PinnedHeading>
                 {Boolean(subtitle) && (
                   <Text
                     variant="detail"

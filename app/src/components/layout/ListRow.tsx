@@ -28,7 +28,8 @@ export function ListRow({
     <View className="min-h-12 flex-row items-center gap-3">
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-text-[7rem] web:min-w-[55%]">
+        {/* Yoga wraps no row whose one flexible part can both grow and shrink. */}
+        <View className="max-w-full grow basis-text-[7rem] web:min-w-[55%]">
           <Text>{title}</Text>
           {Boolean(detail) && (
             <Text variant="detail" tone="soft">

@@ -59,7 +59,12 @@ export function TabScreen({
         style={{marginTop: insets.top}}>
         <View className="min-h-12 flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
-            <Heading level={1} variant="title" className="max-w-full">
+            {/* Any larger, and "Submissions" would not fit beside the buttons. */}
+            <Heading
+              level={1}
+              variant="title"
+              maxFontSizeMultiplier={4 / 3}
+              className="max-w-full web:!text-[length:min(1.5rem,32px)] web:!leading-[1.3333]">
               {title}
             </Heading>
             <LiveChip />

@@ -73,7 +73,11 @@ export function MonthJump({
       <View className="flex-row flex-wrap gap-2">
         {/* Keyed by place, so the keyboard's focus stays in the grid as years become months. */}
         {cells.map((cell, place) => (
-          <Chip key={place} className="grow basis-[30%]" {...cell} />
+          <Chip
+            key={place}
+            className="min-w-[30%] grow basis-text-[4.5rem]"
+            {...cell}
+          />
         ))}
       </View>
     </View>

@@ -50,7 +50,7 @@ export function WheelInput({question, input, onChange}: InputProps): ReactNode {
         <Text
           variant="detail"
           tone="soft"
-          className="min-w-[4.5rem] flex-1 text-center">
+          className="grow basis-text-[4.5rem] text-center">
           {t(value === undefined ? 'wheel.tapToSet' : hint)}
         </Text>
         {value !== undefined && (

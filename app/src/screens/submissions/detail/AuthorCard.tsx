@@ -17,33 +17,35 @@ export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const name = record.authorName;
   const {phone, email} = record.authorContact;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-2xl bg-card px-4 py-2.5">
-      <View className="shrink grow basis-text-[11rem] flex-row items-center gap-3">
-        <Avatar name={name} />
-        <View className="flex-1">
-          <Text>{name}</Text>
-          <Text selectable variant="detail" tone="soft">
-            {phone ? phoneWords(phone) : email}
-          </Text>
+    <View className="rounded-2xl bg-card px-4 py-2.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="max-w-full grow basis-text-[11rem] flex-row items-center gap-3">
+          <Avatar name={name} />
+          <View className="flex-1">
+            <Text>{name}</Text>
+            <Text selectable variant="detail" tone="soft">
+              {phone ? phoneWords(phone) : email}
+            </Text>
+          </View>
         </View>
-      </View>
-      <View className="flex-row gap-2">
-        {phone !== null && (
-          <IconButton
-            icon={Phone}
-            fill="tint"
-            label={t('author.call', {name})}
-            onPress={() => openLink(`tel:${phone}`)}
-          />
-        )}
-        {email !== '' && (
-          <IconButton
-            icon={Mail}
-            fill="tint"
-            label={t('author.email', {name})}
-            onPress={() => openLink(`mailto:${email}`)}
-          />
-        )}
+        <View className="flex-row gap-2">
+          {phone !== null && (
+            <IconButton
+              icon={Phone}
+              fill="tint"
+              label={t('author.call', {name})}
+              onPress={() => openLink(`tel:${phone}`)}
+            />
+          )}
+          {email !== '' && (
+            <IconButton
+              icon={Mail}
+              fill="tint"
+              label={t('author.email', {name})}
+              onPress={() => openLink(`mailto:${email}`)}
+            />
+          )}
+        </View>
       </View>
     </View>
   );

@@ -31,6 +31,7 @@ function LastLine({
   const [firstSeen] = useState(row.updatedAt);
   const [wrapped, setWrapped] = useState(false);
   const changed = row.left || row.updatedAt !== firstSeen;
+  const heldWidth = wrapped ? 'w-full' : 'flex-1';
 
   return (
     <View
@@ -39,7 +40,7 @@ function LastLine({
         variant="detail"
         tone="soft"
         numberOfLines={changed && !wrapped ? 1 : 2}
-        className={changed && wrapped ? 'w-full' : 'shrink grow'}>
+        className={changed ? heldWidth : 'max-w-full grow'}>
         {dotted(row.originUnitName, !isMine && row.authorName)}
       </Text>
       <View

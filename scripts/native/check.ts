@@ -1,9 +1,10 @@
-// The steps of a phone build that need no SDK: autolinking, codegen and Hermes's compiler.
+// The steps of a phone build that need no SDK: the iOS project's settings, autolinking, codegen and Hermes's compiler.
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import {existsSync, readFileSync, readdirSync, rmSync} from 'node:fs';
 import {basename, join} from 'node:path';
 import {promisify} from 'node:util';
+import {faultsOf, readIosProject} from './iosProject';
 import {
   APP_DIR,
   BUILD_DIR,
@@ -43,6 +44,13 @@ const nativeLibraries = Object.keys(manifestIn(APP_DIR).dependencies).filter(
     ),
 );
 
+function checkIosProject(): void {
+  assert.deepEqual(faultsOf(readIosProject()), []);
+  console.log(
+    'iOS: a scene delegate makes the window, and every pod is raised',
+  );
+}
+
 function checkAutolinking(): void {
   const {dependencies} = JSON.parse(reactNative('config')) as Autolinking;
   for (const name of nativeLibraries)
@@ -61,8 +69,8 @@ function checkCodegen(): void {
   rmSync(output, {recursive: true, force: true});
   reactNative('codegen', '--platform=all', `--outputPath=${output}`);
 
-  const specs = nativeLibraries.flatMap(name => {
-    const {codegenConfig} = manifestIn(packageDir(name));
+  const specs = [APP_DIR, ...nativeLibraries.map(packageDir)].flatMap(dir => {
+    const {codegenConfig} = manifestIn(dir);
     return codegenConfig && !codegenConfig.includesGeneratedCode
       ? [codegenConfig.name]
       : [];
@@ -73,7 +81,7 @@ function checkCodegen(): void {
   ]);
   for (const header of headers)
     assert(existsSync(join(output, header)), `Codegen did not write ${header}`);
-  console.log(`Codegen: ${specs.length} libraries on both platforms`);
+  console.log(`Codegen: ${specs.length} specs on both platforms`);
 }
 
 async function checkHermes(bundle: string): Promise<void> {
@@ -92,6 +100,7 @@ async function checkHermes(bundle: string): Promise<void> {
   console.log(`Hermes: compiled ${basename(bundle)}`);
 }
 
+checkIosProject();
 checkAutolinking();
 checkCodegen();
 await Promise.all(Object.values(BUNDLES).map(checkHermes));

@@ -4,8 +4,13 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{app,domain,server}/test/**/*.test.ts', 'test/**/*.test.ts'],
-    // These need programs that `npm test` does not ask for.
-    exclude: ['test/kannel/**', 'test/nginx/**', 'test/backup/**'],
+    // These need programs or bundles that `npm test` does not ask for.
+    exclude: [
+      'test/kannel/**',
+      'test/nginx/**',
+      'test/backup/**',
+      'test/phone/**',
+    ],
     // No module holds state, and loading the server anew for each file would take a third of the run.
     isolate: false,
     unstubEnvs: true,

@@ -37,8 +37,8 @@ const onPlatform = platform => ({
 
 module.exports = {
   projects: [onPlatform('android'), onPlatform('ios')],
-  // One for each platform's entry test, which is nearly all of the run.
-  maxWorkers: 2,
+  // With a cold cache, each further worker would compile the same files again.
+  maxWorkers: 1,
   // With a cold cache, Babel's work falls inside the first render.
   testTimeout: 240_000,
 };

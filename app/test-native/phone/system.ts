@@ -1,11 +1,4 @@
 import {AppRegistry, AppState, type AppStateStatus} from 'react-native';
-import {phoneState} from './state';
-
-export const system = phoneState(() => ({languages: ['en-NZ']}));
-
-export const RNLocalize = {
-  getLocales: () => system.languages.map(languageTag => ({languageTag})),
-};
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 

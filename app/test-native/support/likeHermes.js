@@ -1,4 +1,5 @@
 // Takes away what Node has and a phone lacks, so that code which needs it fails here too.
+// The phone host runs this before a bundle, so it imports nothing.
 const MISSING = [
   [
     Intl,
@@ -13,14 +14,9 @@ const MISSING = [
     ],
   ],
   [Array.prototype, ['toSorted']],
+  [Array, ['fromAsync']],
+  [Object, ['groupBy']],
   [globalThis, ['crypto', 'structuredClone']],
 ];
 for (const [owner, names] of MISSING)
   for (const name of names) delete owner[name];
-
-// React Native's own, which has no `timeout`, `any`, `reason` or `throwIfAborted`.
-const {AbortController, AbortSignal} = require('abort-controller');
-Object.assign(globalThis, {AbortController, AbortSignal});
-
-// Without it, react-native-get-random-values takes Jest for a remote debugger.
-globalThis.nativeCallSyncHook = () => {};

@@ -20,8 +20,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Only Metro can compile it.
-jest.mock('../../global.css', () => ({}));
+// React Native's own, which has no `timeout`, `any`, `reason` or `throwIfAborted`.
+const {AbortController, AbortSignal} = jest.requireActual('abort-controller');
+Object.assign(globalThis, {AbortController, AbortSignal});
 
 beforeEach(() => {
   jest.useRealTimers();

@@ -72,6 +72,7 @@ export function People({navigation}: ScreenProps<'People'>): ReactNode {
             ))}
         </Card>
       )}
+      <KeepOpen />
       <Button
         shape="pill"
         fill="card"

@@ -16,7 +16,7 @@ export function refuseCrowdedJson(text: string): ApiError | null {
   let values = 0;
 
   for (let at = 0; at < text.length; at++) {
-    switch (text[at]) {
+    switch (text.charAt(at)) {
       case '"':
         while (++at < text.length && text[at] !== '"')
           if (text[at] === '\\') at++;

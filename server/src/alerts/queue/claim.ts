@@ -1,5 +1,5 @@
 import type {Channel, Priority} from '@crewline/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {secondsAfter} from '../../clock';
 import type {Db} from '../../db/database';
 import {SECRET_IS_LIVE} from './accountMail';

@@ -76,9 +76,19 @@ test('routine records are acknowledged and closed together, and serious ones are
     /Jo Park has it/,
   ]);
   await buttonOf(page, 'Select').click();
+  await choice('Rut 1').click();
+  await buttonOf(page, 'Close 1').click();
+  const note = page.getByLabel('What was done?');
+  await note.fill('Meant for another batch');
+  await buttonOf(page, 'Cancel').click();
+  await buttonOf(page, 'Stop selecting').click();
+
+  await buttonOf(page, 'Select').click();
+  await company.submit({answers: {what: 'Never shown'}});
+  await expect(page.getByText('More are not shown yet')).toBeVisible();
   await buttonOf(page, 'Select all').click();
   await buttonOf(page, 'Close 3').click();
-  const note = page.getByLabel('What was done?');
+  await expect(note).toHaveValue('');
   await note.fill('x'.repeat(2001));
   await buttonOf(page, 'Close').click();
   await expect(page.getByRole('alert')).toHaveText(
@@ -88,7 +98,8 @@ test('routine records are acknowledged and closed together, and serious ones are
   await buttonOf(page, 'Close').click();
 
   await expect(rowOf(page, 'Closed by Jo Park')).toHaveCount(3);
-  await expect(rowOf(page, 'Cut hand')).toContainText('Waiting');
+  for (const text of ['Cut hand', 'Never shown'])
+    await expect(rowOf(page, text)).toContainText('Waiting');
   const {items} = await ok(
     company.leader.org.get('/submissions?status=closed'),
   );

@@ -79,7 +79,7 @@ test('a leader with no signal acts in order, and keeps their note when they lose
     });
 });
 
-test('a manager whose Escalate dialog is overtaken does not move the record a second level', async ({
+test('a manager whose dialog is overtaken neither moves the record a second level nor closes it unseen', async ({
   company,
   openAs,
 }) => {
@@ -99,4 +99,25 @@ test('a manager whose Escalate dialog is overtaken does not move the record a se
   expect(
     await ok(company.leader.org.get(`/submissions/${record.id}`)),
   ).toMatchObject({unitId: company.units.region, priority: 'medium'});
+  await buttonOf(page, 'Got it').click();
+
+  const dialog = page.getByRole('dialog');
+  await buttonOf(page, 'Close').click();
+  await dialog.getByRole('textbox').fill('Graded');
+  await ok(
+    company.worker.org.post(`/submissions/${record.id}/comments`, {
+      id: crypto.randomUUID(),
+      text: 'It is worse than I said',
+      seenAt: record.updatedAt,
+    }),
+  );
+  await buttonOf(dialog, 'Close').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    /Since you last saw it.*Tama Reed commented.*Arrived late.*It is worse.*Graded/,
+  );
+  await expectAccessible(page);
+  await buttonOf(page, 'Close anyway').click();
+  await buttonOf(dialog, 'Close').click();
+  await expect(historyOf(page)).toContainText(/Ravi Nair closed it.*Graded/);
+  await expect(page.getByRole('alert')).toBeHidden();
 });

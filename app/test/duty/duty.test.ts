@@ -76,6 +76,22 @@ async function leadersPush(id: string): Promise<string | undefined> {
   )?.state;
 }
 
+test('a late comment on a critical record stays in the shade, as a notice and not an alarm', async () => {
+  const {leader, worker} = scene.company;
+  const phone = await onDuty();
+  const record = await raiseAlarm(phone);
+  await act(leader, record, 'acknowledge');
+  const comment = {id: randomUUID(), text: 'Worse', seenAt: record.updatedAt};
+  await ok(worker.org.post(`/submissions/${record.id}/comments`, comment));
+
+  await expect
+    .poll(phone.others)
+    .toMatchObject([
+      {body: expect.stringContaining('comment has arrived late')},
+    ]);
+  await expect.poll(phone.alarms).toEqual([]);
+});
+
 test('with no screen, a critical alert sounds, comes back after a swipe, and is acknowledged through the outbox', async () => {
   const phone = await onDuty();
   const {id} = await raiseAlarm(phone);

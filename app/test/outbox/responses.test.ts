@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
 import {answers, cut, only, working} from '../support/link';
-import {drained, setScene, settled} from '../support/scene';
+import {drained, setScene, settled, storedKeys} from '../support/scene';
 import {openWorkspace, showList} from '../support/screens';
 
 const scene = setScene();
@@ -58,6 +58,41 @@ test('the loser of a race is told who acted first, and keeps their note', async 
     },
   });
 });
+
+test.each(['this release', '1.0.0'])(
+  'a Close that %s queued with no signal does not end a chase that began meanwhile',
+  async release => {
+    const {leader, regionManager} = scene.company;
+    const record = await scene.company.submit();
+    const first = await scene.open(regionManager);
+    first.link.carrier = cut;
+    await first.outbox.act(record, 'close', 'Graded');
+    first.kill();
+    if (release === '1.0.0') {
+      const key = storedKeys(first, 'outbox')[0]!;
+      const item = {
+        ...JSON.parse(first.disk.storage.get(key)!),
+        seenAt: undefined,
+      };
+      first.disk.storage.set(key, JSON.stringify(item));
+    }
+    scene.server.clock.advance({minutes: 1});
+    const hop = {
+      id: randomUUID(),
+      action: 'escalate',
+      fromUnitId: record.unitId,
+    };
+    await ok(leader.org.post(`/submissions/${record.id}/events`, hop));
+
+    first.link.carrier = working;
+    const {outbox} = await scene.reopen(first);
+    expect((await settled(outbox)).responses[0]?.item).toMatchObject({
+      note: 'Graded',
+      attention: {details: {actedFirst: {action: 'escalate'}}},
+    });
+    expect((await scene.record(record.id)).waiting).toBe(true);
+  },
+);
 
 test('a receipt needs only its id, and what is behind it follows', async () => {
   const {leader, submit, units} = scene.company;

@@ -1,8 +1,8 @@
 import type {OrgChart} from '../orgChart';
-import {covers, READING_ROLES} from '../scope';
+import {canRead, covers, READING_ROLES} from '../scope';
 import type {RecordState} from '../status';
 import type {AlertRule} from '../wire/alerts';
-import type {FailureCause} from '../wire/deliveries';
+import type {FailureCause, OccasionKind} from '../wire/deliveries';
 import type {Member} from '../wire/organisations';
 import {channelBlock, type PlannedMessage} from './recipients';
 
@@ -16,24 +16,27 @@ export interface Audience {
 
 /**
  * Why a message would not be sent as things now stand, or null. Someone whom a rule names hears
- * of a record whoever else has it. Anyone else is only being asked to respond.
+ * of a record whoever else has it. Anyone else is only being asked to respond, or to read a late comment.
  */
 export function whyNotSend(
   {chart, rules}: Audience,
   record: RecordState,
-  {memberId, channel, ruleId}: PlannedMessage,
+  {memberId, channel, ruleId, kind}: PlannedMessage & {kind?: OccasionKind},
 ): FailureCause | null {
   const member = chart.person(memberId);
-  if (!member || record.status === 'withdrawn' || record.handlerId === memberId)
-    return 'not_needed';
+  if (!member || record.status === 'withdrawn') return 'not_needed';
 
   const rule = rules.find(({id}) => id === ruleId);
   const holds = (unitId: string, roles: typeof READING_ROLES): boolean =>
     member.active && covers(chart, member, unitId, roles);
-  const isNeeded =
+  const isAsked =
     rule?.recipientMemberIds.includes(memberId) ||
     holds(record.originUnitId, rule?.recipientRoles ?? []) ||
     (record.waiting && holds(record.unitId, READING_ROLES));
+  const isNeeded =
+    kind === 'lateComment'
+      ? canRead(chart, member, record)
+      : isAsked && record.handlerId !== memberId;
   if (!isNeeded) return 'not_needed';
   if (!member.active) return 'member_deactivated';
   return channelBlock(member, channel, record.priority) && 'opted_out';

@@ -30,6 +30,7 @@ export const occasionKindSchema = z.enum([
   'reminder',
   'retry',
   ...REASSIGNMENT_KINDS,
+  'lateComment',
 ]);
 export type OccasionKind = z.infer<typeof occasionKindSchema>;
 

@@ -49,6 +49,8 @@ export const errorDetailsSchema = z.object({
   actedFirst: z
     .object({byName: z.string(), action: z.string(), at: z.string()})
     .optional(),
+  /** With `already_handled`: the action's note has joined the history as a late comment. */
+  noteAdded: z.boolean().optional(),
   /** With `access_denied`, for a deactivated member. `adminsTold`: they can see that this report was refused. */
   deactivated: z.object({adminsTold: z.boolean()}).optional(),
   /** With a 429 that ends at a known time. The `Retry-After` header says the same. */

@@ -26,6 +26,8 @@ export const pushMessageSchema = z.object({
   priority: prioritySchema,
   title: z.string(),
   body: z.string(),
+  /** It tells of a late comment, and asks for no response. */
+  isComment: z.boolean().optional(),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 

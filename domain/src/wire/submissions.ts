@@ -105,6 +105,8 @@ export const commentSchema = z.object({
   authorName: z.string(),
   text: z.string(),
   at: instantSchema,
+  /** Its writer had not seen the change of status that it came after. */
+  late: z.boolean().default(false),
 });
 export type Comment = z.infer<typeof commentSchema>;
 
@@ -124,6 +126,9 @@ export const submissionDetailSchema = submissionSchema.extend({
 });
 export type SubmissionDetail = z.infer<typeof submissionDetailSchema>;
 
+/** The record's `updatedAt` as the person saw it. */
+const seenAtSchema = instantSchema.nullish();
+
 export const newEventSchema = z
   .object({
     id: idSchema,
@@ -133,6 +138,7 @@ export const newEventSchema = z
     fromUnitId: idSchema.optional(),
     /** Who had the record when the person chose to take it. Null if it was waiting. */
     fromHandlerId: idSchema.nullish(),
+    seenAt: seenAtSchema,
   })
   .refine(event => event.action !== 'escalate' || event.fromUnitId, {
     path: ['fromUnitId'],
@@ -144,6 +150,7 @@ export type NewEvent = z.infer<typeof newEventSchema>;
 export const newCommentSchema = z.object({
   id: idSchema,
   text: requiredText(LIMITS.comment),
+  seenAt: seenAtSchema,
 });
 export type NewComment = z.infer<typeof newCommentSchema>;
 

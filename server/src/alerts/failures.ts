@@ -143,7 +143,7 @@ export async function resendFailures(
         where id = any(array(select id from deliveries where ${wanted} order by id for update))
         returning *
       )
-      select distinct on (submission_id, member_id, channel) listed.id, member_id, channel, rule_id, status,
+      select distinct on (submission_id, member_id, channel) listed.id, member_id, channel, rule_id, kind, status,
         record.priority, record.unit_id, origin_unit_id, author_id, handler_id, waiting_since is not null as waiting
       from listed join submissions record on record.id = submission_id
       where not exists (

@@ -49,6 +49,7 @@ export interface AlertMessage {
   body: string;
   signature: string;
   link: {label: string; url: string};
+  isComment?: boolean;
 }
 
 function timeFormats(year?: 'numeric'): Map<Language, Intl.DateTimeFormat> {
@@ -71,6 +72,7 @@ const WITH_YEAR = timeFormats('numeric');
 /** What is true of the record now, which may not be what the delivery was planned for. */
 function newsOf(facts: AlertFacts): {news: string; unitId: string} {
   const {kind, status, unitId, originUnitId} = facts;
+  if (kind === 'lateComment') return {news: kind, unitId: originUnitId};
   if (!facts.waiting)
     return {
       news: status === 'closed' ? status : 'handled',
@@ -110,6 +112,7 @@ export function writeAlert(
     title: t('alerts:title', names),
     body: `${t(`alerts:news.${news}`, names)} ${when}`,
     signature: t('alerts:sentFor', {organisation: organisation.name}),
+    isComment: facts.kind === 'lateComment' || undefined,
     link: {
       label: t('alerts:open'),
       url: `${publicUrl}/app/submissions/${facts.submissionId}`,
@@ -179,7 +182,7 @@ export function asText({title, body, link}: AlertMessage): string {
 }
 
 export function asPush(message: AlertMessage): PushMessage {
-  const {id, submissionId, to, priority, title, body} = message;
+  const {id, submissionId, to, priority, title, body, isComment} = message;
   return {
     type: 'push',
     deliveryId: id,
@@ -188,5 +191,6 @@ export function asPush(message: AlertMessage): PushMessage {
     priority,
     title,
     body,
+    isComment,
   };
 }

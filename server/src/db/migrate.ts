@@ -19,6 +19,7 @@ import {draftForms} from './migrations/016-draft-forms';
 import {signInLinks} from './migrations/017-sign-in-links';
 import {inviteSenders} from './migrations/018-invite-senders';
 import {limits} from './migrations/019-limits';
+import {lateComments} from './migrations/020-late-comments';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -41,6 +42,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '017-sign-in-links': signInLinks,
   '018-invite-senders': inviteSenders,
   '019-limits': limits,
+  '020-late-comments': lateComments,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

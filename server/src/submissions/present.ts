@@ -100,5 +100,6 @@ export function presentComment(
     authorName: chart.person(row.authorId)?.name ?? '',
     text: row.text,
     at: row.at,
+    late: row.late,
   };
 }

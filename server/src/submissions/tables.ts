@@ -57,6 +57,7 @@ export interface SubmissionTables {
     authorId: string;
     text: string;
     at: Timestamp;
+    late: Generated<boolean>;
   };
 }
 

@@ -65,6 +65,8 @@ interface WholeList<Row> {
   /** Holds the rows even while nobody aims. */
   busy: boolean;
   hasMore: boolean;
+  /** Such a row is never added quietly. */
+  isUrgent(row: Row): boolean;
   /** A row that fails this goes at once, whatever that moves. */
   mayStay(row: Row): boolean;
 }
@@ -81,14 +83,16 @@ export function useHeldRows<Row extends {id: string}>(
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const onScreen = useRef(latest);
   const before = onScreen.current;
+  const hasMore = list?.hasMore ?? false;
+  const hadMore = useRef(hasMore);
 
   let held: HeldRows<Row> = {rows: latest ?? [], withheld: []};
   if (before && latest && (aiming || list?.busy)) {
-    held = holdOrder(
-      list ? before.filter(list.mayStay) : before,
-      latest,
-      list?.hasMore ?? false,
-    );
+    held = holdOrder(list ? before.filter(list.mayStay) : before, latest, {
+      hasMore,
+      hadMore: hadMore.current,
+      isUrgent: list?.isUrgent,
+    });
     if (!list) held.rows.length = before.length;
   }
 
@@ -97,6 +101,7 @@ export function useHeldRows<Row extends {id: string}>(
     if (before && latest && (resized || hasShifted(before, held.rows)))
       noteShift();
     onScreen.current = latest && held.rows;
+    hadMore.current = hasMore;
   });
 
   function catchUp(): void {

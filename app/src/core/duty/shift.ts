@@ -41,7 +41,7 @@ export async function startShift(
     const {priority, submissionId} = push;
     const asUsual = (): Promise<void> =>
       person.inTurn(t => device.notifications.show(person.asShown(push, t)));
-    return priority === 'critical' && submissionId
+    return priority === 'critical' && submissionId && !push.isComment
       ? alarms.raise({...push, submissionId}).catch(asUsual)
       : asUsual();
   }

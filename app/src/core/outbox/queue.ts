@@ -19,7 +19,7 @@ import type {MemberStorage, OutboxParts} from './storage/memberStorage';
 
 type Target = Pick<
   Submission,
-  'id' | 'templateName' | 'priority' | 'unitId' | 'handlerId'
+  'id' | 'templateName' | 'priority' | 'unitId' | 'handlerId' | 'updatedAt'
 >;
 
 /** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
@@ -79,9 +79,13 @@ export function createQueue(
   /** The clock may have gone back, so a response's place is known only once earlier items are read. */
   async function responseTo(
     record: Target,
-  ): Promise<Envelope & Pick<QueuedResponse, 'record'>> {
+  ): Promise<Envelope & Pick<QueuedResponse, 'record' | 'seenAt'>> {
     await until(items.status, status => status !== 'loading');
-    return {...envelope(), record: recordLabelSchema.parse(record)};
+    return {
+      ...envelope(),
+      record: recordLabelSchema.parse(record),
+      seenAt: record.updatedAt,
+    };
   }
 
   return {

@@ -59,7 +59,15 @@ export function createTakingBack(
     });
     const withdrawal = withdrawalOf(report, runtime.newId());
     if (held?.attention?.code !== TAKEN_BACK) {
-      await act({...withdrawal.record, unitId, handlerId: null}, 'withdraw');
+      await act(
+        {
+          ...withdrawal.record,
+          unitId,
+          handlerId: null,
+          updatedAt: report.queuedAt,
+        },
+        'withdraw',
+      );
       return 'withdrawal';
     }
     await reopenAsDraft(id);

@@ -5,20 +5,22 @@ import type {Attention} from '../../core/outbox/storage/format';
 import {useErrorWords} from './useErrorWords';
 import {useTimeWords} from './useTimeWords';
 
+const CHANGES = [...ACTIONS, 'comment'] as const;
+
 /** Why the server refused an item of the outbox. The loser of a race learns who did what. */
 export function useRefusalWords(): (attention: Attention) => string {
   const {t} = useTranslation(['submissions', 'outbox']);
   const {refusal} = useErrorWords();
   const {dayAndTime} = useTimeWords();
-  return ({code, message, details: {actedFirst}}) => {
+  return ({code, message, details: {actedFirst, noteAdded}}) => {
     if (code === UPLOAD_BLOCKED)
       return t('outbox:reason.blocked') + (message && ` (${message})`);
-    const action = ACTIONS.find(known => known === actedFirst?.action);
-    return actedFirst && action
-      ? t(`actedFirst.${action}`, {
-          name: actedFirst.byName,
-          time: dayAndTime(actedFirst.at),
-        })
-      : refusal(code, message);
+    const action = CHANGES.find(known => known === actedFirst?.action);
+    if (!actedFirst || !action) return refusal(code, message);
+    const who = t(`actedFirst.${action}`, {
+      name: actedFirst.byName,
+      time: dayAndTime(actedFirst.at),
+    });
+    return noteAdded ? `${who} ${t('refused.noteAdded')}` : who;
   };
 }

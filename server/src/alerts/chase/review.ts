@@ -19,7 +19,7 @@ import {
   recordSignal,
   refreshUnacknowledged,
 } from '../occasions';
-import {withWaiting, type SubmissionRow} from '../../records';
+import {timeOfChange, withWaiting, type SubmissionRow} from '../../records';
 import type {DeliveryRow} from '../tables';
 import {timerFor, waitOf} from './timers';
 
@@ -78,7 +78,7 @@ async function updateRecord(
     unitId: reassignment.unitId,
     handlerId: null,
     waitingSince: now,
-    updatedAt: now,
+    updatedAt: timeOfChange(record, now),
   };
   return transaction
     .updateTable('submissions')

@@ -1,45 +1,83 @@
-import {canComment, type Comment, type NewComment} from '@crewline/domain';
+import type {Comment, NewComment} from '@crewline/domain';
+import {alertOfLateComment} from '../../alerts/lateComment';
 import {recordSignal} from '../../alerts/occasions';
+import type {Db} from '../../db/database';
 import {sendSignal} from '../../db/signals';
-import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
+import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import {presentComment} from '../present';
+import type {SubmissionRow} from '../tables';
 import {refuseIfCommentsFull} from './commentLimits';
 import {lockReadableRecord} from './lockRecord';
-import {readPastEvents, refuseComment} from './refusals';
+import {judgeWords} from './oldView';
+import {readPastEvents, refuseComment, type Actor} from './refusals';
+
+export async function findComment(
+  transaction: Db,
+  {directory}: Actor,
+  submissionId: string,
+  id: string,
+): Promise<Comment | undefined> {
+  const row = await transaction
+    .selectFrom('comments')
+    .selectAll()
+    .where('submissionId', '=', submissionId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && presentComment(directory, row);
+}
+
+/** The transaction must hold the record's lock. */
+export async function storeComment(
+  transaction: Db,
+  {member, directory}: Actor,
+  record: SubmissionRow,
+  words: Pick<Comment, 'id' | 'text' | 'late'>,
+  now: Date,
+): Promise<Comment> {
+  await refuseIfCommentsFull(transaction, record.id, member.id);
+  const at = timeOfChange(record, now).toISOString();
+  const comment = {...words, submissionId: record.id, authorId: member.id, at};
+  await transaction.insertInto('comments').values(comment).execute();
+  await transaction
+    .updateTable('submissions')
+    .set({updatedAt: at})
+    .where('id', '=', record.id)
+    .execute();
+  const occasion = words.late
+    ? await alertOfLateComment(transaction, directory, record, comment)
+    : null;
+  await sendSignal(
+    transaction,
+    recordSignal('submission.comment', record, occasion),
+  );
+  return presentComment(directory, comment);
+}
 
 /** Adds a comment, once for each id. */
 export function addComment(
   {db, clock}: Services,
-  caller: Caller,
+  caller: Actor,
   submissionId: string,
-  {id, text}: NewComment,
+  {id, text, seenAt}: NewComment,
 ): Promise<{isNew: boolean; comment: Comment}> {
-  const {member, directory} = caller;
-
   return db.transaction().execute(async transaction => {
     const record = await lockReadableRecord(transaction, caller, submissionId);
-    const earlier = await transaction
-      .selectFrom('comments')
-      .selectAll()
-      .where('submissionId', '=', submissionId)
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (earlier?.authorId === member.id && earlier.text === text)
-      return {isNew: false, comment: presentComment(directory, earlier)};
+    const earlier = await findComment(transaction, caller, submissionId, id);
+    if (earlier?.authorId === caller.member.id && earlier.text === text)
+      return {isNew: false, comment: earlier};
     if (earlier)
       throw new ApiError('id_taken', 'This id already holds another comment.');
-    if (!canComment(directory.chart, member, record)) {
-      const past = await readPastEvents(transaction, submissionId);
-      throw refuseComment(caller, record, past);
-    }
-    await refuseIfCommentsFull(transaction, submissionId, member.id);
 
-    const at = clock.now().toISOString();
-    const comment = {id, submissionId, authorId: member.id, text, at};
-    await transaction.insertInto('comments').values(comment).execute();
-    await sendSignal(transaction, recordSignal('submission.comment', record));
-    return {isNew: true, comment: presentComment(directory, comment)};
+    const now = clock.now();
+    const past = await readPastEvents(transaction, submissionId);
+    const verdict = judgeWords(caller, {record, past, seenAt}, now);
+    if (verdict === 'refused') throw refuseComment(caller, record, past);
+    const words = {id, text, late: verdict === 'late'};
+    return {
+      isNew: true,
+      comment: await storeComment(transaction, caller, record, words, now),
+    };
   });
 }

@@ -1,23 +1,102 @@
 import {applyAction, type NewEvent} from '@crewline/domain';
 import {reviewAlerts} from '../../alerts/chase/review';
-import type {Caller} from '../../http/authentication';
+import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
+import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import type {SubmissionRow} from '../tables';
+import {findComment, storeComment} from './addComment';
 import {lockReadableRecord} from './lockRecord';
-import {readPastEvents, refuseAction} from './refusals';
+import {findUnseenChange, judgeWords, type View} from './oldView';
+import {
+  overtakenBy,
+  readPastEvents,
+  refuseAction,
+  type Actor,
+} from './refusals';
+
+/** Gives the record as the action leaves it. */
+async function storeEvent(
+  transaction: Db,
+  {member, directory}: Actor,
+  before: View['record'],
+  {id, action, note}: NewEvent,
+  at: Date,
+): Promise<SubmissionRow> {
+  const isHop = action === 'escalate';
+  const isResponse = action !== 'withdraw';
+  const {status, priority, unitId, waiting} = applyAction(
+    directory.chart,
+    before,
+    action,
+  );
+  await transaction
+    .insertInto('statusEvents')
+    .values({
+      id,
+      submissionId: before.id,
+      action,
+      fromStatus: before.status,
+      toStatus: status,
+      priority,
+      byMemberId: member.id,
+      at,
+      note: note || null,
+      fromUnitId: isHop ? before.unitId : null,
+      toUnitId: isHop ? unitId : null,
+    })
+    .execute();
+  return transaction
+    .updateTable('submissions')
+    .set({
+      status,
+      priority,
+      unitId,
+      waitingSince: waiting ? at : null,
+      overdue: false,
+      handlerId: isResponse && !waiting ? member.id : null,
+      respondedAt: before.respondedAt ?? (isResponse ? at : null),
+      closedAt: action === 'close' ? at : null,
+      updatedAt: at,
+    })
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** The note of an overtaken action joins the history, once, where a comment would as a late one. */
+async function addLateNote(
+  transaction: Db,
+  caller: Actor,
+  view: View,
+  {id, note}: NewEvent,
+  now: Date,
+): Promise<boolean> {
+  const {record} = view;
+  const earlier = await findComment(transaction, caller, record.id, id);
+  if (earlier) return earlier.text === note;
+  if (!note || judgeWords(caller, view, now) !== 'late') return false;
+  await storeComment(
+    transaction,
+    caller,
+    record,
+    {id, text: note, late: true},
+    now,
+  );
+  return true;
+}
 
 /** Takes an action on a record, once for each event id, and gives the record as it then stands. */
-export function addEvent(
+export async function addEvent(
   {db, clock, log}: Services,
-  caller: Pick<Caller, 'member' | 'directory'>,
+  caller: Actor,
   submissionId: string,
   event: NewEvent,
 ): Promise<SubmissionRow> {
   const {member, directory} = caller;
-  const {id, action} = event;
+  const {id, action, seenAt} = event;
 
-  return db.transaction().execute(async transaction => {
+  const outcome = await db.transaction().execute(async transaction => {
     const before = await lockReadableRecord(transaction, caller, submissionId);
     const past = await readPastEvents(transaction, submissionId);
     const earlier = past.find(pastEvent => pastEvent.id === id);
@@ -25,53 +104,32 @@ export function addEvent(
       return before;
     if (earlier)
       throw new ApiError('id_taken', 'This id already holds another event.');
+
+    const now = timeOfChange(before, clock.now());
+    const view = {record: before, past, seenAt};
+    const unseen = await findUnseenChange(transaction, caller, view);
     const refusal = refuseAction(caller, before, past, event);
-    if (refusal) throw refusal;
+    if (refusal) {
+      if (
+        !unseen ||
+        !(await addLateNote(transaction, caller, view, event, now))
+      )
+        throw refusal;
+      // Returned, because throwing it here would roll the note back.
+      return new ApiError(refusal.code, refusal.message, {
+        details: {...refusal.body.error.details, noteAdded: true},
+      });
+    }
+    // Only closing is final. The other actions leave the record where people will see what was missed.
+    if (unseen && action === 'close')
+      throw overtakenBy(caller, unseen, 'The record has changed.');
 
-    const at = clock.now();
-    const isHop = action === 'escalate';
-    const isResponse = action !== 'withdraw';
-    const {status, priority, unitId, waiting} = applyAction(
-      directory.chart,
-      before,
-      action,
-    );
-    const record = await transaction
-      .updateTable('submissions')
-      .set({
-        status,
-        priority,
-        unitId,
-        waitingSince: waiting ? at : null,
-        overdue: false,
-        handlerId: isResponse && !waiting ? member.id : null,
-        respondedAt: before.respondedAt ?? (isResponse ? at : null),
-        closedAt: action === 'close' ? at : null,
-        updatedAt: at,
-      })
-      .where('id', '=', submissionId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await transaction
-      .insertInto('statusEvents')
-      .values({
-        id,
-        submissionId,
-        action,
-        fromStatus: before.status,
-        toStatus: status,
-        priority,
-        byMemberId: member.id,
-        at,
-        note: event.note || null,
-        fromUnitId: isHop ? before.unitId : null,
-        toUnitId: isHop ? unitId : null,
-      })
-      .execute();
-
+    const record = await storeEvent(transaction, caller, before, event, now);
     return reviewAlerts(
-      {transaction, directory, record, now: at, log},
+      {transaction, directory, record, now, log},
       {byMemberId: member.id, unitId: before.unitId},
     );
   });
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
 }

@@ -11,10 +11,16 @@ import type {Caller} from '../../http/authentication';
 import {accessDenied, ApiError} from '../../http/errors';
 import type {SubmissionTables} from '../tables';
 
-type Actor = Pick<Caller, 'member' | 'directory'>;
-type PastEvent = Selectable<SubmissionTables['statusEvents']>;
+export type Actor = Pick<Caller, 'member' | 'directory'>;
+export type PastEvent = Selectable<SubmissionTables['statusEvents']>;
 
-const DONE: Record<Action, string> = {
+/** Something that a person did to a record. */
+export interface Change extends Pick<PastEvent, 'byMemberId' | 'at'> {
+  action: PastEvent['action'] | 'comment';
+}
+
+const DONE: Record<Action | 'comment', string> = {
+  comment: 'commented on',
   acknowledge: 'acknowledged',
   take: 'taken',
   escalate: 'escalated',
@@ -35,9 +41,9 @@ export function readPastEvents(
     .execute();
 }
 
-function overtakenBy(
+export function overtakenBy(
   {directory}: Actor,
-  first: PastEvent | undefined,
+  first: Change | undefined,
   otherwise: string,
 ): ApiError {
   if (!first || first.action === 'submit')

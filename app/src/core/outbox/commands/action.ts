@@ -9,13 +9,11 @@ import * as z from 'zod';
 import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
 import type {ShownRecord, Viewer} from '../../shownRecord';
-import {envelopeSchema} from '../storage/format';
-import {hasId, recordLabelSchema, type Command} from './command';
+import {hasId, responseSchema, seenAtOf, type Command} from './command';
 import {report, type QueuedReport} from './report';
 
-const schema = envelopeSchema.extend({
+const schema = responseSchema.extend({
   kind: z.literal('action'),
-  record: recordLabelSchema,
   action: z.enum(ACTIONS),
   note: z.string().nullable(),
   /** The unit that held the record when the person acted. */
@@ -81,14 +79,17 @@ export const statusAction: Command<QueuedAction, Action | 'takeOver'> = {
     name: action === 'take' && fromHandlerId ? 'takeOver' : action,
     words: note,
   }),
-  send: ({id, record, action, note, fromUnitId, fromHandlerId = null}, {api}) =>
-    api.post(z.unknown(), `/submissions/${record.id}/events`, {
+  send(item, {api}) {
+    const {id, record, action, note, fromUnitId, fromHandlerId = null} = item;
+    return api.post(z.unknown(), `/submissions/${record.id}/events`, {
       id,
       action,
       note,
       fromUnitId: action === 'escalate' ? fromUnitId : undefined,
       fromHandlerId: action === 'take' ? fromHandlerId : undefined,
-    }),
+      seenAt: seenAtOf(item),
+    });
+  },
   isReceipt(reply, id) {
     const events = eventsSchema.safeParse(reply).data?.events ?? [];
     return events.some(event => hasId(event, id));

@@ -11,7 +11,7 @@ import type {Runtime} from '../../../api/runtime';
 import {UploadBlocked} from '../../../api/upload';
 import type {FileStore} from '../../../device/ports';
 import type {ShownRecord, Viewer} from '../../shownRecord';
-import type {Attention} from '../storage/format';
+import {envelopeSchema, type Attention} from '../storage/format';
 
 /** Enough of a record to name it in the outbox. */
 export const recordLabelSchema = z.object({
@@ -19,6 +19,18 @@ export const recordLabelSchema = z.object({
   templateName: z.string(),
   priority: loose(prioritySchema),
 });
+
+/** What every item about an existing record has. */
+export const responseSchema = envelopeSchema.extend({
+  record: recordLabelSchema,
+  /** The record's `updatedAt` as the person saw it. */
+  seenAt: z.string().optional(),
+});
+
+/** 1.0.0 stored no `seenAt`, but nothing after the item was queued can have been seen. */
+export function seenAtOf(item: z.infer<typeof responseSchema>): string {
+  return item.seenAt ?? item.queuedAt;
+}
 
 export interface Summary<Name> {
   record: z.infer<typeof recordLabelSchema>;

@@ -9,10 +9,10 @@ import {useAction} from './useAction';
 
 export type AskedAction = 'takeOver' | 'escalate' | 'close' | 'withdraw';
 
-interface NoteDialogProps {
+interface ActionDialogProps {
   action: AskedAction;
-  /** Names the note, which waits under it until the action is taken. */
-  subject: string;
+  note: string;
+  onNote(note: string): void;
   records: readonly ShownRecord[];
   onDone(): void;
   onCancel(): void;
@@ -20,21 +20,21 @@ interface NoteDialogProps {
 }
 
 /** Confirms an action that cannot be undone, and takes its note. */
-export function NoteDialog({
+export function ActionDialog({
   action,
-  subject,
+  note,
+  onNote,
   records,
   onDone,
   onCancel,
   children,
-}: NoteDialogProps): ReactNode {
+}: ActionDialogProps): ReactNode {
   const {t} = useTranslation('submissions');
-  const [note, setNote] = useKeptText(`${action}/${subject}`);
   const save = useAction(
     records,
     action === 'takeOver' ? 'take' : action,
     () => {
-      setNote('');
+      onNote('');
       onDone();
     },
   );
@@ -61,10 +61,19 @@ export function NoteDialog({
         value={note}
         error={save.problemAt('note') && problem}
         onChangeText={text => {
-          setNote(text);
+          onNote(text);
           if (save.failure) save.reset();
         }}
       />
     </ConfirmDialog>
   );
+}
+
+/** The same, with a note that waits under `subject` until the action is taken. */
+export function NoteDialog({
+  subject,
+  ...dialog
+}: Omit<ActionDialogProps, 'note' | 'onNote'> & {subject: string}): ReactNode {
+  const [note, setNote] = useKeptText(`${dialog.action}/${subject}`);
+  return <ActionDialog note={note} onNote={setNote} {...dialog} />;
 }

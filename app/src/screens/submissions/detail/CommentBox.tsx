@@ -1,6 +1,6 @@
 import {isBlank, LIMITS, newCommentSchema} from '@crewline/domain';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/basics/Button';
@@ -14,18 +14,23 @@ import {useRights} from '../actions/useRights';
 
 const textSchema = newCommentSchema.pick({text: true});
 
-/** If the record stops taking comments while one is being typed, the words stay in view. */
+/** If the record stops taking comments while one is being typed, it can still be sent, as a late one. */
 export function CommentBox({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
-  const allowed = useRights().mayComment(record);
+  const isOpen = useRights().mayComment(record);
+  const [seenOpenAt, setSeenOpenAt] = useState<string>();
+  if (isOpen && seenOpenAt !== record.updatedAt)
+    setSeenOpenAt(record.updatedAt);
+  const allowed = seenOpenAt !== undefined;
+  const seen = {...record, updatedAt: seenOpenAt ?? record.updatedAt};
   const [text, setText] = useKeptText(`comment/${record.id}`);
   const save = useSave({
     schema: textSchema,
-    send: comment => outbox.comment(record, comment.text),
+    send: comment => outbox.comment(seen, comment.text),
     onSaved: () => setText(''),
   });
-  if (!allowed && text === '') return null;
+  if (!isOpen && text === '') return null;
 
   const failure = save.problemAt('text')
     ? t('tooLong', {limit: LIMITS.comment})

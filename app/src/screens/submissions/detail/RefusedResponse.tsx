@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
@@ -11,27 +11,47 @@ import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import type {ShownRecord} from '../../../core/shownRecord';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import type {ShownDetail, ShownRecord} from '../../../core/shownRecord';
 import {
   isAction,
   summaryOf,
   type QueuedResponse,
 } from '../../../core/outbox/commands';
+import {seenAtOf} from '../../../core/outbox/commands/command';
+import {ActionDialog} from '../actions/NoteDialog';
 import {useRights} from '../actions/useRights';
+import {changesSince} from '../history/entries';
+import {History} from '../history/History';
+
+interface RefusedProps {
+  record: ShownDetail;
+  item: QueuedResponse;
+}
+
+function Missed({record, item}: RefusedProps): ReactNode {
+  const {t} = useTranslation('submissions');
+  const {dayAndTime} = useTimeWords();
+  const label = t('refused.since');
+  const entries = changesSince(record, seenAtOf(item));
+  if (entries.length === 0) return null;
+  return (
+    <Fact label={label} className="gap-2 rounded-xl bg-card p-3">
+      <History record={record} part={{label, entries}} when={dayAndTime} />
+    </Fact>
+  );
+}
 
 /** An action or comment of mine that came too late: who got there first, and what I had written. */
-export function RefusedResponse({
-  record,
-  item,
-}: {
-  record: ShownRecord;
-  item: QueuedResponse;
-}): ReactNode {
+export function RefusedResponse({record, item}: RefusedProps): ReactNode {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
-  const {mayComment} = useRights();
+  const {may, mayComment} = useRights();
   const refusalWords = useRefusalWords();
   const errorWords = useErrorWords();
+  const {name, words} = summaryOf(item);
+  const [note, setNote] = useState(words ?? '');
+  const [closing, setClosing] = useState<ShownRecord>();
   const settle = useMutation({
     async mutationFn(comment: string | null) {
       if (comment) await outbox.comment(record, comment);
@@ -39,7 +59,8 @@ export function RefusedResponse({
     },
   });
   if (!item.attention) return null;
-  const text = summaryOf(item).words;
+  const text = item.attention.details.noteAdded ? null : words;
+  const mayStillClose = name === 'close' && may(record, 'close');
 
   return (
     <View role="alert" className="gap-3 rounded-2xl bg-high p-4">
@@ -58,6 +79,7 @@ export function RefusedResponse({
           </Text>
         </View>
       </View>
+      {name === 'close' && <Missed record={record} item={item} />}
       {text !== null && (
         <Fact label={t('refused.yourWords')} className="rounded-xl bg-card p-3">
           <Text selectable>{text}</Text>
@@ -72,6 +94,15 @@ export function RefusedResponse({
           disabled={settle.isPending}
           onPress={() => settle.mutate(null)}
         />
+        {mayStillClose && (
+          <Button
+            fill="card"
+            shape="small"
+            label={t('refused.closeAnyway')}
+            disabled={settle.isPending}
+            onPress={() => setClosing(record)}
+          />
+        )}
         {text !== null && mayComment(record) && (
           <Button
             shape="small"
@@ -84,6 +115,19 @@ export function RefusedResponse({
       <FieldError
         message={settle.error ? errorWords.error(settle.error) : undefined}
       />
+      {closing && (
+        <ActionDialog
+          action="close"
+          records={[closing]}
+          note={note}
+          onNote={setNote}
+          onDone={() => {
+            setClosing(undefined);
+            settle.mutate(null);
+          }}
+          onCancel={() => setClosing(undefined)}
+        />
+      )}
     </View>
   );
 }

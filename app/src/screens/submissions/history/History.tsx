@@ -7,7 +7,7 @@ import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../core/shownRecord';
 import type {QueuedResponse} from '../../../core/outbox/commands';
-import {historyOf} from './entries';
+import {historyOf, type HistoryEntry} from './entries';
 import {lineOf} from './lines';
 import type {Line, Wording} from './wording';
 
@@ -35,11 +35,14 @@ function HistoryLine({icon, tone, title, quote, detail}: Line): ReactNode {
 interface HistoryProps extends Pick<Wording, 'when'> {
   record: ShownDetail;
   responses?: readonly QueuedResponse[];
+  /** In place of the whole history. */
+  part?: {label: string; entries: HistoryEntry[]};
 }
 
 export function History({
   record,
   responses = [],
+  part,
   when,
 }: HistoryProps): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
@@ -50,8 +53,11 @@ export function History({
     span(Math.round((Date.parse(instant) - nowMs) / MINUTE_MS) * MINUTE_MS);
 
   return (
-    <View role="list" aria-label={t('history.title')} className="gap-3">
-      {historyOf(record, responses).map(entry => (
+    <View
+      role="list"
+      aria-label={part?.label ?? t('history.title')}
+      className="gap-3">
+      {(part?.entries ?? historyOf(record, responses)).map(entry => (
         <HistoryLine
           key={entry.id}
           {...lineOf(entry, {t, record, chart, when, until})}

@@ -65,7 +65,8 @@ function untoldOf(
   const [arrival] = events;
   if (!arrival) return [];
   const anew = messages.filter(({kind}) => WAITS_ANEW.includes(kind));
-  const toldOnArrival = messages[0] !== anew[0];
+  const toldOnArrival =
+    messages.find(({kind}) => kind !== 'lateComment') !== anew[0];
   const later = [
     ...events.filter(({action}) => action === 'escalate'),
     ...reassignments,
@@ -83,6 +84,15 @@ function untoldOf(
       why: needsNoRule ? 'nobody' : 'noRule',
     };
   });
+}
+
+/** What people have done to a record after this time, oldest first. */
+export function changesSince(record: ShownDetail, at: string): HistoryEntry[] {
+  return historyOf(record, []).filter(
+    entry =>
+      (entry.kind === 'event' || entry.kind === 'comment') &&
+      msOf(entry) > msOf({at}),
+  );
 }
 
 /** Everything that has happened to a record, oldest first, then what is still to come. */

@@ -105,10 +105,10 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
     case 'comment':
       return {
         icon: MessageSquare,
-        tone: 'soft',
+        tone: entry.comment.late ? 'on-high' : 'soft',
         title: t('history.commented', {name: entry.comment.authorName}),
         quote: entry.comment.text,
-        detail,
+        detail: dotted(detail, entry.comment.late && t('history.late')),
       };
     case 'overdue':
       return {

@@ -8,19 +8,38 @@ import {Button, IconButton} from '../../../components/basics/Button';
 import {Chip} from '../../../components/basics/Chip';
 import {Text} from '../../../components/basics/Text';
 import {useBackButton} from '../../../hooks/ui/useBackButton';
-import {NoteDialog} from '../actions/NoteDialog';
+import type {ShownRecord} from '../../../core/shownRecord';
+import {ActionDialog} from '../actions/NoteDialog';
 import {useAction} from '../actions/useAction';
 import type {Selection} from './useSelection';
 
+interface BulkBarProps {
+  selection: Selection;
+  /** The list has records that it does not show yet. */
+  moreRemain: boolean;
+}
+
 /** Acknowledges or closes several routine records together. */
-export function BulkBar({selection}: {selection: Selection}): ReactNode {
+export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
   const {t} = useTranslation('submissions');
   const [closing, setClosing] = useState(false);
+  // The records as they were when Close was tapped.
+  const [batch, setBatch] = useState<ShownRecord[]>([]);
+  const [note, setNote] = useState('');
   const toAcknowledge = selection.targets('acknowledge');
   const toClose = selection.targets('close');
   function finish(): void {
     setClosing(false);
+    setBatch([]);
     selection.choose(null);
+  }
+  /** A cancelled note comes back only for a batch that has merely been added to. */
+  function askToClose(): void {
+    const isKept = (row: ShownRecord): boolean =>
+      toClose.some(({id}) => id === row.id);
+    if (batch.length === 0 || !batch.every(isKept)) setNote('');
+    setBatch(toClose);
+    setClosing(true);
   }
   const acknowledge = useAction(toAcknowledge, 'acknowledge', finish);
   useBackButton(selection.active, finish);
@@ -61,6 +80,11 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
           onPress={() => selection.choose(selection.eligible.map(({id}) => id))}
         />
       </View>
+      {moreRemain && (
+        <Text variant="caption" tone="soft" aria-live="polite" className="px-1">
+          {t('bulk.moreRemain')}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           icon={Check}
@@ -77,14 +101,15 @@ export function BulkBar({selection}: {selection: Selection}): ReactNode {
           className="grow"
           label={t('bulk.close', {total: toClose.length})}
           disabled={toClose.length === 0}
-          onPress={() => setClosing(true)}
+          onPress={askToClose}
         />
       </View>
       {closing && (
-        <NoteDialog
+        <ActionDialog
           action="close"
-          subject="several"
-          records={toClose}
+          records={batch}
+          note={note}
+          onNote={setNote}
           onDone={finish}
           onCancel={() => setClosing(false)}
         />

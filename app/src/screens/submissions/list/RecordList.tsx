@@ -9,6 +9,7 @@ import {COLUMN} from '../../../components/layout/column';
 import {ListEnd} from '../../../components/layout/ListEnd';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useHeldRows} from '../../../components/layout/TapGuard';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
 import {mayRead} from '../../../lib/understood';
@@ -20,6 +21,8 @@ import {useSelection} from './useSelection';
 
 const AT_TOP_PX = 8;
 const ABOVE_TAB_BAR_PX = 88;
+
+const isUrgent = (row: ShownRecord): boolean => isSerious(row.priority);
 
 interface RecordListProps {
   filters: SubmissionFilters;
@@ -43,17 +46,19 @@ export function RecordList({
   const scroller = useRef<FlatList>(null);
   const [scrolled, setScrolled] = useState(false);
   const [barHeight, setBarHeight] = useState(0);
+  const [chosenIds, choose] = useState<string[] | null>(null);
 
   const list = useShownRecords(filters);
-  const selection = useSelection(list.rows);
   const {rows, withheld, catchUp} = useHeldRows(list.rows, {
-    busy: scrolled || selection.active,
+    busy: scrolled || chosenIds !== null,
     hasMore: list.hasMore,
+    isUrgent,
     // Not a record that I may no longer read, nor a discarded report.
     mayStay: row =>
       (row.status !== 'queued' && chart && mayRead(chart, self, row)) ||
       list.rows.some(({id}) => id === row.id),
   });
+  const selection = useSelection(rows, chosenIds, choose);
 
   return (
     <>
@@ -90,11 +95,7 @@ export function RecordList({
         <Button
           shape="pill"
           icon={ArrowUp}
-          fill={
-            withheld.some(row => isSerious(row.priority))
-              ? 'critical'
-              : 'action'
-          }
+          fill={withheld.some(isUrgent) ? 'critical' : 'action'}
           label={t('list.arrivals', {count: withheld.length})}
           className="absolute top-1 self-center shadow-lg"
           onPress={() => {
@@ -108,7 +109,10 @@ export function RecordList({
         className={`absolute ${COLUMN}`}
         style={{bottom: insets.bottom + (isDesk ? 16 : ABOVE_TAB_BAR_PX)}}
         onLayout={({nativeEvent}) => setBarHeight(nativeEvent.layout.height)}>
-        <BulkBar selection={selection} />
+        <BulkBar
+          selection={selection}
+          moreRemain={list.hasMore || withheld.length > 0}
+        />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import {isSerious, type Action} from '@crewline/domain';
-import {useCallback, useState} from 'react';
+import {useCallback, type Dispatch, type SetStateAction} from 'react';
+import type {Held} from '../../../lib/holdOrder';
 import {toggled} from '../../../lib/lists';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useRights} from '../actions/useRights';
@@ -16,16 +17,20 @@ export interface Selection {
   choose(ids: string[] | null): void;
 }
 
-export function useSelection(rows: readonly ShownRecord[]): Selection {
+/** `rows` are those that the list shows, so nothing that it holds back can be chosen. */
+export function useSelection(
+  rows: readonly Held<ShownRecord>[],
+  ids: string[] | null,
+  choose: Dispatch<SetStateAction<string[] | null>>,
+): Selection {
   const {may} = useRights();
-  const [ids, choose] = useState<string[] | null>(null);
   const toggle = useCallback(
     (id: string) => choose(before => toggled(before ?? [], id)),
-    [],
+    [choose],
   );
   const chosenIds = new Set(ids);
   const eligible = rows.filter(
-    row => !isSerious(row.priority) && may(row, 'close'),
+    row => !row.left && !isSerious(row.priority) && may(row, 'close'),
   );
   const eligibleIds = new Set(eligible.map(({id}) => id));
 

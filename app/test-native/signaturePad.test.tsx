@@ -1,4 +1,5 @@
 import {LIMITS} from '@crewline/domain';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {SignaturePad} from '../src/device/native/SignaturePad';
 import type {SignaturePadHandle} from '../src/device/ports';
@@ -31,6 +32,19 @@ test('an empty or cleared pad is no signature', async () => {
   sign('ink');
   pad.current!.clear();
   expect(await pad.current!.read()).toBeNull();
+});
+
+test('a turned phone shrinks the signed page, and cuts none of it off', () => {
+  const frame = screen.getByLabelText('Sign here');
+  const layOut = (width: number, height: number): void =>
+    fireEvent(frame, 'layout', {nativeEvent: {layout: {width, height}}});
+  layOut(360, 360);
+  act(() => sign('ink'));
+  layOut(700, 180);
+
+  expect(frame.children[0]).toMatchObject({
+    props: {style: {width: 1400, height: 360, transform: [{scale: 0.5}]}},
+  });
 });
 
 test('a pad that never answers fails', async () => {

@@ -56,6 +56,9 @@ test('all 13 kinds of answer reach the server as they were entered', async ({
     await shift.getByRole('spinbutton', {name}).pressSequentially(keys);
 
   await tap(page, 'Sign');
+  await page.evaluate('history.back()');
+  await expect(dialog).toBeHidden();
+  await tap(page, 'Sign');
   await tap(dialog, 'Done');
   await expect(dialog.getByRole('alert')).toContainText('The box is empty');
   await expectAccessible(page);
@@ -70,6 +73,8 @@ test('all 13 kinds of answer reach the server as they were entered', async ({
   await expect(page.getByRole('button', {name: 'Sign again'})).toBeVisible();
   await expect(dialog).toBeHidden();
   await expectAccessible(page);
+  await tap(question(page, 'Your signature'), 'Clear');
+  await tap(dialog, 'Cancel');
   await submitForm(page);
 
   const {answers} = await onlyReportOf(company.worker);

@@ -36,6 +36,8 @@ export interface Collection<Value> {
     id: string,
     edit: (stored: Value | undefined) => Value | null | undefined,
   ): Promise<Value | undefined>;
+  /** For a page that may be closing. It takes no turn, so follow it with a `change`. */
+  setAtOnce(id: string, value: Value): void;
 }
 
 export function createCollection<Value>(
@@ -100,6 +102,10 @@ export function createCollection<Value>(
     read,
     holdsAny,
     change,
+    setAtOnce(id, value) {
+      storage.setAtOnce?.(prefix + id, JSON.stringify(value));
+      instances.announce(prefix + id);
+    },
     onChange: changes.on,
     load: () => readEach().then(status.set, () => status.set('failed')),
     followOthers: () =>

@@ -23,6 +23,8 @@ export interface KeyValueStore extends SecretStore {
   keys(): Promise<string[]>;
   /** Only a browser erases a store under a running app. */
   putBackIfErased?(entries: Remembered): Unsubscribe;
+  /** A write that needs no later task, which a closing page does not get. It may fail unnoticed. */
+  setAtOnce?(key: string, value: string): void;
 }
 
 /** An image in a place that the system may purge: a cache file, an object URL or a data URL. */

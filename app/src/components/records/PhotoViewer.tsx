@@ -16,6 +16,7 @@ import {ThemeProvider} from '../../themes/ThemeProvider';
 import {IconButton} from '../basics/Button';
 import {EmptyState} from '../feedback/EmptyState';
 import {NotLoaded} from '../feedback/NotLoaded';
+import {useBrowserBack} from '../../hooks/ui/useBrowserBack';
 import {Overlay} from '../dialogs/Overlay';
 import {Heading, Text} from '../basics/Text';
 import {SmallCopyNote} from './SmallCopyNote';
@@ -129,6 +130,7 @@ export function PhotoViewer({
   onWhite = false,
   onDismiss,
 }: PhotoViewerProps): ReactNode {
+  useBrowserBack(onDismiss);
   const {t} = useTranslation(['submissions', 'common']);
   const insets = useSafeAreaInsets();
   const [{index, zoomed}, show] = useState({index: startAt, zoomed: false});

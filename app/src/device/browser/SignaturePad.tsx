@@ -8,6 +8,7 @@ import {
 } from 'react';
 import Pad from 'signature_pad';
 import type {SignaturePadProps} from '../ports';
+import {fitStrokes} from './fitStrokes';
 
 const FILL_PARENT: CSSProperties = {
   position: 'absolute',
@@ -32,7 +33,9 @@ function fit(canvas: HTMLCanvasElement, pad: Pad): void {
   context.fillStyle = pad.backgroundColor;
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.scale(scale, scale);
-  pad.redraw();
+  pad.fromData(
+    fitStrokes(pad.toData(), {width: clientWidth, height: clientHeight}),
+  );
 }
 
 export function SignaturePad({

@@ -5,6 +5,7 @@ import {download} from './download';
 import {countThisPage} from './instances';
 import {keepStorage} from './lastingStorage';
 import {createLinks} from './links';
+import {withLastWrites} from './lastWrites';
 import {locator} from './locator';
 import {createNotifications} from './notifications';
 import {askBeforeClosing, reload} from './page';
@@ -17,7 +18,7 @@ import {tab} from './tab';
 
 export function createBrowserDevice(): Device {
   const sending = createSendingDevice(document);
-  const {storage, installer} = keepStorage(sending.storage);
+  const {storage, installer} = keepStorage(withLastWrites(sending.storage));
   countThisPage();
   return {
     ...sending,

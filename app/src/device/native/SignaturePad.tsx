@@ -1,5 +1,10 @@
-import {useImperativeHandle, useRef, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useImperativeHandle, useRef, useState, type ReactNode} from 'react';
+import {
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type ViewStyle,
+} from 'react-native';
 import SignatureCanvas, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
@@ -19,6 +24,28 @@ const SIGNATURE_SIZE = {longEdgePx: 1200, quality: 1};
 
 type Answer = (image: LooseImage | null) => void;
 
+/** The page cuts off ink that no longer fits, so a turned phone shows a larger page, shrunk to its room. */
+function pageStyle(room?: LayoutRectangle, inked?: LayoutRectangle): ViewStyle {
+  if (!room || !inked) return {flex: 1};
+  const page = pageIn(room, inked);
+  return {
+    width: page.width,
+    height: page.height,
+    transformOrigin: 'top left',
+    transform: [{scale: room.width / page.width}],
+  };
+}
+
+/** The smallest page of the room's shape that holds the one which was last drawn on. */
+function pageIn(room: LayoutRectangle, inked = room): LayoutRectangle {
+  const growth = Math.max(
+    1,
+    inked.width / room.width,
+    inked.height / room.height,
+  );
+  return {...room, width: room.width * growth, height: room.height * growth};
+}
+
 export function SignaturePad({
   ref,
   label,
@@ -26,6 +53,8 @@ export function SignaturePad({
 }: SignaturePadProps): ReactNode {
   const canvas = useRef<SignatureViewRef>(null);
   const readers = useRef<Answer[]>([]);
+  const [room, setRoom] = useState<LayoutRectangle>();
+  const [inked, setInked] = useState<LayoutRectangle>();
 
   const answer: Answer = image =>
     readers.current.splice(0).forEach(reader => reader(image));
@@ -52,7 +81,10 @@ export function SignaturePad({
       const drawn = await askCanvas();
       return drawn && shrink(drawn, SIGNATURE_SIZE, 'PNG');
     },
-    clear: () => canvas.current?.clearSignature(),
+    clear() {
+      canvas.current?.clearSignature();
+      setInked(undefined);
+    },
   }));
 
   return (
@@ -60,19 +92,25 @@ export function SignaturePad({
       accessible
       role="img"
       aria-label={label}
-      style={StyleSheet.absoluteFill}>
-      <SignatureCanvas
-        ref={canvas}
-        imageType="image/png"
-        penColor="black"
-        backgroundColor="white"
-        minWidth={1}
-        maxWidth={3}
-        webStyle={BARE_CANVAS}
-        onEnd={onStroke}
-        onOK={uri => answer({uri})}
-        onEmpty={() => answer(null)}
-      />
+      style={StyleSheet.absoluteFill}
+      onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
+      <View style={pageStyle(room, inked)}>
+        <SignatureCanvas
+          ref={canvas}
+          imageType="image/png"
+          penColor="black"
+          backgroundColor="white"
+          minWidth={1}
+          maxWidth={3}
+          webStyle={BARE_CANVAS}
+          onEnd={() => {
+            setInked(room && pageIn(room, inked));
+            onStroke();
+          }}
+          onOK={uri => answer({uri})}
+          onEmpty={() => answer(null)}
+        />
+      </View>
     </View>
   );
 }

@@ -1,16 +1,15 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {ignore} from '../../api/store';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import type {Drafts, DraftsView} from '../../core/outbox/drafts/createDrafts';
 import type {DraftEditor} from '../../core/outbox/drafts/draftEditor';
-import {useWatched} from './useWatched';
+import {useWatched, useWatchedPart} from './useWatched';
 
 export function useDrafts(): DraftsView {
   return useWatched(useWorkspace().drafts);
 }
 
-/** One editor for the life of a screen. It saves on leaving, and when the app goes to the background. */
+/** One editor for the life of a screen. It saves on leaving, and when the app goes to the background or its page closes. */
 export function useDraftEditor(
   open: (drafts: Drafts) => DraftEditor,
 ): DraftEditor {
@@ -20,9 +19,16 @@ export function useDraftEditor(
   useEffect(() => editor.open(), [editor]);
   useEffect(() => {
     const watch = AppState.addEventListener('change', appState => {
-      if (appState !== 'active') editor.save().catch(ignore);
+      if (appState !== 'active') editor.saveAtOnce();
     });
     return () => watch.remove();
   }, [editor]);
   return editor;
+}
+
+/** Whether this question's answer is still being fetched or prepared. */
+export function useIsUnderWay(editor: DraftEditor, key: string): boolean {
+  return useWatchedPart(editor.underWay, all =>
+    all.some(({fieldKey}) => fieldKey === key),
+  );
 }

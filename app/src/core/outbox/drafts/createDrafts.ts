@@ -21,6 +21,7 @@ export interface DraftsView {
 export interface Drafts extends Watched<DraftsView> {
   /** Nothing is stored until something is entered. */
   start(form: FormCopy, unitId: string): DraftEditor;
+  /** A draft that was left with answers under way gets the same editor again. */
   edit(draft: Draft): DraftEditor;
   /** Takes a damaged one too. */
   discard(id: string): Promise<void>;
@@ -45,23 +46,32 @@ export function createDrafts(
   collection.onChange(view.outdate);
   collection.status.subscribe(view.outdate);
 
-  async function discard(id: string): Promise<void> {
+  async function remove(id: string): Promise<void> {
     const draft = await collection.read(id);
     await collection.change(id, () => null);
     if (draft) await storage.releaseFiles(filesOfDraft(draft));
   }
 
+  const busy = new Set<DraftEditor>();
+  const busyWith = (id: string): DraftEditor | undefined =>
+    [...busy].find(editor => editor.get().draft.id === id);
+
   function edit(draft: Draft): DraftEditor {
     const copy = createWorkingCopy(draft, parts, storage);
-    return createDraftEditor(copy, parts, queue, discard);
+    const editor = createDraftEditor(copy, parts, queue, remove);
+    editor.underWay.subscribe(() => {
+      if (editor.underWay.get().length > 0) busy.add(editor);
+      else busy.delete(editor);
+    });
+    return editor;
   }
 
   return {
     get: view.get,
     subscribe: view.subscribe,
     reload: collection.load,
-    edit,
-    discard,
+    edit: draft => busyWith(draft.id) ?? edit(draft),
+    discard: id => busyWith(id)?.discard() ?? remove(id),
     start(form, unitId) {
       const createdAt = new Date(now()).toISOString();
       return edit({

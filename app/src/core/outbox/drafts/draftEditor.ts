@@ -5,7 +5,7 @@ import {
   type ReadInputs,
 } from '@crewline/domain';
 import AsyncLock from 'async-lock';
-import {ignore, type Watched} from '../../../api/store';
+import {createStore, ignore, until, type Watched} from '../../../api/store';
 import type {LooseImage, Unsubscribe} from '../../../device/ports';
 import type {Queue} from '../queue';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
@@ -14,7 +14,8 @@ import type {OutboxParts} from '../storage/memberStorage';
 import {makeSmallCopy, shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
 
-type SubmitResult = {id: string} | {problems: Problems};
+/** `lacking`: it went without something that Submit had waited for. */
+type SubmitResult = {id: string; lacking: boolean} | {problems: Problems};
 
 /** How many of the chosen files were left out, and why. */
 export interface PhotosLeftOut {
@@ -37,9 +38,21 @@ export interface DraftEditor extends Watched<EditorState> {
   ): Promise<PhotosLeftOut>;
   setSignature(fieldKey: string, signature: LooseImage): Promise<void>;
   removeImage(fileId: string): void;
+  /** `search` sets this field's input when it can, and resolves with whether it did. */
+  awaitInput(
+    fieldKey: string,
+    search: () => Promise<boolean>,
+  ): Promise<boolean>;
+  /** The answers that are still being fetched or prepared. Submit waits for them. */
+  underWay: Watched<readonly {fieldKey: string}[]>;
+  isSubmitWaiting(): boolean;
+  /** Lets a waiting Submit go with what it has. */
+  stopWaiting(): void;
   /** Moves to a newer version of the form, with each answer that is still valid. */
   restartOn(form: FormCopy, read: ReadInputs): Promise<void>;
   save(): Promise<void>;
+  /** Saves even if the app is given no more time. */
+  saveAtOnce(): void;
   discard(): Promise<void>;
   /** Resolves with the id once the report is on the device's storage. A second call gives the same id. */
   submit(read: ReadInputs): Promise<SubmitResult>;
@@ -53,6 +66,9 @@ export function createDraftEditor(
 ): DraftEditor {
   const lock = new AsyncLock();
   let queueing: Promise<string> | null = null;
+  const underWay = createStore<readonly {fieldKey: string}[]>([]);
+  let waiting: {lacking: boolean} | undefined;
+  let isDiscarded = false;
 
   const draft = (): Draft => copy.get().draft;
 
@@ -78,9 +94,22 @@ export function createDraftEditor(
     return fileId;
   }
 
-  /** Submit waits for these, so a photo that is still being shrunk is not left behind. */
-  function attach<Result>(task: () => Promise<Result>): Promise<Result> {
-    return lock.acquire('images', () => task().finally(copy.save));
+  async function track<Result>(
+    fieldKey: string,
+    task: () => Promise<Result>,
+    isWhole: (result: Result) => boolean = () => true,
+  ): Promise<Result> {
+    const entry = {fieldKey};
+    let cameWhole = false;
+    underWay.set([...underWay.get(), entry]);
+    try {
+      const result = await task().finally(copy.save);
+      cameWhole = isWhole(result);
+      return result;
+    } finally {
+      if (waiting && !cameWhole) waiting.lacking = true;
+      underWay.set(underWay.get().filter(other => other !== entry));
+    }
   }
 
   async function keepPhotos(
@@ -111,6 +140,11 @@ export function createDraftEditor(
     get: copy.get,
     subscribe: copy.subscribe,
     save: copy.save,
+    saveAtOnce: copy.saveAtOnce,
+    underWay,
+    awaitInput: (fieldKey, search) => track(fieldKey, search, Boolean),
+    isSubmitWaiting: () => waiting !== undefined,
+    stopWaiting: () => underWay.set([]),
     setInput,
     photoRoom,
     setUnit: unitId => copy.edit({unitId}),
@@ -124,14 +158,19 @@ export function createDraftEditor(
     async addPhotos(fieldKey, from) {
       // The system may end the app while the camera or the gallery is open.
       await copy.save();
-      return choose(from)
-        .then(chosen => attach(() => keepPhotos(fieldKey, chosen)))
-        .finally(photos.holdLooseImages?.());
+      return track(
+        fieldKey,
+        async () => {
+          const chosen = await choose(from);
+          return lock.acquire('photos', () => keepPhotos(fieldKey, chosen));
+        },
+        ({unreadable, overLimit}) => unreadable + overLimit === 0,
+      ).finally(photos.holdLooseImages?.());
     },
     setSignature: (fieldKey, signature) =>
-      attach(async () => setInput(fieldKey, await keep(signature))).finally(
-        photos.holdLooseImages?.(),
-      ),
+      track(fieldKey, async () =>
+        setInput(fieldKey, await keep(signature)),
+      ).finally(photos.holdLooseImages?.()),
     removeImage(fileId) {
       const {form, inputs} = draft();
       copy.edit({inputs: withoutImages(form.fields, inputs, [fileId])});
@@ -143,9 +182,16 @@ export function createDraftEditor(
       copy.edit({form: formCopySchema.parse(newer), inputs: carried});
       return copy.save();
     },
-    discard: () => copy.finish(({id}) => discard(id)),
+    discard: () =>
+      copy.finish(async ({id}) => {
+        await discard(id);
+        isDiscarded = true;
+      }),
     async submit(read) {
-      await lock.acquire('images', ignore);
+      const wait = (waiting ??= {lacking: false});
+      await until(underWay, ({length}) => length === 0);
+      waiting = undefined;
+      if (isDiscarded) return {problems: {}};
       if (!queueing) {
         const {form, inputs} = draft();
         const {answers, problems} = read(form.fields, inputs, now());
@@ -153,7 +199,7 @@ export function createDraftEditor(
         queueing = copy.finish(last => queue({...last, form}, answers));
         queueing.catch(() => (queueing = null));
       }
-      return {id: await queueing};
+      return {id: await queueing, lacking: wait.lacking};
     },
   };
 }

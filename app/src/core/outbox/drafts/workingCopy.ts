@@ -9,7 +9,7 @@ import {
   type OutboxParts,
 } from '../storage/memberStorage';
 
-/** It saves at each pause, since a page that is closing may get no time to. */
+/** It saves at each pause, since the app can be ended with no warning. */
 const PAUSE_MS = 700;
 const LONGEST_UNSAVED_MS = 5000;
 
@@ -25,6 +25,7 @@ export interface EditorState {
 export interface WorkingCopy extends Watched<EditorState> {
   edit(change: Partial<Pick<Draft, 'form' | 'unitId' | 'inputs'>>): void;
   save(): Promise<void>;
+  saveAtOnce(): void;
   followOthers(): Unsubscribe;
   /** Runs after any save that has begun. Once it succeeds, nothing is saved again. */
   finish<Result>(task: (draft: Draft) => Promise<Result>): Promise<Result>;
@@ -63,6 +64,7 @@ export function createWorkingCopy(
   let base = first;
   let autosave: {cancel: Cancel; latestMs: number} | null = null;
   let finished = false;
+  let finishing = false;
 
   const current = (): Draft => state.get().draft;
 
@@ -102,15 +104,21 @@ export function createWorkingCopy(
     return releaseFiles(unused);
   }
 
+  function revised(mine: Draft, stored = base): Draft {
+    return {
+      ...rebase(mine, base, stored),
+      revision: stored.revision + 1,
+      updatedAt: new Date(now()).toISOString(),
+    };
+  }
+
   async function write(): Promise<void> {
     const mine = current();
     if (finished || mine === base) return;
     try {
-      const saved = await drafts.change(mine.id, (stored = base) => ({
-        ...rebase(mine, base, stored),
-        revision: stored.revision + 1,
-        updatedAt: new Date(now()).toISOString(),
-      }));
+      const saved = await drafts.change(mine.id, stored =>
+        revised(mine, stored),
+      );
       adopt(saved ?? mine, mine);
       update({saveFailed: false});
     } catch (error) {
@@ -139,13 +147,20 @@ export function createWorkingCopy(
       else saveAfter(PAUSE_MS);
     },
     save: () => inTurn(write),
+    saveAtOnce() {
+      inTurn(write).catch(ignore);
+      const mine = current();
+      if (!finished && !finishing && mine !== base)
+        drafts.setAtOnce(mine.id, revised(mine, drafts.get(mine.id)));
+    },
     followOthers: () =>
       drafts.onChange(id => {
         if (id === base.id) void inTurn(async () => catchUp());
       }),
     finish: task =>
       inTurn(async () => {
-        const result = await task(current());
+        finishing = true;
+        const result = await task(current()).finally(() => (finishing = false));
         finished = true;
         autosave?.cancel();
         update({unsaved: false, saveFailed: false});

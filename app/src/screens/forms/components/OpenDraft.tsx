@@ -42,6 +42,7 @@ export const OpenDraft = memo(function OpenDraft({
       aside={<UnitPicker editor={editor} />}
       footer={
         <SubmitBar
+          editor={editor}
           problemCount={refused ? Object.keys(problems).length : 0}
           saveFailed={saving === 'failed'}
           {...submitting}

@@ -4,15 +4,45 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {FieldError} from '../../../components/inputs/Labelled';
+import {Text} from '../../../components/basics/Text';
+import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {Submitting} from '../hooks/useSubmit';
 
 interface SubmitBarProps extends Pick<Submitting, 'submit' | 'state'> {
+  editor: DraftEditor;
   problemCount: number;
   saveFailed: boolean;
 }
 
+/** What Submit is waiting for, and a way past it for a report that cannot wait. */
+function Awaited({editor}: {editor: DraftEditor}): ReactNode {
+  const {t} = useTranslation('forms');
+  const key = useWatchedPart(editor.underWay, ([first]) => first?.fieldKey);
+  const field = editor.get().draft.form.fields.find(one => one.key === key);
+  if (key === undefined) return null;
+  return (
+    <>
+      <Text role="status" variant="detail" tone="soft" className="text-center">
+        {t(
+          field?.type === 'location'
+            ? 'submit.awaitsLocation'
+            : 'submit.awaitsPictures',
+        )}
+      </Text>
+      <Button
+        fill="tint"
+        shape="small"
+        label={t('submit.now')}
+        onPress={editor.stopWaiting}
+      />
+    </>
+  );
+}
+
 /** Whatever stands in Submit's way is said here, where it stays in view. */
 export function SubmitBar({
+  editor,
   submit,
   state,
   problemCount,
@@ -30,6 +60,7 @@ export function SubmitBar({
   return (
     <View className="flex-1 gap-2">
       <FieldError message={obstacle()} />
+      {state === 'busy' && <Awaited editor={editor} />}
       {state === 'saved' ? (
         <Button label={t('submit.saved')} icon={Check} fill="done" />
       ) : (

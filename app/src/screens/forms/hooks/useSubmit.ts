@@ -1,6 +1,6 @@
 import type {Problems} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {showToast} from '../../../components/feedback/Toasts';
@@ -53,11 +53,19 @@ export function useSubmit(editor: DraftEditor): Submitting {
         t('submit.problems', {count: Object.keys(result.problems).length}),
       );
     } else {
-      if (live.get() === 'live') showToast(t('submit.sending'));
-      else showToast(keepOpen(t('submit.queued')), 'unsent');
+      const isLive = live.get() === 'live';
+      const news = isLive ? t('submit.sending') : keepOpen(t('submit.queued'));
+      if (result.lacking) showToast(`${news} ${t('submit.lacking')}`, 'error');
+      else showToast(news, isLive ? 'success' : 'unsent');
       setState('saved');
     }
   }
+
+  // The form was left while Submit waited, and has been opened again.
+  const rejoin = useEffectEvent(submit);
+  useEffect(() => {
+    if (editor.isSubmitWaiting()) void rejoin();
+  }, [editor]);
 
   return {submit, state, refused};
 }

@@ -38,12 +38,13 @@ export function LocationInput({
   question,
   input,
   onChange,
+  editor,
 }: InputProps): ReactNode {
   const {t} = useTranslation(['forms', 'common']);
   const {permissions} = useDevice();
   const answer = (input ?? {}) as LocationAnswer;
   const position = positionIn(answer);
-  const {state, locate} = useLocate(fix => onChange({...answer, ...fix}));
+  const {state, locate} = useLocate(editor, question.field.key);
   const failed = state === 'off' || state === 'noFix';
 
   function action(): string {

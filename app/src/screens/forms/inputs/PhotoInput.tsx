@@ -9,6 +9,7 @@ import {Icon} from '../../../components/basics/Icon';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
+import {useIsUnderWay} from '../../../hooks/data/useDrafts';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {idsIn} from '../../../core/outbox/storage/imageIds';
 import {useTheme} from '../../../themes/ThemeProvider';
@@ -28,6 +29,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
   const ids = idsIn(input);
   const limit = LIMITS.photosPerRecord;
   const room = useWatchedPart(editor, editor.photoRoom);
+  const isAdding = useIsUnderWay(editor, key);
   const adding = useMutation({
     mutationFn: (source: 'camera' | 'gallery') => editor.addPhotos(key, source),
   });
@@ -42,7 +44,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
       {...question}
       aside={
         <>
-          {adding.isPending && (
+          {isAdding && (
             <ActivityIndicator
               color={colors.action}
               aria-label={t('photo.adding')}

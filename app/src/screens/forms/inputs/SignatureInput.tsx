@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Button} from '../../../components/basics/Button';
+import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {Thumbnail} from '../../../components/records/Thumbnail';
 import {useFileUri} from '../../../hooks/data/useMedia';
 import {ClearButton, Question} from '../components/Question';
@@ -28,8 +29,9 @@ export function SignatureInput({
   onChange,
   editor,
 }: InputProps): ReactNode {
-  const {t} = useTranslation('forms');
+  const {t} = useTranslation(['forms', 'common']);
   const [signing, setSigning] = useState(false);
+  const [clearing, setClearing] = useState(false);
   const {key, label} = question.field;
 
   function sign(): void {
@@ -40,7 +42,7 @@ export function SignatureInput({
   return (
     <Question
       {...question}
-      aside={<ClearButton input={input} onPress={onChange} />}>
+      aside={<ClearButton input={input} onPress={() => setClearing(true)} />}>
       {typeof input === 'string' ? (
         <Signed id={input} onPress={sign} />
       ) : (
@@ -56,6 +58,19 @@ export function SignatureInput({
           title={label}
           keep={signature => editor.setSignature(key, signature)}
           onDismiss={() => setSigning(false)}
+        />
+      )}
+      {clearing && (
+        <ConfirmDialog
+          destructive
+          title={t('signature.removeTitle')}
+          message={t('signature.removeMessage')}
+          confirmLabel={t('common:actions.remove')}
+          onConfirm={() => {
+            setClearing(false);
+            onChange();
+          }}
+          onCancel={() => setClearing(false)}
         />
       )}
     </Question>

@@ -10,6 +10,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {Overlay} from '../../../components/dialogs/Overlay';
 import {Heading, Text} from '../../../components/basics/Text';
 import {useDevice} from '../../../contexts/DeviceContext';
+import {useBrowserBack} from '../../../hooks/ui/useBrowserBack';
 import type {LooseImage, SignaturePadHandle} from '../../../device/ports';
 
 interface SigningScreenProps {
@@ -28,6 +29,7 @@ export function SigningScreen({
   const {SignaturePad} = useDevice().views;
   const insets = useSafeAreaInsets();
   const pad = useRef<SignaturePadHandle>(null);
+  useBrowserBack(onDismiss);
   const finish = useMutation({
     async mutationFn() {
       const signature = await pad.current?.read();

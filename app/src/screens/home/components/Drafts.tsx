@@ -11,27 +11,33 @@ import {Card} from '../../../components/layout/Card';
 import {DamagedRow} from '../../../components/feedback/DamagedRow';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {IconDisc} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useDrafts} from '../../../hooks/data/useDrafts';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
 import type {Draft} from '../../../core/outbox/storage/format';
 
 const SHOWN_AT_FIRST = 3;
 
 function DraftRow({
-  draft: {id, form, inputs, updatedAt},
+  draft: {id, form, inputs, createdAt, updatedAt},
 }: {
   draft: Draft;
 }): ReactNode {
   const {t} = useTranslation(['home', 'forms']);
   const navigation = useNavigation();
   const {discard} = useWorkspace().drafts;
-  const {ago} = useTimeWords();
+  const {ago, dayAndTime} = useTimeWords();
   const [discarding, setDiscarding] = useState(false);
   const done = form.fields.filter(({key}) => !isBlank(inputs[key])).length;
+  const gist =
+    gistOf(form.fields, inputs) ||
+    t('drafts.started', {time: dayAndTime(createdAt)});
+  const progress = t('drafts.progress', {done, total: form.fields.length});
 
   return (
     <View className="-mr-3 flex-row items-center gap-1">
@@ -39,10 +45,7 @@ function DraftRow({
         className="flex-1"
         leading={<IconDisc as={Pencil} />}
         title={form.name}
-        detail={dotted(
-          t('drafts.progress', {done, total: form.fields.length}),
-          ago(updatedAt),
-        )}
+        detail={`${gist}\n${dotted(progress, ago(updatedAt))}`}
         trailing={false}
         onPress={() =>
           navigation.navigate('FillForm', {templateId: form.id, draftId: id})
@@ -61,8 +64,11 @@ function DraftRow({
           message={t('forms:discard.message')}
           done={t('forms:discard.done')}
           discard={() => discard(id)}
-          onClose={() => setDiscarding(false)}
-        />
+          onClose={() => setDiscarding(false)}>
+          <Text variant="detail" tone="soft">
+            {dotted(form.name, gist)}
+          </Text>
+        </DiscardDialog>
       )}
     </View>
   );

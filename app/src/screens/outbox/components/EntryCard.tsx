@@ -7,9 +7,12 @@ import {Card} from '../../../components/layout/Card';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
 import type {OutboxEntry} from '../../../core/outbox/outboxView';
 import {
+  isReport,
   laneOf,
   summaryOf,
   type QueuedReport,
@@ -34,8 +37,13 @@ export const EntryCard = memo(function EntryCard({
 }): ReactNode {
   const {t} = useTranslation('outbox');
   const navigation = useNavigation();
+  const chart = useOrgChart();
   const {dayAndTime} = useTimeWords();
-  const {record, name, words} = summaryOf(item);
+  const {record, name, ...summary} = summaryOf(item);
+  const words = isReport(item)
+    ? gistOf(item.form.fields, item.answers)
+    : summary.words;
+  const unit = isReport(item) ? chart?.unit(item.unitId) : undefined;
   const isFullSize = laneOf(item) === 'spare';
   const WaysOut = isFullSize ? PhotoRepairs : Repairs;
 
@@ -57,7 +65,7 @@ export const EntryCard = memo(function EntryCard({
           <Text numberOfLines={item.attention ? undefined : 2}>{words}</Text>
         )}
         <Text variant="detail" tone="soft">
-          {dotted(t(`kind.${name}`), dayAndTime(item.queuedAt))}
+          {dotted(t(`kind.${name}`), unit?.name, dayAndTime(item.queuedAt))}
         </Text>
       </Touchable>
       {state === 'waiting' && <NextTry atMs={nextTryAtMs} />}

@@ -5,6 +5,7 @@ import {Button} from '../../../components/basics/Button';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {isWorthRetrying} from '../isWorthRetrying';
 import {useRepairs} from '../../../hooks/data/useOutbox';
 import {Reason, type StuckItem} from './Reason';
 
@@ -27,12 +28,14 @@ export function PhotoRepairs({item, attention}: StuckItem): ReactNode {
     <>
       <Reason item={item} attention={attention} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...button}
-          fill="tint"
-          label={t('common:actions.retry')}
-          onPress={repairs.retry}
-        />
+        {isWorthRetrying(attention) && (
+          <Button
+            {...button}
+            fill="tint"
+            label={t('common:actions.retry')}
+            onPress={repairs.retry}
+          />
+        )}
         <Button
           {...button}
           fill="page"

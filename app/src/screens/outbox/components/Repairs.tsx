@@ -7,8 +7,13 @@ import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {ShareWords} from '../../../components/records/ShareWords';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {isWorthRetrying} from '../isWorthRetrying';
 import {useRepairs} from '../../../hooks/data/useOutbox';
-import {isReport, type QueuedReport} from '../../../core/outbox/commands';
+import {
+  isReport,
+  summaryOf,
+  type QueuedReport,
+} from '../../../core/outbox/commands';
 import {canGoWithoutImages} from '../../../core/outbox/repairs';
 import {useReportText} from '../useReportText';
 import {Reason, type StuckItem} from './Reason';
@@ -59,12 +64,23 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
       )}
       {report && !sparing && <ShareReport report={report} />}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...button}
-          fill="tint"
-          label={t('common:actions.retry')}
-          onPress={repairs.retry}
-        />
+        {attention.details.actedFirst && (
+          <Button
+            {...button}
+            label={t('repair.see')}
+            onPress={() =>
+              navigation.navigate('Submission', {id: summaryOf(item).record.id})
+            }
+          />
+        )}
+        {isWorthRetrying(attention) && (
+          <Button
+            {...button}
+            fill="tint"
+            label={t('common:actions.retry')}
+            onPress={repairs.retry}
+          />
+        )}
         <Button
           {...button}
           fill="page"
@@ -77,7 +93,11 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
       {discarding && (
         <DiscardDialog
           title={t(`discard.${subject}.title`)}
-          message={t(`discard.${subject}.message`)}
+          message={t(
+            attention.details.noteAdded
+              ? 'discard.noteStays'
+              : `discard.${subject}.message`,
+          )}
           done={t('discard.done')}
           discard={repairs.discard}
           onClose={() => setDiscarding(false)}

@@ -102,7 +102,7 @@ export function historyOf(
 ): HistoryEntry[] {
   const {events, comments, nextAlert: next, overdue, updatedAt} = record;
   const messages = messagesOf(record);
-  // The sort is stable, so an event stays ahead of the alerts that it caused.
+  // The sort is stable, so an event or comment stays ahead of the alerts that it caused.
   const past: HistoryEntry[] = [
     ...events
       .filter(({action}) => action !== 'submit')
@@ -126,6 +126,10 @@ export function historyOf(
         }) as const,
     ),
     ...untoldOf(record, messages),
+    ...comments.map(
+      comment =>
+        ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
+    ),
     ...groupedBy(messages, one => `${one.occasion}/${one.memberId}`).map(
       group =>
         ({
@@ -134,10 +138,6 @@ export function historyOf(
           at: group[0].at,
           messages: group,
         }) as const,
-    ),
-    ...comments.map(
-      comment =>
-        ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
     ),
   ].sort((a, b) => msOf(a) - msOf(b));
 

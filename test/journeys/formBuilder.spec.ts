@@ -18,7 +18,6 @@ import {
   giveToUnit,
   openQuestion,
   publishForm,
-  questionRows,
   startForm,
   startFromExample,
 } from '../support/steps/builder';

@@ -26,6 +26,6 @@ export function useUnsavedState<Value>(
         now.status === 'signedIn' && now.membership.memberId !== memberId;
       if (hasSwitched || now.status === 'locked') setAside.set(key, value);
     };
-  }, [session, key, value]);
+  }, [session, memberId, key, value]);
   return [value, setValue];
 }

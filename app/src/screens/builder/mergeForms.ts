@@ -9,11 +9,10 @@ import {sameJson} from '../../api/json';
 
 export type Part = keyof TemplateContent;
 export const PARTS = templateContentSchema.keyof().options;
-const DETAILS = ['name', 'description', 'defaultPriority'] as const;
+type Detail = 'name' | 'description' | 'defaultPriority';
 
 /** Something that two admins have changed in different ways. */
-export type Conflict =
-  {part: (typeof DETAILS)[number]} | {part: 'fields'; key: string};
+export type Conflict = {part: Detail} | {part: 'fields'; key: string};
 
 export interface Merged {
   /** It holds my side of each conflict. */
@@ -102,9 +101,8 @@ export function mergeForms(
     conflicts.push(place);
     return mine;
   }
-  const detail = <Name extends (typeof DETAILS)[number]>(
-    part: Name,
-  ): TemplateContent[Name] => sideOf({part}, mine[part] === base[part])[part];
+  const detail = <Name extends Detail>(part: Name): TemplateContent[Name] =>
+    sideOf({part}, mine[part] === base[part])[part];
 
   function question(key: string): Field | undefined {
     const isUntouched = fieldAt(mine, key) === fieldAt(base, key);

@@ -46,7 +46,7 @@ export class Phone {
     const nowMs = this.app?.clock.now ?? Date.now();
     const app = new AppProcess(nowMs, error => this.errors.push(error));
     this.app = app;
-    this.screen = new Screen(state.textScale);
+    this.screen = new Screen(state.textScale, app.ended);
     this.network = createNetwork(state, app);
     app.load(state.platform, {
       nativeFabricUIManager: this.screen.views.uiManager,

@@ -23,8 +23,10 @@ export class Screen {
   private readonly scrolled = new Map<number, number>();
   private readonly layOut;
 
-  constructor(textScale: number) {
+  constructor(textScale: number, ended: AbortSignal) {
     this.layOut = createLayOut(textScale);
+    // Yoga's nodes would keep the whole app in memory.
+    ended.addEventListener('abort', () => this.layOut([]));
   }
 
   /** Lays out what React last committed, and tells the views that ask. False if nothing was new. */

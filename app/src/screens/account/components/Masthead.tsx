@@ -17,20 +17,14 @@ export function Masthead({
   return (
     <View className={`items-center gap-3 ${title ? 'mb-2' : 'mb-6'}`}>
       <Icon as={HardHat} tone="action" size={title ? 44 : 64} />
-      {title ? (
-        <Heading level={1} variant="title" className="max-w-full text-center">
-          {title}
-        </Heading>
-      ) : (
-        // Already large, and any larger it would break in two.
-        <Heading
-          level={1}
-          variant="brand"
-          maxFontSizeMultiplier={1.5}
-          className="web:!text-[length:min(2.25rem,54px)]">
-          {t('appName')}
-        </Heading>
-      )}
+      {/* Already large, and any larger a word would break in two. */}
+      <Heading
+        level={1}
+        variant={title ? 'title' : 'brand'}
+        maxFontSizeMultiplier={1.5}
+        className={`max-w-full text-center ${title ? 'web:!text-[length:min(1.5rem,36px)] web:!leading-[1.3333]' : 'web:!text-[length:min(2.25rem,54px)]'}`}>
+        {title || t('appName')}
+      </Heading>
       {line !== undefined && (
         <Text className="max-w-full text-center">{line}</Text>
       )}

@@ -99,6 +99,15 @@ test.each([
   },
 );
 
+test('a notification that is shown again opens its record again', async () => {
+  notifications.onOpen(opened);
+  for (let time = 0; time < 2; time++) {
+    await notifications.show(push);
+    await touchNotification('tap', deliveryId, 'background');
+  }
+  expect(opened.mock.calls).toEqual([[record], [record]]);
+});
+
 test('a test message opens no record', async () => {
   notifications.onOpen(opened);
   await notifications.show({...push, submissionId: null});

@@ -157,6 +157,8 @@ export interface DutyService {
   /** Sounds until it is answered or silenced. Rejects when it could not be shown. */
   sound(push: PushMessage, button?: string): Promise<void>;
   silence(deliveryId: string): Promise<void>;
+  /** Removes an ordinary notification, if it is shown. */
+  dismiss(deliveryId: string): Promise<void>;
   /** The system lets the app run until the listener has finished. */
   onAnswer(
     listener: (submissionId: string, how: 'tap' | 'button') => Promise<void>,

@@ -1,80 +1,24 @@
 import {randomUUID} from 'node:crypto';
-import type {Action, Priority, Submission} from '@crewline/domain';
 import {expect, test} from 'vitest';
-import {addCompany, type Company} from '../../../test/support/company';
+import {addCompany} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
-import type {TestPerson} from '../../../test/support/organisation';
 import {cut, working} from '../support/link';
-import {setScene} from '../support/scene';
 import {MINUTE, SECOND} from '../support/steeredTime';
-import {asDutyPhone, type DutyPhone} from './dutyPhone';
+import {asDutyPhone} from './dutyPhone';
+import {
+  act,
+  alertOnReports,
+  CONNECTED,
+  ENDED,
+  goOnDuty,
+  leadersPush,
+  onDuty,
+  PIN,
+  raiseAlarm,
+  setDutyScene,
+} from './dutyScene';
 
-const scene = setScene();
-const CONNECTED = 'On duty: connected';
-const ENDED = {status: undefined, notice: 'You are not on duty'};
-const PIN = '7391';
-
-function alertOnReports(
-  priority: Priority,
-  {id}: TestPerson,
-  company: Company = scene.company,
-): Promise<string> {
-  return company.addRule({
-    condition: {kind: 'always'},
-    priority,
-    channels: ['push'],
-    recipientMemberIds: [id],
-  });
-}
-
-async function goOnDuty(phone: DutyPhone, {userId}: TestPerson): Promise<void> {
-  await phone.duty.start();
-  const tokens = scene.server.database.db
-    .selectFrom('pushTokens')
-    .select('token')
-    .where('userId', '=', userId);
-  await expect.poll(() => tokens.execute()).toHaveLength(1);
-  await expect.poll(() => phone.shade.status).toBe(CONNECTED);
-}
-
-async function onDuty(
-  person = scene.company.leader,
-  priority: Priority = 'critical',
-): Promise<DutyPhone> {
-  await alertOnReports(priority, person);
-  const phone = asDutyPhone(await scene.open(person));
-  await goOnDuty(phone, person);
-  return phone;
-}
-
-async function raiseAlarm(
-  phone: DutyPhone,
-  company = scene.company,
-): Promise<Submission> {
-  const record = await company.submit();
-  await expect
-    .poll(phone.alarms)
-    .toMatchObject([{submissionId: record.id, button: 'Acknowledge'}]);
-  return record;
-}
-
-function act(
-  {org}: TestPerson,
-  {id, unitId}: Submission,
-  action: Action,
-): Promise<unknown> {
-  const hop = action === 'escalate' && {fromUnitId: unitId, note: 'Beyond me'};
-  return ok(
-    org.post(`/submissions/${id}/events`, {id: randomUUID(), action, ...hop}),
-  );
-}
-
-async function leadersPush(id: string): Promise<string | undefined> {
-  return (await scene.record(id)).deliveries.find(
-    ({memberId, channel}) =>
-      memberId === scene.company.leader.id && channel === 'push',
-  )?.state;
-}
+const scene = setDutyScene();
 
 test('a late comment on a critical record stays in the shade, as a notice and not an alarm', async () => {
   const {leader, worker} = scene.company;
@@ -200,7 +144,9 @@ test('someone who may not read the record is woken with no button, until it is t
   ]);
   const phone = await onDuty(neighbour);
   const record = await submit();
-  await expect.poll(() => phone.link.lines('/alerts')).not.toEqual([]);
+  await expect
+    .poll(() => phone.link.lines().join())
+    .toMatch(new RegExp(`${record.id}.*/alerts`));
   expect(phone.alarms()).toMatchObject([{button: undefined}]);
 
   await act(leader, record, 'acknowledge');

@@ -1,7 +1,7 @@
 import type {PushMessage} from '@crewline/domain';
 import {withDuty, type Duty} from '../../src/core/duty/withDuty';
 import {createLivePushGateway} from '../../src/device/livePushGateway';
-import type {DutyService} from '../../src/device/ports';
+import type {DutyService, PermissionState} from '../../src/device/ports';
 import type {RunningApp} from '../support/runningApp';
 
 type AnswerListener = Parameters<DutyService['onAnswer']>[0];
@@ -14,6 +14,8 @@ interface Shade {
   alarms: Map<string, PushMessage & {button?: string}>;
   others: Map<string, PushMessage>;
   refusesService: boolean;
+  /** The system's setting for Crewline's notifications. */
+  allowed: boolean;
 }
 
 export interface DutyPhone extends RunningApp {
@@ -30,9 +32,11 @@ export function asDutyPhone(app: RunningApp): DutyPhone {
     alarms: new Map(),
     others: new Map(),
     refusesService: false,
+    allowed: true,
   };
-  const granted = async () => 'granted' as const;
-  const permissions = {check: granted, request: granted};
+  const check = async (): Promise<PermissionState> =>
+    shade.allowed ? 'granted' : 'denied';
+  const permissions = {check, request: check};
   let answer!: AnswerListener;
 
   const {duty} = withDuty(
@@ -60,8 +64,9 @@ export function asDutyPhone(app: RunningApp): DutyPhone {
         sound: async (push, button) =>
           void shade.alarms.set(push.deliveryId, {...push, button}),
         silence: async id => void shade.alarms.delete(id),
+        dismiss: async id => void shade.others.delete(id),
         onAnswer: listener => void (answer = listener),
-        findObstacle: async () => null,
+        findObstacle: async () => (shade.allowed ? null : 'notifications'),
         openSettings: async () => {},
       },
     },

@@ -1,63 +1,52 @@
-import type {PushMessage} from '@crewline/domain';
 import type {Cancel} from '../../api/runtime';
 import {ignore, stopAll} from '../../api/store';
-import {isAction} from '../outbox/commands';
-import type {Outbox} from '../outbox/createOutbox';
-import type {DutyParts, DutyPerson, Translate} from './dutyPerson';
+import type {DutyParts, DutyPerson, RecordPush} from './dutyPerson';
 import {lookUp, type Offer} from './lookUp';
+import {unsentActions, type Responses} from './responses';
 import type {DutyConnection} from './stayConnected';
 
 /** Brings back a notification that was swiped away, and a tone that Android 7 and 8 play only once. */
 const REPEAT_MS = 20_000;
 
-type RecordPush = PushMessage & {submissionId: string};
+export interface StoredAlarm {
+  push: RecordPush;
+  offer?: Offer;
+}
 
-export interface AlarmStorage {
+interface AlarmParts {
+  connection: DutyConnection;
+  responses: Responses;
   /** Those that were sounding when the program last ended. */
-  earlier: RecordPush[];
-  save(sounding: RecordPush[]): void;
+  earlier: StoredAlarm[];
+  save(sounding: StoredAlarm[]): void;
 }
 
 /** Critical alerts that sound until they are answered, one for each record. */
 export interface Alarms {
+  count(): number;
   /** Rejects if it could not sound. */
   raise(push: RecordPush): Promise<void>;
   silence(submissionId: string): void;
-  /** Does what its button says, through the outbox. */
-  respond(submissionId: string): Promise<void>;
+  answer(submissionId: string, how: 'tap' | 'button'): Promise<void>;
   stop(): void;
 }
 
-interface Alarm {
-  push: RecordPush;
-  offer?: Offer;
+interface Alarm extends StoredAlarm {
+  /** Actions that were queued before it came, and so are no answer to it. */
+  olderIds?: string[];
   cancelRepeat?: Cancel;
 }
 
-function isAccepted(outbox: Outbox, itemId: string): Promise<boolean> {
-  let stop = ignore;
-  return new Promise<boolean>(resolve => {
-    stop = stopAll([
-      outbox.onReceipt(({item}) => item.id === itemId && resolve(true)),
-      outbox.subscribe(() => {
-        const {responses} = outbox.get();
-        if (responses.some(({item}) => item.id === itemId && item.attention))
-          resolve(false);
-      }),
-    ]);
-  }).finally(stop);
-}
-
 export function createAlarms(
-  {core, device, service, runtime}: DutyParts,
+  {core, service, runtime}: DutyParts,
   person: DutyPerson,
-  connection: DutyConnection,
-  {earlier, save}: AlarmStorage,
+  {connection, responses, earlier, save}: AlarmParts,
 ): Alarms {
   const byRecord = new Map<string, Alarm>();
   const all = (): Alarm[] => [...byRecord.values()];
   const isSounding = (alarm: Alarm): boolean =>
     byRecord.get(alarm.push.submissionId) === alarm;
+  const store = (): void => save(all().map(({push, offer}) => ({push, offer})));
 
   function sound(alarm: Alarm): Promise<void> {
     return person.inTurn(async t => {
@@ -71,50 +60,32 @@ export function createAlarms(
     });
   }
 
-  /** Leaves word of how it ended. Low priority makes no sound. */
-  function leaveNote(
-    {push}: Alarm,
-    priority: 'low' | 'high',
-    body: (t: Translate) => string,
-  ): void {
-    person
-      .inTurn(async t => {
-        if (person.account())
-          await device.notifications.show(
-            person.asShown({...push, priority, body: body(t)}, t),
-          );
-      })
-      .catch(ignore);
-  }
-
   function end(alarm: Alarm | undefined): void {
     if (!alarm || !isSounding(alarm)) return;
     alarm.cancelRepeat?.();
     byRecord.delete(alarm.push.submissionId);
-    save(all().map(({push}) => push));
+    store();
     person.inTurn(() => service.silence(alarm.push.deliveryId)).catch(ignore);
   }
 
   /** With no answer from the server, it sounds on. */
   async function review(alarm: Alarm): Promise<void> {
-    const {orgId, submissionId} = alarm.push;
-    const member = person.memberIn(orgId);
-    const found =
-      member && (await lookUp(member, submissionId, alarm.offer).catch(ignore));
+    const found = await lookUp(person, alarm.push, alarm.offer).catch(ignore);
     if (!found || !isSounding(alarm)) return;
 
     const {waiting, handler, offer} = found;
     const wasEscalatedPast = alarm.offer && !offer;
     if (!waiting || wasEscalatedPast) {
       end(alarm);
-      if (handler?.id === member.membership.memberId) return;
+      if (handler?.isThem) return;
       const name = handler?.name;
-      leaveNote(alarm, 'low', t =>
+      await person.leaveNote(alarm.push, 'low', t =>
         name ? t('duty.note.taken', {name}) : t('duty.note.over'),
       );
-    } else {
+    } else if (offer !== alarm.offer) {
       const isNewButton = offer?.action !== alarm.offer?.action;
       alarm.offer = offer;
+      store();
       if (isNewButton) sound(alarm).catch(ignore);
     }
   }
@@ -128,14 +99,17 @@ export function createAlarms(
     });
   }
 
-  async function raise(push: RecordPush): Promise<void> {
+  async function raise(push: RecordPush, offer?: Offer): Promise<void> {
     const before = byRecord.get(push.submissionId);
     if (before?.push.deliveryId === push.deliveryId) return sound(before);
     end(before);
-    const alarm: Alarm = {push};
+    const alarm: Alarm = {push, offer};
     byRecord.set(push.submissionId, alarm);
-    save(all().map(one => one.push));
+    store();
+    endThoseActedOn();
     repeat(alarm);
+    // The note of how its last alarm ended no longer holds.
+    person.inTurn(() => service.dismiss(push.submissionId)).catch(ignore);
     try {
       await sound(alarm);
     } catch (error) {
@@ -144,48 +118,30 @@ export function createAlarms(
     }
   }
 
-  async function queueResponse(alarm: Alarm): Promise<boolean> {
-    const {orgId, submissionId} = alarm.push;
-    const member = person.isPresent() && person.memberIn(orgId);
-    if (!member) return false;
-    const offer =
-      alarm.offer ?? (await lookUp(member, submissionId, undefined)).offer;
-    if (!offer) return false;
-
-    const {record, action} = offer;
-    const itemId = await member.outbox.act(record, action);
-    leaveNote(alarm, 'low', t => t('duty.note.unsent'));
-    void isAccepted(member.outbox, itemId).then(accepted =>
-      accepted
-        ? leaveNote(alarm, 'low', t =>
-            t(`submissions:toast.${action}`, {form: record.templateName}),
-          )
-        : leaveNote(alarm, 'high', t => t('duty.note.failed')),
-    );
-    return true;
-  }
-
   function endThoseActedOn(): void {
     for (const alarm of all()) {
       const {orgId, submissionId} = alarm.push;
-      const queued = person
-        .memberIn(orgId)
-        ?.outbox.get()
-        .byRecord.get(submissionId);
-      if (queued?.some(item => isAction(item) && !item.attention)) end(alarm);
+      const outbox = person.memberIn(orgId)?.outbox;
+      if (!outbox || outbox.get().status === 'loading') continue;
+      const ids = unsentActions(outbox, submissionId).map(({id}) => id);
+      const olderIds = (alarm.olderIds ??= ids);
+      if (ids.some(id => !olderIds.includes(id))) end(alarm);
     }
   }
 
-  for (const push of earlier) raise(push).catch(ignore);
+  for (const {push, offer} of earlier) raise(push, offer).catch(ignore);
   return {
+    count: () => byRecord.size,
     raise,
     silence: submissionId => end(byRecord.get(submissionId)),
-    async respond(submissionId) {
+    async answer(submissionId, how) {
       const alarm = byRecord.get(submissionId);
       if (!alarm) return;
+      // Behind the lock it may be anyone, and they have read nothing.
+      if (person.account() && !person.isPresent()) return sound(alarm);
       end(alarm);
-      if (!(await queueResponse(alarm).catch(() => false)))
-        leaveNote(alarm, 'high', t => t('duty.note.failed'));
+      if (how === 'button')
+        await responses.send(person, alarm.push, alarm.offer);
     },
     stop: stopAll([
       connection.onEvent(event => {

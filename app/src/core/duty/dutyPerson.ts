@@ -1,12 +1,15 @@
 import {
   holdsAnyRole,
+  pushMessageSchema,
   RESPONDING_ROLES,
   type Me,
   type Membership,
   type PushMessage,
 } from '@crewline/domain';
 import type {TFunction} from 'i18next';
+import * as z from 'zod';
 import type {Runtime} from '../../api/runtime';
+import {ignore} from '../../api/store';
 import type {Device, DutyService} from '../../device/ports';
 import {loadI18n, preferredLanguage} from '../../i18n';
 import type {Core} from '../createCore';
@@ -31,6 +34,11 @@ export interface DutyParts {
   runtime: Runtime;
 }
 
+export const recordPushSchema = pushMessageSchema.extend({
+  submissionId: z.string(),
+});
+export type RecordPush = z.infer<typeof recordPushSchema>;
+
 export type Translate = TFunction<['alerts', 'submissions']>;
 export type DutyMember = MemberParts & {membership: Membership};
 
@@ -40,12 +48,22 @@ export interface DutyPerson {
   account(): Account | undefined;
   membership(): Membership;
   memberIn(orgId: string): DutyMember | undefined;
+  /** Fetches their memberships again. */
+  refresh(): Promise<void>;
   /** False while a shared device is locked. */
   isPresent(): boolean;
-  /** Behind the lock, it says only whose it is. */
+  /** The server has ended their sign-in, so they may be asleep and know nothing of it. */
+  wasShutOut(): boolean;
+  /** Unless they are present, it says only whose it is. */
   asShown(push: PushMessage, t: Translate): PushMessage;
   /** Changes their notifications in their language, and in the order asked. */
-  inTurn(change: (t: Translate) => Promise<void>): Promise<void>;
+  inTurn<Result>(change: (t: Translate) => Promise<Result>): Promise<Result>;
+  /** Says how an alarm ended. A record has one note, under its own id. Low priority makes no sound. */
+  leaveNote(
+    push: RecordPush,
+    priority: 'low' | 'high',
+    body: (t: Translate) => string,
+  ): Promise<void>;
 }
 
 /** Without one, a person cannot be on duty. One connection brings the pushes of all their organisations. */
@@ -54,7 +72,7 @@ export function dutyMembership({memberships}: Me): Membership | undefined {
 }
 
 export function followPerson(
-  {core: {session, member}, device}: DutyParts,
+  {core: {session, member}, device, service}: DutyParts,
   signInId: string,
   atStart: Membership,
 ): DutyPerson {
@@ -74,10 +92,19 @@ export function followPerson(
       const parts = membership && member(signInId, membership.memberId);
       return parts && {...parts, membership};
     },
+    refresh: session.refreshMe,
     isPresent() {
       session.lock.lockIfIdle();
       const state = session.get();
       return 'me' in state && state.signInId === signInId;
+    },
+    wasShutOut() {
+      const state = session.get();
+      if (state.status === 'signedOut') return state.expired;
+      return (
+        state.status === 'locked' &&
+        state.people.some(one => one.signInId === signInId && one.needsSignIn)
+      );
     },
     asShown(push, t) {
       if (person.isPresent()) return push;
@@ -85,7 +112,7 @@ export function followPerson(
       return {
         ...push,
         title: t('duty.locked.title', {name}),
-        body: t('duty.locked.body'),
+        body: t(person.account() ? 'duty.locked.body' : 'duty.locked.signIn'),
       };
     },
     inTurn: change =>
@@ -96,8 +123,20 @@ export function followPerson(
             ...device.languages(),
           ]),
         );
-        await change(i18n.getFixedT(null, ['alerts', 'submissions']));
+        return change(i18n.getFixedT(null, ['alerts', 'submissions']));
       }),
+    leaveNote: (push, priority, body) =>
+      person
+        .inTurn(async t => {
+          const deliveryId = push.submissionId;
+          // One that merely replaced another would make no sound.
+          await service.dismiss(deliveryId);
+          if (person.account())
+            await device.notifications.show(
+              person.asShown({...push, deliveryId, priority, body: body(t)}, t),
+            );
+        })
+        .catch(ignore),
   };
   return person;
 }

@@ -7,23 +7,31 @@ import {
   submissionSchema,
   type Submission,
 } from '@crewline/domain';
-import {isRefusal} from '../../api/http/apiError';
+import * as z from 'zod';
+import {isRefusal, signInEnded} from '../../api/http/apiError';
 import {UNITS} from '../cache/queries';
-import type {DutyMember} from './dutyPerson';
+import {recordLabelSchema} from '../outbox/commands/command';
+import type {Account} from '../people/createSession';
+import type {DutyMember, DutyPerson, RecordPush} from './dutyPerson';
 
 /** What an alarm's button does, and to the record as it then stood. */
-export interface Offer {
-  record: Submission;
-  action: 'acknowledge' | 'take';
-}
+export const offerSchema = z.object({
+  record: recordLabelSchema.extend({
+    unitId: z.string(),
+    handlerId: z.string().nullable(),
+    updatedAt: z.string(),
+  }),
+  action: z.enum(['acknowledge', 'take']),
+});
+export type Offer = z.infer<typeof offerSchema>;
 
 interface Finding extends Pick<Submission, 'waiting'> {
   /** Who has it, where the member may know that. */
-  handler?: {id: string | null; name: string | null};
+  handler?: {isThem: boolean; name: string | null};
   offer?: Offer;
 }
 
-const alertPageSchema = pageOf(alertSchema);
+export const alertPageSchema = pageOf(alertSchema);
 
 async function offerOn(
   record: Submission,
@@ -40,39 +48,64 @@ async function offerOn(
     {id: membership.memberId, roles},
     record,
   ).find(one => one === 'acknowledge' || one === 'take');
-  return action && {record, action};
+  return action && offerSchema.parse({record, action});
 }
 
-/** Asks the server how an alarm's record stands. */
-export async function lookUp(
+async function readRecord(
   member: DutyMember,
   id: string,
   before: Offer | undefined,
 ): Promise<Finding> {
-  const {api} = member;
-  try {
-    const record = await api.get({
-      schema: submissionSchema,
-      path: `/submissions/${id}`,
-    });
-    if (!record.waiting)
-      return {
-        waiting: false,
-        handler: {id: record.handlerId, name: record.handlerName},
-      };
-    const unchanged =
-      before?.record.updatedAt === record.updatedAt &&
-      before.record.unitId === record.unitId;
-    return {
-      waiting: true,
-      offer: unchanged ? before : await offerOn(record, member),
-    };
-  } catch (error) {
-    if (!isRefusal(error, 'access_denied')) throw error;
-    // A rule can name someone who may not read the record.
-    const {items} = await api.get({schema: alertPageSchema, path: '/alerts'});
-    return {
-      waiting: items.find(alert => alert.submissionId === id)?.waiting ?? true,
-    };
+  const record = await member.api.get({
+    schema: submissionSchema,
+    path: `/submissions/${id}`,
+  });
+  if (!record.waiting) {
+    const isThem = record.handlerId === member.membership.memberId;
+    return {waiting: false, handler: {isThem, name: record.handlerName}};
   }
+  const unchanged =
+    before?.record.updatedAt === record.updatedAt &&
+    before.record.unitId === record.unitId;
+  return {
+    waiting: true,
+    offer: unchanged ? before : await offerOn(record, member),
+  };
+}
+
+async function readAlerts(
+  {client}: Account,
+  {orgId, submissionId}: RecordPush,
+): Promise<Finding> {
+  const path = `/orgs/${orgId}/alerts`;
+  const {items} = await client.get({schema: alertPageSchema, path});
+  const alert = items.find(one => one.submissionId === submissionId);
+  return {waiting: alert?.waiting ?? true};
+}
+
+export function unlessDenied(error: unknown): undefined {
+  if (!isRefusal(error, 'access_denied')) throw error;
+}
+
+/**
+ * Asks the server how an alarm's record stands. A rule can name someone who may not read it,
+ * and nothing waits for someone who has left its organisation.
+ */
+export async function lookUp(
+  person: DutyPerson,
+  push: RecordPush,
+  before?: Offer,
+): Promise<Finding> {
+  const account = person.account();
+  if (!account) throw signInEnded();
+  // No event tells of joining another organisation.
+  if (!person.memberIn(push.orgId)) await person.refresh();
+  const member = person.memberIn(push.orgId);
+  return (
+    (member &&
+      (await readRecord(member, push.submissionId, before).catch(
+        unlessDenied,
+      ))) ??
+    (await readAlerts(account, push).catch(unlessDenied)) ?? {waiting: false}
+  );
 }

@@ -14,12 +14,14 @@ import type {DutyParts, DutyPerson} from './dutyPerson';
 export interface DutyConnection extends Pick<Live, 'onEvent' | 'confirmPush'> {
   gateway: PushGateway;
   connected: Watched<boolean>;
+  /** Asks for pushes, if the device may now show them. */
+  register(): void;
   stop(): void;
 }
 
 /** Shares the screens' connection. Before they have opened, and while they are locked, it has its own. */
 export function stayConnected(
-  {core: {session, foreground}, device, runtime}: DutyParts,
+  {core: {session, foreground, sendAll}, device, runtime}: DutyParts,
   person: DutyPerson,
 ): DutyConnection {
   const pushes = createEmitter<PushMessage>();
@@ -31,11 +33,15 @@ export function stayConnected(
   let present: Live | undefined;
   let leave: Unsubscribe = ignore;
 
+  function register(): void {
+    gateway.register().then(present?.setPushToken, ignore);
+  }
+
   function listenTo(live: Live): Unsubscribe {
     const follow = (): void => connected.set(live.get() === 'live');
     present = live;
     follow();
-    gateway.register().then(live.setPushToken, ignore);
+    register();
     return stopAll([
       live.subscribe(follow),
       live.onPush(pushes.emit),
@@ -50,6 +56,7 @@ export function stayConnected(
       live.onEvent(({type}) => {
         if (type === 'refetch' || type === 'organisation.changed')
           session.refreshMe().catch(ignore);
+        if (type === 'refetch') sendAll().catch(ignore);
       }),
       live.start(),
       device.network.watch(serverUrl, live.setOnline),
@@ -73,6 +80,7 @@ export function stayConnected(
   return {
     gateway,
     connected,
+    register,
     onEvent: events.on,
     confirmPush: deliveryId => present?.confirmPush(deliveryId),
     stop: stopAll([

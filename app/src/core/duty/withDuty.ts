@@ -1,10 +1,16 @@
-import {pushMessageSchema} from '@crewline/domain';
 import * as z from 'zod';
 import {systemRuntime, type Runtime} from '../../api/runtime';
 import {createStore, ignore, until, type Watched} from '../../api/store';
 import {createCollection} from '../collection';
 import type {Core} from '../createCore';
-import {dutyMembership, type DutyDevice} from './dutyPerson';
+import {
+  dutyMembership,
+  followPerson,
+  recordPushSchema,
+  type DutyDevice,
+} from './dutyPerson';
+import {offerSchema} from './lookUp';
+import {createResponses} from './responses';
 import {startShift, type Shift} from './shift';
 
 /** True while the phone stays connected for whoever holds it, and sounds their critical alerts. */
@@ -20,7 +26,10 @@ const storedSchema = z.object({
   v: z.literal(1),
   signInId: z.string(),
   /** Their notifications outlive the program, and so do their buttons. */
-  alarms: z.array(pushMessageSchema.extend({submissionId: z.string()})),
+  alarms: z.array(
+    z.object({push: recordPushSchema, offer: offerSchema.optional()}),
+  ),
+  heard: z.array(z.tuple([z.string(), z.number()])),
 });
 
 /** Adds On duty where the device has it. An entry point calls this, so browsers load none of it. */
@@ -35,30 +44,35 @@ export function withDuty(
   const {session} = core;
   const stored = createCollection(device, 'duty', storedSchema);
   const shift = createStore<Shift | undefined>(undefined);
+  const responses = createResponses(parts);
+  const opened = until(
+    session,
+    ({status}) => status !== 'starting' && status !== 'storageFailed',
+  );
 
   const forget = (): Promise<unknown> => stored.change('', () => null);
 
   async function followStored(): Promise<void> {
-    await until(
-      session,
-      ({status}) => status !== 'starting' && status !== 'storageFailed',
-    );
+    await opened;
     const wanted = stored.get('') ?? (await stored.read(''));
     const holder = session.holder.get();
     const membership = holder && dutyMembership(holder.me);
 
     if (!wanted || !membership || holder.signInId !== wanted.signInId) {
       const ending = shift.get();
+      if (wanted && !holder && ending?.mustSoundOn()) return;
       shift.set(undefined);
       await ending?.stop({unasked: wanted !== undefined});
       if (wanted) await forget();
     } else if (!shift.get()) {
-      const starting = startShift(parts, holder, membership, {
-        earlier: wanted.alarms,
+      const person = followPerson(parts, holder.signInId, membership);
+      const starting = startShift(parts, person, {
+        responses,
+        earlier: wanted,
         // On a full disk they still sound.
-        save: alarms =>
+        save: change =>
           void stored
-            .change('', held => held && {...held, alarms})
+            .change('', held => held && {...held, ...change})
             .catch(ignore),
       });
       await starting.catch(forget);
@@ -75,12 +89,13 @@ export function withDuty(
 
   session.holder.subscribe(() => void settle().catch(ignore));
   settle().catch(ignore);
+  opened.then(responses.resume).catch(ignore);
   service.onAnswer(async (submissionId, how) => {
     // The answer may be what started the program.
     await settle();
-    await shift
-      .get()
-      ?.alarms[how === 'button' ? 'respond' : 'silence'](submissionId);
+    await shift.get()?.alarms.answer(submissionId, how);
+    // That alarm may be all that kept the shift going.
+    await settle();
   });
 
   return {
@@ -94,7 +109,7 @@ export function withDuty(
           stored.change('', held =>
             held?.signInId === signInId
               ? undefined
-              : {v: 1, signInId, alarms: []},
+              : {v: 1, signInId, alarms: [], heard: []},
           ),
         );
       },

@@ -117,6 +117,7 @@ export function createDutyService(
       phone.ring(sounding.size > 0);
       await notifee.cancelDisplayedNotifications([DUTY_PREFIX + deliveryId]);
     },
+    dismiss: id => notifee.cancelDisplayedNotifications([id]),
     onAnswer: listener =>
       onEvent(async ({type, detail}) => {
         const submissionId = detail.notification?.data?.submissionId;

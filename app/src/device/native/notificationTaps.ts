@@ -11,7 +11,7 @@ export function listenForTaps(
 ): Notifications['onOpen'] {
   const listeners = new Set<(opened: OpenedNotification) => void>();
   // The tap that starts the app comes twice: as an event, and as the initial notification.
-  const tappedIds = new Set<string>();
+  const tappedIds = new Set<string | undefined>();
   let unheard: OpenedNotification | undefined;
 
   function report(): void {
@@ -22,7 +22,6 @@ export function listenForTaps(
   }
 
   function onTap({id, data}: Notification = {}): void {
-    if (!id || tappedIds.has(id)) return;
     tappedIds.add(id);
     unheard = openedSchema.safeParse({submissionId: null, ...data}).data;
     report();
@@ -37,9 +36,10 @@ export function listenForTaps(
     queueMicrotask(report);
     // Not sooner: Android reads it from the activity, which a background start does not have.
     void notifee.getInitialNotification().then(initial => {
+      if (!initial || tappedIds.has(initial.notification.id)) return;
       // The library also keeps a press of a button, which opened nothing.
-      if (initial?.pressAction?.id !== ANSWER_BUTTON)
-        onTap(initial?.notification);
+      if (initial.pressAction?.id !== ANSWER_BUTTON)
+        onTap(initial.notification);
     });
     return () => void listeners.delete(listener);
   };

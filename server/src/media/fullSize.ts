@@ -6,7 +6,7 @@ import type {Db} from '../db/database';
 import {sendSignals} from '../db/signals';
 import {ApiError, notFound} from '../http/errors';
 import {prepareImage} from './prepareImage';
-import {chargeUpload} from './uploadLimits';
+import {chargeUpload, IS_HELD} from './uploadLimits';
 
 /** Bounds the rows that one image can take. */
 const SHORTEST_PART_BYTES = 1024;
@@ -101,7 +101,7 @@ export async function addPart(
     // Locked in a statement of its own, so the next one sees a part that came at the same moment.
     const before = await transaction
       .selectFrom('media')
-      .select(['orgId', 'uploaderId', 'awaitedSince'])
+      .select(['orgId', 'uploaderId', 'awaitedSince', IS_HELD.as('isHeld')])
       .where('key', '=', key)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => notFound('image'));

@@ -1,3 +1,4 @@
+import {sql, type RawBuilder} from 'kysely';
 import {secondsAfter} from '../clock';
 import type {Db} from '../db/database';
 import {stopAwaiting} from './fullSize';
@@ -7,13 +8,23 @@ const GRACE_SECONDS = 7 * 24 * 3600;
 const BATCH = 200;
 
 /** Deletes uploads that no record came to hold, and answers how many. Each upload is looked at once. */
-export async function purgeUnusedMedia(db: Db, now: Date): Promise<number> {
-  const uploadedBefore = secondsAfter(now, -GRACE_SECONDS);
+export function purgeUnusedMedia(db: Db, now: Date): Promise<number> {
+  return deleteUnheld(
+    db,
+    sql`created_at < ${secondsAfter(now, -GRACE_SECONDS)}`,
+  );
+}
+
+/** Deletes those of the chosen images that no record holds, and answers how many. */
+export async function deleteUnheld(
+  db: Db,
+  isChosen: RawBuilder<boolean>,
+): Promise<number> {
   let total = 0;
   for (;;) {
     const {reviewed, deleted} = await db
       .transaction()
-      .execute(transaction => reviewBatch(transaction, uploadedBefore));
+      .execute(transaction => reviewBatch(transaction, isChosen));
     total += deleted;
     if (reviewed < BATCH) return total;
   }
@@ -41,14 +52,14 @@ export async function purgeAbandonedParts(db: Db, now: Date): Promise<void> {
 
 async function reviewBatch(
   transaction: Db,
-  uploadedBefore: Date,
+  isChosen: RawBuilder<boolean>,
 ): Promise<{reviewed: number; deleted: number}> {
   // Locked in a statement of its own, so the next one sees every record that claimed one of them.
   const due = await transaction
     .selectFrom('media')
     .select('key')
     .where(({not, ref}) => not(ref('kept')))
-    .where('createdAt', '<', uploadedBefore.toISOString())
+    .where(isChosen)
     .orderBy('createdAt')
     .limit(BATCH)
     .forUpdate()

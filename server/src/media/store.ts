@@ -6,7 +6,8 @@ import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import {formatOf} from './formats';
 import {redraw, type Image} from './prepareImage';
-import {chargeUpload} from './uploadLimits';
+import {deleteUnheld} from './purge';
+import {chargeUpload, isSurplus} from './uploadLimits';
 
 interface Upload extends MediaQuery {
   uploaderId: string;
@@ -22,12 +23,14 @@ export async function storeImage(
   {smallCopyOf, fullBytes, fullSha256, ...upload}: Upload,
 ): Promise<string> {
   const {orgId, uploaderId, createdAt} = upload;
-  const stored = await chargeUpload(
-    db,
-    {uploaderId, bytes: image.bytes.length, at: createdAt},
-    // The first image under a key stands. A repeat only puts off the purge.
-    charge => sql<{key: string | null; fullSha256: string | null}>`
-      with charged as (${charge}), stored as (
+  const charge = {uploaderId, bytes: image.bytes.length, at: createdAt};
+  const store = () =>
+    chargeUpload(
+      db,
+      charge,
+      // The first image under a key stands. A repeat only puts off the purge.
+      charging => sql<{key: string | null; fullSha256: string | null}>`
+      with charged as (${charging}), stored as (
         insert into media (
           key, org_id, uploader_id, created_at, content_type, bytes,
           only_small, full_bytes, full_sha256, awaited_since
@@ -40,7 +43,13 @@ export async function storeImage(
         returning key, full_sha256
       )
       select stored.* from charged left join stored on true`,
-  );
+    );
+  const stored = await store().catch(async (error: unknown) => {
+    const isFull = error instanceof ApiError && error.code === 'upload_limit';
+    if (isFull && (await deleteUnheld(db, isSurplus(charge))) > 0)
+      return store();
+    throw error;
+  });
   if (!stored.key || (fullSha256 && fullSha256 !== stored.fullSha256))
     throw new ApiError('id_taken', 'This key already holds another image.');
   return stored.key;

@@ -10,6 +10,7 @@ import {
   uploadImage,
   uploadSmallCopy,
 } from '../../../test/support/images';
+import {reportOf} from '../../../test/support/organisation';
 import {refusal} from '../../../test/support/refusal';
 import {
   MOST_DAILY_BYTES,
@@ -19,6 +20,11 @@ import {setScene, tally, times} from './scene';
 
 const scene = setScene();
 const photo = await makePhoto();
+const heavy = await sharp(photo)
+  .resize(900)
+  .png({compressionLevel: 0})
+  .toBuffer();
+const room = Math.floor(MOST_UNHELD_BYTES / heavy.length);
 const OVER_LIMIT = refusal(429, 'upload_limit');
 
 /** As if the greedy worker had sent this much today, all of it for records. */
@@ -30,12 +36,6 @@ async function pretendSent(bytes: number): Promise<void> {
 
 test('a member can have 100 MB that no record holds, and a report makes room for more', async () => {
   const {id, worker, leader, submit} = scene.greedy;
-  const heavy = await sharp(photo)
-    .resize(900)
-    .png({compressionLevel: 0})
-    .toBuffer();
-  const room = Math.floor(MOST_UNHELD_BYTES / heavy.length);
-
   const uploads = times(room + 3, () => postImage(worker, id, heavy));
   expect(await tally(uploads)).toEqual({201: room, 429: 3});
   await uploadImage(leader, id, heavy);
@@ -44,6 +44,31 @@ test('a member can have 100 MB that no record holds, and a report makes room for
   await submit({answers: {what: 'Slip', photos: keys.slice(0, 2)}});
   for (let count = 0; count < 2; count++) await uploadImage(worker, id, heavy);
   expect(await postImage(worker, id, heavy)).toMatchObject(OVER_LIMIT);
+});
+
+test('photos left by reports that were cut short or refused give way, oldest first, and hold up no full size', async () => {
+  const {id, worker, leader, hazard, units, submit} = scene.greedy;
+  const held = await uploadSmallCopy(worker, id, heavy);
+  await submit({answers: {what: 'Slip', photos: [held]}});
+  const anothers = await uploadImage(leader, id);
+  const oldest = await uploadImage(worker, id, heavy);
+  scene.server.clock.advance({seconds: 1});
+  await Promise.all(times(room - 2, () => uploadImage(worker, id, heavy)));
+  scene.server.clock.advance({seconds: 1});
+  const newest = await uploadImage(worker, id, heavy);
+  expect(await postImage(worker, id, heavy)).toMatchObject(OVER_LIMIT);
+  await ok(worker.http.post(`/media/${held}/full?offset=0`, fileForm(heavy)));
+
+  scene.server.clock.advance({minutes: 16});
+  const photos = [await uploadImage(worker, id, heavy), newest, held];
+  await submit({answers: {what: 'Fall', photos}});
+  await ok(leader.http.get(`/media/${anothers}`));
+  expect(
+    await worker.http.put(
+      `/submissions/${crypto.randomUUID()}`,
+      reportOf(hazard, units.crew, {what: 'Rut', photos: [oldest]}),
+    ),
+  ).toMatchObject(refusal(422, 'media_missing'));
 });
 
 test('the daily limit counts the parts of full sizes, spares reports, and lifts the next day', async () => {

@@ -1,9 +1,11 @@
-import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {beforeAll, beforeEach, expect, test, vi} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {lockOut} from '../../../test/support/lockOut';
 import {refusal} from '../../../test/support/refusal';
 import {startTestServer, type TestServer} from '../../../test/support/server';
+import {SendFailure} from '../../src/alerts/channels/sendFailure';
+import {pass} from '../alerts/story';
 import {
   fetchCode,
   joinCrew,
@@ -82,6 +84,20 @@ test('a stranger who uses up every limit leaves the owner a way in, and each ref
   const next = await fetchCodes();
   expect((await verify(next.short)).status).toBe(429);
   await ok(phone.put('/me/password', {password: PASSWORD, code: next.long}));
+});
+
+test('after a mail outage the newest email still goes, while its link works', async () => {
+  const outage = vi
+    .spyOn(server.mailer, 'handOver')
+    .mockRejectedValue(new SendFailure('unreachable'));
+  for (let count = 0; count < 5; count++) await ok(request());
+  await pass(server, {minutes: 15});
+  outage.mockRestore();
+  await pass(server, {minutes: 25});
+
+  expect((await request()).status).toBe(429);
+  expect(mailsTo(server, email)).toHaveLength(1);
+  await ok(verify(longCodeOf(server, email)));
 });
 
 test('the link keeps its secret in the fragment, outlasts being fetched, and signs in once', async () => {

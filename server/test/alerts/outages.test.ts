@@ -255,8 +255,9 @@ describe('an invite or a code', () => {
     await invite();
     await pass(server, {minutes: 40});
     await askForCode();
-    await pass(server, {minutes: 11});
+    await pass(server, {minutes: 1});
     mend();
+    server.clock.advance({hours: 1});
     await pass(server, {minutes: 40});
 
     expect(server.mailer.sent).toEqual([]);

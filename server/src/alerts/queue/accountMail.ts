@@ -70,13 +70,15 @@ export async function queueAccountMail(
     select ${signalExpression(JSON.stringify(QUEUED))}`.execute(transaction);
 }
 
-/** Whether the invite or code in a table named `delivery` can still be used. */
+/** Whether the invite or code in a table named `delivery` can still be used. An address's newest code is worth sending for as long as its link works. */
 export const SECRET_IS_LIVE = sql`case delivery.kind
   when 'invite' then exists (
     select from invites where code_hash = delivery.secret_hash and used_at is null and not ended
   )
   when 'code' then exists (
-    select from one_time_codes where hash = delivery.secret_hash and expires_at > delivery.tried_at
+    select from sign_in_links link
+    where short_hash = delivery.secret_hash and expires_at > delivery.tried_at
+      and not exists (select from one_time_codes where email = link.email and hash <> link.short_hash)
   )
 end`;
 

@@ -8,6 +8,7 @@ create table sign_in_links (
   expires_at timestamptz not null,
   primary key (email, hash)
 );
+create index on sign_in_links (short_hash);
 
 -- The position of the token that this one was exchanged for.
 alter table refresh_tokens add parent bigint not null default 0;

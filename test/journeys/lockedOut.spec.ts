@@ -16,6 +16,8 @@ import {
 } from '../support/steps/people';
 import {ok} from '../support/http';
 
+const LONG_CODE = /^(\d{4}\s?){8}$/;
+
 test('people whom a stranger has locked out get in by the email’s link, also on a shared device', async ({
   company,
   server,
@@ -28,7 +30,9 @@ test('people whom a stranger has locked out get in by the email’s link, also o
   const box = boxOf(page, 'Six-digit code');
 
   async function mailLink(email: string): Promise<string> {
+    const before = inbox.length;
     await ok(server.anonymous.post('/auth/code/request', {email}));
+    await expect.poll(() => inbox.length).toBeGreaterThan(before);
     return signInLinkFor(inbox, email);
   }
 
@@ -55,6 +59,28 @@ test('people whom a stranger has locked out get in by the email’s link, also o
     expect(page.url()).not.toContain('#');
   });
 
+  await test.step('with no more emails to be had, a link that opens over the dialog still sets a password', async () => {
+    for (let count = 0; count < 5; count++) await mailLink(leader.email);
+    await page.goto('profile');
+    await tap(page, 'Set a password');
+    await tap(page, 'Email me a code');
+    await boxOf(page, 'New password').fill(PASSWORD);
+
+    // As a phone hands a link to the running app.
+    await page.evaluate(
+      newURL => dispatchEvent(new HashChangeEvent('hashchange', {newURL})),
+      await signInLinkFor(inbox, leader.email),
+    );
+    await headingOf(page, 'You are already signed in here').waitFor();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await tap(page, "Show this link's code");
+    const code = await page.getByText(LONG_CODE).innerText();
+    await tap(page, 'Continue');
+    await box.fill(code);
+    await tap(page.getByRole('dialog'), 'Save');
+    await expect(page.getByText('Password saved')).toBeVisible();
+  });
+
   await test.step('opening a link spends nothing, and its code can be typed into a shared device', async () => {
     await page.goto('home');
     await startSharing(page, '7391');
@@ -66,7 +92,7 @@ test('people whom a stranger has locked out get in by the email’s link, also o
       path: await signInLinkFor(inbox, worker.email),
     });
     await tap(phone, 'Use another device');
-    await box.fill(await phone.getByText(/^(\d{4}\s?){8}$/).innerText());
+    await box.fill(await phone.getByText(LONG_CODE).innerText());
     await box.press('Enter');
     await choosePin(page, '2580');
     await headingOf(page, 'Home').waitFor();

@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
 import {stopAll} from '../api/store';
+import {CoveredContext} from '../contexts/CoveredContext';
 import {useDevice} from '../contexts/DeviceContext';
 import {useSession} from '../contexts/SessionContext';
 import {readSignInLink, type SignInLink} from '../lib/signInLinks';
@@ -46,7 +47,7 @@ export function SignInLinks({children}: {children: ReactNode}): ReactNode {
         className="flex-1"
         aria-hidden={isCovered}
         {...{inert: isCovered}}>
-        {children}
+        <CoveredContext value={isCovered}>{children}</CoveredContext>
       </View>
       {link && (
         <View className="absolute inset-0">

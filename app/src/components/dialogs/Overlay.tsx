@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {createContext, useContext, useState, type ReactNode} from 'react';
 import {Modal, Platform, type ModalProps} from 'react-native';
+import {CoveredContext} from '../../contexts/CoveredContext';
 import {ThemeScope} from '../../themes/ThemeProvider';
 import {TapShield} from '../basics/TapShield';
 
@@ -19,13 +20,14 @@ function ModalWindow(props: ModalProps): ReactNode {
   const focused = useIsFocused();
   // A covered screen can still ask before it is closed.
   const [openedFromBehind] = useState(!focused);
+  const isCovered = useContext(CoveredContext);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      visible={focused || openedFromBehind}
+      visible={(focused || openedFromBehind) && !isCovered}
       {...props}
     />
   );

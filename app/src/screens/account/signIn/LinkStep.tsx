@@ -21,14 +21,12 @@ import {Failure} from '../components/Failure';
 import {Masthead} from '../components/Masthead';
 import {QuietButton} from '../components/QuietButton';
 
-/** For a device that the email cannot be opened on, such as a shared tablet. */
-function LongCode({code}: {code: string}): ReactNode {
+/** For a device that the email cannot be opened on, such as a shared tablet, or for setting a password. */
+function LongCode({code, label}: {code: string; label: string}): ReactNode {
   const {t} = useTranslation('account');
   const [shown, setShown] = useState(false);
   if (!shown)
-    return (
-      <QuietButton label={t('link.elsewhere')} onPress={() => setShown(true)} />
-    );
+    return <QuietButton label={label} onPress={() => setShown(true)} />;
   return (
     <Card>
       <Text tone="soft" className="text-center">
@@ -88,7 +86,7 @@ export function LinkStep({
       <CentredScreen>
         <Masthead title={t('link.already')} line={email} />
         <Button shape="pill" {...goOn} />
-        <LongCode code={code} />
+        <LongCode code={code} label={t('link.showCode')} />
       </CentredScreen>
     );
   }
@@ -120,7 +118,7 @@ export function LinkStep({
         busy={signIn.busy}
         onPress={submit}
       />
-      <LongCode code={code} />
+      <LongCode code={code} label={t('link.elsewhere')} />
       <QuietButton label={t('common:actions.cancel')} onPress={onClose} />
     </CentredScreen>
   );

@@ -46,7 +46,18 @@ export function PasswordDialog({
     setProof('');
     save.reset();
   });
-  const byCode = codesSent > 0;
+  // Whoever is refused another email has one whose link works, and needs the box for it.
+  const [byCode, setByCode] = useState(false);
+  if (
+    !byCode &&
+    (codesSent > 0 || isRefusal(request.failure, 'too_many_tries'))
+  ) {
+    setByCode(true);
+    setProof('');
+  }
+  const codeHint =
+    [t('password.pasteLink'), t('password.codeSent', {email})][codesSent] ??
+    t('account:code.resent');
   const isWrongCode = isRefusal(save.failure, 'bad_code');
   const askForCode = (): void => request.submit({email});
   const submit = (): void =>
@@ -87,11 +98,7 @@ export function PasswordDialog({
           {...ONE_TIME_CODE}
           autoFocus
           label={t('account:code.label')}
-          hint={
-            codesSent > 1
-              ? t('account:code.resent')
-              : t('password.codeSent', {email})
-          }
+          hint={codeHint}
           error={
             isWrongCode ? t('common:errors.bad_code') : save.problemAt('code')
           }

@@ -14,6 +14,8 @@ export const LIMITS = {
   anonymousBodyBytes: 16 * 1024,
   commentsPerRecord: 500,
   commentsPerMemberAndRecord: 100,
+  eventsForTakeOver: 100,
+  socketsPerAccount: 64,
   fieldsPerForm: 200,
   optionsPerField: 200,
   unitLevels: 20,

@@ -25,6 +25,8 @@ export const ERROR_STATUS = {
   invite_expired: 409,
   /** The record holds all the comments that it can, or all that it can from this member. */
   comments_full: 409,
+  /** The record has changed hands too often to be taken over again. */
+  history_full: 409,
   too_large: 413,
   unsupported_media: 415,
   invalid_answers: 422,

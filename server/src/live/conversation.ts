@@ -8,7 +8,7 @@ import type {Services} from '../services';
 import type {Hub} from './hub';
 import type {Peer} from './peer';
 import {
-  pushTokensOf,
+  ownedPushTokens,
   registerPushTokens,
   type Registration,
 } from './pushTokens';
@@ -63,6 +63,8 @@ export function createConversation(services: Services, hub: Hub): Conversation {
       peer.close('unauthenticated', error.message);
     } else if (error.code === 'access_denied') {
       peer.close('accessDenied', error.message);
+    } else if (error.code === 'busy') {
+      peer.close('tryAgain', error.message);
     } else {
       peer.close('malformed', error.message);
     }
@@ -119,9 +121,13 @@ export function createConversation(services: Services, hub: Hub): Conversation {
   async function resendPushes(peer: Peer): Promise<void> {
     if (!peer.isOpen || !peer.admitted || !peer.pushToken) return;
     const caller = await callerOf(peer);
-    const owned = await sparingly(pushTokensOf, services.db, caller.member.id);
-    if (owned.some(({token}) => token === peer.pushToken))
-      await sendPendingPushes(peer, caller);
+    const owned = await sparingly(
+      ownedPushTokens,
+      services.db,
+      caller.member.id,
+      [peer.pushToken],
+    );
+    if (owned.length > 0) await sendPendingPushes(peer, caller);
   }
 
   return {

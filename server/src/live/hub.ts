@@ -1,11 +1,13 @@
+import {LIMITS} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Signal} from '../db/signals';
+import {ApiError} from '../http/errors';
 import type {Push} from '../senders';
 import type {Services} from '../services';
 import {startReloadQueue} from './reloadQueue';
 import type {Identity, Peer} from './peer';
 import {PeerGroups} from './peerGroups';
-import {pushTokensOf} from './pushTokens';
+import {ownedPushTokens} from './pushTokens';
 import {
   createOrganisationSockets,
   type OrganisationSockets,
@@ -20,7 +22,7 @@ export interface Hub {
 }
 
 export function startHub(services: Services): Hub {
-  const {db, listener, log} = services;
+  const {db, directories, listener, log} = services;
   const reloads = startReloadQueue();
   const peers = new PeerGroups();
   const organisations = new Map<string, OrganisationSockets>();
@@ -49,8 +51,15 @@ export function startHub(services: Services): Hub {
   // A device belongs to an account, so it gets a push whichever organisation it has open.
   async function passOn({memberId, message}: Push): Promise<void> {
     if (peers.isEmpty) return;
-    for (const {userId, token} of await pushTokensOf(db, memberId)) {
-      for (const peer of peers.of(userId))
+    const {orgId} = message;
+    // A member's account never changes, so any copy will do.
+    const member =
+      directories.peek(orgId)?.chart.person(memberId) ??
+      (await directories.current(orgId)).chart.person(memberId);
+    const open = member ? peers.of(member.authUserId) : [];
+    const named = open.flatMap(peer => peer.pushToken ?? []);
+    for (const token of await ownedPushTokens(db, memberId, named)) {
+      for (const peer of open)
         if (peer.admitted && peer.pushToken === token) peer.send(message);
     }
   }
@@ -78,6 +87,12 @@ export function startHub(services: Services): Hub {
 
   return {
     join(peer, {orgId, userId}) {
+      const others = peers.of(userId).filter(one => one !== peer && one.isOpen);
+      if (others.length >= LIMITS.socketsPerAccount)
+        throw new ApiError(
+          'busy',
+          `An account can have ${LIMITS.socketsPerAccount} sockets open. Close one, then try again.`,
+        );
       const sockets =
         organisations.get(orgId) ??
         createOrganisationSockets(services, reloads, orgId);

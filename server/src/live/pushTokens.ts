@@ -22,16 +22,20 @@ export async function registerPushTokens(
   `.execute(db);
 }
 
-/** The tokens that an active member's account owns now. */
-export function pushTokensOf(
+/** Those of these tokens that an active member's account owns now. It may own any number, so they are never all read. */
+export async function ownedPushTokens(
   db: Db,
   memberId: string,
-): Promise<{userId: string; token: string}[]> {
-  return db
+  tokens: string[],
+): Promise<string[]> {
+  if (tokens.length === 0) return [];
+  const owned = await db
     .selectFrom('members')
     .innerJoin('pushTokens', 'pushTokens.userId', 'members.userId')
-    .select(['members.userId', 'token'])
+    .select('token')
     .where('members.id', '=', memberId)
     .where('active', '=', true)
+    .where('token', 'in', tokens)
     .execute();
+  return owned.map(({token}) => token);
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {ServerResponse} from 'node:http';
+import {LIMITS} from '@crewline/domain';
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
@@ -30,7 +31,30 @@ test('a memberâ€™s comments on a record are limited, and leave room for othersâ€
     select gen_random_uuid(), ${record.id}, ${baseManager.id}, 'Noted', now() from generate_series(1, 399)
   `.execute(scene.server.database.db);
   expect(await comment(leader)).toMatchObject(refusal(409, 'comments_full'));
+  await ok(act(baseManager, record, 'acknowledge'));
+  const late = {note: 'Sent twice', seenAt: record.updatedAt};
+  expect((await act(worker, record, 'withdraw', late)).body.error).toEqual({
+    code: 'already_handled',
+    message: expect.any(String),
+    details: {actedFirst: expect.objectContaining({byName: baseManager.name})},
+  });
   await ok(act(leader, record, 'close', {note: 'Filled in'}));
+});
+
+test('two people cannot take a record from each other without end, and it can still be dealt with', async () => {
+  const {leader, regionManager, submit} = scene.greedy;
+  const record = await submit();
+  await ok(act(leader, record, 'acknowledge'));
+  for (let events = 2; events < LIMITS.eventsForTakeOver; events += 2)
+    for (const taker of [regionManager, leader])
+      await ok(act(taker, record, 'take'));
+
+  expect(await act(regionManager, record, 'take')).toMatchObject(
+    refusal(409, 'history_full'),
+  );
+  await ok(act(leader, record, 'escalate'));
+  await ok(act(regionManager, record, 'take'));
+  await ok(act(regionManager, record, 'close'));
 });
 
 test('a member who reads no answers is made only 16, and can still report', async () => {

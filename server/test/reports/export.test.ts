@@ -187,13 +187,17 @@ async function addBulkyRecords(): Promise<void> {
 async function startUnreadDownload(
   encoding: string,
   reader = company.leader,
+  extension = 'csv',
 ): Promise<IncomingMessage> {
-  const request = get(`${server.url}/orgs/${company.id}/submissions.csv`, {
-    headers: {
-      authorization: `Bearer ${reader.accessToken()}`,
-      'accept-encoding': encoding,
+  const request = get(
+    `${server.url}/orgs/${company.id}/submissions.${extension}`,
+    {
+      headers: {
+        authorization: `Bearer ${reader.accessToken()}`,
+        'accept-encoding': encoding,
+      },
     },
-  });
+  );
   const [response] = await once(request, 'response');
   return response;
 }
@@ -203,8 +207,8 @@ test('a few exports run at once and hold up nobody, and those that nobody reads 
   const {leader, baseManager, admin} = company;
   const downloads: IncomingMessage[] = [];
   for (const reader of [leader, baseManager, admin])
-    for (let count = 0; count < 4; count++)
-      downloads.push(await startUnreadDownload('identity', reader));
+    for (const extension of ['xlsx', 'csv', 'csv', 'csv'])
+      downloads.push(await startUnreadDownload('identity', reader, extension));
   expect(downloads.map(({statusCode}) => statusCode).join(' ')).toBe(
     '200 200 200 429 200 200 200 429 429 429 429 429',
   );

@@ -6,6 +6,7 @@ const FINAL_CODES = [
   'already_handled',
   'comments_full',
   'conflict',
+  'history_full',
   'id_taken',
   'image_lost',
   'invalid_answers',

@@ -8,7 +8,7 @@ import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import {presentComment} from '../present';
 import type {SubmissionRow} from '../tables';
-import {refuseIfCommentsFull} from './commentLimits';
+import {commentsFull, hasRoomForComment} from './historyLimits';
 import {lockReadableRecord} from './lockRecord';
 import {judgeWords} from './oldView';
 import {readPastEvents, refuseComment, type Actor} from './refusals';
@@ -28,15 +28,16 @@ export async function findComment(
   return row && presentComment(directory, row);
 }
 
-/** The transaction must hold the record's lock. */
+/** The transaction must hold the record's lock. Undefined when the record has no room for it. */
 export async function storeComment(
   transaction: Db,
   {member, directory}: Actor,
   record: SubmissionRow,
   words: Pick<Comment, 'id' | 'text' | 'late'>,
   now: Date,
-): Promise<Comment> {
-  await refuseIfCommentsFull(transaction, record.id, member.id);
+): Promise<Comment | undefined> {
+  if (!(await hasRoomForComment(transaction, record.id, member.id)))
+    return undefined;
   const at = timeOfChange(record, now).toISOString();
   const comment = {...words, submissionId: record.id, authorId: member.id, at};
   await transaction.insertInto('comments').values(comment).execute();
@@ -75,9 +76,8 @@ export function addComment(
     const verdict = judgeWords(caller, {record, past, seenAt}, now);
     if (verdict === 'refused') throw refuseComment(caller, record, past);
     const words = {id, text, late: verdict === 'late'};
-    return {
-      isNew: true,
-      comment: await storeComment(transaction, caller, record, words, now),
-    };
+    const comment = await storeComment(transaction, caller, record, words, now);
+    if (!comment) throw commentsFull();
+    return {isNew: true, comment};
   });
 }

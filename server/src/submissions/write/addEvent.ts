@@ -6,6 +6,7 @@ import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import type {SubmissionRow} from '../tables';
 import {findComment, storeComment} from './addComment';
+import {refuseEndlessTakeOver} from './historyLimits';
 import {lockReadableRecord} from './lockRecord';
 import {findUnseenChange, judgeWords, type View} from './oldView';
 import {
@@ -76,14 +77,14 @@ async function addLateNote(
   const earlier = await findComment(transaction, caller, record.id, id);
   if (earlier) return earlier.text === note;
   if (!note || judgeWords(caller, view, now) !== 'late') return false;
-  await storeComment(
+  const comment = await storeComment(
     transaction,
     caller,
     record,
     {id, text: note, late: true},
     now,
   );
-  return true;
+  return comment !== undefined;
 }
 
 /** Takes an action on a record, once for each event id, and gives the record as it then stands. */
@@ -123,6 +124,7 @@ export async function addEvent(
     // Only closing is final. The other actions leave the record where people will see what was missed.
     if (unseen && action === 'close')
       throw overtakenBy(caller, unseen, 'The record has changed.');
+    refuseEndlessTakeOver(before, past.length, action);
 
     const record = await storeEvent(transaction, caller, before, event, now);
     return reviewAlerts(

@@ -61,6 +61,7 @@ export function RefusedResponse({record, item}: RefusedProps): ReactNode {
   if (!item.attention) return null;
   const text = item.attention.details.noteAdded ? null : words;
   const mayStillClose = name === 'close' && may(record, 'close');
+  const hasRoom = item.attention.code !== 'comments_full';
 
   return (
     <View role="alert" className="gap-3 rounded-2xl bg-high p-4">
@@ -103,7 +104,7 @@ export function RefusedResponse({record, item}: RefusedProps): ReactNode {
             onPress={() => setClosing(record)}
           />
         )}
-        {text !== null && mayComment(record) && (
+        {text !== null && hasRoom && mayComment(record) && (
           <Button
             shape="small"
             label={t('refused.asComment')}

@@ -128,7 +128,7 @@ export async function addEvent(
 
     const record = await storeEvent(transaction, caller, before, event, now);
     return reviewAlerts(
-      {transaction, directory, record, now, log},
+      {transaction, directory, record, now: clock.now(), log},
       {byMemberId: member.id, unitId: before.unitId},
     );
   });

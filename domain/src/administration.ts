@@ -1,8 +1,8 @@
 import {LIMITS} from './limits';
 import type {OrgChart, RoleHolder} from './orgChart';
 import type {Problem} from './problems';
-import {covers, holdsAnyRole} from './scope';
-import type {Unit} from './wire/organisations';
+import {covers, holdsAnyRole, runsWholeOrganisation} from './scope';
+import type {Member, Unit} from './wire/organisations';
 
 type Person = Pick<RoleHolder, 'roles'>;
 
@@ -26,12 +26,20 @@ function administersAll(
   );
 }
 
-/** Deactivating, reactivating and setting the primary unit. The admin's scope must cover every role of the member. */
+/**
+ * Deactivating, reactivating and setting the primary unit. The admin's scope must cover every role
+ * of the member, or for someone who has none, the unit where they had their last.
+ */
 export function canManageMember(
   chart: OrgChart,
   admin: Person,
-  member: Person,
+  member: Person & Pick<Member, 'primaryUnitId'>,
 ): boolean {
+  if (member.roles.length === 0)
+    return (
+      administers(chart, admin, member.primaryUnitId) ||
+      runsWholeOrganisation(chart, admin)
+    );
   return administersAll(
     chart,
     admin,

@@ -36,7 +36,7 @@ function checkChange(
     !isSelf || active !== undefined || primaryUnitId !== undefined;
   if (needsAdmin && !canManageMember(chart, caller.member, member))
     throw accessDenied(
-      'This needs an admin of every unit where the member has a role.',
+      'This needs an admin of every unit where the member has a role, or had their last.',
     );
   if (!isSelf && Object.keys(profile).length > 0)
     throw accessDenied(

@@ -1,6 +1,6 @@
-import type {Member, Role} from '@crewline/domain';
+import {canManageMember, type Member, type Role} from '@crewline/domain';
 import type {Caller} from '../http/authentication';
-import {ApiError, notFound} from '../http/errors';
+import {accessDenied, ApiError, notFound} from '../http/errors';
 import type {Services} from '../services';
 import {changeOrganisation} from './changeOrganisation';
 import {deleteUnusedInvites, endUnauthorisedInvites} from './endInvites';
@@ -23,11 +23,20 @@ interface RoleChange {
 
 function checkChange(
   caller: Caller,
-  {memberId, unitId, role}: RoleChange,
+  member: Member,
+  {unitId, role}: RoleChange,
 ): void {
   const {chart} = caller.directory;
   if (unitId !== null && !chart.unit(unitId)) throw notFound('unit');
   requireAdminOf(caller, unitId);
+  // Whoever gives someone their only role can then deactivate or reactivate them.
+  if (
+    member.roles.length === 0 &&
+    !canManageMember(chart, caller.member, member)
+  )
+    throw accessDenied(
+      'This member is outside your units. Invite them instead.',
+    );
   if (role !== null) requireLiveUnit(chart, unitId, 'unitId');
   if (unitId !== null || role === 'admin') return;
   if (role !== null) {
@@ -37,7 +46,7 @@ function checkChange(
       {fields: {role: 'invalid'}},
     );
   }
-  refuseLastAdmin(chart, memberId, 'role');
+  refuseLastAdmin(chart, member.id, 'role');
 }
 
 export function changeRole(
@@ -49,7 +58,7 @@ export function changeRole(
   return changeOrganisation(db, admin, async (transaction, caller) => {
     const {chart} = caller.directory;
     const member = requireMember(chart, memberId);
-    checkChange(caller, change);
+    checkChange(caller, member, change);
     const held = member.roles.find(seat => seat.unitId === unitId);
     if ((held?.role ?? null) === role) return withPrimaryUnit(chart, member);
 
@@ -63,7 +72,8 @@ export function changeRole(
     const roles = member.roles
       .filter(seat => seat !== held)
       .concat(role ? {unitId, role} : []);
-    const changed = withPrimaryUnit(chart, {...member, roles});
+    const primaryUnitId = roles.length > 0 ? member.primaryUnitId : unitId;
+    const changed = withPrimaryUnit(chart, {...member, roles, primaryUnitId});
     await transaction
       .updateTable('members')
       .set({primaryUnitId: changed.primaryUnitId})

@@ -125,6 +125,49 @@ describe('deactivating', () => {
   });
 });
 
+describe('a member with no role', () => {
+  const roleOn = ({id}: TestPerson, unitId: string) =>
+    `/members/${id}/roles/${unitId}`;
+
+  it('stays with the admins of their last unit, who can finish moving them', async () => {
+    const {worker, units} = company;
+    const local = await company.addPerson('Lee Chan', [
+      ['admin', units.region],
+    ]);
+    const next = await company.addUnit('Crew 5', units.region);
+    for (let tries = 0; tries < 2; tries++)
+      await ok(local.org.delete(roleOn(worker, units.crew)));
+
+    expect(await namesSeenBy(local, '/members')).toContain(worker.name);
+    for (const active of [false, true])
+      await ok(change(worker, {active}, local));
+    expect(
+      await ok(local.org.put(roleOn(worker, next), {role: 'worker'})),
+    ).toMatchObject({primaryUnitId: next});
+  });
+
+  it('is not seen, changed or taken by another unit’s admin', async () => {
+    const {admin, regionManager, units} = company;
+    const below = await company.addPerson('Kim Shaw', [['admin', units.crew]]);
+    await ok(change(regionManager, {primaryUnitId: units.crew}, admin));
+    await ok(admin.org.delete(roleOn(regionManager, units.region)));
+
+    for (const member of [
+      regionManager,
+      await company.addPerson('Sam Lee', []),
+    ]) {
+      expect(await namesSeenBy(below, '/members')).not.toContain(member.name);
+      for (const reply of [
+        await change(member, {active: false}, below),
+        await below.org.put(roleOn(member, units.crew), {role: 'worker'}),
+        await below.org.delete(roleOn(member, units.crew)),
+      ])
+        expect(reply.status).toBe(403);
+      await ok(change(member, {active: false}, admin));
+    }
+  });
+});
+
 describe('who sees whom', () => {
   it('lists members by scope', async () => {
     const {worker, leader, regionManager, admin} = company;

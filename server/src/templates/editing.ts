@@ -118,16 +118,16 @@ export function saveDraft(
     const saved = latestContent(template);
     const draft = {...saved, ...edits};
     checkUnits(caller, draft);
-    checkKeys(
-      draft.fields,
-      current.fields,
-      await readPublishedKeys(transaction, id),
-    );
     const live = template.version > 0 ? current : undefined;
     draft.fields = withOptionIds(draft.fields, saved.fields, live?.fields);
     // As when a save is repeated after a lost reply.
     if (isDeepStrictEqual(draft, saved)) return;
     requireUnchanged(template, seenAt);
+    checkKeys(
+      draft.fields,
+      current.fields,
+      await readPublishedKeys(transaction, id),
+    );
     await update({
       draft: isDeepStrictEqual(draft, live) ? null : JSON.stringify(draft),
       // Whoever takes its last unit away must not lose it.

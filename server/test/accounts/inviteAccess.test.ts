@@ -81,6 +81,26 @@ describe('an invite to a member', () => {
     ]);
   });
 
+  it.each(['used', 'unused'])(
+    'does not undo a later change of role, when it is %s',
+    async state => {
+      const {admin, worker, units} = company;
+      const sent = await invite(admin, {email: worker.email, role: 'manager'});
+      if (state === 'used') await ok(accept(sent, {}, worker.http));
+      const path = `/members/${worker.id}/roles/${units.crew}`;
+      await ok(admin.org.put(path, {role: 'leader'}));
+
+      expect(await accept(sent, {}, worker.http)).toMatchObject(
+        state === 'used'
+          ? refusal(409, 'invite_used')
+          : refusal(404, 'not_found'),
+      );
+      expect((await membershipOf(worker)).roles).toEqual([
+        {unitId: units.crew, role: 'leader'},
+      ]);
+    },
+  );
+
   it('leaves their language, whatever the device speaks', async () => {
     const ana = await company.addPerson(
       'Ana Ruiz',

@@ -154,6 +154,19 @@ describe('late words', () => {
     ]);
   });
 
+  it('follow a site that has moved, and pass by those whom it has left', async () => {
+    const {regionManager, worker, admin, units} = company;
+    await ok(act(regionManager, seen, 'close'));
+    await ok(admin.org.patch(`/units/${units.crew}`, {parentId: units.hq}));
+    await ok(admin.org.delete(`/members/${worker.id}/roles/${units.crew}`));
+
+    expect((await comment(regionManager, old)).status).toBe(403);
+    expect((await ok(comment(worker, old))).late).toBe(true);
+    expect(await toldOf(company, seen)).toEqual([
+      'lateComment Jo Park: email push',
+    ]);
+  });
+
   it('leave the alerts of a waiting record as they are', async () => {
     await ok(act(company.leader, seen, 'escalate'));
     const told = await toldOf(company, seen);

@@ -189,6 +189,18 @@ describe('a form', () => {
     await ok(org.post(`/templates/${id}/publish`, {seenAt: first.updatedAt}));
   });
 
+  it('keeps the version that another admin published behind a Discard', async () => {
+    const {id} = await ok(add());
+    const {fields} = await ok(publish(id));
+    const {updatedAt: seenAt} = await ok(edit(id, {fields: [what]}));
+    const published = await ok(publish(id));
+
+    expect(await edit(id, {fields, seenAt})).toMatchObject(
+      refusal(409, 'conflict'),
+    );
+    expect(await ok(read(id, company.admin))).toEqual(published);
+  });
+
   it('can be discarded with its rules until it is published, and stays gone', async () => {
     const {admin, hazard} = company;
     const rule = {

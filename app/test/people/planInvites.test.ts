@@ -98,6 +98,17 @@ test.each([
     'Ana|boss@x.nz|ana@x.nz|Crew 4|Worker',
     'Li|boss@x.nz|li@x.nz|Whangārei Mill|Leader',
   ),
+  sheet('Prepared by|hr@x.nz|||', HEADING, ANA, LI),
+  sheet('Team member|Email|Site|Site role|Supervisor', ANA, LI),
+  sheet(
+    'Line mgr email|Email|Access card|Site|Role',
+    'boss@x.nz|ana@x.nz|00417|Crew 4|Worker',
+    'boss@x.nz|li@x.nz|00418|Whangārei Mill|Leader',
+  ),
+  sheet(HEADING, ANA, LI.replace('  ', ' ')).replaceAll('\t', '    '),
+  [HEADING, '---|---|---|---|---', ANA, LI.replace('  ', ' ')]
+    .map(row => `| ${row.replaceAll('|', ' | ')} |`)
+    .join('\n'),
 ])('%j invites its two people as it says, and nobody else', text => {
   const both = ['ana@x.nz worker crew4', 'li@x.nz leader mill'];
   expect(plan(text)).toEqual(both);
@@ -170,6 +181,7 @@ test.each([
   'Ruiz, Ana <ana@x.nz>;\nWei, Li <li@x.nz>;',
   'New starters\nEmail address\nana@x.nz\nli@x.nz',
   sheet('Name|Email|Manager', 'Ana|ana@x.nz|boss@x.nz', 'li@x.nz'),
+  sheet('Crew member|Email', 'Ana|ana@x.nz', 'Li|li@x.nz'),
 ])('%j gives both the chosen unit and role', text => {
   expect(plan(text)).toEqual(['ana@x.nz worker hq', 'li@x.nz worker hq']);
 });
@@ -183,4 +195,8 @@ test('what is skipped can be shown, and a person without an address is not skipp
     'Sam noAddress',
   );
   expect(plan(sheet('Sam||Crew 4|Worker|', ANA))).toContain('Sam noAddress');
+  expect(plan(sheet('Sam|no email|Crew 4|Leader|', LI))).toEqual([
+    'no email badAddress',
+    'li@x.nz leader mill',
+  ]);
 });

@@ -35,6 +35,10 @@ const HEADING_OF: Record<ColumnKind, string> = {
   someoneElse: '',
 };
 
+/** Between the cells of a table that was copied from a PDF, an email or a chat. */
+const DRAWN_GAP = /[ \u00a0]*\|[ \u00a0]*|[ \u00a0]{2,}/g;
+const RULED_LINE = /^[-=:+ |]+$/gm;
+
 const hasAt = (text: string): boolean => text.includes('@');
 const filled = (cells: Row): Row => cells.filter(Boolean);
 
@@ -50,6 +54,11 @@ function rowsOf(text: string, delimiter: string): Row[] {
     .filter(row => row.some(Boolean));
 }
 
+function namesEmailAndMore(row: Row): boolean {
+  const kinds = row.flatMap(cell => kindOf(cell) ?? []);
+  return kinds.includes('email') && kinds.length > 1 && !row.some(hasAt);
+}
+
 /** The likeliest of the rows above the first person. */
 function findHeading(rows: Row[], isUnit: IsUnit): Row | undefined {
   const wide = rows.filter(row => filled(row).length > 1);
@@ -57,14 +66,15 @@ function findHeading(rows: Row[], isUnit: IsUnit): Row | undefined {
     row.some(isUnit) && !row.some(cell => kindOf(cell) === 'email')
       ? 0
       : row.filter(kindOf).length;
+  // Above a clear heading, a label and an address ("Prepared by") are a note.
+  const clearHeading = wide.findIndex(namesEmailAndMore);
+  const firstPerson = wide.findIndex(
+    (row, index) =>
+      row.some(hasAt) &&
+      (index > clearHeading || filled(row).length > 2 || row.length === 2),
+  );
   return wide
-    .slice(
-      0,
-      Math.max(
-        wide.findIndex(row => row.some(hasAt)),
-        0,
-      ),
-    )
+    .slice(0, Math.max(firstPerson, 0))
     .filter(known)
     .sort((a, b) => known(a) - known(b))
     .at(-1);
@@ -119,11 +129,17 @@ function readColumns(
   const unheadedName =
     heading.length === 0 &&
     ofKind().find(({cells}) => cells.length > 0 && !/[@\d]/.test(cells.join()));
-  // Beside a Site column of units, a Department that names none is something else.
-  const naming = ofKind('unit').filter(({cells}) => cells.some(isUnit));
+  /** Beside a Site column of units, a Department that names none is something else. */
+  function likeliest(
+    kind: ColumnKind,
+    test: (cell: string) => unknown,
+  ): typeof columns {
+    const naming = ofKind(kind).filter(({cells}) => cells.some(test));
+    return naming.length > 0 ? naming : ofKind(kind);
+  }
   const used = [
-    ...(naming.length > 0 ? naming : ofKind('unit')),
-    ...ofKind('role').slice(0, 1),
+    ...likeliest('unit', isUnit),
+    ...likeliest('role', roleNamed).slice(0, 1),
     ...ofKind('name'),
   ];
   return columns.map(column => {
@@ -222,11 +238,13 @@ function readList(text: string): Paste {
   };
 }
 
-/** Reads rows that were copied from a spreadsheet or a CSV file, or else a list of addresses. */
+/** Reads rows that were copied from a spreadsheet, a CSV file or a document, or else a list of addresses. */
 export function readPaste(text: string, isUnit: IsUnit): Paste {
   for (const delimiter of ['\t', ';', ',']) {
     const sheet = readSheet(text, delimiter, isUnit);
     if (sheet) return sheet;
   }
-  return readList(text);
+  const drawn = text.replace(RULED_LINE, '').replace(DRAWN_GAP, '\t');
+  const isDrawnTable = rowsOf(drawn, '\t').some(namesEmailAndMore);
+  return (isDrawnTable && readSheet(drawn, '\t', isUnit)) || readList(text);
 }

@@ -2,12 +2,16 @@ import {foldForSearch, ROLES, type Role} from '@crewline/domain';
 
 /** The first that matches counts, so "Supervisor's email" is not the person's own. */
 const HEADINGS = [
-  ['role', /^(crewline |app )?(role?s?|access( level)?|perfil)\b/],
+  [
+    'role',
+    /^((crewline|app|user|site|crew|team|unit) )?(role?s?|access( level)?|perfil)\b/,
+  ],
   [
     'someoneElse',
-    /\b(supervisor|manager|leader|lead|boss|foreman|reports to|emergency|kin|jef[ea]|responsable|encargad[oa]|gerente|lider|capataz|superior|emergencia)(a|s|es)?\b/,
+    /\b(supervisor|manager|mgr|approver|leader|lead|boss|foreman|reports to|emergency|kin|jef[ea]|responsable|encargad[oa]|gerente|lider|capataz|superior|emergencia)(a|s|es)?\b/,
   ],
   ['email', /\b(e?mail|correo)s?\b/],
+  ['name', /\b(member|employee|miembro|emplead[oa])s?( name)?$/],
   [
     'unit',
     /\b(unit|(work)?site|crew|team|department|dept|division|location|branch|depot|region|area|unidad|sitio|obra|cuadrilla|equipo|departamento|centro|sede|ubicacion|zona)s?\b/,
@@ -35,7 +39,8 @@ function wordsOf(cell: string): string {
 
 /** What a column with this heading holds, in English or Spanish. */
 export function kindOf(heading: string): ColumnKind | undefined {
-  if (/@|\.[a-z]{2}/i.test(heading)) return undefined;
+  // An address, or a remark such as "no email", is a person's cell.
+  if (/@|\.[a-z]{2}|^(no|sin) /i.test(heading)) return undefined;
   const words = wordsOf(heading.replace(/([a-z])([A-Z])/g, '$1 $2'));
   return HEADINGS.find(([, pattern]) => pattern.test(words))?.[0];
 }

@@ -109,6 +109,40 @@ test('routine records are acknowledged and closed together, and serious ones are
   }
 });
 
+test('closing every row spares one that changed after it was ticked, and hides no arrival', async ({
+  company,
+  openAs,
+}) => {
+  const injury = await company.addForm({
+    name: 'Injury',
+    unitIds: [company.units.hq],
+    defaultPriority: 'critical',
+    fields: [{key: 'what', label: 'What happened?', type: 'text'}],
+  });
+  for (let rut = 0; rut < 6; rut++)
+    await company.submit({answers: {what: 'Rut'}});
+  const slip = await company.submit({answers: {what: 'Slip'}});
+  const page = await openAs(company.regionManager);
+  await openList(page);
+  await buttonOf(page, 'Select').click();
+  await buttonOf(page, 'Select all').click();
+  const ticked = page.getByRole('checkbox', {name: 'Slip'});
+  await page
+    .getByRole('checkbox')
+    .last()
+    .evaluate(row => row.scrollIntoView());
+  await actElsewhere(company.leader, slip, 'escalate');
+  await expect(ticked).toContainText('With North Region');
+  await buttonOf(page, 'Close 7').click();
+  await buttonOf(page, 'Close').click();
+
+  await expect(rowOf(page, 'Slip')).toContainText('Needs attention');
+  await expect(rowOf(page, 'Left this list')).toHaveCount(6);
+  await company.submit({form: injury, answers: {what: 'Crushed foot'}});
+  await buttonOf(page, '1 new submission').click();
+  await expect(rowOf(page, 'Crushed foot')).toBeInViewport({ratio: 1});
+});
+
 test('a dialog stays with its screen through Back and Forward', async ({
   company,
   openAs,

@@ -77,7 +77,7 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
           fill="none"
           shape="small"
           label={t('bulk.all')}
-          onPress={() => selection.choose(selection.eligible.map(({id}) => id))}
+          onPress={() => selection.choose(selection.eligible)}
         />
       </View>
       {moreRemain && (

@@ -17,7 +17,7 @@ import {useIsDesk} from '../../../themes/useIsDesk';
 import {BulkBar} from './BulkBar';
 import {DayHeading} from './DayHeading';
 import {RecordRow} from './RecordRow';
-import {useSelection} from './useSelection';
+import {useSelection, type Chosen} from './useSelection';
 
 const AT_TOP_PX = 8;
 const ABOVE_TAB_BAR_PX = 88;
@@ -46,11 +46,11 @@ export function RecordList({
   const scroller = useRef<FlatList>(null);
   const [scrolled, setScrolled] = useState(false);
   const [barHeight, setBarHeight] = useState(0);
-  const [chosenIds, choose] = useState<string[] | null>(null);
+  const [chosen, choose] = useState<Chosen[] | null>(null);
 
   const list = useShownRecords(filters);
   const {rows, withheld, catchUp} = useHeldRows(list.rows, {
-    busy: scrolled || chosenIds !== null,
+    busy: scrolled || chosen !== null,
     hasMore: list.hasMore,
     isUrgent,
     // Not a record that I may no longer read, nor a discarded report.
@@ -58,7 +58,7 @@ export function RecordList({
       (row.status !== 'queued' && chart && mayRead(chart, self, row)) ||
       list.rows.some(({id}) => id === row.id),
   });
-  const selection = useSelection(rows, chosenIds, choose);
+  const selection = useSelection(rows, chosen, choose);
 
   return (
     <>

@@ -19,7 +19,7 @@ interface RecordRowProps {
   isOpen: boolean;
   /** Set while several are being chosen. */
   choice?: 'chosen' | 'unchosen' | 'barred';
-  onPress(id: string): void;
+  onPress(id: string, updatedAt: string): void;
 }
 
 /** After a live change it keeps its one line or two, so that the rows under it stay put. */
@@ -73,7 +73,7 @@ function RecordCard({
       aria-current={isOpen}
       disabled={choice === 'barred'}
       className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3.5 py-3 ${marked ? 'border-action' : 'border-card'}`}
-      onPress={() => onPress(row.id)}>
+      onPress={() => onPress(row.id, row.updatedAt)}>
       {choice !== undefined && (
         <Icon
           as={chosen ? SquareCheck : Square}

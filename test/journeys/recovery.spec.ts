@@ -39,18 +39,30 @@ test('a worker takes back a report that was queued by mistake', async ({
   company,
   openAs,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openAs(company.worker, {
+    viewport: {width: 360, height: 568},
+  });
   await reportOffline(page, 'Wrong site');
-  await rowOf(page, 'Not sent yet').click();
-  await expect(buttonOf(page, 'Take back')).toBeVisible();
-  await tap(page, 'Outbox');
+  await report(page, 'Wrong day');
+  const unsent = rowOf(page, 'Not sent yet');
+  await unsent.last().click();
   await tap(page, 'Take back');
   await expectAccessible(page);
   await tap(page.getByRole('dialog'), 'Take back');
   await expect(page.getByText('Taken back as a draft')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: '1 report in your outbox'}),
+  ).toBeInViewport({ratio: 1});
+
+  await unsent.click();
+  await tap(page, 'Outbox');
+  await expect(page).toHaveTitle('Outbox • Crewline');
+  await tap(page, 'Take back');
+  await tap(page.getByRole('dialog'), 'Take back');
+  await expect(rowOf(page, '1 of 2 answered')).toHaveCount(2);
 
   await restoreNetwork(page);
-  await rowOf(page, '1 of 2 answered').click();
+  await rowOf(page, 'Wrong site').click();
   await expect(answerBox(page, WHAT.label)).toHaveValue('Wrong site');
   await answerBox(page, WHAT.label).fill('Right site');
   await submitForm(page);

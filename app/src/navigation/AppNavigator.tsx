@@ -69,7 +69,8 @@ export function AppNavigator({
 
   // Only the section: a shared browser's history must not name anyone's reports.
   function titleOf(route: Route<string> | undefined): string {
-    const section = route && sectionOf(route);
+    const section =
+      route?.name === 'Outbox' ? 'Outbox' : route && sectionOf(route);
     return dotted(section && t(`tabs.${section}`), t('appName'));
   }
 

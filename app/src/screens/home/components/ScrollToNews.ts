@@ -4,20 +4,28 @@ import type {ScrollView} from 'react-native';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
 
-/** After each report of mine Home starts at its top, where it says whether anyone has been told. */
+/** After I submit a report or take one back, Home starts at its top, where it says whether anyone has been told. */
 export function ScrollToNews({
   scroller,
 }: {
   scroller: RefObject<ScrollView | null>;
 }): null {
   const focused = useIsFocused();
-  const newestId = useShownRecords({authorId: useSelf().id}).rows[0]?.id;
-  const shownId = useRef(newestId);
+  const {rows} = useShownRecords({authorId: useSelf().id});
+  const newestId = rows[0]?.id;
+  const queued = rows.filter(({status}) => status === 'queued').length;
+  const shown = useRef({newestId, queued, focused});
   useEffect(() => {
+    const before = shown.current;
+    shown.current = focused
+      ? {newestId, queued, focused}
+      : {...before, focused};
+    // A report that is sent while Home is being read must not move it.
+    const isNews =
+      newestId !== before.newestId ||
+      (!before.focused && queued !== before.queued);
     // A browser cannot scroll a covered screen.
-    if (!focused || shownId.current === newestId) return;
-    shownId.current = newestId;
-    scroller.current?.scrollTo({y: 0, animated: false});
-  }, [focused, newestId, scroller]);
+    if (focused && isNews) scroller.current?.scrollTo({y: 0, animated: false});
+  }, [focused, newestId, queued, scroller]);
   return null;
 }

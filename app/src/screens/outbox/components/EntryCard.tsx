@@ -73,6 +73,11 @@ export const EntryCard = memo(function EntryCard({
         <UploadBar progress={progress} isFullSize={isFullSize} />
       )}
       {item.attention && <WaysOut item={item} attention={item.attention} />}
+      {isReport(item) && item.takenBack && !item.attention && (
+        <Text variant="detail" tone="soft">
+          {t('takeBack.pending')}
+        </Text>
+      )}
       {name === 'report' && !item.attention && (
         <TakeBackButton recordId={record.id} onPress={onTakeBack} />
       )}

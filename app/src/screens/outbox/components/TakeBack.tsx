@@ -4,7 +4,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
-import {Text} from '../../../components/basics/Text';
 import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
@@ -16,7 +15,7 @@ import {
 import {usePending} from '../../../hooks/data/useOutbox';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 
-/** Shows while the record is a queued report. */
+/** Shows while the record is a queued report, until it has been taken back. */
 export function TakeBackButton({
   recordId,
   onPress,
@@ -27,12 +26,9 @@ export function TakeBackButton({
   const {t} = useTranslation('outbox');
   const pending = usePending(recordId);
   const report = pending.find(isReport);
-  if (!report) return null;
-  return pending.some(item => summaryOf(item).name === 'withdraw') ? (
-    <Text variant="detail" tone="soft">
-      {t('takeBack.pending')}
-    </Text>
-  ) : (
+  if (!report || pending.some(item => summaryOf(item).name === 'withdraw'))
+    return null;
+  return (
     <Button
       icon={Undo2}
       fill="tint"

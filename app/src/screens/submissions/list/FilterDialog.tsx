@@ -38,6 +38,8 @@ export function FilterDialog({
   const [filters, setFilters] = useState(choices.filters);
   const change = (part: Filters): void => setFilters({...filters, ...part});
   const {status, priority, from, to} = filters;
+  // A bookmark can name a unit or form that is no longer among the choices.
+  const unitName = filters.unitId && chart?.unit(filters.unitId)?.name;
   const backwards = Boolean(from && to && from > to);
 
   function apply(chosen: Filters): void {
@@ -89,6 +91,7 @@ export function FilterDialog({
           className={HALF}
           choices={[{value: undefined, label: t('filter.anyForm')}, ...forms]}
           chosen={filters.templateId}
+          placeholder={t('filter.oneForm')}
           onPress={templateId => change({templateId})}
         />
         <SelectField
@@ -96,6 +99,7 @@ export function FilterDialog({
           className={HALF}
           choices={[{value: undefined, label: t('filter.anyUnit')}, ...units]}
           chosen={filters.unitId}
+          placeholder={unitName ?? t('filter.oneUnit')}
           onPress={unitId => change({unitId})}
         />
         <DateField

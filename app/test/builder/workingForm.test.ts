@@ -1,4 +1,10 @@
-import {fieldSchema, type Field, type TemplateContent} from '@crewline/domain';
+import {
+  fieldSchema,
+  withOptionIds,
+  wordingOf,
+  type Field,
+  type TemplateContent,
+} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {
   edited,
@@ -100,6 +106,28 @@ test.each([
         content: {name: 'Danger', fields},
         conflicts: [],
       });
+  },
+);
+
+test.each([
+  ['mine', 'Death'],
+  ['theirs', 'Fatality'],
+] as const)(
+  'an option that both reworded is still the one that its rules name, keeping %s',
+  (side, wording) => {
+    const harm = (worst: string): Field[] => [
+      {...what, type: 'singleChoice', options: ['Minor', worst]},
+    ];
+    const first = saved({fields: harm('Fatal')});
+    const live = withOptionIds(harm('Fatality'), first.fields, first.fields);
+    const met = rebased(
+      edited(unedited(first), {fields: harm('Death')}),
+      saved({fields: live}),
+    );
+    const {fields} = resolved(met, met.conflicts[0]!, side).content;
+    expect(wordingOf(withOptionIds(fields, live, live)[0]!, 'Fatal')).toBe(
+      wording,
+    );
   },
 );
 

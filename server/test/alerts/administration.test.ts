@@ -44,6 +44,15 @@ describe('alert rules', () => {
     ]);
   });
 
+  it('are added once, however often their id is sent', async () => {
+    const id = crypto.randomUUID();
+    const rule = await ok(post({id}));
+    expect(await ok(post({id}))).toEqual(rule);
+    expect((await ok(company.admin.org.get('/alert-rules'))).items).toEqual([
+      rule,
+    ]);
+  });
+
   it('raise the priority even with no channel or recipient', async () => {
     await ok(post({channels: [], recipientRoles: []}));
     expect(await priorityOfFire()).toBe('critical');

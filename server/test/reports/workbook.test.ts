@@ -129,6 +129,20 @@ test('what people typed comes back as they typed it, and is never a formula', as
   expect([...(cells?.values() ?? [])].filter(cell => cell.formula)).toEqual([]);
 });
 
+test('text keeps its spaces and control characters, and is cut only where a cell ends', async () => {
+  const odd = '  00417\r\n\u000b\u001b ';
+  const {id: templateId} = await addForm([
+    {key: 'odd', label: 'Odd', type: 'longText'},
+    {key: 'long', label: 'Long', type: 'longText'},
+  ]);
+  await addRecords(server, company, [
+    {templateId, answers: {odd, long: 'x'.repeat(40_000)}},
+  ]);
+
+  const {rows} = (await readXlsx(await download())).sheets[0]!;
+  expect(rows[1]!.slice(13)).toEqual([odd, `${'x'.repeat(32_766)}…`]);
+});
+
 test('an answer stands under the words that it was given to', async () => {
   const guard: FieldInput = {
     key: 'guard',

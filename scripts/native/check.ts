@@ -95,7 +95,8 @@ async function checkHermes(bundle: string): Promise<void> {
   assert(existsSync(bundle), 'Run `npm run bundle:native` first');
   await promisify(execFile)(
     join(packageDir('hermes-compiler'), 'hermesc', compiler),
-    ['-emit-binary', '-O', '-w', `-out=${bundle}.hbc`, bundle],
+    // Optimising takes five times as long, and accepts the same code.
+    ['-emit-binary', '-O0', '-w', `-out=${bundle}.hbc`, bundle],
   );
   console.log(`Hermes: compiled ${basename(bundle)}`);
 }

@@ -3,7 +3,7 @@ import axe from 'axe-core';
 
 /** Fails on anything that axe rates serious or critical on the page as it stands. */
 export async function expectAccessible(page: Page): Promise<void> {
-  await page.evaluate(axe.source);
+  if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
   const {violations} = await page.evaluate<axe.AxeResults>(
     `axe.run({resultTypes: ['violations'], preload: false})`,
   );

@@ -13,8 +13,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    // A test's page is too short-lived to repay V8's optimisers.
-    launchOptions: chromiumOptions('--js-flags=--no-turbofan --no-maglev'),
+    launchOptions: chromiumOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -53,7 +53,7 @@ function findChromium(): string {
 }
 
 /** The installed Chromium or Chrome, unable to look up any host but this machine. */
-export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
+export function chromiumOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -61,7 +61,6 @@ export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
       '--disable-gpu',
       `--disable-features=${FEATURES_OFF.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      ...moreArgs,
     ],
   };
 }

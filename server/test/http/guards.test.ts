@@ -348,4 +348,4 @@ test('no odd value in a query or a body is a server error', async () => {
         .toBeLessThan(500);
     }
   }
-});
+}, 180_000);

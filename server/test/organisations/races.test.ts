@@ -16,7 +16,8 @@ let company: Company;
 beforeAll(async () => {
   server = await startTestServer();
   const database = openDatabase(server.database.url);
-  twin = await startTestServer({database, jwtSecret: server.jwtSecret});
+  const {jwtSecret, mailer} = server;
+  twin = await startTestServer({database, jwtSecret, mailer});
   return async () => {
     await twin.stop();
     await database.db.destroy();

@@ -128,8 +128,16 @@ test('a queued report outlives the clearing of site data under its page, and its
     storageTypes: 'all',
   });
   // The page puts it back unasked, so it can be closed straight away.
+  // Chromium never answers a listing that meets the erasure, so that one is given up.
   await expect
-    .poll(() => page.evaluate(() => indexedDB.databases()))
+    .poll(() =>
+      page.evaluate(() =>
+        Promise.race([
+          indexedDB.databases(),
+          new Promise(resolve => setTimeout(resolve, 2000, [])),
+        ]),
+      ),
+    )
     .toContainEqual({name: 'crewline-storage', version: 1});
   await page.goto('about:blank');
   await restoreNetwork(page);

@@ -124,6 +124,7 @@ test('OSHA Form 301 is built, filled, exported and printed', async ({
   await tap(page, 'Back');
 
   await page.setViewportSize(PHONE);
+  await tap(page, 'Back');
   await openForm(page, NAME);
   for (const item of ITEMS.filter(({answer}) => answer))
     await fillIn(page, item);

@@ -8,6 +8,10 @@ module.exports = withNativeWind(
   mergeConfig(getDefaultConfig(__dirname), {
     // dev/ is not here, so a release bundle cannot reach it.
     watchFolders: [inApp('../node_modules'), inApp('../domain')],
+    // React Native's absolute path gets into Metro's shared cache, and breaks a second checkout.
+    transformer: {
+      asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+    },
   }),
   {
     input: inApp('global.css'),

@@ -1,4 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
+import pLimit from 'p-limit';
 import type {Clock} from './clock';
 import type {Database} from './db/database';
 
@@ -69,22 +70,23 @@ export async function loadTrustedTime({
     };
   }
 
-  return {
-    bounds,
-    async save() {
-      bounds();
-      const row = {
-        trustedAt: new Date(trustedMs),
-        clockAt: new Date(clockMs),
-        leaptAt: new Date(leaptMs),
-      };
-      await db
-        .insertInto('trustedTime')
-        .values(row)
-        .onConflict(conflict =>
-          conflict.constraint('trusted_time_pkey').doUpdateSet(row),
-        )
-        .execute();
-    },
-  };
+  async function save(): Promise<void> {
+    bounds();
+    const row = {
+      trustedAt: new Date(trustedMs),
+      clockAt: new Date(clockMs),
+      leaptAt: new Date(leaptMs),
+    };
+    await db
+      .insertInto('trustedTime')
+      .values(row)
+      .onConflict(conflict =>
+        conflict.constraint('trusted_time_pkey').doUpdateSet(row),
+      )
+      .execute();
+  }
+
+  // Otherwise an earlier reading could be stored last.
+  const inTurn = pLimit(1);
+  return {bounds, save: () => inTurn(save)};
 }

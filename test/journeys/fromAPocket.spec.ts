@@ -49,15 +49,30 @@ test('a page that is frozen in the middle of sending leaves it to the worker', a
   openAs,
 }) => {
   const page = await openAs(company.worker);
-  const held = new Promise<() => unknown>(resolve =>
-    page.route(
-      ({pathname}) => pathname.startsWith('/media'),
-      route => resolve(() => route.continue()),
-      {times: 1},
-    ),
-  );
+  // Holds the page's first upload, and until then keeps the worker from sending it instead.
+  const upload = await page.evaluateHandle(async lockName => {
+    const state: {letThrough?(): void} = {};
+    const release = await new Promise<() => void>(granted =>
+      navigator.locks.request(
+        lockName,
+        {mode: 'shared'},
+        () => new Promise<void>(done => granted(done)),
+      ),
+    );
+    const send = window.fetch;
+    window.fetch = async (url, init) => {
+      if (init?.body instanceof FormData && !state.letThrough) {
+        release();
+        await new Promise<void>(resolve => (state.letThrough = resolve));
+      }
+      return send(url, init);
+    };
+    return state;
+  }, 'sending on screen');
   await reportHazard(page, 'Frayed strop', [await makePhoto('near')]);
-  const letThrough = await held;
+  await expect
+    .poll(() => upload.evaluate(state => 'letThrough' in state))
+    .toBe(true);
 
   // Playwright keeps each page visible, and Chromium freezes no visible page. So the page is only told so.
   const become = (hidden: boolean, events: string[]) =>
@@ -72,7 +87,7 @@ test('a page that is frozen in the middle of sending leaves it to the worker', a
   const {id} = await onlyReportOf(company.leader);
 
   await become(false, ['resume', 'visibilitychange']);
-  await letThrough();
+  await upload.evaluate(state => state.letThrough!());
   await expect(cardOf(page)).toBeHidden();
   await expect.poll(() => queuedKeys(page)).toEqual([]);
   expect(await onlyReportOf(company.leader)).toMatchObject({id});

@@ -10,7 +10,7 @@ import {addCompany, type Company} from '../company';
 import type {TestPerson} from '../organisation';
 import {startTestServer, type TestServer} from '../server';
 import {openDevice, waitUntilInstalled} from './devices';
-import {signIn} from './signIn';
+import {storeSignIn} from './signIn';
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Under `/app/`, such as `submissions/{id}`. A full link or a path from the root also works. */
@@ -22,9 +22,11 @@ interface TestFixtures {
   company: Company;
   /** Uncaught errors and console errors. Any still here at the end fail the test. */
   pageErrors: string[];
-  /** The app on a device of its own, signed out. */
+  /** An empty page on a device of its own. */
+  newDevice(options: BrowserContextOptions): Promise<Page>;
+  /** The app on such a device, signed out. */
   openApp(options?: OpenOptions): Promise<Page>;
-  /** The same, signed in through the Sign in screen and ready to lose its network. */
+  /** The same, signed in and ready to lose its network. */
   openAs(person: TestPerson, options?: OpenOptions): Promise<Page>;
 }
 
@@ -48,28 +50,33 @@ export const test = base.extend<TestFixtures, {server: TestServer}>({
     expect(errors, 'Errors in the page').toEqual([]);
   },
 
-  async openApp({browser, server, pageErrors}, provide) {
+  async newDevice({browser, server, pageErrors}, provide) {
     const devices: BrowserContext[] = [];
-    await provide(async ({path = '', ...options} = {}) => {
+    await provide(async options => {
       const device = await openDevice(
         browser,
         {baseURL: `${server.url}/app/`, ...options},
         error => pageErrors.push(error),
       );
       devices.push(device);
-      const page = await device.newPage();
-      await page.goto(path);
-      return page;
+      return device.newPage();
     });
     await Promise.all(devices.map(device => device.close()));
   },
 
-  openAs: ({openApp, server}, provide) =>
-    provide(async (person, {path, ...options} = {}) => {
-      const page = await openApp(options);
-      await signIn(page, server, person);
+  openApp: ({newDevice}, provide) =>
+    provide(async ({path = '', ...options} = {}) => {
+      const page = await newDevice(options);
+      await page.goto(path);
+      return page;
+    }),
+
+  openAs: ({newDevice, server}, provide) =>
+    provide(async (person, {path = '', ...options} = {}) => {
+      const page = await newDevice(options);
+      await storeSignIn(page, server, person);
+      await page.goto(path);
       await waitUntilInstalled(page);
-      if (path) await page.goto(path);
       return page;
     }),
 });

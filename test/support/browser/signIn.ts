@@ -1,6 +1,11 @@
+import {randomUUID} from 'node:crypto';
 import {hashSync} from '@node-rs/argon2';
 import type {Page} from '@playwright/test';
+import type * as z from 'zod';
+import type {recordSchema} from '../../../app/src/core/people/sessionRecord';
+import {ok} from '../http';
 import type {ServerAccess, TestPerson} from '../organisation';
+import {writeStoredData} from './storedData';
 
 export const PASSWORD = 'correct horse battery';
 // The cheapest settings, which the hash carries with it, keep each sign-in quick.
@@ -29,4 +34,34 @@ export async function signIn(
   await password.fill(PASSWORD);
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
   await password.waitFor({state: 'hidden'});
+}
+
+/** Leaves in the browser what that screen would have, without loading the app. */
+export async function storeSignIn(
+  page: Page,
+  server: ServerAccess,
+  person: TestPerson,
+): Promise<void> {
+  const {http, email} = person;
+  await givePassword(server, person);
+  const [{refreshToken}, me] = await Promise.all([
+    ok(http.post('/auth/login', {email, password: PASSWORD})),
+    ok(http.get('/me')),
+    page.goto('/ping'),
+  ]);
+  const id = randomUUID();
+  const serverUrl = new URL(page.url()).origin;
+  const orgId = me.memberships.length === 1 ? me.memberships[0].orgId : null;
+  const session: z.input<typeof recordSchema> = {
+    v: 1,
+    serverUrl,
+    account: {id, serverUrl, me, orgId},
+    expired: false,
+    toRevoke: [],
+    clock: null,
+  };
+  await writeStoredData(page, {
+    secrets: {[`refresh.${id}`]: refreshToken},
+    storage: {session: JSON.stringify(session)},
+  });
 }

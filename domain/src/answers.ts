@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type {Field, FieldType} from './fields';
 import {LIMITS} from './limits';
-import type {Problem, Problems} from './problems';
-import {cleanText, fitsLength, foldForSearch} from './text';
+import type {Problem} from './problems';
+import {cleanText, findOption, fitsLength} from './text';
 import {idSchema, typedText} from './wire/common';
 
 export const positionSchema = z.object({
@@ -83,23 +83,6 @@ function readNumber(
   return {value: raw};
 }
 
-const foldedOptions = new WeakMap<readonly string[], string[]>();
-
-/** The option that was meant: the exact one, or the only one that differs just in case or spacing. */
-export function findOption(
-  options: readonly string[],
-  typed: unknown,
-): string | undefined {
-  if (typeof typed !== 'string') return undefined;
-  if (options.includes(typed)) return typed;
-  // Folded once, or a choice of 200 would fold 200 options 200 times.
-  const all = foldedOptions.get(options) ?? options.map(foldForSearch);
-  foldedOptions.set(options, all);
-  const folded = foldForSearch(typed);
-  const alike = options.filter((_option, index) => all[index] === folded);
-  return alike.length === 1 ? alike[0] : undefined;
-}
-
 /** Repeats are forgiven, but a list longer than any answer could be is not looked into. */
 function isTooLongToRead(raw: unknown): boolean {
   return Array.isArray(raw) && raw.length > LIMITS.optionsPerField;
@@ -171,47 +154,13 @@ export function isBlank(raw: unknown): boolean {
   return raw === undefined || raw === null;
 }
 
-export interface CheckedAnswers {
-  /** The valid answers, cleaned, without the blank ones. */
-  answers: Answers;
-  /** Empty when the form can be submitted. */
-  problems: Problems;
-}
-
-/** The one check of a filled form, run by the app before queueing and by the server on arrival. */
-export function checkAnswers(
-  fields: readonly Field[],
-  raw: Readonly<Record<string, unknown>>,
+/** One answer on its own, whether or not its question is asked or required. */
+export function readAnswer(
+  field: Field,
+  raw: unknown,
   nowMs: number,
-): CheckedAnswers {
-  const answers: Answers = {};
-  const problems: Problems = {};
-  let photoCount = 0;
-
-  for (const field of fields) {
-    const given = raw[field.key];
-    const reading = isBlank(given)
-      ? {value: undefined}
-      : READERS[field.type](given, field, nowMs);
-    if ('problem' in reading) {
-      problems[field.key] = reading.problem;
-    } else if (reading.value === undefined) {
-      if (field.required) problems[field.key] = 'required';
-    } else if (
-      field.type === 'photo' &&
-      (photoCount += (reading.value as string[]).length) >
-        LIMITS.photosPerRecord
-    ) {
-      problems[field.key] = 'too_many_photos';
-    } else {
-      answers[field.key] = reading.value;
-    }
-  }
-
-  // Dropping an answer in silence would lose part of a report.
-  const known = new Set(fields.map(field => field.key));
-  for (const key of Object.keys(raw)) {
-    if (!known.has(key) && !isBlank(raw[key])) problems[key] = 'unknown_field';
-  }
-  return {answers, problems};
+): Reading<Answer> {
+  return isBlank(raw)
+    ? {value: undefined}
+    : READERS[field.type](raw, field, nowMs);
 }

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import {LIMITS} from './limits';
 import type {Problem} from './problems';
-import {cleanText} from './text';
-import {requiredText} from './wire/common';
+import {findOption} from './text';
+import {requiredText, typedText} from './wire/common';
+import {fieldKeySchema, showIfSchema} from './wire/conditions';
 
 export const FIELD_TYPES = [
   'text',
@@ -29,16 +30,25 @@ export function hasWheel(type: FieldType): boolean {
   return type === 'date' || type === 'time' || type === 'dateTime';
 }
 
-/** Keys index plain objects, so the names that every object inherits are refused. */
-export const fieldKeySchema = z
-  .string()
-  .max(LIMITS.name)
-  .regex(/\S/, 'required')
-  .refine(
-    key => key === cleanText(key),
-    'Holds a character that cannot be stored',
-  )
-  .refine(key => !(key in Object.prototype), 'This name is reserved');
+const YES_NO = ['yes', 'no'] as const;
+
+/** What `flagged` may list. Empty for a question whose answers cannot be flagged. */
+export function flaggableAnswers(field: {
+  type: FieldType;
+  options: readonly string[];
+}): readonly string[] {
+  if (field.type === 'yesNo') return YES_NO;
+  return hasOptions(field.type) ? field.options : [];
+}
+
+const optionListSchema = z
+  .array(requiredText(LIMITS.label))
+  .max(LIMITS.optionsPerField);
+
+/** A single answer may be given bare, and is kept as a list of one. */
+const flaggedSchema = z
+  .union([optionListSchema, requiredText(LIMITS.label)])
+  .overwrite(given => [given].flat()) as z.ZodType<string[], string[] | string>;
 
 export const fieldSchema = z
   .object({
@@ -46,10 +56,7 @@ export const fieldSchema = z
     label: requiredText(LIMITS.label),
     type: z.enum(FIELD_TYPES),
     required: z.boolean().default(false),
-    options: z
-      .array(requiredText(LIMITS.label))
-      .max(LIMITS.optionsPerField)
-      .default([]),
+    options: optionListSchema.default([]),
     /** One for each option, which it keeps when it is reworded. Left out, an option's id is its text. */
     optionIds: z
       .array(requiredText(2 * LIMITS.label))
@@ -58,8 +65,25 @@ export const fieldSchema = z
     min: z.number().nullable().default(null),
     max: z.number().nullable().default(null),
     dateInput: z.enum(['inline', 'popup']).default('popup'),
+    /** A heading that starts at this field. */
+    section: typedText(LIMITS.name).optional(),
+    /** Shown under that heading. */
+    sectionHelp: typedText(LIMITS.label).optional(),
+    help: typedText(LIMITS.label).optional(),
+    /** The options, or `yes` or `no`, that are a concern. */
+    flagged: flaggedSchema.optional(),
+    /** Shown while the answer is flagged. */
+    advice: typedText(LIMITS.label).optional(),
+    showIf: showIfSchema.optional(),
   })
-  .superRefine(({type, options, min, max}, context) => {
+  .overwrite(field => {
+    if (!field.flagged || field.flagged.length > LIMITS.optionsPerField)
+      return field;
+    const offered = flaggableAnswers(field);
+    const meant = field.flagged.map(one => findOption(offered, one) ?? one);
+    return {...field, flagged: [...new Set(meant)]};
+  })
+  .superRefine(({type, options, min, max, flagged}, context) => {
     const report = (path: string, message: Problem): void =>
       context.addIssue({code: 'custom', path: [path], message});
     if (hasOptions(type) && options.length === 0)
@@ -67,6 +91,9 @@ export const fieldSchema = z
     if (new Set(options).size < options.length) report('options', 'duplicate');
     if (min !== null && max !== null && min > max)
       report('min', 'min_above_max');
+    const offered = new Set(flaggableAnswers({type, options}));
+    if (flagged?.some(answer => !offered.has(answer)))
+      report('flagged', offered.size > 0 ? 'not_an_option' : 'cannot_flag');
   });
 export type Field = z.infer<typeof fieldSchema>;
 export type FieldInput = z.input<typeof fieldSchema>;
@@ -84,19 +111,3 @@ export function fingerprintOf(fields: readonly Field[]): string {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
   return (hash >>> 0).toString(16);
 }
-
-export const fieldListSchema = z
-  .array(fieldSchema)
-  .max(LIMITS.fieldsPerForm)
-  .superRefine((fields, context) => {
-    const seen = new Set<string>();
-    fields.forEach(({key}, index) => {
-      if (seen.has(key))
-        context.addIssue({
-          code: 'custom',
-          path: [index, 'key'],
-          message: 'duplicate',
-        });
-      seen.add(key);
-    });
-  });

@@ -1,6 +1,5 @@
-import {findOption} from './answers';
 import type {Field} from './fields';
-import {foldForSearch} from './text';
+import {findOption, foldForSearch} from './text';
 
 export type OptionList = Pick<Field, 'options' | 'optionIds'>;
 

@@ -32,3 +32,20 @@ export function matchesSearch(query: string, ...texts: string[]): boolean {
     .split(' ')
     .every(word => haystack.includes(word));
 }
+
+const foldedOptions = new WeakMap<readonly string[], string[]>();
+
+/** The option that was meant: the exact one, or the only one that differs just in case or spacing. */
+export function findOption(
+  options: readonly string[],
+  typed: unknown,
+): string | undefined {
+  if (typeof typed !== 'string') return undefined;
+  if (options.includes(typed)) return typed;
+  // Folded once, or a choice of 200 would fold 200 options 200 times.
+  const all = foldedOptions.get(options) ?? options.map(foldForSearch);
+  foldedOptions.set(options, all);
+  const folded = foldForSearch(typed);
+  const alike = options.filter((_option, index) => all[index] === folded);
+  return alike.length === 1 ? alike[0] : undefined;
+}

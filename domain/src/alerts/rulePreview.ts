@@ -1,10 +1,11 @@
+import {conditionLevel} from '../conditions';
 import type {Priority} from '../priority';
 import {covers, READING_ROLES} from '../scope';
 import type {RecordState} from '../status';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Channel} from '../wire/common';
 import type {Member} from '../wire/organisations';
-import {conditionLevel, highestPriority} from './conditions';
+import {highestPriority} from './conditions';
 import {openingMessages} from './opening';
 import {
   channelBlock,

@@ -1,15 +1,14 @@
-import {findOption} from '../answers';
+import {checkCondition} from '../checkCondition';
+import {testedFields} from '../conditions';
 import type {Field} from '../fields';
 import {optionIdOf, wordingOf} from '../options';
-import {foldForSearch} from '../text';
+import {findOption, foldForSearch} from '../text';
 import {
   followedOptionIds,
   isRuleQuestion,
   ruleAppliesTo,
-  testedFields,
   type TestedRule,
 } from './conditions';
-import {checkCondition} from './ruleCheck';
 
 export interface FormHistory {
   id: string;

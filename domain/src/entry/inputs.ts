@@ -1,4 +1,5 @@
-import {checkAnswers, isBlank, type CheckedAnswers} from '../answers';
+import {isBlank} from '../answers';
+import {checkAnswers, type CheckedAnswers} from '../checkAnswers';
 import type {Field} from '../fields';
 import {optionIdOf, wordingOf} from '../options';
 import type {Problems} from '../problems';
@@ -32,7 +33,10 @@ export function createInputReader(language: Language): ReadInputs {
       }
     }
     const {answers, problems} = checkAnswers(fields, raw, nowMs);
-    return {answers, problems: {...problems, ...unreadable}};
+    // What could not be read has been refused too, unless its question is hidden.
+    for (const [key, problem] of Object.entries(unreadable))
+      if (key in problems) problems[key] = problem;
+    return {answers, problems};
   };
 }
 
@@ -79,7 +83,9 @@ export function carryOver(
   });
   const inputsOf = (chosen: typeof moves): Record<string, unknown> =>
     Object.fromEntries(chosen.map(({key, input}) => [key, input]));
-  const {answers} = read(restart.to, inputsOf(moves), nowMs);
+  // A draft keeps the answer to a hidden question, in case it is shown again.
+  const allShown = restart.to.map(field => ({...field, showIf: undefined}));
+  const {answers} = read(allShown, inputsOf(moves), nowMs);
   const valid = moves.filter(({key}) => key in answers);
   return {
     carried: inputsOf(valid),

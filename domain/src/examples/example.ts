@@ -1,6 +1,6 @@
 import type {FieldInput} from '../fields';
 import type {Priority} from '../priority';
-import type {Condition} from '../wire/alerts';
+import type {Condition} from '../wire/conditions';
 
 /** Picks the wording of the reader's language. */
 type Say = (english: string, spanish: string) => string;

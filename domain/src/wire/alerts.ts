@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {FIELD_TYPES, fieldKeySchema} from '../fields';
+import {FIELD_TYPES} from '../fields';
 import {LIMITS} from '../limits';
 import {
   channelSchema,
@@ -8,30 +8,7 @@ import {
   roleSchema,
   typedText,
 } from './common';
-
-export const CONDITION_KINDS = [
-  'always',
-  'equals',
-  'scaleAtMost',
-  'priorityAtLeast',
-] as const;
-
-export const conditionSchema = z.object({
-  kind: z.enum(CONDITION_KINDS),
-  fieldKey: fieldKeySchema
-    .or(z.literal(''))
-    .nullable()
-    .default(null)
-    .overwrite(key => key || null),
-  value: z
-    .union(
-      [typedText(LIMITS.text), z.number()],
-      'Expected text or a number. A yes/no takes "yes" or "no"',
-    )
-    .nullable()
-    .default(null),
-});
-export type Condition = z.infer<typeof conditionSchema>;
+import {conditionSchema} from './conditions';
 
 const ruleContentSchema = z.object({
   templateId: idSchema.nullable(),

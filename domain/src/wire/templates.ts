@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {fieldListSchema} from '../fields';
+import {fieldListSchema} from '../fieldList';
 import {LIMITS} from '../limits';
 import type {Problems} from '../problems';
 import {newAlertRuleSchema} from './alerts';
@@ -11,6 +11,22 @@ import {
   typedText,
 } from './common';
 
+export const FORM_ICONS = [
+  'form',
+  'checklist',
+  'injury',
+  'hazard',
+  'nearMiss',
+  'wellbeing',
+  'timer',
+  'site',
+  'vehicle',
+  'tool',
+  'fire',
+  'environment',
+] as const;
+export type FormIcon = (typeof FORM_ICONS)[number];
+
 export const templateContentSchema = z.object({
   name: nameSchema,
   description: typedText(LIMITS.comment),
@@ -20,12 +36,28 @@ export const templateContentSchema = z.object({
     .overwrite(ids => [...new Set(ids)]),
   defaultPriority: prioritySchema,
   fields: fieldListSchema,
+  icon: z.enum(FORM_ICONS).optional(),
+  /** A low or medium report with nothing flagged and no matching rule waits for nobody. */
+  filesItself: z.boolean().optional(),
+  /** The unit that its reports go straight to. Null for the unit that they come from. */
+  sendToUnitId: idSchema.nullable().optional(),
 });
 export type TemplateContent = z.infer<typeof templateContentSchema>;
 
+/** With every setting spelt out, since a stored form may be older than some of them. */
 export function contentOf(form: TemplateContent): TemplateContent {
   const {name, description, unitIds, defaultPriority, fields} = form;
-  return {name, description, unitIds, defaultPriority, fields};
+  const {icon = 'form', filesItself = false, sendToUnitId = null} = form;
+  return {
+    name,
+    description,
+    unitIds,
+    defaultPriority,
+    fields,
+    icon,
+    filesItself,
+    sendToUnitId,
+  };
 }
 
 const {shape} = templateContentSchema;

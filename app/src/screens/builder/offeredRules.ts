@@ -8,7 +8,7 @@ import {
 import type {RuleForm} from '../../lib/ruleSentence';
 
 /** What a new form starts with. Its id is chosen here, so that saving it twice adds it once. */
-export type FormStart = Required<TemplateWithRules>;
+export type FormStart = TemplateWithRules & {id: string};
 
 export interface OfferedRule extends TestedRule {
   /** Among the example's rules. */

@@ -20,6 +20,7 @@ import {fieldOfRule} from '../../lib/ruleSentence';
 
 const FIRST_VALUES = {
   always: null,
+  flagged: null,
   equals: null,
   scaleAtMost: 2,
   priorityAtLeast: 'high',

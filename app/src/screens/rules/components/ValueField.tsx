@@ -35,7 +35,7 @@ export function ValueField({
   const {t} = useTranslation(['rules', 'common']);
   const language = useLanguage();
   const {kind, value} = condition;
-  if (kind === 'always') return null;
+  if (kind === 'always' || kind === 'flagged') return null;
   const labelled = {label: t(`when.value.${kind}`), error};
   const text =
     typeof value === 'number' ? writeNumber(value, language) : (value ?? '');

@@ -4,33 +4,42 @@ import {systemClock} from '../server/src/clock';
 import {createServer} from '../server/src/createServer';
 import {openDatabase} from '../server/src/db/database';
 import {createLivePushSender} from '../server/src/live/pushSender';
+import {readSettings} from '../server/src/settings';
 import {consoleMailer, consoleSmsSender} from './consoleSenders';
 import {seedDemo} from './demo/seed';
 import {seedOnce} from './demo/seedOnce';
 import {DEMO_LOGINS, DEMO_PASSWORD} from './logins';
 import {createDatabase, runStatement} from './postgres';
-import {DEV_PORT, serveClient} from './serveClient';
+import {serveClient} from './serveClient';
 import {exitOnSetupError} from './setupError';
 
-const PUBLIC_URL = `http://localhost:${DEV_PORT}`;
+const DEV_DATABASE = 'crewline_dev';
+const givenDatabaseUrl = process.env.DATABASE_URL;
 
-function printWelcome(): void {
+function printWelcome(publicUrl: string): void {
   const logins = Object.entries(DEMO_LOGINS).map(
     ([role, email]) =>
       `  ${role.padEnd(16)}${email.padEnd(20)}${DEMO_PASSWORD}`,
   );
+  const afresh = givenDatabaseUrl
+    ? 'set DATABASE_URL to an empty database'
+    : `run "dropdb ${DEV_DATABASE}"`;
   console.log(`
-Crewline is running at ${PUBLIC_URL}/app/
+Crewline is running at ${publicUrl}/app/
 
   ${'Role'.padEnd(16)}${'Email address'.padEnd(20)}Password
 ${logins.join('\n')}
+
+The demo is made once and then kept, also through upgrades.
+For a fresh one with all that this release has, stop and ${afresh}.
 
 Mail, one-time codes and texts are printed here. Ctrl-C stops everything.`);
 }
 
 async function start(): Promise<void> {
-  const url =
-    process.env.DATABASE_URL || (await createDatabase('crewline_dev'));
+  const {PORT} = readSettings({PORT: process.env.PORT || '5173'}, ['PORT']);
+  const publicUrl = `http://localhost:${PORT}`;
+  const url = givenDatabaseUrl || (await createDatabase(DEV_DATABASE));
   await runStatement(url, 'select 1');
   const database = openDatabase(url);
   await seedOnce(database, () => {
@@ -46,10 +55,10 @@ async function start(): Promise<void> {
     pushSender: createLivePushSender(database.db),
     log: pino({level: 'warn'}),
     jwtSecret: randomBytes(32).toString('hex'),
-    publicUrl: PUBLIC_URL,
+    publicUrl,
   });
-  await serveClient(await api.listen({host: '127.0.0.1', port: 0}));
-  printWelcome();
+  await serveClient(PORT, await api.listen({host: '127.0.0.1', port: 0}));
+  printWelcome(publicUrl);
 }
 
 // Everything runs in this one process and holds nothing that is not in the database, so it can simply end.

@@ -7,8 +7,6 @@ import {
 } from 'vite';
 import {SetupError} from './setupError';
 
-export const DEV_PORT = 5173;
-
 const here = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
 
@@ -25,14 +23,17 @@ function quietLogger(): Logger {
 }
 
 /** Vite serves the dev entry under `/app/`, and passes everything else to the API. */
-export async function serveClient(apiUrl: string): Promise<ViteDevServer> {
+export async function serveClient(
+  port: number,
+  apiUrl: string,
+): Promise<ViteDevServer> {
   const vite = await createServer({
     configFile: here('../app/vite.config.mts'),
     root: here('browser'),
     customLogger: quietLogger(),
     server: {
       host: process.env.HOST || '127.0.0.1',
-      port: DEV_PORT,
+      port,
       strictPort: true,
       proxy: {'^/(?!app(/|$))[^?]': {target: apiUrl, ws: true}},
       warmup: {clientFiles: ['./main.ts']},
@@ -41,7 +42,7 @@ export async function serveClient(apiUrl: string): Promise<ViteDevServer> {
   await vite.listen().catch((error: Error) => {
     throw error.message.includes('already in use')
       ? new SetupError(
-          `Port ${DEV_PORT} is in use. Stop the program that has it.`,
+          `Port ${port} is in use. Stop the program that has it, or set PORT to another.`,
         )
       : error;
   });

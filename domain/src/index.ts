@@ -5,6 +5,7 @@ export * from './answers';
 export * from './checkAnswers';
 export * from './checkCondition';
 export * from './conditions';
+export * from './confidential';
 export * from './entry';
 export * from './examples';
 export * from './fieldList';

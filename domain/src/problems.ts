@@ -31,6 +31,7 @@ export const PROBLEMS = {
   under_itself: 'would put the unit under itself',
   too_deep: `would make the tree deeper than ${LIMITS.unitLevels} levels`,
   has_live_children: 'still has live units under it',
+  nobody_to_act: 'has no active leader or manager of its own',
   last_admin: 'would leave the organisation without an admin',
   already_member: 'already belongs to a member with that role',
   deactivated: 'belongs to a deactivated member: reactivate them instead',

@@ -11,6 +11,7 @@ export interface RecordPlace {
   authorId: string;
   originUnitId: string;
   unitId: string;
+  confidential?: boolean;
 }
 
 export function outranks(role: Role, other: Role): boolean {

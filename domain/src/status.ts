@@ -6,6 +6,7 @@ import {
   RESPONDING_ROLES,
   type RecordPlace,
 } from './scope';
+import type {Unit} from './wire/organisations';
 
 /** The server's statuses. `draft` and `queued` exist only on the device. */
 export const STATUSES = [
@@ -88,11 +89,35 @@ export function allowedActions(
   );
 }
 
-/** The record after an allowed action. */
+export interface EscalationChoice {
+  /** Nearest first. */
+  units: Unit[];
+  /** The first above the person, or the top one when none is. */
+  offered: Unit | undefined;
+}
+
+/** Where this person can escalate a record to: its unit's parent, and higher if they answer for that too. */
+export function escalationChoice(
+  chart: OrgChart,
+  person: RoleHolder,
+  unitId: string,
+): EscalationChoice {
+  const [, parent, ...higher] = chart.pathUp(unitId);
+  if (!parent) return {units: [], offered: undefined};
+  const isTheirs = ({id}: Unit): boolean => mayRespond(chart, person, id);
+  const units = isTheirs(parent)
+    ? [parent, ...higher.filter(({archived}) => !archived)]
+    : [parent];
+  const above = units.find(unit => !isTheirs(unit));
+  return {units, offered: above ?? units[units.length - 1]};
+}
+
+/** The record after an allowed action. An escalation goes to the parent, unless `toUnitId` says otherwise. */
 export function applyAction<State extends RecordState>(
   chart: OrgChart,
   record: State,
   action: Action,
+  toUnitId?: string | null,
 ): State {
   const status = TRANSITIONS[action].to ?? record.status;
   if (action !== 'escalate') return {...record, status, waiting: false};
@@ -100,7 +125,7 @@ export function applyAction<State extends RecordState>(
     ...record,
     status,
     waiting: true,
-    unitId: chart.unit(record.unitId)?.parentId ?? record.unitId,
+    unitId: toUnitId ?? chart.unit(record.unitId)?.parentId ?? record.unitId,
     priority: raiseOneLevel(record.priority),
   };
 }

@@ -6,7 +6,7 @@ export type Custody = Pick<
   RecordState,
   'status' | 'originUnitId' | 'unitId' | 'handlerId'
 > & {
-  /** How often it has been escalated. */
+  /** How many levels it has been escalated by. */
   hops: number;
 };
 

@@ -52,6 +52,8 @@ export const submissionSchema = z.object({
   templateId: idSchema,
   templateVersion: z.number().int(),
   templateName: z.string(),
+  /** It was sent to its form's `sendToUnitId`. Keep its name and words from passers-by. */
+  confidential: z.boolean().default(false),
   unitId: idSchema,
   unitName: z.string(),
   originUnitId: idSchema,
@@ -136,6 +138,8 @@ export const newEventSchema = z
     note: typedText(LIMITS.comment).nullish(),
     /** The unit that held the record when the person chose to escalate. */
     fromUnitId: idSchema.optional(),
+    /** Where to escalate it, for someone whose own role is at or above its unit's parent. By default, that parent. */
+    toUnitId: idSchema.nullish(),
     /** Who had the record when the person chose to take it. Null if it was waiting. */
     fromHandlerId: idSchema.nullish(),
     seenAt: seenAtSchema,

@@ -20,6 +20,7 @@ import {signInLinks} from './migrations/017-sign-in-links';
 import {inviteSenders} from './migrations/018-invite-senders';
 import {limits} from './migrations/019-limits';
 import {lateComments} from './migrations/020-late-comments';
+import {confidentialRecords} from './migrations/023-confidential-records';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -43,6 +44,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '018-invite-senders': inviteSenders,
   '019-limits': limits,
   '020-late-comments': lateComments,
+  '023-confidential-records': confidentialRecords,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -47,6 +47,7 @@ export function presentSubmission(
     templateId: row.templateId,
     templateVersion: row.templateVersion,
     templateName: form.name,
+    confidential: row.confidential,
     unitId: row.unitId,
     originUnitId: row.originUnitId,
     authorId: row.authorId,

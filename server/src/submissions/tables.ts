@@ -23,6 +23,7 @@ export interface SubmissionTables {
     status: Status;
     overdue: Generated<boolean>;
     clockSuspect: Generated<boolean>;
+    confidential: Generated<boolean>;
     wellbeing: number | null;
     contentHash: Buffer;
     answers: Json<Answers>;
@@ -40,6 +41,7 @@ export interface SubmissionTables {
     note: string | null;
     fromUnitId: string | null;
     toUnitId: string | null;
+    levelsSkipped: Generated<number>;
   };
   refusedReports: {
     orgId: string;
@@ -47,6 +49,7 @@ export interface SubmissionTables {
     id: string;
     unitId: string | null;
     templateName: string | null;
+    confidential: Generated<boolean>;
     refusedAt: Timestamp;
     dismissed: Generated<boolean>;
   };

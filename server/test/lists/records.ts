@@ -50,6 +50,7 @@ export async function storeRecords(
       status,
       overdue: false,
       clockSuspect: false,
+      confidential: false,
       wellbeing: null,
       contentHash: Buffer.alloc(0),
       answers: {what: 'Loose rock'},

@@ -26,7 +26,12 @@ type Target = Pick<
 export interface Queue {
   report(draft: Draft, answers: Answers): Promise<string>;
   /** `record` is the record as the person saw it. */
-  act(record: Target, action: Action, note?: string): Promise<string>;
+  act(
+    record: Target,
+    action: Action,
+    note?: string,
+    toUnitId?: string,
+  ): Promise<string>;
   comment(record: Target, text: string): Promise<string>;
 }
 
@@ -90,13 +95,14 @@ export function createQueue(
 
   return {
     report,
-    act: async (record, action, note) =>
+    act: async (record, action, note, toUnitId) =>
       add({
         ...(await responseTo(record)),
         kind: 'action',
         action,
         note: note?.trim() || null,
         fromUnitId: record.unitId,
+        toUnitId,
         fromHandlerId: record.handlerId,
       }),
     comment: async (record, text) =>

@@ -48,7 +48,8 @@ function readFacts({
     .select([
       'revision',
       sql<number>`(
-        select count(*) from status_events where submission_id = ${record.id} and action = 'escalate'
+        select coalesce(sum(1 + levels_skipped), 0) from status_events
+        where submission_id = ${record.id} and action = 'escalate'
       )`.as('hops'),
     ])
     .where('id', '=', record.orgId)

@@ -21,7 +21,7 @@ async function storeEvent(
   transaction: Db,
   {member, directory}: Actor,
   before: View['record'],
-  {id, action, note}: NewEvent,
+  {id, action, note, toUnitId}: NewEvent,
   at: Date,
 ): Promise<SubmissionRow> {
   const isHop = action === 'escalate';
@@ -30,7 +30,9 @@ async function storeEvent(
     directory.chart,
     before,
     action,
+    toUnitId,
   );
+  const [, ...above] = directory.chart.pathUp(before.unitId);
   await transaction
     .insertInto('statusEvents')
     .values({
@@ -45,6 +47,7 @@ async function storeEvent(
       note: note || null,
       fromUnitId: isHop ? before.unitId : null,
       toUnitId: isHop ? unitId : null,
+      levelsSkipped: isHop ? above.findIndex(unit => unit.id === unitId) : 0,
     })
     .execute();
   return transaction

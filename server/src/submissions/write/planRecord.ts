@@ -99,6 +99,7 @@ export function planRecord(
     overdue: false,
     clockSuspect:
       report.clockSuspect || clockErrorMs > LIMITS.futureToleranceMs,
+    confidential: false,
     wellbeing: meanScale(fields, answers),
     contentHash: contentHash(report, answers),
     answers,

@@ -1,5 +1,6 @@
 import {
   canComment,
+  escalationChoice,
   judgeAction,
   type Action,
   type NewEvent,
@@ -8,7 +9,7 @@ import {
 import type {Selectable} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
-import {accessDenied, ApiError} from '../../http/errors';
+import {accessDenied, ApiError, refuseFields} from '../../http/errors';
 import type {SubmissionTables} from '../tables';
 
 export type Actor = Pick<Caller, 'member' | 'directory'>;
@@ -57,12 +58,30 @@ export function overtakenBy(
   );
 }
 
+function refuseDestination(
+  {member, directory: {chart}}: Actor,
+  unitId: string,
+  toUnitId: string,
+): ApiError | undefined {
+  const isWanted = ({id}: {id: string}): boolean => id === toUnitId;
+  if (escalationChoice(chart, member, unitId).units.some(isWanted))
+    return undefined;
+  const unit = chart.unit(toUnitId);
+  if (!unit) return refuseFields({toUnitId: 'not_found'});
+  return !unit.archived && chart.pathUp(unitId).slice(1).some(isWanted)
+    ? accessDenied('Going past the parent unit needs a role at or above it.')
+    : new ApiError(
+        'conflict',
+        'toUnitId is not a live unit above the one that holds the record.',
+      );
+}
+
 /** Why this action cannot be taken, naming whoever got there first. Undefined when it can. */
 export function refuseAction(
   caller: Actor,
   record: RecordState,
   past: PastEvent[],
-  {action, fromUnitId, fromHandlerId}: NewEvent,
+  {action, fromUnitId, toUnitId, fromHandlerId}: NewEvent,
 ): ApiError | undefined {
   const {member, directory} = caller;
   const verdictAt = (unitId: string): ReturnType<typeof judgeAction> =>
@@ -104,7 +123,9 @@ export function refuseAction(
       'The record is at the top of the tree.',
     );
   }
-  return undefined;
+  return action === 'escalate' && toUnitId
+    ? refuseDestination(caller, record.unitId, toUnitId)
+    : undefined;
 }
 
 /** For someone who cannot comment now: a conflict if they could have before its status moved on. */

@@ -27,11 +27,11 @@ const WRITES = sql`
     insert into submissions (
       id, org_id, template_id, template_version, unit_id, origin_unit_id, author_id,
       created_at, filled_at, submitted_at, updated_at, waiting_since,
-      priority, status, clock_suspect, wellbeing, content_hash, answers
+      priority, status, clock_suspect, confidential, wellbeing, content_hash, answers
     )
     select id, "orgId", "templateId", "templateVersion", "unitId", "originUnitId", "authorId",
       "createdAt", "filledAt", "submittedAt", "submittedAt", "submittedAt",
-      priority, 'submitted', "clockSuspect", wellbeing, decode("contentHash", 'hex'), answers
+      priority, 'submitted', "clockSuspect", confidential, wellbeing, decode("contentHash", 'hex'), answers
     from plan
     where cardinality("mediaKeys") =
       (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
@@ -74,7 +74,8 @@ export async function storeRecords(
         id uuid, "orgId" uuid, "templateId" uuid, "templateVersion" integer,
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
-        priority priority, "clockSuspect" boolean, wellbeing real, "contentHash" text, answers jsonb,
+        priority priority, "clockSuspect" boolean, confidential boolean,
+        wellbeing real, "contentHash" text, answers jsonb,
         "mediaKeys" uuid[], occasion json, timer json, signal text
       )
     ), ${WRITES}

@@ -18,6 +18,8 @@ const schema = responseSchema.extend({
   note: z.string().nullable(),
   /** The unit that held the record when the person acted. */
   fromUnitId: z.string(),
+  /** Where they chose to escalate it, if they had a choice. */
+  toUnitId: z.string().optional(),
   /** Who had it then. Null or absent if it was waiting. */
   fromHandlerId: z.string().nullish(),
 });
@@ -46,7 +48,14 @@ const eventsSchema = z.object({events: z.array(z.unknown())});
 
 /** One that the record has moved past changes nothing. */
 function show(
-  {action, attention, fromUnitId, fromHandlerId, queuedAt}: QueuedAction,
+  {
+    action,
+    attention,
+    fromUnitId,
+    toUnitId,
+    fromHandlerId,
+    queuedAt,
+  }: QueuedAction,
   shown: ShownRecord | undefined,
   {me, chart}: Viewer,
 ): ShownRecord | undefined {
@@ -58,7 +67,7 @@ function show(
   const changedHands = !record.waiting && record.handlerId !== fromHandlerId;
   if (action === 'take' && changedHands) return shown;
 
-  const after = applyAction(chart, record, action);
+  const after = applyAction(chart, record, action, toUnitId);
   const isMine = !after.waiting && action !== 'withdraw';
   return {
     ...after,
@@ -86,6 +95,7 @@ export const statusAction: Command<QueuedAction, Action | 'takeOver'> = {
       action,
       note,
       fromUnitId: action === 'escalate' ? fromUnitId : undefined,
+      toUnitId: item.toUnitId,
       fromHandlerId: action === 'take' ? fromHandlerId : undefined,
       seenAt: seenAtOf(item),
     });

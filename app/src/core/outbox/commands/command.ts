@@ -17,6 +17,7 @@ import {envelopeSchema, type Attention} from '../storage/format';
 export const recordLabelSchema = z.object({
   id: z.string(),
   templateName: z.string(),
+  confidential: z.boolean().optional(),
   priority: loose(prioritySchema),
 });
 

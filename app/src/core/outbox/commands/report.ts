@@ -1,6 +1,7 @@
 import {
   answersSchema,
   excerptOf,
+  isConfidential,
   locationOf,
   photoKeysOf,
   submissionSchema,
@@ -201,9 +202,11 @@ async function send(
 }
 
 export function queuedAsRecord(
-  {id, form, unitId, answers, createdAt, queuedAt, attention}: QueuedReport,
+  item: QueuedReport,
   {me, chart}: Viewer,
 ): ShownRecord {
+  const {id, form, answers, createdAt, queuedAt, attention} = item;
+  const unitId = form.sendToUnitId ?? item.unitId;
   const unitName = chart?.unit(unitId)?.name ?? '';
   return {
     id,
@@ -211,6 +214,7 @@ export function queuedAsRecord(
     templateId: form.id,
     templateVersion: form.version,
     templateName: form.name,
+    confidential: isConfidential(form),
     unitId,
     unitName,
     originUnitId: unitId,
@@ -270,7 +274,12 @@ export const report: Command<QueuedReport, 'report', QueuedPhotos> = {
   lane: ({form, answers}) =>
     photoKeysOf(form.fields, answers).length > 0 ? 'pictures' : 'words',
   summary: ({id, form, answers}) => ({
-    record: {id, templateName: form.name, priority: form.defaultPriority},
+    record: {
+      id,
+      templateName: form.name,
+      confidential: isConfidential(form),
+      priority: form.defaultPriority,
+    },
     name: 'report',
     words: excerptOf(form.fields, answers),
   }),

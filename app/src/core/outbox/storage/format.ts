@@ -17,6 +17,7 @@ export const formCopySchema = z.object({
   name: z.string(),
   description: z.string(),
   unitIds: z.array(z.string()),
+  sendToUnitId: z.string().nullish(),
   defaultPriority: loose(prioritySchema),
   fields: z.array(loose(fieldSchema)),
   /** The server has said that it does not have this version. */

@@ -15,7 +15,7 @@ import type {QueuedReport} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {TakeBackButton, TakeBackDialog} from '../../outbox/components/TakeBack';
-import {HopPreview} from './HopPreview';
+import {EscalateDialog} from './EscalateDialog';
 import {NoteDialog, type AskedAction} from './NoteDialog';
 import {useAction} from './useAction';
 import {useRights} from './useRights';
@@ -140,15 +140,17 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
           onClose={() => setMistake(undefined)}
         />
       )}
-      {asking && (
+      {asking?.action === 'escalate' && (
+        <EscalateDialog record={asking.seen} onClose={stopAsking} />
+      )}
+      {asking && asking.action !== 'escalate' && (
         <NoteDialog
           action={asking.action}
           subject={record.id}
           records={[asking.seen]}
           onDone={stopAsking}
-          onCancel={stopAsking}>
-          {asking.action === 'escalate' && <HopPreview record={asking.seen} />}
-        </NoteDialog>
+          onCancel={stopAsking}
+        />
       )}
     </View>
   );

@@ -14,6 +14,8 @@ interface ActionDialogProps {
   note: string;
   onNote(note: string): void;
   records: readonly ShownRecord[];
+  /** Where an escalation goes, if there was a choice. */
+  toUnitId?: string;
   onDone(): void;
   onCancel(): void;
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function ActionDialog({
   note,
   onNote,
   records,
+  toUnitId,
   onDone,
   onCancel,
   children,
@@ -51,7 +54,7 @@ export function ActionDialog({
       destructive={action === 'withdraw'}
       busy={save.busy}
       error={save.errorBeyond('note')}
-      onConfirm={() => save.submit({note})}
+      onConfirm={() => save.submit({note, toUnitId})}
       onCancel={onCancel}>
       {children}
       <TextField

@@ -15,8 +15,13 @@ import {useSave, type Save} from '../../../hooks/ui/useSave';
 import {isAction} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 
-const noteSchema = z.object({note: newEventSchema.shape.note});
-const requiredNoteSchema = z.object({note: requiredText(LIMITS.comment)});
+const choicesSchema = z.object({
+  note: newEventSchema.shape.note,
+  toUnitId: z.string().optional(),
+});
+const withNoteSchema = choicesSchema.extend({
+  note: requiredText(LIMITS.comment),
+});
 
 /** The app's rule, not the server's: programs and items queued by an older release close without one. */
 function needsNote(records: readonly ShownRecord[], action: Action): boolean {
@@ -30,7 +35,7 @@ export function useAction(
   records: readonly ShownRecord[],
   action: Action,
   onSaved?: () => void,
-): Save<z.input<typeof noteSchema>> {
+): Save<z.input<typeof choicesSchema>> {
   const {t} = useTranslation('submissions');
   const {outbox, live} = useWorkspace();
   const words = useErrorWords();
@@ -51,14 +56,16 @@ export function useAction(
       );
 
   return useSave({
-    schema: needsNote(records, action) ? requiredNoteSchema : noteSchema,
+    schema: needsNote(records, action) ? withNoteSchema : choicesSchema,
     onSaved,
-    async send({note}) {
+    async send({note, toUnitId}) {
       try {
         await Promise.all(
           records
             .filter(isNew)
-            .map(record => outbox.act(record, action, note ?? undefined)),
+            .map(record =>
+              outbox.act(record, action, note ?? undefined, toUnitId),
+            ),
         );
       } catch (error) {
         showToast(words.error(error), 'error');

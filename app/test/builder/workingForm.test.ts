@@ -153,3 +153,17 @@ test('my own save, heard of without its reply, is nobody else’s', () => {
     isMerged: false,
   });
 });
+
+test('every setting of a form merges, or is in conflict', () => {
+  const form = meet(
+    {icon: 'fire', filesItself: true},
+    {icon: 'tool', sendToUnitId: 'people'},
+  );
+  expect(form).toMatchObject({
+    content: {icon: 'fire', filesItself: true, sendToUnitId: 'people'},
+    conflicts: [{part: 'icon'}],
+  });
+  expect(resolved(form, form.conflicts[0]!, 'theirs').content.icon).toBe(
+    'tool',
+  );
+});

@@ -9,7 +9,10 @@ import {sameJson} from '../../api/json';
 
 export type Part = keyof TemplateContent;
 export const PARTS = templateContentSchema.keyof().options;
-type Detail = 'name' | 'description' | 'defaultPriority';
+
+/** A setting that is taken whole from one side. */
+export type Detail = Exclude<Part, 'unitIds' | 'fields'>;
+const DETAILS = PARTS.filter(part => part !== 'unitIds' && part !== 'fields');
 
 /** Something that two admins have changed in different ways. */
 export type Conflict = {part: Detail} | {part: 'fields'; key: string};
@@ -101,8 +104,13 @@ export function mergeForms(
     conflicts.push(place);
     return mine;
   }
-  const detail = <Name extends Detail>(part: Name): TemplateContent[Name] =>
-    sideOf({part}, mine[part] === base[part])[part];
+  const details = DETAILS.reduce(
+    (so, part) => ({
+      ...so,
+      [part]: sideOf({part}, mine[part] === base[part])[part],
+    }),
+    theirs,
+  );
 
   function question(key: string): Field | undefined {
     const isUntouched = fieldAt(mine, key) === fieldAt(base, key);
@@ -110,14 +118,12 @@ export function mergeForms(
   }
 
   const content = {
-    name: detail('name'),
-    description: detail('description'),
+    ...details,
     unitIds: [...new Set([...theirs.unitIds, ...mine.unitIds])].filter(
       id =>
         !base.unitIds.includes(id) ||
         (mine.unitIds.includes(id) && theirs.unitIds.includes(id)),
     ),
-    defaultPriority: detail('defaultPriority'),
     fields: mergeOrder(keysOf(base), keysOf(mine), keysOf(theirs)).flatMap(
       key => question(key) ?? [],
     ),

@@ -10,10 +10,11 @@ import {Button} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
 import {Dialog} from '../../../components/dialogs/Dialog';
 import {Fact} from '../../../components/layout/Fact';
+import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {dotted} from '../../../lib/lists';
 import type {FormEdits} from '../hooks/useFormEdits';
-import {fieldAt, type Conflict} from '../mergeForms';
+import {fieldAt, type Conflict, type Detail} from '../mergeForms';
 import {QuestionSummary} from '../questions/QuestionSummary';
 
 function WholeQuestion({field}: {field: Field}): ReactNode {
@@ -46,13 +47,23 @@ function Side({
   form: TemplateContent;
 }): ReactNode {
   const {t} = useTranslation(['builder', 'common']);
+  const chart = useOrgChart();
   const removed = <Text tone="soft">{t('conflict.removed')}</Text>;
-  if (conflict.part === 'defaultPriority')
-    return <Text>{t(`common:priority.${form.defaultPriority}`)}</Text>;
-  if (conflict.part !== 'fields')
-    return form[conflict.part] ? <Text>{form[conflict.part]}</Text> : removed;
-  const field = fieldAt(form, conflict.key);
-  return field ? <WholeQuestion field={field} /> : removed;
+  if (conflict.part === 'fields') {
+    const field = fieldAt(form, conflict.key);
+    return field ? <WholeQuestion field={field} /> : removed;
+  }
+  const words: Record<Detail, string | undefined> = {
+    name: form.name,
+    description: form.description,
+    defaultPriority: t(`common:priority.${form.defaultPriority}`),
+    icon: t(`icon.${form.icon ?? 'form'}`),
+    filesItself: t(form.filesItself ? 'filing.title' : 'filing.off'),
+    sendToUnitId: form.sendToUnitId
+      ? chart?.unit(form.sendToUnitId)?.name
+      : t('conflict.ownUnit'),
+  };
+  return words[conflict.part] ? <Text>{words[conflict.part]}</Text> : removed;
 }
 
 interface ConflictDialogProps {

@@ -5,6 +5,7 @@ export const LIMITS = {
   comment: 2000,
   name: 120,
   label: 500,
+  search: 100,
   photosPerRecord: 10,
   photoBytes: 2 * 1024 * 1024,
   photoEdgePx: 2048,

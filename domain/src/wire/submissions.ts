@@ -48,6 +48,8 @@ export type NewSubmission = z.infer<typeof newSubmissionSchema>;
 /** A list row, and the answer to `PUT /submissions/{id}`. */
 export const submissionSchema = z.object({
   id: idSchema,
+  /** Rises within the organisation. A queued report has none, nor has an old record until an upgrade reaches it. */
+  number: z.int().nullish(),
   orgId: idSchema,
   templateId: idSchema,
   templateVersion: z.number().int(),
@@ -161,15 +163,29 @@ export type NewComment = z.infer<typeof newCommentSchema>;
 /** ISO has a year 0, and PostgreSQL does not. */
 const daySchema = z.iso.date().refine(day => day >= '1000', 'below_min');
 
+const flagSchema = z.enum(['true', 'false']);
+
 export const submissionFiltersSchema = z
   .object({
-    view: z.enum(['needsAction', 'all']),
+    /** `needsAction` waits for me. `open` is what someone has and has not closed. */
+    view: z.enum(['needsAction', 'open', 'all']),
+    /** `unresolved` waits, or someone has it. */
+    stage: z.enum(['waiting', 'unresolved']),
+    /** Words, the author's name or the number. */
+    q: typedText(LIMITS.search),
     status: statusSchema,
     templateId: idSchema,
     /** With its descendants: records that came from there, or are held there now. */
     unitId: idSchema,
+    /** Records that came from that very unit. */
+    originUnitId: idSchema,
     authorId: idSchema,
+    handlerId: idSchema,
     priority: prioritySchema,
+    /** High or critical. */
+    serious: flagSchema,
+    /** What Trends counts: records of my units that are not withdrawn. `unitId` then goes by origin. */
+    counted: flagSchema,
     /** Whole days of `submittedAt` in the organisation's time zone, both included. */
     from: daySchema,
     to: daySchema,
@@ -184,5 +200,14 @@ export const submissionQuerySchema = submissionFiltersSchema.extend(
 /** Counts stop here, and screens show "99+". */
 export const COUNT_CAP = 100;
 
-/** `GET /submissions/count` (my "Needs action") and `GET /alerts/count` (my unacknowledged alerts). */
+/** `GET /alerts/count`: my unacknowledged alerts. */
 export const countSchema = z.object({count: z.number().int()});
+
+/** `GET /submissions/count`, where `count` is my "Needs action". */
+export const recordCountsSchema = countSchema.extend({
+  /** `stage=unresolved&serious=true` */
+  seriousUnresolved: z.int().default(0),
+  /** `stage=waiting&serious=true` */
+  seriousWaiting: z.int().default(0),
+});
+export type RecordCounts = z.infer<typeof recordCountsSchema>;

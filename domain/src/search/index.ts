@@ -1,0 +1,3 @@
+export * from './records';
+export * from './search';
+export {wordsOf} from './words';

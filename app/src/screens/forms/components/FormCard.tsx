@@ -1,8 +1,7 @@
-import type {Template} from '@crewline/domain';
+import {shownFields, type Template} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {Button} from '../../../components/basics/Button';
 import {Icon, IconDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
+import {FormIcon} from '../../../components/records/FormIcon';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {canFill} from '../../../lib/understood';
@@ -43,7 +43,7 @@ export function FormCard({
         className="flex-row items-center gap-3 rounded-2xl p-4"
         onPress={() => open()}>
         {fillable ? (
-          <IconDisc as={FilePlus} />
+          <FormIcon icon={form.icon} />
         ) : (
           <IconDisc as={CircleArrowUp} fill="high" />
         )}
@@ -51,7 +51,8 @@ export function FormCard({
           <Text variant="heading">{form.name}</Text>
           <Text variant="detail" tone="soft" numberOfLines={2}>
             {fillable
-              ? form.description || t('questions', {count: form.fields.length})
+              ? form.description ||
+                t('questions', {count: shownFields(form.fields, {}).length})
               : t('common:update.fill')}
           </Text>
         </View>

@@ -25,8 +25,12 @@ export const ERROR_STATUS = {
   invite_expired: 409,
   /** The record holds all the comments that it can, or all that it can from this member. */
   comments_full: 409,
-  /** The record has changed hands too often to be taken over again. */
+  /** The record has changed hands too often to be taken over again, or the task has been changed too often. */
   history_full: 409,
+  /** The record holds all the tasks that it can. */
+  tasks_full: 409,
+  /** The record closes once its tasks are done or cancelled. */
+  tasks_open: 409,
   too_large: 413,
   unsupported_media: 415,
   invalid_answers: 422,
@@ -51,7 +55,7 @@ export const errorDetailsSchema = z.object({
   actedFirst: z
     .object({byName: z.string(), action: z.string(), at: z.string()})
     .optional(),
-  /** With `already_handled`: the action's note has joined the history as a late comment. */
+  /** With `already_handled`: the action's note has joined the history, marked as late. */
   noteAdded: z.boolean().optional(),
   /** With `access_denied`, for a deactivated member. `adminsTold`: they can see that this report was refused. */
   deactivated: z.object({adminsTold: z.boolean()}).optional(),

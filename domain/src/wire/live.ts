@@ -21,8 +21,10 @@ export const pushMessageSchema = z.object({
   type: z.literal('push'),
   deliveryId: idSchema,
   orgId: idSchema,
-  /** Null on an admin's test message. */
+  /** Null unless it is about one record. */
   submissionId: idSchema.nullable(),
+  /** The task that it is about. Null on a reminder of several things, which opens Tasks. */
+  taskId: idSchema.nullish(),
   priority: prioritySchema,
   title: z.string(),
   body: z.string(),
@@ -38,6 +40,7 @@ export const RECORD_EVENTS = [
   'submission.comment',
   'submission.alerts',
   'submission.media',
+  'submission.tasks',
 ] as const;
 export type RecordEvent = (typeof RECORD_EVENTS)[number];
 
@@ -50,6 +53,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({type: z.enum(RECORD_EVENTS), submissionId: idSchema}),
   /** Sent to the member who was alerted. */
   z.object({type: z.literal('alert.delivered'), submissionId: idSchema}),
+  /** Sent to its owner, to whoever had it until this change, and to the readers of its record. */
+  z.object({type: z.literal('task.changed'), taskId: idSchema}),
   /** Units, roles, forms or settings changed, and with them perhaps what I may read. */
   z.object({type: z.literal('organisation.changed'), revision}),
   /** Events may have been missed. */

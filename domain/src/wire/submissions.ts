@@ -17,6 +17,7 @@ import {
   reassignmentSchema,
 } from './deliveries';
 import {smallCopySchema} from './media';
+import {taskDetailSchema} from './tasks';
 
 const statusSchema = z.enum(STATUSES);
 const rawAnswersSchema = z.record(z.string(), z.unknown());
@@ -75,6 +76,7 @@ export const submissionSchema = z.object({
   /** Who acknowledged, took or closed it. Null while it waits. */
   handlerId: idSchema.nullable(),
   handlerName: z.string().nullable(),
+  openTasks: z.number().int().optional(),
   /** The device's clock was over 5 minutes out. */
   clockSuspect: z.boolean(),
   createdAt: instantSchema,
@@ -119,6 +121,7 @@ export const submissionDetailSchema = submissionSchema.extend({
   fields: z.array(fieldSchema),
   events: z.array(statusEventSchema),
   comments: z.array(commentSchema),
+  tasks: z.array(taskDetailSchema).optional(),
   deliveries: z.array(deliverySchema),
   /** Messages that were planned and rightly never sent. Each `cause` says why. */
   skipped: z.array(deliverySchema.omit({state: true})).default([]),

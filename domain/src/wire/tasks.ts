@@ -12,6 +12,7 @@ import {
   typedText,
 } from './common';
 import {smallCopySchema} from './media';
+import {MOST_CHECKED} from './recovery';
 
 /** A day in the organisation's time zone. A past one is taken, since the request may have waited for a signal. */
 const dueOnSchema = z.iso
@@ -71,6 +72,7 @@ export const taskSchema = z.object({
     .object({
       id: idSchema,
       templateName: z.string(),
+      confidential: z.boolean(),
       priority: prioritySchema,
       status: z.enum(STATUSES),
       unitId: idSchema,
@@ -126,8 +128,9 @@ export type TaskQuery = z.infer<typeof taskQuerySchema>;
 export const taskOwnerQuerySchema = z.object({
   /** Words of the name, in any order, case and accents. */
   q: typedText(LIMITS.name).default(''),
-  /** The people nearest to this unit come first. With no `q`, they are the only ones. */
+  /** The people nearest to this unit come first. By default, to my own. */
   unitId: idSchema.optional(),
+  limit: pageQuerySchema.shape.limit,
 });
 export type TaskOwnerQuery = z.infer<typeof taskOwnerQuerySchema>;
 
@@ -141,3 +144,9 @@ export const taskOwnerSchema = z.object({
   email: z.string().nullable(),
 });
 export type TaskOwner = z.infer<typeof taskOwnerSchema>;
+
+/** `POST /tasks/check`: changes that I made. That which added a task has the task's own id. */
+export const taskCheckSchema = z.object({
+  ids: z.array(idSchema).max(MOST_CHECKED),
+});
+export const taskCheckResultSchema = z.object({missing: z.array(idSchema)});

@@ -51,12 +51,17 @@ export function locationOf(
   );
 }
 
-/** The first text answer, for list rows. A wellbeing form's words stay off lists that others may glance at. */
+/** Its answers stay off lists that others may glance at. */
+export function isWellbeingForm(fields: readonly Field[]): boolean {
+  return fields.some(field => field.type === 'scale');
+}
+
+/** The first text answer, for list rows. */
 export function excerptOf(
   fields: readonly Field[],
   answers: Answers,
 ): string | null {
-  if (fields.some(field => field.type === 'scale')) return null;
+  if (isWellbeingForm(fields)) return null;
   const [first] = answersOfType(fields, answers, 'text', 'longText');
   if (first === undefined) return null;
   const opening = first.trim().slice(0, EXCERPT_LENGTH * 2);

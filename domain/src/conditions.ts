@@ -70,7 +70,9 @@ function canTest(kind: Condition['kind'], {type, flagged}: Field): boolean {
 }
 
 /** Whether a condition of this kind is about answers, and not about the report as a whole. */
-export function testsAnswers(kind: Condition['kind']): boolean {
+export function testsAnswers(
+  kind: Condition['kind'],
+): kind is 'flagged' | 'equals' | 'scaleAtMost' {
   return kind !== 'always' && kind !== 'priorityAtLeast';
 }
 

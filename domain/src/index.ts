@@ -11,6 +11,7 @@ export * from './entry';
 export * from './examples';
 export * from './fieldList';
 export * from './fields';
+export * from './findings';
 export * from './flags';
 export * from './followUps';
 export * from './formsLost';

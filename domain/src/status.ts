@@ -41,6 +41,21 @@ export const OPEN_STATUSES: readonly Status[] = [
   'escalated',
 ];
 
+/** A clean check that filed itself: it stays `submitted`, and waits for nobody. */
+export function isFiled(record: {status: string; waiting: boolean}): boolean {
+  return record.status === 'submitted' && !record.waiting;
+}
+
+/** The status as people read it. */
+export function shownStatus<Known extends string>(record: {
+  status: Known;
+  waiting: boolean;
+}): Known | 'filed' {
+  return isFiled(record) ? 'filed' : record.status;
+}
+
+export const SHOWN_STATUSES = [...STATUSES, 'filed'] as const;
+
 /** Without `to`, the status stays. */
 const TRANSITIONS: Record<Action, {from: readonly Status[]; to?: Status}> = {
   // An acknowledged record waits again when its handler leaves.
@@ -67,7 +82,8 @@ export function judgeAction(
       : mayRespond(chart, person, record.unitId);
   if (!permitted) return 'not_permitted';
   if (!TRANSITIONS[action].from.includes(record.status)) return 'wrong_status';
-  if (action === 'acknowledge' && !record.waiting) return 'wrong_status';
+  if (action === 'acknowledge' && !record.waiting && !isFiled(record))
+    return 'wrong_status';
   if (action === 'take' && record.handlerId === person.id)
     return 'wrong_status';
   if (action === 'escalate' && !chart.unit(record.unitId)?.parentId)

@@ -58,6 +58,9 @@ function joined(
   return {
     ...(first ?? field),
     options: [...new Set([...(first?.options ?? []), ...field.options])],
+    flagged: [
+      ...new Set([...(first?.flagged ?? []), ...(field.flagged ?? [])]),
+    ],
     formNames: [...new Set([...(first?.formNames ?? []), form.name])],
   };
 }
@@ -140,6 +143,8 @@ function whenWords(rule: TestedRule, wording: RuleWording): string {
     return t('sentence.when.includes', parts);
   if (condition.kind === 'scaleAtMost' && condition.fieldKey === null)
     return t('sentence.when.anyScale', parts);
+  if (condition.kind === 'flagged' && condition.fieldKey === null)
+    return t('sentence.when.anyFlagged', parts);
   return t(`sentence.when.${condition.kind}`, parts);
 }
 

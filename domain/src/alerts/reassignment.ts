@@ -1,10 +1,10 @@
 import type {OrgChart} from '../orgChart';
 import {mayRespond} from '../scope';
-import {OPEN_STATUSES, type RecordState} from '../status';
+import {isFiled, OPEN_STATUSES, type RecordState} from '../status';
 
 export type Custody = Pick<
   RecordState,
-  'status' | 'originUnitId' | 'unitId' | 'handlerId'
+  'status' | 'waiting' | 'originUnitId' | 'unitId' | 'handlerId'
 > & {
   /** How many levels it has been escalated by. */
   hops: number;
@@ -13,7 +13,11 @@ export type Custody = Pick<
 /** The live unit on its site's path where a record waits. With none left, it stays where it is. */
 export function waitingUnitId(
   chart: OrgChart,
-  {originUnitId, unitId, hops}: Omit<Custody, 'status' | 'handlerId'>,
+  {
+    originUnitId,
+    unitId,
+    hops,
+  }: Omit<Custody, 'status' | 'waiting' | 'handlerId'>,
 ): string {
   const path = chart.pathUp(originUnitId);
   const place = path.findIndex(({id}) => id === unitId);
@@ -27,7 +31,7 @@ export function reassignmentOf(
   chart: OrgChart,
   record: Custody,
 ): {kind: 'released' | 'moved'; unitId: string} | null {
-  if (!OPEN_STATUSES.includes(record.status)) return null;
+  if (!OPEN_STATUSES.includes(record.status) || isFiled(record)) return null;
   const unitId = waitingUnitId(chart, record);
   if (record.handlerId === null)
     return unitId === record.unitId ? null : {kind: 'moved', unitId};

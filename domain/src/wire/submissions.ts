@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import {positionSchema, type Answers} from '../answers';
 import {fieldSchema} from '../fields';
+import {flagSummarySchema} from '../findings';
 import {LIMITS} from '../limits';
-import {ACTIONS, STATUSES} from '../status';
+import {ACTIONS, SHOWN_STATUSES, STATUSES} from '../status';
 import {
   idSchema,
   instantSchema,
@@ -65,10 +66,13 @@ export const submissionSchema = z.object({
   authorName: z.string(),
   answers: answersSchema,
   excerpt: z.string().nullable(),
+  /** Null or left out when no answer is flagged. */
+  flags: flagSummarySchema.nullish(),
   location: positionSchema.nullable(),
   photoKeys: z.array(z.string()),
   priority: prioritySchema,
   status: statusSchema,
+  /** A `submitted` record that does not wait is a clean check that filed itself. */
   waiting: z.boolean(),
   waitingSince: instantSchema.nullable(),
   /** Everyone on the path who can be reached has been, and it still waits. */
@@ -176,7 +180,8 @@ export const submissionFiltersSchema = z
     stage: z.enum(['waiting', 'unresolved']),
     /** Words, the author's name or the number. */
     q: typedText(LIMITS.search),
-    status: statusSchema,
+    /** `filed` is the part of `submitted` that does not wait. */
+    status: z.enum(SHOWN_STATUSES),
     templateId: idSchema,
     /** With its descendants: records that came from there, or are held there now. */
     unitId: idSchema,
@@ -212,5 +217,9 @@ export const recordCountsSchema = countSchema.extend({
   seriousUnresolved: z.int().default(0),
   /** `stage=waiting&serious=true` */
   seriousWaiting: z.int().default(0),
+  /** `status=filed&from=` the day below */
+  filedToday: z.int().default(0),
+  /** In the organisation's time zone. */
+  today: z.iso.date().optional(),
 });
 export type RecordCounts = z.infer<typeof recordCountsSchema>;

@@ -20,6 +20,7 @@ import {signInLinks} from './migrations/017-sign-in-links';
 import {inviteSenders} from './migrations/018-invite-senders';
 import {limits} from './migrations/019-limits';
 import {lateComments} from './migrations/020-late-comments';
+import {filedChecks} from './migrations/021-filed-checks';
 import {confidentialRecords} from './migrations/023-confidential-records';
 
 /** Forward only. A released migration is never edited: add the next one. */
@@ -44,6 +45,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '018-invite-senders': inviteSenders,
   '019-limits': limits,
   '020-late-comments': lateComments,
+  '021-filed-checks': filedChecks,
   '023-confidential-records': confidentialRecords,
 };
 

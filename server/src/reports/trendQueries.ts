@@ -1,8 +1,4 @@
-import {
-  OPEN_STATUSES,
-  WELLBEING_MIN_PEOPLE,
-  type Trends,
-} from '@crewline/domain';
+import {WELLBEING_MIN_PEOPLE, type Trends} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
 import {
@@ -29,6 +25,11 @@ function tallyBy(column: string): RawBuilder<Tally> {
 
 function medianOf(column: string): RawBuilder<number | null> {
   return sql`round(percentile_cont(0.5) within group (order by ${sql.ref(column)}))`;
+}
+
+/** Null for a check that filed itself, since nobody was asked to respond to it. */
+function secondsUntil(column: string): RawBuilder<number | null> {
+  return sql`case when not filed_itself then date_part('epoch', ${sql.ref(column)} - submitted_at) end`;
 }
 
 const WELLBEING_BY_WEEK = sql<Tally>`(
@@ -63,10 +64,8 @@ function queryTallies(
             sql`date_trunc('week', submitted_at at time zone ${timeZone})::date`.as(
               'week',
             ),
-            sql`date_part('epoch', responded_at - submitted_at)`.as(
-              'toRespond',
-            ),
-            sql`date_part('epoch', closed_at - submitted_at)`.as('toClose'),
+            secondsUntil('respondedAt').as('toRespond'),
+            secondsUntil('closedAt').as('toClose'),
           ])
           .where(counts)
           .where('status', '<>', 'withdrawn'),
@@ -107,7 +106,9 @@ export function readBacklog(
     sql`(select count(*) from submissions where ${allOf(counts, state)})`;
   return db
     .selectNoFrom([
-      countWhere(sql`status = any(${OPEN_STATUSES})`).as('open'),
+      countWhere(
+        sql`(status in ('acknowledged', 'escalated') or ${IS_WAITING})`,
+      ).as('open'),
       countWhere(IS_WAITING).as('waiting'),
     ])
     .executeTakeFirstOrThrow();

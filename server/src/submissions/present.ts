@@ -1,5 +1,6 @@
 import {
   excerptOf,
+  flagSummaryOf,
   locationOf,
   photoKeysOf,
   type Comment,
@@ -53,6 +54,7 @@ export function presentSubmission(
     authorId: row.authorId,
     answers: row.answers,
     excerpt: excerptOf(form.fields, row.answers),
+    flags: flagSummaryOf(form.fields, row.answers),
     location: locationOf(form.fields, row.answers),
     photoKeys: photoKeysOf(form.fields, row.answers),
     priority: row.priority,

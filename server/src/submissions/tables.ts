@@ -24,6 +24,7 @@ export interface SubmissionTables {
     overdue: Generated<boolean>;
     clockSuspect: Generated<boolean>;
     confidential: Generated<boolean>;
+    filedItself: Generated<boolean>;
     wellbeing: number | null;
     contentHash: Buffer;
     answers: Json<Answers>;

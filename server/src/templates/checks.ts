@@ -79,11 +79,11 @@ function ruleInWords(
   fields: readonly Field[],
 ): string {
   const field = fields.find(({key}) => key === condition.fieldKey);
-  const subject = field ? `“${field.label}”` : 'any scale';
-  const test =
-    condition.kind === 'scaleAtMost'
-      ? `${condition.value} or less`
-      : `“${condition.value}”`;
+  const isScale = condition.kind === 'scaleAtMost';
+  const anyField = isScale ? 'any scale' : 'any answer';
+  const subject = field ? `“${field.label}”` : anyField;
+  const value = isScale ? `${condition.value} or less` : `“${condition.value}”`;
+  const test = condition.kind === 'flagged' ? 'flagged' : value;
   return `the ${priority} alert for when ${subject} is ${test}`;
 }
 

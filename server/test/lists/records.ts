@@ -51,6 +51,7 @@ export async function storeRecords(
       overdue: false,
       clockSuspect: false,
       confidential: false,
+      filedItself: false,
       wellbeing: null,
       contentHash: Buffer.alloc(0),
       answers: {what: 'Loose rock'},

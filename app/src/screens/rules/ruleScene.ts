@@ -3,6 +3,7 @@ import {
   formReaches,
   previewRule,
   ruleAppliesTo,
+  testsAnswers,
   type AlertRuleContent,
   type Chain,
   type RulePreview,
@@ -47,19 +48,26 @@ export function previewFrom(
 export function flawOf(
   scene: RuleScene,
   rule: TestedRule,
-): 'formNotLive' | 'outgrown' | 'notAsked' | 'reachesNobody' | null {
+):
+  | 'formNotLive'
+  | 'outgrown'
+  | 'notAsked'
+  | 'nothingFlagged'
+  | 'reachesNobody'
+  | null {
   const form = formOf(scene, rule);
   if (form?.status === 'draft' || form?.status === 'archived')
     return 'formNotLive';
-  const {kind} = rule.condition;
   const isAsked = scene.forms.some(
     ({id, status, fields}) =>
       (form || status === 'published') &&
       ruleAppliesTo(rule, id) &&
       canMatch(rule, id, fields),
   );
-  if ((kind === 'equals' || kind === 'scaleAtMost') && !isAsked)
+  if (testsAnswers(rule.condition.kind) && !isAsked) {
+    if (rule.condition.kind === 'flagged') return 'nothingFlagged';
     return form ? 'outgrown' : 'notAsked';
+  }
   return unitsOf(scene, rule).every(
     ({id}) => previewFrom(scene, rule, id).reachesNobody,
   )

@@ -8,7 +8,7 @@ import {chainDigest, wakeTimers} from './timers';
 
 const BATCH = 10;
 
-type Place = Omit<Custody, 'hops'>;
+type Place = Omit<Custody, 'hops' | 'waiting'>;
 
 /** The places, each shared by any number of open records, that those records have to leave. */
 async function placesToLeave(
@@ -21,13 +21,15 @@ async function placesToLeave(
     ${places} where org_id = ${organisation.id}
       and (status in ('acknowledged', 'escalated') or (status = 'submitted' and unit_id <> origin_unit_id))
     union
-    ${places} where origin_unit_id = any(${archived}) and status = 'submitted'`.execute(
+    ${places} where org_id = ${organisation.id} and waiting_since is not null
+      and origin_unit_id = any(${archived}) and status = 'submitted'`.execute(
     db,
   );
   // Further hops only choose where a record goes, never whether.
   return rows.filter(place =>
     reassignmentOf(chart, {
       ...place,
+      waiting: place.handlerId === null,
       hops: place.status === 'escalated' ? 1 : 0,
     }),
   );
@@ -46,6 +48,7 @@ async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
           as place (status status, "handlerId" uuid, "unitId" uuid, "originUnitId" uuid)
       where origin_unit_id = "originUnitId" and submissions.status = place.status
         and unit_id = "unitId" and handler_id is not distinct from "handlerId"
+        and (handler_id is not null or waiting_since is not null)
       order by id
       on conflict (submission_id) do update set due_at = excluded.due_at`.execute(
       db,

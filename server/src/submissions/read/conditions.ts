@@ -14,6 +14,7 @@ const MOST_UNITS_TO_PLAN_FOR = 300;
 
 // Worded as in the partial indexes, or PostgreSQL would not use them.
 export const IS_WAITING: Condition = sql`waiting_since is not null`;
+const IS_FILED: Condition = sql`status = 'submitted' and waiting_since is null`;
 export const HAS_MOVED: Condition = sql`unit_id <> origin_unit_id`;
 
 export function allOf(...parts: (Condition | undefined | '')[]): Condition {
@@ -66,7 +67,7 @@ export function passesFilters(
     (${day} - interval '1 second') at time zone ${organisation.timeZone} + interval '1 second')`;
 
   return allOf(
-    status && sql`status = ${status}`,
+    status === 'filed' ? IS_FILED : status && sql`status = ${status}`,
     templateId && sql`template_id = ${templateId}`,
     authorId && sql`author_id = ${authorId}`,
     priority && sql`priority = ${priority}`,

@@ -1,6 +1,7 @@
 import {
-  countSchema,
+  dayIn,
   pageOf,
+  recordCountsSchema,
   sentCheckResultSchema,
   sentCheckSchema,
   submissionDetailSchema,
@@ -40,12 +41,18 @@ export function registerSubmissionReads(api: Api, services: Services): void {
       schema: {
         summary: 'Count the waiting submissions that I can act on, up to 100',
         params: orgParams,
-        response: {200: countSchema},
+        response: {200: recordCountsSchema},
       },
     },
-    async ({caller}) => ({
-      count: await countSubmissions(db, caller, {view: 'needsAction'}),
-    }),
+    async ({caller}) => {
+      const {timeZone} = caller.directory.organisation;
+      const today = dayIn(timeZone, services.clock.now().getTime());
+      const [count, filedToday] = await Promise.all([
+        countSubmissions(db, caller, {view: 'needsAction'}),
+        countSubmissions(db, caller, {status: 'filed', from: today, to: today}),
+      ]);
+      return recordCountsSchema.parse({count, filedToday, today});
+    },
   );
 
   api.post(

@@ -1,6 +1,8 @@
 import {
   answersOfType,
   checkAnswers,
+  flaggedFields,
+  isSerious,
   LIMITS,
   matchRules,
   mediaKeysOf,
@@ -76,6 +78,11 @@ export function planRecord(
     templateId: report.templateId,
     answers,
   });
+  const filedItself =
+    form.filesItself === true &&
+    !isSerious(priority) &&
+    matched.length === 0 &&
+    flaggedFields(fields, answers).length === 0;
 
   const at = now.toISOString();
   const row: SubmissionRow = {
@@ -91,7 +98,7 @@ export function planRecord(
     filledAt: deviceTime(report, 'filledAt'),
     submittedAt: at,
     updatedAt: at,
-    waitingSince: at,
+    waitingSince: filedItself ? null : at,
     respondedAt: null,
     closedAt: null,
     priority,
@@ -100,13 +107,14 @@ export function planRecord(
     clockSuspect:
       report.clockSuspect || clockErrorMs > LIMITS.futureToleranceMs,
     confidential: false,
+    filedItself,
     wellbeing: meanScale(fields, answers),
     contentHash: contentHash(report, answers),
     answers,
   };
   const plan = planAlerts(
     directory,
-    {...row, waiting: true, hops: 0},
+    {...row, waiting: !filedItself, hops: 0},
     {kind: 'arrival', rules: matched},
     now.getTime(),
   );

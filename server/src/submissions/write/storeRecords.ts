@@ -26,25 +26,25 @@ const WRITES = sql`
   inserted as (
     insert into submissions (
       id, org_id, template_id, template_version, unit_id, origin_unit_id, author_id,
-      created_at, filled_at, submitted_at, updated_at, waiting_since,
+      created_at, filled_at, submitted_at, updated_at, waiting_since, filed_itself,
       priority, status, clock_suspect, confidential, wellbeing, content_hash, answers
     )
     select id, "orgId", "templateId", "templateVersion", "unitId", "originUnitId", "authorId",
-      "createdAt", "filledAt", "submittedAt", "submittedAt", "submittedAt",
+      "createdAt", "filledAt", "submittedAt", "submittedAt", "waitingSince", "filedItself",
       priority, 'submitted', "clockSuspect", confidential, wellbeing, decode("contentHash", 'hex'), answers
     from plan
     where cardinality("mediaKeys") =
       (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
     order by id
     on conflict (id) do nothing
-    returning id, org_id, author_id, priority, waiting_since
+    returning id, org_id, author_id, priority, submitted_at, waiting_since
   ),
   record as (
     select inserted.*, "mediaKeys", occasion, timer, signal from inserted join plan using (id)
   ),
   logged as (
     insert into status_events (id, submission_id, action, from_status, to_status, priority, by_member_id, at)
-    select id, id, 'submit', 'queued', 'submitted', priority, author_id, waiting_since from record
+    select id, id, 'submit', 'queued', 'submitted', priority, author_id, submitted_at from record
   ),
   linked as (
     insert into submission_media (media_key, submission_id) select unnest("mediaKeys"), id from record
@@ -74,6 +74,7 @@ export async function storeRecords(
         id uuid, "orgId" uuid, "templateId" uuid, "templateVersion" integer,
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
+        "waitingSince" timestamptz, "filedItself" boolean,
         priority priority, "clockSuspect" boolean, confidential boolean,
         wellbeing real, "contentHash" text, answers jsonb,
         "mediaKeys" uuid[], occasion json, timer json, signal text

@@ -1,6 +1,7 @@
 import admin from './admin.json';
 import alerts from './alerts.json';
 import builder from './builder.json';
+import checks from './checks.json';
 import deliveries from './deliveries.json';
 import forms from './forms.json';
 import home from './home.json';
@@ -13,6 +14,7 @@ export const esMembers = {
   admin,
   alerts,
   builder,
+  checks,
   deliveries,
   forms,
   home,

@@ -1,4 +1,9 @@
-import {CONDITION_KINDS, findOption, testableFields} from '@crewline/domain';
+import {
+  CONDITION_KINDS,
+  findOption,
+  testableFields,
+  testsAnswers,
+} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/layout/Card';
@@ -38,7 +43,7 @@ function QuestionField({
   const {t} = useTranslation('rules');
   const {templateId, fieldLabel} = rule;
   const {kind, fieldKey, value} = rule.condition;
-  if (kind !== 'equals' && kind !== 'scaleAtMost') return null;
+  if (!testsAnswers(kind)) return null;
 
   // Chosen by place, since questions of different forms can share a key.
   const fields = testableFields(kind, ruleFields(forms, templateId));
@@ -67,23 +72,24 @@ function QuestionField({
     });
   }
 
-  function hint(): string | undefined {
-    if (fieldKey !== null && chosen < 0)
-      return t('when.questionGone', {question: fieldLabel ?? fieldKey});
-    if (choices.length > 0) return undefined;
-    return t(`when.noQuestion.${kind === 'equals' ? kind : 'scaleAtMost'}`);
-  }
+  const lost = kind === 'flagged' ? 'flagGone' : 'questionGone';
+  const noChoice =
+    choices.length === 0 ? t(`when.noQuestion.${kind}`) : undefined;
+  const hint =
+    fieldKey !== null && chosen < 0
+      ? t(`when.${lost}`, {question: fieldLabel ?? fieldKey})
+      : noChoice;
 
   return (
     <SelectField
       label={t('when.question')}
       placeholder={t('when.choose')}
-      hint={hint()}
+      hint={hint}
       error={save.problemAt('condition.fieldKey')}
       choices={
         kind === 'equals'
           ? choices
-          : [{value: null, label: t('when.anyScale')}, ...choices]
+          : [{value: null, label: t(`when.anyQuestion.${kind}`)}, ...choices]
       }
       chosen={fieldKey === null ? null : chosen}
       onPress={choose}

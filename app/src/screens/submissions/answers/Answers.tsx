@@ -1,9 +1,17 @@
-import type {Answer, SubmissionDetail} from '@crewline/domain';
+import {
+  isFlagged,
+  sectionsOf,
+  shownFields,
+  type Answer,
+  type Field,
+  type SubmissionDetail,
+} from '@crewline/domain';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Fact} from '../../../components/layout/Fact';
-import {Text} from '../../../components/basics/Text';
+import {Heading, Text} from '../../../components/basics/Text';
+import {FlaggedText} from '../../../components/records/FlagLine';
 import {
   ANSWER_VIEWS,
   UNKNOWN_VIEW,
@@ -13,38 +21,92 @@ import {
 
 const HALF_LINE = 'min-w-[45%] max-w-full grow basis-text-[8rem]';
 
-type AnswersProps = Pick<SubmissionDetail, 'fields' | 'answers'> & {
+export type AnswersProps = Pick<SubmissionDetail, 'fields' | 'answers'> & {
   medium: Medium;
 };
 
-/** In the form's order. Paper also lists the questions that were left blank. */
-export function Answers({fields, answers, medium}: AnswersProps): ReactNode {
-  const {t} = useTranslation('submissions');
-  const listed = fields.filter(({key}) => medium.isPaper || key in answers);
-  if (listed.length === 0)
-    return <Text tone="soft">{t('answers.allBlank')}</Text>;
+function OneAnswer({
+  field,
+  value,
+  medium,
+}: {
+  field: Field;
+  value: Answer | undefined;
+  medium: Medium;
+}): ReactNode {
+  const {t} = useTranslation(['submissions', 'common']);
+  if (value === undefined) return <Text tone="soft">{t('answers.blank')}</Text>;
+  if (!isFlagged(field, value)) {
+    const view = ANSWER_VIEWS[field.type] ?? UNKNOWN_VIEW;
+    // Stored answers were checked against these very fields.
+    const Shown = view.Answer as ComponentType<AnswerProps<Answer>>;
+    return <Shown label={field.label} value={value} medium={medium} />;
+  }
+  if (typeof value === 'boolean')
+    return <FlaggedText words={t(value ? 'common:yes' : 'common:no')} />;
+  return ([value].flat() as string[]).map(option =>
+    isFlagged(field, option) ? (
+      <FlaggedText key={option} words={option} />
+    ) : (
+      <Text key={option}>{option}</Text>
+    ),
+  );
+}
 
+/** Just these questions, with no headings. */
+export function AnswerGrid({fields, answers, medium}: AnswersProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {listed.map(({key, label, type}) => {
-        const value = answers[key];
-        const view = ANSWER_VIEWS[type] ?? UNKNOWN_VIEW;
-        // Stored answers were checked against these very fields.
-        const Shown = view.Answer as ComponentType<AnswerProps<Answer>>;
+      {fields.map(field => {
+        const {key, label, type} = field;
+        const {short} = ANSWER_VIEWS[type] ?? UNKNOWN_VIEW;
         const mayRunOn = type === 'longText' || type === 'photo';
         return (
           <Fact
             key={key}
             label={label}
-            className={`${view.short ? HALF_LINE : 'w-full'} ${mayRunOn ? '' : 'web:break-inside-avoid'}`}>
-            {value === undefined ? (
-              <Text tone="soft">{t('answers.blank')}</Text>
-            ) : (
-              <Shown label={label} value={value} medium={medium} />
-            )}
+            className={`${short ? HALF_LINE : 'w-full'} ${mayRunOn ? '' : 'web:break-inside-avoid'}`}>
+            <OneAnswer field={field} value={answers[key]} medium={medium} />
           </Fact>
         );
       })}
+    </View>
+  );
+}
+
+/** In the form's order, under its headings. Paper also lists the questions that were asked and left blank. */
+export function Answers({
+  fields,
+  answers,
+  medium,
+  only = fields,
+}: AnswersProps & {only?: Field[]}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const listed = medium.isPaper
+    ? shownFields(fields, answers)
+    : only.filter(({key}) => key in answers);
+  if (listed.length === 0)
+    return <Text tone="soft">{t('answers.allBlank')}</Text>;
+
+  return (
+    <View className="gap-4">
+      {sectionsOf(fields, listed).map(section => (
+        <View key={section.key} className="gap-2">
+          {section.heading !== undefined && (
+            <Heading
+              level={medium.isPaper ? 3 : 2}
+              variant={medium.isPaper ? 'label' : 'heading'}
+              className="web:break-after-avoid">
+              {section.heading}
+            </Heading>
+          )}
+          <AnswerGrid
+            fields={section.fields}
+            answers={answers}
+            medium={medium}
+          />
+        </View>
+      ))}
     </View>
   );
 }

@@ -5,8 +5,8 @@ import {Text} from '../../../components/basics/Text';
 import {useFileUri, useMediaUri} from '../../../hooks/data/useMedia';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../core/shownRecord';
-import {Answers} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
+import {FlagsFirst} from '../answers/FlagsFirst';
 import {PictureRow} from '../answers/PictureRow';
 
 export function AnswersCard({record}: {record: ShownDetail}): ReactNode {
@@ -39,7 +39,7 @@ export function AnswersCard({record}: {record: ShownDetail}): ReactNode {
   }
   return (
     <Card>
-      <Answers
+      <FlagsFirst
         fields={record.fields}
         answers={record.answers}
         medium={medium}

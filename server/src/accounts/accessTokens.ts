@@ -1,4 +1,5 @@
 import {createSigner, createVerifier} from 'fast-jwt';
+import {LRUCache} from 'lru-cache';
 import {furthestEnd, type Clock} from '../clock';
 import {ApiError} from '../http/errors';
 
@@ -38,6 +39,9 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
     }
   }
 
+  // An app sends each token many times. Only those with a good signature are kept.
+  const verified = new LRUCache({max: 10_000, memoMethod: readClaims});
+
   return {
     issue({userId, sessionId}) {
       const iat = Math.floor(clock.now().getTime() / 1000);
@@ -49,7 +53,7 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
       });
     },
     verify(token) {
-      const {sub, sid, exp} = readClaims(token);
+      const {sub, sid, exp} = verified.memo(token);
       const expiresAt = new Date(exp * 1000);
       const now = clock.now();
       if (expiresAt <= now || expiresAt > furthestEnd(now, LIFETIME_SECONDS))

@@ -1,3 +1,8 @@
+interface Size {
+  width: number;
+  height: number;
+}
+
 export interface ImageFormat {
   name: 'jpeg' | 'png';
   signature: Buffer;
@@ -7,6 +12,8 @@ export interface ImageFormat {
    * block, or a second image or video after the end.
    */
   pictureParts(file: Buffer): Buffer[] | null;
+  /** Null when those parts state no size, or hold no pixels. */
+  sizeOf(parts: Buffer[]): Size | null;
 }
 
 /** Far above any real image. It bounds the work on a file made of empty blocks. */
@@ -20,6 +27,8 @@ const JPEG = {
   scan: 0xda,
   firstApplication: 0xe0,
 };
+/** Baseline, extended and progressive, which is all that browsers and phones draw. */
+const JPEG_FRAMES = [0xc0, 0xc1, 0xc2];
 const JPEG_COLOUR_LABELS: Record<number, string> = {
   0xe0: 'JFIF\0',
   0xe2: 'ICC_PROFILE\0',
@@ -63,6 +72,16 @@ function jpegParts(file: Buffer): Buffer[] | null {
   return null;
 }
 
+function jpegSize(parts: Buffer[]): Size | null {
+  const [frame, another] = parts.filter(part =>
+    JPEG_FRAMES.includes(part[1] ?? 0),
+  );
+  const hasPixels = parts.some(part => part[1] === JPEG.scan);
+  return frame && frame.length > 9 && !another && hasPixels
+    ? {height: frame.readUInt16BE(5), width: frame.readUInt16BE(7)}
+    : null;
+}
+
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 /** Length, kind and checksum. */
 const PNG_CHUNK_FRAME = 12;
@@ -84,13 +103,27 @@ function pngParts(file: Buffer): Buffer[] | null {
   return null;
 }
 
+function pngSize([, header, ...rest]: Buffer[]): Size | null {
+  const kindOf = (chunk: Buffer): string => chunk.toString('latin1', 4, 8);
+  const hasPixels = rest.some(chunk => kindOf(chunk) === 'IDAT');
+  return header && header.length > 16 && kindOf(header) === 'IHDR' && hasPixels
+    ? {width: header.readUInt32BE(8), height: header.readUInt32BE(12)}
+    : null;
+}
+
 const FORMATS: ImageFormat[] = [
   {
     name: 'jpeg',
     signature: Buffer.from('ffd8ff', 'hex'),
     pictureParts: jpegParts,
+    sizeOf: jpegSize,
   },
-  {name: 'png', signature: PNG_SIGNATURE, pictureParts: pngParts},
+  {
+    name: 'png',
+    signature: PNG_SIGNATURE,
+    pictureParts: pngParts,
+    sizeOf: pngSize,
+  },
 ];
 
 /** Judged by the first bytes, so no decoder ever sees a file of another kind. */

@@ -41,10 +41,9 @@ export async function prepareImage(
     );
   const contentType = `image/${format.name}`;
 
-  const header = await sharp(file, {limitInputPixels: false})
-    .metadata()
-    .catch(refuseDamaged);
-  const {width, height, orientation = UPRIGHT} = header;
+  const parts = format.pictureParts(file) ?? refuseDamaged();
+  const {width, height} = format.sizeOf(parts) ?? refuseDamaged();
+  if (width * height === 0) refuseDamaged();
   if (Math.max(width, height) > LIMITS.photoEdgePx) {
     throw new ApiError(
       'too_large',
@@ -52,17 +51,15 @@ export async function prepareImage(
     );
   }
 
-  const parts = format.pictureParts(file) ?? refuseDamaged();
-  if (orientation !== UPRIGHT) {
-    const turned = sharp(file).autoOrient().toFormat(format.name);
-    return {
-      contentType,
-      bytes: (await redraw(turned, orgId)) ?? refuseDamaged(),
-    };
-  }
+  // The app's own uploads have no tags, so nothing in them says to turn them.
   const length = parts.reduce((sum, part) => sum + part.length, 0);
-  return {
-    contentType,
-    bytes: length === file.length ? file : Buffer.concat(parts),
-  };
+  if (length === file.length) return {contentType, bytes: file};
+
+  const image = sharp(file, {limitInputPixels: width * height});
+  const {orientation = UPRIGHT} = await image.metadata().catch(refuseDamaged);
+  const bytes =
+    orientation === UPRIGHT
+      ? Buffer.concat(parts)
+      : await redraw(image.autoOrient().toFormat(format.name), orgId);
+  return {contentType, bytes: bytes ?? refuseDamaged()};
 }

@@ -82,7 +82,8 @@ export async function readSmallCopy(
   let small = found.bytes;
   if (!found.isSmall) {
     const edge = LIMITS.smallCopyEdgePx;
-    const shrunk = sharp(found.bytes).resize(edge, edge, {
+    const limitInputPixels = LIMITS.photoEdgePx ** 2;
+    const shrunk = sharp(found.bytes, {limitInputPixels}).resize(edge, edge, {
       fit: 'inside',
       withoutEnlargement: true,
     });

@@ -160,6 +160,19 @@ describe('a refusal', () => {
     }
   });
 
+  test('is 415 for a file that ends properly and holds no picture', async () => {
+    const [jpeg, png] = [await makeJpeg(), await makePng()];
+    const scanAt = jpeg.indexOf('ffda', 0, 'hex');
+    for (const parts of [
+      [jpeg.subarray(0, 2), jpeg.subarray(-2)],
+      [jpeg.subarray(0, 2), jpeg.subarray(scanAt)],
+      [jpeg.subarray(0, scanAt), jpeg.subarray(-2)],
+      [png.subarray(0, 8), png.subarray(33)],
+      [png.subarray(0, 33), png.subarray(-12)],
+    ])
+      expect((await post(Buffer.concat(parts))).status).toBe(415);
+  });
+
   test('names the pixel limit, even for a size that could never be decoded', async () => {
     const vast = await makePng();
     vast.writeUInt32BE(60_000, 16);

@@ -1,7 +1,7 @@
 import {WebSocket as NodeSocket} from 'ws';
 import {systemRuntime, type Runtime} from '../../app/src/api/runtime';
 import type {Core} from '../../app/src/core/createCore';
-import type {Session, SignedIn} from '../../app/src/core/people/createSession';
+import type {Session, SignedIn} from '../../app/src/core/people/session';
 import type {MemberParts, Workspace} from '../../app/src/core/workspace';
 
 /** Node 20 has no `WebSocket` of its own. */

@@ -1,5 +1,5 @@
 import type {Membership} from '@crewline/domain';
-import type {Session} from '../core/people/createSession';
+import type {Session} from '../core/people/session';
 import type {Workspace} from '../core/workspace';
 import {createRequiredContext} from './requiredContext';
 

@@ -16,12 +16,8 @@ import {createRightOfWay} from './outbox/sending/rightOfWay';
 import {dropAbandoned} from './outbox/sent/kept';
 import {removeStrayFiles} from './outbox/storage/strayFiles';
 import {createAuth, type Auth} from './people/auth';
-import {
-  createSession,
-  type Account,
-  type Session,
-  type SessionState,
-} from './people/createSession';
+import {createSession} from './people/createSession';
+import type {Account, Session, SessionState} from './people/session';
 import {finishSignOut} from './people/finishSignOut';
 import {createSender} from './sender';
 import {createWorkspace, type MemberParts, type Workspace} from './workspace';

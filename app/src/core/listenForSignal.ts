@@ -1,7 +1,7 @@
 import {ping} from '../api/http/ping';
 import type {Cancel, Runtime} from '../api/runtime';
 import type {Outbox} from './outbox/createOutbox';
-import type {Account, Session} from './people/createSession';
+import type {Account, Session} from './people/session';
 
 const EVERY_MS = 15_000;
 

@@ -3,7 +3,7 @@ import {createStore, stopAll, until, type Watched} from '../api/store';
 import type {Sender, Unsubscribe} from '../device/ports';
 import type {Outbox} from './outbox/createOutbox';
 import type {Activity} from './outbox/sending/scheduler';
-import type {Session} from './people/createSession';
+import type {Session} from './people/session';
 
 const BUSIEST_FIRST = ['sending', 'reading', 'waiting'] as const;
 

@@ -18,7 +18,7 @@ import type {Cache} from './cache/queries';
 import {createRefresher} from './cache/refresher';
 import type {Outbox} from './outbox/createOutbox';
 import type {Drafts} from './outbox/drafts/createDrafts';
-import type {Session, SignedIn} from './people/createSession';
+import type {Session, SignedIn} from './people/session';
 
 const SAVE_AFTER_MS = 100;
 

@@ -6,7 +6,7 @@ import {hideToast} from '../components/feedback/Toasts';
 import {ActivityContext} from '../contexts/ActivityContext';
 import {useDevice} from '../contexts/DeviceContext';
 import {useSession} from '../contexts/SessionContext';
-import type {SessionState} from '../core/people/createSession';
+import type {SessionState} from '../core/people/session';
 import {cameraLayout} from '../screens/camera/cameraLayout';
 
 function personOf(state: SessionState): string | undefined {

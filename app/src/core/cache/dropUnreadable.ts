@@ -9,7 +9,7 @@ import {isRefusal} from '../../api/http/apiError';
 import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
 import {mayRead} from '../../lib/understood';
-import type {Session} from '../people/createSession';
+import type {Session} from '../people/session';
 import {isUnder, keys} from './keys';
 import type {Cache} from './queries';
 import type {Refresh} from './refresher';

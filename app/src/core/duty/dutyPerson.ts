@@ -13,7 +13,7 @@ import {ignore} from '../../api/store';
 import type {Device, DutyService} from '../../device/ports';
 import {loadI18n, preferredLanguage} from '../../i18n';
 import type {Core} from '../createCore';
-import type {Account} from '../people/createSession';
+import type {Account} from '../people/session';
 import type {MemberParts} from '../workspace';
 
 export type DutyDevice = Pick<

@@ -11,7 +11,7 @@ import * as z from 'zod';
 import {isRefusal, signInEnded} from '../../api/http/apiError';
 import {UNITS} from '../cache/queries';
 import {recordLabelSchema} from '../outbox/commands/command';
-import type {Account} from '../people/createSession';
+import type {Account} from '../people/session';
 import type {DutyMember, DutyPerson, RecordPush} from './dutyPerson';
 
 /** What an alarm's button does, and to the record as it then stood. */

@@ -8,7 +8,7 @@ import {
   type Watched,
 } from '../../api/store';
 import type {PushGateway, Unsubscribe} from '../../device/ports';
-import type {Account} from '../people/createSession';
+import type {Account} from '../people/session';
 import type {DutyParts, DutyPerson} from './dutyPerson';
 
 export interface DutyConnection extends Pick<Live, 'onEvent' | 'confirmPush'> {

@@ -19,7 +19,7 @@ import {
 import {sameJson} from '../../api/json';
 import type {Runtime} from '../../api/runtime';
 import {ignore} from '../../api/store';
-import type {Session} from './createSession';
+import type {Session} from './session';
 import {bearer, post} from './tokens';
 
 /** The ways in which a person proves who they are. */

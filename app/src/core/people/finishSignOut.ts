@@ -6,7 +6,7 @@ import {isStillTried} from '../outbox/commands';
 import {photosLeft} from '../outbox/commands/photos';
 import type {Outbox} from '../outbox/createOutbox';
 import type {OutboxView} from '../outbox/outboxView';
-import type {HeldAccount, Session} from './createSession';
+import type {HeldAccount, Session} from './session';
 
 const LEAVING_DAYS = 14;
 

@@ -6,7 +6,7 @@ import {Avatar} from '../../../components/people/Avatar';
 import {useDevice} from '../../../contexts/DeviceContext';
 import {useSession} from '../../../contexts/SessionContext';
 import {countUnsentReports} from '../../../core/outbox/storage/owners';
-import type {ListedPerson} from '../../../core/people/createSession';
+import type {ListedPerson} from '../../../core/people/session';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 

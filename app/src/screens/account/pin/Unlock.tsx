@@ -7,7 +7,7 @@ import {ignore} from '../../../api/store';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useSession} from '../../../contexts/SessionContext';
-import type {ListedPerson} from '../../../core/people/createSession';
+import type {ListedPerson} from '../../../core/people/session';
 import {Masthead} from '../components/Masthead';
 import {QuietButton} from '../components/QuietButton';
 import {AskPin} from './PinSteps';

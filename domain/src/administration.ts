@@ -49,17 +49,22 @@ export function canManageMember(
 
 interface GivenToUnits {
   unitIds: readonly string[];
+  sendToUnitId?: string | null;
 }
 
-/** The admin must run every unit of the live version and of any saved edits. */
+function unitsOf({unitIds, sendToUnitId}: GivenToUnits): readonly string[] {
+  return sendToUnitId ? [...unitIds, sendToUnitId] : unitIds;
+}
+
+/** The admin must run every unit of the live version and of any saved edits, the one that it is sent to included. */
 export function canEditForm(
   chart: OrgChart,
   admin: Person,
   form: GivenToUnits & {unpublished?: GivenToUnits | null},
 ): boolean {
   return administersAll(chart, admin, [
-    ...form.unitIds,
-    ...(form.unpublished?.unitIds ?? []),
+    ...unitsOf(form),
+    ...(form.unpublished ? unitsOf(form.unpublished) : []),
   ]);
 }
 

@@ -146,10 +146,20 @@ export function applyAction<State extends RecordState>(
   };
 }
 
+/** The latest comment by anyone but the record's author. Only leaders and managers can have written one. */
+export function lastAnswer<Words extends {authorId: string}>(
+  record: Pick<RecordPlace, 'authorId'>,
+  comments: readonly Words[],
+): Words | undefined {
+  return comments.filter(({authorId}) => authorId !== record.authorId).pop();
+}
+
+/** Its author can while it is Submitted, and once they have been answered, until it is closed. */
 export function canComment(
   chart: OrgChart,
   person: RoleHolder,
   record: RecordState,
+  comments: readonly {authorId: string}[],
 ): boolean {
   if (record.status === 'withdrawn') return false;
   if (record.status === 'closed')
@@ -157,6 +167,7 @@ export function canComment(
   return (
     oversees(chart, person, record, RESPONDING_ROLES) ||
     mayRespond(chart, person, record.unitId) ||
-    (record.authorId === person.id && record.status === 'submitted')
+    (record.authorId === person.id &&
+      (record.status === 'submitted' || Boolean(lastAnswer(record, comments))))
   );
 }

@@ -1,4 +1,11 @@
-import {canRead, type RecordState} from '@crewline/domain';
+import {
+  canRead,
+  coveredUnits,
+  isHiddenFrom,
+  READING_ROLES,
+  type RecordState,
+} from '@crewline/domain';
+import {sql, type RawBuilder} from 'kysely';
 import type {Db} from './db/database';
 import type {Caller} from './http/authentication';
 import {accessDenied, notFound} from './http/errors';
@@ -28,10 +35,22 @@ export function timeOfChange(
   return isJustAhead ? next : now;
 }
 
-/** Another organisation's record is unknown here, so an id tells nothing about it. */
+type Reader = Pick<Caller, 'member' | 'directory'>;
+
+/** Another organisation's record is unknown here, as is a confidential one to an outsider, so an id tells nothing about them. */
+export function requireReadable(
+  {member, directory: {chart}}: Reader,
+  row: SubmissionRow | undefined,
+): SubmissionRow {
+  if (row?.orgId !== member.orgId || isHiddenFrom(chart, member, row))
+    throw notFound('submission');
+  if (!canRead(chart, member, row)) throw accessDenied();
+  return row;
+}
+
 export async function findReadableSubmission(
   db: Db,
-  {member, directory}: Pick<Caller, 'member' | 'directory'>,
+  caller: Reader,
   id: string,
 ): Promise<SubmissionRow> {
   const row = await db
@@ -39,7 +58,19 @@ export async function findReadableSubmission(
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
-  if (row?.orgId !== member.orgId) throw notFound('submission');
-  if (!canRead(directory.chart, member, row)) throw accessDenied();
-  return row;
+  return requireReadable(caller, row);
+}
+
+/** For a table with a `submission_id`: the opposite of `isHiddenFrom`. */
+export function mayKnowOfRecord({
+  member,
+  directory: {chart},
+}: Reader): RawBuilder<boolean> {
+  const read = coveredUnits(chart, member, READING_ROLES).map(({id}) => id);
+  if (read.length === chart.units.length) return sql`true`;
+  // As a value it is looked up by id. As a join it could be planned as a scan of every record.
+  return sql`(
+    select not confidential or author_id = ${member.id} or array[origin_unit_id, unit_id] && ${read}
+    from submissions where submissions.id = submission_id
+  ) is not false`;
 }

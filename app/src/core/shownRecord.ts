@@ -35,9 +35,11 @@ export function withoutHistory(
     comments: [],
     deliveries: [],
     skipped: [],
+    news: [],
     reassignments: [],
     nextAlert: null,
     smallCopies: [],
+    authorHasLeft: false,
     authorContact: {email: '', phone: null},
   };
 }

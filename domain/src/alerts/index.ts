@@ -1,4 +1,5 @@
 export * from './conditions';
+export * from './news';
 export * from './plan';
 export * from './reach';
 export * from './reassignment';

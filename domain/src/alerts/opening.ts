@@ -1,6 +1,8 @@
+import {isHiddenFrom} from '../confidential';
 import {isSerious} from '../priority';
 import type {RecordState} from '../status';
 import type {AlertRule} from '../wire/alerts';
+import type {Member} from '../wire/organisations';
 import {chaseLevels} from './chase';
 import {
   hopRecipients,
@@ -11,14 +13,21 @@ import {
 } from './recipients';
 import {whyNotSend} from './stillNeeded';
 
-/** The active people that a rule names. With none, those who have left, so that admins see it fail. */
+/**
+ * The active people that a rule names. With none, those who have left, so that admins see it fail.
+ * No rule tells of a confidential record to someone who cannot read it.
+ */
 function namedBy(
   {chart}: Chain,
   record: RecordState,
   rule: AlertRule,
-): string[] {
+): Member[] {
   const active = ruleRecipients(chart, rule, record.originUnitId);
-  return active.length > 0 ? active.map(({id}) => id) : rule.recipientMemberIds;
+  const named =
+    active.length > 0
+      ? active
+      : rule.recipientMemberIds.flatMap(id => chart.person(id) ?? []);
+  return named.filter(person => !isHiddenFrom(chart, person, record));
 }
 
 /** Who is told when a record arrives, with the `rules` that match it, or has to wait anew, with none. */
@@ -32,18 +41,18 @@ export function openingMessages(
   const byRule = [...rules]
     .sort((a, b) => (a.id < b.id ? -1 : 1))
     .flatMap(rule =>
-      namedBy(chain, record, rule).flatMap(id =>
+      namedBy(chain, record, rule).flatMap(({id}) =>
         messagesTo(id, rule.channels, priority, rule.id),
       ),
     );
 
-  const lacksLeader = (rule: AlertRule): boolean =>
-    rule.recipientRoles.includes('leader') &&
-    ruleRecipients(chain.chart, rule, record.originUnitId).length === 0;
+  const fallsToNearest = (rule: AlertRule): boolean =>
+    (record.confidential || rule.recipientRoles.includes('leader')) &&
+    !namedBy(chain, record, rule).some(({active}) => active);
   if (
     !isSerious(priority) &&
     status !== 'escalated' &&
-    !rules.some(lacksLeader)
+    !rules.some(fallsToNearest)
   )
     return byRule;
 

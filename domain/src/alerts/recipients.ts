@@ -1,7 +1,6 @@
 import type {OrgChart} from '../orgChart';
 import {isSerious, type Priority} from '../priority';
-import {canRead, holdersAtOrAbove, RESPONDING_ROLES} from '../scope';
-import type {RecordState} from '../status';
+import {holdersAtOrAbove, RESPONDING_ROLES} from '../scope';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Channel} from '../wire/common';
 import type {Contact, Member, Organisation, Unit} from '../wire/organisations';
@@ -114,24 +113,4 @@ export function hopRecipients<Person extends Contact>(
     person => person.id !== escalatedById,
   );
   return nearest ?? {unit: null, people: []};
-}
-
-/**
- * A late comment goes to whoever has or closed the record, or if they have gone, to those who answer
- * for its unit. A record that waits has its own alerts, and whoever takes it will read the comment.
- */
-export function lateCommentMessages(
-  {chart, organisation}: Chain,
-  record: RecordState,
-  writerId: string,
-): PlannedMessage[] {
-  if (record.handlerId === null || record.handlerId === writerId) return [];
-  const handler = chart.person(record.handlerId);
-  const people =
-    handler?.active && canRead(chart, handler, record)
-      ? [handler]
-      : hopRecipients(chart, record.unitId, writerId).people;
-  return people.flatMap(({id}) =>
-    messagesTo(id, organisation.chainChannels, record.priority),
-  );
 }

@@ -1,8 +1,9 @@
+import {isHiddenFrom} from '../confidential';
 import type {OrgChart} from '../orgChart';
 import {canRead, covers, READING_ROLES} from '../scope';
 import type {RecordState} from '../status';
 import type {AlertRule} from '../wire/alerts';
-import type {FailureCause, OccasionKind} from '../wire/deliveries';
+import {isNews, type FailureCause, type OccasionKind} from '../wire/deliveries';
 import type {Member} from '../wire/organisations';
 import {channelBlock, type PlannedMessage} from './recipients';
 
@@ -16,7 +17,7 @@ export interface Audience {
 
 /**
  * Why a message would not be sent as things now stand, or null. Someone whom a rule names hears
- * of a record whoever else has it. Anyone else is only being asked to respond, or to read a late comment.
+ * of a record whoever else has it. Anyone else is only being asked to respond, or to read what is new.
  */
 export function whyNotSend(
   {chart, rules}: Audience,
@@ -25,6 +26,7 @@ export function whyNotSend(
 ): FailureCause | null {
   const member = chart.person(memberId);
   if (!member || record.status === 'withdrawn') return 'not_needed';
+  if (isHiddenFrom(chart, member, record)) return 'not_needed';
 
   const rule = rules.find(({id}) => id === ruleId);
   const holds = (unitId: string, roles: typeof READING_ROLES): boolean =>
@@ -34,10 +36,11 @@ export function whyNotSend(
     holds(record.originUnitId, rule?.recipientRoles ?? []) ||
     (record.waiting && holds(record.unitId, READING_ROLES));
   const isNeeded =
-    kind === 'lateComment'
+    kind === 'lateComment' || isNews(kind)
       ? canRead(chart, member, record)
       : isAsked && record.handlerId !== memberId;
   if (!isNeeded) return 'not_needed';
   if (!member.active) return 'member_deactivated';
-  return channelBlock(member, channel, record.priority) && 'opted_out';
+  const urgency = isNews(kind) ? 'low' : record.priority;
+  return channelBlock(member, channel, urgency) && 'opted_out';
 }

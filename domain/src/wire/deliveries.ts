@@ -22,6 +22,14 @@ export const reassignmentSchema = z.object({
 });
 export type Reassignment = z.infer<typeof reassignmentSchema>;
 
+/** What asks for no response: someone commented on your report or closed it, or its author replied to you. */
+export const NEWS_KINDS = ['comment', 'closed', 'reply'] as const;
+export type NewsKind = (typeof NEWS_KINDS)[number];
+
+export function isNews(kind: string | undefined): kind is NewsKind {
+  return NEWS_KINDS.some(news => news === kind);
+}
+
 /** Why people are told. A `retry` is a new round, between steps, for those whom an outage kept from hearing. */
 export const occasionKindSchema = z.enum([
   'arrival',
@@ -31,6 +39,7 @@ export const occasionKindSchema = z.enum([
   'retry',
   ...REASSIGNMENT_KINDS,
   'lateComment',
+  ...NEWS_KINDS,
 ]);
 export type OccasionKind = z.infer<typeof occasionKindSchema>;
 
@@ -116,8 +125,11 @@ export type NextAlert = z.infer<typeof nextAlertSchema>;
 export const alertSchema = z.object({
   id: z.string(),
   submissionId: idSchema,
-  kind: occasionKindSchema,
+  kind: occasionKindSchema.exclude(NEWS_KINDS),
+  /** Where this is set, `kind` is `arrival`: the first release's app reads no list with a kind that it does not know. */
+  news: z.enum(NEWS_KINDS).nullable().default(null),
   priority: prioritySchema,
+  /** For a confidential record, "Confidential report" in the member's language. */
   templateName: z.string(),
   /** Where the record was: for a hop, the unit that it came from. */
   unitName: z.string(),

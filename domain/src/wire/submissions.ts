@@ -14,6 +14,7 @@ import {
 } from './common';
 import {
   deliverySchema,
+  deliveryStateSchema,
   nextAlertSchema,
   reassignmentSchema,
 } from './deliveries';
@@ -129,10 +130,20 @@ export const submissionDetailSchema = submissionSchema.extend({
   deliveries: z.array(deliverySchema),
   /** Messages that were planned and rightly never sent. Each `cause` says why. */
   skipped: z.array(deliverySchema.omit({state: true})).default([]),
+  /** Messages that told of a comment, a reply or its closing, sent or not. */
+  news: z
+    .array(
+      deliverySchema.extend({
+        state: z.enum([...deliveryStateSchema.options, 'skipped']),
+      }),
+    )
+    .default([]),
   reassignments: z.array(reassignmentSchema).default([]),
   nextAlert: nextAlertSchema.nullable(),
   /** Its photos whose full size has not arrived. */
   smallCopies: z.array(smallCopySchema).default([]),
+  /** Its author has been deactivated. */
+  authorHasLeft: z.boolean().default(false),
   authorContact: z.object({email: z.string(), phone: z.string().nullable()}),
 });
 export type SubmissionDetail = z.infer<typeof submissionDetailSchema>;

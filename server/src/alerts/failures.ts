@@ -15,11 +15,15 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
 import {accessDenied, notFound} from '../http/errors';
+import {mayKnowOfRecord} from '../records';
 import type {Services} from '../services';
 import {formOf} from '../templates/formOf';
 import type {VersionKey} from '../templates/versions';
+import {NEWS} from './occasions';
 
-const isListed = sql<boolean>`state = 'failed' and not dismissed`;
+function isListedFor(caller: Caller): RawBuilder<boolean> {
+  return sql`org_id = ${caller.member.orgId} and state = 'failed' and not dismissed and ${mayKnowOfRecord(caller)}`;
+}
 
 /** An admin of part of the tree looks after the members who hold a role in it. */
 function looksAfter({
@@ -39,10 +43,10 @@ type GroupHead = Omit<FailureGroup, 'memberName' | 'count' | 'records'>;
 type FailedRecord = RecordPlace &
   VersionKey & {id: string; submittedAt: string};
 
-function failuresOf({member}: Caller): RawBuilder<unknown> {
+function failuresOf(caller: Caller): RawBuilder<unknown> {
   return sql`
     select member_id, channel, cause, at as latest_at, last_error, submission_id from deliveries
-    where org_id = ${member.orgId} and ${isListed}`;
+    where ${isListedFor(caller)}`;
 }
 
 /** The groups that this admin looks after, the most recent first. */
@@ -118,7 +122,7 @@ async function inGroups(
     throw notFound('member');
   if (group && !looksAfter(caller)(group.memberId)) throw accessDenied();
   const groups = group ? [group] : await readGroupHeads(db, caller);
-  return sql`org_id = ${caller.member.orgId} and ${isListed} and (member_id, channel, cause) in (
+  return sql`${isListedFor(caller)} and (member_id, channel, cause) in (
     select * from json_to_recordset(${JSON.stringify(groups)}) as wanted ("memberId" uuid, channel text, cause text)
   )`;
 }
@@ -141,17 +145,18 @@ export async function resendFailures(
       with listed as (
         update deliveries set dismissed = true
         where id = any(array(select id from deliveries where ${wanted} order by id for update))
-        returning *
+        returning *, kind in ${NEWS} as is_news
       )
-      select distinct on (submission_id, member_id, channel) listed.id, member_id, channel, rule_id, kind, status,
+      select distinct on (submission_id, member_id, channel, is_news)
+        listed.id, member_id, channel, rule_id, kind, status, confidential,
         record.priority, record.unit_id, origin_unit_id, author_id, handler_id, waiting_since is not null as waiting
       from listed join submissions record on record.id = submission_id
       where not exists (
         select from deliveries other
         where (submission_id, member_id, channel) = (listed.submission_id, listed.member_id, listed.channel)
-          and state = 'pending'
+          and state = 'pending' and (other.kind in ${NEWS}) = is_news
       )
-      order by submission_id, member_id, channel, occasion desc`.execute(
+      order by submission_id, member_id, channel, is_news, occasion desc`.execute(
       transaction,
     );
     const ids = newest

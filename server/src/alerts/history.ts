@@ -1,4 +1,5 @@
 import {
+  isNews,
   nextChaseStep,
   type Delivery,
   type NextAlert,
@@ -86,12 +87,13 @@ export async function readAlertHistory(
 ): Promise<
   Pick<
     SubmissionDetail,
-    'deliveries' | 'skipped' | 'reassignments' | 'nextAlert'
+    'deliveries' | 'skipped' | 'news' | 'reassignments' | 'nextAlert'
   >
 > {
   const {chart} = directory;
   const rows = await readDeliveries(db, record.id);
   const all = rows.map(row => presentDelivery(directory, row));
+  const alerts = all.filter(({kind}) => !isNews(kind));
   const reassignments = await db
     .selectFrom('reassignments')
     .selectAll()
@@ -99,10 +101,11 @@ export async function readAlertHistory(
     .orderBy('position')
     .execute();
   return {
-    deliveries: all.flatMap(({state, ...one}) =>
+    deliveries: alerts.flatMap(({state, ...one}) =>
       state === 'skipped' ? [] : {...one, state},
     ),
-    skipped: all.filter(({state}) => state === 'skipped'),
+    skipped: alerts.filter(({state}) => state === 'skipped'),
+    news: all.filter(({kind}) => isNews(kind)),
     reassignments: reassignments.map(row => ({
       kind: row.kind,
       at: row.at,

@@ -1,5 +1,6 @@
 import {
   highestPriority,
+  isNews,
   LANGUAGES,
   type Language,
   type Member,
@@ -28,6 +29,7 @@ export interface AlertFacts
       | 'originUnitId'
       | 'overdue'
       | 'clockSuspect'
+      | 'confidential'
     > {
   waiting: boolean;
   /** Where the record was when the delivery was planned. */
@@ -85,6 +87,15 @@ function newsOf(facts: AlertFacts): {news: string; unitId: string} {
   return {news: 'waiting', unitId};
 }
 
+/** What a record's form is called wherever a passer-by may see it. */
+export function discreetName<Name>(
+  {language}: Pick<Member, 'language'>,
+  {confidential}: {confidential?: boolean},
+  formName: Name,
+): Name | string {
+  return confidential ? translate(language)('alerts:confidential') : formName;
+}
+
 export function writeAlert(
   {publicUrl}: Services,
   {chart, organisation}: Directory,
@@ -96,14 +107,16 @@ export function writeAlert(
   const {news, unitId} = newsOf(facts);
   const names = {
     priority: t(`alerts:priority.${facts.priority}`),
-    form: formName,
+    form: discreetName(to, facts, formName),
     unit: chart.unit(unitId)?.name ?? '',
+    context: facts.confidential ? 'confidential' : '',
   };
   const format = (facts.isThisYear ? WITHOUT_YEAR : WITH_YEAR).get(to.language);
+  const time = format?.format(new Date(facts.localTime)) ?? '';
   const when = t(facts.clockSuspect ? 'alerts:received' : 'alerts:written', {
-    time: format?.format(new Date(facts.localTime)) ?? '',
+    time,
   });
-  return {
+  const alert: AlertMessage = {
     id: facts.id,
     submissionId: facts.submissionId,
     to,
@@ -118,6 +131,12 @@ export function writeAlert(
       url: `${publicUrl}/app/submissions/${facts.submissionId}`,
     },
   };
+  if (!isNews(facts.kind)) return alert;
+
+  const title = t(`alerts:update.${facts.kind}.title`, names);
+  const body = t(`alerts:update.${facts.kind}.body`, {...names, time});
+  // However serious the record, this is nothing to wake anyone for.
+  return {...alert, priority: 'medium', subject: title, title, body};
 }
 
 export function withReplyCode(

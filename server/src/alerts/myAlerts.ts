@@ -1,6 +1,7 @@
 import {
   canRead,
   COUNT_CAP,
+  isNews,
   type Alert,
   type AlertQuery,
   type Page,
@@ -8,22 +9,27 @@ import {
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Caller} from '../http/authentication';
+import {mayKnowOfRecord} from '../records';
 import type {Services} from '../services';
 import {formOf} from '../templates/formOf';
 import {signalHistories} from './history';
+import {discreetName} from './messages';
 import {olderThan, takePage} from './newestFirst';
 
 export async function listAlerts(
   services: Services,
-  {member, directory: {chart}}: Caller,
+  caller: Caller,
   {view, cursor, limit}: AlertQuery,
 ): Promise<Page<Alert>> {
   const {db} = services;
+  const {member} = caller;
+  const {chart} = caller.directory;
   const mine = db
     .selectFrom('alerts')
     .selectAll()
     .where('memberId', '=', member.id)
     .where(olderThan(cursor))
+    .where(mayKnowOfRecord(caller))
     .$if(view === 'unacknowledged', query =>
       query.where('unacknowledged', '=', sql.lit(true)),
     )
@@ -36,6 +42,7 @@ export async function listAlerts(
     .selectAll('mine')
     .select(['orgId', 'templateId', 'templateVersion'])
     .select(['status', 'waitingSince', 'overdue', 'handlerId'])
+    .select(['confidential', 'submissions.priority as priorityNow'])
     .select(['authorId', 'originUnitId', 'submissions.unitId as heldByUnitId'])
     .orderBy('at', 'desc')
     .orderBy('mine.id', 'desc')
@@ -45,9 +52,10 @@ export async function listAlerts(
   const alerts = items.map(async row => ({
     id: row.id,
     submissionId: row.submissionId,
-    kind: row.kind,
-    priority: row.priority,
-    templateName: (await formOf(services, row)).name,
+    ...(isNews(row.kind)
+      ? {kind: 'arrival' as const, news: row.kind, priority: row.priorityNow}
+      : {kind: row.kind, news: null, priority: row.priority}),
+    templateName: discreetName(member, row, (await formOf(services, row)).name),
     unitName: chart.unit(row.unitId)?.name ?? '',
     at: row.at,
     read: row.read,
@@ -65,12 +73,13 @@ export async function listAlerts(
 
 export function countUnacknowledged(
   db: Db,
-  memberId: string,
+  caller: Caller,
 ): Promise<{count: number}> {
   const capped = db
     .selectFrom('alerts')
     .select('id')
-    .where('memberId', '=', memberId)
+    .where('memberId', '=', caller.member.id)
+    .where(mayKnowOfRecord(caller))
     .where('unacknowledged', '=', sql.lit(true))
     .orderBy('at', 'desc')
     .limit(COUNT_CAP);

@@ -1,4 +1,8 @@
-import type {PlannedOccasion, RecordEvent} from '@crewline/domain';
+import {
+  NEWS_KINDS,
+  type PlannedOccasion,
+  type RecordEvent,
+} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import type {Signal} from '../db/signals';
@@ -8,6 +12,9 @@ import type {SubmissionRow} from '../records';
 const MOST_SIGNALLED_MEMBERS = 150;
 
 export const ARRIVAL = 0;
+
+/** For `kind in`. */
+export const NEWS = sql`(${sql.join(NEWS_KINDS.map(kind => sql.lit(kind)))})`;
 
 export interface Occasion extends PlannedOccasion {
   number: number;
@@ -36,13 +43,13 @@ export const OCCASION_QUERIES = sql`
 /** The transaction must hold the record's lock. */
 export async function queueOccasion(
   transaction: Db,
-  submissionId: string,
+  {id, priority}: Pick<SubmissionRow, 'id' | 'priority'>,
   occasion: Occasion,
 ): Promise<void> {
   await sql`
     with record as (
-      select id, org_id, priority, ${JSON.stringify(occasion)}::json as occasion
-      from submissions where id = ${submissionId}
+      select id, org_id, ${priority}::priority as priority, ${JSON.stringify(occasion)}::json as occasion
+      from submissions where id = ${id}
     ), ${OCCASION_QUERIES}
     select`.execute(transaction);
 }
@@ -55,10 +62,10 @@ export async function refreshUnacknowledged(
 ): Promise<void> {
   await sql`
     update alerts set unacknowledged = not unacknowledged
-    where submission_id = ${submissionId} and unacknowledged <> (${waiting} and not exists (
+    where submission_id = ${submissionId} and unacknowledged <> (${waiting} and kind not in ${NEWS} and not exists (
       select from alerts newer
       where (newer.submission_id, newer.member_id) = (alerts.submission_id, alerts.member_id)
-        and newer.occasion > alerts.occasion
+        and newer.occasion > alerts.occasion and newer.kind not in ${NEWS}
     ))`.execute(transaction);
 }
 

@@ -1,5 +1,6 @@
 import {
   isFailure,
+  isNews,
   planAlerts,
   routeOf,
   whyNotSend,
@@ -100,7 +101,7 @@ async function tidyDeliveries(
 ): Promise<boolean> {
   const renewed = new Set(occasion?.messages.map(routeOf));
   const whyNot = (one: DeliveryRow): FailureCause | null =>
-    renewed.has(routeOf(one))
+    renewed.has(routeOf(one)) && !isNews(one.kind)
       ? 'replaced'
       : whyNotSend(directory, withWaiting(record), one);
   const calledOff = deliveries
@@ -166,7 +167,7 @@ export async function reviewAlerts(
     unitId: (plan.occasion.kind === 'hop' && action?.unitId) || record.unitId,
     at: now.toISOString(),
   };
-  if (occasion) await queueOccasion(transaction, submissionId, occasion);
+  if (occasion) await queueOccasion(transaction, record, occasion);
 
   const setting =
     revision === directory.revision

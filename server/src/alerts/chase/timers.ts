@@ -1,6 +1,7 @@
 import {hash} from 'node:crypto';
 import {
   holdsAnyRole,
+  isNews,
   READING_ROLES,
   type AlertPlan,
   type Wait,
@@ -39,7 +40,9 @@ export function waitOf(
 ): Wait | null {
   if (!timer) return null;
   return {
-    deliveries: deliveries.filter(one => one.occasion >= timer.firstOccasion),
+    deliveries: deliveries.filter(
+      ({occasion, kind}) => occasion >= timer.firstOccasion && !isNews(kind),
+    ),
     sinceMs: Date.parse(timer.since),
     hasStepped: timer.hasStepped,
   };

@@ -11,9 +11,11 @@ import type {VersionKey} from '../../templates/versions';
 import {hasDevice, obstacleOn} from '../channels/channels';
 import {SendFailure} from '../channels/sendFailure';
 import {writeAlert, type AlertFacts, type AlertMessage} from '../messages';
+import {NEWS} from '../occasions';
 
 export interface QueuedAlert
   extends AlertFacts, PlannedMessage, RecordState, VersionKey {
+  confidential: boolean;
   revision: string;
   hasDevice: boolean;
   isReplaced: boolean;
@@ -23,7 +25,7 @@ export interface QueuedAlert
 export const ALERT_FACTS = sql`lateral (
   select delivery.org_id, delivery.submission_id, delivery.member_id, delivery.rule_id,
     delivery.unit_id as from_unit_id, record.unit_id, origin_unit_id, author_id, handler_id,
-    status, record.priority, waiting_since is not null as waiting, overdue, clock_suspect,
+    status, record.priority, waiting_since is not null as waiting, overdue, clock_suspect, confidential,
     template_id, template_version, revision, wall at time zone 'UTC' as local_time,
     date_trunc('year', wall) = date_trunc('year', coalesce(delivery.tried_at, delivery.at) at time zone time_zone) as is_this_year,
     delivery.channel = 'push' and ${hasDevice(sql`delivery.member_id`)} as has_device,
@@ -31,6 +33,7 @@ export const ALERT_FACTS = sql`lateral (
       select from deliveries newer
       where (submission_id, member_id, channel) = (delivery.submission_id, delivery.member_id, delivery.channel)
         and occasion > delivery.occasion and state in ('pending', 'sent', 'read')
+        and (kind in ${NEWS}) = (delivery.kind in ${NEWS})
     ) as is_replaced
   from submissions record join organisations on organisations.id = record.org_id,
     timezone(time_zone, case when clock_suspect then submitted_at else filled_at end) wall

@@ -36,7 +36,7 @@ export function registerAlertRoutes(api: Api, services: Services): void {
         response: {200: countSchema},
       },
     },
-    ({caller}) => countUnacknowledged(db, caller.member.id),
+    ({caller}) => countUnacknowledged(db, caller),
   );
 
   api.post(

@@ -41,6 +41,7 @@ export async function readSubmissionDetail(
     ),
     events: events.map(event => presentEvent(directory, event)),
     comments: comments.map(comment => presentComment(directory, comment)),
+    authorHasLeft: !author?.active,
     authorContact: {email: author?.email ?? '', phone: author?.phone ?? null},
   };
 }

@@ -1,5 +1,5 @@
-import type {Comment, NewComment} from '@crewline/domain';
-import {alertOfLateComment} from '../../alerts/lateComment';
+import {newsOfComment, type Comment, type NewComment} from '@crewline/domain';
+import {tellOfNews} from '../../alerts/news';
 import {recordSignal} from '../../alerts/occasions';
 import type {Db} from '../../db/database';
 import {sendSignal} from '../../db/signals';
@@ -7,11 +7,9 @@ import {ApiError} from '../../http/errors';
 import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import {presentComment} from '../present';
-import type {SubmissionRow} from '../tables';
 import {commentsFull, hasRoomForComment} from './historyLimits';
-import {lockReadableRecord} from './lockRecord';
-import {judgeWords} from './oldView';
-import {readPastEvents, refuseComment, type Actor} from './refusals';
+import {judgeWords, lockView, type View} from './oldView';
+import {refuseComment, type Actor} from './refusals';
 
 export async function findComment(
   transaction: Db,
@@ -32,7 +30,7 @@ export async function findComment(
 export async function storeComment(
   transaction: Db,
   {member, directory}: Actor,
-  record: SubmissionRow,
+  {record, comments}: View,
   words: Pick<Comment, 'id' | 'text' | 'late'>,
   now: Date,
 ): Promise<Comment | undefined> {
@@ -46,12 +44,11 @@ export async function storeComment(
     .set({updatedAt: at})
     .where('id', '=', record.id)
     .execute();
-  const occasion = words.late
-    ? await alertOfLateComment(transaction, directory, record, comment)
-    : null;
-  await sendSignal(
+  await sendSignal(transaction, recordSignal('submission.comment', record));
+  await tellOfNews(
     transaction,
-    recordSignal('submission.comment', record, occasion),
+    {...record, updatedAt: at},
+    newsOfComment(directory, record, comment, comments),
   );
   return presentComment(directory, comment);
 }
@@ -64,7 +61,7 @@ export function addComment(
   {id, text, seenAt}: NewComment,
 ): Promise<{isNew: boolean; comment: Comment}> {
   return db.transaction().execute(async transaction => {
-    const record = await lockReadableRecord(transaction, caller, submissionId);
+    const view = await lockView(transaction, caller, submissionId, seenAt);
     const earlier = await findComment(transaction, caller, submissionId, id);
     if (earlier?.authorId === caller.member.id && earlier.text === text)
       return {isNew: false, comment: earlier};
@@ -72,11 +69,10 @@ export function addComment(
       throw new ApiError('id_taken', 'This id already holds another comment.');
 
     const now = clock.now();
-    const past = await readPastEvents(transaction, submissionId);
-    const verdict = judgeWords(caller, {record, past, seenAt}, now);
-    if (verdict === 'refused') throw refuseComment(caller, record, past);
+    const verdict = judgeWords(caller, view, now);
+    if (verdict === 'refused') throw refuseComment(caller, view);
     const words = {id, text, late: verdict === 'late'};
-    const comment = await storeComment(transaction, caller, record, words, now);
+    const comment = await storeComment(transaction, caller, view, words, now);
     if (!comment) throw commentsFull();
     return {isNew: true, comment};
   });

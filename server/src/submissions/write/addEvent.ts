@@ -1,20 +1,15 @@
-import {applyAction, type NewEvent} from '@crewline/domain';
+import {applyAction, newsOfClosing, type NewEvent} from '@crewline/domain';
 import {reviewAlerts} from '../../alerts/chase/review';
+import {tellOfNews} from '../../alerts/news';
 import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
-import {timeOfChange} from '../../records';
+import {timeOfChange, withWaiting} from '../../records';
 import type {Services} from '../../services';
 import type {SubmissionRow} from '../tables';
 import {findComment, storeComment} from './addComment';
 import {refuseEndlessTakeOver} from './historyLimits';
-import {lockReadableRecord} from './lockRecord';
-import {findUnseenChange, judgeWords, type View} from './oldView';
-import {
-  overtakenBy,
-  readPastEvents,
-  refuseAction,
-  type Actor,
-} from './refusals';
+import {findUnseenChange, judgeWords, lockView, type View} from './oldView';
+import {overtakenBy, refuseAction, type Actor} from './refusals';
 
 /** Gives the record as the action leaves it. */
 async function storeEvent(
@@ -83,7 +78,7 @@ async function addLateNote(
   const comment = await storeComment(
     transaction,
     caller,
-    record,
+    view,
     {id, text: note, late: true},
     now,
   );
@@ -101,8 +96,8 @@ export async function addEvent(
   const {id, action, seenAt} = event;
 
   const outcome = await db.transaction().execute(async transaction => {
-    const before = await lockReadableRecord(transaction, caller, submissionId);
-    const past = await readPastEvents(transaction, submissionId);
+    const view = await lockView(transaction, caller, submissionId, seenAt);
+    const {record: before, past} = view;
     const earlier = past.find(pastEvent => pastEvent.id === id);
     if (earlier?.byMemberId === member.id && earlier.action === action)
       return before;
@@ -110,8 +105,7 @@ export async function addEvent(
       throw new ApiError('id_taken', 'This id already holds another event.');
 
     const now = timeOfChange(before, clock.now());
-    const view = {record: before, past, seenAt};
-    const unseen = await findUnseenChange(transaction, caller, view);
+    const unseen = findUnseenChange(caller, view);
     const refusal = refuseAction(caller, before, past, event);
     if (refusal) {
       if (
@@ -130,6 +124,10 @@ export async function addEvent(
     refuseEndlessTakeOver(before, past.length, action);
 
     const record = await storeEvent(transaction, caller, before, event, now);
+    if (action === 'close') {
+      const news = newsOfClosing(directory, withWaiting(record));
+      await tellOfNews(transaction, record, news);
+    }
     return reviewAlerts(
       {transaction, directory, record, now: clock.now(), log},
       {byMemberId: member.id, unitId: before.unitId},

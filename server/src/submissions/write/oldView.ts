@@ -1,16 +1,41 @@
 import {canComment, type RecordState} from '@crewline/domain';
 import type {Db} from '../../db/database';
 import type {SubmissionRow} from '../tables';
-import type {Actor, Change, PastEvent} from './refusals';
+import {lockReadableRecord} from './lockRecord';
+import {
+  readPastEvents,
+  type Actor,
+  type Change,
+  type History,
+  type PastEvent,
+} from './refusals';
 
 /** Counted from the change that would have shut the words out. */
 const LATE_WORDS_MS = 14 * 24 * 3600_000;
 
-/** A locked record, with its events newest first, and its `updatedAt` as the caller saw it. */
-export interface View {
+/** A locked record with its history, and its `updatedAt` as the caller saw it. */
+export interface View extends History {
   record: SubmissionRow & RecordState;
-  past: PastEvent[];
   seenAt: string | null | undefined;
+}
+
+export async function lockView(
+  transaction: Db,
+  caller: Actor,
+  submissionId: string,
+  seenAt: View['seenAt'],
+): Promise<View> {
+  return {
+    record: await lockReadableRecord(transaction, caller, submissionId),
+    past: await readPastEvents(transaction, submissionId),
+    comments: await transaction
+      .selectFrom('comments')
+      .select(['authorId', 'at'])
+      .where('submissionId', '=', submissionId)
+      .orderBy('position')
+      .execute(),
+    seenAt,
+  };
 }
 
 function isUnseen({record, seenAt}: View, {at}: {at: string}): boolean {
@@ -27,23 +52,15 @@ function unseenEvents(view: View): PastEvent[] {
 }
 
 /** The latest action that someone else took since the caller looked, or else their latest comment. */
-export async function findUnseenChange(
-  transaction: Db,
+export function findUnseenChange(
   {member}: Actor,
   view: View,
-): Promise<Change | undefined> {
+): Change | undefined {
   const event = unseenEvents(view).find(one => one.byMemberId !== member.id);
-  if (event || !view.seenAt) return event;
-  const comment = await transaction
-    .selectFrom('comments')
-    .select(['authorId as byMemberId', 'at'])
-    .where('submissionId', '=', view.record.id)
-    .where('authorId', '!=', member.id)
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  if (event) return event;
+  const comment = view.comments.findLast(one => one.authorId !== member.id);
   return comment && isUnseen(view, comment)
-    ? {...comment, action: 'comment'}
+    ? {byMemberId: comment.authorId, at: comment.at, action: 'comment'}
     : undefined;
 }
 
@@ -53,11 +70,12 @@ export function judgeWords(
   view: View,
   now: Date,
 ): 'inTime' | 'late' | 'refused' {
-  const {record} = view;
+  const {record, comments} = view;
   const unseen = unseenEvents(view).reverse();
   const [first] = unseen;
   const mayAt = (status: PastEvent['fromStatus']): boolean =>
-    status !== 'queued' && canComment(chart, member, {...record, status});
+    status !== 'queued' &&
+    canComment(chart, member, {...record, status}, comments);
 
   if (mayAt(record.status))
     return first && record.status === 'closed' ? 'late' : 'inTime';

@@ -3,6 +3,7 @@ import {
   escalationChoice,
   judgeAction,
   type Action,
+  type Comment,
   type NewEvent,
   type RecordState,
 } from '@crewline/domain';
@@ -14,6 +15,14 @@ import type {SubmissionTables} from '../tables';
 
 export type Actor = Pick<Caller, 'member' | 'directory'>;
 export type PastEvent = Selectable<SubmissionTables['statusEvents']>;
+
+export interface History {
+  record: RecordState;
+  /** Newest first. */
+  past: PastEvent[];
+  /** Oldest first. */
+  comments: Pick<Comment, 'authorId' | 'at'>[];
+}
 
 /** Something that a person did to a record. */
 export interface Change extends Pick<PastEvent, 'byMemberId' | 'at'> {
@@ -131,11 +140,15 @@ export function refuseAction(
 /** For someone who cannot comment now: a conflict if they could have before its status moved on. */
 export function refuseComment(
   caller: Actor,
-  record: RecordState,
-  past: PastEvent[],
+  {record, past, comments}: History,
 ): ApiError {
   const asSubmitted: RecordState = {...record, status: 'submitted'};
-  return canComment(caller.directory.chart, caller.member, asSubmitted)
+  return canComment(
+    caller.directory.chart,
+    caller.member,
+    asSubmitted,
+    comments,
+  )
     ? overtakenBy(caller, past[0], 'The record takes no more comments.')
     : accessDenied();
 }

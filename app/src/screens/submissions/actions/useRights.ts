@@ -7,12 +7,12 @@ import {
   type ActionVerdict,
 } from '@crewline/domain';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import type {ShownRecord} from '../../../core/shownRecord';
+import type {ShownDetail, ShownRecord} from '../../../core/shownRecord';
 
 interface Rights {
   verdict(record: ShownRecord, action: Action): ActionVerdict;
   may(record: ShownRecord, action: Action): boolean;
-  mayComment(record: ShownRecord): boolean;
+  mayComment(record: ShownDetail): boolean;
 }
 
 /** What I may do, by the rules that the server enforces. A queued report is frozen. */
@@ -30,6 +30,6 @@ export function useRights(): Rights {
       chart !== undefined &&
       status !== 'queued' &&
       isKnown(STATUSES, status) &&
-      canComment(chart, self, {...record, status}),
+      canComment(chart, self, {...record, status}, record.comments),
   };
 }

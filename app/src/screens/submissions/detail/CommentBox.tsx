@@ -1,21 +1,57 @@
-import {isBlank, LIMITS, newCommentSchema} from '@crewline/domain';
+import {isBlank, lastAnswer, LIMITS, newCommentSchema} from '@crewline/domain';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/basics/Button';
+import {Text} from '../../../components/basics/Text';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {TextBox} from '../../../components/inputs/TextField';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useKeptText} from '../../../hooks/data/useKeptText';
+import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useSave} from '../../../hooks/ui/useSave';
-import type {ShownRecord} from '../../../core/shownRecord';
+import type {ShownDetail} from '../../../core/shownRecord';
 import {useRights} from '../actions/useRights';
 
 const textSchema = newCommentSchema.pick({text: true});
 
+/** Everyone who reads a record reads its comments. */
+function Audience({record}: {record: ShownDetail}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const path = useOrgChart()?.pathUp(record.originUnitId) ?? [];
+  const isMine = useSelf().id === record.authorId;
+  // After its site has moved, a record can be held off that site's path.
+  const isOnPath =
+    record.unitId === record.originUnitId ||
+    path.some(({id}) => id === record.unitId);
+  const units = isOnPath
+    ? record.originUnitName
+    : `${record.originUnitName}, ${record.unitName}`;
+
+  function told(): string {
+    if (isMine)
+      return t(
+        lastAnswer(record, record.comments)
+          ? 'comment.told.handler'
+          : 'comment.told.nobody',
+      );
+    const name = record.authorName;
+    if (record.authorHasLeft) return t('comment.told.left', {name});
+    return record.status === 'closed'
+      ? t('comment.told.authorOfClosed', {name})
+      : t('comment.told.author', {name});
+  }
+
+  return (
+    <Text variant="detail" tone="soft" className="px-1">
+      {`${told()} ${t('comment.readers', {units})}`}
+    </Text>
+  );
+}
+
 /** If the record stops taking comments while one is being typed, it can still be sent, as a late one. */
-export function CommentBox({record}: {record: ShownRecord}): ReactNode {
+export function CommentBox({record}: {record: ShownDetail}): ReactNode {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
   const isOpen = useRights().mayComment(record);
@@ -58,6 +94,7 @@ export function CommentBox({record}: {record: ShownRecord}): ReactNode {
         }
       />
       <FieldError message={error} />
+      {isOpen && <Audience record={record} />}
     </View>
   );
 }

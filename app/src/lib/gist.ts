@@ -1,4 +1,4 @@
-import {isBlank, type Field} from '@crewline/domain';
+import {isBlank, isWellbeingForm, type Field} from '@crewline/domain';
 import {dotted} from './lists';
 
 const MOST_ANSWERS = 3;
@@ -24,7 +24,7 @@ export function gistOf(
   fields: readonly Field[],
   inputs: Record<string, unknown>,
 ): string {
-  if (fields.some(({type}) => type === 'scale')) return '';
+  if (isWellbeingForm(fields)) return '';
   const answers = fields.flatMap(
     field => wordsOf(field, inputs[field.key]) ?? [],
   );

@@ -52,16 +52,21 @@ export function PriorityBadge({priority}: {priority: Priority}): ReactNode {
   );
 }
 
-const STATUS_FILLS: Record<Status | 'queued', Fill> = {
+const STATUS_FILLS: Record<Status | 'queued' | 'filed', Fill> = {
   queued: 'medium',
   submitted: 'low',
+  filed: 'done',
   acknowledged: 'tint',
   escalated: 'high',
   closed: 'done',
   withdrawn: 'low',
 };
 
-export function StatusBadge({status}: {status: Status | 'queued'}): ReactNode {
+export function StatusBadge({
+  status,
+}: {
+  status: Status | 'queued' | 'filed';
+}): ReactNode {
   const {t} = useTranslation();
   return (
     <Badge label={t(`status.${status}`)} fill={STATUS_FILLS[status] ?? 'low'} />

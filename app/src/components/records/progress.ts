@@ -1,4 +1,4 @@
-import {isKnown, isSerious, STATUSES} from '@crewline/domain';
+import {isFiled, isKnown, isSerious, STATUSES} from '@crewline/domain';
 import type {TFunction} from 'i18next';
 import type {Fill} from '../basics/fills';
 import type {ShownRecord} from '../../core/shownRecord';
@@ -33,6 +33,7 @@ export function progressOf(
     return {label: t('progress.unknown'), fill: 'low'};
   if (status === 'withdrawn')
     return {label: t('progress.withdrawn'), fill: 'low'};
+  if (isFiled(record)) return {label: t('progress.filed'), fill: 'done'};
   if (!record.waiting && name === null)
     return {label: t('progress.answered'), fill: 'tint'};
   if (status === 'closed')

@@ -1,4 +1,9 @@
-import {isSerious, priorityRank, type Submission} from '@crewline/domain';
+import {
+  isFiled,
+  isSerious,
+  priorityRank,
+  type Submission,
+} from '@crewline/domain';
 import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 import type {ShownDetail} from '../../core/shownRecord';
@@ -60,6 +65,8 @@ export function arrivalNews(
     detail: dotted(record.templateName, arrivedAt),
     advice,
   });
+  if (isFiled(record))
+    return news('arrived', t('arrival.filed'), t('arrival.filedAdvice'));
   // A receipt holds no history, and so says nothing of alerts.
   if (record.events.length === 0) return news('arrived', t('arrival.arrived'));
 

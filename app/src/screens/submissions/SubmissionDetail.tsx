@@ -1,4 +1,4 @@
-import {idSchema} from '@crewline/domain';
+import {idSchema, shownStatus} from '@crewline/domain';
 import {useIsFocused} from '@react-navigation/native';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactNode} from 'react';
@@ -58,7 +58,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
   return (
     <InnerScreen
       title={record.templateName}
-      subtitle={dotted(t(`common:status.${record.status}`), origin)}
+      subtitle={dotted(t(`common:status.${shownStatus(record)}`), origin)}
       asPane={isDesk}
       aside={
         <View className="flex-row items-center gap-2">

@@ -1,4 +1,4 @@
-import {isKnown, STATUSES} from '@crewline/domain';
+import {isFiled, isKnown, STATUSES} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import {useState, type ReactNode} from 'react';
@@ -62,6 +62,21 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   );
 }
 
+/** A filed check asks for nothing, so this is not its main action. */
+function QuietAcknowledge({record}: {record: ShownRecord}): ReactNode {
+  const {t} = useTranslation('submissions');
+  const save = useAction([record], 'acknowledge');
+  return (
+    <Button
+      fill="none"
+      shape="small"
+      label={t('action.acknowledge')}
+      busy={save.busy}
+      onPress={() => save.submit({})}
+    />
+  );
+}
+
 /** Only what I may do now. */
 export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
@@ -78,6 +93,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const stopAsking = (): void => setAsking(undefined);
   const atTop = verdict(record, 'escalate') === 'at_top';
   const mayTakeOver = !record.waiting && may(record, 'take');
+  const mayPickUp = isFiled(record) && may(record, 'acknowledge');
 
   const asks = (action: AskedAction) =>
     ({
@@ -111,8 +127,9 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
           <TakeBackButton recordId={record.id} onPress={setMistake} />
         )}
       </View>
-      {(atTop || mayTakeOver) && (
+      {(atTop || mayTakeOver || mayPickUp) && (
         <View className="flex-row flex-wrap items-center gap-x-2">
+          {mayPickUp && <QuietAcknowledge record={record} />}
           {mayTakeOver && (
             <Button
               {...asks('takeOver')}

@@ -1,4 +1,9 @@
-import type {Organisation, SubmissionDetail} from '@crewline/domain';
+import {
+  findingsOf,
+  shownStatus,
+  type Organisation,
+  type SubmissionDetail,
+} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,7 +14,7 @@ import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
 import {unitTrail} from '../../../lib/units';
 import {zonedTime} from '../../../lib/zonedTime';
-import {Answers} from '../answers/Answers';
+import {AnswerGrid, Answers, type AnswersProps} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
 import {History} from '../history/History';
 import {PrintedDeliveries} from './PrintedDeliveries';
@@ -28,6 +33,25 @@ function Section({
       </Heading>
       {children}
     </View>
+  );
+}
+
+/** Pictures are printed once, among the answers. */
+function PrintedFlags({fields, answers, medium}: AnswersProps): ReactNode {
+  const {t} = useTranslation('checks');
+  const findings = findingsOf(fields, answers);
+  if (!findings) return null;
+  const {flagged, checks, withFollowUps} = findings;
+  return (
+    <Section title={t('flaggedOf', {count: flagged, total: checks})}>
+      <AnswerGrid
+        fields={withFollowUps.filter(
+          ({type}) => type !== 'photo' && type !== 'signature',
+        )}
+        answers={answers}
+        medium={medium}
+      />
+    </Section>
   );
 }
 
@@ -63,9 +87,11 @@ export function PrintedRecord({
     ],
     ['heldBy', record.unitName],
     ['received', when(record.submittedAt)],
-    ['status', t(`common:status.${record.status}`)],
+    ['status', t(`common:status.${shownStatus(record)}`)],
     ['priority', t(`common:priority.${record.priority}`)],
   ] as const;
+  const {fields, answers} = record;
+  const filled = {fields, answers, medium: {isPaper: true, when, show}};
 
   return (
     <View className="gap-6">
@@ -100,12 +126,9 @@ export function PrintedRecord({
           </Fact>
         ))}
       </View>
+      <PrintedFlags {...filled} />
       <Section title={t('filing.answers')}>
-        <Answers
-          fields={record.fields}
-          answers={record.answers}
-          medium={{isPaper: true, when, show}}
-        />
+        <Answers {...filled} />
       </Section>
       <Section title={t('history.title')}>
         <History record={{...record, nextAlert: null}} when={when} />

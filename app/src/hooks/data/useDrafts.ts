@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
+import {createStore} from '../../api/store';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import type {Drafts, DraftsView} from '../../core/outbox/drafts/createDrafts';
 import type {DraftEditor} from '../../core/outbox/drafts/draftEditor';
@@ -26,9 +27,14 @@ export function useDraftEditor(
   return editor;
 }
 
+const NONE_UNDER_WAY: DraftEditor['underWay'] = createStore([]);
+
 /** Whether this question's answer is still being fetched or prepared. */
-export function useIsUnderWay(editor: DraftEditor, key: string): boolean {
-  return useWatchedPart(editor.underWay, all =>
+export function useIsUnderWay(
+  editor: DraftEditor | undefined,
+  key: string,
+): boolean {
+  return useWatchedPart(editor?.underWay ?? NONE_UNDER_WAY, all =>
     all.some(({fieldKey}) => fieldKey === key),
   );
 }

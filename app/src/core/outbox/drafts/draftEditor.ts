@@ -1,16 +1,18 @@
-import {
-  carryOver,
-  LIMITS,
-  type Problems,
-  type ReadInputs,
-} from '@crewline/domain';
+import {carryOver, type Problems, type ReadInputs} from '@crewline/domain';
 import AsyncLock from 'async-lock';
-import {createStore, ignore, until, type Watched} from '../../../api/store';
+import {
+  createStore,
+  ignore,
+  stopAll,
+  until,
+  type Watched,
+} from '../../../api/store';
 import type {LooseImage, Unsubscribe} from '../../../device/ports';
 import type {Queue} from '../queue';
 import {formCopySchema, type Draft, type FormCopy} from '../storage/format';
 import {idsIn, smallCopyOf, withoutImages} from '../storage/imageIds';
 import type {OutboxParts} from '../storage/memberStorage';
+import {readDraft} from './readDraft';
 import {makeSmallCopy, shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
 
@@ -30,11 +32,10 @@ export interface DraftEditor extends Watched<EditorState> {
   /** Any JSON value. Undefined clears the field. */
   setInput(fieldKey: string, input: unknown): void;
   setUnit(unitId: string): void;
-  /** How many more photos the record can take. */
-  photoRoom(): number;
   addPhotos(
     fieldKey: string,
     from: 'camera' | 'gallery',
+    read: ReadInputs,
   ): Promise<PhotosLeftOut>;
   setSignature(fieldKey: string, signature: LooseImage): Promise<void>;
   removeImage(fileId: string): void;
@@ -43,7 +44,7 @@ export interface DraftEditor extends Watched<EditorState> {
     fieldKey: string,
     search: () => Promise<boolean>,
   ): Promise<boolean>;
-  /** The answers that are still being fetched or prepared. Submit waits for them. */
+  /** The answers that are still being fetched or prepared. Submit waits for those whose questions are shown. */
   underWay: Watched<readonly {fieldKey: string}[]>;
   isSubmitWaiting(): boolean;
   /** Lets a waiting Submit go with what it has. */
@@ -67,7 +68,8 @@ export function createDraftEditor(
   const lock = new AsyncLock();
   let queueing: Promise<string> | null = null;
   const underWay = createStore<readonly {fieldKey: string}[]>([]);
-  let waiting: {lacking: boolean} | undefined;
+  /** While Submit waits, the questions whose answers did not come whole. */
+  let waiting: {lacking: string[]} | undefined;
   let isDiscarded = false;
 
   const draft = (): Draft => copy.get().draft;
@@ -76,12 +78,26 @@ export function createDraftEditor(
     copy.edit({inputs: {...draft().inputs, [fieldKey]: input}});
   }
 
-  function photoRoom(): number {
-    const {form, inputs} = draft();
-    const held = form.fields
-      .filter(field => field.type === 'photo')
-      .flatMap(field => idsIn(inputs[field.key]));
-    return Math.max(0, LIMITS.photosPerRecord - held.length);
+  function isShown(fieldKey: string, read: ReadInputs): boolean {
+    return readDraft(draft(), read, now()).shown.some(
+      ({key}) => key === fieldKey,
+    );
+  }
+
+  /** Its own photos count even if the question was hidden while they were being prepared. */
+  function photoRoom(fieldKey: string, read: ReadInputs): number {
+    const unseen = isShown(fieldKey, read)
+      ? []
+      : idsIn(draft().inputs[fieldKey]);
+    return readDraft(draft(), read, now()).photoRoom - unseen.length;
+  }
+
+  function untilNoneAwaited(read: ReadInputs): Promise<unknown> {
+    const subscribe = (check: () => void): Unsubscribe =>
+      stopAll([underWay.subscribe(check), copy.subscribe(check)]);
+    return until({get: underWay.get, subscribe}, all =>
+      all.every(({fieldKey}) => !isShown(fieldKey, read)),
+    );
   }
 
   async function keep(
@@ -107,7 +123,7 @@ export function createDraftEditor(
       cameWhole = isWhole(result);
       return result;
     } finally {
-      if (waiting && !cameWhole) waiting.lacking = true;
+      if (!cameWhole) waiting?.lacking.push(fieldKey);
       underWay.set(underWay.get().filter(other => other !== entry));
     }
   }
@@ -115,10 +131,11 @@ export function createDraftEditor(
   async function keepPhotos(
     fieldKey: string,
     chosen: LooseImage[],
+    read: ReadInputs,
   ): Promise<PhotosLeftOut> {
     const leftOut = {unreadable: 0, overLimit: 0};
     for (const original of chosen) {
-      const full = photoRoom() === 0;
+      const full = photoRoom(fieldKey, read) <= 0;
       const photo = full ? null : await shrinkPhoto(photos, original);
       if (photo) {
         const fileId = await keep(photo, await makeSmallCopy(photos, photo));
@@ -130,8 +147,11 @@ export function createDraftEditor(
     return leftOut;
   }
 
-  async function choose(from: 'camera' | 'gallery'): Promise<LooseImage[]> {
-    if (from === 'gallery') return photos.pick(Math.max(1, photoRoom()));
+  async function choose(
+    from: 'camera' | 'gallery',
+    room: number,
+  ): Promise<LooseImage[]> {
+    if (from === 'gallery') return photos.pick(Math.max(1, room));
     const photo = await photos.capture();
     return photo ? [photo] : [];
   }
@@ -146,7 +166,6 @@ export function createDraftEditor(
     isSubmitWaiting: () => waiting !== undefined,
     stopWaiting: () => underWay.set([]),
     setInput,
-    photoRoom,
     setUnit: unitId => copy.edit({unitId}),
     open() {
       const stopFollowing = copy.followOthers();
@@ -155,14 +174,16 @@ export function createDraftEditor(
         copy.save().catch(ignore);
       };
     },
-    async addPhotos(fieldKey, from) {
+    async addPhotos(fieldKey, from, read) {
       // The system may end the app while the camera or the gallery is open.
       await copy.save();
       return track(
         fieldKey,
         async () => {
-          const chosen = await choose(from);
-          return lock.acquire('photos', () => keepPhotos(fieldKey, chosen));
+          const chosen = await choose(from, photoRoom(fieldKey, read));
+          return lock.acquire('photos', () =>
+            keepPhotos(fieldKey, chosen, read),
+          );
         },
         ({unreadable, overLimit}) => unreadable + overLimit === 0,
       ).finally(photos.holdLooseImages?.());
@@ -188,8 +209,8 @@ export function createDraftEditor(
         isDiscarded = true;
       }),
     async submit(read) {
-      const wait = (waiting ??= {lacking: false});
-      await until(underWay, ({length}) => length === 0);
+      const wait = (waiting ??= {lacking: []});
+      await untilNoneAwaited(read);
       waiting = undefined;
       if (isDiscarded) return {problems: {}};
       if (!queueing) {
@@ -199,7 +220,8 @@ export function createDraftEditor(
         queueing = copy.finish(last => queue({...last, form}, answers));
         queueing.catch(() => (queueing = null));
       }
-      return {id: await queueing, lacking: wait.lacking};
+      const lacking = wait.lacking.some(key => isShown(key, read));
+      return {id: await queueing, lacking};
     },
   };
 }

@@ -5,13 +5,13 @@ import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
 import {useDraftEditor} from '../../../hooks/data/useDrafts';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {EditorState} from '../../../core/outbox/drafts/workingCopy';
+import {dotted} from '../../../lib/lists';
 import {useKeepDraft} from '../hooks/useKeepDraft';
 import type {OpenEditor} from '../hooks/useOpening';
-import {useProblems} from '../hooks/useProblems';
+import {useReading} from '../hooks/useReading';
 import {useSubmit} from '../hooks/useSubmit';
 import {FormPage} from './FormPage';
 import {SubmitBar} from './SubmitBar';
-import {UnitPicker} from './UnitPicker';
 
 function savingOf({draft, unsaved, saveFailed}: EditorState) {
   if (saveFailed) return 'failed';
@@ -30,25 +30,37 @@ export const OpenDraft = memo(function OpenDraft({
   const editor = useDraftEditor(open);
   const name = useWatchedPart(editor, ({draft}) => draft.form.name);
   const saving = useWatchedPart(editor, savingOf);
-  const {refused, ...submitting} = useSubmit(editor);
-  const problems = useProblems(editor, refused);
+  const reading = useReading(editor);
+  const done = useWatchedPart(
+    reading,
+    ({answers}) => Object.keys(answers).length,
+  );
+  const total = useWatchedPart(reading, ({shown}) => shown.length);
+  const submitting = useSubmit(editor);
   useKeepDraft(editor, onDraft);
 
   return (
     <InnerScreen
       title={name}
-      subtitle={t(`saving.${saving}`)}
+      subtitle={dotted(
+        t('count', {used: done, limit: total}),
+        t(`saving.${saving}`),
+      )}
+      progress={{label: t('progress'), done, total}}
       scrolls={false}
-      aside={<UnitPicker editor={editor} />}
       footer={
         <SubmitBar
           editor={editor}
-          problemCount={refused ? Object.keys(problems).length : 0}
+          reading={reading}
           saveFailed={saving === 'failed'}
           {...submitting}
         />
       }>
-      <FormPage editor={editor} problems={problems} refused={refused} />
+      <FormPage
+        editor={editor}
+        reading={reading}
+        refused={submitting.refused}
+      />
       <LeaveGuard unsaved={saving === 'failed'} />
     </InnerScreen>
   );

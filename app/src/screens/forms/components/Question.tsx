@@ -1,15 +1,29 @@
-import {isBlank, LIMITS, type Field, type Problem} from '@crewline/domain';
+import {
+  isBlank,
+  isFlagged,
+  LIMITS,
+  type Field,
+  type Problem,
+} from '@crewline/domain';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
+import {Icon} from '../../../components/basics/Icon';
 import {FieldError} from '../../../components/inputs/Labelled';
-import {Heading} from '../../../components/basics/Text';
+import {Heading, Text} from '../../../components/basics/Text';
+import {useAnnouncement} from '../../../hooks/ui/useAnnouncement';
+import {isCheck} from '../cards';
 
 export interface QuestionProps {
   field: Field;
+  input: unknown;
   problem: Problem | undefined;
   card: Ref<View>;
+  /** Other questions are on its card. */
+  isShared: boolean;
+  isInSection: boolean;
 }
 
 interface Parts {
@@ -20,16 +34,41 @@ interface Parts {
   children: ReactNode;
 }
 
-/** The card that every input sits in. */
+const SPACINGS = {
+  alone: 'gap-2.5 rounded-2xl p-3.5',
+  shared: 'gap-2.5 rounded-xl px-1.5 pb-[3px] pt-[5px]',
+  tight: 'gap-1 rounded-xl px-1.5 py-[3px]',
+};
+
+function Advice({advice}: {advice: string}): ReactNode {
+  useAnnouncement(advice);
+  return (
+    <View role="alert" className="flex-row items-center gap-2 py-1">
+      <Icon as={OctagonAlert} tone="error" size={20} />
+      <Text variant="label" tone="error" className="flex-1">
+        {advice}
+      </Text>
+    </View>
+  );
+}
+
+/** What goes round every input: its label and help above, and its advice and problem below. */
 export function Question({
-  field: {label, required},
+  field,
+  input,
   problem,
   card,
+  isShared,
+  isInSection,
   words,
   aside,
   children,
 }: QuestionProps & Parts): ReactNode {
   const {t} = useTranslation(['forms', 'common']);
+  const {label, required, help, advice} = field;
+  // A required check is changed, never cleared, so a list of them needs no room for that button.
+  const isTight = isShared && required && isCheck(field);
+  const spacing = isTight ? 'tight' : isShared ? 'shared' : 'alone';
 
   function usualWords(code: Problem): string {
     if (code === 'required') return t('problems.required');
@@ -43,17 +82,25 @@ export function Question({
       role="group"
       aria-label={label}
       tabIndex={-1}
-      className={`gap-2.5 rounded-2xl border-2 bg-card p-3.5 web:outline-none ${problem ? 'border-error' : 'border-card'}`}>
+      className={`border-2 web:outline-none ${SPACINGS[spacing]} ${problem ? 'border-error' : 'border-transparent'} ${problem && isShared ? 'mb-1' : ''}`}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-3">
-        <Heading
-          variant="label"
-          aria-label={required ? t('requiredLabel', {label}) : undefined}
-          className="min-w-0 grow basis-[50%]">
-          {required ? `${label}\u00a0*` : label}
-        </Heading>
-        {aside}
+        <View className="min-w-0 grow basis-[50%]">
+          <Heading
+            level={isInSection ? 3 : 2}
+            variant={isShared ? 'body' : 'label'}
+            aria-label={required ? t('requiredLabel', {label}) : undefined}>
+            {required ? `${label}\u00a0*` : label}
+          </Heading>
+          {Boolean(help) && (
+            <Text variant="detail" tone="soft">
+              {help}
+            </Text>
+          )}
+        </View>
+        {!isTight && aside}
       </View>
       {children}
+      {isFlagged(field, input) && <Advice advice={advice || t('flagged')} />}
       {problem && (
         <FieldError message={words?.[problem] ?? usualWords(problem)} />
       )}

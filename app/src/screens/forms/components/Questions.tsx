@@ -1,79 +1,146 @@
-import type {Field, Problem, Problems} from '@crewline/domain';
+import type {Field, Problems} from '@crewline/domain';
 import {
   memo,
   startTransition,
+  useCallback,
   useEffect,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
+import {shallow} from 'zustand/shallow';
+import {Heading, Text} from '../../../components/basics/Text';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import {sameItems} from '../../../lib/lists';
+import {cardsOf, type QuestionGroup} from '../cards';
+import {problemToShow, type Reading} from '../hooks/useReading';
 import {INPUTS} from '../inputs';
 
 /** A long form opens with this many questions, and the rest follow between taps and keystrokes. */
 const BATCH = 10;
 
-interface Shared {
-  editor: DraftEditor;
+/** Each of these must keep its identity, or every question renders again. */
+interface QuestionsProps {
+  reading: Reading;
+  onInput(fieldKey: string, input: unknown): void;
+  editor?: DraftEditor;
   /** Why Submit was last refused. */
-  refused: Problems | undefined;
-  reveal(card: View): void;
+  refused?: Problems;
+  /** Brings the first refused question into view. */
+  reveal?(card: View): void;
 }
+
+type Placing = Pick<QuestionGroup, 'isShared' | 'isInSection'>;
+type AnswerableProps = QuestionsProps & Placing & {field: Field};
 
 /** Watches its own input, so a keystroke renders one question. */
 const Answerable = memo(function Answerable({
+  reading,
+  onInput,
   editor,
   field,
-  problem,
   refused,
   reveal,
-}: Shared & {field: Field; problem: Problem | undefined}) {
-  const input = useWatchedPart(editor, ({draft}) => draft.inputs[field.key]);
+  ...placing
+}: AnswerableProps): ReactNode {
+  const {key, type} = field;
+  const input = useWatchedPart(reading, ({inputs}) => inputs[key]);
+  const problem = useWatchedPart(reading, now =>
+    problemToShow(now, refused, key),
+  );
   const card = useRef<View>(null);
   useEffect(() => {
-    if (refused && card.current) reveal(card.current);
-  }, [refused, reveal]);
+    if (card.current) reveal?.(card.current);
+  }, [reveal]);
 
-  const Input = INPUTS[field.type];
+  const Input = INPUTS[type];
   return (
     <Input
-      question={{field, problem, card}}
-      editor={editor}
-      input={input}
-      refused={refused !== undefined}
-      onChange={next => editor.setInput(field.key, next)}
+      question={{field, input, problem, card, ...placing}}
+      {...{editor, reading, input}}
+      refused={reveal !== undefined}
+      onChange={next => onInput(key, next)}
     />
   );
 });
 
-export function Questions({
-  problems,
-  refused,
-  ...shared
-}: Shared & {problems: Problems}): ReactNode {
-  const fields = useWatchedPart(shared.editor, ({draft}) => draft.form.fields);
-  const [batches, setBatches] = useState(1);
-  const needed = Math.ceil(fields.length / BATCH);
-  useEffect(() => {
-    if (batches < needed) startTransition(() => setBatches(batches + 1));
-  }, [batches, needed]);
+type CardProps = QuestionsProps &
+  Omit<QuestionGroup, 'key'> & {firstRefused: string | undefined};
 
-  const firstRefused = refused && fields.find(({key}) => key in refused);
-  const drawn = Array.from({length: Math.min(batches, needed)}, (_, batch) => (
-    <View key={batch} className="gap-2.5 pb-2.5 web:[contain:content]">
-      {fields.slice(batch * BATCH, (batch + 1) * BATCH).map(field => (
-        <Answerable
-          key={field.key}
-          field={field}
-          problem={problems[field.key]}
-          refused={field === firstRefused ? refused : undefined}
+const QuestionCard = memo(
+  function QuestionCard({
+    heading,
+    help,
+    fields,
+    firstRefused,
+    reveal,
+    ...shared
+  }: CardProps): ReactNode {
+    return (
+      <View
+        className={`mb-2.5 rounded-2xl bg-card web:!block web:[contain:content] ${shared.isShared ? 'px-2 py-[11px]' : ''}`}>
+        {heading !== undefined && (
+          <View className={shared.isShared ? 'px-2 py-1' : 'px-4 pt-4'}>
+            <Heading>{heading}</Heading>
+            {Boolean(help) && (
+              <Text variant="detail" tone="soft">
+                {help}
+              </Text>
+            )}
+          </View>
+        )}
+        {fields.map(field => (
+          <Answerable
+            key={field.key}
+            field={field}
+            reveal={field.key === firstRefused ? reveal : undefined}
+            {...shared}
+          />
+        ))}
+      </View>
+    );
+  },
+  ({fields: before, ...was}, {fields, ...is}) =>
+    sameItems(before, fields) && shallow(was, is),
+);
+
+/** The questions that are asked, as the answers stand. */
+export function Questions({reveal, ...shared}: QuestionsProps): ReactNode {
+  const {reading, refused} = shared;
+  const fields = useWatchedPart(reading, ({form}) => form.fields);
+  const shown = useWatchedPart(reading, now => now.shown);
+
+  // It counts up to all the fields, so that a follow-up never pushes the last question out.
+  const [drawn, setDrawn] = useState(BATCH);
+  useEffect(() => {
+    if (drawn < fields.length) startTransition(() => setDrawn(drawn + BATCH));
+  }, [drawn, fields.length]);
+
+  // Once for each refusal, even if that question is hidden and comes back.
+  const revealedFor = useRef<Problems>(undefined);
+  const revealOnce = useCallback(
+    (card: View) => {
+      if (revealedFor.current !== refused) reveal?.(card);
+      revealedFor.current = refused;
+    },
+    [refused, reveal],
+  );
+  const firstRefused = refused && fields.find(({key}) => key in refused)?.key;
+
+  // As contained blocks, and not flex items, a browser leaves the other cards alone at each keystroke.
+  return (
+    <View className="-mb-2.5 web:!block">
+      {cardsOf(fields, shown.slice(0, drawn)).map(({key, ...card}) => (
+        <QuestionCard
+          key={key}
+          firstRefused={firstRefused}
+          reveal={revealOnce}
+          {...card}
           {...shared}
         />
       ))}
     </View>
-  ));
-  // As contained blocks, and not flex items, a browser leaves the other batches alone at each keystroke.
-  return <View className="-mb-2.5 web:!block">{drawn}</View>;
+  );
 }

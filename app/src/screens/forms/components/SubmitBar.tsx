@@ -6,26 +6,32 @@ import {Button} from '../../../components/basics/Button';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
-import {useWatchedPart} from '../../../hooks/data/useWatched';
+import {useWatched, useWatchedPart} from '../../../hooks/data/useWatched';
+import {problemToShow, type Reading} from '../hooks/useReading';
 import type {Submitting} from '../hooks/useSubmit';
 
-interface SubmitBarProps extends Pick<Submitting, 'submit' | 'state'> {
+interface SubmitBarProps extends Submitting {
   editor: DraftEditor;
-  problemCount: number;
+  reading: Reading;
   saveFailed: boolean;
 }
 
 /** What Submit is waiting for, and a way past it for a report that cannot wait. */
-function Awaited({editor}: {editor: DraftEditor}): ReactNode {
+function Awaited({
+  editor,
+  reading,
+}: Pick<SubmitBarProps, 'editor' | 'reading'>): ReactNode {
   const {t} = useTranslation('forms');
-  const key = useWatchedPart(editor.underWay, ([first]) => first?.fieldKey);
-  const field = editor.get().draft.form.fields.find(one => one.key === key);
-  if (key === undefined) return null;
+  const underWay = useWatched(editor.underWay);
+  const field = useWatchedPart(reading, ({shown}) =>
+    shown.find(({key}) => underWay.some(({fieldKey}) => fieldKey === key)),
+  );
+  if (!field) return null;
   return (
     <>
       <Text role="status" variant="detail" tone="soft" className="text-center">
         {t(
-          field?.type === 'location'
+          field.type === 'location'
             ? 'submit.awaitsLocation'
             : 'submit.awaitsPictures',
         )}
@@ -45,10 +51,19 @@ export function SubmitBar({
   editor,
   submit,
   state,
-  problemCount,
+  reading,
+  refused,
   saveFailed,
 }: SubmitBarProps): ReactNode {
   const {t} = useTranslation('forms');
+  const flagged = useWatchedPart(reading, now => now.flagged.length);
+  const problemCount = useWatchedPart(reading, now =>
+    refused
+      ? Object.keys(now.problems).filter(key =>
+          problemToShow(now, refused, key),
+        ).length
+      : 0,
+  );
 
   function obstacle(): string | undefined {
     if (state === 'failed') return t('submit.failed');
@@ -60,12 +75,16 @@ export function SubmitBar({
   return (
     <View className="flex-1 gap-2">
       <FieldError message={obstacle()} />
-      {state === 'busy' && <Awaited editor={editor} />}
+      {state === 'busy' && <Awaited editor={editor} reading={reading} />}
       {state === 'saved' ? (
         <Button label={t('submit.saved')} icon={Check} fill="done" />
       ) : (
         <Button
-          label={t('submit.action')}
+          label={
+            flagged > 0
+              ? t('submit.flagged', {count: flagged})
+              : t('submit.action')
+          }
           busy={state === 'busy'}
           onPress={submit}
         />

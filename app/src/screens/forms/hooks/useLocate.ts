@@ -14,7 +14,7 @@ type LocateState = 'idle' | 'searching' | 'off' | 'noFix';
 
 /** Asks for permission only on a tap, so opening a form records nothing about where someone is. */
 export function useLocate(
-  editor: DraftEditor,
+  editor: DraftEditor | undefined,
   fieldKey: string,
 ): {
   state: LocateState;
@@ -45,9 +45,9 @@ export function useLocate(
     if (!allowed) return 'off';
     const {takenAtMs, ...position} = await locator.locate(WAIT_MS);
     if (Date.now() - takenAtMs > FRESH_MS) return 'noFix';
-    const answer = editor.get().draft.inputs[fieldKey] as
+    const answer = editor?.get().draft.inputs[fieldKey] as
       LocationAnswer | undefined;
-    editor.setInput(fieldKey, {...answer, ...position});
+    editor?.setInput(fieldKey, {...answer, ...position});
     return 'idle';
   }
 
@@ -60,6 +60,6 @@ export function useLocate(
   return {
     state: isSearching ? 'searching' : state,
     // The form itself says when a save fails.
-    locate: () => void editor.awaitInput(fieldKey, find).catch(ignore),
+    locate: () => void editor?.awaitInput(fieldKey, find).catch(ignore),
   };
 }

@@ -1,13 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {ChoiceDialog} from '../../../components/dialogs/ChoiceDialog';
 import {SelectBox} from '../../../components/inputs/SelectField';
 import {Text} from '../../../components/basics/Text';
 import {toggled} from '../../../lib/lists';
 import {ClearButton, Question} from '../components/Question';
 import type {InputProps} from './inputProps';
-import {Option} from './Option';
+import {Options} from './Options';
 
 /** A longer list opens in a dialog, with a search box. */
 const MOST_IN_VIEW = 8;
@@ -34,17 +33,13 @@ export function ChoiceInput({
       {...question}
       aside={<ClearButton input={input} onPress={onChange} />}>
       {options.length <= MOST_IN_VIEW ? (
-        <View role={several ? undefined : 'radiogroup'} className="gap-2">
-          {options.map(option => (
-            <Option
-              key={option}
-              role={several ? 'checkbox' : 'radio'}
-              label={option}
-              checked={chosen.includes(option)}
-              onPress={() => choose(option)}
-            />
-          ))}
-        </View>
+        <Options
+          field={question.field}
+          values={options}
+          labelOf={String}
+          chosen={chosen}
+          onPress={choose}
+        />
       ) : (
         <>
           <SelectBox

@@ -2,7 +2,8 @@ import {cleanText, countCodePoints} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/basics/Text';
-import {TextBox, type TextBoxProps} from '../../../components/inputs/TextField';
+import type {TextBoxProps} from '../../../components/inputs/TextField';
+import {AnswerBox} from './AnswerBox';
 
 const COUNT_FROM = 0.8;
 
@@ -15,7 +16,7 @@ export function LimitedText({
   const used = countCodePoints(cleanText(box.value));
   return (
     <>
-      <TextBox autoComplete="off" {...box} />
+      <AnswerBox {...box} />
       {used >= limit * COUNT_FROM && (
         <Text
           variant="detail"

@@ -80,6 +80,7 @@ export function LocationInput({
           icon={LocateFixed}
           fill="tint"
           busy={state === 'searching'}
+          disabled={!editor}
           className="grow"
           onPress={locate}
         />

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Button, IconButton} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
-import {TextBox} from '../../../components/inputs/TextField';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {Question} from '../components/Question';
+import {AnswerBox} from './AnswerBox';
 import type {InputProps} from './inputProps';
 
 const TYPING_PAUSE_MS = 1200;
@@ -61,12 +61,11 @@ export function NumberInput({
           {range('limits')}
         </Text>
       )}
-      <TextBox
+      <AnswerBox
         ref={box}
         label={label}
         placeholder={t('number.any')}
         inputMode="decimal"
-        autoComplete="off"
         aria-invalid={problem !== undefined}
         value={text}
         onChangeText={onChange}

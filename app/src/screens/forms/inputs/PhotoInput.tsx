@@ -14,6 +14,7 @@ import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {idsIn} from '../../../core/outbox/storage/imageIds';
 import {useTheme} from '../../../themes/ThemeProvider';
 import {Question} from '../components/Question';
+import {useReadInputs} from '../hooks/useReadInputs';
 import type {InputProps} from './inputProps';
 import {PhotoTile} from './PhotoTile';
 
@@ -22,16 +23,23 @@ const SOURCES = [
   {source: 'gallery', icon: Images},
 ] as const;
 
-export function PhotoInput({question, input, editor}: InputProps): ReactNode {
+export function PhotoInput({
+  question,
+  input,
+  reading,
+  editor,
+}: InputProps): ReactNode {
   const {t} = useTranslation('forms');
   const {colors} = useTheme();
   const {key, label} = question.field;
   const ids = idsIn(input);
   const limit = LIMITS.photosPerRecord;
-  const room = useWatchedPart(editor, editor.photoRoom);
+  const read = useReadInputs();
+  const room = useWatchedPart(reading, ({photoRoom}) => photoRoom);
   const isAdding = useIsUnderWay(editor, key);
   const adding = useMutation({
-    mutationFn: (source: 'camera' | 'gallery') => editor.addPhotos(key, source),
+    mutationFn: async (source: 'camera' | 'gallery') =>
+      editor?.addPhotos(key, source, read),
   });
 
   function leftOut(reason: 'unreadable' | 'overLimit'): string | undefined {
@@ -66,7 +74,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
             title={label}
             onRemove={() => {
               adding.reset();
-              editor.removeImage(id);
+              editor?.removeImage(id);
             }}
           />
         ))}
@@ -74,6 +82,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
           SOURCES.map(({source, icon}) => (
             <Touchable
               key={source}
+              disabled={!editor}
               className="min-h-20 min-w-[31%] grow items-center justify-center gap-1 rounded-xl bg-tint p-2"
               onPress={() => adding.mutate(source)}>
               <Icon as={icon} tone="action" />
@@ -83,7 +92,7 @@ export function PhotoInput({question, input, editor}: InputProps): ReactNode {
             </Touchable>
           ))}
       </View>
-      {room === 0 && (
+      {room <= 0 && question.problem !== 'too_many_photos' && (
         <Text variant="detail" tone="soft">
           {t(ids.length > 0 ? 'photo.full' : 'photo.fullElsewhere', {limit})}
         </Text>

@@ -16,17 +16,19 @@ export function ScaleInput({question, input, onChange}: InputProps): ReactNode {
       <View role="radiogroup" className="flex-row flex-wrap gap-1">
         {SCORES.map(score => {
           const checked = input === score;
+          const word = t(`scale.${score}`);
           const tone = checked ? 'on-action' : 'text';
           return (
             <Touchable
               key={score}
               role="radio"
+              aria-label={`${score} ${word}`}
               aria-checked={checked}
-              className={`min-h-20 min-w-[18%] grow items-center justify-center gap-1 rounded-xl px-0.5 py-2 ${checked ? 'bg-action' : 'bg-page'}`}
+              className={`min-h-20 grow basis-text-[3rem] items-center justify-center gap-1 rounded-xl py-2 ${checked ? 'bg-action' : 'bg-page'}`}
               onPress={() => onChange(score)}>
               <ScaleFace score={score} tone={tone} size={32} />
-              <Text variant="caption" tone={tone}>
-                {`${score} ${t(`scale.${score}`)}`}
+              <Text variant="caption" tone={tone} className="text-center">
+                {`${score}\n${word}`}
               </Text>
             </Touchable>
           );

@@ -50,10 +50,11 @@ export function SignatureInput({
           label={t('signature.sign')}
           icon={Signature}
           fill="tint"
+          disabled={!editor}
           onPress={sign}
         />
       )}
-      {signing && (
+      {signing && editor && (
         <SigningScreen
           title={label}
           keep={signature => editor.setSignature(key, signature)}

@@ -1,5 +1,6 @@
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import type {QuestionProps} from '../components/Question';
+import type {Reading} from '../hooks/useReading';
 
 export interface InputProps {
   question: QuestionProps;
@@ -8,5 +9,7 @@ export interface InputProps {
   onChange(input?: unknown): void;
   /** Submit was last refused over this question first. */
   refused: boolean;
-  editor: DraftEditor;
+  reading: Reading;
+  /** A preview has none, so it takes no picture and asks for no location. */
+  editor: DraftEditor | undefined;
 }

@@ -7,6 +7,16 @@ export function toggled<Value>(
     : [...values, value];
 }
 
+export function sameItems(
+  one: readonly unknown[],
+  other: readonly unknown[],
+): boolean {
+  return (
+    one.length === other.length &&
+    one.every((item, place) => item === other[place])
+  );
+}
+
 /** Replaces the item with this id, or adds it at the end. */
 export function withItem<Item extends {id: string}>(
   items: readonly Item[],

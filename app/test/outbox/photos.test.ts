@@ -1,9 +1,11 @@
+import {checkAnswers} from '@crewline/domain';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {purgeUnusedMedia} from '../../../server/src/media/purge';
 import {ok} from '../../../test/support/http';
 import {makeJpeg} from '../../../test/support/images';
 import {looseImage, never} from '../../../test/support/nodeDevice';
+import {readDraft} from '../../src/core/outbox/drafts/readDraft';
 import {shrinkPhoto} from '../../src/core/outbox/drafts/shrinkPhoto';
 import {cut, holdReplies, only, working} from '../support/link';
 import {submit} from '../support/runningApp';
@@ -46,7 +48,7 @@ test('two photos with one file name each arrive once, under their field, across 
     first.device.offered = [
       looseImage(first.disk, await photo(width), 'image.jpg'),
     ];
-    await editor.addPhotos(key, 'camera');
+    await editor.addPhotos(key, 'camera', checkAnswers);
   }
   first.disk.loose.clear();
   first.link.carrier = exchange =>
@@ -164,7 +166,9 @@ test('the draft is saved before the camera opens', async () => {
     first.kill();
     return never();
   };
-  void scene.fill(first.drafts, 'Just typed').addPhotos('photos', 'camera');
+  void scene
+    .fill(first.drafts, 'Just typed')
+    .addPhotos('photos', 'camera', checkAnswers);
   await first.device.killed;
 
   const {drafts} = await scene.reopen(first);
@@ -182,7 +186,8 @@ test('empty files and photos past the tenth are left out, and removed ones free 
   editor.removeImage([...app.disk.files.keys()][0]!);
   expect(app.disk.files.size).toBe(10);
   await editor.save();
-  expect([app.disk.files.size, editor.photoRoom()]).toEqual([9, 1]);
+  const {photoRoom} = readDraft(editor.get().draft, checkAnswers, 0);
+  expect([app.disk.files.size, photoRoom]).toEqual([9, 1]);
   await editor.discard();
   expect(app.disk.files.size).toBe(0);
 });

@@ -78,7 +78,7 @@ export function launchApp(
     startWorkspace: () => workspaceOf(core),
     attach(editor, fieldKey, ...photos) {
       device.offered = photos.map(bytes => looseImage(device.disk, bytes));
-      return editor.addPhotos(fieldKey, 'gallery');
+      return editor.addPhotos(fieldKey, 'gallery', checkAnswers);
     },
     kill() {
       device.kill();

@@ -79,7 +79,9 @@ export async function attachPhotos(page: Page, files: Buffer[]): Promise<void> {
 
 /** Ends on Home, with the report in the outbox or already sent. */
 export async function submitForm(page: Page): Promise<void> {
-  await tap(page, 'Submit');
+  await page
+    .getByRole('button', {name: /^Submit( with \d+ flagged)?$/})
+    .click();
   await page.getByRole('heading', {name: 'Home', level: 1}).waitFor();
 }
 

@@ -6,6 +6,7 @@ import {KeyboardAvoidingView, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {IconButton} from '../basics/Button';
+import {ProgressBar, type Progress} from '../basics/ProgressBar';
 import {COLUMN, WIDE_COLUMN} from './column';
 import {ScreenBody} from './ScreenBody';
 import {PinnedHeading, Text} from '../basics/Text';
@@ -18,6 +19,8 @@ export const INNER_CONTENT = `${COLUMN} ${SPACING}`;
 interface InnerScreenProps {
   title: string;
   subtitle?: string;
+  /** A bar under the header. The subtitle then keeps to one line, so the page never moves as it changes. */
+  progress?: Progress;
   /** Sits across from the title. */
   aside?: ReactNode;
   /** The main actions, fixed at the bottom. Give each the class `grow`. */
@@ -35,6 +38,7 @@ interface InnerScreenProps {
 export function InnerScreen({
   title,
   subtitle,
+  progress,
   aside,
   footer,
   asPane = false,
@@ -56,7 +60,9 @@ export function InnerScreen({
     <KeyboardAvoidingView
       behavior="padding"
       className={`flex-1 overflow-hidden bg-page ${isDesk ? 'my-4 rounded-3xl' : ''}`}>
-      <View className={`${column} pb-2.5 pt-3`} style={{marginTop: insets.top}}>
+      <View
+        className={`${column} pt-3 ${progress ? '' : 'pb-2.5'}`}
+        style={{marginTop: insets.top}}>
         <View className="gap-2.5 rounded-2xl bg-card p-2.5">
           <View className="flex-row flex-wrap items-center justify-end gap-2">
             <View className="min-h-12 grow basis-[58%] flex-row items-center gap-2.5">
@@ -75,7 +81,7 @@ export function InnerScreen({
                   <Text
                     variant="detail"
                     tone="soft"
-                    numberOfLines={2}
+                    numberOfLines={progress ? 1 : 2}
                     maxFontSizeMultiplier={1.5}
                     className="web:!text-[length:min(0.875rem,21px)] web:!leading-[1.4286]">
                     {subtitle}
@@ -87,6 +93,11 @@ export function InnerScreen({
           </View>
           {asPane && actions}
         </View>
+        {progress && (
+          <View className="px-2 py-1.5">
+            <ProgressBar {...progress} />
+          </View>
+        )}
       </View>
 
       <ScreenBody

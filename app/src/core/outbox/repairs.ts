@@ -1,4 +1,4 @@
-import {isBlank} from '@crewline/domain';
+import {isBlank, shownFields} from '@crewline/domain';
 import {v5 as derivedId} from 'uuid';
 import {
   commandOf,
@@ -38,7 +38,9 @@ export function canGoWithoutImages({
   const rest = withoutImages(form.fields, answers, fileIds);
   return (
     fileIds.length > 0 &&
-    form.fields.every(({key, required}) => !required || !isBlank(rest[key]))
+    shownFields(form.fields, rest).every(
+      ({key, required}) => !required || !isBlank(rest[key]),
+    )
   );
 }
 

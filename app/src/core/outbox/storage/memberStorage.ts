@@ -54,30 +54,41 @@ export function createMemberStorage({
   const items = createCollection(device, `${prefix}outbox/`, itemSchema);
   const sent = createCollection(device, `${prefix}sent/`, keptSchema);
 
+  async function releaseFiles(
+    fileIds: readonly string[],
+    leavingItemId?: string,
+  ): Promise<void> {
+    // A record that has not been read may need any of them.
+    const unread = [drafts, items].some(all => all.status.get() !== 'ready');
+    if (unread || fileIds.length === 0) return;
+    if (sent.status.get() === 'loading') await sent.load();
+    const staying = items.all().filter(({id}) => id !== leavingItemId);
+    const needed = [
+      ...drafts.all().flatMap(filesOfDraft),
+      ...staying.flatMap(filesOf),
+      ...sent.all().flatMap(kept => kept.fileIds),
+    ];
+    const unneeded = fileIds.filter(id => !needed.includes(id));
+    await Promise.allSettled(unneeded.map(id => device.files.remove(id)));
+  }
+
   return {
     prefix,
     drafts,
     items,
     sent,
-    async releaseFiles(fileIds, leavingItemId) {
-      // A record that has not been read may need any of them.
-      const unread = [drafts, items].some(all => all.status.get() !== 'ready');
-      if (unread || fileIds.length === 0) return;
-      if (sent.status.get() === 'loading') await sent.load();
-      const staying = items.all().filter(({id}) => id !== leavingItemId);
-      const needed = [
-        ...drafts.all().flatMap(filesOfDraft),
-        ...staying.flatMap(filesOf),
-        ...sent.all().flatMap(kept => kept.fileIds),
-      ];
-      const unneeded = fileIds.filter(id => !needed.includes(id));
-      await Promise.allSettled(unneeded.map(id => device.files.remove(id)));
-    },
+    releaseFiles,
     async dropLeftoverDraft(item) {
       if (!isReport(item)) return;
-      await drafts.change(item.id, draft =>
-        draft?.revision === item.draftRevision ? null : undefined,
-      );
+      let held: string[] = [];
+      await drafts.change(item.id, draft => {
+        if (draft?.revision !== item.draftRevision) return undefined;
+        held = filesOfDraft(draft);
+        return null;
+      });
+      // The pictures of hidden questions were the draft's alone.
+      const inReport = filesOf(item);
+      await releaseFiles(held.filter(id => !inReport.includes(id)));
     },
   };
 }

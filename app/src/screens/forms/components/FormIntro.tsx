@@ -60,6 +60,15 @@ function UnitNotice({editor, form}: NoticeProps): ReactNode {
   );
 }
 
+export function Description({text}: {text: string}): ReactNode {
+  if (text === '') return null;
+  return (
+    <Text variant="detail" tone="soft" className="px-4">
+      {text}
+    </Text>
+  );
+}
+
 /** What to know before the first question. */
 export const FormIntro = memo(function FormIntro({
   editor,
@@ -76,11 +85,7 @@ export const FormIntro = memo(function FormIntro({
       )}
       <VersionNotice editor={editor} form={form} />
       <UnitNotice editor={editor} form={form} />
-      {form.description !== '' && (
-        <Text variant="detail" tone="soft" className="px-4">
-          {form.description}
-        </Text>
-      )}
+      <Description text={form.description} />
     </>
   );
 });

@@ -5,15 +5,17 @@ import {TypingScrollView} from '../../../components/layout/TypingScrollView';
 import {createStore} from '../../../api/store';
 import {INNER_CONTENT} from '../../../components/layout/InnerScreen';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import type {Reading} from '../hooks/useReading';
 import {DiscardDraft} from './DiscardDraft';
 import {FormIntro} from './FormIntro';
 import {PageOffset} from './PageOffset';
 import {Questions} from './Questions';
 import {Readers} from './Readers';
+import {UnitPicker} from './UnitPicker';
 
 interface FormPageProps {
   editor: DraftEditor;
-  problems: Problems;
+  reading: Reading;
   refused: Problems | undefined;
 }
 
@@ -36,13 +38,14 @@ export const FormPage = memo(function FormPage(
   return (
     <TypingScrollView
       ref={scroller}
-      className="flex-1"
+      className="flex-1 web:[contain:strict]"
       scrollEventThrottle={16}
       onScroll={({nativeEvent}) => offset.set(nativeEvent.contentOffset.y)}>
       <View ref={page} collapsable={false} className={INNER_CONTENT}>
+        <UnitPicker editor={editor} />
         <FormIntro editor={editor} />
         <PageOffset value={offset}>
-          <Questions {...props} reveal={reveal} />
+          <Questions {...props} onInput={editor.setInput} reveal={reveal} />
         </PageOffset>
         <Readers editor={editor} />
         <DiscardDraft editor={editor} />

@@ -19,11 +19,12 @@ export const UnitPicker = memo(function UnitPicker({
   if (!chart) return null;
 
   const name = chart.unit(unitId)?.name ?? t('unit.unknown');
+  const label = t('unit.button', {name});
   return (
     <SelectChip
-      on="card"
-      summary={name}
-      label={t('unit.button', {name})}
+      on="page"
+      summary={label}
+      label={label}
       title={t('unit.title')}
       choices={unitChoices(chart, units)}
       chosen={unitId}

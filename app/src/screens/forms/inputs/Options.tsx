@@ -13,7 +13,7 @@ import {widthInRow} from '../cards';
 const IN_LIST = 'min-h-[52px] gap-2.5 px-3.5 py-2';
 /** Where the mark does not fit beside the words, it goes above them. */
 const IN_ROW =
-  'min-h-12 max-w-full grow flex-wrap content-center justify-center gap-x-1.5 p-0.5';
+  'min-h-12 max-w-full grow flex-wrap content-center justify-center gap-x-1.5 py-0.5';
 
 interface OptionsProps<Value> {
   field: Field;

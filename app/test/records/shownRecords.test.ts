@@ -29,10 +29,16 @@ function listed(
     item =>
       ({item, state: 'waiting', progress: null, nextTryAtMs: null}) as const,
   );
-  return shownRows([record], toOutboxView('ready', entries, []), filters, {
-    ...manager,
-    timeZone: 'Pacific/Auckland',
-  });
+  return shownRows(
+    [record],
+    toOutboxView('ready', entries, []),
+    filters,
+    {
+      ...manager,
+      timeZone: 'Pacific/Auckland',
+    },
+    new Map([[record.id, record]]),
+  );
 }
 
 test('unsent actions apply in order', () => {

@@ -6,6 +6,7 @@ import {
 
 const VARIANTS = {
   brand: 'font-rubik-bold text-4xl',
+  figure: 'font-rubik-semibold text-3xl',
   title: 'font-rubik-semibold text-2xl',
   heading: 'font-rubik-medium text-lg/6',
   label: 'font-rubik-medium text-base/[1.375rem]',

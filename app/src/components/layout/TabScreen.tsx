@@ -24,6 +24,8 @@ export const TAB_CONTENT = `${COLUMN} ${SPACING}`;
 
 interface TabScreenProps {
   title: string;
+  /** Sits across from the title. */
+  aside?: ReactNode;
   /** Stays in view under the title. */
   toolbar?: ReactNode;
   /** False when the children scroll by themselves. */
@@ -36,6 +38,7 @@ interface TabScreenProps {
 
 export function TabScreen({
   title,
+  aside,
   toolbar,
   scrolls = true,
   scrollRef,
@@ -67,6 +70,7 @@ export function TabScreen({
               className="max-w-full web:!text-[length:min(1.5rem,32px)] web:!leading-[1.3333]">
               {title}
             </Heading>
+            {aside && <View className="ml-auto">{aside}</View>}
             <LiveChip />
           </View>
           {!isDesk && isShared && (

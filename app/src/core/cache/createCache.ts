@@ -6,7 +6,7 @@ import {editCached, firstPageOnly, rowsOf, type Pages} from './pages';
 import type {Cache} from './queries';
 import {createRecords, refsIn, type RecordRef} from './records';
 
-/** Beyond those that are in use, and the histories of the member's own records. */
+/** Beyond those that are in use, searches, and the histories of the member's own records. */
 export const IDLE_QUERIES_KEPT = 150;
 
 export function createQueryClient(): QueryClient {
@@ -44,7 +44,9 @@ export function evict({queryClient, records}: Cache, authorId: string): void {
   const idle = queries
     .findAll({fetchStatus: 'idle'})
     .filter(
-      query => !query.getObserversCount() && !isUnder(query.queryKey, ...own),
+      query =>
+        !query.getObserversCount() &&
+        !isUnder(query.queryKey, keys.searches, ...own),
     )
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   for (const query of idle.splice(IDLE_QUERIES_KEPT)) queries.remove(query);

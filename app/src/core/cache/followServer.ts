@@ -83,7 +83,8 @@ export function followServer(
         // A refetch begun on the dead link would hold the new one up until it timed out.
         if (!event.isFirstTry)
           void queryClient.cancelQueries({
-            predicate: ({state}) => state.data !== undefined,
+            predicate: ({queryKey, state}) =>
+              state.data !== undefined || isUnder(queryKey, keys.searches),
           });
         return refreshAll(event.revision);
     }

@@ -14,7 +14,12 @@ export const keys = {
   alertRules: ['alertRules'],
   submissions: ['submissions'],
   lists: ['submissions', 'list'],
-  list: (filters: SubmissionFilters): QueryKey => [...keys.lists, filters],
+  /** Lists that are never stored, and are soon forgotten. */
+  searches: ['submissions', 'list', 'search'],
+  list: (filters: SubmissionFilters): QueryKey => [
+    ...(filters.q ? keys.searches : keys.lists),
+    filters,
+  ],
   count: ['submissions', 'count'],
   histories: ['submissions', 'detail'],
   history: (id: string): QueryKey => [...keys.histories, id],

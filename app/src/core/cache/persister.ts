@@ -102,7 +102,9 @@ export function createPersister(
     if (!isOpen()) return;
     const queries = queryClient.getQueryCache().findAll({
       predicate: ({queryKey, state}) =>
-        state.data !== undefined && isUnder(queryKey, ...STORED),
+        state.data !== undefined &&
+        isUnder(queryKey, ...STORED) &&
+        !isUnder(queryKey, keys.searches),
     });
     const gone = new Set(written.keys());
     const changed = queries.flatMap(query => {

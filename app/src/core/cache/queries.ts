@@ -3,16 +3,20 @@ import {
   countSchema,
   organisationSchema,
   pageOf,
+  recordCountsSchema,
   submissionDetailSchema,
-  submissionSchema,
+  submissionPageSchema,
   templateSchema,
   unitSchema,
   type Organisation,
   type Page,
+  type RecordCounts,
   type SubmissionFilters,
+  type SubmissionPage,
 } from '@crewline/domain';
 import {
   replaceEqualDeep,
+  type InfiniteData,
   type QueryClient,
   type QueryKey,
 } from '@tanstack/query-core';
@@ -21,7 +25,6 @@ import type {Api} from '../../api/createApi';
 import type {Read} from '../../api/http/client';
 import type {Etags} from './etags';
 import {keys} from './keys';
-import type {Pages} from './pages';
 import {rowsIn, type History, type RecordRef, type Records} from './records';
 
 /** What the server has told one member. */
@@ -39,8 +42,13 @@ export interface PlainQuery<Data> {
   structuralSharing?: false;
 }
 
-export interface PagedQuery<Row> extends Omit<PlainQuery<Row>, 'queryFn'> {
-  queryFn(context: {pageParam: string | null}): Promise<Page<Row>>;
+/** `Notes` is what a page says besides its rows. */
+export interface PagedQuery<Row, Notes = unknown> extends Omit<
+  PlainQuery<Row>,
+  'queryFn'
+> {
+  queryFn(context: {pageParam: string | null}): Promise<Page<Row> & Notes>;
+  gcTime?: number;
   initialPageParam: string | null;
   getNextPageParam(last: Page<Row>): string | null;
 }
@@ -72,7 +80,9 @@ export const CONTACTS = listAt('/contacts', contactSchema, keys.contacts, {
   staleTime,
 });
 export const TEMPLATES = listAt('/templates', templateSchema, keys.templates);
-const submissionPageSchema = pageOf(submissionSchema);
+
+/** A short page comes quickly on a weak link. It is kept for a change of mind, and no longer. */
+const SEARCH = {rows: 15, keptMs: 60_000};
 
 /** Answers with `held` itself when the server's answer is the same. */
 async function fetchIfChanged<Reply, Data extends object>(
@@ -128,16 +138,17 @@ export function listQuery<Item>(
   return {...options, queryFn, structuralSharing: false};
 }
 
-export function pagedQuery<Row, Kept>(
+export function pagedQuery<Reply extends Page<unknown>, Kept>(
   cache: Cache,
   queryKey: QueryKey,
-  read: Read<Page<Row>>,
-  keep: (rows: Row[], askedAt: number) => Kept[],
-): PagedQuery<Kept> {
+  read: Read<Reply>,
+  keep: (rows: Reply['items'], askedAt: number) => Kept[],
+): PagedQuery<Kept, Omit<Reply, 'items'>> {
+  type Held = InfiniteData<Page<Kept> & Omit<Reply, 'items'>>;
   return {
     queryKey,
     queryFn({pageParam}) {
-      const data = cache.queryClient.getQueryData<Pages<Kept>>(queryKey);
+      const data = cache.queryClient.getQueryData<Held>(queryKey);
       return fetchIfChanged(
         cache,
         queryKey,
@@ -166,18 +177,28 @@ export function organisationQuery(cache: Cache): PlainQuery<Organisation> {
   return {...taggedQuery(cache, keys.settings, read, same => same), staleTime};
 }
 
+export function recordCountsQuery(cache: Cache): PlainQuery<RecordCounts> {
+  const read = {schema: recordCountsSchema, path: '/submissions/count'};
+  return taggedQuery(cache, keys.count, read, same => same);
+}
+
+export type ListQuery = SubmissionFilters & {limit?: number};
+export type PageNotes = Omit<SubmissionPage, 'items'>;
+
 export function submissionsQuery(
   cache: Cache,
-  filters: SubmissionFilters,
-): PagedQuery<RecordRef> {
+  filters: ListQuery,
+): PagedQuery<RecordRef, PageNotes> {
   // One list has one key, whether or not it spells out the default view.
   const view = filters.view === 'all' ? undefined : filters.view;
-  return pagedQuery(
+  const query = filters.q ? {limit: SEARCH.rows, ...filters} : filters;
+  const list = pagedQuery(
     cache,
     keys.list({...filters, view}),
-    {schema: submissionPageSchema, path: '/submissions', query: filters},
+    {schema: submissionPageSchema, path: '/submissions', query},
     cache.records.hold,
   );
+  return filters.q ? {...list, gcTime: SEARCH.keptMs} : list;
 }
 
 export function historyQuery(cache: Cache, id: string): PlainQuery<History> {

@@ -1,43 +1,8 @@
 import type {Submission, SubmissionFilters} from '@crewline/domain';
-import {zonedTime} from '../../lib/zonedTime';
+import {inListOrder, isListed, type ListViewer} from '../listed';
 import type {ShownRecord, Viewer} from '../shownRecord';
-import {commandOf, type OutboxItem} from './commands';
+import {commandOf, isReport, type OutboxItem} from './commands';
 import type {OutboxView} from './outboxView';
-
-interface ListViewer extends Viewer {
-  /** The organisation's, in which date filters count their days. */
-  timeZone: string | undefined;
-}
-
-/** The server cannot filter what it has not received. */
-function queuedMatches(
-  row: ShownRecord,
-  {
-    view,
-    status,
-    templateId,
-    authorId,
-    priority,
-    unitId,
-    from,
-    to,
-  }: SubmissionFilters,
-  {chart, timeZone}: ListViewer,
-): boolean {
-  const day = (): string =>
-    zonedTime(row.filledAt, timeZone).format('YYYY-MM-DD');
-  const path = chart?.pathUp(row.unitId) ?? [];
-  return (
-    view !== 'needsAction' &&
-    !status &&
-    (!templateId || templateId === row.templateId) &&
-    (!authorId || authorId === row.authorId) &&
-    (!priority || priority === row.priority) &&
-    (!unitId || path.some(({id}) => id === unitId)) &&
-    (!from || from <= day()) &&
-    (!to || day() <= to)
-  );
-}
 
 /** The server's record with my items on it applied, oldest first. With none it keeps its identity. */
 export function withPending(
@@ -52,22 +17,35 @@ export function withPending(
   }, record);
 }
 
-/** My queued reports, newest first, above the server's rows. */
+/**
+ * My queued reports, newest first, above the server's rows. A `held` record that an unsent action brings into
+ * the list joins it. One that it takes out stays, marked as not sent, since to everyone else it is still there.
+ */
 export function shownRows(
   fetched: readonly Submission[],
   {byRecord}: Pick<OutboxView, 'byRecord'>,
   filters: SubmissionFilters,
   viewer: ListViewer,
+  held: ReadonlyMap<string, Submission>,
 ): ShownRecord[] {
   const received = new Set(fetched.map(({id}) => id));
-  const queued = [...byRecord]
-    .filter(([id]) => !received.has(id))
-    .flatMap(([, items]) => withPending(undefined, items, viewer) ?? [])
-    .filter(row => queuedMatches(row, filters, viewer));
+  const queued: ShownRecord[] = [];
+  const joining: ShownRecord[] = [];
+  for (const [id, items] of byRecord) {
+    if (received.has(id)) continue;
+    const before = items.some(isReport) ? undefined : held.get(id);
+    const after = withPending(before, items, viewer);
+    if (!after || !isListed(after, filters, viewer)) continue;
+    if (!before) queued.unshift(after);
+    else if (!isListed(before, filters, viewer)) joining.push(after);
+  }
+  const rows = fetched.flatMap(
+    row => withPending(row, byRecord.get(row.id) ?? [], viewer) ?? [],
+  );
   return [
-    ...queued.reverse(),
-    ...fetched.flatMap(
-      row => withPending(row, byRecord.get(row.id) ?? [], viewer) ?? [],
-    ),
+    ...queued,
+    ...(joining.length > 0
+      ? inListOrder([...rows, ...joining], filters)
+      : rows),
   ];
 }

@@ -17,10 +17,10 @@ export interface PagedList<Row> {
   refetch(): Promise<unknown>;
 }
 
-export function usePagedList<Row extends {id: string}>(
-  query: PagedQuery<Row>,
+export function usePagedList<Row extends {id: string}, Notes>(
+  query: PagedQuery<Row, Notes>,
   enabled = true,
-): PagedList<Row> {
+): PagedList<Row> & {notes: Notes[]} {
   const {
     data,
     isPending,
@@ -45,6 +45,7 @@ export function usePagedList<Row extends {id: string}>(
 
   return {
     rows,
+    notes: data?.pages ?? [],
     isPending,
     isKnown: data !== undefined,
     error,

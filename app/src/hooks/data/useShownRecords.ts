@@ -1,18 +1,21 @@
-import type {SubmissionDetail, SubmissionFilters} from '@crewline/domain';
+import type {SubmissionDetail} from '@crewline/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useCallback} from 'react';
-import {isRefusal} from '../../api/http/apiError';
+import {useCallback, useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {isRefusal, mayPass} from '../../api/http/apiError';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
-import {historyQuery} from '../../core/cache/queries';
+import {listOnDevice, type FoundRows} from '../../core/cache/listOnDevice';
+import {historyQuery, type ListQuery} from '../../core/cache/queries';
 import {bestKnown, type History} from '../../core/cache/records';
+import type {ListViewer} from '../../core/listed';
 import {isReport, type QueuedResponse} from '../../core/outbox/commands';
 import {shownRows, withPending} from '../../core/outbox/overlay';
 import {
   withoutHistory,
   type ShownDetail,
   type ShownRecord,
-  type Viewer,
 } from '../../core/shownRecord';
+import {useLiveState} from './useLive';
 import {useOrganisation, useOrgChart} from './useOrganisation';
 import {useOutbox, usePending} from './useOutbox';
 import type {PagedList} from './usePagedList';
@@ -20,18 +23,49 @@ import {useSubmissions} from './useSubmissions';
 import {useTemplates} from './useTemplates';
 import {useWatchedPart} from './useWatched';
 
-function useViewer(): Viewer {
-  return {me: useWorkspace().membership, chart: useOrgChart()};
+function useViewer(): ListViewer {
+  const me = useWorkspace().membership;
+  const chart = useOrgChart();
+  const timeZone = useOrganisation().data?.timeZone;
+  return useMemo(() => ({me, chart, timeZone}), [me, chart, timeZone]);
 }
 
-/** A list with my queued reports on top, and my unsent actions applied. */
-export function useShownRecords(
-  filters: SubmissionFilters,
-  enabled = true,
-): PagedList<ShownRecord> {
-  const list = useSubmissions(filters, enabled);
-  const viewer = {...useViewer(), timeZone: useOrganisation().data?.timeZone};
-  return {...list, rows: shownRows(list.rows, useOutbox(), filters, viewer)};
+export interface ShownList extends PagedList<ShownRecord> {
+  matches: FoundRows['matches'];
+  /** The server has not given this list, and may not for a while. Its rows are what this device holds. */
+  isCutOff: boolean;
+  /** The server cannot search all of its older records yet. */
+  isIndexing: boolean;
+}
+
+/** A list with my queued reports on top, and my unsent actions applied. A search starts with what the device holds. */
+export function useShownRecords(filters: ListQuery, enabled = true): ShownList {
+  const {cache} = useWorkspace();
+  const viewer = useViewer();
+  const outbox = useOutbox();
+  const isLive = useLiveState() === 'live';
+  const {notes, ...list} = useSubmissions(filters, enabled);
+  const isCutOff = !list.isKnown && (!isLive || mayPass(list.error));
+
+  const standsIn = isCutOff || (!list.isKnown && Boolean(filters.q));
+  const held = useWatchedPart(cache.records, all => standsIn && all);
+  const steadyFilters = useShallow((same: ListQuery) => same)(filters);
+  const onDevice = useMemo(
+    () => held && listOnDevice(cache, held, steadyFilters, viewer),
+    [cache, held, steadyFilters, viewer],
+  );
+  const {rows, matches}: FoundRows = onDevice || {
+    rows: list.rows,
+    matches: Object.assign({}, ...notes.map(page => page.matches)),
+  };
+
+  return {
+    ...list,
+    rows: shownRows(rows, outbox, filters, viewer, cache.records.get()),
+    matches,
+    isCutOff,
+    isIndexing: notes.some(page => page.indexing),
+  };
 }
 
 interface OpenedRecord {

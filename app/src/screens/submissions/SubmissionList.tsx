@@ -3,7 +3,6 @@ import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
-import {EmptyList} from './list/EmptyList';
 import {ListToolbar} from './list/ListToolbar';
 import {RecordList} from './list/RecordList';
 import {useListChoices} from './list/useListChoices';
@@ -43,7 +42,7 @@ export function SubmissionList({
         <RecordList
           filters={filters}
           openId={openId}
-          empty={<EmptyList choices={choices} />}
+          choices={choices}
           onOpen={open}
         />
       </TapGuard>

@@ -24,7 +24,7 @@ import {
   useUnacknowledgedAlertCount,
 } from '../../../hooks/data/useAlerts';
 import {useSelf} from '../../../hooks/data/useOrganisation';
-import {useNeedsActionCount} from '../../../hooks/data/useSubmissions';
+import {useRecordCounts} from '../../../hooks/data/useSubmissions';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
 
 const SHOWN = 3;
@@ -79,7 +79,7 @@ export function Waiting(): ReactNode {
   const {t} = useTranslation('home');
   const self = useSelf();
   const oversees = holdsAnyRole(self, READING_ROLES);
-  const needingAction = useNeedsActionCount(oversees).data;
+  const needingAction = useRecordCounts(oversees).data?.count;
   const unacknowledged = useUnacknowledgedAlertCount();
   const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
     (a, b) => priorityRank(b.priority) - priorityRank(a.priority),

@@ -6,7 +6,7 @@ import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {dotted} from '../../../lib/lists';
 import {dayOf} from '../../../lib/zonedTime';
-import {useListZone} from './useListZone';
+import {useListZone} from '../../../hooks/data/useListZone';
 
 function GroupName({row}: {row: ShownRecord}): ReactNode {
   const {t} = useTranslation();

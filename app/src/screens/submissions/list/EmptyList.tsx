@@ -7,30 +7,53 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import type {ListChoices} from './useListChoices';
 
-export function EmptyList({choices}: {choices: ListChoices}): ReactNode {
+interface EmptyListProps {
+  choices: ListChoices;
+  /** Only the device was searched. */
+  isCutOff: boolean;
+}
+
+export function EmptyList({choices, isCutOff}: EmptyListProps): ReactNode {
   const {t} = useTranslation('submissions');
   const navigation = useNavigation();
+  const {view, searchEverywhere} = choices;
 
+  if (choices.scope.q) {
+    const advice = isCutOff ? 'search.deviceHint' : 'search.noneHint';
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t(isCutOff ? 'search.noneOnDevice' : 'empty.filteredTitle')}
+        hint={t(searchEverywhere ? 'search.narrowedHint' : advice)}
+        action={
+          searchEverywhere && {
+            label: t('search.everywhere'),
+            onPress: searchEverywhere,
+          }
+        }
+      />
+    );
+  }
   if (choices.isFiltered) {
     return (
       <EmptyState
         icon={SearchX}
         title={t('empty.filteredTitle')}
         hint={t(
-          choices.view === 'needsAction'
+          view === 'needsAction'
             ? 'empty.filteredWaitingHint'
             : 'empty.filteredHint',
         )}
       />
     );
   }
-  if (choices.view === 'needsAction') {
+  if (view === 'needsAction' || view === 'open') {
     return (
       <EmptyState
         icon={CheckCheck}
         fill="done"
-        title={t('empty.needsActionTitle')}
-        hint={t('empty.arrivalsHint')}
+        title={t(`empty.${choices.onlyMine ? 'mine' : view}Title`)}
+        hint={t(view === 'open' ? 'empty.openHint' : 'empty.arrivalsHint')}
       />
     );
   }
@@ -38,7 +61,7 @@ export function EmptyList({choices}: {choices: ListChoices}): ReactNode {
     <EmptyState
       icon={ClipboardList}
       title={t('empty.allTitle')}
-      hint={t(choices.view ? 'empty.arrivalsHint' : 'empty.ownHint')}
+      hint={t(view ? 'empty.arrivalsHint' : 'empty.ownHint')}
       action={{
         label: t('empty.start'),
         onPress: () =>

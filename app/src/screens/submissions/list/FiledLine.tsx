@@ -5,10 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {formatCount} from '../../../components/basics/Badge';
 import {Icon} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
+import {useListZone} from '../../../hooks/data/useListZone';
+import {useRecordCounts} from '../../../hooks/data/useSubmissions';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {zonedTime} from '../../../lib/zonedTime';
 import {useSetListParams} from '../../../navigation/listAddress';
-import {useListZone} from './useListZone';
 
 /** Today's clean checks, and the list of them. Undefined when the device holds only an earlier day's count. */
 export function useFiledToday(
@@ -25,14 +26,10 @@ export function useFiledToday(
 }
 
 /** Under Needs action, it stands for the checks that needed none, and opens them. */
-export function FiledLine({
-  counts,
-}: {
-  counts: RecordCounts | undefined;
-}): ReactNode {
+export function FiledLine(): ReactNode {
   const {t} = useTranslation('checks');
   const setParams = useSetListParams();
-  const filed = useFiledToday(counts);
+  const filed = useFiledToday(useRecordCounts().data);
   if (!filed?.count) return null;
   const {count, filters} = filed;
   return (

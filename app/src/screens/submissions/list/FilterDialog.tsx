@@ -1,22 +1,15 @@
-import {coveredUnits, PRIORITIES, STATUSES} from '@crewline/domain';
+import {PRIORITIES, SHOWN_STATUSES} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {ChipGroup} from '../../../components/basics/Chip';
-import {Text} from '../../../components/basics/Text';
 import {Dialog} from '../../../components/dialogs/Dialog';
-import {SelectField} from '../../../components/inputs/SelectField';
-import {DateField} from '../../../components/wheel/DateField';
-import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import {useFormNames} from '../../../hooks/data/useFormNames';
-import {unitChoices} from '../../../lib/units';
+import {FilterFields} from '../../../components/records/FilterFields';
 import {ExportButton} from '../filing/ExportButton';
 import {useIsWideDesk} from '../useIsWideDesk';
 import type {Filters, ListChoices} from './useListChoices';
-import {useListZone} from './useListZone';
 
-const HALF = 'min-w-[45%] max-w-full grow basis-text-[9rem]';
+const STAGES = ['waiting', 'unresolved'] as const;
 
 export function FilterDialog({
   choices,
@@ -27,19 +20,11 @@ export function FilterDialog({
 }): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
   const isWideDesk = useIsWideDesk();
-  const chart = useOrgChart();
-  const self = useSelf();
-  const {zone, isElsewhere} = useListZone();
-  const forms = [...useFormNames()]
-    .map(([value, label]) => ({value, label}))
-    .sort((a, b) => a.label.localeCompare(b.label));
-  const units = chart ? unitChoices(chart, coveredUnits(chart, self)) : [];
-
   const [filters, setFilters] = useState(choices.filters);
   const change = (part: Filters): void => setFilters({...filters, ...part});
-  const {status, priority, from, to} = filters;
-  // A bookmark can name a unit or form that is no longer among the choices.
-  const unitName = filters.unitId && chart?.unit(filters.unitId)?.name;
+  const {from, to} = filters;
+  const standing = filters.status ?? filters.stage;
+  const urgency = filters.serious === 'true' ? 'serious' : filters.priority;
   const backwards = Boolean(from && to && from > to);
 
   function apply(chosen: Filters): void {
@@ -69,60 +54,48 @@ export function FilterDialog({
       }>
       <ChipGroup
         label={t('facts.status')}
-        values={STATUSES}
-        labelOf={value => t(`common:status.${value}`)}
-        chosen={status}
-        onPress={value =>
-          change({status: value === status ? undefined : value})
+        values={[...STAGES, ...SHOWN_STATUSES]}
+        labelOf={value =>
+          value === 'waiting' || value === 'unresolved'
+            ? t(`filter.stage.${value}`)
+            : t(`common:status.${value}`)
         }
+        chosen={standing}
+        onPress={value => {
+          const isNew = (one: string): boolean =>
+            one === value && one !== standing;
+          change({
+            stage: STAGES.find(isNew),
+            status: SHOWN_STATUSES.find(isNew),
+          });
+        }}
       />
       <ChipGroup
         label={t('facts.priority')}
-        values={PRIORITIES}
-        labelOf={value => t(`common:priority.${value}`)}
-        chosen={priority}
-        onPress={value =>
-          change({priority: value === priority ? undefined : value})
+        values={[...PRIORITIES, 'serious' as const]}
+        labelOf={value =>
+          value === 'serious'
+            ? t('filter.serious.true')
+            : t(`common:priority.${value}`)
+        }
+        chosen={urgency}
+        onPress={value => {
+          const isNew = (one: string): boolean =>
+            one === value && one !== urgency;
+          change({
+            priority: PRIORITIES.find(isNew),
+            serious: isNew('serious') ? 'true' : undefined,
+          });
+        }}
+      />
+      <FilterFields
+        filters={{...filters, unitId: filters.originUnitId ?? filters.unitId}}
+        unset={{from: t('filter.anyDay'), to: t('filter.anyDay')}}
+        errors={{to: backwards ? t('filter.backwards') : undefined}}
+        onChange={part =>
+          change('unitId' in part ? {...part, originUnitId: undefined} : part)
         }
       />
-      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
-        <SelectField
-          label={t('facts.form')}
-          className={HALF}
-          choices={[{value: undefined, label: t('filter.anyForm')}, ...forms]}
-          chosen={filters.templateId}
-          placeholder={t('filter.oneForm')}
-          onPress={templateId => change({templateId})}
-        />
-        <SelectField
-          label={t('facts.unit')}
-          className={HALF}
-          choices={[{value: undefined, label: t('filter.anyUnit')}, ...units]}
-          chosen={filters.unitId}
-          placeholder={unitName ?? t('filter.oneUnit')}
-          onPress={unitId => change({unitId})}
-        />
-        <DateField
-          label={t('filter.from')}
-          className={HALF}
-          placeholder={t('filter.anyDay')}
-          value={from}
-          onChange={day => change({from: day})}
-        />
-        <DateField
-          label={t('filter.to')}
-          className={HALF}
-          placeholder={t('filter.anyDay')}
-          value={to}
-          error={backwards ? t('filter.backwards') : undefined}
-          onChange={day => change({to: day})}
-        />
-      </View>
-      {isElsewhere && (
-        <Text variant="detail" tone="soft">
-          {t('filter.zone', {zone})}
-        </Text>
-      )}
       {!isWideDesk && !backwards && (
         <ExportButton filters={{...choices.scope, ...filters}} />
       )}

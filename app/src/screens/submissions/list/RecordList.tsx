@@ -1,14 +1,14 @@
 import {isSerious, type SubmissionFilters} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/basics/Button';
 import {COLUMN} from '../../../components/layout/column';
-import {ListEnd} from '../../../components/layout/ListEnd';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useHeldRows} from '../../../components/layout/TapGuard';
+import {isUrgentFirst} from '../../../core/listed';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
@@ -16,7 +16,9 @@ import {mayRead} from '../../../lib/understood';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {BulkBar} from './BulkBar';
 import {DayHeading} from './DayHeading';
+import {ListCaveat, ListFoot, mayLackRows} from './ListEdges';
 import {RecordRow} from './RecordRow';
+import type {ListChoices} from './useListChoices';
 import {useSelection, type Chosen} from './useSelection';
 
 const AT_TOP_PX = 8;
@@ -27,7 +29,7 @@ const isUrgent = (row: ShownRecord): boolean => isSerious(row.priority);
 interface RecordListProps {
   filters: SubmissionFilters;
   openId: string | undefined;
-  empty: ReactElement;
+  choices: ListChoices;
   onOpen(id: string): void;
 }
 
@@ -35,7 +37,7 @@ interface RecordListProps {
 export function RecordList({
   filters,
   openId,
-  empty,
+  choices,
   onOpen,
 }: RecordListProps): ReactNode {
   const {t} = useTranslation('submissions');
@@ -49,7 +51,7 @@ export function RecordList({
   const [chosen, choose] = useState<Chosen[] | null>(null);
 
   const list = useShownRecords(filters);
-  const {rows, withheld, catchUp} = useHeldRows(list.rows, {
+  const held = useHeldRows(list.isKnown ? list.rows : undefined, {
     busy: scrolled || chosen !== null,
     hasMore: list.hasMore,
     isUrgent,
@@ -58,7 +60,11 @@ export function RecordList({
       (row.status !== 'queued' && chart && mayRead(chart, self, row)) ||
       list.rows.some(({id}) => id === row.id),
   });
+  const {withheld, catchUp} = held;
+  // What the device holds gives way at once to the server's answer.
+  const rows = list.isKnown ? held.rows : list.rows;
   const selection = useSelection(rows, chosen, choose);
+  const edge = {list, choices, isEmpty: rows.length === 0};
 
   return (
     <>
@@ -70,11 +76,13 @@ export function RecordList({
         windowSize={7}
         renderItem={({item, index}) => (
           <>
-            {filters.view !== 'needsAction' && (
+            {!isUrgentFirst(filters) && (
               <DayHeading row={item} above={rows[index - 1]} />
             )}
             <RecordRow
               row={item}
+              typed={filters.q}
+              match={list.matches[item.id]}
               isMine={item.authorId === self.id}
               isOpen={item.id === openId}
               choice={selection.choiceOf(item.id)}
@@ -82,8 +90,11 @@ export function RecordList({
             />
           </>
         )}
-        ListEmptyComponent={list.isKnown ? empty : null}
-        ListFooterComponent={<ListEnd list={list} />}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          mayLackRows(edge) ? <ListCaveat {...edge} /> : null
+        }
+        ListFooterComponent={<ListFoot {...edge} />}
         ListFooterComponentStyle={{paddingBottom: barHeight}}
         onEndReached={list.loadMore}
         scrollEventThrottle={50}

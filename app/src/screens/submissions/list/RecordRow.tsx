@@ -1,3 +1,4 @@
+import type {SearchMatch} from '@crewline/domain';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {memo, useState, type ReactNode} from 'react';
@@ -6,15 +7,21 @@ import {View} from 'react-native';
 import {sameJson} from '../../../api/json';
 import {Badge, PriorityBadge} from '../../../components/basics/Badge';
 import {Icon} from '../../../components/basics/Icon';
+import {FlagLine} from '../../../components/records/FlagLine';
 import {ProgressBadge} from '../../../components/records/ProgressBadge';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {dotted} from '../../../lib/lists';
 import type {ShownRecord} from '../../../core/shownRecord';
 import type {Held} from '../../../lib/holdOrder';
+import {numberOf} from '../../../lib/recordName';
+import {Marked} from './Marked';
 
 interface RecordRowProps {
   row: Held<ShownRecord>;
+  /** The search that found it. */
+  typed?: string;
+  match?: SearchMatch;
   isMine: boolean;
   isOpen: boolean;
   /** Set while several are being chosen. */
@@ -22,11 +29,37 @@ interface RecordRowProps {
   onPress(id: string, updatedAt: string): void;
 }
 
+/** Its first words, or those that a search found. */
+function Words({
+  row,
+  typed,
+  match,
+}: Pick<RecordRowProps, 'row' | 'typed' | 'match'>): ReactNode {
+  const {t} = useTranslation('submissions');
+  const answer = match?.source === 'answer' ? match.text : row.excerpt;
+  return (
+    <>
+      {answer !== null && (
+        <Text tone={row.left ? 'soft' : 'text'} numberOfLines={2}>
+          <Marked text={answer} typed={typed} />
+        </Text>
+      )}
+      {match && match.source !== 'answer' && (
+        <Text variant="detail" tone="soft" numberOfLines={2}>
+          {t(`search.in.${match.source}`)}{' '}
+          <Marked text={match.text} typed={typed} />
+        </Text>
+      )}
+    </>
+  );
+}
+
 /** After a live change it keeps its one line or two, so that the rows under it stay put. */
 function LastLine({
   row,
+  typed,
   isMine,
-}: Pick<RecordRowProps, 'row' | 'isMine'>): ReactNode {
+}: Pick<RecordRowProps, 'row' | 'typed' | 'isMine'>): ReactNode {
   const {t} = useTranslation('submissions');
   const [firstSeen] = useState(row.updatedAt);
   const [wrapped, setWrapped] = useState(false);
@@ -41,7 +74,14 @@ function LastLine({
         tone="soft"
         numberOfLines={changed && !wrapped ? 1 : 2}
         className={changed ? heldWidth : 'max-w-full grow'}>
-        {dotted(row.originUnitName, !isMine && row.authorName)}
+        <Marked
+          text={dotted(
+            numberOf(row),
+            row.originUnitName,
+            !isMine && row.authorName,
+          )}
+          typed={typed}
+        />
       </Text>
       <View
         className="max-w-full"
@@ -58,6 +98,8 @@ function LastLine({
 
 function RecordCard({
   row,
+  typed,
+  match,
   isMine,
   isOpen,
   choice,
@@ -88,16 +130,13 @@ function RecordCard({
             tone={tone}
             numberOfLines={2}
             className="min-w-0 grow basis-[58%]">
-            {row.templateName}
+            <Marked text={row.templateName} typed={typed} />
           </Text>
           <PriorityBadge priority={row.priority} />
         </View>
-        {row.excerpt !== null && (
-          <Text tone={tone} numberOfLines={2}>
-            {row.excerpt}
-          </Text>
-        )}
-        <LastLine row={row} isMine={isMine} />
+        <FlagLine record={row} />
+        <Words row={row} typed={typed} match={match} />
+        <LastLine row={row} typed={typed} isMine={isMine} />
       </View>
     </Touchable>
   );

@@ -2,20 +2,14 @@ import {
   submissionFiltersSchema,
   type SubmissionFilters,
 } from '@crewline/domain';
+import {readParams} from '../../../navigation/readParams';
 
-const {shape} = submissionFiltersSchema.omit({authorId: true});
+const schema = submissionFiltersSchema.omit({authorId: true});
 
-/** An address may be cut off or mistyped, so whatever the server would refuse is left out. */
 export function readListParams(
-  params: object = {},
+  params?: object,
 ): Omit<SubmissionFilters, 'authorId'> {
-  const given = new Map(Object.entries(params));
-  const read: SubmissionFilters = Object.fromEntries(
-    Object.entries(shape).flatMap(([name, schema]) => {
-      const value = schema.safeParse(given.get(name)).data;
-      return value ? [[name, value]] : [];
-    }),
-  );
+  const read = readParams(schema, params);
   const {from, to, ...undated} = read;
   return from && to && from > to ? undated : read;
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import {useWorkspace} from '../../../contexts/WorkspaceContext';
-import {useOrganisation} from '../../../hooks/data/useOrganisation';
-import {zonedTime} from '../../../lib/zonedTime';
+import {useWorkspace} from '../../contexts/WorkspaceContext';
+import {useOrganisation} from './useOrganisation';
+import {zonedTime} from '../../lib/zonedTime';
 
 const CLOCK = 'D HH:mm';
 

@@ -1,4 +1,4 @@
-import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
+import {holdsAnyRole, READING_ROLES, RESPONDING_ROLES} from '@crewline/domain';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
@@ -12,49 +12,119 @@ import {useIsDesk} from '../../themes/useIsDesk';
 import {StrandedReports} from '../outbox/components/StrandedReports';
 import {Drafts} from './components/Drafts';
 import {FailedDeliveries} from './components/FailedDeliveries';
+import {Figures} from './components/Figures';
+import {HomeSearch} from './components/HomeSearch';
+import {MyAlerts} from './components/MyAlerts';
 import {OutboxCard} from './components/OutboxCard';
 import {Recent} from './components/Recent';
 import {RefusedReports} from './components/RefusedReports';
 import {Resent} from './components/Resent';
 import {ScrollToNews} from './components/ScrollToNews';
+import {Serious} from './components/Serious';
 import {Shortcuts} from './components/Shortcuts';
-import {Waiting} from './components/Waiting';
 
-/** One column on a phone. On a desk, what waits for a leader has a column to itself. */
+/** Side by side on a desk, and one after the other on a phone. */
+function Columns({main, side}: Record<'main' | 'side', ReactNode>): ReactNode {
+  const isDesk = useIsDesk();
+  return (
+    <View className={`gap-2.5 ${isDesk ? 'flex-row' : ''}`}>
+      <View className={`gap-2.5 ${isDesk ? 'flex-[3]' : ''}`}>{main}</View>
+      <View className={`gap-2.5 ${isDesk ? 'flex-[2]' : ''}`}>{side}</View>
+    </View>
+  );
+}
+
+const NOTICES = (
+  <>
+    <RefusedReports />
+    <FailedDeliveries />
+    <DutyCard />
+  </>
+);
+const MY_WORK = (
+  <>
+    <Shortcuts />
+    <Drafts />
+    <StrandedReports />
+  </>
+);
+const LATEST = (
+  <>
+    <Recent />
+    <InstallOffer />
+  </>
+);
+
+function LeadersCards(): ReactNode {
+  const serious = <Serious stage="unresolved" />;
+  const side = (
+    <>
+      {NOTICES}
+      <PushBanner />
+      {MY_WORK}
+    </>
+  );
+  const rest = (
+    <>
+      <MyAlerts />
+      {LATEST}
+    </>
+  );
+  return useIsDesk() ? (
+    <Columns
+      main={
+        <>
+          {serious}
+          {rest}
+        </>
+      }
+      side={side}
+    />
+  ) : (
+    <>
+      {serious}
+      {side}
+      {rest}
+    </>
+  );
+}
+
+function MembersCards(): ReactNode {
+  const isAdmin = holdsAnyRole(useSelf(), ['admin']);
+  const main = (
+    <>
+      {isAdmin && <Serious stage="waiting" />}
+      <MyAlerts />
+      {NOTICES}
+      {MY_WORK}
+    </>
+  );
+  return <Columns main={main} side={LATEST} />;
+}
+
+/** News of my own reports comes first. Then a leader has what is open in their units, and anyone else the forms. */
 export function Home(): ReactNode {
   const {t} = useTranslation();
   const isDesk = useIsDesk();
+  const self = useSelf();
   const scroller = useRef<ScrollView>(null);
-  const responds = holdsAnyRole(useSelf(), RESPONDING_ROLES);
-  const reporting = (
-    <>
-      <Shortcuts />
-      <Drafts />
-    </>
-  );
-  const column = isDesk ? 'flex-1 gap-3' : 'gap-2.5';
 
   return (
     <TapGuard>
-      <TabScreen title={t('tabs.Home')} wide={isDesk} scrollRef={scroller}>
+      <TabScreen
+        title={t('tabs.Home')}
+        aside={isDesk && holdsAnyRole(self, READING_ROLES) && <HomeSearch />}
+        wide={isDesk}
+        scrollRef={scroller}>
         <ScrollToNews scroller={scroller} />
-        <View className={isDesk ? 'flex-row gap-3' : 'gap-2.5'}>
-          <View className={column}>
-            <OutboxCard />
-            <Resent />
-            <Waiting />
-            <RefusedReports />
-            <FailedDeliveries />
-            <DutyCard />
-            {responds ? <PushBanner /> : reporting}
-          </View>
-          <View className={column}>
-            {responds && reporting}
-            <StrandedReports />
-            <Recent />
-            <InstallOffer />
-          </View>
-        </View>
+        <OutboxCard />
+        <Resent />
+        <Figures />
+        {holdsAnyRole(self, RESPONDING_ROLES) ? (
+          <LeadersCards />
+        ) : (
+          <MembersCards />
+        )}
       </TabScreen>
     </TapGuard>
   );

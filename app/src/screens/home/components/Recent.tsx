@@ -1,40 +1,66 @@
-import {holdsAnyRole, READING_ROLES} from '@crewline/domain';
+import {holdsAnyRole, READING_ROLES, shownStatus} from '@crewline/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, StatusBadge} from '../../../components/basics/Badge';
+import {IconDisc} from '../../../components/basics/Icon';
 import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
+import {useFlagWords} from '../../../components/records/FlagLine';
+import {useFormIcon} from '../../../components/records/FormIcon';
 import {useProgress} from '../../../components/records/ProgressBadge';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {Text} from '../../../components/basics/Text';
+import {isReport} from '../../../core/outbox/commands';
 import {useSelf} from '../../../hooks/data/useOrganisation';
+import {usePending} from '../../../hooks/data/useOutbox';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
+import {recordName} from '../../../lib/recordName';
 import type {ShownRecord} from '../../../core/shownRecord';
-import {useIsDesk} from '../../../themes/useIsDesk';
+import {RECENT_IN_MY_UNITS} from '../homeLists';
 
-const SHOWN = {phone: 5, desk: 8};
+const SHOWN = 5;
+
+/** What tells it from another of its form. A queued report has no number to do that, so it shows more answers. */
+function useSummary(record: ShownRecord): string | undefined {
+  const flagWords = useFlagWords(record);
+  const queued = usePending(record.id).find(isReport);
+  if (record.confidential) return undefined;
+  return queued
+    ? gistOf(queued.form.fields, queued.answers)
+    : dotted(flagWords, record.excerpt);
+}
 
 function RecentRow({record}: {record: ShownRecord}): ReactNode {
   const navigation = useNavigation();
-  const {ago} = useTimeWords();
+  const {ago, dayAndTime} = useTimeWords();
+  const nameOf = useDiscreetName();
   const {label, waited, fill} = useProgress(record);
-  const isMine = useSelf().id === record.authorId;
+  const namesUnit = useSelf().id !== record.authorId && !record.confidential;
+  const status = shownStatus(record);
+  const when = status === 'queued' ? dayAndTime : ago;
   return (
     <ListRow
-      title={dotted(record.templateName, !isMine && record.originUnitName)}
+      leading={<IconDisc as={useFormIcon(record.templateId)} />}
+      title={dotted(
+        recordName(record, nameOf(record)),
+        namesUnit && record.originUnitName,
+      )}
+      summary={useSummary(record)}
       detail={dotted(
-        !record.needsAttention && label,
-        record.waiting ? waited : ago(record.filledAt),
+        !record.needsAttention && status !== 'filed' && label,
+        record.waiting ? waited : when(record.filledAt),
       )}
       badge={
         record.needsAttention ? (
           <Badge label={label} fill={fill} />
         ) : (
-          <StatusBadge status={record.status} />
+          <StatusBadge status={status} />
         )
       }
       onPress={() => navigation.navigate('Submission', {id: record.id})}
@@ -42,16 +68,16 @@ function RecentRow({record}: {record: ShownRecord}): ReactNode {
   );
 }
 
-/** A worker's own reports, and for anyone else all that they may read. */
+/** A worker's own reports, and for anyone else those of their units. */
 export function Recent(): ReactNode {
   const {t} = useTranslation('home');
   const self = useSelf();
   const ofMyUnits = holdsAnyRole(self, READING_ROLES);
   const list = useShownRecords(
-    ofMyUnits ? {} : {authorId: self.id},
+    ofMyUnits ? RECENT_IN_MY_UNITS : {authorId: self.id},
     useIsFocused(),
   );
-  const latest = list.rows.slice(0, SHOWN[useIsDesk() ? 'desk' : 'phone']);
+  const latest = list.rows.slice(0, SHOWN);
   const known = list.isKnown || latest.length > 0;
   const {rows} = useHeldRows(known ? latest : undefined);
 

@@ -1,0 +1,96 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PriorityBadge} from '../../../components/basics/Badge';
+import {IconDisc} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
+import {Touchable} from '../../../components/basics/Touchable';
+import {Card} from '../../../components/layout/Card';
+import {useHeldRows} from '../../../components/layout/TapGuard';
+import {useFlagWords} from '../../../components/records/FlagLine';
+import {useFormIcon} from '../../../components/records/FormIcon';
+import {ProgressBadge} from '../../../components/records/ProgressBadge';
+import type {ShownRecord} from '../../../core/shownRecord';
+import {useShownRecords} from '../../../hooks/data/useShownRecords';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
+import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {dotted} from '../../../lib/lists';
+import {numberOf} from '../../../lib/recordName';
+import {useIsDesk} from '../../../themes/useIsDesk';
+import {useIsWideDesk} from '../../submissions/useIsWideDesk';
+import {useOpenList} from '../../submissions/useOpenList';
+import {seriousList} from '../homeLists';
+import {SeeAll} from './SeeAll';
+
+const SHOWN_ON_A_PHONE = 3;
+
+/** On a wide desk its badges stand in columns. Elsewhere they go under the words. */
+function SeriousRow({record}: {record: ShownRecord}): ReactNode {
+  const navigation = useNavigation();
+  const inColumns = useIsWideDesk();
+  const {ago} = useTimeWords();
+  const nameOf = useDiscreetName();
+  const words = useFlagWords(record) ?? record.excerpt;
+  const {confidential} = record;
+  return (
+    <Touchable
+      className="flex-row items-center gap-3"
+      onPress={() => navigation.navigate('Submission', {id: record.id})}>
+      <IconDisc as={useFormIcon(record.templateId)} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View
+          className={
+            inColumns ? 'min-w-0 max-w-full grow basis-text-[10rem]' : 'w-full'
+          }>
+          <Text numberOfLines={inColumns ? 1 : 2}>
+            {(!confidential && words) || nameOf(record)}
+          </Text>
+          <Text variant="detail" tone="soft">
+            {dotted(
+              numberOf(record),
+              !confidential && record.originUnitName,
+              ago(record.submittedAt),
+            )}
+          </Text>
+        </View>
+        <View
+          className={`max-w-full items-start ${inColumns ? 'min-w-24' : ''}`}>
+          <PriorityBadge priority={record.priority} />
+        </View>
+        <View className={`max-w-full items-end ${inColumns ? 'w-40' : ''}`}>
+          <ProgressBadge record={record} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+/** High and critical records, the most urgent first: all that are open, or only those that wait. */
+export function Serious({stage}: {stage: 'unresolved' | 'waiting'}): ReactNode {
+  const {t} = useTranslation('home');
+  const openList = useOpenList();
+  const {limit, ...filters} = seriousList(stage);
+  const list = useShownRecords({...filters, limit}, useIsFocused());
+  const {rows} = useHeldRows(
+    list.rows.slice(0, useIsDesk() ? limit : SHOWN_ON_A_PHONE),
+  );
+
+  if (rows.length === 0) return null;
+  const title = t(`serious.${stage}`);
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      aside={
+        (list.hasMore || list.rows.length > rows.length) && (
+          <SeeAll title={title} onPress={() => openList(filters)} />
+        )
+      }>
+      {rows.map(record => (
+        <SeriousRow key={record.id} record={record} />
+      ))}
+    </Card>
+  );
+}

@@ -30,6 +30,7 @@ import {registerReplies} from './replies';
 import {registerReports} from './reports';
 import type {ServerParts, Services} from './services';
 import {registerSubmissionReads} from './submissions/read';
+import {registerSearchBacklog} from './submissions/search/backlog';
 import {registerSubmissionWrites} from './submissions/write';
 import {createRecordWriter} from './submissions/write/recordWriter';
 import {registerTemplates} from './templates';
@@ -43,6 +44,7 @@ const AREAS = [
   registerTemplates,
   registerSubmissionWrites,
   registerSubmissionReads,
+  registerSearchBacklog,
   registerMedia,
   registerAlerts,
   registerReplies,

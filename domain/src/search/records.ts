@@ -1,4 +1,7 @@
 import type {Answer, Answers} from '../answers';
+import type {Field} from '../fields';
+import type {FlagSummary} from '../findings';
+import {flaggedFields} from '../flags';
 import type {SearchMatch} from '../wire/search';
 import {meetsTerm, rangesIn, type Search, type Term} from './search';
 import {wordsOf} from './words';
@@ -6,14 +9,21 @@ import {wordsOf} from './words';
 /** One text of a record. */
 export type Passage = Pick<SearchMatch, 'source' | 'text'>;
 
-/** A list row fits, and so does an opened record. */
-export interface Searchable {
-  number?: number | null;
-  authorName: string;
+export interface Written {
   templateName: string;
   answers: Answers;
+  fields?: readonly Field[];
+  /** Stands in for `fields` in a list row. */
+  flags?: FlagSummary | null;
   comments?: readonly {text: string}[];
   events?: readonly {note: string | null}[];
+  tasks?: readonly ({text: string} & Pick<Written, 'events'>)[];
+}
+
+/** A list row fits, and so does an opened record. */
+export interface Searchable extends Written {
+  number?: number | null;
+  authorName: string;
 }
 
 const LETTERS_BEFORE = 24;
@@ -23,35 +33,45 @@ const MOST_LETTERS = 140;
 const IMAGE_KEY = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const DATE_OR_TIME = /^(\d{4}-\d\d-\d\d(T[\d:.+Z-]+)?|\d\d:\d\d)$/;
 
-function textsOf(answer: Answer): string[] {
+function answerTexts(answer: Answer): string[] {
   if (typeof answer === 'number') return [String(answer)];
   if (typeof answer === 'string')
     return IMAGE_KEY.test(answer) || DATE_OR_TIME.test(answer) ? [] : [answer];
-  if (Array.isArray(answer)) return answer.flatMap(textsOf);
+  if (Array.isArray(answer)) return answer.flatMap(answerTexts);
   return typeof answer === 'object' && answer?.description
     ? [answer.description]
     : [];
 }
 
-/** All that was written in a record. */
-export function passagesOf({
-  answers,
-  comments = [],
-  events = [],
-}: Pick<Searchable, 'answers' | 'comments' | 'events'>): Passage[] {
+/** All that was written in a record. A flagged answer also counts its question, since "Fail" alone says little. */
+export function passagesOf(record: Written): Passage[] {
+  const {answers, fields, flags, comments = [], tasks = []} = record;
+  const flagged = fields ? flaggedFields(fields, answers) : [flags?.first];
+  const notesOf = ({events = []}: Pick<Written, 'events'>): string[] =>
+    events.flatMap(({note}) => note ?? []);
   const from = (source: Passage['source'], texts: string[]): Passage[] =>
     texts.map(text => ({source, text}));
   return [
-    ...from('answer', Object.values(answers).flatMap(textsOf)),
+    ...from('answer', Object.values(answers).flatMap(answerTexts)),
+    ...from(
+      'answer',
+      flagged.flatMap(field => field?.label ?? []),
+    ),
     ...from(
       'comment',
       comments.map(({text}) => text),
     ),
+    ...from('note', notesOf(record)),
     ...from(
-      'note',
-      events.flatMap(({note}) => note ?? []),
+      'task',
+      tasks.flatMap(task => [task.text, ...notesOf(task)]),
     ),
   ];
+}
+
+/** What a record is found by, apart from its number and its author's name. */
+export function textsOf(record: Written): string[] {
+  return [record.templateName, ...passagesOf(record).map(({text}) => text)];
 }
 
 function termsMetBy({terms}: Search, texts: string[]): Term[] {
@@ -62,11 +82,7 @@ function termsMetBy({terms}: Search, texts: string[]): Term[] {
 /** The rule that the server follows in SQL, and the device with no signal. */
 export function isFound(search: Search, record: Searchable): boolean {
   if (search.numberOnly) return record.number === search.number;
-  const met = termsMetBy(search, [
-    record.authorName,
-    record.templateName,
-    ...passagesOf(record).map(({text}) => text),
-  ]);
+  const met = termsMetBy(search, [record.authorName, ...textsOf(record)]);
   const isMet = (term: Term): boolean =>
     met.includes(term) ||
     (term.number !== null && term.number === record.number);

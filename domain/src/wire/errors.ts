@@ -31,6 +31,8 @@ export const ERROR_STATUS = {
   tasks_full: 409,
   /** The record closes once its tasks are done or cancelled. */
   tasks_open: 409,
+  /** After an upgrade, a search cannot be exported until older records are indexed. */
+  indexing: 409,
   too_large: 413,
   unsupported_media: 415,
   invalid_answers: 422,

@@ -24,6 +24,8 @@ export function sessionSettings({statement, idle}: Deadlines): string {
     set statement_timeout = ${statement};
     set idle_in_transaction_session_timeout = ${idle};
     set idle_session_timeout = ${abandoned};
+    -- Compiling a query takes longer than any of ours runs.
+    set jit = off;
     -- For a link that dies part-way through a statement or its answer.
     set tcp_user_timeout = ${idle};
     set tcp_keepalives_idle = 5;

@@ -22,6 +22,7 @@ import {limits} from './migrations/019-limits';
 import {lateComments} from './migrations/020-late-comments';
 import {filedChecks} from './migrations/021-filed-checks';
 import {confidentialRecords} from './migrations/023-confidential-records';
+import {search} from './migrations/024-search';
 
 /** Forward only. A released migration is never edited: add the next one. */
 const MIGRATIONS: Record<string, string | Migration> = {
@@ -47,6 +48,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '020-late-comments': lateComments,
   '021-filed-checks': filedChecks,
   '023-confidential-records': confidentialRecords,
+  '024-search': search,
 };
 
 /** A migration may index years of records, or wait for another process that is doing so. */

@@ -44,6 +44,7 @@ export function presentSubmission(
 ): Submission {
   return {
     id: row.id,
+    number: row.number,
     orgId: row.orgId,
     templateId: row.templateId,
     templateVersion: row.templateVersion,

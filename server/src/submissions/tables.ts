@@ -5,6 +5,8 @@ import type {Json, Timestamp} from '../db/columns';
 export interface SubmissionTables {
   submissions: {
     id: string;
+    /** Null until it is stored, and while it is in a search backlog. */
+    number: number | null;
     orgId: string;
     templateId: string;
     templateVersion: number;
@@ -43,6 +45,12 @@ export interface SubmissionTables {
     fromUnitId: string | null;
     toUnitId: string | null;
     levelsSkipped: Generated<number>;
+  };
+  searchBacklogs: {
+    orgId: string;
+    total: number;
+    remaining: number;
+    reachedAt: Timestamp;
   };
   refusedReports: {
     orgId: string;

@@ -43,7 +43,7 @@ function storeAtOnce(
 ): Promise<(boolean | 'failed')[]> {
   const {store} = createRecordWriter(server.database);
   return Promise.all(
-    records.map(one => store(one).catch(() => 'failed' as const)),
+    records.map(one => store(one).then(Boolean, () => 'failed' as const)),
   );
 }
 

@@ -1,13 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as delay} from 'node:timers/promises';
-import type {Submission} from '@crewline/domain';
+import type {Submission, TemplateContent} from '@crewline/domain';
 import {parse} from 'csv-parse/sync';
+import {sql} from 'kysely';
 import type {Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import type {
   ServerAccess,
   TestPerson,
 } from '../../../test/support/organisation';
+import {indexRecords} from '../../src/submissions/search/entries';
+import {wordsOnArrival} from '../../src/submissions/search/passages';
 import type {SubmissionRow} from '../../src/submissions/tables';
 
 export type Given = Partial<SubmissionRow>;
@@ -36,6 +39,7 @@ export async function storeRecords(
     const status = given.status ?? 'submitted';
     return {
       id: randomUUID(),
+      number: null,
       templateVersion: 1,
       unitId: given.originUnitId,
       handlerId: null,
@@ -58,11 +62,32 @@ export async function storeRecords(
       ...given,
     };
   });
-  await server.database.db
+  const {db} = server.database;
+  const stored = await db
     .insertInto('submissions')
-    .values(rows.map(row => ({...row, answers: JSON.stringify(row.answers)})))
+    .values(
+      rows.map(row => ({
+        ...row,
+        number: sql<number>`nextval(record_numbers(${row.orgId}))`,
+        answers: JSON.stringify(row.answers),
+      })),
+    )
+    .returningAll()
+    .returning(
+      sql<TemplateContent>`(
+        select content from template_versions
+        where template_id = submissions.template_id and version = template_version
+      )`.as('form'),
+    )
     .execute();
-  return rows;
+  await indexRecords(
+    db,
+    stored.map(({id, form, answers}) => ({
+      id,
+      ...wordsOnArrival(form, answers),
+    })),
+  );
+  return stored;
 }
 
 /** By default the worker's hazard reports for Crew 4, oldest first. Gives their ids. */

@@ -2,7 +2,12 @@ import type {SubmissionFilters} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
-import {allOf, isListed} from '../../submissions/read/conditions';
+import {
+  allOf,
+  isListed,
+  type Condition,
+} from '../../submissions/read/conditions';
+import {leadingIds} from '../../submissions/read/leadingIds';
 import {orderOf} from '../../submissions/read/order';
 import type {SubmissionRow} from '../../submissions/tables';
 
@@ -30,7 +35,7 @@ export type ExportRow = Pick<SubmissionRow, (typeof STORED_COLUMNS)[number]> &
   };
 
 /** Each batch is a short query of its own, so no connection waits on the reader. */
-export function readBatch(
+export async function readBatch(
   db: Db,
   caller: Caller,
   filters: SubmissionFilters,
@@ -41,6 +46,11 @@ export function readBatch(
   const {descending, follows} = orderOf(filters);
   const local = (column: keyof SubmissionRow): RawBuilder<string | null> =>
     sql`to_char(${sql.ref(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`;
+
+  const position = after && {...after, submittedAt: after.position};
+  const isNext: Condition = filters.q
+    ? sql`id = any(${await leadingIds(db, caller, filters, size, position)})`
+    : allOf(isListed(caller, filters), position && follows(position));
 
   return db
     .selectFrom('submissions')
@@ -54,12 +64,7 @@ export function readBatch(
       local('respondedAt').as('responded'),
       local('closedAt').as('closed'),
     ])
-    .where(
-      allOf(
-        isListed(caller, filters),
-        after && follows({...after, submittedAt: after.position}),
-      ),
-    )
+    .where(isNext)
     .orderBy(descending)
     .limit(size)
     .execute();

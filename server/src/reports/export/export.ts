@@ -2,8 +2,10 @@ import {Readable} from 'node:stream';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {OrgChart, SubmissionFilters} from '@crewline/domain';
 import {findCaller, type Caller} from '../../http/authentication';
+import {ApiError} from '../../http/errors';
 import {translate} from '../../messages/translate';
 import type {Services} from '../../services';
+import {hasBacklog} from '../../submissions/search/backlog';
 import {FIRST_BATCH_ROWS, readBatch, sizeAfter, type ExportRow} from './batch';
 import {planColumns} from './columns';
 import type {Chunk, ExportFormat} from './format';
@@ -25,6 +27,12 @@ export async function exportSubmissions(
   format: ExportFormat,
 ): Promise<Readable> {
   const {id: orgId, timeZone} = caller.directory.organisation;
+  // A file cannot say that it is incomplete.
+  if (filters.q && (await hasBacklog(services.db, orgId)))
+    throw new ApiError(
+      'indexing',
+      'Older records are still being indexed after an upgrade. Export this search again in a few minutes.',
+    );
   const t = translate(format.languageFor(caller.member));
   const {columns, layoutOf} = await planColumns(services, caller, filters, {
     t,

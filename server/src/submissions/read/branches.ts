@@ -3,12 +3,14 @@ import {sql} from 'kysely';
 import type {Caller} from '../../http/authentication';
 import {
   allOf,
+  AT_STAGE,
   filteredUnits,
   HAS_MOVED,
   inOrganisation,
-  IS_WAITING,
   isAmong,
   isReadable,
+  SERIOUS,
+  stagesOf,
   touches,
   type Condition,
   type UnitColumn,
@@ -21,11 +23,18 @@ export interface Branch {
   each?: {column: UnitColumn; unitIds: readonly string[]};
 }
 
-/** Branches that add up to `isListed`. As one OR, it makes PostgreSQL walk or sort a whole history. */
-export function branchesOf(
-  caller: Caller,
+/** An index gives one stage or one priority in order, but not two at once. */
+export function slicesOf(
   filters: SubmissionFilters,
-): Branch[] {
+): (Condition | undefined)[] {
+  const stages = stagesOf(filters);
+  if (stages?.length) return stages.map(stage => AT_STAGE[stage]);
+  return filters.serious === 'true'
+    ? SERIOUS.map(level => sql`priority = ${level}`)
+    : [undefined];
+}
+
+function branchesByUnit(caller: Caller, filters: SubmissionFilters): Branch[] {
   const {reads, responds} = reachOf(caller);
   const named = filteredUnits(caller, filters);
   const by = (column: UnitColumn, units: Units, where?: Condition): Branch =>
@@ -34,17 +43,20 @@ export function branchesOf(
       : {where, each: {column, unitIds: units}};
 
   if (filters.view === 'needsAction')
-    return [by('unitId', responds, allOf(IS_WAITING, touches(named)))];
-  if (filters.authorId) {
-    return caller.directory.chart.person(filters.authorId)
+    return [by('unitId', responds, touches(named))];
+  const memberId = filters.authorId ?? filters.handlerId;
+  if (memberId) {
+    return caller.directory.chart.person(memberId)
       ? [{where: allOf(isReadable(caller), touches(named))}]
       : [{where: sql`false`}];
   }
 
   const both = intersect(reads, named);
-  const byOrigin = by('originUnitId', both);
-  if (both === 'all') return [byOrigin];
-  const byHolder = by('unitId', both, HAS_MOVED);
+  if (both === 'all') return [{where: inOrganisation(caller)}];
+  // Unresolved records are indexed by the unit that holds them, the rest by origin, and moved ones by both.
+  const [byOrigin, byHolder] = stagesOf(filters)
+    ? [by('originUnitId', both, HAS_MOVED), by('unitId', both)]
+    : [by('originUnitId', both), by('unitId', both, HAS_MOVED)];
   if (reads === 'all' || (named !== 'all' && named.length === both.length))
     return [byOrigin, byHolder];
 
@@ -64,4 +76,14 @@ export function branchesOf(
     by('unitId', fewer, allOf(HAS_MOVED, isAmong('originUnitId', more))),
     by('originUnitId', fewer, allOf(HAS_MOVED, isAmong('unitId', more))),
   ];
+}
+
+/** Branches that add up to `isListed`. As one OR, it makes PostgreSQL walk or sort a whole history. */
+export function branchesOf(
+  caller: Caller,
+  filters: SubmissionFilters,
+): Branch[] {
+  return branchesByUnit(caller, filters).flatMap(({where, each}) =>
+    slicesOf(filters).map(slice => ({where: allOf(where, slice), each})),
+  );
 }

@@ -1,4 +1,4 @@
-import type {SubmissionFilters} from '@crewline/domain';
+import {isSerious, PRIORITIES, type SubmissionFilters} from '@crewline/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
@@ -7,6 +7,8 @@ import {asUnits, reachOf, type Units} from './units';
 /** A test on a row of `submissions`. Lists, the export and trends are all built from these. */
 export type Condition = RawBuilder<SqlBool>;
 export type UnitColumn = 'originUnitId' | 'unitId';
+/** An unresolved record either waits, or someone has it. */
+type Stage = 'waiting' | 'held';
 
 const ALWAYS: Condition = sql`true`;
 /** PostgreSQL weighs each id that it can see, which for a long list takes longer than the query. */
@@ -16,9 +18,33 @@ const MOST_UNITS_TO_PLAN_FOR = 300;
 export const IS_WAITING: Condition = sql`waiting_since is not null`;
 const IS_FILED: Condition = sql`status = 'submitted' and waiting_since is null`;
 export const HAS_MOVED: Condition = sql`unit_id <> origin_unit_id`;
+export const AT_STAGE: Record<Stage, Condition> = {
+  waiting: IS_WAITING,
+  held: sql`handler_id is not null and status <> 'closed'`,
+};
+
+export const SERIOUS = PRIORITIES.filter(isSerious);
 
 export function allOf(...parts: (Condition | undefined | '')[]): Condition {
   return sql`(${sql.join([ALWAYS, ...parts.filter(Boolean)], sql` and `)})`;
+}
+
+/** The stages that the filters allow. Undefined when resolved records pass too. */
+export function stagesOf({
+  view,
+  stage,
+  handlerId,
+}: SubmissionFilters): Stage[] | undefined {
+  const waits = view === 'needsAction' || stage === 'waiting';
+  if (view === 'open' || handlerId) return waits ? [] : ['held'];
+  if (waits) return ['waiting'];
+  return stage && ['waiting', 'held'];
+}
+
+function isAtAny(stages: Stage[] | undefined): Condition {
+  if (!stages) return ALWAYS;
+  const each = stages.map(stage => allOf(AT_STAGE[stage]));
+  return sql`(${sql.join([sql`false`, ...each], sql` or `)})`;
 }
 
 export function isAmong(column: UnitColumn, units: Units): Condition {
@@ -54,8 +80,9 @@ export function filteredUnits(
 /** The filters that have nothing to do with units. */
 export function passesFilters(
   {directory: {organisation}}: Caller,
-  {status, templateId, authorId, priority, from, to}: SubmissionFilters,
+  filters: SubmissionFilters,
 ): Condition {
+  const {status, templateId, authorId, handlerId, priority, from, to} = filters;
   if (from && to && from > to) {
     throw new ApiError('malformed', '"from" is later than "to".', {
       fields: {from: 'above_max'},
@@ -70,7 +97,10 @@ export function passesFilters(
     status === 'filed' ? IS_FILED : status && sql`status = ${status}`,
     templateId && sql`template_id = ${templateId}`,
     authorId && sql`author_id = ${authorId}`,
+    handlerId && sql`handler_id = ${handlerId}`,
+    isAtAny(stagesOf(filters)),
     priority && sql`priority = ${priority}`,
+    filters.serious === 'true' ? sql`priority >= 'high'` : undefined,
     from && sql`submitted_at >= ${startOf(sql`${from}::date`)}`,
     to && sql`submitted_at < ${startOf(sql`${to}::date + 1`)}`,
   );
@@ -84,7 +114,7 @@ export function isListed(
   return allOf(
     inOrganisation(caller),
     filters.view === 'needsAction'
-      ? allOf(IS_WAITING, isAmong('unitId', reachOf(caller).responds))
+      ? isAmong('unitId', reachOf(caller).responds)
       : isReadable(caller),
     touches(filteredUnits(caller, filters)),
     passesFilters(caller, filters),

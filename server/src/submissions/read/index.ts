@@ -1,12 +1,10 @@
 import {
-  dayIn,
-  pageOf,
   recordCountsSchema,
   sentCheckResultSchema,
   sentCheckSchema,
   submissionDetailSchema,
+  submissionPageSchema,
   submissionQuerySchema,
-  submissionSchema,
 } from '@crewline/domain';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
 import {findReadableSubmission} from '../../records';
@@ -14,7 +12,7 @@ import {sendIfChanged} from '../../http/replies';
 import type {Services} from '../../services';
 import {checkSent} from './checkSent';
 import {readSubmissionDetail} from './detail';
-import {countSubmissions, listSubmissions} from './list';
+import {listSubmissions, readCounts} from './list';
 
 export function registerSubmissionReads(api: Api, services: Services): void {
   const {db} = services;
@@ -24,10 +22,10 @@ export function registerSubmissionReads(api: Api, services: Services): void {
     {
       config: {access: 'member'},
       schema: {
-        summary: 'List the submissions that I may read',
+        summary: 'List or search the submissions that I may read',
         params: orgParams,
         querystring: submissionQuerySchema,
-        response: {200: pageOf(submissionSchema)},
+        response: {200: submissionPageSchema},
       },
     },
     async ({caller, query}, reply) =>
@@ -39,20 +37,13 @@ export function registerSubmissionReads(api: Api, services: Services): void {
     {
       config: {access: 'member'},
       schema: {
-        summary: 'Count the waiting submissions that I can act on, up to 100',
+        summary:
+          'Count the submissions that need my action, are serious or were filed today, each up to 100',
         params: orgParams,
         response: {200: recordCountsSchema},
       },
     },
-    async ({caller}) => {
-      const {timeZone} = caller.directory.organisation;
-      const today = dayIn(timeZone, services.clock.now().getTime());
-      const [count, filedToday] = await Promise.all([
-        countSubmissions(db, caller, {view: 'needsAction'}),
-        countSubmissions(db, caller, {status: 'filed', from: today, to: today}),
-      ]);
-      return recordCountsSchema.parse({count, filedToday, today});
-    },
+    ({caller}) => readCounts(services, caller),
   );
 
   api.post(

@@ -1,12 +1,12 @@
-import type {SubmissionFilters} from '@crewline/domain';
+import {parseSearch, type SubmissionFilters} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
-import {branchesOf, type Branch} from './branches';
+import {findIds} from '../search/findIds';
+import {branchesOf, slicesOf, type Branch} from './branches';
 import {
   allOf,
   inOrganisation,
-  IS_WAITING,
   isListed,
   passesFilters,
   type Condition,
@@ -27,6 +27,11 @@ export async function leadingIds(
   count: number,
   after?: Position,
 ): Promise<Ids> {
+  if (filters.q) {
+    const search = parseSearch(filters.q);
+    return sql`${await findIds(db, caller, filters, search, count, after)}::uuid[]`;
+  }
+
   const {columns, descending, follows} = orderOf(filters);
   const branches = branchesOf(caller, filters);
   const first = (rows: number): RawBuilder<unknown> =>
@@ -49,15 +54,15 @@ export async function leadingIds(
   }
 
   async function walk(steps: number): Promise<Ids> {
-    const among = allOf(
-      inOrganisation(caller),
-      filters.view === 'needsAction' ? IS_WAITING : undefined,
+    const slices = slicesOf(filters).map(
+      slice =>
+        sql`(select * from ${matching(after, allOf(inOrganisation(caller), slice))} ${first(steps)})`,
     );
     const {rows} = await sql<Position & {step: number; listed: boolean}>`
       select priority, submitted_at, id, step, listed from (
         select priority, submitted_at, id, ${isListed(caller, filters)} as listed,
           row_number() over (order by ${descending} rows current row) as step
-        from ${matching(after, among)} ${first(steps)}
+        from (${sql.join(slices, sql` union all `)}) as slices ${first(steps)}
       ) as walked
       where listed or step = ${steps} ${first(count)}`.execute(db);
     const ids = rows.filter(({listed}) => listed).map(({id}) => id);

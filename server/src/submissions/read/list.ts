@@ -1,8 +1,10 @@
 import {
   COUNT_CAP,
-  type Page,
-  type Submission,
+  dayIn,
+  parseSearch,
+  type RecordCounts,
   type SubmissionFilters,
+  type SubmissionPage,
 } from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
@@ -11,8 +13,11 @@ import type {LazyBody} from '../../http/replies';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import {namesIn, presentSubmission} from '../present';
+import {hasBacklog} from '../search/backlog';
+import {findIds} from '../search/findIds';
+import {readMatches} from '../search/passages';
 import {leadingIds} from './leadingIds';
-import {cursorAt, orderOf, positionOf} from './order';
+import {cursorAt, orderOf, positionOf, TOP} from './order';
 
 type ListQuery = SubmissionFilters & {limit: number; cursor?: string};
 
@@ -26,10 +31,12 @@ async function readPage(
   {directory}: Caller,
   query: ListQuery,
   ids: string[],
-): Promise<Page<Submission>> {
+  firstId?: string,
+): Promise<SubmissionPage> {
   const {descending} = orderOf(query);
+  const order = firstId ? sql`id = ${firstId} desc, ${descending}` : descending;
   const bytesBefore = sql<number>`coalesce(sum(octet_length(answers::text)) over (
-    order by ${descending} rows between unbounded preceding and 1 preceding
+    order by ${order} rows between unbounded preceding and 1 preceding
   ), 0)`;
   const page = await services.db
     .selectFrom(({selectFrom}) =>
@@ -41,7 +48,7 @@ async function readPage(
     )
     .selectAll()
     .where('bytesBefore', '<', PAGE_BYTES)
-    .orderBy(descending)
+    .orderBy(order)
     .limit(query.limit)
     .execute();
 
@@ -52,8 +59,26 @@ async function readPage(
         presentSubmission(directory, await formOf(services, row), row),
       ),
     ),
-    nextCursor: last && ids.length > page.length ? cursorAt(last) : null,
+    nextCursor:
+      last && ids.length > page.length
+        ? cursorAt(last.id === firstId ? TOP : last)
+        : null,
+    matches: query.q
+      ? await readMatches(services, parseSearch(query.q), page)
+      : undefined,
   };
+}
+
+/** The record that a search names by its number. It leads the first page, and is on no other. */
+async function findNumbered(
+  db: Db,
+  caller: Caller,
+  filters: SubmissionFilters,
+): Promise<string | undefined> {
+  const search = parseSearch(filters.q ?? '');
+  if (search.number === null || search.numberOnly) return undefined;
+  const byNumber = {...search, numberOnly: true};
+  return (await findIds(db, caller, filters, byNumber, 1))[0];
 }
 
 /** Lazy, because every app asks again after each reconnect, and nearly always has the page already. */
@@ -61,11 +86,20 @@ export async function listSubmissions(
   services: Services,
   caller: Caller,
   query: ListQuery,
-): Promise<LazyBody<Page<Submission>>> {
+): Promise<LazyBody<SubmissionPage>> {
   const after = query.cursor ? positionOf(query.cursor) : undefined;
   const {db} = services;
+  // Asked first, since the last batch may end while the search runs.
+  const indexing = query.q
+    ? await hasBacklog(db, caller.member.orgId)
+    : undefined;
+  const firstId = await findNumbered(db, caller, query);
   // One row more than asked for tells whether there is a next page.
-  const ids = await leadingIds(db, caller, query, query.limit + 1, after);
+  const wanted = query.limit + (firstId ? 2 : 1);
+  const inOrder = await leadingIds(db, caller, query, wanted, after);
+  const ids = firstId
+    ? sql`array_remove(${inOrder}, ${firstId}::uuid) || ${after ? [] : [firstId]}::uuid[]`
+    : inOrder;
   const rows = await db
     .selectFrom('submissions')
     .select([
@@ -80,14 +114,16 @@ export async function listSubmissions(
     .orderBy('id')
     .execute();
   return {
-    sources: rows.map(row => [row.digest, namesIn(caller.directory, row)]),
-    make: () =>
-      readPage(
-        services,
-        caller,
-        query,
-        rows.map(({id}) => id),
-      ),
+    sources: [
+      query.q,
+      indexing,
+      rows.map(row => [row.digest, namesIn(caller.directory, row)]),
+    ],
+    async make() {
+      const found = rows.map(({id}) => id);
+      const page = await readPage(services, caller, query, found, firstId);
+      return {...page, indexing};
+    },
   };
 }
 
@@ -103,4 +139,24 @@ export async function countSubmissions(
     .selectNoFrom(sql<number>`cardinality(${ids})`.as('count'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** The figures on Home. One after another, so that a read's turn holds one connection. */
+export async function readCounts(
+  {db, clock}: Services,
+  caller: Caller,
+): Promise<RecordCounts> {
+  const {timeZone} = caller.directory.organisation;
+  const today = dayIn(timeZone, clock.now().getTime());
+  const count = (filters: SubmissionFilters): Promise<number> =>
+    countSubmissions(db, caller, filters);
+  const seriousUnresolved = await count({stage: 'unresolved', serious: 'true'});
+  return {
+    count: await count({view: 'needsAction'}),
+    seriousUnresolved,
+    seriousWaiting:
+      seriousUnresolved && (await count({stage: 'waiting', serious: 'true'})),
+    filedToday: await count({status: 'filed', from: today, to: today}),
+    today,
+  };
 }

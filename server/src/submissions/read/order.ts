@@ -7,7 +7,7 @@ import {sql, type RawBuilder} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, encodeCursor} from '../../http/cursor';
 import type {SubmissionRow} from '../tables';
-import type {Condition} from './conditions';
+import {stagesOf, type Condition} from './conditions';
 
 export type Position = Pick<SubmissionRow, 'priority' | 'submittedAt' | 'id'>;
 
@@ -30,13 +30,22 @@ function orderBy(...keys: (keyof Position)[]): ListOrder {
 const NEWEST_FIRST = orderBy('submittedAt', 'id');
 const MOST_URGENT_FIRST = orderBy('priority', 'submittedAt', 'id');
 
-export function orderOf({view}: SubmissionFilters): ListOrder {
-  return view === 'needsAction' ? MOST_URGENT_FIRST : NEWEST_FIRST;
+export function orderOf(filters: SubmissionFilters): ListOrder {
+  return stagesOf(filters) ? MOST_URGENT_FIRST : NEWEST_FIRST;
 }
+
+const LATEST_MS = Date.UTC(9999, 0);
+
+/** Every row follows it. */
+export const TOP: Position = {
+  priority: 'critical',
+  submittedAt: new Date(LATEST_MS).toISOString(),
+  id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
+};
 
 const cursorSchema = z.tuple([
   prioritySchema,
-  z.int().min(0).max(Date.UTC(9999, 0)),
+  z.int().min(0).max(LATEST_MS),
   idSchema,
 ]);
 

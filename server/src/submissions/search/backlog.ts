@@ -1,11 +1,10 @@
-import {textsOf} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Api} from '../../http/api';
 import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import type {SubmissionRow} from '../tables';
-import {insertEntries, wordList} from './entries';
+import {indexRecords} from './entries';
 import {readLaterWords, wordsOnArrival} from './passages';
 
 const BATCH_ROWS = 500;
@@ -49,6 +48,7 @@ async function indexBatch(
   const {orgId, total, remaining, reachedAt} = backlog;
 
   // This locks them, so a comment is either read below, or waits and then finds its entry.
+  // Asked for "number is null" on the new column, PostgreSQL would expect few rows and sort them all.
   const {rows} = await sql<OldRecord>`
     with next as (
       select id, row_number() over newest as place,
@@ -68,15 +68,12 @@ async function indexBatch(
     transaction,
     rows.map(({id}) => id),
   );
-  const entries = [];
-  for (const row of rows) {
-    const form = await formOf(services, row);
-    const record = {...wordsOnArrival(form, row.answers), ...later.get(row.id)};
-    entries.push({id: row.id, words: wordList(textsOf(record))});
-  }
-  await insertEntries(sql`
-    json_to_recordset(${JSON.stringify(entries)}) as entry (id uuid, words text)
-    join submissions stored using (id)`).execute(transaction);
+  const records = rows.map(async row => ({
+    id: row.id,
+    ...wordsOnArrival(await formOf(services, row), row.answers),
+    ...later.get(row.id),
+  }));
+  await indexRecords(transaction, await Promise.all(records));
 
   const [oldest] = rows;
   const left = oldest ? remaining - rows.length : 0;

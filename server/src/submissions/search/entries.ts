@@ -1,4 +1,4 @@
-import {wordsOf} from '@crewline/domain';
+import {textsOf, wordsOf, type Written} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../db/database';
 
@@ -26,6 +26,20 @@ export function insertEntries(
     select (stored).id, (stored).origin_unit_id, (stored).unit_id, (stored).author_id, (stored).submitted_at,
       array_to_tsvector(shelved(stored, search_marks(stored) || ' ' || words))
     from ${source}`;
+}
+
+/** For records that are stored already. */
+export async function indexRecords(
+  db: Db,
+  records: (Written & {id: string})[],
+): Promise<void> {
+  const entries = records.map(record => ({
+    id: record.id,
+    words: wordList(textsOf(record)),
+  }));
+  await insertEntries(sql`
+    json_to_recordset(${JSON.stringify(entries)}) as entry (id uuid, words text)
+    join submissions stored using (id)`).execute(db);
 }
 
 /** Lets a record be found by more words. The transaction must hold the record's lock. */

@@ -1,8 +1,27 @@
-import type {Searchable} from '@crewline/domain';
+import {
+  isWellbeingForm,
+  matchIn,
+  passagesOf,
+  type Answers,
+  type Search,
+  type SearchMatch,
+  type TemplateContent,
+  type Written,
+} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
+import type {Services} from '../../services';
+import {formOf} from '../../templates/formOf';
+import type {SubmissionRow} from '../tables';
 
-type LaterWords = Pick<Searchable, 'comments' | 'events'>;
+type LaterWords = Pick<Written, 'comments' | 'events' | 'tasks'>;
+
+export function wordsOnArrival(
+  {name, fields}: Pick<TemplateContent, 'name' | 'fields'>,
+  answers: Answers,
+): Written {
+  return {templateName: name, fields, answers};
+}
 
 /** What has been written in each record since it arrived. */
 export async function readLaterWords(
@@ -20,4 +39,25 @@ export async function readLaterWords(
       ) as events
     from unnest(${ids}::uuid[]) as record`.execute(db);
   return new Map(rows.map(({id, ...words}) => [id, words]));
+}
+
+/** The words that matched, by record. Those of wellbeing and confidential records stay off lists. */
+export async function readMatches(
+  services: Services,
+  search: Search,
+  rows: SubmissionRow[],
+): Promise<Record<string, SearchMatch>> {
+  const later = await readLaterWords(
+    services.db,
+    rows.map(({id}) => id),
+  );
+  const matches: Record<string, SearchMatch> = {};
+  for (const row of rows) {
+    const form = await formOf(services, row);
+    if (row.confidential || isWellbeingForm(form.fields)) continue;
+    const record = {...wordsOnArrival(form, row.answers), ...later.get(row.id)};
+    const match = matchIn(search, passagesOf(record));
+    if (match) matches[row.id] = match;
+  }
+  return matches;
 }

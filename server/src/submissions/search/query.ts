@@ -12,6 +12,7 @@ import {
   allOf,
   filteredUnits,
   isReadable,
+  SERIOUS,
   stagesOf,
   touches,
   type Condition,
@@ -56,8 +57,7 @@ function marksOf(caller: Caller, filters: SubmissionFilters): Choice[] {
     stagesOf(filters)?.map(stage => mark('stage', stage)),
     status && [mark('status', status === 'filed' ? 'submitted' : status)],
     priority && [mark('priority', priority)],
-    filters.serious === 'true' &&
-      ['high', 'critical'].map(level => mark('priority', level)),
+    filters.serious === 'true' && SERIOUS.map(level => mark('priority', level)),
     templateId && [idMark('form', templateId)],
     authorId && [idMark('author', authorId)],
     handlerId && [idMark('handler', handlerId)],

@@ -62,9 +62,13 @@ async function storeNew(
     );
   await requireUnit(db, caller, report.unitId);
   const plan = planRecord(caller, form, id, report, clock.now());
-  if (!(await recordWriter.store(plan)))
+  const number = await recordWriter.store(plan);
+  if (number === null)
     throw refuseFields(await missingMedia(db, form, plan), 'media_missing');
-  const submission = presentSubmission(caller.directory, form, plan.row);
+  const submission = presentSubmission(caller.directory, form, {
+    ...plan.row,
+    number,
+  });
   return {isNew: true, submission};
 }
 

@@ -7,6 +7,7 @@ import {ApiError} from '../../http/errors';
 import {timeOfChange} from '../../records';
 import type {Services} from '../../services';
 import {presentComment} from '../present';
+import {addWords} from '../search/entries';
 import {commentsFull, hasRoomForComment} from './historyLimits';
 import {judgeWords, lockView, type View} from './oldView';
 import {refuseComment, type Actor} from './refusals';
@@ -39,6 +40,7 @@ export async function storeComment(
   const at = timeOfChange(record, now).toISOString();
   const comment = {...words, submissionId: record.id, authorId: member.id, at};
   await transaction.insertInto('comments').values(comment).execute();
+  await addWords(transaction, record.id, words.text);
   await transaction
     .updateTable('submissions')
     .set({updatedAt: at})

@@ -5,6 +5,7 @@ import type {Db} from '../../db/database';
 import {ApiError} from '../../http/errors';
 import {timeOfChange, withWaiting} from '../../records';
 import type {Services} from '../../services';
+import {addWords} from '../search/entries';
 import type {SubmissionRow} from '../tables';
 import {findComment, storeComment} from './addComment';
 import {refuseEndlessTakeOver} from './historyLimits';
@@ -45,6 +46,7 @@ async function storeEvent(
       levelsSkipped: isHop ? above.findIndex(unit => unit.id === unitId) : 0,
     })
     .execute();
+  if (note) await addWords(transaction, before.id, note);
   return transaction
     .updateTable('submissions')
     .set({

@@ -7,6 +7,7 @@ import {
   matchRules,
   mediaKeysOf,
   planAlerts,
+  textsOf,
   waitingUnitId,
   type Answers,
   type Field,
@@ -17,6 +18,8 @@ import {timerFor, type TimerSetting} from '../../alerts/chase/timers';
 import {ARRIVAL, type Occasion} from '../../alerts/occasions';
 import type {Caller} from '../../http/authentication';
 import {refuseFields} from '../../http/errors';
+import {wordList} from '../search/entries';
+import {wordsOnArrival} from '../search/passages';
 import type {SubmissionRow} from '../tables';
 import {contentHash} from './contentHash';
 import {refuseAnswers} from './refuseAnswers';
@@ -24,6 +27,7 @@ import {refuseAnswers} from './refuseAnswers';
 /** Everything that accepting a report will write. */
 export interface PlannedRecord {
   row: SubmissionRow;
+  words: string;
   mediaKeys: string[];
   occasion: Occasion | null;
   timer: TimerSetting | null;
@@ -87,6 +91,7 @@ export function planRecord(
   const at = now.toISOString();
   const row: SubmissionRow = {
     id,
+    number: null,
     orgId: report.orgId,
     templateId: report.templateId,
     templateVersion: report.templateVersion,
@@ -120,6 +125,7 @@ export function planRecord(
   );
   return {
     row,
+    words: wordList(textsOf(wordsOnArrival(form, answers))),
     mediaKeys: mediaKeysOf(fields, answers),
     occasion: plan.occasion && {
       ...plan.occasion,

@@ -3,6 +3,7 @@ import {START_TIMERS} from '../../alerts/chase/timers';
 import {OCCASION_QUERIES, recordSignal} from '../../alerts/occasions';
 import type {Database} from '../../db/database';
 import {signalExpression} from '../../db/signals';
+import {insertEntries} from '../search/entries';
 import type {PlannedRecord} from './planRecord';
 
 /** Those of the images that the member has uploaded. Each part is a value, or a reference to one. */
@@ -25,11 +26,11 @@ export function ownUploads(
 const WRITES = sql`
   inserted as (
     insert into submissions (
-      id, org_id, template_id, template_version, unit_id, origin_unit_id, author_id,
+      id, number, org_id, template_id, template_version, unit_id, origin_unit_id, author_id,
       created_at, filled_at, submitted_at, updated_at, waiting_since, filed_itself,
       priority, status, clock_suspect, confidential, wellbeing, content_hash, answers
     )
-    select id, "orgId", "templateId", "templateVersion", "unitId", "originUnitId", "authorId",
+    select id, "recordNumber", "orgId", "templateId", "templateVersion", "unitId", "originUnitId", "authorId",
       "createdAt", "filledAt", "submittedAt", "submittedAt", "waitingSince", "filedItself",
       priority, 'submitted', "clockSuspect", confidential, wellbeing, decode("contentHash", 'hex'), answers
     from plan
@@ -37,10 +38,10 @@ const WRITES = sql`
       (select count(*) from (${ownUploads(sql`"mediaKeys"`, sql`"orgId"`, sql`"authorId"`)}) own)
     order by id
     on conflict (id) do nothing
-    returning id, org_id, author_id, priority, submitted_at, waiting_since
+    returning submissions as stored, id, org_id, author_id, priority, submitted_at, waiting_since
   ),
   record as (
-    select inserted.*, "mediaKeys", occasion, timer, signal from inserted join plan using (id)
+    select inserted.*, words, "mediaKeys", occasion, timer, signal from inserted join plan using (id)
   ),
   logged as (
     insert into status_events (id, submission_id, action, from_status, to_status, priority, by_member_id, at)
@@ -49,39 +50,43 @@ const WRITES = sql`
   linked as (
     insert into submission_media (media_key, submission_id) select unnest("mediaKeys"), id from record
   ),
+  indexed as (${insertEntries(sql`record`)}),
   ${OCCASION_QUERIES},
   chased as (${START_TIMERS})`;
 
 /**
- * Writes each record with its first event, image links, alerts and signal, all in one statement, and
- * gives their ids. One is left out when its id is taken or an image is missing. No two may share an id.
+ * Writes each record with its first event, image links, search entry, alerts and signal, all in one
+ * statement, and gives their numbers by id. One is left out when its id is taken or an image is missing.
+ * No two may share an id.
  */
 export async function storeRecords(
   {prepared}: Database,
   records: readonly PlannedRecord[],
-): Promise<string[]> {
-  const plans = records.map(({row, mediaKeys, occasion, timer}) => ({
+): Promise<Map<string, number>> {
+  const plans = records.map(({row, words, mediaKeys, occasion, timer}) => ({
     ...row,
     contentHash: row.contentHash.toString('hex'),
+    words,
     mediaKeys,
     occasion,
     timer,
     signal: recordSignal('submission.created', row, occasion),
   }));
-  const statement = sql<{id: string}>`
+  const statement = sql<{id: string; number: number}>`
     with plan as (
-      select * from json_to_recordset(${JSON.stringify(plans)}) as plan (
+      select *, nextval(record_numbers("orgId")) as "recordNumber"
+      from json_to_recordset(${JSON.stringify(plans)}) as plan (
         id uuid, "orgId" uuid, "templateId" uuid, "templateVersion" integer,
         "unitId" uuid, "originUnitId" uuid, "authorId" uuid,
         "createdAt" timestamptz, "filledAt" timestamptz, "submittedAt" timestamptz,
         "waitingSince" timestamptz, "filedItself" boolean,
         priority priority, "clockSuspect" boolean, confidential boolean,
         wellbeing real, "contentHash" text, answers jsonb,
-        "mediaKeys" uuid[], occasion json, timer json, signal text
+        words text, "mediaKeys" uuid[], occasion json, timer json, signal text
       )
     ), ${WRITES}
-    select id, ${signalExpression(sql`signal`)} from record`;
+    select id, (stored).number, ${signalExpression(sql`signal`)} from record`;
   // It has no names to turn into snake case, and walking it for them would slow every report.
   const {rows} = await statement.execute(prepared.withoutPlugins());
-  return rows.map(({id}) => id);
+  return new Map(rows.map(({id, number}) => [id, number]));
 }

@@ -4,6 +4,7 @@ import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
 import {
   allOf,
+  IS_WAITING,
   isListed,
   type Condition,
 } from '../../submissions/read/conditions';
@@ -30,6 +31,7 @@ const STORED_COLUMNS = [
 /** The four times are on the organisation's clocks. */
 export type ExportRow = Pick<SubmissionRow, (typeof STORED_COLUMNS)[number]> &
   Record<'written' | 'received' | 'responded' | 'closed', string | null> & {
+    waiting: boolean;
     position: string;
     answersJson: string;
   };
@@ -59,6 +61,7 @@ export async function readBatch(
       // It only goes back to PostgreSQL, as the start of the next batch, so it is not parsed.
       sql<string>`submitted_at::text`.as('position'),
       sql<string>`answers::text`.as('answersJson'),
+      sql<boolean>`${IS_WAITING}`.as('waiting'),
       local('filledAt').as('written'),
       local('submittedAt').as('received'),
       local('respondedAt').as('responded'),

@@ -1,5 +1,6 @@
 import {
   foldForSearch,
+  testableFields,
   type Answers,
   type Field,
   type FieldType,
@@ -33,6 +34,8 @@ interface PlacedField extends Pick<Field, 'key' | 'type'> {
 interface Layout {
   formName: string;
   fields: PlacedField[];
+  /** The questions that can be flagged. Undefined when the table has no column for flags. */
+  checks?: Field[];
   /** How many answer columns are this form's, and how many of other forms lie on each side. */
   block: {before: number; width: number; after: number};
 }
@@ -51,6 +54,7 @@ interface Plan {
 interface HeadingStyle {
   t: Translate;
   joinsWordings: boolean;
+  listsFlags: boolean;
 }
 
 const RECORD_COLUMNS: Record<string, FieldType> = {
@@ -132,6 +136,7 @@ async function planForm(
     versions: versions.map(({name, fields}) => ({
       formName: name,
       fields: fields.flatMap(placesOf),
+      checks: testableFields('flagged', fields),
     })),
   };
 }
@@ -163,6 +168,11 @@ export async function planColumns(
     heading: style.t(`export:record.${name}`, {timeZone}),
     type,
   }));
+  const hasFlags =
+    style.listsFlags &&
+    forms.some(({versions}) => versions.some(({checks}) => checks?.length));
+  if (hasFlags)
+    ofRecord.push({heading: style.t('export:record.flags'), type: 'longText'});
   const ofForms = forms.flatMap(({name, columns}, _index, all) =>
     columns.map(({heading, type}) => ({
       heading: all.length > 1 ? `${name}: ${heading}` : heading,
@@ -177,7 +187,11 @@ export async function planColumns(
     const block = {before, width, after: ofForms.length - before - width};
     layouts.set(
       id,
-      versions.map(version => ({...version, block})),
+      versions.map(({checks, ...version}) => ({
+        ...version,
+        block,
+        checks: hasFlags ? checks : undefined,
+      })),
     );
     before += width;
   }

@@ -83,5 +83,6 @@ export const CSV: ExportFormat = {
   summary: 'Export every row of a list as CSV',
   languageFor: () => 'en',
   joinsWordings: true,
+  listsFlags: false,
   write,
 };

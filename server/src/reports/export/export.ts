@@ -37,6 +37,7 @@ export async function exportSubmissions(
   const {columns, layoutOf} = await planColumns(services, caller, filters, {
     t,
     joinsWordings: format.joinsWordings,
+    listsFlags: format.listsFlags,
   });
 
   // A long download ends when its reader loses access.

@@ -23,6 +23,8 @@ export interface ExportFormat {
   languageFor(reader: Member): Language;
   /** Answers to a question's earlier words are also given under its newest. */
   joinsWordings: boolean;
+  /** Where a form flags answers, one column lists each record's. */
+  listsFlags: boolean;
   /** Takes chunks only as fast as what it gives is read. */
   write(table: Table): AsyncIterable<string | Uint8Array>;
 }

@@ -1,4 +1,12 @@
-import {WORKBOOK_TYPE, type FieldType, type OrgChart} from '@crewline/domain';
+import {
+  flaggedFields,
+  flaggedPartOf,
+  shownStatus,
+  WORKBOOK_TYPE,
+  type Answers,
+  type FieldType,
+  type OrgChart,
+} from '@crewline/domain';
 import {writeXlsxStream, XLSX_MAX_ROWS_PER_SHEET} from 'hucre/xlsx';
 import {ApiError} from '../../http/errors';
 import type {Translate} from '../../messages/translate';
@@ -54,7 +62,7 @@ function recordCells(chart: OrgChart, {row, layout}: Line, word: Word): Cell[] {
     row.id,
     layout.formName,
     row.templateVersion,
-    word(`status.${row.status}`),
+    word(`status.${shownStatus(row)}`),
     word(`priority.${row.priority}`),
     chart.unit(row.unitId)?.name,
     chart.unit(row.originUnitId)?.name,
@@ -64,6 +72,16 @@ function recordCells(chart: OrgChart, {row, layout}: Line, word: Word): Cell[] {
       time => time && dateCell(time),
     ),
   ];
+}
+
+function flagCells({row, layout: {checks}}: Line, spell: Spelling): Cell[] {
+  if (!checks) return [];
+  const answers = JSON.parse(row.answersJson) as Answers;
+  const flags = flaggedFields(checks, answers).map(field => {
+    const part = flaggedPartOf(field, answers);
+    return `${field.label}: ${typeof part === 'string' ? part : String(spell.yesNo(part))}`;
+  });
+  return [flags.join('; ') || null];
 }
 
 async function* rowsOf({chunks, timeZone, t}: Table): AsyncGenerator<Value[]> {
@@ -79,6 +97,7 @@ async function* rowsOf({chunks, timeZone, t}: Table): AsyncGenerator<Value[]> {
     for (const line of lines)
       yield [
         ...recordCells(chart, line, word),
+        ...flagCells(line, spell),
         ...new Array<Cell>(line.layout.block.before),
         ...blockCells(line, spell),
       ].map(toValue);
@@ -119,5 +138,6 @@ export const WORKBOOK: ExportFormat = {
   summary: 'Export every row of a list as a workbook, in my language',
   languageFor: reader => reader.language,
   joinsWordings: false,
+  listsFlags: true,
   write: writeWorkbook,
 };

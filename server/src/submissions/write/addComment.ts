@@ -1,4 +1,10 @@
-import {newsOfComment, type Comment, type NewComment} from '@crewline/domain';
+import {
+  isFiled,
+  newsOfComment,
+  type Comment,
+  type NewComment,
+} from '@crewline/domain';
+import {reviewAlerts, type Review} from '../../alerts/chase/review';
 import {tellOfNews} from '../../alerts/news';
 import {recordSignal} from '../../alerts/occasions';
 import type {Db} from '../../db/database';
@@ -55,9 +61,23 @@ export async function storeComment(
   return presentComment(directory, comment);
 }
 
+/** Nobody reads a filed check, so one that its author adds to starts to wait like any other report. */
+async function startWaiting(review: Review): Promise<void> {
+  const record = await review.transaction
+    .updateTable('submissions')
+    .set({waitingSince: review.now})
+    .where('id', '=', review.record.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await reviewAlerts(
+    {...review, record},
+    {byMemberId: record.authorId, unitId: record.unitId},
+  );
+}
+
 /** Adds a comment, once for each id. */
 export function addComment(
-  {db, clock}: Services,
+  {db, clock, log}: Services,
   caller: Actor,
   submissionId: string,
   {id, text, seenAt}: NewComment,
@@ -76,6 +96,10 @@ export function addComment(
     const words = {id, text, late: verdict === 'late'};
     const comment = await storeComment(transaction, caller, view, words, now);
     if (!comment) throw commentsFull();
+    const {record} = view;
+    const {member, directory} = caller;
+    if (isFiled(record) && record.authorId === member.id)
+      await startWaiting({transaction, directory, record, now, log});
     return {isNew: true, comment};
   });
 }

@@ -1,11 +1,19 @@
-import {isBlank, isWellbeingForm, type Field} from '@crewline/domain';
+import {
+  isBlank,
+  isFlagged,
+  isWellbeingForm,
+  type Field,
+} from '@crewline/domain';
 import {dotted} from './lists';
 
 const MOST_ANSWERS = 3;
 const MOST_LETTERS = 60;
 
-function wordsOf({type, label}: Field, input: unknown): string | undefined {
+function wordsOf(field: Field, input: unknown): string | undefined {
+  const {type, label, flagged} = field;
   if (isBlank(input)) return undefined;
+  // Every checklist would read "Pass • Pass • Pass".
+  if (flagged?.length) return isFlagged(field, input) ? label : undefined;
   if (type === 'number') return `${label} ${String(input)}`;
   if (type === 'multiChoice') return [input].flat().join(', ');
   return ['text', 'longText', 'singleChoice'].includes(type)

@@ -1,6 +1,7 @@
 import {isBlank} from '../answers';
 import {checkAnswers, type CheckedAnswers} from '../checkAnswers';
 import type {Field} from '../fields';
+import {shownFields} from '../followUps';
 import {optionIdOf, wordingOf} from '../options';
 import type {Problems} from '../problems';
 import {foldForSearch} from '../text';
@@ -62,7 +63,7 @@ function counterpartOf(old: Field, {from, to}: Restart): Field | undefined {
 
 interface CarriedOver {
   carried: Record<string, unknown>;
-  /** Answered questions whose answers do not carry. */
+  /** The questions whose answers are shown now, and would not be afterwards. */
   lost: Field[];
 }
 
@@ -87,12 +88,17 @@ export function carryOver(
   const allShown = restart.to.map(field => ({...field, showIf: undefined}));
   const {answers} = read(allShown, inputsOf(moves), nowMs);
   const valid = moves.filter(({key}) => key in answers);
+  const carried = inputsOf(valid);
+
+  const asked = (fields: readonly Field[], inputs: Inputs): Field[] =>
+    shownFields(fields, read(fields, inputs, nowMs).answers);
+  const stillAsked = new Set(asked(restart.to, carried).map(({key}) => key));
   return {
-    carried: inputsOf(valid),
-    lost: restart.from.filter(
+    carried,
+    lost: asked(restart.from, restart.inputs).filter(
       field =>
         !isBlank(restart.inputs[field.key]) &&
-        valid.every(({old}) => old !== field),
+        !valid.some(({old, key}) => old === field && stillAsked.has(key)),
     ),
   };
 }

@@ -83,3 +83,24 @@ test('on a form that was built again, an answer goes by its question’s words i
     lost: from.slice(1),
   });
 });
+
+test('a restart keeps hidden answers, and names only those that would go from sight', () => {
+  const showIf = {kind: 'equals', fieldKey: 'hurt', value: 'yes'} as const;
+  const from = fieldsOf({
+    hurt: {type: 'yesNo'},
+    staysHidden: {type: 'text', showIf},
+    hiddenAndDropped: {type: 'text', showIf},
+    becomesHidden: {type: 'text'},
+  });
+  const to = fieldsOf({
+    hurt: {type: 'yesNo'},
+    staysHidden: {type: 'text', showIf},
+    becomesHidden: {type: 'text', showIf},
+  });
+  const kept = {hurt: false, staysHidden: 'Jo', becomesHidden: 'Left hand'};
+  const inputs = {...kept, hiddenAndDropped: 'Plaster'};
+  expect(carryOver({from, to, inputs}, read, NOW)).toEqual({
+    carried: kept,
+    lost: from.slice(3),
+  });
+});

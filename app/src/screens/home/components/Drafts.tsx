@@ -1,7 +1,5 @@
-import {isBlank} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,12 +12,15 @@ import {IconDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
+import {useFormIcon} from '../../../components/records/FormIcon';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useDrafts} from '../../../hooks/data/useDrafts';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
+import {readDraft} from '../../../core/outbox/drafts/readDraft';
 import type {Draft} from '../../../core/outbox/storage/format';
+import {useReadInputs} from '../../forms/hooks/useReadInputs';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -31,19 +32,23 @@ function DraftRow({
   const {t} = useTranslation(['home', 'forms']);
   const navigation = useNavigation();
   const {discard} = useWorkspace().drafts;
-  const {ago, dayAndTime} = useTimeWords();
+  const {ago, dayAndTime, nowMs} = useTimeWords();
   const [discarding, setDiscarding] = useState(false);
-  const done = form.fields.filter(({key}) => !isBlank(inputs[key])).length;
+  const icon = useFormIcon(form.id);
+  const {answers, shown} = readDraft({form, inputs}, useReadInputs(), nowMs);
   const gist =
-    gistOf(form.fields, inputs) ||
+    gistOf(form.fields, answers) ||
     t('drafts.started', {time: dayAndTime(createdAt)});
-  const progress = t('drafts.progress', {done, total: form.fields.length});
+  const progress = t('drafts.progress', {
+    done: Object.keys(answers).length,
+    total: shown.length,
+  });
 
   return (
     <View className="-mr-3 flex-row items-center gap-1">
       <ListRow
         className="flex-1"
-        leading={<IconDisc as={Pencil} />}
+        leading={<IconDisc as={icon} />}
         title={form.name}
         detail={`${gist}\n${dotted(progress, ago(updatedAt))}`}
         trailing={false}

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
+import {ProgressBar} from '../../../components/basics/ProgressBar';
 import {Text} from '../../../components/basics/Text';
 import {Card} from '../../../components/layout/Card';
 import {useOutbox} from '../../../hooks/data/useOutbox';
@@ -41,14 +42,8 @@ function Bar({
         {label}
       </Text>
       {fraction !== undefined && (
-        <View
-          role="progressbar"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-2 min-w-20 grow overflow-hidden rounded-full bg-line">
-          <View className="h-full bg-action" style={{width: `${percent}%`}} />
+        <View className="min-w-20 grow">
+          <ProgressBar label={label} done={percent} total={100} />
         </View>
       )}
     </View>

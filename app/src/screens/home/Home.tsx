@@ -10,6 +10,7 @@ import {TabScreen} from '../../components/layout/TabScreen';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {StrandedReports} from '../outbox/components/StrandedReports';
+import {Advice} from './components/Advice';
 import {Drafts} from './components/Drafts';
 import {FailedDeliveries} from './components/FailedDeliveries';
 import {Figures} from './components/Figures';
@@ -117,6 +118,7 @@ export function Home(): ReactNode {
         wide={isDesk}
         scrollRef={scroller}>
         <ScrollToNews scroller={scroller} />
+        <Advice />
         <OutboxCard />
         <Resent />
         <Figures />

@@ -1,4 +1,5 @@
 import {conditionLevel} from '../conditions';
+import {isHiddenFrom} from '../confidential';
 import type {Priority} from '../priority';
 import {covers, READING_ROLES} from '../scope';
 import type {RecordState} from '../status';
@@ -35,10 +36,12 @@ export interface RulePreview {
 export function previewRule(
   chain: Chain,
   rule: AlertRuleContent,
-  unitId: string,
+  fromUnitId: string,
   defaultPriority: Priority = 'low',
+  sendToUnitId: string | null = null,
 ): RulePreview {
   const {chart} = chain;
+  const unitId = sendToUnitId ?? fromUnitId;
   const priority = highestPriority(defaultPriority, [
     rule.priority,
     conditionLevel(rule.condition) ?? 'low',
@@ -48,6 +51,7 @@ export function previewRule(
     originUnitId: unitId,
     unitId,
     priority,
+    confidential: sendToUnitId !== null,
     status: 'submitted',
     waiting: true,
     handlerId: null,
@@ -55,7 +59,11 @@ export function previewRule(
   const byChain = openingMessages(chain, record, [
     {...rule, id: 'previewed', orgId: ''},
   ]).filter(({ruleId}) => ruleId === null);
-  const named = new Set(ruleRecipients(chart, rule, unitId));
+  const named = new Set(
+    ruleRecipients(chart, rule, unitId).filter(
+      person => !isHiddenFrom(chart, person, record),
+    ),
+  );
   const nearest = byChain.flatMap(({memberId}) => chart.person(memberId) ?? []);
 
   const recipients = [...new Set([...nearest, ...named])].map(member => {

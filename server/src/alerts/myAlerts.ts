@@ -15,6 +15,7 @@ import {formOf} from '../templates/formOf';
 import {signalHistories} from './history';
 import {discreetName} from './messages';
 import {olderThan, takePage} from './newestFirst';
+import {NEWS} from './occasions';
 
 export async function listAlerts(
   services: Services,
@@ -32,6 +33,9 @@ export async function listAlerts(
     .where(mayKnowOfRecord(caller))
     .$if(view === 'unacknowledged', query =>
       query.where('unacknowledged', '=', sql.lit(true)),
+    )
+    .$if(view === 'news', query =>
+      query.where(sql<boolean>`not read and kind in ${NEWS}`),
     )
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')

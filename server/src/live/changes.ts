@@ -35,7 +35,11 @@ function differ(one: unknown, other: unknown): boolean {
 }
 
 function sharedPart({directory, publishedForms}: Snapshot): unknown {
-  return [directory.organisation, directory.chart.units, publishedForms];
+  const {organisation, chart, confidentialForms} = directory;
+  const confidants = [...confidentialForms.values()].map(({sendToUnitId}) =>
+    holdersAtOrAbove(chart, sendToUnitId, READING_ROLES).map(contactPart),
+  );
+  return [organisation, chart.units, publishedForms, confidants];
 }
 
 /** Others keep a person's details only while that person reads their reports. */

@@ -1,4 +1,4 @@
-import {canRead} from '@crewline/domain';
+import {canRead, isHiddenFrom} from '@crewline/domain';
 import type {SignIn} from '../accounts/accessTokens';
 import {confirmSignIn, findCaller} from '../http/authentication';
 import {accessDenied, notFound} from '../http/errors';
@@ -24,15 +24,23 @@ export async function checkMediaAccess(
 
   const {member, directory} = await findCaller(services, signIn, upload.orgId);
   if (upload.uploaderId === member.id) return;
-  if (wish === 'send') throw accessDenied();
 
   const holders = await db
     .selectFrom('submissionMedia')
     .innerJoin('submissions', 'submissions.id', 'submissionId')
-    .select(['authorId', 'originUnitId', 'unitId'])
+    .select(['authorId', 'originUnitId', 'unitId', 'confidential'])
     .distinct()
     .where('mediaKey', '=', key)
     .execute();
-  if (!holders.some(record => canRead(directory.chart, member, record)))
+  const {chart} = directory;
+  if (
+    holders.length > 0 &&
+    holders.every(record => isHiddenFrom(chart, member, record))
+  )
+    throw notFound('image');
+  if (
+    wish === 'send' ||
+    !holders.some(record => canRead(chart, member, record))
+  )
     throw accessDenied();
 }

@@ -6,15 +6,20 @@ import {
   type OrgChart,
 } from '@crewline/domain';
 import type {Db} from '../db/database';
+import {
+  readConfidentialForms,
+  type ConfidentialForm,
+} from './confidentialForms';
 import {readMembers} from './readMembers';
 
-/** An organisation's settings, tree, people and alert rules at one revision. Shared, so never mutated. */
+/** An organisation's settings, tree, people, alert rules and confidential forms at one revision. Shared, so never mutated. */
 export interface Directory {
   /** Random and new at every change. Two are either equal or not: neither is the later one. */
   revision: string;
   organisation: Organisation;
   chart: OrgChart<Member>;
   rules: AlertRule[];
+  confidentialForms: ReadonlyMap<string, ConfidentialForm>;
   memberOfUser(userId: string): Member | undefined;
 }
 
@@ -53,6 +58,7 @@ export async function readDirectory(db: Db, orgId: string): Promise<Directory> {
     },
     chart: createOrgChart(units, members),
     rules,
+    confidentialForms: await readConfidentialForms(db, orgId),
     memberOfUser: userId => membersByUser.get(userId),
   };
 }

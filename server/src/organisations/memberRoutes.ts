@@ -46,7 +46,7 @@ export function registerMemberRoutes(api: Api, services: Services): void {
       },
     },
     ({caller}) => ({
-      items: contactsOf(caller.directory.chart, caller.member),
+      items: contactsOf(caller.directory, caller.member),
       nextCursor: null,
     }),
   );

@@ -2,6 +2,7 @@ import {
   canManageMember,
   coveredUnits,
   covers,
+  fillableUnits,
   holdsAnyRole,
   READING_ROLES,
   RESPONDING_ROLES,
@@ -11,6 +12,7 @@ import {
   type OrgChart,
   type Unit,
 } from '@crewline/domain';
+import type {Directory} from './directory';
 import {withPrimaryUnit} from './primaryUnit';
 
 /** Oneself, and the people of the units that one leads, manages or runs. */
@@ -40,11 +42,26 @@ export function unitsInLine(chart: OrgChart, member: Member): Unit[] {
   return [...above, ...coveredUnits(chart, member)];
 }
 
-/** Who reads reports above and within the viewer's units. Only those who respond to them show a phone number. */
-export function contactsOf(chart: OrgChart, viewer: Member): Contact[] {
+/** The units that a member's confidential reports would go to, and those above them. */
+export function confidentialLines(
+  {chart, confidentialForms}: Directory,
+  member: Member,
+): Unit[] {
+  return [...confidentialForms.values()]
+    .filter(({unitIds}) => fillableUnits(chart, member, unitIds).length > 0)
+    .flatMap(({sendToUnitId}) => chart.pathUp(sendToUnitId));
+}
+
+/**
+ * Who reads reports above and within the viewer's units, or the viewer's confidential ones.
+ * Only those who respond to them show a phone number.
+ */
+export function contactsOf(directory: Directory, viewer: Member): Contact[] {
+  const {chart} = directory;
   const inLine = new Set([
     null,
     ...unitsInLine(chart, viewer).map(unit => unit.id),
+    ...confidentialLines(directory, viewer).map(unit => unit.id),
   ]);
   const readers = new Set(
     [...inLine].flatMap(unitId => chart.holders(unitId, READING_ROLES)),

@@ -7,6 +7,7 @@ import {
 import * as z from 'zod';
 import {orgItemParams, orgParams, type Api} from '../http/api';
 import type {Services} from '../services';
+import {confidentialLines} from './people';
 import {addUnit, changeUnit, unitsNeededBy} from './units';
 
 const unitQuery = z.object({view: z.enum(['mine', 'all']).optional()});
@@ -26,7 +27,11 @@ export function registerUnitRoutes(api: Api, {db}: Services): void {
     async ({caller, query}) => ({
       items:
         query.view === 'mine'
-          ? await unitsNeededBy(db, caller)
+          ? await unitsNeededBy(
+              db,
+              caller,
+              confidentialLines(caller.directory, caller.member),
+            )
           : [...caller.directory.chart.units],
       nextCursor: null,
     }),

@@ -25,6 +25,7 @@ import {unitsInLine} from './people';
 export async function unitsNeededBy(
   db: Db,
   {member, directory: {chart}}: Caller,
+  besides: readonly Unit[] = [],
 ): Promise<Unit[]> {
   if (holdsAnyRole(member, ['admin'])) return [...chart.units];
   const idsOf = (units: Unit[]): string[] => units.map(({id}) => id);
@@ -42,7 +43,7 @@ export async function unitsNeededBy(
     ...chart.pathUp(id),
     ...(wasCovered ? chart.subtree(id) : []),
   ]);
-  const needed = new Set([...inLine, ...former]);
+  const needed = new Set([...inLine, ...former, ...besides]);
   return chart.units.filter(unit => needed.has(unit));
 }
 

@@ -54,7 +54,7 @@ export function presentSubmission(
     originUnitId: row.originUnitId,
     authorId: row.authorId,
     answers: row.answers,
-    excerpt: excerptOf(form.fields, row.answers),
+    excerpt: row.confidential ? null : excerptOf(form.fields, row.answers),
     flags: flagSummaryOf(form.fields, row.answers),
     location: locationOf(form.fields, row.answers),
     photoKeys: photoKeysOf(form.fields, row.answers),

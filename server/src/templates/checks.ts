@@ -3,6 +3,7 @@ import {
   publishProblems,
   rulesBrokenBy,
   runsWholeOrganisation,
+  sendToProblem,
   type AlertRule,
   type Field,
   type Problems,
@@ -50,8 +51,11 @@ export function requireUnchanged(
 }
 
 export function checkUnits(caller: Caller, content: TemplateContent): void {
-  if (!content.unitIds.every(id => caller.directory.chart.unit(id)))
+  const {chart} = caller.directory;
+  if (!content.unitIds.every(id => chart.unit(id)))
     throw refuseFields({unitIds: 'not_found'});
+  if (content.sendToUnitId && !chart.unit(content.sendToUnitId))
+    throw refuseFields({sendToUnitId: 'not_found'});
   requireEditor(caller, {...content, ownerId: caller.member.id});
 }
 
@@ -70,8 +74,14 @@ export function checkKeys(
   refuseAny(problems);
 }
 
-export function checkComplete(content: TemplateContent): void {
+export function checkComplete(
+  {directory: {chart}}: Caller,
+  content: TemplateContent,
+): void {
   refuseAny(publishProblems(content));
+  const problem =
+    content.sendToUnitId && sendToProblem(chart, content.sendToUnitId);
+  if (problem) throw refuseFields({sendToUnitId: problem});
 }
 
 function ruleInWords(

@@ -147,7 +147,7 @@ export function publishTemplate(
     const {template, transaction, caller, update} = edit;
     requireUnchanged(template, seenAt);
     const content = latestContent(template);
-    checkComplete(content);
+    checkComplete(caller, content);
 
     const version = template.version + 1;
     await transaction

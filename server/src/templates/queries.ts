@@ -44,11 +44,12 @@ export async function readTemplate(
   return template;
 }
 
-/** The forms that have, in any version, been given to one of these units. */
+/** The forms that have, in any version, been given to one of `unitIds` or sent to one of `readUnitIds`. */
 export async function readNamesGivenTo(
   db: Db,
   orgId: string,
   unitIds: readonly string[],
+  readUnitIds: readonly string[],
 ): Promise<TemplateName[]> {
   const {rows} = await sql<TemplateName>`
     select id, live.content ->> 'name' as name, status = 'archived' as archived
@@ -56,7 +57,8 @@ export async function readNamesGivenTo(
       join template_versions live on live.template_id = id and live.version = templates.version
     where org_id = ${orgId} and exists (
       select from template_versions
-      where template_id = id and content -> 'unitIds' ?| ${unitIds}
+      where template_id = id
+        and (content -> 'unitIds' ?| ${unitIds} or content ->> 'sendToUnitId' = any(${readUnitIds}))
     )`.execute(db);
   return rows;
 }

@@ -1,6 +1,7 @@
 import {
   coveredUnits,
   formReaches,
+  READING_ROLES,
   type Template,
   type TemplateName,
 } from '@crewline/domain';
@@ -50,7 +51,14 @@ export async function listTemplateNames(
   caller: Caller,
 ): Promise<TemplateName[]> {
   const unitIds = (await unitsNeededBy(db, caller)).map(({id}) => id);
-  const names = await readNamesGivenTo(db, caller.member.orgId, unitIds);
+  const {member, directory} = caller;
+  const read = coveredUnits(directory.chart, member, READING_ROLES);
+  const names = await readNamesGivenTo(
+    db,
+    member.orgId,
+    unitIds,
+    read.map(({id}) => id),
+  );
   return names.sort(byName);
 }
 

@@ -41,7 +41,8 @@ export function previewFrom(
   rule: AlertRuleContent,
   unitId: string,
 ): RulePreview {
-  return previewRule(scene, rule, unitId, formOf(scene, rule)?.defaultPriority);
+  const {defaultPriority, sendToUnitId} = formOf(scene, rule) ?? {};
+  return previewRule(scene, rule, unitId, defaultPriority, sendToUnitId);
 }
 
 /** Why a rule tells nobody as things stand. */

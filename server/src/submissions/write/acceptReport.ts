@@ -1,5 +1,6 @@
 import {
   checkAnswers,
+  confidentialUnitId,
   covers,
   fingerprintOf,
   mediaKeysOf,
@@ -60,8 +61,11 @@ async function storeNew(
       'That templateVersion has other questions than the ones that were answered.',
       {fields: {templateVersion: 'invalid'}},
     );
-  await requireUnit(db, caller, report.unitId);
-  const plan = planRecord(caller, form, id, report, clock.now());
+  const live = caller.directory.confidentialForms.get(report.templateId);
+  const sendToUnitId = confidentialUnitId(form, live);
+  if (!sendToUnitId) await requireUnit(db, caller, report.unitId);
+  const addressed = {...form, sendToUnitId};
+  const plan = planRecord(caller, addressed, id, report, clock.now());
   const number = await recordWriter.store(plan);
   if (number === null)
     throw refuseFields(await missingMedia(db, form, plan), 'media_missing');

@@ -2,6 +2,7 @@ import {
   answersOfType,
   checkAnswers,
   flaggedFields,
+  isConfidential,
   isSerious,
   LIMITS,
   matchRules,
@@ -72,9 +73,10 @@ export function planRecord(
   const {answers, problems} = checkAnswers(fields, report.answers, latestMs);
   if (Object.keys(problems).length > 0) throw refuseAnswers(fields, problems);
 
+  const originUnitId = form.sendToUnitId ?? report.unitId;
   const unitId = waitingUnitId(directory.chart, {
-    originUnitId: report.unitId,
-    unitId: report.unitId,
+    originUnitId,
+    unitId: originUnitId,
     hops: 0,
   });
   const {priority, matched} = matchRules(directory.rules, {
@@ -96,7 +98,7 @@ export function planRecord(
     templateId: report.templateId,
     templateVersion: report.templateVersion,
     unitId,
-    originUnitId: report.unitId,
+    originUnitId,
     authorId: member.id,
     handlerId: null,
     createdAt: deviceTime(report, 'createdAt'),
@@ -111,7 +113,7 @@ export function planRecord(
     overdue: false,
     clockSuspect:
       report.clockSuspect || clockErrorMs > LIMITS.futureToleranceMs,
-    confidential: false,
+    confidential: isConfidential(form),
     filedItself,
     wellbeing: meanScale(fields, answers),
     contentHash: contentHash(report, answers),
@@ -130,7 +132,7 @@ export function planRecord(
     occasion: plan.occasion && {
       ...plan.occasion,
       number: ARRIVAL,
-      unitId: report.unitId,
+      unitId: originUnitId,
       at,
     },
     timer: timerFor(directory, plan),

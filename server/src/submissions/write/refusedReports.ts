@@ -1,5 +1,6 @@
 import {
   administers,
+  confidentialUnitId,
   covers,
   LIMITS,
   pageOf,
@@ -10,6 +11,7 @@ import {
   type RefusedReport,
 } from '@crewline/domain';
 import {sql} from 'kysely';
+import {discreetName} from '../../alerts/messages';
 import {secondsAfter} from '../../clock';
 import type {Db} from '../../db/database';
 import {orgItemParams, orgParams, type Api} from '../../http/api';
@@ -33,7 +35,7 @@ const IS_LISTED = sql<boolean>`(not dismissed and not exists (
 /** Whether the admins know of it now. A repeat, or one too many, writes nothing. */
 export async function tellAdmins(
   {db, clock, templateVersions}: Services,
-  {chart}: Directory,
+  {chart, confidentialForms}: Directory,
   member: Member,
   report: NewSubmission & {id: string},
 ): Promise<boolean> {
@@ -58,6 +60,8 @@ export async function tellAdmins(
   const known = await outcome(db);
   if (known !== null) return known;
   const form = await templateVersions.find(report);
+  const live = confidentialForms.get(report.templateId);
+  const sendToUnitId = confidentialUnitId(form, live);
   // A new revision is how the admins' open apps hear of it.
   return inNextRevision(db, orgId, async transaction => {
     const meanwhile = await outcome(transaction);
@@ -68,7 +72,8 @@ export async function tellAdmins(
         id,
         orgId,
         memberId: member.id,
-        unitId: covers(chart, member, unitId) ? unitId : null,
+        unitId: sendToUnitId ?? (covers(chart, member, unitId) ? unitId : null),
+        confidential: sendToUnitId !== null,
         templateName: form?.name,
         refusedAt: now,
       })
@@ -84,6 +89,7 @@ async function listRefused(
   const rows = await db
     .selectFrom('refusedReports')
     .select(['id', 'memberId', 'unitId', 'templateName', 'refusedAt'])
+    .select('confidential')
     .where('orgId', '=', admin.orgId)
     .where(IS_LISTED)
     .orderBy('refusedAt', 'desc')
@@ -92,7 +98,11 @@ async function listRefused(
   const seesAll = runsWholeOrganisation(chart, admin);
   return rows.flatMap(({unitId, ...row}) =>
     seesAll || administers(chart, admin, unitId)
-      ? {...row, memberName: chart.person(row.memberId)?.name ?? ''}
+      ? {
+          ...row,
+          templateName: discreetName(admin, row, row.templateName),
+          memberName: chart.person(row.memberId)?.name ?? '',
+        }
       : [],
   );
 }

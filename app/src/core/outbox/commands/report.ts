@@ -223,7 +223,7 @@ export function queuedAsRecord(
     authorId: me.memberId,
     authorName: me.name,
     answers,
-    excerpt: excerptOf(form.fields, answers),
+    excerpt: isConfidential(form) ? null : excerptOf(form.fields, answers),
     flags: flagSummaryOf(form.fields, answers),
     location: locationOf(form.fields, answers),
     photoKeys: photoKeysOf(form.fields, answers),

@@ -1,11 +1,27 @@
-import {fieldSchema, hasOptions, type Field} from '../fields';
+import {checkShowIf} from '../fieldList';
+import {fieldSchema, flaggableAnswers, hasOptions, type Field} from '../fields';
+import {optionsOf, type Option, type OptionList} from '../options';
 import type {Problems} from '../problems';
 import {problemsOf, type Language} from '../wire/common';
 import {readTypedNumber, writeNumber} from './typedNumber';
 
+/** The parts of a field that are typed as text. */
+export type FieldBox =
+  | 'label'
+  | 'options'
+  | 'min'
+  | 'max'
+  | 'advice'
+  | 'help'
+  | 'section'
+  | 'sectionHelp';
+
 /** A field as its designer types it. It keeps the settings of every type, so trying another type loses nothing. */
-export type TypedField = Omit<Field, 'options' | 'min' | 'max'> &
-  Record<'options' | 'min' | 'max', string>;
+export type TypedField = Omit<Field, FieldBox | 'flagged'> &
+  Record<FieldBox, string> & {
+    /** Option ids, so that a flag stays with an option that is reworded. */
+    flaggedIds: string[];
+  };
 
 /** A dash needs a space after it, so that -5 stays a number. U+F0B7 is a word processor's bullet. */
 const BULLET = /^(?:[•◦▪·\uf0b7]|[-–*](?=\s))/;
@@ -21,21 +37,45 @@ export function readOptions(typed: string): string[] {
     .filter(Boolean);
 }
 
+/** The answers that can be flagged, each with its id. */
+export function flaggableOptions(
+  type: Field['type'],
+  {options, optionIds}: OptionList,
+): Option[] {
+  return optionsOf({
+    options: [...flaggableAnswers({type, options})],
+    optionIds: hasOptions(type) ? optionIds : undefined,
+  });
+}
+
 export function writeField(field: Field, language: Language): TypedField {
   const write = (limit: number | null): string =>
     limit === null ? '' : writeNumber(limit, language);
+  const {flagged = [], ...rest} = field;
   return {
-    ...field,
+    ...rest,
+    flaggedIds: flaggableOptions(field.type, field)
+      .filter(({text}) => flagged.includes(text))
+      .map(({id}) => id),
+    advice: field.advice ?? '',
+    help: field.help ?? '',
+    section: field.section ?? '',
+    sectionHelp: field.sectionHelp ?? '',
     options: field.options.join('\n'),
     min: write(field.min),
     max: write(field.max),
   };
 }
 
-/** The field with only the settings that its type uses, or every problem with them. */
+const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
+const unlessBlank = (text: string): string | undefined =>
+  text.trim() || undefined;
+
+/** The field with only the settings that its type uses, or every problem with them. Its condition reads the fields `above` it. */
 export function readTypedField(
   typed: TypedField,
   language: Language,
+  above: readonly Field[] = [],
 ): {field?: Field; problems: Problems} {
   const problems: Problems = {};
 
@@ -47,14 +87,43 @@ export function readTypedField(
     return null;
   }
 
-  const {data, error} = fieldSchema.safeParse({
+  function readShowIf(): Field['showIf'] {
+    const {showIf} = typed;
+    const source = above.find(({key}) => key === showIf?.fieldKey);
+    if (source?.type !== 'number' || typeof showIf?.value !== 'string')
+      return showIf;
+    const number = readTypedNumber(showIf.value, language);
+    if ('value' in number) return {...showIf, value: number.value};
+    problems.showIf = number.problem;
+    return showIf;
+  }
+
+  const list = hasOptions(typed.type)
+    ? {options: readOptions(typed.options), optionIds: typed.optionIds}
+    : {options: [], optionIds: undefined};
+  const flagged = flaggableOptions(typed.type, list)
+    .filter(({id}) => typed.flaggedIds.includes(id))
+    .map(({text}) => text);
+  const section = unlessBlank(oneLine(typed.section));
+  const field: Field = {
     ...typed,
-    label: typed.label.replace(/\s+/g, ' '),
-    options: hasOptions(typed.type) ? readOptions(typed.options) : [],
-    optionIds: hasOptions(typed.type) ? typed.optionIds : undefined,
+    ...list,
+    label: oneLine(typed.label),
     min: readLimit('min'),
     max: readLimit('max'),
-  });
+    section,
+    sectionHelp: section && unlessBlank(typed.sectionHelp),
+    help: unlessBlank(typed.help),
+    flagged: flagged.length > 0 ? flagged : undefined,
+    advice: flagged.length > 0 ? unlessBlank(typed.advice) : undefined,
+    showIf: readShowIf(),
+  };
+  const [neverShown] = Object.values(
+    checkShowIf([...above, field], above.length),
+  );
+  if (neverShown) problems.showIf ??= neverShown;
+
+  const {data, error} = fieldSchema.safeParse(field);
   // The options share one box, so a problem with one of them is the list's.
   const issues = (error?.issues ?? []).map(issue => ({
     ...issue,

@@ -1,6 +1,7 @@
 import {LIMITS} from '../limits';
 import {
   identifyOptions,
+  optionIdOf,
   optionsOf,
   rewordedAlike,
   rewordedInPlace,
@@ -101,6 +102,22 @@ export function stateRewording(
     },
     typed.options,
   );
+}
+
+/**
+ * An option's id after an edit. One that was opened keeps its own, but a line that has just been
+ * typed is known by its text. A yes/no's `no` becomes the option "No", once there is one.
+ */
+export function idAfterEdit(
+  id: string,
+  before: TypedOptions,
+  after: TypedOptions,
+): string {
+  if ([after, after.opened].some(list => wordingOf(list, id))) return id;
+  const reworded = rewordedInPlace(before, after.options).find(
+    option => option.id === id,
+  );
+  return optionIdOf(after, reworded?.text ?? wordingOf(before, id) ?? id) ?? id;
 }
 
 /** The options whose words have gone, and the new texts that they could have become. */

@@ -1,5 +1,6 @@
 import {readAddresses} from '@crewline/domain';
 import Papa from 'papaparse';
+import {pastedCells} from '../pastedCells';
 import {kindOf, roleNamed, type ColumnKind} from './sheetWords';
 
 /** One row, as it was typed. */
@@ -43,13 +44,7 @@ const hasAt = (text: string): boolean => text.includes('@');
 const filled = (cells: Row): Row => cells.filter(Boolean);
 
 function rowsOf(text: string, delimiter: string): Row[] {
-  const quoted = Papa.parse<Row>(text, {delimiter});
-  // A spreadsheet copies `"Tiny" Reed` as it is, and such a quote would swallow the rows after it.
-  const {data} =
-    quoted.errors.length > 0
-      ? Papa.parse<Row>(text, {delimiter, fastMode: true})
-      : quoted;
-  return data
+  return pastedCells(text, delimiter)
     .map(row => row.map(cell => cell.trim()))
     .filter(row => row.some(Boolean));
 }

@@ -4,8 +4,12 @@ import {
   type Field,
   type TemplateContent,
 } from '@crewline/domain';
-import type * as z from 'zod';
-import {sameJson} from '../../api/json';
+import {
+  changedBy,
+  mergeFields,
+  savesAlike,
+  withTheirField,
+} from './mergeFields';
 
 export type Part = keyof TemplateContent;
 export const PARTS = templateContentSchema.keyof().options;
@@ -21,15 +25,6 @@ export interface Merged {
   /** It holds my side of each conflict. */
   content: TemplateContent;
   conflicts: Conflict[];
-}
-
-/** Saving tidies text and settles option ids, and neither is a change. */
-function savesAlike(schema: z.ZodType, one: unknown, other: unknown): boolean {
-  const asSaved = (value: unknown): string =>
-    JSON.stringify(schema.safeParse(value).data ?? value, (key, inner) =>
-      key === 'optionIds' ? undefined : inner,
-    );
-  return one === other || asSaved(one) === asSaved(other);
 }
 
 export function agreeOn(
@@ -58,76 +53,33 @@ export function differAt(
     : !agreeOn(place.part, one, other);
 }
 
-const keysOf = ({fields}: TemplateContent): string[] =>
-  fields.map(({key}) => key);
-
-/** Adds the keys that `order` lacks, each after the one that it follows in `other`. */
-function interleave(
-  order: readonly string[],
-  other: readonly string[],
-): string[] {
-  const all = [...order];
-  let place = 0;
-  for (const key of other) {
-    if (!all.includes(key)) all.splice(place, 0, key);
-    place = all.indexOf(key) + 1;
-  }
-  return all;
-}
-
-/** Their order, unless I have moved a question. */
-function mergeOrder(
-  base: string[],
-  mine: string[],
-  theirs: string[],
-): string[] {
-  const unmoved = sameJson(
-    mine.filter(key => base.includes(key)),
-    base.filter(key => mine.includes(key)),
-  );
-  return unmoved ? interleave(theirs, mine) : interleave(mine, theirs);
-}
-
 /** Joins what two admins have made of the same form, question by question. */
 export function mergeForms(
   base: TemplateContent,
   mine: TemplateContent,
   theirs: TemplateContent,
 ): Merged {
-  const conflicts: Conflict[] = [];
-
-  function sideOf(place: Conflict, isUntouched: boolean): TemplateContent {
-    if (isUntouched) return theirs;
-    if (!differAt(place, theirs, base)) return mine;
-    if (!differAt(place, mine, base) || !differAt(place, mine, theirs))
-      return theirs;
-    conflicts.push(place);
-    return mine;
-  }
-  const details = DETAILS.reduce(
-    (so, part) => ({
-      ...so,
-      [part]: sideOf({part}, mine[part] === base[part])[part],
-    }),
-    theirs,
+  const {fields, conflictKeys} = mergeFields(
+    base.fields,
+    mine.fields,
+    theirs.fields,
   );
-
-  function question(key: string): Field | undefined {
-    const isUntouched = fieldAt(mine, key) === fieldAt(base, key);
-    return fieldAt(sideOf({part: 'fields', key}, isUntouched), key);
+  const unitIds = [...new Set([...theirs.unitIds, ...mine.unitIds])].filter(
+    id =>
+      !base.unitIds.includes(id) ||
+      (mine.unitIds.includes(id) && theirs.unitIds.includes(id)),
+  );
+  let content = {...theirs, unitIds, fields};
+  const conflicts: Conflict[] = [];
+  for (const part of DETAILS) {
+    if (mine[part] === base[part]) continue;
+    const by = changedBy([base, mine, theirs], (one, other) =>
+      agreeOn(part, one, other),
+    );
+    if (by !== 'them') content = {...content, [part]: mine[part]};
+    if (by === 'both') conflicts.push({part});
   }
-
-  const content = {
-    ...details,
-    unitIds: [...new Set([...theirs.unitIds, ...mine.unitIds])].filter(
-      id =>
-        !base.unitIds.includes(id) ||
-        (mine.unitIds.includes(id) && theirs.unitIds.includes(id)),
-    ),
-    fields: mergeOrder(keysOf(base), keysOf(mine), keysOf(theirs)).flatMap(
-      key => question(key) ?? [],
-    ),
-  };
+  for (const key of conflictKeys) conflicts.push({part: 'fields', key});
   return {content, conflicts};
 }
 
@@ -136,10 +88,10 @@ export function withTheirs(
   mine: TemplateContent,
   theirs: TemplateContent,
 ): TemplateContent {
-  if (conflict.part !== 'fields')
-    return {...mine, [conflict.part]: theirs[conflict.part]};
-  const fields = interleave(keysOf(mine), keysOf(theirs)).flatMap(
-    key => fieldAt(key === conflict.key ? theirs : mine, key) ?? [],
-  );
-  return {...mine, fields};
+  return conflict.part === 'fields'
+    ? {
+        ...mine,
+        fields: withTheirField(conflict.key, mine.fields, theirs.fields),
+      }
+    : {...mine, [conflict.part]: theirs[conflict.part]};
 }

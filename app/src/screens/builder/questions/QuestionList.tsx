@@ -2,9 +2,11 @@ import type {Field} from '@crewline/domain';
 import {memo, useDeferredValue, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {sourceOf, strandedIn} from '../outline/followUps';
+import {rowsOf} from '../outline/rows';
 import {LiftedRow} from '../reorder/LiftedRow';
 import {makeWay, type Lift, type Reorder} from '../reorder/useReorder';
-import {HeldQuestion, QuestionRow} from './QuestionRow';
+import {HeadingRow, HeldQuestion, QuestionRow} from './QuestionRow';
 
 /** A long form opens with these, and the rest follow without holding up the screen. */
 const FIRST_ROWS = 12;
@@ -27,17 +29,28 @@ export const QuestionList = memo(function QuestionList({
   const {t} = useTranslation('builder');
   const {arrows, reorder} = row;
   const shown = useDeferredValue(Infinity, FIRST_ROWS);
-  const held = lift && fields[lift.from];
+  const rows = useMemo(() => {
+    const stranded = strandedIn(fields);
+    return rowsOf(fields).map(({field, ...rest}) => ({
+      ...rest,
+      summary: {
+        field,
+        source: sourceOf(field, fields),
+        isStranded: stranded.includes(field),
+      },
+    }));
+  }, [fields]);
+  const held = lift && rows[lift.from]?.summary;
   const copy = useMemo(
-    () => held && <HeldQuestion field={held} arrows={arrows} />,
+    () => held && <HeldQuestion {...held} arrows={arrows} />,
     [held, arrows],
   );
   return (
     <View className="-mb-2 web:block web:[overflow-anchor:none]">
       <View role="list" aria-label={t('questions.title')} className="web:block">
-        {fields.slice(0, shown).map((field, place) => (
+        {rows.slice(0, shown).map(({key, isHeading, summary}, place) => (
           <View
-            key={field.key}
+            key={key}
             role="listitem"
             collapsable={false}
             className={
@@ -46,12 +59,16 @@ export const QuestionList = memo(function QuestionList({
                 : ''
             }
             style={makeWay(place, lift)}>
-            <QuestionRow
-              field={field}
-              isFirst={place === 0}
-              isLast={place === fields.length - 1}
-              {...row}
-            />
+            {isHeading ? (
+              <HeadingRow field={summary.field} {...row} />
+            ) : (
+              <QuestionRow
+                {...summary}
+                isFirst={place === 0}
+                isLast={place === rows.length - 1}
+                {...row}
+              />
+            )}
           </View>
         ))}
       </View>

@@ -7,10 +7,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/basics/Button';
 import {Icon} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
+import {headingKey} from '../outline/rows';
 import {DragHandle} from '../reorder/DragHandle';
 import type {Reorder} from '../reorder/useReorder';
-import {QuestionSummary} from './QuestionSummary';
+import {QuestionSummary, type QuestionSummaryProps} from './QuestionSummary';
 
 const SUMMARY = 'flex-1 justify-center gap-0.5 py-2.5 pr-3';
 
@@ -24,25 +26,21 @@ function Grip(): ReactNode {
 
 /** How a row looks while it is dragged. */
 export function HeldQuestion({
-  field,
   arrows,
-}: {
-  field: Field;
-  arrows: boolean;
-}): ReactNode {
+  ...summary
+}: QuestionSummaryProps & {arrows: boolean}): ReactNode {
   return (
     <View
       className={`flex-row rounded-xl bg-tint shadow-lg ${arrows ? 'pr-24' : ''}`}>
       <Grip />
       <View className={SUMMARY}>
-        <QuestionSummary field={field} />
+        <QuestionSummary {...summary} />
       </View>
     </View>
   );
 }
 
-interface QuestionRowProps {
-  field: Field;
+interface QuestionRowProps extends QuestionSummaryProps {
   arrows: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -51,14 +49,15 @@ interface QuestionRowProps {
 }
 
 export const QuestionRow = memo(function QuestionRow({
-  field,
   arrows,
   isFirst,
   isLast,
   reorder,
   onOpen,
+  ...summary
 }: QuestionRowProps): ReactNode {
   const {t} = useTranslation('builder');
+  const {field} = summary;
   const {key, label} = field;
   return (
     <View
@@ -71,7 +70,7 @@ export const QuestionRow = memo(function QuestionRow({
           <Grip />
         </DragHandle>
         <Touchable className={SUMMARY} onPress={() => onOpen(field)}>
-          <QuestionSummary field={field} />
+          <QuestionSummary {...summary} />
         </Touchable>
         {arrows && (
           <View className="flex-row items-center">
@@ -92,6 +91,33 @@ export const QuestionRow = memo(function QuestionRow({
           </View>
         )}
       </View>
+    </View>
+  );
+});
+
+/** Opens the question that holds it. */
+export const HeadingRow = memo(function HeadingRow({
+  field,
+  reorder,
+  onOpen,
+}: Pick<QuestionRowProps, 'field' | 'reorder' | 'onOpen'>): ReactNode {
+  return (
+    <View
+      onLayout={({nativeEvent}) =>
+        reorder.setHeight(headingKey(field.key), nativeEvent.layout.height)
+      }>
+      <Touchable
+        className="min-h-12 justify-center py-2"
+        onPress={() => onOpen(field)}>
+        <Text variant="label" tone="action">
+          {field.section}
+        </Text>
+        {Boolean(field.sectionHelp) && (
+          <Text variant="detail" tone="soft" numberOfLines={2}>
+            {field.sectionHelp}
+          </Text>
+        )}
+      </Touchable>
     </View>
   );
 });

@@ -1,18 +1,23 @@
 import {LIMITS, type Field} from '@crewline/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, type ScrollView} from 'react-native';
+import {AccessibilityInfo, Platform, View, type ScrollView} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
 import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
 import {Chip} from '../../../components/basics/Chip';
+import {showToast} from '../../../components/feedback/Toasts';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import {useIsDesk} from '../../../themes/useIsDesk';
-import {newFieldKey, withField} from '../fieldKeys';
-import {moved} from '../reorder/places';
+import {newFieldKey} from '../fieldKeys';
+import type {FormEdits} from '../hooks/useFormEdits';
+import {moveRow} from '../outline/moves';
+import {rowsOf} from '../outline/rows';
+import {PasteDialog} from '../paste/PasteDialog';
 import {useReorder} from '../reorder/useReorder';
 import {QuestionDialog} from './QuestionDialog';
 import {QuestionList} from './QuestionList';
@@ -29,21 +34,18 @@ const BLANK: Omit<Field, 'key'> = {
 };
 
 interface QuestionsCardProps {
-  fields: readonly Field[];
+  edits: FormEdits;
   /** Those of the version in use. */
   liveFields: readonly Field[];
   error: string | undefined;
   scroll: AnimatedRef<ScrollView>;
-  /** `opened` is the question that the dialog started from. */
-  onChange(fields: Field[], opened?: Field): void;
 }
 
 export function QuestionsCard({
-  fields,
+  edits: {content, change},
   liveFields,
   error,
   scroll,
-  onChange,
 }: QuestionsCardProps): ReactNode {
   const {t} = useTranslation('builder');
   const isDesk = useIsDesk();
@@ -52,27 +54,29 @@ export function QuestionsCard({
     'question',
     undefined,
   );
+  const [pasting, setPasting] = useUnsavedState('pasting', false);
   const [lastMove, setLastMove] = useState('');
   const justAdded = useRef(false);
-  const keys = fields.map(({key}) => key);
+  const {fields} = content;
+  const keys = rowsOf(fields).map(({key}) => key);
   const total = fields.length;
 
   const [reorder, lift] = useReorder(keys, scroll, (from, to) => {
-    onChange(moved(fields, from, to));
+    const {fields: moved, order, heldBy} = moveRow(fields, from, to);
+    if (heldBy) showToast(t('questions.held', {label: heldBy.label}), 'error');
+    if (!moved) return undefined;
+    change({fields: moved});
+    const place = moved.findIndex(({key}) => key === keys[from]);
     const news = t('questions.moved', {
-      label: fields[from]?.label,
-      place: to + 1,
+      label: moved[place]?.label,
+      place: place + 1,
       total,
     });
     setLastMove(news);
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(news);
+    return order;
   });
-
-  function keep(field: Field): void {
-    justAdded.current = !keys.includes(field.key);
-    onChange(withField(fields, field, liveFields), open);
-  }
 
   function showAdded(): void {
     if (justAdded.current) scroll.current?.scrollToEnd({animated: false});
@@ -109,12 +113,22 @@ export function QuestionsCard({
       )}
       <FieldError message={error} />
       {total < LIMITS.fieldsPerForm ? (
-        <Button
-          icon={Plus}
-          fill="tint"
-          label={t('questions.add')}
-          onPress={() => setOpen({...BLANK, key: newFieldKey()})}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            icon={Plus}
+            fill="tint"
+            className="grow"
+            label={t('questions.add')}
+            onPress={() => setOpen({...BLANK, key: newFieldKey()})}
+          />
+          <Button
+            icon={ClipboardPaste}
+            fill="tint"
+            className="grow"
+            label={t('paste.title')}
+            onPress={() => setPasting(true)}
+          />
+        </View>
       ) : (
         <Text tone="soft">
           {t('questions.full', {limit: LIMITS.fieldsPerForm})}
@@ -128,18 +142,23 @@ export function QuestionsCard({
       {open && (
         <QuestionDialog
           field={open}
-          live={liveFields.find(({key}) => key === open.key)}
-          onDone={keep}
-          onRemove={
-            keys.includes(open.key)
-              ? () =>
-                  onChange(
-                    fields.filter(({key}) => key !== open.key),
-                    open,
-                  )
-              : undefined
-          }
+          fields={fields}
+          liveFields={liveFields}
+          onChange={all => {
+            justAdded.current = !keys.includes(open.key);
+            change({fields: all}, open);
+          }}
           onClose={() => setOpen(undefined)}
+        />
+      )}
+      {pasting && (
+        <PasteDialog
+          form={content}
+          onChange={parts => {
+            justAdded.current = true;
+            change(parts);
+          }}
+          onClose={() => setPasting(false)}
         />
       )}
     </Card>

@@ -51,23 +51,30 @@ function Rewordings({options, reword}: FieldTyping): ReactNode {
   );
 }
 
+export function OptionsBox({typed, box}: FieldTyping): ReactNode {
+  const {t} = useTranslation('builder');
+  const count = readOptions(typed.options).length;
+  return (
+    <TextField
+      multiline
+      hint={
+        count > 0
+          ? t('question.optionCount', {count})
+          : t('question.optionsHint')
+      }
+      {...box('options')}
+    />
+  );
+}
+
 /** The settings that only some types of question have. */
 export function TypeSettings(typing: FieldTyping): ReactNode {
   const {typed, change, box} = typing;
   const {t} = useTranslation('builder');
   if (hasOptions(typed.type)) {
-    const count = readOptions(typed.options).length;
     return (
       <>
-        <TextField
-          multiline
-          hint={
-            count > 0
-              ? t('question.optionCount', {count})
-              : t('question.optionsHint')
-          }
-          {...box('options')}
-        />
+        <OptionsBox {...typing} />
         <Rewordings {...typing} />
       </>
     );
@@ -92,6 +99,7 @@ export function TypeSettings(typing: FieldTyping): ReactNode {
     hasWheel(typed.type) && (
       <ChipGroup
         label={t('question.wheel')}
+        hint={typed.type === 'dateTime' ? t('question.neverFuture') : undefined}
         values={['popup', 'inline'] as const}
         labelOf={place => t(`question.${place}`)}
         chosen={typed.dateInput}

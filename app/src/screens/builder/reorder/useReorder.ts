@@ -6,7 +6,7 @@ import {
   type AnimatedRef,
   type SharedValue,
 } from 'react-native-reanimated';
-import {landingPlace} from './places';
+import {landingPlace, sumOf} from './places';
 
 /** A row in the air. */
 export interface Lift {
@@ -33,7 +33,8 @@ export interface Reorder {
 export function useReorder(
   keys: readonly string[],
   scroll: AnimatedRef<ScrollView>,
-  onMove: (from: number, to: number) => void,
+  /** Gives the keys in their new order, unless the row could not move. */
+  onMove: (from: number, to: number) => string[] | undefined,
 ): [Reorder, Lift | undefined] {
   const scrolledPx = useScrollOffset(scroll);
   const grip = useSharedValue<Reorder['grip']['value']>(null);
@@ -46,8 +47,9 @@ export function useReorder(
   });
 
   const reorder = useMemo((): Reorder => {
-    const allHeights = (): number[] =>
-      latest.current.keys.map(key => heightOf.get(key) ?? 0);
+    const heightsOf = (rowKeys: readonly string[]): number[] =>
+      rowKeys.map(key => heightOf.get(key) ?? 0);
+    const allHeights = (): number[] => heightsOf(latest.current.keys);
     const locate = (key: string): Omit<Lift, 'to'> => ({
       from: latest.current.keys.indexOf(key),
       heights: allHeights(),
@@ -75,11 +77,13 @@ export function useReorder(
       },
       step(key, by) {
         const {from, heights} = locate(key);
-        const passedPx = heights[from + by];
-        if (passedPx === undefined) return;
-        latest.current.onMove(from, from + by);
+        const order = latest.current.onMove(from, from + by);
+        if (!order) return;
+        const above = order.slice(0, order.indexOf(key));
+        const travelPx =
+          sumOf(heightsOf(above)) - sumOf(heights.slice(0, from));
         scroll.current?.scrollTo({
-          y: scrolledPx.get() + by * passedPx,
+          y: scrolledPx.get() + travelPx,
           animated: false,
         });
       },

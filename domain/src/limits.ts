@@ -22,6 +22,7 @@ export const LIMITS = {
   socketsPerAccount: 64,
   fieldsPerForm: 200,
   optionsPerField: 200,
+  rulesWithForm: 20,
   unitLevels: 20,
   pageRows: 200,
   passwordMin: 10,

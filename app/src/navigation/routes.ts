@@ -30,7 +30,7 @@ export type RouteParams = {
   Member: {id: string};
   Forms: undefined;
   /** The id `new` starts one. */
-  FormBuilder: {id: string; example?: string};
+  FormBuilder: {id: string; example?: string; copyOf?: string};
   AlertRules: undefined;
   AlertRule: {id: string};
   Deliveries: undefined;

@@ -7,6 +7,7 @@ export const hazard: Example = say => ({
     'Algo que podría lastimar a alguien. Primero ponte a salvo.',
   ),
   defaultPriority: 'medium',
+  icon: 'hazard',
   fields: [
     {
       key: 'what',
@@ -32,6 +33,17 @@ export const hazard: Example = say => ({
       type: 'yesNo',
       required: true,
       label: say('Is anyone in danger now?', '¿Hay alguien en peligro ahora?'),
+      flagged: ['yes'],
+      advice: say(
+        'Get everyone clear, and call your leader now.',
+        'Aleja a todos y llama ya a tu líder.',
+      ),
+    },
+    {
+      key: 'exposed',
+      type: 'text',
+      label: say('Who is at risk?', '¿Quién corre peligro?'),
+      showIf: {kind: 'flagged', fieldKey: 'danger'},
     },
     {key: 'where', type: 'location', label: say('Where?', '¿Dónde?')},
     {key: 'photos', type: 'photo', label: say('Photos', 'Fotos')},

@@ -1,15 +1,27 @@
-import {isSerious} from '../priority';
+import {isSerious, type Priority} from '../priority';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Language} from '../wire/common';
+import type {Condition} from '../wire/conditions';
 import {newTemplateSchema, type TemplateContent} from '../wire/templates';
+import {ANY_FLAGGED} from './checklist';
 import type {Example} from './example';
 import {hazard} from './hazard';
 import {injury} from './injury';
 import {nearMiss} from './nearMiss';
 import {preStart} from './preStart';
+import {siteInspection} from './siteInspection';
+import {takeFive} from './takeFive';
 import {wellbeing} from './wellbeing';
 
-const EXAMPLES = {nearMiss, hazard, injury, preStart, wellbeing};
+const EXAMPLES = {
+  nearMiss,
+  hazard,
+  injury,
+  preStart,
+  takeFive,
+  siteInspection,
+  wellbeing,
+};
 
 export type ExampleId = keyof typeof EXAMPLES;
 export const EXAMPLE_IDS = Object.keys(EXAMPLES) as ExampleId[];
@@ -26,17 +38,27 @@ export function exampleForm(
   return newTemplateSchema.parse(worded(id, language));
 }
 
-/** The rules that come with an example. */
-export function exampleRules(
-  id: ExampleId,
-  language: Language,
-): Omit<AlertRuleContent, 'templateId'>[] {
-  return worded(id, language).rules.map(({priority, ...condition}) => ({
+type FormRule = Omit<AlertRuleContent, 'templateId'>;
+
+function toLeaders(condition: Condition, priority: Priority): FormRule {
+  return {
     condition,
     priority,
     channels: CHANNELS.filter(one => one !== 'sms' || isSerious(priority)),
     recipientMemberIds: [],
     recipientRoles: ['leader'],
     active: true,
-  }));
+  };
+}
+
+/** The rules that come with an example. */
+export function exampleRules(id: ExampleId, language: Language): FormRule[] {
+  return worded(id, language).rules.map(({priority, ...condition}) =>
+    toLeaders(condition, priority),
+  );
+}
+
+/** The rule that the builder offers with a form's first flagged answers. */
+export function flaggedAnswerRule(): FormRule {
+  return toLeaders(ANY_FLAGGED, 'high');
 }

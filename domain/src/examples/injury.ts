@@ -7,6 +7,7 @@ export const injury: Example = say => ({
     'Alguien se lesionó o se enfermó en el trabajo. Primero pide ayuda.',
   ),
   defaultPriority: 'high',
+  icon: 'injury',
   fields: [
     {
       key: 'what',
@@ -29,6 +30,7 @@ export const injury: Example = say => ({
     },
     {
       key: 'body',
+      section: say('The injury', 'La lesión'),
       type: 'multiChoice',
       label: say('Which parts of the body?', '¿En qué partes del cuerpo?'),
       options: [
@@ -51,8 +53,28 @@ export const injury: Example = say => ({
         say('Doctor or clinic', 'Médico o clínica'),
         say('Hospital', 'Hospital'),
       ],
+      flagged: [say('Hospital', 'Hospital')],
+      advice: say(
+        'Call your leader now, and leave the scene as it is.',
+        'Llama ya a tu líder y deja el lugar como está.',
+      ),
     },
-    {key: 'where', type: 'location', label: say('Where?', '¿Dónde?')},
+    {
+      key: 'hospital',
+      type: 'text',
+      label: say('Which hospital?', '¿A qué hospital?'),
+      showIf: {
+        kind: 'equals',
+        fieldKey: 'treatment',
+        value: say('Hospital', 'Hospital'),
+      },
+    },
+    {
+      key: 'where',
+      section: say('The scene', 'El lugar'),
+      type: 'location',
+      label: say('Where?', '¿Dónde?'),
+    },
     {
       key: 'photos',
       type: 'photo',

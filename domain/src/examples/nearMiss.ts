@@ -7,6 +7,7 @@ export const nearMiss: Example = say => ({
     'Nadie salió herido, pero pudo haber pasado.',
   ),
   defaultPriority: 'medium',
+  icon: 'nearMiss',
   fields: [
     {
       key: 'what',
@@ -32,6 +33,15 @@ export const nearMiss: Example = say => ({
         say('Serious injury', 'Lesión grave'),
         say('Fatal', 'Mortal'),
       ],
+      help: say(
+        'The worst that was likely, with a little less luck.',
+        'Lo peor que era probable, con un poco menos de suerte.',
+      ),
+      flagged: [say('Serious injury', 'Lesión grave'), say('Fatal', 'Mortal')],
+      advice: say(
+        'Stop the job until your leader has looked at it.',
+        'Detén el trabajo hasta que tu líder lo revise.',
+      ),
     },
     {key: 'where', type: 'location', label: say('Where?', '¿Dónde?')},
     {key: 'photos', type: 'photo', label: say('Photos', 'Fotos')},

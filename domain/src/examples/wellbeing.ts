@@ -7,6 +7,7 @@ export const wellbeing: Example = say => ({
     'Cuéntanos cómo estás. Pueden leerlo tus líderes, gerentes y administradores.',
   ),
   defaultPriority: 'low',
+  icon: 'wellbeing',
   fields: [
     {
       key: 'feeling',
@@ -46,6 +47,16 @@ export const wellbeing: Example = say => ({
         'Would you like to talk to someone?',
         '¿Quieres hablar con alguien?',
       ),
+    },
+    {
+      key: 'contact',
+      type: 'text',
+      label: say('When is a good time?', '¿Cuándo te viene bien?'),
+      help: say(
+        'If it cannot wait, call your leader or a helpline now.',
+        'Si no puede esperar, llama ya a tu líder o a una línea de ayuda.',
+      ),
+      showIf: {kind: 'equals', fieldKey: 'talk', value: 'yes'},
     },
     {
       key: 'notes',

@@ -75,7 +75,7 @@ export const templateWithRulesSchema = newTemplateSchema.extend({
   id: idSchema.optional(),
   alertRules: z
     .array(newAlertRuleSchema.omit({id: true, templateId: true}))
-    .max(20)
+    .max(LIMITS.rulesWithForm)
     .default([]),
 });
 export type TemplateWithRules = z.infer<typeof templateWithRulesSchema>;

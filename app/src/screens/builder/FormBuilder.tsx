@@ -19,6 +19,7 @@ import {understandsForm} from '../../lib/understood';
 import type {ScreenProps} from '../../navigation/routes';
 import {FormEditor} from './components/FormEditor';
 import {useEditableForms} from './hooks/useEditableForms';
+import {useFormCopy} from './hooks/useFormCopy';
 
 const BLANK: TemplateContent = {
   name: '',
@@ -36,7 +37,8 @@ export function FormBuilder({
   const language = useLanguage();
   const {known, queries} = useEditableForms();
   const [newId, setNewId] = useState(() => uuid());
-  const {id} = route.params;
+  const {id, copyOf} = route.params;
+  const {copy, awaited} = useFormCopy(copyOf, known);
   if (id === newId) setNewId(uuid());
   const form = known?.forms.find(other => other.id === id);
   // If it goes while it is open, what is on screen can still be saved as a new form.
@@ -47,14 +49,16 @@ export function FormBuilder({
   const start = useMemo(
     () => ({
       ...(example ? exampleForm(example, language) : BLANK),
+      alertRules: example ? exampleRules(example, language) : [],
+      ...copy,
       ...(gone && latestContent(gone)),
       id: newId,
-      alertRules: example ? exampleRules(example, language) : [],
     }),
-    [example, gone, language, newId],
+    [example, copy, gone, language, newId],
   );
 
-  if (known && (form ? understandsForm(form) : gone || id === 'new')) {
+  const canStart = id === 'new' && (!copyOf || copy);
+  if (known && (form ? understandsForm(form) : gone || canStart)) {
     return (
       <GestureHandlerRootView>
         <FormEditor
@@ -65,6 +69,9 @@ export function FormBuilder({
           start={start}
           hasGone={gone !== undefined}
           onCreated={() => navigation.replaceParams({id: newId})}
+          onDuplicate={() =>
+            navigation.replace('FormBuilder', {id: 'new', copyOf: id})
+          }
           onFinished={() => {
             if (navigation.isFocused()) navigation.popTo('Forms');
           }}
@@ -76,14 +83,14 @@ export function FormBuilder({
     <InnerScreen title={t('form.title')}>
       {form ? (
         <UpdateNeeded to="change" />
-      ) : known ? (
+      ) : known && !awaited ? (
         <EmptyState
           icon={SearchX}
           title={t('form.missing')}
           hint={t('form.missingHint')}
         />
       ) : (
-        <NotLoaded queries={queries} />
+        <NotLoaded queries={awaited ? [awaited] : queries} />
       )}
     </InnerScreen>
   );

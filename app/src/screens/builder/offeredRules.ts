@@ -1,6 +1,7 @@
 import {
   checkCondition,
   followQuestion,
+  ruleAppliesTo,
   type TemplateContent,
   type TemplateWithRules,
   type TestedRule,
@@ -11,15 +12,17 @@ import type {RuleForm} from '../../lib/ruleSentence';
 export type FormStart = TemplateWithRules & {id: string};
 
 export interface OfferedRule extends TestedRule {
-  /** Among the example's rules. */
+  /** Among the rules that the form started with. */
   place: number;
+  /** For one that is sent by itself, so that sending it again adds nothing. */
+  id?: string;
 }
 
 export function asDraft(id: string, content: TemplateContent): RuleForm {
   return {...content, id, status: 'draft', unpublished: null};
 }
 
-/** An example's rules in the words that the form now has, without those whose question or answer it has lost. */
+/** A new form's rules in the words that the form now has, without those whose question or answer it has lost. */
 export function offeredRules(
   start: FormStart,
   edited: TemplateContent,
@@ -35,4 +38,17 @@ export function offeredRules(
       ({condition}) =>
         Object.keys(checkCondition(condition, edited.fields)).length === 0,
     );
+}
+
+export function coversEveryFlag(
+  rules: readonly TestedRule[],
+  templateId: string,
+): boolean {
+  return rules.some(
+    rule =>
+      rule.active &&
+      ruleAppliesTo(rule, templateId) &&
+      rule.condition.kind === 'flagged' &&
+      rule.condition.fieldKey === null,
+  );
 }

@@ -1,9 +1,4 @@
-import {
-  hasWheel,
-  writeNumber,
-  type Field,
-  type TemplateContent,
-} from '@crewline/domain';
+import {hasWheel, writeNumber, type TemplateContent} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
@@ -15,9 +10,13 @@ import {useLanguage} from '../../../hooks/words/useLanguage';
 import {dotted} from '../../../lib/lists';
 import type {FormEdits} from '../hooks/useFormEdits';
 import {fieldAt, type Conflict, type Detail} from '../mergeForms';
-import {QuestionSummary} from '../questions/QuestionSummary';
+import {sourceOf} from '../outline/followUps';
+import {
+  QuestionSummary,
+  type QuestionSummaryProps,
+} from '../questions/QuestionSummary';
 
-function WholeQuestion({field}: {field: Field}): ReactNode {
+function WholeQuestion({field, source}: QuestionSummaryProps): ReactNode {
   const {t} = useTranslation('builder');
   const language = useLanguage();
   const settings = dotted(
@@ -33,8 +32,15 @@ function WholeQuestion({field}: {field: Field}): ReactNode {
   );
   return (
     <>
-      <QuestionSummary field={field} />
+      <QuestionSummary field={field} source={source} />
       {settings !== '' && <Text variant="detail">{settings}</Text>}
+      {(['advice', 'help', 'section', 'sectionHelp'] as const)
+        .filter(part => field[part])
+        .map(part => (
+          <Text
+            key={part}
+            variant="detail">{`${t(`question.${part}`)}: ${field[part]}`}</Text>
+        ))}
     </>
   );
 }
@@ -51,7 +57,11 @@ function Side({
   const removed = <Text tone="soft">{t('conflict.removed')}</Text>;
   if (conflict.part === 'fields') {
     const field = fieldAt(form, conflict.key);
-    return field ? <WholeQuestion field={field} /> : removed;
+    return field ? (
+      <WholeQuestion field={field} source={sourceOf(field, form.fields)} />
+    ) : (
+      removed
+    );
   }
   const words: Record<Detail, string | undefined> = {
     name: form.name,

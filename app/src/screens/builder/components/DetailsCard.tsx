@@ -21,6 +21,9 @@ import {unitChoices} from '../../../lib/units';
 import type {FormEdits} from '../hooks/useFormEdits';
 import type {FormSaving} from '../hooks/useFormSaving';
 import type {Anchor} from '../hooks/useProblemInView';
+import {hasFlags} from '../outline/followUps';
+import {FilingSwitch} from './FilingSwitch';
+import {IconPicker} from './IconPicker';
 
 interface DetailsCardProps extends Pick<FormSaving, 'problemAt'> {
   formId: string;
@@ -104,6 +107,13 @@ export function DetailsCard({
         labelOf={priority => t(`common:priority.${priority}`)}
         chosen={content.defaultPriority}
         onPress={defaultPriority => change({defaultPriority})}
+      />
+      <IconPicker chosen={content.icon} onPress={icon => change({icon})} />
+      <FilingSwitch
+        priority={content.defaultPriority}
+        canFail={content.fields.some(hasFlags)}
+        value={content.filesItself ?? false}
+        onChange={filesItself => change({filesItself})}
       />
     </Card>
   );

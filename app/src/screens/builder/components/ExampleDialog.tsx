@@ -4,28 +4,14 @@ import {
   exampleRules,
   type ExampleId,
 } from '@crewline/domain';
-import type {LucideIcon} from 'lucide-react-native';
-import Bandage from 'lucide-react-native/icons/bandage';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../../components/dialogs/Dialog';
-import {IconDisc} from '../../../components/basics/Icon';
+import {FormIcon} from '../../../components/records/FormIcon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Text} from '../../../components/basics/Text';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {dotted} from '../../../lib/lists';
-
-const ICONS: Record<ExampleId, LucideIcon> = {
-  nearMiss: TriangleAlert,
-  hazard: TrafficCone,
-  injury: Bandage,
-  preStart: ClipboardCheck,
-  wellbeing: HeartPulse,
-};
 
 interface ExampleDialogProps {
   onChoose(id: ExampleId): void;
@@ -42,11 +28,11 @@ export function ExampleDialog({
     <Dialog title={t('list.fromExample')} onDismiss={onDismiss}>
       <Text tone="soft">{t('list.exampleHint')}</Text>
       {EXAMPLE_IDS.map(id => {
-        const {name, fields} = exampleForm(id, language);
+        const {name, icon, fields} = exampleForm(id, language);
         return (
           <ListRow
             key={id}
-            leading={<IconDisc as={ICONS[id]} />}
+            leading={<FormIcon icon={icon} />}
             title={name}
             detail={dotted(
               t('list.questions', {count: fields.length}),

@@ -1,32 +1,35 @@
 import {
   contentOf,
   latestContent,
-  runsWholeOrganisation,
   type OrgChart,
   type Template,
 } from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
 import FileX from 'lucide-react-native/icons/file-x';
 import Info from 'lucide-react-native/icons/info';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {useAnimatedRef} from 'react-native-reanimated';
+import {Button, IconButton} from '../../../components/basics/Button';
 import {InnerScreen} from '../../../components/layout/InnerScreen';
 import {LeaveGuard} from '../../../components/dialogs/LeaveGuard';
 import {Banner} from '../../../components/feedback/Banner';
-import {useSelf} from '../../../hooks/data/useOrganisation';
-import {dotted, toggled} from '../../../lib/lists';
+import {dotted} from '../../../lib/lists';
 import {useFormEdits} from '../hooks/useFormEdits';
 import {useFormSaving, type SavingEvents} from '../hooks/useFormSaving';
+import {useOfferedRules} from '../hooks/useOfferedRules';
 import {useProblemInView} from '../hooks/useProblemInView';
-import {asDraft, offeredRules, type FormStart} from '../offeredRules';
+import {asDraft, type FormStart} from '../offeredRules';
 import {QuestionsCard} from '../questions/QuestionsCard';
 import {ArchiveButton} from './ArchiveButton';
 import {BrokenRulesDialog} from './BrokenRulesDialog';
 import {DetailsCard} from './DetailsCard';
 import {DiscardButton} from './DiscardButton';
 import {OfferedRulesCard} from './OfferedRulesCard';
+import {PreviewScreen} from './PreviewScreen';
 import {SaveBar} from './SaveBar';
 
 interface FormEditorProps extends SavingEvents {
@@ -36,6 +39,7 @@ interface FormEditorProps extends SavingEvents {
   start: FormStart;
   /** It was discarded, or left my units, while it was open. */
   hasGone: boolean;
+  onDuplicate(): void;
 }
 
 export function FormEditor({
@@ -43,6 +47,7 @@ export function FormEditor({
   form,
   start,
   hasGone,
+  onDuplicate,
   ...events
 }: FormEditorProps): ReactNode {
   const {t} = useTranslation('builder');
@@ -53,13 +58,9 @@ export function FormEditor({
       [form, start],
     ),
   );
-  const mayAddRules = runsWholeOrganisation(chart, useSelf());
-  const [declined, setDeclined] = useState<number[]>([]);
-  const offered = form ? [] : offeredRules(start, edits.content);
-  const alertRules = offered.filter(
-    ({place}) => mayAddRules && !declined.includes(place),
-  );
-  const saving = useFormSaving(form, {id: start.id, alertRules}, edits, events);
+  const rules = useOfferedRules(chart, form, start, edits);
+  const saving = useFormSaving(form, {newId: start.id, rules}, edits, events);
+  const [previewing, setPreviewing] = useState(false);
   const anchor = useProblemInView(scroll, saving);
   const {status = 'draft', version = 0, unpublished} = form ?? {};
   const edited = edits.unsaved.length > 0;
@@ -73,7 +74,17 @@ export function FormEditor({
           ? t('state.unsaved')
           : unpublished && t('state.unpublished'),
       )}
-      aside={form && <ArchiveButton form={form} />}
+      aside={
+        <View className="flex-row gap-2">
+          <IconButton
+            icon={Eye}
+            label={t('preview.open')}
+            disabled={edits.content.fields.length === 0}
+            onPress={() => setPreviewing(true)}
+          />
+          {form && <ArchiveButton form={form} />}
+        </View>
+      }
       footer={<SaveBar form={form} edits={edits} saving={saving} />}
       scrollRef={scroll}>
       <View ref={anchor('page')} collapsable={false} className="gap-2.5">
@@ -93,29 +104,41 @@ export function FormEditor({
           problemAt={saving.problemAt}
           anchor={anchor}
         />
-        {offered.length > 0 && (
+        {rules.offered.length > 0 && (
           <OfferedRulesCard
             form={asDraft(start.id, edits.content)}
-            offered={offered}
-            chosen={alertRules}
-            mayAdd={mayAddRules}
-            locked={saving.mayExist}
-            onToggle={({place}) => setDeclined(toggled(declined, place))}
+            offer={rules}
+            locked={!form && saving.mayExist}
           />
         )}
         <View ref={anchor('fields')}>
           <QuestionsCard
-            fields={edits.content.fields}
+            edits={edits}
             liveFields={form && version > 0 ? form.fields : []}
             error={saving.problemAt('fields') && t('form.needsQuestion')}
             scroll={scroll}
-            onChange={(fields, opened) => edits.change({fields}, opened)}
           />
         </View>
+        {form && (
+          <Button
+            label={t('copy.form')}
+            icon={Copy}
+            fill="none"
+            shape="small"
+            className="self-center"
+            onPress={onDuplicate}
+          />
+        )}
         {form && <DiscardButton form={form} discard={saving.discard} />}
       </View>
       {form && saving.brokenRules.length > 0 && (
         <BrokenRulesDialog form={form} saving={saving} />
+      )}
+      {previewing && (
+        <PreviewScreen
+          form={edits.content}
+          onDismiss={() => setPreviewing(false)}
+        />
       )}
       <LeaveGuard unsaved={edited} />
     </InnerScreen>

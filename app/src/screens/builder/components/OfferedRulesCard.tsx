@@ -1,3 +1,4 @@
+import {LIMITS} from '@crewline/domain';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,33 +6,30 @@ import {Text} from '../../../components/basics/Text';
 import {Banner} from '../../../components/feedback/Banner';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {Card} from '../../../components/layout/Card';
+import {useMembers} from '../../../hooks/data/useMembers';
 import {useLanguage} from '../../../hooks/words/useLanguage';
 import {ruleSentence, type RuleForm} from '../../../lib/ruleSentence';
+import type {RuleOffer} from '../hooks/useOfferedRules';
 import type {OfferedRule} from '../offeredRules';
 
 interface OfferedRulesCardProps {
   form: RuleForm;
-  offered: OfferedRule[];
-  chosen: OfferedRule[];
-  mayAdd: boolean;
+  offer: RuleOffer;
   /** The choice has been sent, so it can no longer be changed here. */
   locked: boolean;
-  onToggle(rule: OfferedRule): void;
 }
 
 export function OfferedRulesCard({
   form,
-  offered,
-  chosen,
-  mayAdd,
+  offer: {offered, chosen, mayAdd, toggle},
   locked,
-  onToggle,
 }: OfferedRulesCardProps): ReactNode {
   const {t} = useTranslation('builder');
   const {t: ruleWords} = useTranslation('rules');
   const language = useLanguage();
+  const members = useMembers().data ?? [];
   const sentenceOf = (rule: OfferedRule): string =>
-    ruleSentence(rule, {t: ruleWords, language, forms: [form], members: []});
+    ruleSentence(rule, {t: ruleWords, language, forms: [form], members});
 
   if (!mayAdd) {
     return (
@@ -54,9 +52,16 @@ export function OfferedRulesCard({
           title={sentenceOf(rule)}
           value={chosen.includes(rule)}
           disabled={locked}
-          onChange={() => onToggle(rule)}
+          onChange={() => toggle(rule)}
         />
       ))}
+      {offered.length > LIMITS.rulesWithForm && (
+        <Banner
+          icon={BellOff}
+          fill="high"
+          message={t('rules.tooMany', {limit: LIMITS.rulesWithForm})}
+        />
+      )}
     </Card>
   );
 }

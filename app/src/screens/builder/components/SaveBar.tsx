@@ -1,6 +1,6 @@
 import type {Template} from '@crewline/domain';
 import Users from 'lucide-react-native/icons/users';
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
@@ -8,6 +8,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {Banner} from '../../../components/feedback/Banner';
 import type {FormEdits} from '../hooks/useFormEdits';
 import type {FormSaving} from '../hooks/useFormSaving';
+import {strandedIn} from '../outline/followUps';
 import {ConflictDialog} from './ConflictDialog';
 
 interface SaveBarProps {
@@ -18,8 +19,10 @@ interface SaveBarProps {
 
 export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   const {t} = useTranslation('builder');
-  const isSaved = form !== undefined && edits.unsaved.length === 0;
-  const isLive = isSaved && form.status === 'published' && !form.unpublished;
+  const {isSaved} = saving;
+  const {fields} = edits.content;
+  const [stranded] = useMemo(() => strandedIn(fields), [fields]);
+  const isLive = isSaved && form?.status === 'published' && !form.unpublished;
   const [conflict] = edits.conflicts;
   const [comparing, setComparing] = useState(false);
   if (comparing && !conflict) setComparing(false);
@@ -44,6 +47,18 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
             onDismiss={() => setComparing(false)}
           />
         )}
+      </View>
+    );
+  }
+  // Only joining two admins' edits leaves one.
+  if (stranded) {
+    return (
+      <View className="flex-1">
+        <Banner
+          icon={Users}
+          fill="high"
+          message={t('stranded.notice', {label: stranded.label})}
+        />
       </View>
     );
   }

@@ -8,7 +8,7 @@ import {
 } from '../../../hooks/data/useOrganisation';
 import {useTemplates} from '../../../hooks/data/useTemplates';
 
-interface EditableForms {
+export interface EditableForms {
   /** Undefined until all of it is known. */
   known: {chart: OrgChart; forms: Template[]} | undefined;
   queries: UseQueryResult[];

@@ -15,8 +15,8 @@ import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 import {useSave} from '../../../hooks/ui/useSave';
 import {withoutSpentKeys} from '../fieldKeys';
 import type {Part} from '../mergeForms';
-import type {FormStart} from '../offeredRules';
 import type {FormEdits} from './useFormEdits';
+import type {RuleOffer} from './useOfferedRules';
 
 /** In the screen's order. */
 export const CHECKED_PARTS: Part[] = [
@@ -46,6 +46,7 @@ export interface FormSaving {
   publish(): void;
   /** Drops what has not been published: the edits, or else the whole form. */
   discard(seen: Template): Promise<void>;
+  isSaved: boolean;
   busy: false | 'draft' | 'publish';
   /** A part's problem shows until that part is edited. */
   problemAt(part: Part): string | undefined;
@@ -59,7 +60,7 @@ export interface FormSaving {
 
 export function useFormSaving(
   form: Template | undefined,
-  ifNew: Pick<FormStart, 'id' | 'alertRules'>,
+  {newId, rules}: {newId: string; rules: RuleOffer},
   {content, unsaved, settle}: FormEdits,
   {onCreated, onFinished}: SavingEvents,
 ): FormSaving {
@@ -82,7 +83,7 @@ export function useFormSaving(
   async function create(checked: TemplateContent): Promise<Template> {
     setMayExist(true);
     const added = await templates
-      .create({...checked, ...ifNew})
+      .create({...checked, id: newId, alertRules: rules.chosen})
       .catch(error => {
         if (isRefusal(error)) setMayExist(mayExist);
         throw error;
@@ -130,6 +131,7 @@ export function useFormSaving(
     schema: savingSchema,
     async send({publishing, ...checked}) {
       const saved = await settle(store(checked));
+      await rules.complete();
       if (publishing) await publish(saved, publishing.confirmRuleIds);
       else showToast(t('form.saved'));
     },
@@ -156,6 +158,7 @@ export function useFormSaving(
       );
       setFinishes(finishes + 1);
     },
+    isSaved: form !== undefined && unsaved.length + rules.chosen.length === 0,
     busy: save.busy && tried !== undefined && tried.as,
     problemAt: part =>
       content[part] === tried?.content[part] ? save.problemAt(part) : undefined,

@@ -55,7 +55,7 @@ export function ConfirmEditDialog({
       {count > 0 && (
         <>
           <Text>{t('stranded.message', {count})}</Text>
-          <ChipGroup
+          <ChipGroup<Fate>
             label={t('stranded.fate', {count})}
             values={FATES}
             labelOf={one => t(`stranded.${one}`, {count})}

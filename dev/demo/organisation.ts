@@ -52,8 +52,7 @@ const RULES: (Omit<NewAlertRule, 'channels'> & {form?: ExampleId})[] = [
     recipientRoles: ['leader'],
   },
   {
-    form: 'preStart',
-    condition: {kind: 'equals', fieldKey: 'safe', value: 'no'},
+    condition: {kind: 'flagged'},
     priority: 'medium',
     recipientRoles: ['leader'],
   },

@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {localTime, weekdayOf} from '../calendar';
 import {leaderOf, WORKERS, type PersonId} from '../cast';
 import {HISTORY_DAYS, type PastStory} from '../story';
+import {allClear} from './checks';
 
 const MACHINES: [operator: PersonId, machine: string, hoursToday: number][] = [
   ['tama', 'Skidder 4A', 5230],
@@ -80,6 +81,7 @@ function preStart(
     form: 'preStart',
   } as const;
   const answers = {
+    ...allClear('preStart'),
     machine,
     start: '06:30',
     hours: hoursToday - daysAgo * 6,
@@ -87,23 +89,16 @@ function preStart(
       .toISOString()
       .slice(0, 10),
   };
-  if (chance('fault', machine, daysAgo) > 0.12) {
-    return {
-      ...story,
-      answers: {...answers, safe: true},
-      steps: [
-        [
-          20 + 120 * chance('read', machine, daysAgo),
-          leader,
-          'close',
-          'No faults. Filed.',
-        ],
-      ],
-    };
-  }
+  if (chance('fault', machine, daysAgo) > 0.12)
+    return {...story, answers, steps: []};
   return {
     ...story,
-    answers: {...answers, safe: false, faults: ['Leaks or hoses']},
+    answers: {
+      ...answers,
+      hoses: 'Fail',
+      safe: false,
+      wrong: 'A hydraulic hose is leaking.',
+    },
     photos: ['oilLeak'],
     steps: [
       [6, leader, 'acknowledge'],

@@ -1,4 +1,5 @@
 import type {Story} from '../story';
+import {allClear, TODAYS_CHECKS} from './checks';
 
 /** The last few hours, newest first. Whatever still waits is below high, so nothing is being chased at the first start. */
 export const TODAY: Story[] = [
@@ -53,8 +54,9 @@ export const TODAY: Story[] = [
       machine: 'Loader 4B',
       start: '06:30',
       hours: 7412,
-      faults: ['Leaks or hoses'],
-      safe: true,
+      ...allClear('preStart'),
+      hoses: 'Fail',
+      wrong: 'A hose on the boom is weeping at the fitting.',
     },
     steps: [
       [12, 'jo', 'acknowledge'],
@@ -77,4 +79,5 @@ export const TODAY: Story[] = [
       action: 'Taped it off. Wiremu is allergic, so he is eating in the ute.',
     },
   },
+  ...TODAYS_CHECKS,
 ];

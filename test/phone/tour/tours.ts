@@ -161,7 +161,11 @@ const building: Tour = async (phone, look, {signIn, admin, ruleId}) => {
   await phone.press(/^Wellbeing/);
   await look('Form builder');
   await peek(phone, look, 'Add a question', 'Question');
-  await phone.press('Arrows');
+  await peek(phone, look, /^When is a good time/, 'Follow-up');
+  await peek(phone, look, 'Paste a list of checks', 'Paste');
+  await phone.press('Preview');
+  await look('Preview');
+  await phone.press('Close the preview', 'Arrows');
   await look('Arrows', 'in view');
 
   await phone.open('admin/alert-rules');

@@ -141,11 +141,17 @@ export const ADMIN_TOUR: Tour = {
     visit('admin/forms'),
     ...eachWayOut('Start from an example', 'Dismiss', /^Wellbeing/),
   ],
-  QuestionDialog: [
+  'QuestionDialog ConfirmEditDialog': [
     visit(({formId}) => `admin/forms/${formId}`),
     ...[/^Was work stopped/, 'Done', /^Was work stopped/],
     ...eachWayOut('Remove', 'Cancel', 'Remove'),
   ],
+  PasteDialog: [
+    ...['Paste a list of checks', 'Dismiss', 'Paste a list of checks'],
+    type('Checks', 'Horn'),
+    'Add 1 check',
+  ],
+  PreviewScreen: ['Preview', 'Close the preview'],
   ConflictDialog: [
     type('Form name', 'Mine'),
     ({company, formId}) =>

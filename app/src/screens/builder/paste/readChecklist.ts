@@ -135,8 +135,8 @@ const HEADING_MARKS: ((text: string) => boolean)[] = [
 /** Reads a checklist as it comes from a document, a message or a spreadsheet. */
 export function readChecklist(pasted: string): PastedLine[] {
   const lines = linesOf(readRows(pasted));
-  // Further down a list, a word such as ROPS is likelier to be a check.
-  const startsInCapitals = isCapitals(lines[0]?.text ?? '');
+  // Numbered, or further down a list, a word such as ROPS is likelier to be a check.
+  const startsInCapitals = lines[0]?.depth === 0 && isCapitals(lines[0].text);
   const marks = [
     ...HEADING_MARKS,
     ...(startsInCapitals ? [isCapitals] : []),

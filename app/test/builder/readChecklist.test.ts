@@ -23,7 +23,7 @@ test.each([
   'Oil\tHorn\tBelt\r\n',
   '#\tItem\tPass\tFail\tComments\n1\tOil\t☐\t☐\t\n2\tHorn\tx\t\t\nA3\tBelt\t\t\t',
   'No.\tCheck\n1\tOil\n2\tHorn\n3\tBelt',
-  '8. Oil\n9. Horn\n10. Belt'.replace(/^\d\./gm, ' $&'),
+  ' 8. Oil\n 9. Horn\n10. Belt',
 ])('%j is three checks', pasted => {
   expect(read(pasted)).toBe('Oil | Horn | Belt');
 });

@@ -19,7 +19,7 @@ interface Row {
 
 /** What starts an item, outermost first. A dash needs a space after it, so that -5 stays a number. */
 const MARKERS = [
-  /^\(?\d{1,3}(?:[.)](?!\d)|\s?[-–:](?=\s)|$)/,
+  /^[(A-Z]?\d{1,3}(?:[.)](?!\d)|\s?[-–:](?=\s)|$)/,
   /^(?:\d{1,3}|[A-Z])(?:\.?\d{1,3}){1,3}(?:[.)](?!\d)|$)/,
   /^\(?(?:[a-z]|[ivx]{2,4})[.)](?=\s|$)|^\(?[A-Z]\)/,
   /^(?:[•◦▪■●○·➢►☐☑☒□❑✓✔\uf000-\uf0ff]|[-–—*+](?=\s|$)|\[[ x]?\])(?:\s?\[[ x]?\])?/,

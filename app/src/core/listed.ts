@@ -1,4 +1,5 @@
 import {
+  isFiled,
   isFound,
   isSerious,
   mayRespond,
@@ -41,6 +42,7 @@ function testsOf(row: ShownRecord, {me, chart, timeZone}: ListViewer): Tests {
     handlerId: id => id === row.handlerId,
     priority: priority => priority === row.priority,
     serious: wanted => String(isSerious(row.priority)) === wanted,
+    filed: wanted => String(isFiled(row)) === wanted,
     // Only the server knows what it counted.
     counted: () => false,
     from: day => day <= dayOf(row.submittedAt, timeZone),

@@ -57,6 +57,7 @@ export function AppNavigator({
       link => (held.destination = link),
       isLaunch ? {link: launchLink} : null,
       () => followsAddress.current,
+      isShared,
     ),
   );
   const [destination] = useState(() => {

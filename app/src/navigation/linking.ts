@@ -64,19 +64,31 @@ function asAppLink(url: string): string {
   );
 }
 
+/** A shared browser's history would show the next person what was searched for. */
+function withoutSearch(address: string): string {
+  const [path = '', query = ''] = address.split('?');
+  const others = query
+    .split('&')
+    .filter(pair => pair && !pair.startsWith('q='));
+  return others.length > 0 ? `${path}?${others.join('&')}` : path;
+}
+
 /** `firstScreen` goes under a linked screen, so Back always works. A link that needs a sign-in goes to `hold`. */
 export function createLinking(
   firstScreen: RouteName,
   hold: (destination: Destination) => void,
   launch: {link?: string} | null,
   isLink: () => boolean,
+  isShared: boolean,
 ): LinkingOptions<RouteParams> {
   return {
     prefixes: [SCHEME],
     config: {path: 'app', initialRouteName: firstScreen, screens: PATHS},
 
-    getPathFromState: (state, config) =>
-      getPathFromState(withTabsInRecord(state), config),
+    getPathFromState(state, config) {
+      const path = getPathFromState(withTabsInRecord(state), config);
+      return isShared ? withoutSearch(path) : path;
+    },
     getStateFromPath(path, config) {
       if (!isLink()) return {routes: [{name: firstScreen}]};
       const named = getStateFromPath(path, config);

@@ -1,4 +1,4 @@
-import type {SubmissionFilters} from '@crewline/domain';
+import type {SubmissionFilters, TrendsQuery} from '@crewline/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -22,7 +22,7 @@ export type RouteParams = {
   Outbox: undefined;
   Submission: {id: string};
   Profile: undefined;
-  Trends: undefined;
+  Trends: TrendsQuery | undefined;
   Admin: undefined;
   Units: undefined;
   Unit: {id: string};

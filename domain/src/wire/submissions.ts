@@ -203,8 +203,10 @@ export const submissionFiltersSchema = z
     priority: prioritySchema,
     /** High or critical. */
     serious: flagSchema,
-    /** What Trends counts: records of my units that are not withdrawn. `unitId` then goes by origin. */
-    counted: flagSchema,
+    /** Clean checks that filed themselves, and that nobody has acted on. */
+    filed: flagSchema,
+    /** What Trends counts, or the part of it behind a median or an average. `unitId` then goes by origin. */
+    counted: z.enum(['reports', 'responded', 'closed', 'wellbeing']),
     /** Whole days of `submittedAt` in the organisation's time zone, both included. */
     from: daySchema,
     to: daySchema,

@@ -58,6 +58,8 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
     <Banner
       icon={SlidersHorizontal}
       message={dotted(
+        filters.counted && t(`filter.counted.${filters.counted}`),
+        filters.filed && t(`filter.filed.${filters.filed}`),
         filters.serious && t(`filter.serious.${filters.serious}`),
         stage && t(`filter.stage.${stage}`),
         status && t(`common:status.${status}`),

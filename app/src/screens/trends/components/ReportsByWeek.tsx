@@ -1,17 +1,16 @@
-import type {Trends} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BarChart} from 'react-native-chart-kit/v2';
 import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
-import {WeeklyCard} from './WeeklyCard';
+import {WeeklyCard, type WeeksProps} from './WeeklyCard';
 
 /** The axis reaches at least this far, so that its steps are whole reports. */
 const AXIS_STEPS = 4;
 const HEADROOM = 1.15;
 const DIGIT_PX = 10;
 
-export function ReportsByWeek({weeks}: Pick<Trends, 'weeks'>): ReactNode {
+export function ReportsByWeek({weeks, opens}: WeeksProps): ReactNode {
   const {t} = useTranslation('trends');
   const words = useFigureWords();
   const most = Math.max(...weeks.map(({count}) => count));
@@ -20,6 +19,7 @@ export function ReportsByWeek({weeks}: Pick<Trends, 'weeks'>): ReactNode {
     <WeeklyCard
       title={t('weeks.reports')}
       weeks={weeks}
+      opens={opens}
       figureOf={({count}) => words.count(count)}
       renderChart={basics => (
         <BarChart

@@ -1,4 +1,5 @@
-import type {Trends} from '@crewline/domain';
+import type {SubmissionFilters, Trends} from '@crewline/domain';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,7 +7,10 @@ import type {BarChartProps} from 'react-native-chart-kit/v2';
 import {Card} from '../../../components/layout/Card';
 import {Chip} from '../../../components/basics/Chip';
 import {Text} from '../../../components/basics/Text';
+import {Icon} from '../../../components/basics/Icon';
+import {ListRow} from '../../../components/layout/ListRow';
 import {useTheme} from '../../../themes/ThemeProvider';
+import {useOpenList} from '../../submissions/useOpenList';
 import {useFigureWords} from '../useFigureWords';
 
 const CHART_HEIGHT = 220;
@@ -21,12 +25,17 @@ type ChartBasics = Pick<
   | 'theme'
   | 'formatXLabel'
   | 'accessibilityLabel'
->;
+> & {interaction: {mode: 'tap'; onSelect(event: {raw?: Week}): void}};
 
-interface WeeklyCardProps {
-  title: string;
+export interface WeeksProps {
   weeks: Week[];
-  figureOf(week: Week): string;
+  opens(monday: string): SubmissionFilters;
+}
+
+interface WeeklyCardProps extends WeeksProps {
+  title: string;
+  /** Null for a week that is hidden, which opens nothing. */
+  figureOf(week: Week): string | null;
   /** Undefined when there is nothing to draw. */
   renderChart: ((basics: ChartBasics) => ReactNode) | undefined;
   /** Notes under the chart. */
@@ -37,6 +46,7 @@ interface WeeklyCardProps {
 export function WeeklyCard({
   title,
   weeks,
+  opens,
   figureOf,
   renderChart,
   children,
@@ -44,10 +54,13 @@ export function WeeklyCard({
   const {t} = useTranslation('trends');
   const {colors} = useTheme();
   const words = useFigureWords();
+  const openList = useOpenList();
   const [asNumbers, setAsNumbers] = useState(false);
   const [width, setWidth] = useState(0);
   const nameOf = ({week}: Week): string =>
     t('weeks.weekOf', {date: words.week(week)});
+  const wordsOf = (week: Week): string => figureOf(week) ?? t('weeks.hidden');
+  const open = ({week}: Week): void => openList(opens(week));
 
   const basics: ChartBasics = {
     data: weeks,
@@ -57,8 +70,12 @@ export function WeeklyCard({
     formatXLabel: words.week,
     accessibilityLabel: [
       title,
-      ...weeks.map(week => `${nameOf(week)}: ${figureOf(week)}`),
+      ...weeks.map(week => `${nameOf(week)}: ${wordsOf(week)}`),
     ].join('. '),
+    interaction: {
+      mode: 'tap',
+      onSelect: ({raw}) => raw && figureOf(raw) !== null && open(raw),
+    },
     theme: {
       background: colors.card,
       plotBackground: colors.card,
@@ -93,10 +110,15 @@ export function WeeklyCard({
             <View
               key={week.week}
               role="listitem"
-              accessible
-              className="flex-row gap-3 border-b border-line py-2">
-              <Text className="flex-1">{nameOf(week)}</Text>
-              <Text variant="label">{figureOf(week)}</Text>
+              className="border-b border-line">
+              <ListRow
+                title={nameOf(week)}
+                badge={<Text variant="label">{wordsOf(week)}</Text>}
+                {...(figureOf(week) !== null && {
+                  trailing: <Icon as={ChevronRight} size={18} />,
+                  onPress: () => open(week),
+                })}
+              />
             </View>
           ))}
         </View>

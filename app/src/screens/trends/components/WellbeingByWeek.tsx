@@ -1,4 +1,4 @@
-import {WELLBEING_MIN_PEOPLE, type Trends} from '@crewline/domain';
+import {WELLBEING_MIN_PEOPLE} from '@crewline/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,10 +6,10 @@ import {LineChart} from 'react-native-chart-kit/v2';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
 import {useFigureWords} from '../useFigureWords';
-import {WeeklyCard} from './WeeklyCard';
+import {WeeklyCard, type WeeksProps} from './WeeklyCard';
 
 /** A hidden week is a gap in the line. */
-export function WellbeingByWeek({weeks}: Pick<Trends, 'weeks'>): ReactNode {
+export function WellbeingByWeek({weeks, opens}: WeeksProps): ReactNode {
   const {t} = useTranslation('trends');
   const words = useFigureWords();
   const hidden = weeks.filter(({wellbeing}) => wellbeing === null).length;
@@ -17,8 +17,9 @@ export function WellbeingByWeek({weeks}: Pick<Trends, 'weeks'>): ReactNode {
     <WeeklyCard
       title={t('weeks.wellbeing')}
       weeks={weeks}
+      opens={opens}
       figureOf={({wellbeing}) =>
-        wellbeing === null ? t('weeks.hidden') : words.score(wellbeing)
+        wellbeing === null ? null : words.score(wellbeing)
       }
       renderChart={
         hidden === weeks.length

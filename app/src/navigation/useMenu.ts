@@ -10,7 +10,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {formatCount} from '../components/basics/Badge';
 import {useWorkspace} from '../contexts/WorkspaceContext';
-import {useUnacknowledgedAlertCount} from '../hooks/data/useAlerts';
+import {
+  useUnacknowledgedAlertCount,
+  useUnreadNews,
+} from '../hooks/data/useAlerts';
 import {useOutbox} from '../hooks/data/useOutbox';
 import type {TabParams} from './routes';
 
@@ -39,7 +42,8 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
   const navigation = useNavigation();
   const {membership} = useWorkspace();
   const outboxCount = useOutbox().count;
-  const alertCount = useUnacknowledgedAlertCount();
+  const alertCount =
+    (useUnacknowledgedAlertCount() ?? 0) + useUnreadNews().length;
 
   function item(
     name: keyof typeof ICONS,

@@ -39,7 +39,7 @@ export const recordPushSchema = pushMessageSchema.extend({
 });
 export type RecordPush = z.infer<typeof recordPushSchema>;
 
-export type Translate = TFunction<['alerts', 'submissions']>;
+export type Translate = TFunction<['alerts', 'submissions', 'common']>;
 export type DutyMember = MemberParts & {membership: Membership};
 
 /** Whoever went on duty, as they stand now. */
@@ -123,7 +123,9 @@ export function followPerson(
             ...device.languages(),
           ]),
         );
-        return change(i18n.getFixedT(null, ['alerts', 'submissions']));
+        return change(
+          i18n.getFixedT(null, ['alerts', 'submissions', 'common']),
+        );
       }),
     leaveNote: (push, priority, body) =>
       person

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {ignore, until} from '../../api/store';
+import {discreetName} from '../../lib/discreetName';
 import {createCollection} from '../collection';
 import {isAction} from '../outbox/commands';
 import type {QueuedAction} from '../outbox/commands/action';
@@ -68,7 +69,9 @@ export function createResponses(parts: DutyParts): Responses {
     const outbox = person.memberIn(push.orgId)?.outbox;
     await (outbox && (await isAccepted(person, outbox, response))
       ? person.leaveNote(push, 'low', t =>
-          t(`submissions:toast.${action}`, {form: record.templateName}),
+          t(`submissions:toast.${action}`, {
+            form: discreetName(record, t('common:confidentialReport')),
+          }),
         )
       : person.leaveNote(push, 'high', t => t('duty.note.failed')));
     await forget(response);

@@ -1,4 +1,10 @@
-import {alertSchema, countSchema, pageOf, type Alert} from '@crewline/domain';
+import {
+  alertSchema,
+  countSchema,
+  pageOf,
+  type Alert,
+  type AlertQuery,
+} from '@crewline/domain';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {keys} from '../../core/cache/keys';
@@ -8,13 +14,20 @@ import {usePagedList, type PagedList} from './usePagedList';
 
 const schema = pageOf(alertSchema);
 
-export function useAlerts(
-  view: 'all' | 'unacknowledged' = 'all',
-): PagedList<Alert> {
+export function useAlerts(view: AlertQuery['view'] = 'all'): PagedList<Alert> {
   const {cache} = useWorkspace();
   const read = {schema, path: '/alerts', query: {view}};
   return usePagedList(
     pagedQuery(cache, [...keys.alertLists, view], read, rows => rows),
+  );
+}
+
+/** The latest on each record, newest first. */
+export function useUnreadNews(): Alert[] {
+  return useAlerts('news').rows.filter(
+    (alert, _place, all) =>
+      !alert.read &&
+      alert === all.find(one => one.submissionId === alert.submissionId),
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  confidentialUnitId,
   fillableUnits,
   priorityRank,
   type Publishing,
@@ -15,6 +16,18 @@ import {useContacts, useOrgChart, useSelf, useUnits} from './useOrganisation';
 /** An admin's list also holds draft and archived forms. */
 export function useTemplates(): UseQueryResult<Template[]> {
   return useList(TEMPLATES);
+}
+
+/** Where the server will send a report on this copy of a form, if that or the live version is confidential. */
+export function useConfidentialUnitId(): (
+  copy: Pick<Template, 'id' | 'sendToUnitId'>,
+) => string | null {
+  const forms = useTemplates().data;
+  return copy =>
+    confidentialUnitId(
+      copy,
+      forms?.find(({id}) => id === copy.id),
+    );
 }
 
 export function useTemplateChanges(): {

@@ -16,6 +16,7 @@ import {FailedDeliveries} from './components/FailedDeliveries';
 import {Figures} from './components/Figures';
 import {HomeSearch} from './components/HomeSearch';
 import {MyAlerts} from './components/MyAlerts';
+import {News} from './components/News';
 import {OutboxCard} from './components/OutboxCard';
 import {Recent} from './components/Recent';
 import {RefusedReports} from './components/RefusedReports';
@@ -120,6 +121,7 @@ export function Home(): ReactNode {
         <ScrollToNews scroller={scroller} />
         <Advice />
         <OutboxCard />
+        <News />
         <Resent />
         <Figures />
         {holdsAnyRole(self, RESPONDING_ROLES) ? (

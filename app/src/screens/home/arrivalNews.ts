@@ -102,7 +102,13 @@ export function arrivalNews(
   if (messages.some(({state, cause}) => state === 'pending' && !cause))
     return news('alerting', t('arrival.arrived'), t('arrival.alerting'));
   if (messages.length === 0 && !isSerious(record.priority))
-    return news('arrived', t('arrival.arrived'), t('arrival.routine'));
+    return news(
+      'arrived',
+      t('arrival.arrived'),
+      t(
+        record.confidential ? 'arrival.routineConfidential' : 'arrival.routine',
+      ),
+    );
   return news(
     'unreached',
     t(messages.some(mayHaveArrived) ? 'arrival.unsure' : 'arrival.unreached'),

@@ -10,6 +10,7 @@ import {isStillTried} from '../../core/outbox/commands';
 import {isUploadHeldUp} from '../../core/outbox/commands/command';
 import {canGoWithoutImages} from '../../core/outbox/repairs';
 import type {OutboxView} from '../../core/outbox/outboxView';
+import type {FormCopy} from '../../core/outbox/storage/format';
 import type {OnceLeft} from '../../device/ports';
 
 type Words = TFunction<['home', 'common']>;
@@ -116,6 +117,7 @@ export function personToCall(
   chart: OrgChart,
   {reports}: OutboxView,
   me: Pick<Membership, 'memberId' | 'primaryUnitId'>,
+  confidentialUnitOf: (form: FormCopy) => string | null = () => null,
 ): Contact | undefined {
   const [mostUrgent] = reports
     .map(({item}) => item)
@@ -124,7 +126,9 @@ export function personToCall(
         priorityRank(b.form.defaultPriority) -
         priorityRank(a.form.defaultPriority),
     );
-  const unitId = mostUrgent?.unitId ?? me.primaryUnitId;
+  const unitId = mostUrgent
+    ? (confidentialUnitOf(mostUrgent.form) ?? mostUrgent.unitId)
+    : me.primaryUnitId;
   if (unitId === null) return undefined;
   const [nearest] = chainLevels(
     chart,

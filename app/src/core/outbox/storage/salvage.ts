@@ -1,9 +1,10 @@
 const FORM_NAME = /"(?:name|templateName)":"([^"\\]+)"/;
+const CONFIDENTIAL = /"sendToUnitId":"|"confidential":true/;
 const QUESTION = /"key":"([^"]+)","label":"([^"\\]+)"/g;
 const ANSWERS =
   /"(?:answers|inputs|note|text)":(.*?)(?:\},"(?:uploads|revision)":|,"fromUnitId":|$)/s;
 
-/** The form's name and the author's words in a damaged entry. When they cannot be told apart, all of it. */
+/** The form's name, unless it is confidential, and the author's words in a damaged entry. When they cannot be told apart, all of it. */
 export function salvage(text: string): {
   form: string | undefined;
   words: string;
@@ -20,5 +21,6 @@ export function salvage(text: string): {
       escaped === 'n' ? '\n' : escaped,
     )
     .trim();
-  return {form: FORM_NAME.exec(text)?.[1], words: words || text};
+  const form = CONFIDENTIAL.test(text) ? undefined : FORM_NAME.exec(text)?.[1];
+  return {form, words: words || text};
 }

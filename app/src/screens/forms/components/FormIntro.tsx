@@ -12,6 +12,7 @@ import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
 import type {FormCopy} from '../../../core/outbox/storage/format';
 import {useFormUnits} from '../hooks/useFormUnits';
+import {ConfidentialReaders} from './ConfidentialReaders';
 import {MoveOffer} from './MoveOffer';
 import {RestartOffer} from './RestartOffer';
 
@@ -86,6 +87,7 @@ export const FormIntro = memo(function FormIntro({
       <VersionNotice editor={editor} form={form} />
       <UnitNotice editor={editor} form={form} />
       <Description text={form.description} />
+      <ConfidentialReaders form={form} />
     </>
   );
 });

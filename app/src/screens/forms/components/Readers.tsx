@@ -1,54 +1,18 @@
-import {
-  coveredUnits,
-  readersOf,
-  type Contact,
-  type OrgChart,
-  type RecordPlace,
-} from '@crewline/domain';
+import {coveredUnits} from '@crewline/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/people/Avatar';
+import {otherReaders, ReaderList} from '../../../components/people/ReaderList';
 import {Dialog} from '../../../components/dialogs/Dialog';
 import {Icon} from '../../../components/basics/Icon';
-import {ListRow} from '../../../components/layout/ListRow';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useLiveState} from '../../../hooks/data/useLive';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
+import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
-import {mayRead} from '../../../lib/understood';
-
-interface ReaderProps {
-  chart: OrgChart;
-  reader: Contact;
-  report: RecordPlace;
-}
-
-function Reader({
-  chart,
-  reader: {id, name, roles},
-  report,
-}: ReaderProps): ReactNode {
-  const {t} = useTranslation();
-  const [nearestRole] = roles
-    .filter(held => mayRead(chart, {id, roles: [held]}, report))
-    .map(held =>
-      dotted(
-        t(`role.${held.role}`),
-        held.unitId ? chart.unit(held.unitId)?.name : t('wholeOrganisation'),
-      ),
-    );
-  return (
-    <ListRow
-      title={name}
-      detail={nearestRole}
-      leading={<Avatar name={name} />}
-    />
-  );
-}
 
 /** Who will be able to read the report, nearest first. It needs no signal. */
 export const Readers = memo(function Readers({
@@ -62,32 +26,25 @@ export const Readers = memo(function Readers({
   const authorId = self.id;
   const offline = useLiveState() === 'offline';
   const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
+  const form = useWatchedPart(editor, ({draft}) => draft.form);
+  const isConfidential = useConfidentialUnitId()(form) !== null;
   const [open, setOpen] = useState(false);
   const unit = chart?.unit(unitId);
-  if (!chart || !unit) return null;
+  if (!chart || !unit || isConfidential) return null;
   // My contacts are those of my units, and a draft can outlast a move.
   const isMyUnit = coveredUnits(chart, self).includes(unit);
 
   const report = {authorId, unitId, originUnitId: unitId};
-  const readers = [...readersOf(chart, report)].filter(
-    ({id}) => id !== authorId,
-  );
-  // Nobody is promised more privacy than they have.
-  const possibleReaders = chart.people.filter(
-    person =>
-      person.id !== authorId &&
-      !readers.includes(person) &&
-      mayRead(chart, person, report),
-  );
+  const {certain, possible} = otherReaders(chart, report);
 
   function names(): string {
-    const [nearest, ...others] = readers;
+    const [nearest, ...others] = certain;
     if (!nearest) return t('readers.nobody');
     return others.length === 0
       ? t('readers.only', {name: nearest.name})
       : t('readers.several', {name: nearest.name, count: others.length});
   }
-  const doubt = !isMyUnit ? 'moved' : possibleReaders.length > 0 && 'unsure';
+  const doubt = !isMyUnit ? 'moved' : possible.length > 0 && 'unsure';
 
   return (
     <>
@@ -106,9 +63,7 @@ export const Readers = memo(function Readers({
           <Text tone="soft">
             {t(doubt ? `readers.${doubt}Hint` : 'readers.hint')}
           </Text>
-          {[...readers, ...possibleReaders].map(reader => (
-            <Reader key={reader.id} {...{chart, reader, report}} />
-          ))}
+          <ReaderList chart={chart} report={report} />
         </Dialog>
       )}
     </>

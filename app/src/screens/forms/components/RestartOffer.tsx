@@ -1,4 +1,5 @@
 import {carryOver} from '@crewline/domain';
+import Eye from 'lucide-react-native/icons/eye';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
@@ -73,6 +74,18 @@ export function RestartDialog({
       cancelLabel={isLost ? undefined : t('restart.keep', {from: form.version})}
       onConfirm={restart}
       onCancel={onCancel}>
+      {Boolean(form.sendToUnitId) &&
+        form.sendToUnitId !== newer.sendToUnitId && (
+          <Banner
+            icon={Eye}
+            fill="high"
+            message={t(
+              newer.sendToUnitId
+                ? 'confidential.otherReaders'
+                : 'confidential.noLonger',
+            )}
+          />
+        )}
       {lost.map(field => (
         <View key={field.key} className="flex-row items-center gap-2">
           <Icon as={X} tone="error" size={18} />

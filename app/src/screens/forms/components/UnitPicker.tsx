@@ -2,6 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectChip} from '../../../components/inputs/SelectChip';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {unitChoices} from '../../../lib/units';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -15,8 +16,10 @@ export const UnitPicker = memo(function UnitPicker({
   const {t} = useTranslation('forms');
   const chart = useOrgChart();
   const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
-  const {units} = useFormUnits(useWatchedPart(editor, ({draft}) => draft.form));
-  if (!chart) return null;
+  const form = useWatchedPart(editor, ({draft}) => draft.form);
+  const {units} = useFormUnits(form);
+  const isConfidential = useConfidentialUnitId()(form) !== null;
+  if (!chart || isConfidential) return null;
 
   const name = chart.unit(unitId)?.name ?? t('unit.unknown');
   const label = t('unit.button', {name});

@@ -15,6 +15,8 @@ import {Banner} from '../../../components/feedback/Banner';
 import {useFormIcon} from '../../../components/records/FormIcon';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useDrafts} from '../../../hooks/data/useDrafts';
+import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
@@ -36,8 +38,10 @@ function DraftRow({
   const [discarding, setDiscarding] = useState(false);
   const icon = useFormIcon(form.id);
   const {answers, shown} = readDraft({form, inputs}, useReadInputs(), nowMs);
+  const sendToUnitId = useConfidentialUnitId()(form);
+  const name = useDiscreetName()({...form, sendToUnitId});
   const gist =
-    gistOf(form.fields, answers) ||
+    (!sendToUnitId && gistOf(form.fields, answers)) ||
     t('drafts.started', {time: dayAndTime(createdAt)});
   const progress = t('drafts.progress', {
     done: Object.keys(answers).length,
@@ -49,7 +53,7 @@ function DraftRow({
       <ListRow
         className="flex-1"
         leading={<IconDisc as={icon} />}
-        title={form.name}
+        title={name}
         detail={`${gist}\n${dotted(progress, ago(updatedAt))}`}
         trailing={false}
         onPress={() =>
@@ -60,7 +64,7 @@ function DraftRow({
         icon={Trash}
         fill="none"
         tone="soft"
-        label={t('drafts.discard', {form: form.name})}
+        label={t('drafts.discard', {form: name})}
         onPress={() => setDiscarding(true)}
       />
       {discarding && (
@@ -71,7 +75,7 @@ function DraftRow({
           discard={() => discard(id)}
           onClose={() => setDiscarding(false)}>
           <Text variant="detail" tone="soft">
-            {dotted(form.name, gist)}
+            {dotted(name, gist)}
           </Text>
         </DiscardDialog>
       )}

@@ -8,6 +8,7 @@ import {Button} from '../../../components/basics/Button';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useOutbox} from '../../../hooks/data/useOutbox';
+import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import {useSendNow} from '../../outbox/useSendNow';
 import {personToCall, type OutboxNews} from '../outboxNews';
@@ -19,12 +20,9 @@ export function CallLeader({unitId}: {unitId?: string}): ReactNode {
   const chart = useOrgChart();
   const outbox = useOutbox();
   const openLink = useOpenLink();
-  const leader =
-    chart &&
-    personToCall(chart, outbox, {
-      memberId,
-      primaryUnitId: unitId ?? primaryUnitId,
-    });
+  const confidentialUnitOf = useConfidentialUnitId();
+  const me = {memberId, primaryUnitId: unitId ?? primaryUnitId};
+  const leader = chart && personToCall(chart, outbox, me, confidentialUnitOf);
   return (
     leader && (
       <Button

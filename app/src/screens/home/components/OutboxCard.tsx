@@ -23,6 +23,7 @@ import {useOutbox} from '../../../hooks/data/useOutbox';
 import {useShownRecord} from '../../../hooks/data/useShownRecords';
 import {useSubmissions} from '../../../hooks/data/useSubmissions';
 import {useWatched} from '../../../hooks/data/useWatched';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {resultOf} from '../../submissions/history/messages';
 import {arrivalNews, lastArrival} from '../arrivalNews';
@@ -70,8 +71,10 @@ function Arrival({id, photos}: {id: string; photos: string[]}): ReactNode {
   const navigation = useNavigation();
   const offline = useLiveState() === 'offline';
   const {record} = useShownRecord(id);
+  const nameOf = useDiscreetName();
   if (!record) return null;
-  const {detail, advice, ...news} = arrivalNews(record, t, message =>
+  const discreet = {...record, templateName: nameOf(record)};
+  const {detail, advice, ...news} = arrivalNews(discreet, t, message =>
     resultOf([message], tRecord),
   );
   const mayChange = news.state === 'alerting' || news.state === 'unreached';

@@ -1,4 +1,4 @@
-import type {FormerMembership} from '@crewline/domain';
+import {isConfidential, type FormerMembership} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/basics/Badge';
@@ -11,6 +11,7 @@ import {useSession} from '../../../contexts/SessionContext';
 import type {QueuedReport} from '../../../core/outbox/commands';
 import type {Outbox} from '../../../core/outbox/createOutbox';
 import {useWatched} from '../../../hooks/data/useWatched';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useReportText} from '../useReportText';
 
 interface Former {
@@ -26,20 +27,31 @@ function StrandedReport({
   const {t} = useTranslation('outbox');
   const text = useReportText(report, name);
   const [discarding, setDiscarding] = useState(false);
+  const title = useDiscreetName()(report.form);
+  const [covered, setCovered] = useState(isConfidential(report.form));
   const adminsTold = report.attention?.details.deactivated?.adminsTold;
 
   return (
     <Card
       role="group"
-      aria-label={report.form.name}
-      title={report.form.name}
+      aria-label={title}
+      title={title}
       aside={<Badge fill="high" label={t('stranded.badge')} />}>
       <Text variant="detail">
         {t(adminsTold ? 'stranded.told' : 'stranded.untold', {orgName})}
       </Text>
-      <Text selectable variant="detail" className="rounded-xl bg-page p-3">
-        {text}
-      </Text>
+      {covered ? (
+        <Button
+          fill="tint"
+          shape="small"
+          label={t('stranded.show')}
+          onPress={() => setCovered(false)}
+        />
+      ) : (
+        <Text selectable variant="detail" className="rounded-xl bg-page p-3">
+          {text}
+        </Text>
+      )}
       <ShareWords text={text} fill="action" />
       <Button
         fill="page"

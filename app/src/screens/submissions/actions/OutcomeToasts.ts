@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
 import type {Outbox} from '../../../core/outbox/createOutbox';
 import {
@@ -11,6 +12,7 @@ import {
   type OutboxItem,
 } from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
+import type {Named} from '../../../lib/discreetName';
 
 function idsUnderWay(outbox: Outbox): Set<string> {
   const {responses} = outbox.get();
@@ -24,15 +26,16 @@ export function OutcomeToasts(): null {
   const {t} = useTranslation('submissions');
   const {outbox} = useWorkspace();
   const refusalWords = useRefusalWords();
+  const nameOf = useDiscreetName();
   const tellAccepted = useEffectEvent((count: number, last: OutboxItem) =>
     showToast(
       count === 1 && isAction(last)
-        ? t(`toast.${summaryOf(last).name}`, {form: last.record.templateName})
+        ? t(`toast.${summaryOf(last).name}`, {form: nameOf(last.record)})
         : t('toast.updated', {count}),
     ),
   );
-  const tellRefused = useEffectEvent((form: string, attention: Attention) =>
-    showToast(`${form}: ${refusalWords(attention)}`, 'error'),
+  const tellRefused = useEffectEvent((record: Named, attention: Attention) =>
+    showToast(`${nameOf(record)}: ${refusalWords(attention)}`, 'error'),
   );
 
   useEffect(() => {
@@ -44,7 +47,7 @@ export function OutcomeToasts(): null {
       for (const {item} of outbox.get().responses) {
         if (!item.attention || !underWay.has(item.id)) continue;
         run.refused = true;
-        tellRefused(item.record.templateName, item.attention);
+        tellRefused(item.record, item.attention);
       }
       underWay = idsUnderWay(outbox);
     }

@@ -14,9 +14,11 @@ export function useReadAlerts(
   const markRead = useMarkAlertsRead();
   const self = useSelf();
   const answered = !isPending && !isUnreachable(error);
-  const myLatest = data?.deliveries.findLast(
-    ({memberId}) => memberId === self.id,
-  )?.occasion;
+  const myLatest = Math.max(
+    ...[...(data?.deliveries ?? []), ...(data?.news ?? [])]
+      .filter(({memberId}) => memberId === self.id)
+      .map(({occasion}) => occasion),
+  );
 
   useSilenceAlarm(id);
   useEffect(() => {

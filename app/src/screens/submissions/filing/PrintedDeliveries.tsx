@@ -45,9 +45,9 @@ export function PrintedDeliveries({
   when(instant: string): string;
 }): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
-  const deliveries = messagesOf(record).filter(
-    ({state}) => state !== 'skipped',
-  );
+  const deliveries = [...messagesOf(record), ...record.news]
+    .filter(({state}) => state !== 'skipped')
+    .sort((a, b) => a.occasion - b.occasion);
   if (deliveries.length === 0)
     return <Text tone="soft">{t('filing.noDeliveries')}</Text>;
   return (

@@ -1,4 +1,4 @@
-import type {NextAlert} from '@crewline/domain';
+import {isNews, type NextAlert} from '@crewline/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -71,12 +71,30 @@ function outcomeOf(
     : 'unreached';
 }
 
+/** One quiet line, so that a conversation still reads as one. Whatever became of its messages, it is under their Alerts. */
+function newsLine(messages: [Message, ...Message[]], {t}: Wording): Line {
+  const [{memberName: name}] = messages;
+  const tried = messages.filter(({state}) => state !== 'skipped');
+  const isUnderWay = messages.some(({state}) => state === 'pending');
+  const unreached = isUnderWay ? 'telling' : 'onlyInApp';
+  const isOpened = messages.some(({state}) => state === 'read');
+  return {
+    ...OUTCOME_LOOKS.alertFor,
+    title: t(`history.${messages.some(reached) ? 'told' : unreached}`, {name}),
+    detail: dotted(
+      ...(tried.length > 0 ? tried : messages).map(one => resultOf([one], t)),
+      isOpened && t('delivery.opened'),
+    ),
+  };
+}
+
 export function alertLine(
   messages: [Message, ...Message[]],
   wording: Wording,
 ): Line {
   const {t, when} = wording;
   const [first] = messages;
+  if (isNews(first.kind)) return newsLine(messages, wording);
   const outcome = outcomeOf(messages, wording);
   const opened = messages.some(({state}) => state === 'read');
   const tried = messages.filter(({state}) => state !== 'skipped');

@@ -130,7 +130,10 @@ export function historyOf(
       comment =>
         ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
     ),
-    ...groupedBy(messages, one => `${one.occasion}/${one.memberId}`).map(
+    ...groupedBy(
+      [...messages, ...record.news],
+      one => `${one.occasion}/${one.memberId}`,
+    ).map(
       group =>
         ({
           kind: 'alert',

@@ -18,7 +18,7 @@ export const LIMITS = {
   eventsForTakeOver: 100,
   tasksPerRecord: 50,
   eventsPerTask: 50,
-  photosPerTaskEvent: 5,
+  photosPerTaskEvent: 10,
   socketsPerAccount: 64,
   fieldsPerForm: 200,
   optionsPerField: 200,

@@ -31,6 +31,7 @@ import {registerReports} from './reports';
 import type {ServerParts, Services} from './services';
 import {registerSubmissionReads} from './submissions/read';
 import {registerSearchBacklog} from './submissions/search/backlog';
+import {registerTasks} from './submissions/tasks';
 import {registerSubmissionWrites} from './submissions/write';
 import {createRecordWriter} from './submissions/write/recordWriter';
 import {registerTemplates} from './templates';
@@ -45,6 +46,7 @@ const AREAS = [
   registerSubmissionWrites,
   registerSubmissionReads,
   registerSearchBacklog,
+  registerTasks,
   registerMedia,
   registerAlerts,
   registerReplies,

@@ -14,6 +14,7 @@ import type {SubmissionRow} from './submissions/tables';
 // What both `submissions/` and `alerts/` need of a stored record.
 
 export type {SubmissionRow};
+export type {TaskEventRow, TaskRow} from './submissions/tasks/tables';
 
 const CLOCK_SKEW_MS = 5000;
 

@@ -1,4 +1,5 @@
 export * from './conditions';
+export * from './followUp';
 export * from './news';
 export * from './plan';
 export * from './reach';
@@ -8,4 +9,5 @@ export * from './ruleCheck';
 export * from './rulePreview';
 export * from './ruleQuestion';
 export * from './stillNeeded';
+export * from './taskMessages';
 export * from './textAllowance';

@@ -66,7 +66,14 @@ export function isTaskMessageNeeded(
   return isToDo(task, member.id) !== (kind === 'taskEnded');
 }
 
-export type ReminderKind = 'dueToday' | 'dueTomorrow' | 'overdue' | 'quiet';
+/** The most pressing first. */
+export const REMINDER_KINDS = [
+  'overdue',
+  'dueToday',
+  'dueTomorrow',
+  'quiet',
+] as const;
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** What there is to say now of something that was planned for the member's morning message at `plannedAt`, or null. */
 export function reminderKindOf(

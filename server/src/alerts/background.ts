@@ -3,6 +3,7 @@ import type {Loop} from '../loops';
 import type {Services} from '../services';
 import {reviewDueRecords} from './chase/dueTimers';
 import {sweepChangedOrganisations} from './chase/sweep';
+import {gatherReminders} from './followUp/gatherReminders';
 import {chaseReceipts} from './queue/receipts';
 import {createSending} from './queue/sending';
 import {watchClock} from './rewind';
@@ -26,11 +27,15 @@ export function createAlertWork(services: Services): Loop {
   everySecond('chase receipts', () => chaseReceipts(services).then(thenChase));
   everySecond('follow the clock', watchClock(services));
   const sending = createSending(services, chasing.wake);
+  everySecond('gather reminders', async () => {
+    if (await gatherReminders(services)) sending.wake();
+  });
 
   listener.events.on('signal', (signal: Signal) => {
     if (signal.type === 'organisation') sweeping.wake();
     if (
       signal.type === 'mailQueued' ||
+      signal.type === 'task' ||
       (signal.type === 'record' && signal.alerted)
     )
       sending.wake();

@@ -41,6 +41,7 @@ export async function listDeliveries(
             .where(({and}) =>
               and(submissionId ? {submissionId} : {orgId: member.orgId}),
             )
+            .where('submissionId', 'is not', null)
             .where('state', '=', one)
             .where(olderThan(cursor))
             .orderBy('at', 'desc')

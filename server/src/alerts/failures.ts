@@ -128,7 +128,7 @@ async function inGroups(
 }
 
 /**
- * Puts the newest failure for each person, channel and record back in the queue, with a full set of
+ * Puts the newest failure for each person, channel and subject back in the queue, with a full set of
  * attempts, if it is still needed. The others leave the list, and stay failed in their histories.
  */
 export async function resendFailures(
@@ -140,27 +140,30 @@ export async function resendFailures(
   const wanted = await inGroups(db, caller, group);
   return db.transaction().execute(async transaction => {
     const {rows: newest} = await sql<
-      PlannedMessage & RecordState & {id: string}
+      PlannedMessage & RecordState & {id: string; submissionId: string | null}
     >`
       with listed as (
         update deliveries set dismissed = true
         where id = any(array(select id from deliveries where ${wanted} order by id for update))
-        returning *, kind in ${NEWS} as is_news
+        returning *, kind in ${NEWS} as is_news, coalesce(submission_id, task_id) as subject
       )
-      select distinct on (submission_id, member_id, channel, is_news)
-        listed.id, member_id, channel, rule_id, kind, status, confidential,
+      select distinct on (subject, member_id, channel, is_news)
+        listed.id, submission_id, member_id, channel, rule_id, kind, status, confidential,
         record.priority, record.unit_id, origin_unit_id, author_id, handler_id, waiting_since is not null as waiting
-      from listed join submissions record on record.id = submission_id
+      from listed left join submissions record on record.id = submission_id
       where not exists (
         select from deliveries other
         where (submission_id, member_id, channel) = (listed.submission_id, listed.member_id, listed.channel)
           and state = 'pending' and (other.kind in ${NEWS}) = is_news
       )
-      order by submission_id, member_id, channel, is_news, occasion desc`.execute(
+      order by subject, member_id, channel, is_news, occasion desc, day desc`.execute(
       transaction,
     );
+    // What is not about a record is judged when it is sent.
     const ids = newest
-      .filter(one => !whyNotSend(caller.directory, one, one))
+      .filter(
+        one => !one.submissionId || !whyNotSend(caller.directory, one, one),
+      )
       .map(({id}) => id);
     await sql`
       update deliveries set state = 'pending', attempts = 0, cause = null, last_error = null, may_pass = false,

@@ -8,7 +8,7 @@ import {
   type PushMessage,
 } from '@crewline/domain';
 import type {Caller} from '../http/authentication';
-import {composeMail} from '../messages/composeMail';
+import {composeMail, type Link} from '../messages/composeMail';
 import {translate} from '../messages/translate';
 import type {Directory} from '../organisations/directory';
 import type {Mail} from '../senders';
@@ -44,13 +44,16 @@ export interface AlertMessage {
   /** What its receipt will name. */
   id: string;
   submissionId: string | null;
+  taskId?: PushMessage['taskId'];
   to: Member;
   priority: Priority;
   subject: string;
   title: string;
   body: string;
   signature: string;
-  link: {label: string; url: string};
+  /** For an email about several things. */
+  earlierLinks?: Link[];
+  link: Link;
   isComment?: boolean;
 }
 
@@ -187,11 +190,12 @@ export function writeTestMessage(
 }
 
 export function asMail(message: AlertMessage): Mail {
-  const {to, subject, title, body, signature, link} = message;
+  const {to, subject, title, body, signature, earlierLinks, link} = message;
   return composeMail({
     to: to.email,
     subject,
     paragraphs: [title, body, signature],
+    earlierLinks,
     link,
   });
 }
@@ -207,6 +211,7 @@ export function asPush(message: AlertMessage): PushMessage {
     deliveryId: id,
     orgId: to.orgId,
     submissionId,
+    taskId: message.taskId,
     priority,
     title,
     body,

@@ -29,7 +29,7 @@ export interface AlertTables {
     follows: ColumnType<AlertRule['follows'], string | undefined, string>;
     deleted: Generated<boolean>;
   };
-  /** As a record's. Only the queue meets the rows of invites and codes. */
+  /** As a record's. Only the queue meets the rows of tasks, reminders, invites and codes. */
   deliveries: {
     id: string;
     orgId: string;
@@ -80,6 +80,8 @@ export interface AlertTables {
     hasStepped: Generated<boolean>;
     reachedNobody: Generated<boolean>;
     chain: Generated<string>;
+    quietSince: Timestamp | null;
+    quietSteps: Generated<number>;
   };
   alertSweeps: {orgId: string; revision: string};
   reassignments: {

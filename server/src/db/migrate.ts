@@ -21,6 +21,7 @@ import {inviteSenders} from './migrations/018-invite-senders';
 import {limits} from './migrations/019-limits';
 import {lateComments} from './migrations/020-late-comments';
 import {filedChecks} from './migrations/021-filed-checks';
+import {tasks} from './migrations/022-tasks';
 import {confidentialRecords} from './migrations/023-confidential-records';
 import {search} from './migrations/024-search';
 
@@ -47,6 +48,7 @@ const MIGRATIONS: Record<string, string | Migration> = {
   '019-limits': limits,
   '020-late-comments': lateComments,
   '021-filed-checks': filedChecks,
+  '022-tasks': tasks,
   '023-confidential-records': confidentialRecords,
   '024-search': search,
 };

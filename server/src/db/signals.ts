@@ -19,6 +19,13 @@ export type Signal =
         memberIds: string[] | null;
       };
     } & RecordPlace)
+  | ({
+      type: 'task';
+      orgId: string;
+      taskId: string;
+      /** Who has it, and who had it until this change. */
+      ownerIds: string[];
+    } & RecordPlace)
   | {type: 'organisation'; orgId: string; revision: string}
   | {type: 'mailQueued'}
   | {type: 'sessionsEnded'; userId: string}

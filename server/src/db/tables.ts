@@ -3,6 +3,7 @@ import type {AlertTables} from '../alerts/tables';
 import type {MediaTables} from '../media/tables';
 import type {OrganisationTables} from '../organisations/tables';
 import type {SubmissionTables} from '../submissions/tables';
+import type {TaskTables} from '../submissions/tasks/tables';
 import type {TemplateTables} from '../templates/tables';
 import type {Timestamp} from './columns';
 
@@ -15,5 +16,6 @@ export type Tables = TimeTables &
   OrganisationTables &
   TemplateTables &
   SubmissionTables &
+  TaskTables &
   MediaTables &
   AlertTables;

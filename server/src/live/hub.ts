@@ -67,6 +67,8 @@ export function startHub(services: Services): Hub {
   function onSignal(signal: Signal): void {
     if (signal.type === 'record') {
       void organisations.get(signal.orgId)?.announce(signal);
+    } else if (signal.type === 'task') {
+      void organisations.get(signal.orgId)?.announceTask(signal);
     } else if (signal.type === 'organisation') {
       void organisations.get(signal.orgId)?.revise(signal.revision);
     } else if (signal.type === 'sessionsEnded') {

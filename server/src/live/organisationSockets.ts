@@ -21,6 +21,7 @@ export interface OrganisationSockets {
   /** Answers `ready` to a socket whose hello has just been checked. */
   admit(peer: Peer, userId: string): Promise<void>;
   announce(signal: RecordSignal): Promise<void>;
+  announceTask(signal: Extract<Signal, {type: 'task'}>): Promise<void>;
   revise(revision: string): Promise<void>;
   /** Catches up after a gap in the signals. */
   resume(): Promise<void>;
@@ -133,6 +134,13 @@ export function createOrganisationSockets(
           tell(reader, {type, submissionId});
         for (const memberId of await alertedBy(signal))
           tell(chart.person(memberId), {type: 'alert.delivered', submissionId});
+      }),
+
+    announceTask: signal =>
+      inTurn(({chart}) => {
+        const owners = signal.ownerIds.map(id => chart.person(id));
+        for (const member of new Set([...readersOf(chart, signal), ...owners]))
+          tell(member, {type: 'task.changed', taskId: signal.taskId});
       }),
 
     revise: revision =>

@@ -1,10 +1,25 @@
 import {canRead, isHiddenFrom} from '@crewline/domain';
+import {sql} from 'kysely';
 import type {SignIn} from '../accounts/accessTokens';
+import type {Db} from '../db/database';
 import {confirmSignIn, findCaller} from '../http/authentication';
 import {accessDenied, notFound} from '../http/errors';
 import type {Services} from '../services';
 
-/** The uploader may read and send. Anyone who reads a record that holds the image may read. */
+/** Whether it is in a part of a task's history that the member sees as its owner, past or present. */
+async function isOnOwnTask(
+  db: Db,
+  memberId: string,
+  key: string,
+): Promise<boolean> {
+  const {rows} = await sql`
+    select from submission_media join tasks using (submission_id) join task_events event on task_id = tasks.id
+    where media_key = ${key} and media_key = any(photo_keys) and ${memberId} in (tasks.owner_id, event.owner_id)
+    limit 1`.execute(db);
+  return rows.length > 0;
+}
+
+/** The uploader may read and send. Anyone who reads a record that holds the image, or owns a task that does, may read. */
 export async function checkMediaAccess(
   services: Services,
   signIn: SignIn,
@@ -33,14 +48,15 @@ export async function checkMediaAccess(
     .where('mediaKey', '=', key)
     .execute();
   const {chart} = directory;
+  const reads =
+    holders.some(record => canRead(chart, member, record)) ||
+    (await isOnOwnTask(db, member.id, key));
+  if (reads && wish === 'read') return;
   if (
+    !reads &&
     holders.length > 0 &&
     holders.every(record => isHiddenFrom(chart, member, record))
   )
     throw notFound('image');
-  if (
-    wish === 'send' ||
-    !holders.some(record => canRead(chart, member, record))
-  )
-    throw accessDenied();
+  throw accessDenied();
 }

@@ -1,12 +1,18 @@
 import escapeHtml from 'escape-html';
 import type {Mail} from '../senders';
 
+export interface Link {
+  label: string;
+  url: string;
+}
+
 /** All plain text. */
 interface MailContent {
   to: string;
   subject: string;
   paragraphs: string[];
-  link?: {label: string; url: string};
+  earlierLinks?: Link[];
+  link?: Link;
 }
 
 /** A line break in a name must not start a header or pass for a paragraph of ours. */
@@ -18,15 +24,14 @@ export function composeMail({
   to,
   subject,
   paragraphs,
+  earlierLinks = [],
   link,
 }: MailContent): Mail {
   const text = paragraphs.map(oneLine);
   const html = text.map(paragraph => escapeHtml(paragraph));
-  if (link) {
-    text.push(`${oneLine(link.label)}:\n${link.url}`);
-    html.push(
-      `<a href="${escapeHtml(link.url)}">${escapeHtml(link.label)}</a>`,
-    );
+  for (const {label, url} of earlierLinks.concat(link ?? [])) {
+    text.push(`${oneLine(label)}:\n${url}`);
+    html.push(`<a href="${escapeHtml(url)}">${escapeHtml(label)}</a>`);
   }
   return {
     to,

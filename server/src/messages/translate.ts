@@ -4,14 +4,16 @@ import enAccounts from './locales/en/accounts.json' with {type: 'json'};
 import enAlerts from './locales/en/alerts.json' with {type: 'json'};
 import enExport from './locales/en/export.json' with {type: 'json'};
 import enReplies from './locales/en/replies.json' with {type: 'json'};
+import enTasks from './locales/en/tasks.json' with {type: 'json'};
 import esAccounts from './locales/es/accounts.json' with {type: 'json'};
 import esAlerts from './locales/es/alerts.json' with {type: 'json'};
 import esExport from './locales/es/export.json' with {type: 'json'};
 import esReplies from './locales/es/replies.json' with {type: 'json'};
+import esTasks from './locales/es/tasks.json' with {type: 'json'};
 
 /** Gives plain text. A value named `count` picks the plural form. */
 export type Translate = (
-  key: `${'accounts' | 'alerts' | 'export' | 'replies'}:${string}`,
+  key: `${'accounts' | 'alerts' | 'export' | 'replies' | 'tasks'}:${string}`,
   values?: Record<string, string | number>,
 ) => string;
 
@@ -25,12 +27,14 @@ void i18n.init({
       alerts: enAlerts,
       export: enExport,
       replies: enReplies,
+      tasks: enTasks,
     },
     es: {
       accounts: esAccounts,
       alerts: esAlerts,
       export: esExport,
       replies: esReplies,
+      tasks: esTasks,
     },
   } satisfies Record<Language, object>,
   // Texts and pushes are not HTML. `composeMail` escapes what is.

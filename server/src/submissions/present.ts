@@ -63,6 +63,7 @@ export function presentSubmission(
     waiting: row.waitingSince !== null,
     waitingSince: row.waitingSince,
     overdue: row.overdue,
+    openTasks: row.openTasks,
     handlerId: row.handlerId,
     clockSuspect: row.clockSuspect,
     createdAt: row.createdAt,

@@ -24,6 +24,7 @@ export interface SubmissionTables {
     priority: Priority;
     status: Status;
     overdue: Generated<boolean>;
+    openTasks: Generated<number>;
     clockSuspect: Generated<boolean>;
     confidential: Generated<boolean>;
     filedItself: Generated<boolean>;

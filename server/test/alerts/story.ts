@@ -115,6 +115,8 @@ export async function settled(server: TestServer): Promise<void> {
       union all
       select 'timer' from alert_timers where due_at <= ${now} or since > ${now}
       union all
+      select 'reminder' from reminders where not gathered
+      union all
       select channel from deliveries
       where state = 'pending' and (due_at <= ${now} or ${IS_LEASED})`.execute(
       server.database.db,

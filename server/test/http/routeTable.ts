@@ -62,6 +62,18 @@ export async function setUpRouteTable(
   };
   const form = {id: (await ok(admin.org.post('/templates', content))).id};
   const record = {id: (await company.submit()).id};
+  const newTask = {
+    text: 'Fit a guard',
+    ownerId: worker.id,
+    dueOn: '2040-01-06',
+  };
+  const task = {id: randomUUID()};
+  await ok(
+    company.leader.org.put(
+      `/submissions/${record.id}/tasks/${task.id}`,
+      newTask,
+    ),
+  );
   const photo = await makeJpeg({width: 640});
   const small = {key: await uploadSmallCopy(worker, company.id, photo)};
   const role = {
@@ -197,6 +209,27 @@ export async function setUpRouteTable(
       body: {id: randomUUID(), action: 'acknowledge', note: 'Seen'},
     },
     'GET ~/trends': {needs: 'manager'},
+
+    'PUT ~/submissions/:id/tasks/:taskId': {
+      needs: 'leader',
+      params: {...record, taskId: randomUUID()},
+      body: newTask,
+    },
+    'GET ~/tasks': {needs: 'worker'},
+    'GET ~/tasks/count': {needs: 'worker'},
+    'POST ~/tasks/check': {needs: 'worker', body: {ids: [task.id]}},
+    'GET ~/tasks/:id': {needs: 'worker', params: task},
+    'POST ~/tasks/:id/events': {
+      needs: 'leader',
+      params: task,
+      body: {
+        id: randomUUID(),
+        action: 'redate',
+        dueOn: '2040-01-13',
+        note: 'Parts are late',
+      },
+    },
+    'GET ~/task-owners': {needs: 'leader', query: {q: 'tama'}},
 
     'GET ~/alert-rules': {needs: 'admin'},
     'POST ~/alert-rules': {needs: 'admin', body: rule},

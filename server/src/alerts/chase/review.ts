@@ -13,6 +13,7 @@ import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import {sendSignal} from '../../db/signals';
 import type {Directory} from '../../organisations/directory';
+import {followUp} from '../followUp/followUp';
 import {readDeliveries} from '../history';
 import {
   ARRIVAL,
@@ -130,7 +131,7 @@ async function tidyDeliveries(
   return true;
 }
 
-/** Asks `planAlerts` what is due for a stored record, and carries that out. */
+/** Asks `planAlerts`, and then `planFollowUp`, what is due for a stored record, and carries that out. */
 export async function reviewAlerts(
   review: Review,
   action?: Action,
@@ -158,7 +159,10 @@ export async function reviewAlerts(
     now.getTime(),
   );
 
-  const record = await updateRecord(review, plan);
+  const {record, plan: following} = await followUp(
+    {...review, record: await updateRecord(review, plan)},
+    timer,
+  );
   const tidied = await tidyDeliveries({...review, record}, deliveries, plan);
   const number = (deliveries.at(-1)?.occasion ?? ARRIVAL) + 1;
   const occasion = plan.occasion && {
@@ -169,18 +173,21 @@ export async function reviewAlerts(
   };
   if (occasion) await queueOccasion(transaction, record, occasion);
 
-  const setting =
-    revision === directory.revision
-      ? timerFor(directory, plan)
-      : {dueAt: now, chain: ''};
+  const isStale = revision !== directory.revision;
+  const setting = isStale
+    ? {dueAt: now, chain: ''}
+    : timerFor(directory, plan, following);
   if (setting) {
     const next = {
       ...setting,
-      priority,
+      // A morning's reminders wait behind every chase.
+      priority: plan.wait || isStale ? priority : ('low' as const),
       since: new Date(plan.wait?.sinceMs ?? now),
       firstOccasion: hop || plan.reassignment ? number : timer?.firstOccasion,
       hasStepped: plan.wait?.hasStepped,
       reachedNobody: plan.reachedNobody,
+      quietSince: following.quiet && new Date(following.quiet.atMs),
+      quietSteps: following.quiet?.steps ?? 0,
     };
     await transaction
       .insertInto('alertTimers')

@@ -36,7 +36,7 @@ async function placesToLeave(
 }
 
 async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
-  const {revision, organisation} = directory;
+  const {revision, organisation, chart} = directory;
   const orgId = organisation.id;
   const places = await placesToLeave(db, directory);
   if (places.length > 0) {
@@ -50,12 +50,16 @@ async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
         and unit_id = "unitId" and handler_id is not distinct from "handlerId"
         and (handler_id is not null or waiting_since is not null)
       order by id
-      on conflict (submission_id) do update set due_at = excluded.due_at`.execute(
+      on conflict (submission_id) do update set due_at = excluded.due_at, priority = excluded.priority`.execute(
       db,
     );
   }
+  const leavers = chart.people.filter(({active}) => !active).map(({id}) => id);
   await wakeTimers(
-    sql`org_id = ${orgId} and chain <> ${chainDigest(directory)}`,
+    sql`org_id = ${orgId} and (
+      chain not in (${chainDigest(directory)}, ${organisation.timeZone})
+      or submission_id in (select submission_id from tasks where state = 'open' and owner_id = any(${leavers}))
+    )`,
     now,
   ).execute(db);
   await db

@@ -4,6 +4,7 @@ import {
   isNews,
   READING_ROLES,
   type AlertPlan,
+  type FollowUpPlan,
   type Wait,
 } from '@crewline/domain';
 import {sql, type RawBuilder, type Selectable} from 'kysely';
@@ -23,6 +24,7 @@ export function chainDigest(directory: Directory): string {
       'sha1',
       JSON.stringify([
         organisation.chaseSeconds,
+        organisation.timeZone,
         chart.units.map(({id, parentId}) => [id, parentId]),
         chart.people
           .filter(person => holdsAnyRole(person, READING_ROLES))
@@ -50,17 +52,20 @@ export function waitOf(
 
 export type TimerSetting = Pick<TimerRow, 'dueAt' | 'chain'>;
 
-/** Null when the plan needs no timer. */
+/** Null when the plans need no timer. Only the time zone can bring a reminder forward. */
 export function timerFor(
   directory: Directory,
-  {wait, lookAgainMs}: AlertPlan,
+  alerts: AlertPlan,
+  followUp?: FollowUpPlan,
 ): TimerSetting | null {
-  return (
-    wait && {
-      dueAt: lookAgainMs === null ? null : new Date(lookAgainMs).toISOString(),
-      chain: chainDigest(directory),
-    }
-  );
+  const times = [alerts, followUp].flatMap(plan => plan?.lookAgainMs ?? []);
+  if (!alerts.wait && times.length === 0) return null;
+  return {
+    dueAt: times.length > 0 ? new Date(Math.min(...times)).toISOString() : null,
+    chain: alerts.wait
+      ? chainDigest(directory)
+      : directory.organisation.timeZone,
+  };
 }
 
 /** For a statement whose `record` query gives new submissions, each with its `timer` as JSON. */

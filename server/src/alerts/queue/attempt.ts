@@ -3,6 +3,8 @@ import {secondsAfter} from '../../clock';
 import type {Services} from '../../services';
 import {CHANNEL_TABLE, handOver} from '../channels/channels';
 import {RateLimited, SendFailure} from '../channels/sendFailure';
+import {prepareFollowUps} from '../followUp/prepare';
+import type {AlertMessage} from '../messages';
 import {unseal} from './accountMail';
 import {admitTexts, type ReadyAlert} from './admitTexts';
 import type {Claim} from './claim';
@@ -57,6 +59,15 @@ export async function attemptAll(
   const sends: Promise<void>[] = [];
   const texts: ReadyAlert[] = [];
 
+  function sendAlone(claim: Claim, message: AlertMessage): void {
+    const {channel} = claim;
+    sends.push(
+      send(channel, [claim], () =>
+        CHANNEL_TABLE[channel].send(services, message),
+      ),
+    );
+  }
+
   async function begin(claim: Claim): Promise<void> {
     const {id, channel} = claim;
     if (claim.exhausted) {
@@ -68,14 +79,16 @@ export async function attemptAll(
       if (!mail) return settle(claim, new SendFailure('not_needed'));
       return void sends.push(send(channel, [claim], () => mailer.send(mail)));
     }
+    if (claim.submissionId === null) {
+      const message = (await prepareFollowUps(services, [id]))(id);
+      return message instanceof SendFailure
+        ? settle(claim, message)
+        : sendAlone(claim, message);
+    }
     const alert = await prepareAlert(services, claim);
     if (alert instanceof SendFailure) return settle(claim, alert);
     if (channel === 'sms') return void texts.push({...claim, ...alert});
-    sends.push(
-      send(channel, [claim], () =>
-        CHANNEL_TABLE[channel].send(services, alert.message),
-      ),
-    );
+    sendAlone(claim, alert.message);
   }
 
   async function beginTexts(): Promise<void> {

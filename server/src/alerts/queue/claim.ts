@@ -9,7 +9,7 @@ import {MOST_ATTEMPTS} from './retries';
 export const LEASE_SECONDS = 20;
 const MOST_SUMMED_UP = 5000;
 /** Invites and codes take their turns as one more organisation. The index on deliveries names it too. */
-export const NO_ORGANISATION = '00000000-0000-0000-0000-000000000000';
+const NO_ORGANISATION = '00000000-0000-0000-0000-000000000000';
 
 /** Room for more sends on one channel. */
 export interface Vacancy {
@@ -24,6 +24,8 @@ export interface Vacancy {
 
 interface Lease {
   id: string;
+  /** Whose turn it takes. */
+  owner: string;
   channel: Channel;
   queuedAs: Priority;
   /** Counts this one. */
@@ -34,8 +36,10 @@ interface Lease {
 
 export type AlertClaim = Lease &
   QueuedAlert & {sealedMail: null; replyCode: string | null};
+/** About a task, or a member's reminders. */
+type FollowUpClaim = Lease & {sealedMail: null; submissionId: null};
 export type Claim =
-  AlertClaim | (Lease & {sealedMail: Buffer; isLive: boolean});
+  AlertClaim | FollowUpClaim | (Lease & {sealedMail: Buffer; isLive: boolean});
 
 /**
  * Leases due deliveries: the most urgent first, and among those, the organisation's whose last turn is
@@ -79,7 +83,7 @@ export async function claimDeliveries(
         (select attempts from deliveries was where was.id = deliveries.id) = ${MOST_ATTEMPTS} as exhausted
     )
     select id, kind, channel, delivery.priority as queued_as, attempts, exhausted, reply_code,
-      sealed_mail, ${SECRET_IS_LIVE} as is_live, facts.*
+      coalesce(delivery.org_id, ${none}) as owner, sealed_mail, ${SECRET_IS_LIVE} as is_live, facts.*
     from delivery left join ${ALERT_FACTS} on true
     order by queued_as desc, at`.execute(db);
   return rows;

@@ -6,6 +6,7 @@ import type {Services} from '../../services';
 import {CHANNEL_TABLE} from '../channels/channels';
 import {noteChannel} from '../channels/health';
 import {FAILURE_WORDING, SendFailure} from '../channels/sendFailure';
+import {prepareFollowUps} from '../followUp/prepare';
 import {signalHistories} from '../history';
 import {asPush} from '../messages';
 import {changeDeliveries} from './outcomes';
@@ -48,21 +49,31 @@ export async function pendingPushes(
   services: Services,
   userIds: readonly string[],
 ): Promise<PushMessage[][]> {
-  const {rows} = await sql<QueuedAlert & {userId: string}>`
+  const {rows} = await sql<
+    (QueuedAlert | {id: string; submissionId: null}) & {userId: string}
+  >`
     select account as user_id, id, kind, channel, facts.*
     from unnest(${[...new Set(userIds)]}::uuid[]) account, lateral (
       select * from deliveries where ${unconfirmedPushTo(sql`account`)}
       order by priority desc, at desc limit ${sql.lit(MOST_AT_ONCE)}
-    ) delivery, ${ALERT_FACTS}
+    ) delivery left join ${ALERT_FACTS} on true
     order by delivery.priority desc, at desc`.execute(services.db);
-  const alerts = await Promise.all(
-    rows.map(row => prepareAlert(services, row)),
+  const followUpOf = await prepareFollowUps(
+    services,
+    rows.flatMap(row => (row.submissionId === null ? row.id : [])),
+  );
+  const messages = await Promise.all(
+    rows.map(async row => {
+      if (row.submissionId === null) return followUpOf(row.id);
+      const alert = await prepareAlert(services, row);
+      return alert instanceof SendFailure ? alert : alert.message;
+    }),
   );
   return userIds.map(userId =>
-    alerts.flatMap((alert, index) =>
-      alert instanceof SendFailure || rows[index]?.userId !== userId
+    messages.flatMap((message, index) =>
+      message instanceof SendFailure || rows[index]?.userId !== userId
         ? []
-        : asPush(alert.message),
+        : asPush(message),
     ),
   );
 }

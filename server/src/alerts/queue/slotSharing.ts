@@ -1,7 +1,7 @@
 import {CHANNELS, isSerious, type Channel} from '@crewline/domain';
 import type {Services} from '../../services';
 import {CHANNEL_TABLE} from '../channels/channels';
-import {NO_ORGANISATION, type Claim, type Vacancy} from './claim';
+import type {Claim, Vacancy} from './claim';
 import type {MailPace} from './mailPace';
 
 /** With fewer, an idle slot would slow an organisation's critical alerts too much. */
@@ -13,13 +13,9 @@ interface SlotSharing {
   noteServed(claims: Claim[]): void;
 }
 
-function ownerOf(claim: Claim): string {
-  return claim.sealedMail ? NO_ORGANISATION : claim.orgId;
-}
-
 /** The organisation, if these are all critical alerts of one. */
 function soleOwnerOf(busy: Claim[]): string | undefined {
-  const [owner, another] = new Set(busy.map(ownerOf));
+  const [owner, another] = new Set(busy.map(one => one.owner));
   return !another && busy.every(one => one.queuedAs === 'critical')
     ? owner
     : undefined;
@@ -59,8 +55,8 @@ export function createSlotSharing(
       CHANNELS.map(channel => vacancyOn(channel, underWay)),
     noteServed(claims) {
       for (const claim of claims) {
-        turns[claim.channel].delete(ownerOf(claim));
-        turns[claim.channel].add(ownerOf(claim));
+        turns[claim.channel].delete(claim.owner);
+        turns[claim.channel].add(claim.owner);
       }
     },
   };

@@ -6,6 +6,7 @@ import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import {presentComment, presentEvent, presentSubmission} from '../present';
 import type {SubmissionRow} from '../tables';
+import {readRecordTasks} from '../tasks/read';
 
 /** Reads from the pool, so call it after a transaction has ended. */
 export async function readSubmissionDetail(
@@ -42,6 +43,7 @@ export async function readSubmissionDetail(
     events: events.map(event => presentEvent(directory, event)),
     comments: comments.map(comment => presentComment(directory, comment)),
     authorHasLeft: !author?.active,
+    tasks: await readRecordTasks(services, directory, row),
     authorContact: {email: author?.email ?? '', phone: author?.phone ?? null},
   };
 }

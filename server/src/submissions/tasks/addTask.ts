@@ -11,6 +11,7 @@ import {storeTaskEvent} from '../../alerts/followUp/taskEvents';
 import type {Db} from '../../db/database';
 import {accessDenied, ApiError, refuseFields} from '../../http/errors';
 import type {Services} from '../../services';
+import {addWords} from '../search/entries';
 import {lockReadableRecord} from '../write/lockRecord';
 import {overtakenBy, readPastEvents, type Actor} from '../write/refusals';
 
@@ -94,6 +95,7 @@ export function addTask(
       {...task, id, state: 'open', givenById: member.id},
       {id, action: 'add', byMemberId: member.id},
     );
+    await addWords(transaction, submissionId, task.text);
     await reviewAlerts({...review, record: changed});
     return true;
   });

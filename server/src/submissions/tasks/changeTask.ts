@@ -13,8 +13,14 @@ import {
 import {reviewAlerts} from '../../alerts/chase/review';
 import {storeTaskEvent} from '../../alerts/followUp/taskEvents';
 import type {Db} from '../../db/database';
-import {accessDenied, ApiError, refuseFields} from '../../http/errors';
+import {
+  accessDenied,
+  ApiError,
+  notFound,
+  refuseFields,
+} from '../../http/errors';
 import type {Services} from '../../services';
+import {addWords} from '../search/entries';
 import type {SubmissionRow} from '../tables';
 import {lockRecord} from '../write/lockRecord';
 import {isUnseen} from '../write/oldView';
@@ -26,7 +32,7 @@ import {
 } from '../write/refusals';
 import {ownUploads} from '../write/storeRecords';
 import {checkOwner, mayNotManage} from './addTask';
-import {findTask, readTaskEvents} from './read';
+import {findTask, readTaskEvents, requireVisible} from './read';
 import type {TaskEventRow, TaskRow} from './tables';
 
 const LATE_EVENTS_PER_MEMBER = 5;
@@ -188,15 +194,18 @@ export async function changeTask(
     const review = {transaction, directory, record, now: clock.now(), log};
     const event = {id, action, byMemberId: member.id, note, photoKeys, late};
     const changed = await storeTaskEvent(review, task, after, event);
+    if (note) await addWords(transaction, submissionId, note);
     await reviewAlerts({...review, record: changed});
     return event;
   }
 
   const refusal = await db.transaction().execute(async transaction => {
     const record = await lockRecord(transaction, caller, submissionId);
+    if (!record) throw notFound('task');
     const task = await findTask(transaction, caller, taskId);
     const events = await readTaskEvents(transaction, [task]);
     const found = {record, task, events};
+    requireVisible(caller, found);
     const earlier = events.find(event => event.id === id);
     if (
       earlier &&

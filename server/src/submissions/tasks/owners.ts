@@ -35,11 +35,13 @@ function candidatesIn(chart: OrgChart<Member>): Candidate[] {
       const owner = {id, name, unitName, role, email};
       return {owner, unitId, foldedName: foldForSearch(name)};
     });
-  const lookalikes = Map.groupBy(candidates, ({foldedName, owner}) =>
-    JSON.stringify([foldedName, owner.unitName, owner.role]),
-  );
-  for (const [only, another] of lookalikes.values())
-    if (only && !another) only.owner.email = null;
+  const lookOf = ({foldedName, owner}: Candidate): string =>
+    JSON.stringify([foldedName, owner.unitName, owner.role]);
+  const alike = new Map<string, number>();
+  for (const look of candidates.map(lookOf))
+    alike.set(look, (alike.get(look) ?? 0) + 1);
+  for (const candidate of candidates)
+    if (alike.get(lookOf(candidate)) === 1) candidate.owner.email = null;
   candidatesByChart.set(chart, candidates);
   return candidates;
 }

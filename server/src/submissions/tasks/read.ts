@@ -1,5 +1,7 @@
 import {
   canRead,
+  isHiddenFrom,
+  type SmallCopy,
   type Task,
   type TaskDetail,
   type TaskEvent,
@@ -36,6 +38,17 @@ async function presentRecord(
   const {id, confidential, priority, status, unitId} = record;
   const {name: templateName} = await formOf(services, record);
   return {id, templateName, confidential, priority, status, unitId};
+}
+
+/** Owning a task opens nothing of its record. */
+async function recordShownTo(
+  services: Services,
+  {member, directory}: Actor,
+  record: TaskRecord,
+): Promise<Task['record']> {
+  return canRead(directory.chart, member, record)
+    ? presentRecord(services, record)
+    : null;
 }
 
 function presentTask(
@@ -76,10 +89,9 @@ function presentEvent({chart}: Directory, row: TaskEventRow): TaskEvent {
   };
 }
 
-/** Each with its record, where the caller reads that. */
 export async function presentTasks(
   services: Services,
-  {member, directory}: Actor,
+  caller: Actor,
   rows: TaskRow[],
 ): Promise<Task[]> {
   if (rows.length === 0) return [];
@@ -90,10 +102,9 @@ export async function presentTasks(
     .execute();
   const shown = new Map<string, Task['record']>();
   for (const record of records)
-    if (canRead(directory.chart, member, record))
-      shown.set(record.id, await presentRecord(services, record));
+    shown.set(record.id, await recordShownTo(services, caller, record));
   return rows.map(row =>
-    presentTask(directory, row, shown.get(row.submissionId) ?? null),
+    presentTask(caller.directory, row, shown.get(row.submissionId) ?? null),
   );
 }
 
@@ -110,25 +121,23 @@ export function readTaskEvents(
     .execute();
 }
 
-async function withEvents(
-  db: Db,
+function photosOf(events: TaskEventRow[]): string[] {
+  return events.flatMap(({photoKeys}) => photoKeys);
+}
+
+function withEvents(
   directory: Directory,
-  tasks: Task[],
+  task: Task,
   events: TaskEventRow[],
-): Promise<TaskDetail[]> {
-  const smallCopies = await findSmallCopies(
-    db,
-    events.flatMap(({photoKeys}) => photoKeys),
-  );
-  return tasks.map(task => {
-    const own = events.filter(({taskId}) => taskId === task.id);
-    const keys = new Set(own.flatMap(({photoKeys}) => photoKeys));
-    return {
-      ...task,
-      events: own.map(event => presentEvent(directory, event)),
-      smallCopies: smallCopies.filter(({key}) => keys.has(key)),
-    };
-  });
+  smallCopies: SmallCopy[],
+): TaskDetail {
+  const own = events.filter(({taskId}) => taskId === task.id);
+  const photos = new Set(photosOf(own));
+  return {
+    ...task,
+    events: own.map(event => presentEvent(directory, event)),
+    smallCopies: smallCopies.filter(({key}) => photos.has(key)),
+  };
 }
 
 /** For a reader of the record, oldest first. */
@@ -147,8 +156,16 @@ export async function readRecordTasks(
     .execute();
   if (rows.length === 0) return [];
   const shown = await presentRecord(services, record);
-  const tasks = rows.map(row => presentTask(directory, row, shown));
-  return withEvents(db, directory, tasks, await readTaskEvents(db, rows));
+  const events = await readTaskEvents(db, rows);
+  const smallCopies = await findSmallCopies(db, photosOf(events));
+  return rows.map(row =>
+    withEvents(
+      directory,
+      presentTask(directory, row, shown),
+      events,
+      smallCopies,
+    ),
+  );
 }
 
 export async function findTask(
@@ -165,22 +182,43 @@ export async function findTask(
   return row;
 }
 
-/** Its owner and its record's readers get all of its history. A past owner gets their own part. */
+/** A task is seen by its record's readers, and by those who own it or once did. */
+export function requireVisible(
+  {member, directory: {chart}}: Actor,
+  {record, events}: {record: TaskRecord; events: TaskEventRow[]},
+): void {
+  if (events.some(({ownerId}) => ownerId === member.id)) return;
+  if (isHiddenFrom(chart, member, record)) throw notFound('task');
+  if (!canRead(chart, member, record)) throw accessDenied();
+}
+
+/** A past owner gets only their own part of its history. */
 export async function readTask(
   services: Services,
   caller: Actor,
   id: string,
 ): Promise<TaskDetail> {
   const {db} = services;
-  const me = caller.member.id;
-  const row = await findTask(db, caller, id);
-  const tasks = await presentTasks(services, caller, [row]);
-  const seesAll = row.ownerId === me || tasks.some(({record}) => record);
-  const events = (await readTaskEvents(db, tasks)).filter(
-    event => seesAll || event.ownerId === me || event.byMemberId === me,
+  const task = await findTask(db, caller, id);
+  const record = await db
+    .selectFrom('submissions')
+    .select(RECORD_COLUMNS)
+    .where('id', '=', task.submissionId)
+    .executeTakeFirstOrThrow();
+  const all = await readTaskEvents(db, [task]);
+  requireVisible(caller, {record, events: all});
+
+  const {member, directory} = caller;
+  const shown = await recordShownTo(services, caller, record);
+  const events = all.filter(
+    ({ownerId, byMemberId}) =>
+      shown || [task.ownerId, ownerId, byMemberId].includes(member.id),
   );
-  const [task] = await withEvents(db, caller.directory, tasks, events);
-  if (!task || !(seesAll || events.some(({ownerId}) => ownerId === me)))
-    throw accessDenied();
-  return task;
+  const smallCopies = await findSmallCopies(db, photosOf(events));
+  return withEvents(
+    directory,
+    presentTask(directory, task, shown),
+    events,
+    smallCopies,
+  );
 }

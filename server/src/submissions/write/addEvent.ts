@@ -10,7 +10,7 @@ import type {SubmissionRow} from '../tables';
 import {findComment, storeComment} from './addComment';
 import {refuseEndlessTakeOver} from './historyLimits';
 import {findUnseenChange, judgeWords, lockView, type View} from './oldView';
-import {overtakenBy, refuseAction, type Actor} from './refusals';
+import {overtakenBy, refuseAction, withNoteAdded, type Actor} from './refusals';
 
 /** Gives the record as the action leaves it. */
 async function storeEvent(
@@ -116,10 +116,13 @@ export async function addEvent(
       )
         throw refusal;
       // Returned, because throwing it here would roll the note back.
-      return new ApiError(refusal.code, refusal.message, {
-        details: {...refusal.body.error.details, noteAdded: true},
-      });
+      return withNoteAdded(refusal);
     }
+    if (action === 'close' && before.openTasks > 0)
+      throw new ApiError(
+        'tasks_open',
+        'A record closes once its tasks are done or cancelled.',
+      );
     // Only closing is final. The other actions leave the record where people will see what was missed.
     if (unseen && action === 'close')
       throw overtakenBy(caller, unseen, 'The record has changed.');

@@ -38,7 +38,10 @@ export async function lockView(
   };
 }
 
-function isUnseen({record, seenAt}: View, {at}: {at: string}): boolean {
+export function isUnseen(
+  {record, seenAt}: {record: {updatedAt: string}; seenAt: View['seenAt']},
+  {at}: {at: string},
+): boolean {
   if (!seenAt) return false;
   const seenMs = Date.parse(seenAt);
   // The first test holds even for a change that a fast clock stamped.

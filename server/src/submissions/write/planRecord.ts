@@ -111,6 +111,7 @@ export function planRecord(
     priority,
     status: 'submitted',
     overdue: false,
+    openTasks: 0,
     clockSuspect:
       report.clockSuspect || clockErrorMs > LIMITS.futureToleranceMs,
     confidential: isConfidential(form),

@@ -85,6 +85,11 @@ function refuseDestination(
       );
 }
 
+export function withNoteAdded({code, message, body}: ApiError): ApiError {
+  const details = {...body.error.details, noteAdded: true};
+  return new ApiError(code, message, {details});
+}
+
 /** Why this action cannot be taken, naming whoever got there first. Undefined when it can. */
 export function refuseAction(
   caller: Actor,

@@ -1,11 +1,7 @@
 import {WELLBEING_MIN_PEOPLE, type Trends} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../db/database';
-import {
-  allOf,
-  IS_WAITING,
-  type Condition,
-} from '../submissions/read/conditions';
+import {COUNTED_IN, type Condition} from '../submissions/read/conditions';
 
 /** Null when nothing was counted. */
 export type Tally = Record<string, number> | null;
@@ -27,16 +23,17 @@ function medianOf(column: string): RawBuilder<number | null> {
   return sql`round(percentile_cont(0.5) within group (order by ${sql.ref(column)}))`;
 }
 
-/** Null for a check that filed itself, since nobody was asked to respond to it. */
-function secondsUntil(column: string): RawBuilder<number | null> {
-  return sql`case when not filed_itself then date_part('epoch', ${sql.ref(column)} - submitted_at) end`;
+function secondsUntil(
+  event: 'responded' | 'closed',
+): RawBuilder<number | null> {
+  return sql`case when ${COUNTED_IN[event]} then date_part('epoch', ${sql.ref(`${event}At`)} - submitted_at) end`;
 }
 
 const WELLBEING_BY_WEEK = sql<Tally>`(
   select json_object_agg(week, average)
   from (
     select week, round(avg(wellbeing)::numeric, 2) as average
-    from counted where wellbeing is not null
+    from counted where ${COUNTED_IN.wellbeing}
     group by week having count(distinct author_id) >= ${WELLBEING_MIN_PEOPLE}
   ) as groups
 )`;
@@ -64,11 +61,10 @@ function queryTallies(
             sql`date_trunc('week', submitted_at at time zone ${timeZone})::date`.as(
               'week',
             ),
-            secondsUntil('respondedAt').as('toRespond'),
-            secondsUntil('closedAt').as('toClose'),
+            secondsUntil('responded').as('toRespond'),
+            secondsUntil('closed').as('toClose'),
           ])
-          .where(counts)
-          .where('status', '<>', 'withdrawn'),
+          .where(counts),
     )
     .selectFrom('counted')
     .select([
@@ -98,18 +94,18 @@ export function readTallies(
   });
 }
 
-export function readBacklog(
+export async function readBacklog(
   db: Db,
-  counts: Condition,
+  isHeld: Condition,
+  isWaiting: Condition,
 ): Promise<Trends['backlog']> {
-  const countWhere = (state: Condition): RawBuilder<number> =>
-    sql`(select count(*) from submissions where ${allOf(counts, state)})`;
-  return db
+  const countWhere = (counts: Condition): RawBuilder<number> =>
+    sql`(select count(*)::int from submissions where ${counts})`;
+  const {held, waiting} = await db
     .selectNoFrom([
-      countWhere(
-        sql`(status in ('acknowledged', 'escalated') or ${IS_WAITING})`,
-      ).as('open'),
-      countWhere(IS_WAITING).as('waiting'),
+      countWhere(isHeld).as('held'),
+      countWhere(isWaiting).as('waiting'),
     ])
     .executeTakeFirstOrThrow();
+  return {open: held + waiting, waiting};
 }

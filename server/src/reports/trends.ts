@@ -1,15 +1,12 @@
-import {PRIORITIES, type Trends, type TrendsQuery} from '@crewline/domain';
+import {
+  PRIORITIES,
+  type SubmissionFilters,
+  type Trends,
+  type TrendsQuery,
+} from '@crewline/domain';
 import type {Caller} from '../http/authentication';
 import type {Services} from '../services';
-import {
-  allOf,
-  filteredUnits,
-  inOrganisation,
-  isAmong,
-  passesFilters,
-  touches,
-} from '../submissions/read/conditions';
-import {reachOf} from '../submissions/read/units';
+import {isListed, type Condition} from '../submissions/read/conditions';
 import {localTimeWriter} from './localTime';
 import {readPublishedForms} from './publishedForms';
 import {readBacklog, readTallies, type Tally} from './trendQueries';
@@ -42,18 +39,15 @@ export async function readTrends(
     0,
     10,
   );
+  const {unitId, templateId} = query;
   const {from, to, mondays} = trendRange(query, today);
-  const inRange = passesFilters(caller, {from, to});
-  const inScope = allOf(
-    inOrganisation(caller),
-    touches(reachOf(caller).reads),
-    isAmong('originUnitId', filteredUnits(caller, query)),
-    passesFilters(caller, {templateId: query.templateId}),
-  );
+  // Counted by the list's own conditions, so that a figure and the list behind it agree.
+  const listed = (filters: SubmissionFilters): Condition =>
+    isListed(caller, {counted: 'reports', unitId, templateId, ...filters});
 
   const [tallies, backlog, published] = await Promise.all([
-    readTallies(db, allOf(inScope, inRange), organisation.timeZone),
-    readBacklog(db, inScope),
+    readTallies(db, listed({from, to}), organisation.timeZone),
+    readBacklog(db, listed({view: 'open'}), listed({stage: 'waiting'})),
     readPublishedForms(services, organisation.id),
   ]);
   const {weeks, wellbeing, forms, units, priorities, ...overall} = tallies;

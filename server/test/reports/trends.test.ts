@@ -47,6 +47,7 @@ test('counts go by local week, form, origin and priority, without withdrawn reco
       submittedAt: MONDAY,
       status: 'escalated',
       unitId: region,
+      handlerId: company.regionManager.id,
       priority: 'high',
     },
     {

@@ -9,6 +9,7 @@ import {
   inOrganisation,
   isAmong,
   isReadable,
+  passesOrigin,
   SERIOUS,
   stagesOf,
   touches,
@@ -44,9 +45,11 @@ function branchesByUnit(caller: Caller, filters: SubmissionFilters): Branch[] {
 
   if (filters.view === 'needsAction')
     return [by('unitId', responds, touches(named))];
-  const memberId = filters.authorId ?? filters.handlerId;
-  if (memberId) {
-    return caller.directory.chart.person(memberId)
+  // Each of these has an index of its own. Another organisation's id finds nothing.
+  const id = filters.authorId ?? filters.handlerId ?? filters.originUnitId;
+  if (id) {
+    const {chart} = caller.directory;
+    return (chart.person(id) ?? chart.unit(id))
       ? [{where: allOf(isReadable(caller), touches(named))}]
       : [{where: sql`false`}];
   }
@@ -83,7 +86,11 @@ export function branchesOf(
   caller: Caller,
   filters: SubmissionFilters,
 ): Branch[] {
+  const origin = passesOrigin(caller, filters);
   return branchesByUnit(caller, filters).flatMap(({where, each}) =>
-    slicesOf(filters).map(slice => ({where: allOf(where, slice), each})),
+    slicesOf(filters).map(slice => ({
+      where: allOf(where, slice, origin),
+      each,
+    })),
   );
 }

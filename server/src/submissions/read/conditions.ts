@@ -23,6 +23,17 @@ export const AT_STAGE: Record<Stage, Condition> = {
   held: sql`handler_id is not null and status <> 'closed'`,
 };
 
+/** What each figure of Trends is taken from. Nobody was asked to respond to a check that filed itself. */
+export const COUNTED_IN: Record<
+  Required<SubmissionFilters>['counted'],
+  Condition
+> = {
+  reports: sql`status <> 'withdrawn'`,
+  responded: sql`responded_at is not null and not filed_itself`,
+  closed: sql`closed_at is not null and not filed_itself`,
+  wellbeing: sql`wellbeing is not null`,
+};
+
 export const SERIOUS = PRIORITIES.filter(isSerious);
 
 export function allOf(...parts: (Condition | undefined | '')[]): Condition {
@@ -39,6 +50,13 @@ export function stagesOf({
   if (view === 'open' || handlerId) return waits ? [] : ['held'];
   if (waits) return ['waiting'];
   return stage && ['waiting', 'held'];
+}
+
+function agreesWith(
+  flag: 'true' | 'false' | undefined,
+  condition: Condition,
+): Condition | undefined {
+  return flag && (flag === 'true' ? condition : sql`not (${condition})`);
 }
 
 function isAtAny(stages: Stage[] | undefined): Condition {
@@ -77,6 +95,19 @@ export function filteredUnits(
   return unitId ? asUnits(chart, chart.subtree(unitId)) : 'all';
 }
 
+/** Trends goes by where a record came from, and leaves out those that the caller reads only as their author. */
+export function passesOrigin(
+  caller: Caller,
+  filters: SubmissionFilters,
+): Condition {
+  const {originUnitId, counted} = filters;
+  return allOf(
+    originUnitId && sql`origin_unit_id = ${originUnitId}`,
+    counted && isAmong('originUnitId', filteredUnits(caller, filters)),
+    counted && touches(reachOf(caller).reads),
+  );
+}
+
 /** The filters that have nothing to do with units. */
 export function passesFilters(
   {directory: {organisation}}: Caller,
@@ -100,7 +131,9 @@ export function passesFilters(
     handlerId && sql`handler_id = ${handlerId}`,
     isAtAny(stagesOf(filters)),
     priority && sql`priority = ${priority}`,
-    filters.serious === 'true' ? sql`priority >= 'high'` : undefined,
+    agreesWith(filters.serious, sql`priority >= 'high'`),
+    agreesWith(filters.filed, IS_FILED),
+    filters.counted && allOf(COUNTED_IN.reports, COUNTED_IN[filters.counted]),
     from && sql`submitted_at >= ${startOf(sql`${from}::date`)}`,
     to && sql`submitted_at < ${startOf(sql`${to}::date + 1`)}`,
   );
@@ -117,6 +150,7 @@ export function isListed(
       ? isAmong('unitId', reachOf(caller).responds)
       : isReadable(caller),
     touches(filteredUnits(caller, filters)),
+    passesOrigin(caller, filters),
     passesFilters(caller, filters),
   );
 }

@@ -84,7 +84,7 @@ test('a clean check stays submitted, waits for nobody, and is counted for its da
     count: 1,
     filedToday: 1,
   });
-  await server.clock.advance(25 * 3600_000);
+  server.clock.advance({hours: 25});
   expect(await read('/submissions/count')).toMatchObject({
     count: 1,
     filedToday: 0,
@@ -227,9 +227,9 @@ test('publishing without the flags that a rule needs names that rule', async () 
 
 test('the workbook lists flags and says Filed, and the CSV is as it was', async () => {
   await file();
-  await server.clock.advance(1000);
+  server.clock.advance({seconds: 1});
   await file({...PIN_FAILS, teeth: 'Fail'});
-  await server.clock.advance(1000);
+  server.clock.advance({seconds: 1});
   await company.submit();
   const {Submissions} = await sheetsOf(await read('/submissions.xlsx'));
   expect(Submissions).toMatchObject([

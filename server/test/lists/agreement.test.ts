@@ -6,7 +6,8 @@ import {
   PRIORITIES,
   priorityRank,
   READING_ROLES,
-  STATUSES,
+  SHOWN_STATUSES,
+  shownStatus,
 } from '@crewline/domain';
 import fc from 'fast-check';
 import {afterAll, beforeAll, expect, test} from 'vitest';
@@ -44,7 +45,7 @@ const sometimes = <Value>(values: fc.Arbitrary<Value>) =>
   fc.oneof({arbitrary: fc.constant(undefined), weight: 3}, values);
 const filterPlans = fc.record({
   view: sometimes(fc.constant('needsAction')),
-  status: sometimes(fc.constantFrom(...STATUSES)),
+  status: sometimes(fc.constantFrom(...SHOWN_STATUSES)),
   priority: sometimes(fc.constantFrom(...PRIORITIES)),
   from: sometimes(fc.constantFrom(...DAYS.slice(0, 2))),
   to: sometimes(fc.constantFrom(...DAYS.slice(1))),
@@ -98,7 +99,9 @@ function expectedIds(
     )
     .filter(record =>
       Object.entries(equalities).every(
-        ([name, value]) => record[name as keyof WorldRecord] === value,
+        ([name, value]) =>
+          record[name as keyof WorldRecord] === value ||
+          (name === 'status' && shownStatus(record) === value),
       ),
     )
     .sort((one, other) => (sortKey(one) < sortKey(other) ? 1 : -1))

@@ -208,6 +208,10 @@ describe('needs action', () => {
     ]);
     expect(await ok(company.admin.org.get('/submissions/count'))).toEqual({
       count: 1,
+      seriousUnresolved: 0,
+      seriousWaiting: 0,
+      filedToday: 0,
+      today: expect.any(String),
     });
   });
 
@@ -215,6 +219,10 @@ describe('needs action', () => {
     await add(...Array(130).fill({}));
     expect(await ok(company.leader.org.get('/submissions/count'))).toEqual({
       count: 100,
+      seriousUnresolved: 0,
+      seriousWaiting: 0,
+      filedToday: 0,
+      today: expect.any(String),
     });
   });
 });

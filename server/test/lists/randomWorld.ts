@@ -1,5 +1,6 @@
 import {
   createOrgChart,
+  isSerious,
   PRIORITIES,
   ROLES,
   STATUSES,
@@ -111,7 +112,8 @@ export async function buildWorld(
     plan.records.map(({author, origin, holder, form, day, taken, ...state}) => {
       const submittedAt = `${day}T00:00:00.000Z`;
       const waits =
-        state.status === 'submitted' ||
+        (state.status === 'submitted' &&
+          (!taken || isSerious(state.priority))) ||
         (state.status === 'escalated' && !taken);
       return {
         ...state,

@@ -5,6 +5,8 @@ import type {
   Status,
   Submission,
   SubmissionDetail,
+  TaskDetail,
+  TaskEvent,
 } from '@crewline/domain';
 
 interface OnThisDevice {
@@ -18,7 +20,16 @@ interface OnThisDevice {
 /** A record as I should see it: the server's, with what is in my outbox laid over it. */
 type Shown<Base extends Submission> = Omit<Base, 'status'> & OnThisDevice;
 export type ShownRecord = Shown<Submission>;
-export type ShownDetail = Shown<SubmissionDetail>;
+export type ShownDetail = Omit<Shown<SubmissionDetail>, 'tasks'> & {
+  tasks: ShownTask[];
+};
+
+/** While it is `unsent`, its `photoKeys` are ids of files on this device. */
+export type ShownTaskEvent = TaskEvent & Pick<OnThisDevice, 'unsent'>;
+/** The same for a task. One that is known only from a list has none of the server's `events`. */
+export interface ShownTask extends TaskDetail, Omit<OnThisDevice, 'status'> {
+  events: ShownTaskEvent[];
+}
 
 export interface Viewer {
   me: Pick<Membership, 'orgId' | 'memberId' | 'name' | 'roles'>;

@@ -133,7 +133,10 @@ export interface Locator {
   locate(timeoutMs: number): Promise<Position & {takenAtMs: number}>;
 }
 
-export type OpenedNotification = Pick<PushMessage, 'orgId' | 'submissionId'>;
+export type OpenedNotification = Pick<
+  PushMessage,
+  'orgId' | 'submissionId' | 'taskId'
+>;
 
 export interface Notifications {
   /** Rejects when it could not be shown. Showing one delivery twice leaves one notification. */

@@ -9,6 +9,8 @@ import {FillForm} from '../screens/forms/FillForm';
 import {Outbox} from '../screens/outbox/Outbox';
 import {Profile} from '../screens/profile/Profile';
 import {SubmissionDetail} from '../screens/submissions/SubmissionDetail';
+import {Task} from '../screens/tasks/Task';
+import {Tasks} from '../screens/tasks/Tasks';
 import {MemberFrame} from './components/MemberFrame';
 import {onDemand} from './onDemand';
 import type {RouteParams} from './routes';
@@ -49,6 +51,8 @@ export function MemberStack(): ReactNode {
       <Stack.Screen name="Submission" component={SubmissionDetail} />
       <Stack.Screen name="FillForm" component={FillForm} />
       <Stack.Screen name="Outbox" component={Outbox} />
+      <Stack.Screen name="Tasks" component={Tasks} />
+      <Stack.Screen name="Task" component={Task} />
       <Stack.Screen name="Profile" component={Profile} />
       <Stack.Screen name="Trends" component={Trends} />
       <Stack.Group

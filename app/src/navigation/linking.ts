@@ -25,6 +25,8 @@ const PATHS: PathConfigMap<RouteParams> = {
   FillForm: 'forms/:templateId/:draftId?',
   Outbox: 'outbox',
   Submission: 'submissions/:id',
+  Tasks: 'tasks',
+  Task: 'tasks/:id',
   Profile: 'profile',
   Trends: 'trends',
   Admin: 'admin',

@@ -1,4 +1,8 @@
-import type {SubmissionFilters, TrendsQuery} from '@crewline/domain';
+import type {
+  SubmissionFilters,
+  TaskFilters,
+  TrendsQuery,
+} from '@crewline/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -21,6 +25,8 @@ export type RouteParams = {
   FillForm: {templateId: string; draftId?: string};
   Outbox: undefined;
   Submission: {id: string};
+  Tasks: Partial<TaskFilters> | undefined;
+  Task: {id: string};
   Profile: undefined;
   Trends: TrendsQuery | undefined;
   Admin: undefined;

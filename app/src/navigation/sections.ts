@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import type {RouteName, TabParams} from './routes';
 
-type Section = keyof TabParams | 'Trends' | 'Admin';
+type Section = keyof TabParams | 'Tasks' | 'Trends' | 'Admin';
 
 const SECTIONS: Record<string, Section> = {
   Home: 'Home',
@@ -14,6 +14,8 @@ const SECTIONS: Record<string, Section> = {
   Outbox: 'Home',
   FillForm: 'NewForm',
   Submission: 'Submissions',
+  Tasks: 'Tasks',
+  Task: 'Tasks',
   Trends: 'Trends',
   Admin: 'Admin',
   Units: 'Admin',

@@ -1,4 +1,4 @@
-import {holdsAnyRole, type Role} from '@crewline/domain';
+import {holdsAnyRole, READING_ROLES, type Role} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -7,6 +7,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
+import Wrench from 'lucide-react-native/icons/wrench';
 import {useTranslation} from 'react-i18next';
 import {formatCount} from '../components/basics/Badge';
 import {useWorkspace} from '../contexts/WorkspaceContext';
@@ -32,6 +33,7 @@ const ICONS = {
   NewForm: CirclePlus,
   Submissions: ClipboardList,
   Alerts: Bell,
+  Tasks: Wrench,
   Trends: ChartColumn,
   Admin: Settings,
 };
@@ -61,7 +63,10 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
     item(screen, count, () =>
       navigation.navigate('Tabs', {screen, merge: true}, {pop: true}),
     );
-  const extra = (name: 'Trends' | 'Admin', roles: Role[]): MenuItem[] =>
+  const extra = (
+    name: 'Tasks' | 'Trends' | 'Admin',
+    roles: readonly Role[],
+  ): MenuItem[] =>
     holdsAnyRole(membership, roles)
       ? [item(name, 0, () => navigation.navigate(name, undefined, {pop: true}))]
       : [];
@@ -74,6 +79,7 @@ export function useMenu(): {tabs: MenuItem[]; extras: MenuItem[]} {
       tab('Alerts', alertCount),
     ],
     extras: [
+      ...extra('Tasks', READING_ROLES),
       ...extra('Trends', ['manager', 'admin']),
       ...extra('Admin', ['admin']),
     ],

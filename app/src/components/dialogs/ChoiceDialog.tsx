@@ -39,14 +39,25 @@ export function isChosen<Value>(
   return Array.isArray(chosen) ? chosen.includes(value) : chosen === value;
 }
 
+interface ChoiceDialogProps<Value> extends ChoiceProps<Value> {
+  title: string;
+  /** For choices that grow with what is typed. */
+  onSearch?(query: string): void;
+  /** Why the list may not be whole. */
+  caveat?: string;
+  onDismiss(): void;
+}
+
 /** A list of any length to choose from, with a search box when it is long. */
 export function ChoiceDialog<Value extends string | number | null | undefined>({
   title,
   choices,
   chosen,
   onPress,
+  onSearch,
+  caveat,
   onDismiss,
-}: ChoiceProps<Value> & {title: string; onDismiss(): void}): ReactNode {
+}: ChoiceDialogProps<Value>): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const role = Array.isArray(chosen) ? 'checkbox' : 'radio';
@@ -88,11 +99,14 @@ export function ChoiceDialog<Value extends string | number | null | undefined>({
           />
         )
       }>
-      {choices.length >= SEARCH_FROM && (
+      {(onSearch || choices.length >= SEARCH_FROM) && (
         <SearchBox
           label={t('actions.search')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={text => {
+            setQuery(text);
+            onSearch?.(text);
+          }}
         />
       )}
       <FlatList
@@ -105,8 +119,15 @@ export function ChoiceDialog<Value extends string | number | null | undefined>({
         )}
         keyExtractor={choice => String(choice.value)}
         renderItem={renderChoice}
-        ListEmptyComponent={<Text tone="soft">{t('noMatches', {query})}</Text>}
+        ListEmptyComponent={
+          caveat ? null : <Text tone="soft">{t('noMatches', {query})}</Text>
+        }
       />
+      {caveat !== undefined && (
+        <Text role="status" variant="detail" tone="soft">
+          {caveat}
+        </Text>
+      )}
     </Dialog>
   );
 }

@@ -6,7 +6,9 @@ interface CardListProps<Item> {
   items: readonly Item[];
   renderRow(item: Item): ReactNode;
   header?: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
+  footer?: ReactElement;
+  onEndReached?(): void;
 }
 
 /** Any number of rows on one card, in place of a screen's own scrolling. */
@@ -15,6 +17,8 @@ export function CardList<Item extends {id: string}>({
   renderRow,
   header,
   empty,
+  footer,
+  onEndReached,
 }: CardListProps<Item>): ReactNode {
   return (
     <FlatList
@@ -28,6 +32,8 @@ export function CardList<Item extends {id: string}>({
         header ? <View className="gap-2.5 pb-2.5">{header}</View> : null
       }
       ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
       renderItem={({item, index}) => (
         <View
           className={`bg-card px-4 ${index === 0 ? 'rounded-t-2xl pt-3' : 'pt-1.5'} ${index === items.length - 1 ? 'rounded-b-2xl pb-3' : 'pb-1.5'}`}>

@@ -13,6 +13,7 @@ import type {Session} from '../people/session';
 import {isUnder, keys} from './keys';
 import type {Cache} from './queries';
 import type {Refresh} from './refresher';
+import {tasksIn} from './tasks';
 
 interface Scope {
   units: Unit[];
@@ -51,6 +52,11 @@ export function dropUnreadable(
         state.data !== undefined && ids.includes(String(queryKey.at(-1))),
     });
     queryClient.removeQueries({queryKey: keys.media, type: 'inactive'});
+    void queryClient.resetQueries({
+      queryKey: keys.tasks,
+      predicate: query =>
+        tasksIn(query).some(({record}) => record && ids.includes(record.id)),
+    });
     // Roles and tree arrive apart, so the server has the last word.
     refresh({queryKey: keys.lists});
   }
@@ -82,6 +88,7 @@ export function dropUnreadable(
       drop(record => record.id === queryKey.at(-1));
       refresh({queryKey: keys.units});
     }
+    if (isUnder(queryKey, keys.taskDetails)) query.setState({data: undefined});
     if (!isUnder(queryKey, keys.me)) refresh({queryKey: keys.me});
   }
 

@@ -5,6 +5,7 @@ import type {Cancel, Runtime} from '../../api/runtime';
 import {stopAll} from '../../api/store';
 import {isUnder, keys} from './keys';
 import type {Refresh} from './refresher';
+import {tasksIn} from './tasks';
 
 const POLL_MS = 30_000;
 /** Time for `/live` to connect, since that fetches less than a poll. */
@@ -64,7 +65,23 @@ export function followServer(
       case 'submission.created':
         return refreshKeys(lists, count);
       case 'submission.status':
+        // A task says where its record stands, which decides who may change it.
+        refresh({
+          queryKey: keys.tasks,
+          predicate: query =>
+            tasksIn(query).some(
+              ({record}) => record?.id === event.submissionId,
+            ),
+        });
         return refreshKeys(history(event.submissionId), lists, count, alerts);
+      case 'submission.tasks':
+        return refreshKeys(history(event.submissionId), lists);
+      case 'task.changed':
+        return refreshKeys(
+          keys.task(event.taskId),
+          keys.taskLists,
+          keys.taskCount,
+        );
       case 'submission.comment':
       case 'submission.media':
         return refreshKeys(history(event.submissionId));

@@ -1,4 +1,4 @@
-import type {Submission} from '@crewline/domain';
+import type {Submission, Task} from '@crewline/domain';
 import {InfiniteQueryObserver, QueryObserver} from '@tanstack/query-core';
 import {ignore, stopAll} from '../../api/store';
 import type {Unsubscribe} from '../../device/ports';
@@ -16,6 +16,7 @@ import {
   type PlainQuery,
 } from './queries';
 import type {History} from './records';
+import {taskQuery, tasksQuery} from './tasks';
 
 const OWN_RECORDS_IN_FULL = 20;
 
@@ -27,6 +28,7 @@ export function keepEssentials(
 ): Unsubscribe {
   const {queryClient, records} = cache;
   let newest: Submission[] = [];
+  let myTasks: Task[] = [];
 
   async function fillHistories(rows: Submission[]): Promise<void> {
     for (const {id, updatedAt} of rows) {
@@ -34,6 +36,16 @@ export function keepEssentials(
       const held = queryClient.getQueryData<History>(keys.history(id));
       if (held?.updatedAt !== updatedAt || held.events.length === 0)
         await queryClient.query({...historyQuery(cache, id), staleTime: 0});
+    }
+  }
+
+  /** The row of a task that has never changed is all there is to know. Another may have come back with a note. */
+  async function fillTasks(tasks: Task[]): Promise<void> {
+    for (const {id, createdAt, updatedAt} of tasks) {
+      if (tasks !== myTasks) return;
+      const held = queryClient.getQueryData<Task>(keys.task(id));
+      if (updatedAt !== (held?.updatedAt ?? createdAt))
+        await queryClient.query({...taskQuery(cache, id), staleTime: 0});
     }
   }
 
@@ -47,6 +59,10 @@ export function keepEssentials(
   const own = new InfiniteQueryObserver(
     queryClient,
     submissionsQuery(cache, {authorId: memberId}),
+  );
+  const tasks = new InfiniteQueryObserver(
+    queryClient,
+    tasksQuery(cache, {view: 'mine'}),
   );
   return stopAll([
     ...plain.map(query =>
@@ -66,6 +82,12 @@ export function keepEssentials(
       newest = records.rowsOf(rowsOf(data).slice(0, OWN_RECORDS_IN_FULL));
       fillHistories(newest).catch(ignore);
     }),
+    tasks.subscribe(({data, isSuccess, isFetching}) => {
+      if (!isSuccess || isFetching) return;
+      myTasks = rowsOf(data).slice(0, OWN_RECORDS_IN_FULL);
+      fillTasks(myTasks).catch(ignore);
+    }),
     () => (newest = []),
+    () => (myTasks = []),
   ]);
 }

@@ -26,6 +26,7 @@ const STORED = [
   keys.organisation,
   keys.templates,
   keys.submissions,
+  keys.tasks,
   keys.alerts,
 ];
 

@@ -102,7 +102,7 @@ async function fetchIfChanged<Reply, Data extends object>(
   return data;
 }
 
-function taggedQuery<Reply, Data extends object>(
+export function taggedQuery<Reply, Data extends object>(
   cache: Cache,
   queryKey: QueryKey,
   read: Read<Reply>,

@@ -8,6 +8,7 @@ import {
   type QueuedReport,
   type QueuedResponse,
   type RecordItem,
+  type TaskItem,
 } from './commands';
 import type {UploadProgress} from './commands/command';
 import {photosLeft} from './commands/photos';
@@ -27,7 +28,7 @@ export interface OutboxView {
   status: LoadStatus;
   entries: OutboxEntry[];
   reports: OutboxEntry<QueuedReport>[];
-  responses: OutboxEntry<QueuedResponse>[];
+  responses: OutboxEntry<QueuedResponse | TaskItem>[];
   /** The items on each record, by its id. */
   byRecord: Map<string, RecordItem[]>;
   damaged: Damaged[];
@@ -68,7 +69,8 @@ export function toOutboxView(
       isReport(entry.item),
     ),
     responses: entries.filter(
-      (entry): entry is OutboxEntry<QueuedResponse> => !isReport(entry.item),
+      (entry): entry is OutboxEntry<QueuedResponse | TaskItem> =>
+        !isReport(entry.item),
     ),
     damaged,
     count: entries.length + damaged.length,

@@ -16,6 +16,7 @@ import {
 import {recordLabelSchema} from './commands/command';
 import type {Draft, Envelope} from './storage/format';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
+import {createTaskQueue, type TaskQueue} from './taskQueue';
 
 type Target = Pick<
   Submission,
@@ -23,7 +24,7 @@ type Target = Pick<
 >;
 
 /** Each resolves with the item's id once it is on the device's storage, and rejects if storage fails. */
-export interface Queue {
+export interface Queue extends TaskQueue {
   report(draft: Draft, answers: Answers): Promise<string>;
   /** `record` is the record as the person saw it. */
   act(
@@ -37,8 +38,9 @@ export interface Queue {
 
 export function createQueue(
   {runtime, now}: OutboxParts,
-  {items, dropLeftoverDraft}: MemberStorage,
+  storage: MemberStorage,
 ): Queue {
+  const {items, dropLeftoverDraft} = storage;
   let lastOrder = 0;
   items.onChange(id => {
     lastOrder = Math.max(lastOrder, items.get(id)?.order ?? 0);
@@ -82,18 +84,23 @@ export function createQueue(
   }
 
   /** The clock may have gone back, so a response's place is known only once earlier items are read. */
+  async function nextEnvelope(): Promise<Envelope> {
+    await until(items.status, status => status !== 'loading');
+    return envelope();
+  }
+
   async function responseTo(
     record: Target,
   ): Promise<Envelope & Pick<QueuedResponse, 'record' | 'seenAt'>> {
-    await until(items.status, status => status !== 'loading');
     return {
-      ...envelope(),
+      ...(await nextEnvelope()),
       record: recordLabelSchema.parse(record),
       seenAt: record.updatedAt,
     };
   }
 
   return {
+    ...createTaskQueue(storage, nextEnvelope, add),
     report,
     act: async (record, action, note, toUnitId) =>
       add({

@@ -1,12 +1,6 @@
 import {isBlank, shownFields} from '@crewline/domain';
 import {v5 as derivedId} from 'uuid';
-import {
-  commandOf,
-  filesOf,
-  isReport,
-  type OutboxItem,
-  type QueuedReport,
-} from './commands';
+import {commandOf, filesOf, isReport, type OutboxItem} from './commands';
 import {TAKEN_BACK} from './commands/command';
 import {findLost, smallCopyOf, withoutImages} from './storage/imageIds';
 import type {MemberStorage, OutboxParts} from './storage/memberStorage';
@@ -29,12 +23,10 @@ function withoutUnsendable(item: OutboxItem): OutboxItem {
 }
 
 /** The server would refuse a report whose required photo or signature is left out. */
-export function canGoWithoutImages({
-  form,
-  answers,
-  attention,
-}: QueuedReport): boolean {
-  const fileIds = attention?.fileIds ?? [];
+export function canGoWithoutImages(item: OutboxItem): boolean {
+  const fileIds = item.attention?.fileIds ?? [];
+  if (!isReport(item)) return fileIds.length > 0;
+  const {form, answers} = item;
   const rest = withoutImages(form.fields, answers, fileIds);
   return (
     fileIds.length > 0 &&

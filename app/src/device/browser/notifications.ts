@@ -24,7 +24,15 @@ export function createNotifications(): Notifications {
   });
 
   return {
-    async show({deliveryId, orgId, submissionId, priority, title, body}) {
+    async show({
+      deliveryId,
+      orgId,
+      submissionId,
+      taskId,
+      priority,
+      title,
+      body,
+    }) {
       if (!workers || !(await workers.getRegistration()))
         throw new Error('This browser cannot show notifications');
       const registration = await workers.ready;
@@ -33,7 +41,7 @@ export function createNotifications(): Notifications {
         tag: deliveryId,
         icon: new URL('icon-192.png', registration.scope).href,
         requireInteraction: isSerious(priority),
-        data: {orgId, submissionId} satisfies OpenedNotification,
+        data: {orgId, submissionId, taskId} satisfies OpenedNotification,
       });
     },
     onOpen(listener) {

@@ -3,7 +3,11 @@ import notifee, {EventType, type Notification} from '@notifee/react-native';
 import type {Notifications, OpenedNotification} from '../ports';
 import {ANSWER_BUTTON, type OnNotificationEvent} from './notificationEvents';
 
-const openedSchema = pushMessageSchema.pick({orgId: true, submissionId: true});
+const openedSchema = pushMessageSchema.pick({
+  orgId: true,
+  submissionId: true,
+  taskId: true,
+});
 
 /** Listens from now on, and holds a tap until the app is ready to hear it. */
 export function listenForTaps(
@@ -23,7 +27,11 @@ export function listenForTaps(
 
   function onTap({id, data}: Notification = {}): void {
     tappedIds.add(id);
-    unheard = openedSchema.safeParse({submissionId: null, ...data}).data;
+    unheard = openedSchema.safeParse({
+      submissionId: null,
+      ...data,
+      ...(data?.taskId === '' && {taskId: null}),
+    }).data;
     report();
   }
 

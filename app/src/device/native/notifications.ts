@@ -44,6 +44,7 @@ export function notificationOf({
   deliveryId,
   orgId,
   submissionId,
+  taskId,
   priority,
   title,
   body,
@@ -52,7 +53,12 @@ export function notificationOf({
     id: deliveryId,
     title: asPlainText(title),
     body: asPlainText(body),
-    data: submissionId ? {orgId, submissionId} : {orgId},
+    // The library takes no null.
+    data: {
+      orgId,
+      ...(submissionId && {submissionId}),
+      ...(taskId !== undefined && {taskId: taskId ?? ''}),
+    },
     android: {
       ...ANDROID_LOOK,
       channelId: priority,

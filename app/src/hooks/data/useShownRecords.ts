@@ -1,4 +1,4 @@
-import type {SubmissionDetail} from '@crewline/domain';
+import type {SubmissionDetail, Task} from '@crewline/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
@@ -8,8 +8,14 @@ import {listOnDevice, type FoundRows} from '../../core/cache/listOnDevice';
 import {historyQuery, type ListQuery} from '../../core/cache/queries';
 import {bestKnown, type History} from '../../core/cache/records';
 import type {ListViewer} from '../../core/listed';
-import {isReport, type QueuedResponse} from '../../core/outbox/commands';
+import {
+  isReport,
+  isTaskItem,
+  type QueuedResponse,
+  type TaskItem,
+} from '../../core/outbox/commands';
 import {shownRows, withPending} from '../../core/outbox/overlay';
+import {withPendingTasks} from '../../core/outbox/taskOverlay';
 import {
   withoutHistory,
   type ShownDetail,
@@ -23,7 +29,7 @@ import {useSubmissions} from './useSubmissions';
 import {useTemplates} from './useTemplates';
 import {useWatchedPart} from './useWatched';
 
-function useViewer(): ListViewer {
+export function useViewer(): ListViewer {
   const me = useWorkspace().membership;
   const chart = useOrgChart();
   const timeZone = useOrganisation().data?.timeZone;
@@ -68,10 +74,16 @@ export function useShownRecords(filters: ListQuery, enabled = true): ShownList {
   };
 }
 
+function countOpen(tasks: readonly Task[]): number {
+  return tasks.filter(({state}) => state === 'open').length;
+}
+
 interface OpenedRecord {
   record: ShownDetail | undefined;
   /** My actions and comments on it that the server has not accepted. */
   responses: QueuedResponse[];
+  /** The same for its tasks. */
+  taskItems: TaskItem[];
   /** As the server has it. Just after it is sent it has no `events`: its history has not been fetched yet. */
   query: UseQueryResult<SubmissionDetail | undefined>;
 }
@@ -94,14 +106,23 @@ export function useShownRecord(id: string): OpenedRecord {
     row && !isRefusal(query.error, 'access_denied', 'not_found')
       ? (query.data ?? bestKnown(row, undefined, forms))
       : undefined;
-  const shown = withPending(known, pending, useViewer());
+  const viewer = useViewer();
+  const shown = withPending(known, pending, viewer);
+  const tasks = withPendingTasks(known?.tasks ?? [], pending, viewer);
   return {
     record: shown && {
       ...withoutHistory(queued?.form.fields ?? []),
       ...known,
       ...shown,
+      tasks,
+      // A row's count cannot tell which of my changes have arrived without their receipts.
+      ...(known?.tasks &&
+        known.openTasks === countOpen(known.tasks) && {
+          openTasks: countOpen(tasks),
+        }),
     },
-    responses: pending.filter(item => !isReport(item)),
+    responses: pending.filter(item => !isReport(item) && !isTaskItem(item)),
+    taskItems: pending.filter(isTaskItem),
     query,
   };
 }

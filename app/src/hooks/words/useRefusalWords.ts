@@ -1,11 +1,15 @@
-import {ACTIONS} from '@crewline/domain';
+import {ACTIONS, TASK_ACTIONS} from '@crewline/domain';
 import {useTranslation} from 'react-i18next';
 import {UPLOAD_BLOCKED} from '../../core/outbox/commands/command';
 import type {Attention} from '../../core/outbox/storage/format';
 import {useErrorWords} from './useErrorWords';
 import {useTimeWords} from './useTimeWords';
 
-const CHANGES = [...ACTIONS, 'comment'] as const;
+const CHANGES = [
+  ...ACTIONS,
+  'comment',
+  ...TASK_ACTIONS.map(action => `task_${action}` as const),
+] as const;
 
 /** Why the server refused an item of the outbox. The loser of a race learns who did what. */
 export function useRefusalWords(): (attention: Attention) => string {

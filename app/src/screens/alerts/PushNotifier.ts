@@ -1,12 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {showToast} from '../../components/feedback/Toasts';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useHeldLink} from '../../navigation/HeldLinkContext';
+import type {Destination} from '../../navigation/routes';
 import {useSession} from '../../contexts/SessionContext';
 import type {OpenedNotification} from '../../device/ports';
 import {useReceivePushes} from '../../hooks/data/usePush';
 import {useErrorWords} from '../../hooks/words/useErrorWords';
+
+function destinationOf({
+  submissionId,
+  taskId,
+}: OpenedNotification): Destination | undefined {
+  if (submissionId) return {name: 'Submission', params: {id: submissionId}};
+  if (taskId) return {name: 'Task', params: {id: taskId}};
+  return taskId === null ? {name: 'Tasks'} : undefined;
+}
 
 /** Mounted once inside the navigator while someone is signed in. */
 export function PushNotifier(): null {
@@ -17,20 +27,22 @@ export function PushNotifier(): null {
   const words = useErrorWords();
   useReceivePushes();
 
-  const open = useEffectEvent(
-    ({orgId, submissionId: id}: OpenedNotification) => {
-      if (id === null || state.status !== 'signedIn') return;
-      if (orgId === state.membership.orgId)
-        return navigation.navigate('Submission', {id});
-      if (!state.me.memberships.some(other => other.orgId === orgId)) return;
+  const open = useEffectEvent((tap: OpenedNotification) => {
+    const {orgId} = tap;
+    const destination = destinationOf(tap);
+    if (!destination || state.status !== 'signedIn') return;
+    if (orgId === state.membership.orgId)
+      return navigation.dispatch(
+        CommonActions.navigate(destination.name, destination.params),
+      );
+    if (!state.me.memberships.some(other => other.orgId === orgId)) return;
 
-      held.destination = {name: 'Submission', params: {id}};
-      session.chooseOrganisation(orgId).catch((error: unknown) => {
-        held.destination = undefined;
-        showToast(words.error(error), 'error');
-      });
-    },
-  );
+    held.destination = destination;
+    session.chooseOrganisation(orgId).catch((error: unknown) => {
+      held.destination = undefined;
+      showToast(words.error(error), 'error');
+    });
+  });
   useEffect(() => notifications.onOpen(tap => open(tap)), [notifications]);
   return null;
 }

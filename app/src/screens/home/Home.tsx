@@ -10,6 +10,7 @@ import {TabScreen} from '../../components/layout/TabScreen';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {StrandedReports} from '../outbox/components/StrandedReports';
+import {MyTasks, OverdueTasks} from '../tasks/TaskCards';
 import {Advice} from './components/Advice';
 import {Drafts} from './components/Drafts';
 import {FailedDeliveries} from './components/FailedDeliveries';
@@ -46,6 +47,7 @@ const NOTICES = (
 const MY_WORK = (
   <>
     <Shortcuts />
+    <MyTasks />
     <Drafts />
     <StrandedReports />
   </>
@@ -61,6 +63,7 @@ function LeadersCards(): ReactNode {
   const serious = <Serious stage="unresolved" />;
   const side = (
     <>
+      <OverdueTasks />
       {NOTICES}
       <PushBanner />
       {MY_WORK}

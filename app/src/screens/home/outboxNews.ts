@@ -26,7 +26,9 @@ export interface OutboxNews {
 
 /** All that is left is the full-size photos of reports that have arrived. */
 function photoNews({photos, photoCount}: OutboxView, t: Words): OutboxNews {
-  const arrived = t('outbox.arrived', {count: photos.length});
+  const arrived = photos.some(({item}) => item.task)
+    ? t('outbox.arrivedAny')
+    : t('outbox.arrived', {count: photos.length});
   const news = (state: OutboxNews['state'], message: string): OutboxNews => ({
     state,
     title: t('outbox.photos', {count: photoCount}),

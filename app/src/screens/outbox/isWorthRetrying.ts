@@ -12,6 +12,7 @@ const FINAL_CODES = [
   'invalid_answers',
   'invalid_values',
   'no_parent_unit',
+  'tasks_full',
   'too_large',
   'unsupported_media',
   TAKEN_BACK,

@@ -16,6 +16,8 @@ import {dotted} from '../../lib/lists';
 import {unitTrail} from '../../lib/units';
 import type {ScreenProps} from '../../navigation/routes';
 import {useIsDesk} from '../../themes/useIsDesk';
+import {RefusedChanges} from '../tasks/components/RefusedChanges';
+import {RecordTasks} from '../tasks/RecordTasks';
 import {ActionBar} from './actions/ActionBar';
 import {AnswersCard} from './detail/AnswersCard';
 import {AuthorCard} from './detail/AuthorCard';
@@ -34,9 +36,9 @@ function OpenRecord({id}: {id: string}): ReactNode {
   const chart = useOrgChart();
   const self = useSelf();
   const offline = useLiveState() === 'offline';
-  const {record, responses, query} = useShownRecord(id);
+  const {record, responses, taskItems, query} = useShownRecord(id);
   useReadAlerts(id, query);
-  useOpenElsewhere(id, query.error);
+  useOpenElsewhere('Submission', id, query.error);
   const printing = usePrinting(query);
 
   if (!record) {
@@ -71,8 +73,10 @@ function OpenRecord({id}: {id: string}): ReactNode {
       {responses.map(item => (
         <RefusedResponse key={item.id} record={record} item={item} />
       ))}
+      <RefusedChanges items={taskItems} />
       {record.authorId !== self.id && <AuthorCard record={record} />}
       <AnswersCard record={record} />
+      <RecordTasks record={record} />
       <HistoryCard
         record={record}
         responses={responses}

@@ -9,7 +9,7 @@ import * as z from 'zod';
 import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
 import type {ShownRecord, Viewer} from '../../shownRecord';
-import {hasId, responseSchema, seenAtOf, type Command} from './command';
+import {hasEvent, responseSchema, seenAtOf, type Command} from './command';
 import {report, type QueuedReport} from './report';
 
 const schema = responseSchema.extend({
@@ -44,8 +44,6 @@ export function withdrawalOf(
   };
 }
 
-const eventsSchema = z.object({events: z.array(z.unknown())});
-
 /** One that the record has moved past changes nothing. */
 function show(
   {
@@ -64,6 +62,7 @@ function show(
   const self = {id: me.memberId, roles: me.roles};
   if (judgeAction(chart, self, record, action) !== 'allowed') return shown;
   if (action === 'escalate' && fromUnitId !== record.unitId) return shown;
+  if (action === 'close' && record.openTasks) return shown;
   const changedHands = !record.waiting && record.handlerId !== fromHandlerId;
   if (action === 'take' && changedHands) return shown;
 
@@ -100,10 +99,7 @@ export const statusAction: Command<QueuedAction, Action | 'takeOver'> = {
       seenAt: seenAtOf(item),
     });
   },
-  isReceipt(reply, id) {
-    const events = eventsSchema.safeParse(reply).data?.events ?? [];
-    return events.some(event => hasId(event, id));
-  },
+  isReceipt: hasEvent,
   isMoot: ({action}, error) =>
     action === 'withdraw' && isRefusal(error, 'not_found'),
   news: (_item, reply) => ({

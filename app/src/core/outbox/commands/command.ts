@@ -2,6 +2,7 @@ import {
   prioritySchema,
   type Comment,
   type SubmissionDetail,
+  type TaskDetail,
 } from '@crewline/domain';
 import * as z from 'zod';
 import type {Api} from '../../../api/createApi';
@@ -10,7 +11,7 @@ import {loose} from '../../../api/http/loose';
 import type {Runtime} from '../../../api/runtime';
 import {UploadBlocked} from '../../../api/upload';
 import type {FileStore} from '../../../device/ports';
-import type {ShownRecord, Viewer} from '../../shownRecord';
+import type {ShownRecord, ShownTask, Viewer} from '../../shownRecord';
 import {envelopeSchema, type Attention} from '../storage/format';
 
 /** Enough of a record to name it in the outbox. */
@@ -20,6 +21,8 @@ export const recordLabelSchema = z.object({
   confidential: z.boolean().optional(),
   priority: loose(prioritySchema),
 });
+
+export const taskLabelSchema = z.object({id: z.string(), text: z.string()});
 
 /** What every item about an existing record has. */
 export const responseSchema = envelopeSchema.extend({
@@ -35,6 +38,8 @@ export function seenAtOf(item: z.infer<typeof responseSchema>): string {
 
 export interface Summary<Name> {
   record: z.infer<typeof recordLabelSchema>;
+  /** The task that it is about, if any. */
+  task?: z.infer<typeof taskLabelSchema>;
   /** What the person did, as the locale files name it. */
   name: Name;
   /** What they wrote. */
@@ -86,25 +91,40 @@ export interface Command<Item, Name = string, Sequel = never> {
   isReceipt(reply: unknown, id: string): boolean;
   /** What is still to send once it has been accepted. */
   sequel?(item: Item, parts: SendParts<Item>): Promise<Sequel | undefined>;
+  /** A kind that has this is kept once sent, and goes like this to a restored server that lacks it. */
+  again?(item: Item): Item;
   /** Whether this failure leaves it with nothing to do. */
   isMoot?(item: Item, error: unknown): boolean;
   /** What else that reply says, if this release can read it. */
   news(
     item: Item,
     reply: unknown,
-  ): {record?: SubmissionDetail; comment?: Comment};
+  ): {record?: SubmissionDetail; comment?: Comment; task?: TaskDetail};
   /** Its record as it shows until the item is sent. Undefined when the device has none. */
   show?(
     item: Item,
     record: ShownRecord | undefined,
     viewer: Viewer,
   ): ShownRecord | undefined;
+  /** The same for its task. */
+  showTask?(
+    item: Item,
+    task: ShownTask | undefined,
+    viewer: Viewer,
+  ): ShownTask | undefined;
 }
 
 const namedSchema = z.object({id: z.string()});
 
 export function hasId(reply: unknown, id: string): boolean {
   return namedSchema.safeParse(reply).data?.id === id;
+}
+
+const eventsSchema = z.object({events: z.array(z.unknown())});
+
+export function hasEvent(reply: unknown, id: string): boolean {
+  const events = eventsSchema.safeParse(reply).data?.events ?? [];
+  return events.some(event => hasId(event, id));
 }
 
 /** The item cannot be sent with these images. */

@@ -4,9 +4,18 @@ import {isUploadHeldUp, type Command, type Lane, type Summary} from './command';
 import {comment} from './comment';
 import {photos, type QueuedPhotos} from './photos';
 import {report, type QueuedReport} from './report';
+import {task, type QueuedTask} from './task';
+import {taskChange, type QueuedTaskChange} from './taskChange';
 
 /** Everything that the outbox can hold, by its stored `kind`. */
-const COMMANDS = {report, action: statusAction, comment, photos};
+const COMMANDS = {
+  report,
+  action: statusAction,
+  comment,
+  task,
+  taskChange,
+  photos,
+};
 
 type Entry<Kind extends keyof typeof COMMANDS> = (typeof COMMANDS)[Kind];
 type NameOf<Item extends OutboxItem> = ReturnType<
@@ -19,8 +28,9 @@ export const itemSchema = z.union(
 export type OutboxItem = z.infer<typeof itemSchema>;
 /** An item that makes or changes a record. */
 export type RecordItem = Exclude<OutboxItem, QueuedPhotos>;
-/** One about a record that already exists. */
-export type QueuedResponse = Exclude<RecordItem, QueuedReport>;
+export type TaskItem = QueuedTask | QueuedTaskChange;
+/** An action or comment on a record that already exists. */
+export type QueuedResponse = Exclude<RecordItem, QueuedReport | TaskItem>;
 export type {QueuedPhotos, QueuedReport};
 
 export function commandOf<Item extends OutboxItem>({
@@ -61,4 +71,8 @@ export function isReport(item: OutboxItem | undefined): item is QueuedReport {
 /** Only an action changes its record's status. */
 export function isAction(item: OutboxItem): item is QueuedAction {
   return item.kind === 'action';
+}
+
+export function isTaskItem(item: OutboxItem): item is TaskItem {
+  return commandOf(item).showTask !== undefined;
 }

@@ -6,6 +6,7 @@ import {withSmallCopies} from '../storage/imageIds';
 import {
   blameImages,
   recordLabelSchema,
+  taskLabelSchema,
   type Command,
   type SendParts,
 } from './command';
@@ -15,10 +16,11 @@ const PART_BYTES = 16 * 1024;
 /** A little longer than a sent report can be sent again to a restored server. */
 const REPORT_MAY_RETURN_MS = 15 * 24 * 3600_000;
 
-/** The full-size photos of a report that has arrived with its small copies. */
+/** The full-size photos of a report, or of a task's note, that has arrived with its small copies. */
 const schema = envelopeSchema.extend({
   kind: z.literal('photos'),
   record: recordLabelSchema,
+  task: taskLabelSchema.optional(),
   excerpt: z.string().nullable(),
   /** Each is also its photo's media key. */
   fileIds: z.array(z.string()),
@@ -100,11 +102,16 @@ async function send(
   }
 }
 
-export const photos: Command<QueuedPhotos, 'photos'> = {
+export const photos: Command<QueuedPhotos, 'photos' | 'taskPhotos'> = {
   schema,
   goesFirst: false,
   lane: () => 'spare',
-  summary: ({record, excerpt}) => ({record, name: 'photos', words: excerpt}),
+  summary: ({record, task, excerpt}) => ({
+    record,
+    task,
+    name: task ? 'taskPhotos' : 'photos',
+    words: excerpt,
+  }),
   // The small copies stay too, or a report that is sent twice would go whole the second time.
   files: ({fileIds}) => withSmallCopies(fileIds),
   without: (item, fileIds) => ({

@@ -8,29 +8,18 @@ import {
   submissionSchema,
 } from '@crewline/domain';
 import * as z from 'zod';
-import {isRefusal} from '../../../api/http/apiError';
 import {loose} from '../../../api/http/loose';
-import {UploadBlocked} from '../../../api/upload';
-import type {FileStore} from '../../../device/ports';
 import {withoutHistory, type ShownRecord, type Viewer} from '../../shownRecord';
 import {envelopeSchema, formCopySchema} from '../storage/format';
 import {
   fileIdsIn,
-  findLost,
   imagesIn,
   mapImages,
-  smallCopyOf,
   withoutImages,
-  type HeldImage,
 } from '../storage/imageIds';
-import {
-  blameImages,
-  hasId,
-  Unsendable,
-  type Command,
-  type SendParts,
-} from './command';
+import {hasId, type Command, type SendParts} from './command';
 import type {QueuedPhotos} from './photos';
+import {fullSizesOf, sendWithImages} from './withImages';
 
 const schema = envelopeSchema.extend({
   kind: z.literal('report'),
@@ -57,81 +46,21 @@ export type QueuedReport = z.infer<typeof schema>;
 
 const arrivalSchema = z.looseObject({filledAt: z.string()});
 
-/** `firstId` is the file that goes before the record: the small copy, or else the image itself. */
-type ImageToSend = HeldImage & {firstId: string};
-
-function imagesToSend(
-  files: FileStore,
-  {form, answers}: QueuedReport,
-): Promise<ImageToSend[]> {
-  return Promise.all(
-    imagesIn(form.fields, answers).map(async image => {
-      const smallId = smallCopyOf(image.fileId);
-      const firstId = (await files.has(smallId)) ? smallId : image.fileId;
-      return {...image, firstId};
-    }),
-  );
-}
-
-/** The files without which the report cannot be sent. */
-export async function copiesSent(
-  files: FileStore,
+function send(
   item: QueuedReport,
-): Promise<string[]> {
-  return (await imagesToSend(files, item)).map(({firstId}) => firstId);
-}
-
-/** Uploads the small copies and signatures that are not done yet, then sends the record. */
-async function send(
-  item: QueuedReport,
-  {
-    api,
-    files,
-    runtime,
-    note,
-    leave,
-    onProgress,
-    signal,
-  }: SendParts<QueuedReport>,
+  parts: SendParts<QueuedReport>,
 ): Promise<unknown> {
-  const {id, form, unitId, answers, createdAt, queuedAt} = item;
-  const images = await imagesToSend(files, item);
-  const uploads = {...item.uploads};
+  const {id, form, unitId, answers, uploads, createdAt, queuedAt} = item;
+  const {api, runtime, leave} = parts;
 
-  async function upload(
-    {fileId, firstId, type}: ImageToSend,
-    done: number,
-  ): Promise<void> {
-    const total = images.length;
-    const tell = (part: number): void =>
-      onProgress({done, total, fraction: (done + part) / total});
-    tell(0);
-    const isSmall = firstId !== fileId;
-    const full = isSmall ? await files.measure(fileId) : null;
-    uploads[fileId] = await api.uploads.image(
-      {fileId: firstId, type, signal, onProgress: tell},
-      {
-        smallCopyOf: isSmall ? fileId : undefined,
-        fullBytes: full?.bytes,
-        fullSha256: full?.sha256,
-      },
-    );
-    tell(1);
-    await note({uploads: {...uploads}});
-  }
-
-  async function put(): Promise<unknown> {
+  async function request(keyOf: (fileId: string) => string): Promise<unknown> {
     await leave();
     return api.putReport(id, {
       templateId: form.id,
       templateVersion: form.version,
       fingerprint: item.fingerprint,
       unitId,
-      answers: mapImages(
-        form.fields,
-        answers,
-        fileId => uploads[fileId] ?? fileId,
-      ),
+      answers: mapImages(form.fields, answers, keyOf),
       createdAt,
       filledAt: queuedAt,
       clockSuspect: item.clockSuspect,
@@ -139,67 +68,14 @@ async function send(
     });
   }
 
-  async function uploadAndPut(): Promise<unknown> {
-    const pending = images.filter(({fileId}) => !uploads[fileId]);
-    const lost = await findLost(
-      files,
-      pending.map(({firstId}) => firstId),
-    );
-    if (lost.length > 0) {
-      const message = 'An image is no longer on this device.';
-      throw new Unsendable('image_lost', message, lost);
-    }
-
-    let done = images.length - pending.length;
-    // The images after a blocked one are tried too, so that the person is asked only once.
-    let block: UploadBlocked | undefined;
-    for (const image of pending) {
-      await upload(image, done++).catch((error: unknown) => {
-        if (error instanceof UploadBlocked) block = error;
-        if (!block) throw blameImages(error, [image.fileId]);
-      });
-    }
-    const unsent = pending
-      .map(({fileId}) => fileId)
-      .filter(fileId => !uploads[fileId]);
-    if (block) throw blameImages(block, unsent);
-
-    return put();
+  async function findArrival(): Promise<unknown> {
+    const path = `/submissions/${id}`;
+    const record = await api.get({schema: arrivalSchema, path});
+    return Date.parse(record.filledAt) === Date.parse(queuedAt) && record;
   }
 
-  /** A deactivated member's upload is refused in silence. Only the report itself tells the admins. */
-  async function putIfDeactivated(error: unknown): Promise<unknown> {
-    const wasUpload = images.some(({fileId}) => !uploads[fileId]);
-    if (wasUpload && isRefusal(error) && error.details.deactivated)
-      return put();
-    throw error;
-  }
-
-  async function uploadAgainIfMissing(error: unknown): Promise<unknown> {
-    if (!isRefusal(error, 'media_missing')) throw error;
-    const named = images.filter(({fieldKey}) => fieldKey in error.fields);
-    for (const {fileId} of named.length > 0 ? named : images)
-      delete uploads[fileId];
-    await note({uploads: {...uploads}});
-    return uploadAndPut();
-  }
-
-  /** If storage failed to note its media keys, a report that has arrived can look like one that cannot go. */
-  async function findEarlierArrival(error: unknown): Promise<unknown> {
-    if (!isRefusal(error, 'id_taken') && !(error instanceof Unsendable))
-      throw error;
-    const read = {schema: arrivalSchema, path: `/submissions/${id}`};
-    const record = await api.get(read).catch((lookup: unknown) => {
-      throw isRefusal(lookup, 'not_found') ? error : lookup;
-    });
-    if (Date.parse(record.filledAt) !== Date.parse(queuedAt)) throw error;
-    return record;
-  }
-
-  return uploadAndPut()
-    .catch(putIfDeactivated)
-    .catch(uploadAgainIfMissing)
-    .catch(findEarlierArrival);
+  const images = imagesIn(form.fields, answers);
+  return sendWithImages({images, uploads, request, findArrival}, parts);
 }
 
 export function queuedAsRecord(
@@ -244,32 +120,6 @@ export function queuedAsRecord(
   };
 }
 
-async function fullSizePhotos(
-  item: QueuedReport,
-  {files, runtime}: SendParts<QueuedReport>,
-): Promise<QueuedPhotos | undefined> {
-  const fileIds = (await imagesToSend(files, item))
-    .filter(({fileId, firstId}) => firstId !== fileId)
-    .map(({fileId}) => fileId);
-  if (fileIds.length === 0) return undefined;
-  const {v, id, order, queuedAt} = item;
-  const {record, words: excerpt} = report.summary(item);
-  return {
-    v,
-    id: `${id}-photos`,
-    order,
-    queuedAt,
-    attention: null,
-    kind: 'photos',
-    record,
-    excerpt,
-    fileIds,
-    done: [],
-    leftOut: [],
-    sentAtMs: runtime.now(),
-  };
-}
-
 export const report: Command<QueuedReport, 'report', QueuedPhotos> = {
   schema,
   goesFirst: false,
@@ -292,7 +142,14 @@ export const report: Command<QueuedReport, 'report', QueuedPhotos> = {
   }),
   send,
   isReceipt: hasId,
-  sequel: fullSizePhotos,
+  sequel: (item, parts) =>
+    fullSizesOf(
+      item,
+      report.summary(item),
+      imagesIn(item.form.fields, item.answers),
+      parts,
+    ),
+  again: item => ({...item, uploads: {}, neverSent: false, lostByServer: true}),
   news({form}, reply) {
     const row = loose(submissionSchema).safeParse(reply).data;
     return {record: row && {...row, ...withoutHistory(form.fields)}};

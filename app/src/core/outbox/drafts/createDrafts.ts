@@ -20,7 +20,7 @@ export interface DraftsView {
 
 export interface Drafts extends Watched<DraftsView> {
   /** Nothing is stored until something is entered. */
-  start(form: FormCopy, unitId: string): DraftEditor;
+  start(form: FormCopy, unitId: string, taskId?: string): DraftEditor;
   /** A draft that was left with answers under way gets the same editor again. */
   edit(draft: Draft): DraftEditor;
   /** Takes a damaged one too. */
@@ -72,13 +72,14 @@ export function createDrafts(
     reload: collection.load,
     edit: draft => busyWith(draft.id) ?? edit(draft),
     discard: id => busyWith(id)?.discard() ?? remove(id),
-    start(form, unitId) {
+    start(form, unitId, taskId) {
       const createdAt = new Date(now()).toISOString();
       return edit({
         v: 1,
         id: runtime.newId(),
         form: formCopySchema.parse(form),
         unitId,
+        taskId,
         inputs: {},
         revision: 0,
         createdAt,

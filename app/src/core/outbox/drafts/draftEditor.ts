@@ -55,8 +55,11 @@ export interface DraftEditor extends Watched<EditorState> {
   /** Saves even if the app is given no more time. */
   saveAtOnce(): void;
   discard(): Promise<void>;
-  /** Resolves with the id once the report is on the device's storage. A second call gives the same id. */
-  submit(read: ReadInputs): Promise<SubmitResult>;
+  /**
+   * Resolves with the id once it is on the device's storage, as a report unless `queueAs` makes
+   * something else of it. A second call gives the same id.
+   */
+  submit(read: ReadInputs, queueAs?: Queue['report']): Promise<SubmitResult>;
 }
 
 export function createDraftEditor(
@@ -208,7 +211,7 @@ export function createDraftEditor(
         await discard(id);
         isDiscarded = true;
       }),
-    async submit(read) {
+    async submit(read, queueAs = queue) {
       const wait = (waiting ??= {lacking: []});
       await untilNoneAwaited(read);
       waiting = undefined;
@@ -217,7 +220,7 @@ export function createDraftEditor(
         const {form, inputs} = draft();
         const {answers, problems} = read(form.fields, inputs, now());
         if (Object.keys(problems).length > 0) return {problems};
-        queueing = copy.finish(last => queue({...last, form}, answers));
+        queueing = copy.finish(last => queueAs({...last, form}, answers));
         queueing.catch(() => (queueing = null));
       }
       const lacking = wait.lacking.some(key => isShown(key, read));

@@ -1,16 +1,18 @@
-import {MOST_CHECKED} from '@crewline/domain';
+import {MOST_CHECKED, taskCheckResultSchema} from '@crewline/domain';
 import AsyncLock from 'async-lock';
 import {isRefusal, mayPass} from '../../../api/http/apiError';
 import {ignore, type Watched} from '../../../api/store';
 import {
+  commandOf,
   filesOf,
   isReport,
+  isTaskItem,
   laneOf,
   summaryOf,
   type OutboxItem,
 } from '../commands';
 import {withdrawalOf} from '../commands/action';
-import {copiesSent} from '../commands/report';
+import {copiesSent} from '../commands/withImages';
 import {createSnapshot} from '../snapshot';
 import type {MemberStorage, OutboxParts} from '../storage/memberStorage';
 import {createComparison} from './compare';
@@ -23,7 +25,7 @@ export interface Resent extends Watched<number> {
   dismiss(): Promise<void>;
 }
 
-/** A member's sent reports, kept in case the server is restored to a time before them. */
+/** A member's sent reports and changes to tasks, kept in case the server is restored to a time before them. */
 export interface Sent {
   /**
    * Takes any item that is done with. Full storage must not hold up the outbox, so it rejects only for
@@ -52,7 +54,7 @@ export function createSent(
   parts: OutboxParts,
   {prefix, items, sent, releaseFiles}: MemberStorage,
 ): Sent {
-  const {device, runtime, now} = parts;
+  const {device, api, runtime, now} = parts;
   const compare = createComparison(parts, prefix);
   const checks = new AsyncLock({maxPending: 1});
   const resent = createSnapshot(
@@ -61,6 +63,7 @@ export function createSent(
   );
   const keeping = new Set<Promise<void>>();
   let checkedAtMs = -Infinity;
+  let tasksCheckedAtMs = -Infinity;
   let isForgotten = false;
   sent.onChange(resent.outdate);
 
@@ -76,13 +79,18 @@ export function createSent(
     await releaseFiles(held);
   };
 
-  /** What was refused while the server lacked these records can go now. */
-  async function retryResponses(recordIds: string[]): Promise<void> {
-    for (const item of items.all()) {
-      if (item.attention?.code !== 'not_found') continue;
-      if (recordIds.includes(summaryOf(item).record.id))
+  async function retryNotFound(
+    isChosen: (item: OutboxItem) => boolean,
+  ): Promise<void> {
+    for (const item of items.all().sort((a, b) => a.order - b.order)) {
+      if (item.attention?.code === 'not_found' && isChosen(item))
         await items.change(item.id, held => held && {...held, attention: null});
     }
+  }
+
+  /** What was refused while the server lacked these records can go now. */
+  function retryResponses(recordIds: string[]): Promise<void> {
+    return retryNotFound(item => recordIds.includes(summaryOf(item).record.id));
   }
 
   async function dropPhotosOf(recordIds: string[]): Promise<void> {
@@ -98,12 +106,12 @@ export function createSent(
   }
 
   async function keep(item: OutboxItem): Promise<void> {
-    const {id} = summaryOf(item).record;
+    const {id} = isWithdrawal(item) ? summaryOf(item).record : item;
     const kept: Kept = {v: 1, id, keptAtMs: now(), item, fileIds: []};
     if (isWithdrawal(item)) await change(id, () => kept);
-    if (!isReport(item)) return;
-    if (item.lostByServer) await retryResponses([id]).catch(ignore);
-    const fileIds = await copiesSent(device.files, item);
+    if (!commandOf(item).again) return;
+    if (wasResent(kept)) await retryResponses([id]).catch(ignore);
+    const fileIds = await copiesSent(device.files, filesOf(item));
     await change(id, held =>
       held && isWithdrawal(held.item) ? undefined : {...kept, fileIds},
     );
@@ -120,9 +128,7 @@ export function createSent(
   }
 
   function sendAgain({id, item}: Kept): Promise<void> {
-    const again = isReport(item)
-      ? {...item, uploads: {}, neverSent: false, lostByServer: true}
-      : item;
+    const again = commandOf(item).again?.(item) ?? item;
     // Its next try waits for this lock, or the copy that is kept after it could be the one removed here.
     return device.instances.exclusive(
       `${prefix}sending/${item.id}`,
@@ -146,9 +152,7 @@ export function createSent(
     return staying;
   }
 
-  async function check(): Promise<void> {
-    if (sent.status.get() !== 'ready') await sent.load();
-    const kept = await dropOld();
+  async function checkReports(kept: Kept[]): Promise<void> {
     if (kept.length === 0) return;
     const {lost, withdrawnElsewhere, gone} = await compare(kept);
     for (const {item} of withdrawnElsewhere)
@@ -159,6 +163,33 @@ export function createSent(
       one => isReport(one.item) && !lost.includes(one),
     );
     await retryResponses(present.map(({id}) => id));
+  }
+
+  /** No checkpoint stands for these, so they are named hourly and not at each reconnect. */
+  async function checkTasks(kept: Kept[]): Promise<void> {
+    if (!isDue(tasksCheckedAtMs)) return;
+    if (kept.length > 0) {
+      const {missing} = await api.post(taskCheckResultSchema, '/tasks/check', {
+        ids: kept.map(({id}) => id),
+      });
+      const lost = kept.filter(({id}) => missing.includes(id));
+      for (const one of lost.sort((a, b) => a.item.order - b.item.order))
+        await sendAgain(one);
+    }
+    tasksCheckedAtMs = now();
+    // Their task or its record comes back from someone else's device.
+    await retryNotFound(isTaskItem);
+  }
+
+  async function check(): Promise<void> {
+    if (sent.status.get() !== 'ready') await sent.load();
+    const kept = await dropOld();
+    await checkReports(kept.filter(({item}) => !isTaskItem(item)));
+    await checkTasks(kept.filter(({item}) => isTaskItem(item)));
+  }
+
+  function isDue(lastMs: number): boolean {
+    return Math.abs(now() - lastMs) >= CHECK_EVERY_MS;
   }
 
   function startCheck(): void {
@@ -183,7 +214,7 @@ export function createSent(
     isWithdrawn,
     check: startCheck,
     checkIfDue() {
-      if (Math.abs(now() - checkedAtMs) >= CHECK_EVERY_MS) startCheck();
+      if (isDue(checkedAtMs)) startCheck();
     },
     async forget() {
       isForgotten = true;

@@ -6,12 +6,12 @@ import {itemSchema} from '../commands';
 const KEPT_MS = 14 * 24 * 3600_000;
 const UUID_LENGTH = 36;
 
-/** What to send again if the server loses a record. `id` is the record's. */
+/** What to send again if the server loses it. `id` is the record's, or for a change to a task its own. */
 export const keptSchema = z.object({
   v: z.literal(1),
   id: z.string(),
   keptAtMs: z.number(),
-  /** The report or, once it has been withdrawn, the withdrawal alone. */
+  /** Once a report has been withdrawn, the withdrawal alone. */
   item: itemSchema,
   fileIds: z.array(z.string()),
 });

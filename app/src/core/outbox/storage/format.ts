@@ -28,6 +28,8 @@ export type FormCopy = z.infer<typeof formCopySchema>;
 export const draftSchema = stored.extend({
   form: formCopySchema,
   unitId: z.string(),
+  /** It is the note with which this task will be marked done, and not a report. */
+  taskId: z.string().optional(),
   /** By field key, as entered, so not always valid yet. Images are ids in the `FileStore`. */
   inputs: z.record(z.string(), z.unknown()),
   /** Counts the saves. */

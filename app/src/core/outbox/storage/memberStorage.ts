@@ -2,7 +2,7 @@ import type {Api} from '../../../api/createApi';
 import type {Runtime} from '../../../api/runtime';
 import type {Device} from '../../../device/ports';
 import {createCollection, type Collection} from '../../collection';
-import {filesOf, isReport, itemSchema, type OutboxItem} from '../commands';
+import {filesOf, itemSchema, type OutboxItem} from '../commands';
 import type {RightOfWay} from '../sending/rightOfWay';
 import {keptSchema, type Kept} from '../sent/kept';
 import {draftSchema, type Draft} from './format';
@@ -37,7 +37,7 @@ export interface MemberStorage {
     fileIds: readonly string[],
     leavingItemId?: string,
   ): Promise<void>;
-  /** The app can be ended between queueing a report and removing its draft. */
+  /** The app can be ended between queueing an item and removing its draft. */
   dropLeftoverDraft(item: OutboxItem | undefined): Promise<void>;
 }
 
@@ -79,10 +79,10 @@ export function createMemberStorage({
     sent,
     releaseFiles,
     async dropLeftoverDraft(item) {
-      if (!isReport(item)) return;
+      if (!item || !('draftRevision' in item)) return;
       let held: string[] = [];
       await drafts.change(item.id, draft => {
-        if (draft?.revision !== item.draftRevision) return undefined;
+        if (!draft || draft.revision !== item.draftRevision) return undefined;
         held = filesOfDraft(draft);
         return null;
       });

@@ -8,6 +8,7 @@ import home from './home.json';
 import profile from './profile.json';
 import rules from './rules.json';
 import submissions from './submissions.json';
+import tasks from './tasks.json';
 import trends from './trends.json';
 
 export const esMembers = {
@@ -21,5 +22,6 @@ export const esMembers = {
   profile,
   rules,
   submissions,
+  tasks,
   trends,
 };

@@ -7,6 +7,7 @@ import {ListEnd} from '../../../components/layout/ListEnd';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useAlerts} from '../../../hooks/data/useAlerts';
+import {MyDueTasks} from '../../tasks/TaskCards';
 import {AlertCard} from './AlertCard';
 import {ReachBanners} from './ReachBanners';
 
@@ -32,6 +33,7 @@ export function AlertList(): ReactNode {
       ListHeaderComponent={
         <View className="gap-2.5">
           <ReachBanners />
+          <MyDueTasks />
         </View>
       }
       ListEmptyComponent={

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash from 'lucide-react-native/icons/trash';
+import Wrench from 'lucide-react-native/icons/wrench';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,7 +28,7 @@ import {useReadInputs} from '../../forms/hooks/useReadInputs';
 const SHOWN_AT_FIRST = 3;
 
 function DraftRow({
-  draft: {id, form, inputs, createdAt, updatedAt},
+  draft: {id, form, taskId, inputs, createdAt, updatedAt},
 }: {
   draft: Draft;
 }): ReactNode {
@@ -43,21 +44,28 @@ function DraftRow({
   const gist =
     (!sendToUnitId && gistOf(form.fields, answers)) ||
     t('drafts.started', {time: dayAndTime(createdAt)});
-  const progress = t('drafts.progress', {
-    done: Object.keys(answers).length,
-    total: shown.length,
-  });
+  const progress = taskId
+    ? t('drafts.taskNote')
+    : t('drafts.progress', {
+        done: Object.keys(answers).length,
+        total: shown.length,
+      });
 
   return (
     <View className="-mr-3 flex-row items-center gap-1">
       <ListRow
         className="flex-1"
-        leading={<IconDisc as={icon} />}
+        leading={<IconDisc as={taskId ? Wrench : icon} />}
         title={name}
         detail={`${gist}\n${dotted(progress, ago(updatedAt))}`}
         trailing={false}
         onPress={() =>
-          navigation.navigate('FillForm', {templateId: form.id, draftId: id})
+          taskId
+            ? navigation.navigate('Task', {id: taskId})
+            : navigation.navigate('FillForm', {
+                templateId: form.id,
+                draftId: id,
+              })
         }
       />
       <IconButton

@@ -1,4 +1,5 @@
 import {holdsAnyRole, RESPONDING_ROLES} from '@crewline/domain';
+import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {useHeldPresence} from '../../../components/layout/TapGuard';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useRecordCounts} from '../../../hooks/data/useSubmissions';
+import {useOverdueTaskCount} from '../../../hooks/data/useTasks';
 import {useFiledToday} from '../../submissions/list/FiledLine';
 import {useOpenList} from '../../submissions/useOpenList';
 
@@ -55,6 +57,8 @@ function Figure({name, count, onPress}: FigureProps): ReactNode {
 function DailyFigures(): ReactNode {
   const openList = useOpenList();
   const counts = useRecordCounts().data;
+  const navigation = useNavigation();
+  const overdueTasks = useOverdueTaskCount();
   const filed = useFiledToday(counts);
   return (
     <>
@@ -71,6 +75,11 @@ function DailyFigures(): ReactNode {
         />
       </View>
       <View className={PAIR}>
+        <Figure
+          name="overdueTasks"
+          count={overdueTasks}
+          onPress={() => navigation.navigate('Tasks', {view: 'overdue'})}
+        />
         <Figure
           name="filed"
           count={filed?.count}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,6 +16,7 @@ import {
   summaryOf,
   type QueuedReport,
 } from '../../../core/outbox/commands';
+import {useOpenSubject} from '../useOpenSubject';
 import {PhotoRepairs} from './PhotoRepairs';
 import {NextTry, UploadBar} from './Progress';
 import {Repairs} from './Repairs';
@@ -36,10 +36,11 @@ export const EntryCard = memo(function EntryCard({
   onTakeBack(report: QueuedReport): void;
 }): ReactNode {
   const {t} = useTranslation('outbox');
-  const navigation = useNavigation();
+  const openSubject = useOpenSubject(item);
   const chart = useOrgChart();
   const {dayAndTime} = useTimeWords();
-  const {record, name, ...summary} = summaryOf(item);
+  const {record, task, name, ...summary} = summaryOf(item);
+  const title = task?.text ?? record.templateName;
   const words = isReport(item)
     ? gistOf(item.form.fields, item.answers)
     : summary.words;
@@ -48,13 +49,11 @@ export const EntryCard = memo(function EntryCard({
   const WaysOut = isFullSize ? PhotoRepairs : Repairs;
 
   return (
-    <Card role="group" aria-label={record.templateName}>
-      <Touchable
-        className="gap-1"
-        onPress={() => navigation.navigate('Submission', {id: record.id})}>
+    <Card role="group" aria-label={title}>
+      <Touchable className="gap-1" onPress={openSubject}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="heading" className="max-w-full">
-            {record.templateName}
+            {title}
           </Text>
           <Badge
             label={t(`${isFullSize ? 'photos.state' : 'state'}.${state}`)}

@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import {Text} from '../../../components/basics/Text';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useRefusalWords} from '../../../hooks/words/useRefusalWords';
-import {isReport, type OutboxItem} from '../../../core/outbox/commands';
+import {
+  isReport,
+  isTaskItem,
+  type OutboxItem,
+} from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
 import {idsIn} from '../../../core/outbox/storage/imageIds';
 import {TAKEN_BACK} from '../../../core/outbox/commands/command';
@@ -15,10 +19,12 @@ export interface StuckItem {
 }
 
 /** Causes that the error's code alone would word falsely. */
-function causeOf({code, fields, details}: Attention) {
+function causeOf({item, attention: {code, fields, details}}: StuckItem) {
   if (code === TAKEN_BACK) return 'takenBack';
   if (details.deactivated) return 'deactivated';
+  if (code === 'not_found' && isTaskItem(item)) return 'taskGone';
   if (code !== 'invalid_values') return undefined;
+  if (fields.ownerId) return 'ownerGone';
   if (fields.templateVersion)
     return fields.templateVersion === 'not_found'
       ? 'formGone'
@@ -32,7 +38,7 @@ export function Reason({item, attention}: StuckItem): ReactNode {
   const refusalWords = useRefusalWords();
   const {problem} = useErrorWords();
   const {code, fields, fileIds} = attention;
-  const cause = causeOf(attention);
+  const cause = causeOf({item, attention});
   const refusal = cause ? t(`reason.${cause}`) : refusalWords(attention);
   const faults = isReport(item)
     ? item.form.fields.flatMap(({key, label}) => {

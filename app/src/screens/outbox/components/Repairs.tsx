@@ -9,12 +9,9 @@ import {ShareWords} from '../../../components/records/ShareWords';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {isWorthRetrying} from '../isWorthRetrying';
 import {useRepairs} from '../../../hooks/data/useOutbox';
-import {
-  isReport,
-  summaryOf,
-  type QueuedReport,
-} from '../../../core/outbox/commands';
+import {isReport, type QueuedReport} from '../../../core/outbox/commands';
 import {canGoWithoutImages} from '../../../core/outbox/repairs';
+import {useOpenSubject} from '../useOpenSubject';
 import {useReportText} from '../useReportText';
 import {Reason, type StuckItem} from './Reason';
 
@@ -23,13 +20,23 @@ function ShareReport({report}: {report: QueuedReport}): ReactNode {
   return <ShareWords text={useReportText(report, name)} />;
 }
 
-export function Repairs({item, attention}: StuckItem): ReactNode {
+interface RepairsProps extends StuckItem {
+  /** Its record or task is on screen already. */
+  isBesideSubject?: boolean;
+}
+
+export function Repairs({
+  item,
+  attention,
+  isBesideSubject = false,
+}: RepairsProps): ReactNode {
   const {t} = useTranslation(['outbox', 'common']);
   const navigation = useNavigation();
+  const openSubject = useOpenSubject(item);
   const repairs = useRepairs(item.id);
   const [discarding, setDiscarding] = useState(false);
   const report = isReport(item) ? item : undefined;
-  const sparing = report !== undefined && canGoWithoutImages(report);
+  const sparing = canGoWithoutImages(item);
   const subject = report ? 'report' : 'response';
   const button = {
     shape: 'small',
@@ -64,14 +71,8 @@ export function Repairs({item, attention}: StuckItem): ReactNode {
       )}
       {report && !sparing && <ShareReport report={report} />}
       <View className="flex-row flex-wrap gap-2">
-        {attention.details.actedFirst && (
-          <Button
-            {...button}
-            label={t('repair.see')}
-            onPress={() =>
-              navigation.navigate('Submission', {id: summaryOf(item).record.id})
-            }
-          />
+        {attention.details.actedFirst && !isBesideSubject && (
+          <Button {...button} label={t('repair.see')} onPress={openSubject} />
         )}
         {isWorthRetrying(attention) && (
           <Button

@@ -79,7 +79,7 @@ function QuietAcknowledge({record}: {record: ShownRecord}): ReactNode {
 
 /** Only what I may do now. */
 export function ActionBar({record}: {record: ShownRecord}): ReactNode {
-  const {t} = useTranslation('submissions');
+  const {t} = useTranslation(['submissions', 'tasks']);
   const {verdict, may} = useRights();
   const isDesk = useIsDesk();
   const {width} = useWindowDimensions();
@@ -94,6 +94,11 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const atTop = verdict(record, 'escalate') === 'at_top';
   const mayTakeOver = !record.waiting && may(record, 'take');
   const mayPickUp = isFiled(record) && may(record, 'acknowledge');
+  const tasksToDo = may(record, 'close') ? (record.openTasks ?? 0) : 0;
+  const reasons = [
+    tasksToDo > 0 && t('tasks:beforeClosing', {count: tasksToDo}),
+    atTop && t('hop.atTop', {unit: record.unitName}),
+  ].filter(Boolean);
 
   const asks = (action: AskedAction) =>
     ({
@@ -121,13 +126,15 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
             {...asks('escalate')}
           />
         )}
-        {may(record, 'close') && <Button {...asks('close')} />}
+        {may(record, 'close') && (
+          <Button disabled={tasksToDo > 0} {...asks('close')} />
+        )}
         {may(record, 'withdraw') && <Button {...asks('withdraw')} />}
         {record.status === 'queued' && !record.needsAttention && (
           <TakeBackButton recordId={record.id} onPress={setMistake} />
         )}
       </View>
-      {(atTop || mayTakeOver || mayPickUp) && (
+      {(reasons.length > 0 || mayTakeOver || mayPickUp) && (
         <View className="flex-row flex-wrap items-center gap-x-2">
           {mayPickUp && <QuietAcknowledge record={record} />}
           {mayTakeOver && (
@@ -138,12 +145,12 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
               className=""
             />
           )}
-          {atTop && (
+          {reasons.length > 0 && (
             <Text
               variant="detail"
               tone="soft"
               className="min-w-0 grow basis-[50%] px-1 text-right">
-              {t('hop.atTop', {unit: record.unitName})}
+              {reasons.join('\n')}
             </Text>
           )}
         </View>

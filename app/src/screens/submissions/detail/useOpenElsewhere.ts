@@ -1,12 +1,21 @@
-import {submissionSchema} from '@crewline/domain';
+import {submissionSchema, taskSchema} from '@crewline/domain';
 import {useEffect} from 'react';
 import {isRefusal} from '../../../api/http/apiError';
 import {ignore} from '../../../api/store';
 import {useHeldLink} from '../../../navigation/HeldLinkContext';
 import {useSession} from '../../../contexts/SessionContext';
 
-/** An alert's link does not name its organisation. A record that is not in this one opens in the one of mine that has it. */
-export function useOpenElsewhere(id: string, error: unknown): void {
+const READS = {
+  Submission: {under: 'submissions', schema: submissionSchema.pick({id: true})},
+  Task: {under: 'tasks', schema: taskSchema.pick({id: true})},
+};
+
+/** A message's link does not name its organisation. A record or task that is not in this one opens in the one of mine that has it. */
+export function useOpenElsewhere(
+  name: keyof typeof READS,
+  id: string,
+  error: unknown,
+): void {
   const {session} = useSession();
   const held = useHeldLink();
   const notHere = isRefusal(error, 'not_found');
@@ -18,10 +27,11 @@ export function useOpenElsewhere(id: string, error: unknown): void {
     let wanted = true;
 
     async function lookIn(orgId: string): Promise<void> {
-      const path = `/orgs/${orgId}/submissions/${encodeURIComponent(id)}`;
-      await client.get({schema: submissionSchema, path});
+      const {under, schema} = READS[name];
+      const path = `/orgs/${orgId}/${under}/${encodeURIComponent(id)}`;
+      await client.get({schema, path});
       if (!wanted) return;
-      held.destination = {name: 'Submission', params: {id}};
+      held.destination = {name, params: {id}};
       await session.chooseOrganisation(orgId);
     }
     for (const {orgId} of me.memberships) {
@@ -30,5 +40,5 @@ export function useOpenElsewhere(id: string, error: unknown): void {
     return () => {
       wanted = false;
     };
-  }, [id, notHere, session, held]);
+  }, [name, id, notHere, session, held]);
 }

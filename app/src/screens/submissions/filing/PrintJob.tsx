@@ -5,6 +5,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import type {Filing} from '../../../device/ports';
 import {dayOf} from '../../../lib/zonedTime';
 import {ThemeProvider, ThemeScope} from '../../../themes/ThemeProvider';
+import {photoKeysOfTask} from '../../tasks/PrintedTasks';
 import {PrintedPictures} from './PrintedPictures';
 import {PrintedRecord, type Printable} from './PrintedRecord';
 
@@ -24,9 +25,11 @@ export function PrintJob({
 }: PrintJobProps): ReactNode {
   const {t} = useTranslation('submissions');
   const {record, organisation} = printable;
-  const [awaited, setAwaited] = useState(() =>
-    mediaKeysOf(record.fields, record.answers),
-  );
+  const {tasks = []} = record;
+  const [awaited, setAwaited] = useState(() => [
+    ...mediaKeysOf(record.fields, record.answers),
+    ...tasks.flatMap(photoKeysOfTask),
+  ]);
   const day = dayOf(record.submittedAt, organisation.timeZone);
 
   return (
@@ -41,7 +44,9 @@ export function PrintJob({
             show={pictures => (
               <PrintedPictures
                 {...pictures}
-                smallCopies={record.smallCopies}
+                smallCopies={[record, ...tasks].flatMap(
+                  ({smallCopies}) => smallCopies,
+                )}
                 onLoad={id =>
                   setAwaited(ids => ids.filter(other => other !== id))
                 }

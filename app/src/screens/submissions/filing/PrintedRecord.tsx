@@ -14,6 +14,7 @@ import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
 import {unitTrail} from '../../../lib/units';
 import {zonedTime} from '../../../lib/zonedTime';
+import {PrintedTasks} from '../../tasks/PrintedTasks';
 import {AnswerGrid, Answers, type AnswersProps} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
 import {History} from '../history/History';
@@ -72,7 +73,7 @@ export function PrintedRecord({
   mayBeOld,
   show,
 }: Printable & Pick<Medium, 'show'>): ReactNode {
-  const {t, i18n} = useTranslation(['submissions', 'common']);
+  const {t, i18n} = useTranslation(['submissions', 'common', 'tasks']);
   const {membership, now} = useWorkspace();
   const chart = useOrgChart();
   const when = (instant: string | number): string =>
@@ -90,7 +91,7 @@ export function PrintedRecord({
     ['status', t(`common:status.${shownStatus(record)}`)],
     ['priority', t(`common:priority.${record.priority}`)],
   ] as const;
-  const {fields, answers} = record;
+  const {fields, answers, tasks = []} = record;
   const filled = {fields, answers, medium: {isPaper: true, when, show}};
 
   return (
@@ -130,8 +131,13 @@ export function PrintedRecord({
       <Section title={t('filing.answers')}>
         <Answers {...filled} />
       </Section>
+      {tasks.length > 0 && (
+        <Section title={t('tasks:title')}>
+          <PrintedTasks tasks={tasks} show={show} />
+        </Section>
+      )}
       <Section title={t('history.title')}>
-        <History record={{...record, nextAlert: null}} when={when} />
+        <History record={{...record, tasks, nextAlert: null}} when={when} />
       </Section>
       <Section title={t('filing.deliveries')}>
         <PrintedDeliveries record={record} when={when} />

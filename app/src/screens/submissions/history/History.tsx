@@ -7,13 +7,21 @@ import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import type {ShownDetail} from '../../../core/shownRecord';
 import type {QueuedResponse} from '../../../core/outbox/commands';
+import {useTaskLine} from '../../tasks/useTaskLine';
 import {historyOf, type HistoryEntry} from './entries';
 import {lineOf} from './lines';
 import type {Line, Wording} from './wording';
 
 const MINUTE_MS = 60_000;
 
-function HistoryLine({icon, tone, title, quote, detail}: Line): ReactNode {
+export function HistoryLine({
+  icon,
+  tone,
+  title,
+  quote,
+  detail,
+  children,
+}: Line & {children?: ReactNode}): ReactNode {
   return (
     <View role="listitem" className="flex-row gap-2.5 web:break-inside-avoid">
       <Icon as={icon} tone={tone} size={20} />
@@ -27,6 +35,7 @@ function HistoryLine({icon, tone, title, quote, detail}: Line): ReactNode {
             <Text selectable>{quote}</Text>
           </View>
         )}
+        {children}
       </View>
     </View>
   );
@@ -47,6 +56,7 @@ export function History({
 }: HistoryProps): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
   const chart = useOrgChart();
+  const taskLine = useTaskLine(when);
   const {span, nowMs} = useTimeWords();
   // To the nearest minute, so that a step just set for 5 minutes does not read as 4.
   const until = (instant: string): string =>
@@ -60,7 +70,7 @@ export function History({
       {(part?.entries ?? historyOf(record, responses)).map(entry => (
         <HistoryLine
           key={entry.id}
-          {...lineOf(entry, {t, record, chart, when, until})}
+          {...lineOf(entry, {t, record, chart, when, until, taskLine})}
         />
       ))}
     </View>

@@ -6,7 +6,7 @@ import {
   type Reassignment,
   type StatusEvent,
 } from '@crewline/domain';
-import type {ShownDetail} from '../../../core/shownRecord';
+import type {ShownDetail, ShownTaskEvent} from '../../../core/shownRecord';
 import type {QueuedResponse} from '../../../core/outbox/commands';
 import {groupedBy, messagesOf, type Message} from './messages';
 
@@ -20,6 +20,7 @@ export type HistoryEntry = {id: string; at: string} & (
   /** A wait began, and no alert went with it. */
   | {kind: 'untold'; why: 'noRule' | 'nobody'}
   | {kind: 'comment'; comment: Comment}
+  | {kind: 'task'; event: ShownTaskEvent; text: string}
   /** One person's messages on one occasion. */
   | {kind: 'alert'; messages: [Message, ...Message[]]}
   | {kind: 'unsent'; item: QueuedResponse}
@@ -90,7 +91,7 @@ function untoldOf(
 export function changesSince(record: ShownDetail, at: string): HistoryEntry[] {
   return historyOf(record, []).filter(
     entry =>
-      (entry.kind === 'event' || entry.kind === 'comment') &&
+      ['event', 'comment', 'task'].includes(entry.kind) &&
       msOf(entry) > msOf({at}),
   );
 }
@@ -102,6 +103,12 @@ export function historyOf(
 ): HistoryEntry[] {
   const {events, comments, nextAlert: next, overdue, updatedAt} = record;
   const messages = messagesOf(record);
+  const taskChanges = record.tasks.flatMap(({text, ...task}) =>
+    task.events.map(
+      event =>
+        ({kind: 'task', id: event.id, at: event.at, event, text}) as const,
+    ),
+  );
   // The sort is stable, so an event or comment stays ahead of the alerts that it caused.
   const past: HistoryEntry[] = [
     ...events
@@ -130,6 +137,7 @@ export function historyOf(
       comment =>
         ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
     ),
+    ...taskChanges.filter(({event}) => !event.unsent),
     ...groupedBy(
       [...messages, ...record.news],
       one => `${one.occasion}/${one.memberId}`,
@@ -148,10 +156,12 @@ export function historyOf(
   const arrived = new Set(past.map(({id}) => id));
   const entries = [...arrivalOf(record), ...past];
   if (overdue) entries.push({kind: 'overdue', id: 'overdue', at: updatedAt});
+  const unsent: HistoryEntry[] = taskChanges.filter(({event}) => event.unsent);
   for (const item of responses) {
     if (!item.attention && !arrived.has(item.id))
-      entries.push({kind: 'unsent', id: item.id, at: item.queuedAt, item});
+      unsent.push({kind: 'unsent', id: item.id, at: item.queuedAt, item});
   }
+  entries.push(...unsent.sort((a, b) => msOf(a) - msOf(b)));
   if (next) entries.push({kind: 'next', id: 'next', at: next.at, next});
   return entries;
 }

@@ -110,6 +110,8 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
         quote: entry.comment.text,
         detail: dotted(detail, entry.comment.late && t('history.late')),
       };
+    case 'task':
+      return wording.taskLine(entry.event, entry.text);
     case 'overdue':
       return {
         icon: ClockAlert,

@@ -2,7 +2,7 @@ import type {OrgChart} from '@crewline/domain';
 import type {TFunction} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
 import type {Tone} from '../../../components/basics/Text';
-import type {ShownDetail} from '../../../core/shownRecord';
+import type {ShownDetail, ShownTaskEvent} from '../../../core/shownRecord';
 
 /** An entry of the history, in words. */
 export interface Line {
@@ -21,4 +21,5 @@ export interface Wording {
   when(instant: string): string;
   /** "2 min" */
   until(instant: string): string;
+  taskLine(event: ShownTaskEvent, text?: string): Line;
 }

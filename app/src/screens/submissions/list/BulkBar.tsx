@@ -21,13 +21,14 @@ interface BulkBarProps {
 
 /** Acknowledges or closes several routine records together. */
 export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
-  const {t} = useTranslation('submissions');
+  const {t} = useTranslation(['submissions', 'tasks']);
   const [closing, setClosing] = useState(false);
   // The records as they were when Close was tapped.
   const [batch, setBatch] = useState<ShownRecord[]>([]);
   const [note, setNote] = useState('');
   const toAcknowledge = selection.targets('acknowledge');
-  const toClose = selection.targets('close');
+  const chosen = selection.targets('close');
+  const toClose = chosen.filter(({openTasks}) => !openTasks);
   function finish(): void {
     setClosing(false);
     setBatch([]);
@@ -67,7 +68,7 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
         <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
         <View className="grow basis-[35%]">
           <Text variant="label" aria-live="polite">
-            {t('bulk.chosen', {count: toClose.length})}
+            {t('bulk.chosen', {count: chosen.length})}
           </Text>
           <Text variant="caption" tone="soft">
             {t('bulk.hint')}
@@ -80,6 +81,11 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
           onPress={() => selection.choose(selection.eligible)}
         />
       </View>
+      {toClose.length < chosen.length && (
+        <Text variant="caption" tone="soft" aria-live="polite" className="px-1">
+          {t('tasks:stayOpen', {count: chosen.length - toClose.length})}
+        </Text>
+      )}
       {moreRemain && (
         <Text variant="caption" tone="soft" aria-live="polite" className="px-1">
           {t('bulk.moreRemain')}

@@ -158,9 +158,9 @@ test('a form in use gains checks, a follow-up that keeps to its answer, and thei
     await boxOf(page, 'Options').fill('Pass\nN/A');
     await tap(page, 'Done');
     await page.getByRole('radio', {name: 'Remove it'}).click();
-    await expectAccessible(page);
     await tap(page, 'Change');
     await expect(followUp).toHaveCount(1);
+    await expectAccessible(page);
   });
 
   await test.step('the preview asks it as a worker would be asked', async () => {
@@ -176,6 +176,11 @@ test('a form in use gains checks, a follow-up that keeps to its answer, and thei
   });
 
   await test.step('the rule is added once, through a lost reply', async () => {
+    await expect(
+      page.getByRole('switch', {
+        name: 'When any “Hazard” has a flagged answer',
+      }),
+    ).toBeChecked();
     await page.route('**/alert-rules', async route => {
       if (route.request().method() === 'POST')
         await ok(

@@ -28,12 +28,20 @@ export function LeaveDialog({onLeave, onStay}: LeaveDialogProps): ReactNode {
   );
 }
 
+interface LeaveGuardProps {
+  unsaved: boolean;
+  /** Stays without asking, while Back is meant for an overlay. */
+  silent?: boolean;
+}
+
 /** Asks before a screen with unsaved changes is left. */
-export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactNode {
+export function LeaveGuard({unsaved, silent}: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const {askBeforeClosing} = useDevice();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  usePreventRemove(unsaved, ({data}) => {
+    if (!silent) setLeaving(data.action);
+  });
   useEffect(
     () => (unsaved ? askBeforeClosing?.() : undefined),
     [unsaved, askBeforeClosing],

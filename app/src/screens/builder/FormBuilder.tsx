@@ -68,6 +68,7 @@ export function FormBuilder({
           form={form}
           start={start}
           hasGone={gone !== undefined}
+          isCopy={copy !== undefined}
           onCreated={() => navigation.replaceParams({id: newId})}
           onDuplicate={() =>
             navigation.replace('FormBuilder', {id: 'new', copyOf: id})

@@ -14,8 +14,6 @@ export type FormStart = TemplateWithRules & {id: string};
 export interface OfferedRule extends TestedRule {
   /** Among the rules that the form started with. */
   place: number;
-  /** For one that is sent by itself, so that sending it again adds nothing. */
-  id?: string;
 }
 
 export function asDraft(id: string, content: TemplateContent): RuleForm {

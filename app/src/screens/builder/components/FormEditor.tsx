@@ -5,6 +5,7 @@ import {
   type Template,
 } from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -39,6 +40,7 @@ interface FormEditorProps extends SavingEvents {
   start: FormStart;
   /** It was discarded, or left my units, while it was open. */
   hasGone: boolean;
+  isCopy: boolean;
   onDuplicate(): void;
 }
 
@@ -47,6 +49,7 @@ export function FormEditor({
   form,
   start,
   hasGone,
+  isCopy,
   onDuplicate,
   ...events
 }: FormEditorProps): ReactNode {
@@ -63,6 +66,7 @@ export function FormEditor({
   const [previewing, setPreviewing] = useState(false);
   const anchor = useProblemInView(scroll, saving);
   const {status = 'draft', version = 0, unpublished} = form ?? {};
+  const formId = form?.id ?? start.id;
   const edited = edits.unsaved.length > 0;
 
   return (
@@ -97,20 +101,16 @@ export function FormEditor({
         {hasGone && (
           <Banner icon={FileX} fill="high" message={t('notice.gone')} />
         )}
+        {isCopy && !rules.mayAdd && (
+          <Banner icon={BellOff} fill="high" message={t('copy.noRules')} />
+        )}
         <DetailsCard
-          formId={form?.id ?? start.id}
+          formId={formId}
           chart={chart}
           edits={edits}
           problemAt={saving.problemAt}
           anchor={anchor}
         />
-        {rules.offered.length > 0 && (
-          <OfferedRulesCard
-            form={asDraft(start.id, edits.content)}
-            offer={rules}
-            locked={!form && saving.mayExist}
-          />
-        )}
         <View ref={anchor('fields')}>
           <QuestionsCard
             edits={edits}
@@ -119,6 +119,13 @@ export function FormEditor({
             scroll={scroll}
           />
         </View>
+        {rules.offered.length > 0 && (
+          <OfferedRulesCard
+            form={asDraft(formId, edits.content)}
+            offer={rules}
+            locked={!form && saving.mayExist}
+          />
+        )}
         {form && (
           <Button
             label={t('copy.form')}
@@ -140,7 +147,7 @@ export function FormEditor({
           onDismiss={() => setPreviewing(false)}
         />
       )}
-      <LeaveGuard unsaved={edited} />
+      <LeaveGuard unsaved={edited} silent={previewing} />
     </InnerScreen>
   );
 }

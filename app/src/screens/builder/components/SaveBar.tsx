@@ -4,6 +4,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
+import {Text} from '../../../components/basics/Text';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Banner} from '../../../components/feedback/Banner';
 import type {FormEdits} from '../hooks/useFormEdits';
@@ -19,10 +20,11 @@ interface SaveBarProps {
 
 export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   const {t} = useTranslation('builder');
-  const {isSaved} = saving;
+  const {newRules} = saving;
+  const isSaved = form !== undefined && edits.unsaved.length + newRules === 0;
   const {fields} = edits.content;
   const [stranded] = useMemo(() => strandedIn(fields), [fields]);
-  const isLive = isSaved && form?.status === 'published' && !form.unpublished;
+  const isLive = isSaved && form.status === 'published' && !form.unpublished;
   const [conflict] = edits.conflicts;
   const [comparing, setComparing] = useState(false);
   if (comparing && !conflict) setComparing(false);
@@ -65,6 +67,15 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   return (
     <View className="flex-1 gap-2">
       {edits.isMerged && <Banner icon={Users} message={t('notice.merged')} />}
+      {newRules > 0 && (
+        <Text
+          variant="detail"
+          tone="soft"
+          className="text-center"
+          maxFontSizeMultiplier={1.5}>
+          {t('rules.alsoAdded', {count: newRules})}
+        </Text>
+      )}
       {saving.brokenRules.length === 0 && <FieldError message={saving.error} />}
       <View className="flex-row flex-wrap gap-2">
         <Button

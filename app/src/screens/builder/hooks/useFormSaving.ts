@@ -46,7 +46,8 @@ export interface FormSaving {
   publish(): void;
   /** Drops what has not been published: the edits, or else the whole form. */
   discard(seen: Template): Promise<void>;
-  isSaved: boolean;
+  /** How many alert rules the next save adds. */
+  newRules: number;
   busy: false | 'draft' | 'publish';
   /** A part's problem shows until that part is edited. */
   problemAt(part: Part): string | undefined;
@@ -83,7 +84,7 @@ export function useFormSaving(
   async function create(checked: TemplateContent): Promise<Template> {
     setMayExist(true);
     const added = await templates
-      .create({...checked, id: newId, alertRules: rules.chosen})
+      .create({...checked, id: newId, alertRules: rules.sentWithForm})
       .catch(error => {
         if (isRefusal(error)) setMayExist(mayExist);
         throw error;
@@ -158,7 +159,7 @@ export function useFormSaving(
       );
       setFinishes(finishes + 1);
     },
-    isSaved: form !== undefined && unsaved.length + rules.chosen.length === 0,
+    newRules: rules.chosen.length,
     busy: save.busy && tried !== undefined && tried.as,
     problemAt: part =>
       content[part] === tried?.content[part] ? save.problemAt(part) : undefined,

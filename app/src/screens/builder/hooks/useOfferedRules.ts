@@ -25,11 +25,13 @@ const FLAG_RULE_PLACE = -1;
 
 export interface RuleOffer {
   offered: OfferedRule[];
-  /** Those that the next save adds. */
-  chosen: OfferedRule[];
   mayAdd: boolean;
   toggle(rule: OfferedRule): void;
-  /** After the form is stored. A new one has taken its rules along, and an older one gets them now. */
+  /** Those that the next save adds. */
+  chosen: OfferedRule[];
+  /** Of those, the ones that a new form takes along. */
+  sentWithForm: OfferedRule[];
+  /** Adds the rule for flagged answers, once the flags themselves are stored. */
   complete(): Promise<void>;
 }
 
@@ -52,14 +54,10 @@ export function useOfferedRules(
   const gainsFlags = !hadFlags && content.fields.some(hasFlags);
   const existing = useAlertRules(mayAdd && gainsFlags).data ?? [];
 
+  const flagRule = {...flaggedAnswerRule(), templateId, place: FLAG_RULE_PLACE};
   const offered = form ? [] : offeredRules(start, content);
   if (gainsFlags && !coversEveryFlag([...offered, ...existing], templateId))
-    offered.push({
-      ...flaggedAnswerRule(),
-      id: flagRuleId,
-      templateId,
-      place: FLAG_RULE_PLACE,
-    });
+    offered.push(flagRule);
   const chosen = offered
     .filter(({place}) => mayAdd && !declined.includes(place))
     .slice(0, LIMITS.rulesWithForm);
@@ -69,8 +67,10 @@ export function useOfferedRules(
     chosen,
     mayAdd,
     toggle: ({place}) => setDeclined(toggled(declined, place)),
+    sentWithForm: chosen.filter(rule => rule !== flagRule),
     async complete() {
-      if (form) await Promise.all(chosen.map(addRule));
+      if (chosen.includes(flagRule))
+        await addRule({...flagRule, id: flagRuleId});
       if (gainsFlags) setHadFlags(true);
     },
   };

@@ -11,7 +11,7 @@ import type {Chain} from './recipients';
 /** On the organisation's clocks. What a stopped server missed goes when it is back, but never at night. */
 const REMINDING_HOURS = {from: 7, until: 18};
 const OVERDUE_DAYS = 3;
-const QUIET_DAYS = 7;
+export const QUIET_DAYS = 7;
 
 type Setup = Chain & {organisation: Pick<Organisation, 'timeZone'>};
 

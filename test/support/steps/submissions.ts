@@ -38,6 +38,10 @@ export async function openList(page: Page): Promise<void> {
   await buttonOf(page, 'Filter').waitFor();
 }
 
+export function searchBox(page: Page): Locator {
+  return page.getByRole('textbox', {name: 'Search submissions'});
+}
+
 export async function showAll(page: Page): Promise<void> {
   await page.getByRole('radio', {name: 'All', exact: true}).click();
 }

@@ -8,6 +8,7 @@ import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 import type {ShownDetail} from '../../core/shownRecord';
 import {dotted} from '../../lib/lists';
+import {recordName} from '../../lib/recordName';
 import {
   groupedBy,
   mayHaveArrived,
@@ -62,7 +63,7 @@ export function arrivalNews(
   ): ArrivalNews => ({
     state,
     title,
-    detail: dotted(record.templateName, arrivedAt),
+    detail: dotted(recordName(record), arrivedAt),
     advice,
   });
   if (isFiled(record))
@@ -88,7 +89,7 @@ export function arrivalNews(
       state: 'reached',
       title: t(`arrival.reached.${who}`, names),
       detail: dotted(
-        record.templateName,
+        recordName(record),
         second ? arrivedAt : `${resultOf(best)} ${time}`,
       ),
     };

@@ -14,6 +14,7 @@ import {useShownRecord} from '../../hooks/data/useShownRecords';
 import {useOpenElsewhere} from './detail/useOpenElsewhere';
 import {dotted} from '../../lib/lists';
 import {unitTrail} from '../../lib/units';
+import {numberOf} from '../../lib/recordName';
 import type {ScreenProps} from '../../navigation/routes';
 import {useIsDesk} from '../../themes/useIsDesk';
 import {RefusedChanges} from '../tasks/components/RefusedChanges';
@@ -60,7 +61,11 @@ function OpenRecord({id}: {id: string}): ReactNode {
   return (
     <InnerScreen
       title={record.templateName}
-      subtitle={dotted(t(`common:status.${shownStatus(record)}`), origin)}
+      subtitle={dotted(
+        numberOf(record),
+        t(`common:status.${shownStatus(record)}`),
+        origin,
+      )}
       asPane={isDesk}
       aside={
         <View className="flex-row items-center gap-2">

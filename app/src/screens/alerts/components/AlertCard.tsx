@@ -10,6 +10,7 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {isAction} from '../../../core/outbox/commands';
 import {usePending} from '../../../hooks/data/useOutbox';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
+import {recordName} from '../../../lib/recordName';
 
 const LINE = 'flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1';
 
@@ -40,7 +41,7 @@ export const AlertCard = memo(function AlertCard({
             />
           )}
           <Text variant="heading" numberOfLines={2} className="flex-1">
-            {alert.templateName}
+            {recordName(alert)}
           </Text>
         </View>
         <PriorityBadge priority={alert.priority} />

@@ -16,6 +16,7 @@ import {
 } from '../../../hooks/data/useShownRecords';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
+import {recordName} from '../../../lib/recordName';
 
 const SHOWN_FOR_MS = 3600_000;
 /** The record has the rest. */
@@ -47,7 +48,7 @@ function AdviceCard({id}: {id: string}): ReactNode {
         <Text variant="detail" tone="soft" numberOfLines={2}>
           {dotted(
             more > 0 && t('moreAdvice', {more}),
-            record.templateName,
+            recordName(record),
             advised.map(({label}) => label).join(', '),
           )}
         </Text>

@@ -1,8 +1,10 @@
+import {QUIET_DAYS} from '@crewline/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import dayjs from 'dayjs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PriorityBadge} from '../../../components/basics/Badge';
+import {Badge, PriorityBadge} from '../../../components/basics/Badge';
 import {IconDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
@@ -24,6 +26,16 @@ import {seriousList} from '../homeLists';
 import {SeeAll} from './SeeAll';
 
 const SHOWN_ON_A_PHONE = 3;
+
+/** That someone has it is no comfort once nothing has happened for a week. */
+function QuietOrProgress({record}: {record: ShownRecord}): ReactNode {
+  const {t} = useTranslation('home');
+  const days = dayjs(useTimeWords().nowMs).diff(record.updatedAt, 'day');
+  const {waiting, openTasks, unsent, needsAttention} = record;
+  if (days < QUIET_DAYS || waiting || openTasks || unsent || needsAttention)
+    return <ProgressBadge record={record} />;
+  return <Badge fill="high" label={t('serious.quiet', {days})} />;
+}
 
 /** On a wide desk its badges stand in columns. Elsewhere they go under the words. */
 function SeriousRow({record}: {record: ShownRecord}): ReactNode {
@@ -59,7 +71,7 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
           <PriorityBadge priority={record.priority} />
         </View>
         <View className={`max-w-full items-end ${inColumns ? 'w-40' : ''}`}>
-          <ProgressBadge record={record} />
+          <QuietOrProgress record={record} />
         </View>
       </View>
     </Touchable>

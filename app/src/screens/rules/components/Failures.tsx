@@ -21,6 +21,7 @@ import {useSettleFailures} from '../../../hooks/data/useDeliveries';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
+import {recordName} from '../../../lib/recordName';
 import {faultDetail} from '../faultDetail';
 
 function useSettle(): ReturnType<typeof useSettleFailures> {
@@ -35,14 +36,14 @@ function RecordLinks({records}: Pick<FailureGroup, 'records'>): ReactNode {
   const {dayAndTime} = useTimeWords();
   return (
     <View>
-      {records.map(({id, templateName, unitName, submittedAt}) => (
+      {records.map(({id, unitName, submittedAt, ...record}) => (
         <Touchable
           key={id}
           role="link"
           className="min-h-12 justify-center"
           onPress={() => navigation.navigate('Submission', {id})}>
           <Text variant="detailLabel" tone="action">
-            {dotted(templateName, unitName, dayAndTime(submittedAt))}
+            {dotted(recordName(record), unitName, dayAndTime(submittedAt))}
           </Text>
         </Touchable>
       ))}

@@ -5,6 +5,7 @@ import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {TextField} from '../../../components/inputs/TextField';
 import {useKeptText} from '../../../hooks/data/useKeptText';
 import type {ShownRecord} from '../../../core/shownRecord';
+import {recordName} from '../../../lib/recordName';
 import {useAction} from './useAction';
 
 export type AskedAction = 'takeOver' | 'escalate' | 'close' | 'withdraw';
@@ -41,6 +42,7 @@ export function ActionDialog({
       onDone();
     },
   );
+  const only = records.length === 1 ? records[0] : undefined;
   const problem = fitsLength(note, LIMITS.comment)
     ? t('ask.close.required')
     : t('tooLong', {limit: LIMITS.comment});
@@ -50,6 +52,7 @@ export function ActionDialog({
         count: records.length,
         name: records[0]?.handlerName,
       })}
+      message={only && recordName(only)}
       confirmLabel={t(`action.${action}`)}
       destructive={action === 'withdraw'}
       busy={save.busy}

@@ -34,7 +34,7 @@ export function PrintJob({
 
   return (
     <filing.PrintSheet
-      title={`${record.templateName} ${day} ${record.id.slice(0, 8)}`}
+      title={`${record.templateName} ${day} ${record.number ?? record.id.slice(0, 8)}`}
       ready={opensDialog && awaited.length === 0}
       onDone={onDone}>
       <ThemeProvider scheme="light">

@@ -14,6 +14,7 @@ import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {dotted} from '../../../lib/lists';
 import {unitTrail} from '../../../lib/units';
 import {zonedTime} from '../../../lib/zonedTime';
+import {recordName} from '../../../lib/recordName';
 import {PrintedTasks} from '../../tasks/PrintedTasks';
 import {AnswerGrid, Answers, type AnswersProps} from '../answers/Answers';
 import type {Medium} from '../answers/answerViews';
@@ -99,7 +100,7 @@ export function PrintedRecord({
       <View className="gap-1">
         <Text tone="soft">{name}</Text>
         <Heading level={1} variant="title">
-          {record.templateName}
+          {recordName(record)}
         </Heading>
         <Text variant="caption" tone="soft">
           {dotted(

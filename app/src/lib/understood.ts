@@ -1,6 +1,7 @@
 import {
   alertRuleSchema,
   canRead,
+  CONDITION_KINDS,
   conditionLevel,
   FIELD_TYPES,
   isKnown,
@@ -37,7 +38,11 @@ export function mayRead(
 export function canFill(form: {fields: Field[]; status?: string}): boolean {
   return (
     (form.status === undefined || isKnown(FORM_STATUSES, form.status)) &&
-    form.fields.every(({type}) => isKnown(FIELD_TYPES, type))
+    form.fields.every(
+      ({type, showIf}) =>
+        isKnown(FIELD_TYPES, type) &&
+        (!showIf || isKnown(CONDITION_KINDS, showIf.kind)),
+    )
   );
 }
 

@@ -69,6 +69,8 @@ test('a clean check stays submitted, waits for nobody, and is counted for its da
   });
   expect(await listed('view=needsAction')).toEqual([failed.id]);
   expect(await listed('status=filed')).toEqual([clean.id]);
+  expect(await listed('status=filed&q=EX-07')).toEqual([clean.id]);
+  expect(await listed('view=open')).toEqual([]);
   expect(await listed('status=submitted')).toHaveLength(2);
   expect(await read('/trends', company.baseManager)).toMatchObject({
     total: 2,

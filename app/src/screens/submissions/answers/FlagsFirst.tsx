@@ -47,7 +47,7 @@ function TheRest({
       <>
         {subject && <AnswerGrid {...all} fields={[subject]} />}
         <Folded>
-          <Answers {...all} />
+          <Answers {...all} only={all.fields.filter(one => one !== subject)} />
         </Folded>
       </>
     );

@@ -34,7 +34,7 @@ export function FiledLine(): ReactNode {
   const {count, filters} = filed;
   return (
     <ListRow
-      className="rounded-2xl bg-card px-4 py-1"
+      className="rounded-2xl bg-card px-4 py-1.5"
       leading={<Icon as={CircleCheck} tone="on-done" />}
       title={t('filedToday', {count, total: formatCount(count)})}
       onPress={() => setParams(filters)}

@@ -6,5 +6,6 @@ export const DEMO_LOGINS = {
   leader: 'jo@example.com',
   'region manager': 'ravi@example.com',
   'base manager': 'mere@example.com',
+  'people team': 'ngaire@example.com',
   admin: 'alex@example.com',
 } as const;

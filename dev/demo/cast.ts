@@ -15,6 +15,7 @@ export const UNITS = {
   'Crew 7': 'North Region',
   'Whangārei Yard': 'North Region',
   'Crew 12': 'Central Region',
+  'People Team': 'HQ',
 } as const;
 export type UnitName = keyof typeof UNITS;
 
@@ -36,6 +37,7 @@ export const PEOPLE = {
   grant: {name: 'Grant McLeod', role: 'leader', unit: 'Crew 12'},
   wiremu: {name: 'Wiremu Kīngi', role: 'worker', unit: 'Crew 12'},
   lucy: {name: 'Lucy Chen', role: 'worker', unit: 'Crew 12'},
+  ngaire: {name: 'Ngaire Scott', role: 'manager', unit: 'People Team'},
 } satisfies Record<string, {name: string; role: Role; unit: UnitName}>;
 export type PersonId = keyof typeof PEOPLE;
 

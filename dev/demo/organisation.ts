@@ -1,6 +1,7 @@
 import {
   EXAMPLE_IDS,
   exampleForm,
+  isConfidentialExample,
   type Channel,
   type ExampleId,
   type NewAlertRule,
@@ -131,6 +132,9 @@ export async function setUpOrganisation(
     const id = await post('/templates', {
       ...exampleForm(form, 'en'),
       unitIds: [units.get('HQ')],
+      sendToUnitId: isConfidentialExample(form)
+        ? units.get('People Team')
+        : null,
     });
     await post(`/templates/${id}/publish`, {});
     forms.set(form, id);

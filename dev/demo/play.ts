@@ -58,6 +58,9 @@ export function momentsOf(
   const id = randomUUID();
   const record = `/orgs/${orgId}/submissions/${id}`;
   const unitOf = (person: PersonId) => units.get(PEOPLE[person].unit);
+  let heldBy = unitOf(story.by);
+  const look = (who: PersonId): Promise<unknown> =>
+    stage.call(who, 'POST', `/orgs/${orgId}/alerts/read`, {submissionId: id});
 
   async function upload(image: Blob): Promise<string> {
     const form = new FormData();
@@ -97,18 +100,29 @@ export function momentsOf(
       });
     }
     const [, who, action, text] = step;
-    if (action !== 'close')
-      await stage.call(who, 'POST', `/orgs/${orgId}/alerts/read`, {
-        submissionId: id,
+    await look(who);
+    if (action === 'comment')
+      return stage.call(who, 'POST', `${record}/comments`, {
+        id: randomUUID(),
+        text,
       });
-    return action === 'comment'
-      ? stage.call(who, 'POST', `${record}/comments`, {id: randomUUID(), text})
-      : stage.call(who, 'POST', `${record}/events`, {
-          id: randomUUID(),
-          action,
-          note: text,
-          fromUnitId: action === 'escalate' ? unitOf(who) : undefined,
-        });
+    const above = UNITS[PEOPLE[who].unit];
+    const {unitId} = await stage.call<SubmissionDetail>(
+      who,
+      'POST',
+      `${record}/events`,
+      {
+        id: randomUUID(),
+        action,
+        note: text,
+        ...(action === 'escalate' && {
+          fromUnitId: heldBy,
+          toUnitId: above && units.get(above),
+        }),
+      },
+    );
+    heldBy = unitId;
+    return action === 'close' && look(story.by);
   }
 
   return [

@@ -1,5 +1,6 @@
 import type {Story} from '../story';
 import {allClear, TODAYS_CHECKS} from './checks';
+import {SPEAKING_UP} from './speakingUp';
 
 /** The last few hours, newest first. Whatever still waits is below high, so nothing is being chased at the first start. */
 export const TODAY: Story[] = [
@@ -80,4 +81,5 @@ export const TODAY: Story[] = [
     },
   },
   ...TODAYS_CHECKS,
+  ...SPEAKING_UP,
 ];

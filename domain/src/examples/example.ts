@@ -13,6 +13,8 @@ export type Example = (say: Say) => {
   defaultPriority: Priority;
   icon?: FormIcon;
   filesItself?: boolean;
+  /** The admin has to choose the one unit that it is sent to. */
+  confidential?: boolean;
   fields: FieldInput[];
   /** The answers that a leader has to hear of. */
   rules: (Condition & {priority: Priority})[];

@@ -1,4 +1,5 @@
 import {isSerious, type Priority} from '../priority';
+import {RESPONDING_ROLES} from '../scope';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Language} from '../wire/common';
 import type {Condition} from '../wire/conditions';
@@ -10,6 +11,7 @@ import {injury} from './injury';
 import {nearMiss} from './nearMiss';
 import {preStart} from './preStart';
 import {siteInspection} from './siteInspection';
+import {speakUp} from './speakUp';
 import {takeFive} from './takeFive';
 import {wellbeing} from './wellbeing';
 
@@ -21,6 +23,7 @@ const EXAMPLES = {
   takeFive,
   siteInspection,
   wellbeing,
+  speakUp,
 };
 
 export type ExampleId = keyof typeof EXAMPLES;
@@ -38,6 +41,10 @@ export function exampleForm(
   return newTemplateSchema.parse(worded(id, language));
 }
 
+export function isConfidentialExample(id: ExampleId): boolean {
+  return worded(id, 'en').confidential === true;
+}
+
 type FormRule = Omit<AlertRuleContent, 'templateId'>;
 
 function toLeaders(condition: Condition, priority: Priority): FormRule {
@@ -51,11 +58,13 @@ function toLeaders(condition: Condition, priority: Priority): FormRule {
   };
 }
 
-/** The rules that come with an example. */
+/** The rules that come with an example. The unit that a confidential one is sent to may have no leader. */
 export function exampleRules(id: ExampleId, language: Language): FormRule[] {
-  return worded(id, language).rules.map(({priority, ...condition}) =>
-    toLeaders(condition, priority),
-  );
+  const {rules, confidential} = worded(id, language);
+  return rules.map(({priority, ...condition}) => ({
+    ...toLeaders(condition, priority),
+    ...(confidential && {recipientRoles: [...RESPONDING_ROLES]}),
+  }));
 }
 
 /** The rule that the builder offers with a form's first flagged answers. */

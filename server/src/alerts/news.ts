@@ -35,6 +35,19 @@ async function nextOccasion(transaction: Db, id: string): Promise<number> {
   return (last ?? ARRIVAL) + 1;
 }
 
+/** A worker's app is mostly closed, so a push of news that is missed is no failure for the admins to look into. */
+async function unlistPushes(
+  transaction: Db,
+  submissionId: string,
+  occasion: number,
+): Promise<void> {
+  await transaction
+    .updateTable('deliveries')
+    .set({dismissed: true})
+    .where(({and}) => and({submissionId, occasion, channel: 'push'}))
+    .execute();
+}
+
 /** Tells people of a record's latest change, and of a run of them once. The transaction must hold its lock. */
 export async function tellOfNews(
   transaction: Db,
@@ -56,6 +69,8 @@ export async function tellOfNews(
     // News of a serious record must not hold up an alert about another.
     const priority = isNews(news.kind) ? 'low' : record.priority;
     await queueOccasion(transaction, {...record, priority}, occasion);
+    if (isNews(news.kind))
+      await unlistPushes(transaction, record.id, occasion.number);
     const {waiting} = withWaiting(record);
     await refreshUnacknowledged(transaction, record.id, waiting);
     await sendSignal(

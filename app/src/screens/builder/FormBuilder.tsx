@@ -2,6 +2,7 @@ import {
   EXAMPLE_IDS,
   exampleForm,
   exampleRules,
+  isConfidentialExample,
   latestContent,
   type TemplateContent,
 } from '@crewline/domain';
@@ -17,6 +18,7 @@ import {NotLoaded} from '../../components/feedback/NotLoaded';
 import {useLanguage} from '../../hooks/words/useLanguage';
 import {understandsForm} from '../../lib/understood';
 import type {ScreenProps} from '../../navigation/routes';
+import {UNIT_TO_CHOOSE} from './components/ConfidentialCard';
 import {FormEditor} from './components/FormEditor';
 import {useEditableForms} from './hooks/useEditableForms';
 import {useFormCopy} from './hooks/useFormCopy';
@@ -49,6 +51,8 @@ export function FormBuilder({
   const start = useMemo(
     () => ({
       ...(example ? exampleForm(example, language) : BLANK),
+      ...(example &&
+        isConfidentialExample(example) && {sendToUnitId: UNIT_TO_CHOOSE}),
       alertRules: example ? exampleRules(example, language) : [],
       ...copy,
       ...(gone && latestContent(gone)),

@@ -62,6 +62,7 @@ function OpenRecord({id}: {id: string}): ReactNode {
     <InnerScreen
       title={record.templateName}
       subtitle={dotted(
+        record.confidential && t('confidential'),
         numberOf(record),
         t(`common:status.${shownStatus(record)}`),
         origin,

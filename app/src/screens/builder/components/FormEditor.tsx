@@ -27,6 +27,7 @@ import {asDraft, type FormStart} from '../offeredRules';
 import {QuestionsCard} from '../questions/QuestionsCard';
 import {ArchiveButton} from './ArchiveButton';
 import {BrokenRulesDialog} from './BrokenRulesDialog';
+import {ConfidentialCard} from './ConfidentialCard';
 import {DetailsCard} from './DetailsCard';
 import {DiscardButton} from './DiscardButton';
 import {OfferedRulesCard} from './OfferedRulesCard';
@@ -117,6 +118,13 @@ export function FormEditor({
             liveFields={form && version > 0 ? form.fields : []}
             error={saving.problemAt('fields') && t('form.needsQuestion')}
             scroll={scroll}
+          />
+        </View>
+        <View ref={anchor('sendToUnitId')}>
+          <ConfidentialCard
+            chart={chart}
+            edits={edits}
+            refusal={saving.problemAt('sendToUnitId')}
           />
         </View>
         {rules.offered.length > 0 && (

@@ -23,6 +23,7 @@ export const CHECKED_PARTS: Part[] = [
   'name',
   'description',
   'unitIds',
+  'sendToUnitId',
   'fields',
 ];
 

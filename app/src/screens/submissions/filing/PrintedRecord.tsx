@@ -98,7 +98,9 @@ export function PrintedRecord({
   return (
     <View className="gap-6">
       <View className="gap-1">
-        <Text tone="soft">{name}</Text>
+        <Text tone="soft">
+          {dotted(name, record.confidential && t('confidential'))}
+        </Text>
         <Heading level={1} variant="title">
           {recordName(record)}
         </Heading>

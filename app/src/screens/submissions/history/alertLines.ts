@@ -1,4 +1,4 @@
-import {isNews, type NextAlert} from '@crewline/domain';
+import type {NextAlert} from '@crewline/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -71,21 +71,20 @@ function outcomeOf(
     : 'unreached';
 }
 
-/** One quiet line, so that a conversation still reads as one. Whatever became of its messages, it is under their Alerts. */
-function newsLine(messages: [Message, ...Message[]], {t}: Wording): Line {
-  const [{memberName: name}] = messages;
-  const tried = messages.filter(({state}) => state !== 'skipped');
-  const isUnderWay = messages.some(({state}) => state === 'pending');
-  const unreached = isUnderWay ? 'telling' : 'onlyInApp';
-  const isOpened = messages.some(({state}) => state === 'read');
-  return {
-    ...OUTCOME_LOOKS.alertFor,
-    title: t(`history.${messages.some(reached) ? 'told' : unreached}`, {name}),
-    detail: dotted(
-      ...(tried.length > 0 ? tried : messages).map(one => resultOf([one], t)),
-      isOpened && t('delivery.opened'),
-    ),
-  };
+/** Adds who was told of the comment or closing at this time. Whatever became of the messages, it is under their Alerts. */
+export function withNews(line: Line, at: string, {t, record}: Wording): Line {
+  const news = record.news.filter(one => one.at === at);
+  const told = groupedBy(news, ({memberId}) => memberId).map(messages => {
+    const states = messages.map(({state}) => state);
+    const unreached = states.includes('pending') ? 'telling' : 'onlyInApp';
+    return dotted(
+      t(`history.${messages.some(reached) ? 'told' : unreached}`, {
+        name: messages[0].memberName,
+      }),
+      states.includes('read') && t('delivery.opened'),
+    );
+  });
+  return {...line, detail: [line.detail, ...told].join('\n')};
 }
 
 export function alertLine(
@@ -94,7 +93,6 @@ export function alertLine(
 ): Line {
   const {t, when} = wording;
   const [first] = messages;
-  if (isNews(first.kind)) return newsLine(messages, wording);
   const outcome = outcomeOf(messages, wording);
   const opened = messages.some(({state}) => state === 'read');
   const tried = messages.filter(({state}) => state !== 'skipped');

@@ -138,10 +138,7 @@ export function historyOf(
         ({kind: 'comment', id: comment.id, at: comment.at, comment}) as const,
     ),
     ...taskChanges.filter(({event}) => !event.unsent),
-    ...groupedBy(
-      [...messages, ...record.news],
-      one => `${one.occasion}/${one.memberId}`,
-    ).map(
+    ...groupedBy(messages, one => `${one.occasion}/${one.memberId}`).map(
       group =>
         ({
           kind: 'alert',

@@ -1,4 +1,4 @@
-import type {Action, Reassignment} from '@crewline/domain';
+import type {Action, Comment, Reassignment} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -12,7 +12,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {summaryOf} from '../../../core/outbox/commands';
 import {dotted} from '../../../lib/lists';
-import {alertLine, nextAlertLine, untoldLine} from './alertLines';
+import {alertLine, nextAlertLine, untoldLine, withNews} from './alertLines';
 import type {HistoryEntry} from './entries';
 import type {Line, Wording} from './wording';
 
@@ -58,6 +58,19 @@ function eventLine(
   };
 }
 
+function commentLine(
+  {authorName, text, at, late}: Comment,
+  {t, when}: Wording,
+): Line {
+  return {
+    icon: MessageSquare,
+    tone: late ? 'on-high' : 'soft',
+    title: t('history.commented', {name: authorName}),
+    quote: text,
+    detail: dotted(when(at), late && t('history.late')),
+  };
+}
+
 function reassignmentLine(
   {kind, at, memberName, fromUnitName: from, toUnitName: to}: Reassignment,
   {t, when}: Wording,
@@ -95,7 +108,7 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
         detail,
       };
     case 'event':
-      return eventLine(entry, wording);
+      return withNews(eventLine(entry, wording), entry.at, wording);
     case 'reassignment':
       return reassignmentLine(entry.reassignment, wording);
     case 'untold':
@@ -103,13 +116,7 @@ export function lineOf(entry: HistoryEntry, wording: Wording): Line {
     case 'alert':
       return alertLine(entry.messages, wording);
     case 'comment':
-      return {
-        icon: MessageSquare,
-        tone: entry.comment.late ? 'on-high' : 'soft',
-        title: t('history.commented', {name: entry.comment.authorName}),
-        quote: entry.comment.text,
-        detail: dotted(detail, entry.comment.late && t('history.late')),
-      };
+      return withNews(commentLine(entry.comment, wording), entry.at, wording);
     case 'task':
       return wording.taskLine(entry.event, entry.text);
     case 'overdue':

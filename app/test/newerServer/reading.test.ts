@@ -81,6 +81,13 @@ test.each([
     true,
     false,
   ],
+  ['a follow-up', formWith({showIf: {kind: 'always'}}), true, true],
+  [
+    'a new kind of follow-up',
+    formWith({showIf: {kind: 'atLeast', value: [3]}}),
+    false,
+    false,
+  ],
 ])('a form with %s', (_name, sent, fillable, editable) => {
   const form = loose(templateSchema).parse(sent);
   expect({fillable: canFill(form), editable: understandsForm(form)}).toEqual({

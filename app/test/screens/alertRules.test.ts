@@ -63,6 +63,11 @@ function sentenceOf(
 
 test.each([
   [ruleWith('always', null, null), 'arrives'],
+  [ruleWith('flagged', null, null), 'has a flagged answer'],
+  [
+    ruleWith('flagged', 'talk', null),
+    'has a flagged answer to “Would you like to talk to someone?”',
+  ],
   [
     ruleWith('equals', 'talk', 'no'),
     'answers “No” to “Would you like to talk to someone?”',

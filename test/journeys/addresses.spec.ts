@@ -72,7 +72,7 @@ test('the list keeps its view and filters through reloads and resizes, and Back 
 
   await test.step('Home’s tile opens what it counts', async () => {
     await menu('Home');
-    await rowOf(page, 'Report needs action').click();
+    await tap(page, '1 Needs action');
     await expect(
       page.getByRole('radio', {name: 'Needs action 1'}),
     ).toBeChecked();

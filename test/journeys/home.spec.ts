@@ -1,7 +1,22 @@
-import {DESK, expect, expectAccessible, test} from '../support/browser';
+import {homePaths} from '../../bench/live/reload';
+import {addRecords} from '../../server/test/lists/records';
+import {
+  cutNetwork,
+  DESK,
+  expect,
+  expectAccessible,
+  restoreNetwork,
+  test,
+} from '../support/browser';
 import {addOrganisation} from '../support/organisation';
 import {answerBox, tap} from '../support/steps/forms';
-import {rowOf} from '../support/steps/submissions';
+import {
+  actElsewhere,
+  buttonOf,
+  expectConnection,
+  rowOf,
+  searchBox,
+} from '../support/steps/submissions';
 
 test('a new organisation is shown its first steps', async ({
   server,
@@ -72,9 +87,7 @@ test("a new alert is counted at once, and does not take the place of the row und
   await expect(
     page.getByRole('button', {name: '2 Unacknowledged alerts'}),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', {name: '2 Reports need action'}),
-  ).toBeVisible();
+  await expect(page.getByRole('button', {name: '2 Need action'})).toBeVisible();
   await expectAccessible(page);
   await expect(alerts).toHaveText([/Hazard/]);
 
@@ -84,4 +97,81 @@ test("a new alert is counted at once, and does not take the place of the row und
   await expect(
     page.getByRole('heading', {name: 'Injury report', level: 1}),
   ).toBeVisible();
+});
+
+test('Home keeps what is serious in sight until it is closed, and each figure opens its list', async ({
+  server,
+  company,
+  openAs,
+}) => {
+  const {leader, baseManager} = company;
+  const weekAgo = new Date(server.clock.now().getTime() - 8.5 * 86_400_000);
+  const [crushed = ''] = await addRecords(server, company, [
+    {priority: 'critical', answers: {what: 'Crushed leg'}},
+    {
+      priority: 'high',
+      status: 'acknowledged',
+      handlerId: leader.id,
+      submittedAt: weekAgo.toISOString(),
+      answers: {what: 'Twisted ankle'},
+    },
+    {answers: {what: 'Rut at gate 3'}},
+    {filedItself: true, waitingSince: null, answers: {what: 'Clean check'}},
+  ]);
+  const page = await openAs(baseManager, {viewport: DESK});
+  const serious = page
+    .getByRole('group', {name: 'Serious and open'})
+    .getByRole('button');
+  const rows = rowOf(page, /#\d/);
+  const goHome = () => page.getByRole('tab', {name: 'Home'}).click();
+  await expect(serious).toHaveText([
+    /Crushed leg#1 • Crew 4.*Waiting/,
+    /Twisted ankle#2.*Quiet for 8 days/,
+  ]);
+  await expect(rowOf(page, 'Rut at gate 3')).toContainText('Hazard #3');
+  await expect(rowOf(page, 'Clean check')).toBeHidden();
+  await expectAccessible(page);
+
+  await test.step('an admin sees it only while it waits', async () => {
+    const admins = await openAs(company.admin);
+    await tap(admins, '1 Serious and waiting');
+    await expect(rowOf(admins, /#\d/)).toHaveText([/Crushed leg/]);
+    await admins.goBack();
+    await actElsewhere(
+      leader,
+      {id: crushed, unitId: company.units.crew},
+      'acknowledge',
+    );
+    await expect(rowOf(admins, 'Crushed leg')).toHaveText([/Acknowledged/]);
+    await expect(buttonOf(admins, '1 Serious and waiting')).toBeHidden();
+    await expect(serious.first()).toContainText('Jo Park has it');
+  });
+
+  await searchBox(page).fill('ankle');
+  await page.keyboard.press('Enter');
+  await expect(rows).toHaveText([/Twisted ankle/]);
+  for (const [figure, listed] of [
+    ['2 Serious and open', [/Crushed leg/, /Twisted ankle/]],
+    ['1 Needs action', [/Rut at gate 3/]],
+    ['1 Filed today', [/Clean check/]],
+  ] as const) {
+    await goHome();
+    await tap(page, figure);
+    await expect(rows).toHaveText(listed);
+    await expect(searchBox(page)).toHaveValue('');
+  }
+
+  await test.step('a reconnect asks for just what the benchmark does', async () => {
+    await goHome();
+    await cutNetwork(page);
+    await expectConnection(page, 'Offline');
+    const asked = new Set<string>();
+    page.on('request', request =>
+      asked.add(request.url().split(company.id)[1] ?? ''),
+    );
+    await restoreNetwork(page);
+    await expect
+      .poll(() => asked)
+      .toEqual(new Set(homePaths({id: baseManager.id, role: 'manager'})));
+  });
 });

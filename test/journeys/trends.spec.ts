@@ -8,6 +8,7 @@ import {
 } from '../support/browser';
 import {choose} from '../support/steps/admin';
 import {tap} from '../support/steps/forms';
+import {rowOf} from '../support/steps/submissions';
 
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
@@ -38,6 +39,7 @@ test('Trends shows known records in figures, charts and words', async ({
       templateId: checkIn.id,
       authorId: [worker, leader, admin, baseManager, regionManager][index]!.id,
       status: 'acknowledged',
+      handlerId: leader.id,
       submittedAt: at(weeksAgo),
       wellbeing,
     }));
@@ -59,10 +61,8 @@ test('Trends shows known records in figures, charts and words', async ({
   const rows = (name: string) =>
     page.getByRole('list', {name}).getByRole('listitem');
   await expect(card('Reports')).toContainText('13In 12 weeks');
-  await expect(card('Open now')).toHaveText(
-    /^Open now\s+11\s+2 still waiting$/,
-    {useInnerText: true},
-  );
+  await expect(card('Open now')).toHaveText('Open now11Of any age');
+  await expect(card('Still waiting')).toHaveText('Still waiting2Of any age');
   await expect(card('Time to acknowledge')).toContainText('11 min');
   await expect(card('Time to close')).toContainText('1 h 50 min');
   await expect(rows('By form')).toHaveText(['Check-in9', 'Hazard4']);
@@ -98,6 +98,25 @@ test('Trends shows known records in figures, charts and words', async ({
 
   await choose(page, 'Unit', 'Crew 4');
   await expect(rows('By unit')).toHaveText(['Crew 412']);
+
+  await test.step('the filters are in the address, and a figure opens its records', async () => {
+    await choose(page, 'Form', 'Hazard');
+    await expect(page).toHaveURL(
+      `trends?unitId=${units.crew}&templateId=${company.hazard.id}`,
+    );
+    await page.reload();
+    await expect(card('Reports')).toContainText('3In 12 weeks');
+    await card('Reports').click();
+    await expect(rowOf(page, /#\d/)).toHaveText(Array(3).fill(/^HazardHigh/));
+    await page.goBack();
+    await expect(rows('By form')).toHaveText(['Hazard3']);
+
+    await page.goto('trends?from=2020-01-01');
+    await expect(page.getByRole('alert')).toHaveText('Choose 53 weeks at most');
+    await page.goto(`trends?unitId=${units.crew}`);
+    await expect(rows('By unit')).toHaveText(['Crew 412']);
+  });
+
   await cutNetwork(page);
   await tap(page, 'Refresh');
   await expect(page.getByText('could not be refreshed')).toBeVisible();

@@ -1,4 +1,4 @@
-import type {SubmissionFilters, Template} from '@crewline/domain';
+import type {Action, SubmissionFilters, Template} from '@crewline/domain';
 import {expect, test} from 'vitest';
 import {createI18n} from '../../src/i18n';
 import {withMemberTexts} from '../../src/i18n/memberTexts';
@@ -24,13 +24,14 @@ const record = receivedRecord('a');
 function listed(
   items: OutboxItem[],
   filters: SubmissionFilters = {},
+  fetched = [record],
 ): ShownRecord[] {
   const entries = items.map(
     item =>
       ({item, state: 'waiting', progress: null, nextTryAtMs: null}) as const,
   );
   return shownRows(
-    [record],
+    fetched,
     toOutboxView('ready', entries, []),
     filters,
     {
@@ -85,9 +86,30 @@ test.each<[SubmissionFilters, boolean]>([
   [{priority: 'high'}, false],
   [{status: 'submitted'}, false],
   [{view: 'needsAction'}, false],
+  [{view: 'open'}, false],
+  [{stage: 'unresolved'}, false],
+  [{counted: 'reports'}, false],
+  [{filed: 'false', q: 'WASH'}, true],
+  [{q: 'forklift'}, false],
 ])('a report queued at 00:10 is in the list %j: %s', (filters, expected) => {
   expect(listed([queuedReport('b')], filters)[0]?.id === 'b').toBe(expected);
 });
+
+test.each<[Action[], SubmissionFilters, boolean]>([
+  [['acknowledge'], {view: 'open', handlerId: 'manager'}, true],
+  [['acknowledge'], {view: 'open', handlerId: 'jo'}, false],
+  [['acknowledge', 'close'], {view: 'open'}, false],
+  [['acknowledge', 'close'], {status: 'closed'}, true],
+  [['escalate'], {stage: 'waiting', priority: 'medium'}, true],
+  // It is on a later page of this one already.
+  [['acknowledge'], {}, false],
+])(
+  'after an unsent %j a record joins the list %j: %s',
+  (actions, filters, joins) => {
+    const items = actions.map(action => queuedAction(action));
+    expect(listed(items, filters, [])).toHaveLength(Number(joins));
+  },
+);
 
 test('a list row opens only under the wording of its own version', () => {
   const form = queuedReport('a').form as Template;

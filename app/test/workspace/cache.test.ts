@@ -78,6 +78,30 @@ test('the cache is bounded, and never at the cost of the essentials', async () =
   expect(app.cache.queryClient.getQueryData(keys.templates)).toHaveLength(1);
 });
 
+test('searches are not stored, and push nothing out of the cache', async () => {
+  const {leader, submit} = scene.company;
+  const opened = await submit();
+  await submit({answers: {what: 'Forklift with no horn'}});
+  const app = await openWorkspace(scene, leader);
+  const {queryClient, records} = app.cache;
+  const history = keys.history(opened.id);
+  const {observer} = await showList(app, {q: 'horn'});
+  queryClient.setQueryData(
+    history,
+    records.holdDetail(await scene.record(opened.id)),
+    {updatedAt: 1},
+  );
+  for (let n = 0; n < 2 * IDLE_QUERIES_KEPT; n++)
+    queryClient.setQueryData(
+      keys.list({q: `horn ${n}`}),
+      observer.getCurrentResult().data,
+    );
+
+  await expect.poll(() => storedCache(app)).toContain('Washout');
+  expect(records.get().size).toBe(2);
+  expect(JSON.stringify([...app.disk.cache])).not.toContain('horn');
+});
+
 test('newer queries never push out the history of my own record', async () => {
   const {worker, leader, submit} = scene.company;
   const {id} = await submit();

@@ -23,7 +23,6 @@ import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
 import {recordName} from '../../../lib/recordName';
 import type {ShownRecord} from '../../../core/shownRecord';
-import {RECENT_IN_MY_UNITS} from '../homeLists';
 
 const SHOWN = 5;
 
@@ -78,13 +77,13 @@ function RecentRow({row}: {row: ShownRecord}): ReactNode {
   );
 }
 
-/** A worker's own reports, and for anyone else those of their units. */
+/** A worker's own reports, and for anyone else those of their units but for the clean checks. */
 export function Recent(): ReactNode {
   const {t} = useTranslation('home');
   const self = useSelf();
   const ofMyUnits = holdsAnyRole(self, READING_ROLES);
   const list = useShownRecords(
-    ofMyUnits ? RECENT_IN_MY_UNITS : {authorId: self.id},
+    ofMyUnits ? {filed: 'false'} : {authorId: self.id},
     useIsFocused(),
   );
   const latest = list.rows.slice(0, SHOWN);

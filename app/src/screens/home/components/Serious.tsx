@@ -22,10 +22,9 @@ import {numberOf} from '../../../lib/recordName';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {useIsWideDesk} from '../../submissions/useIsWideDesk';
 import {useOpenList} from '../../submissions/useOpenList';
-import {seriousList} from '../homeLists';
 import {SeeAll} from './SeeAll';
 
-const SHOWN_ON_A_PHONE = 3;
+const SHOWN = {phone: 3, desk: 6};
 
 /** That someone has it is no comfort once nothing has happened for a week. */
 function QuietOrProgress({record}: {record: ShownRecord}): ReactNode {
@@ -82,10 +81,10 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
 export function Serious({stage}: {stage: 'unresolved' | 'waiting'}): ReactNode {
   const {t} = useTranslation('home');
   const openList = useOpenList();
-  const {limit, ...filters} = seriousList(stage);
-  const list = useShownRecords({...filters, limit}, useIsFocused());
+  const filters = {stage, serious: 'true'} as const;
+  const list = useShownRecords({...filters, limit: SHOWN.desk}, useIsFocused());
   const {rows} = useHeldRows(
-    list.rows.slice(0, useIsDesk() ? limit : SHOWN_ON_A_PHONE),
+    list.rows.slice(0, SHOWN[useIsDesk() ? 'desk' : 'phone']),
   );
 
   if (rows.length === 0) return null;

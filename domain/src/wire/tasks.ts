@@ -71,6 +71,7 @@ export const taskSchema = z.object({
   record: z
     .object({
       id: idSchema,
+      number: z.int().nullish(),
       templateName: z.string(),
       confidential: z.boolean(),
       priority: prioritySchema,

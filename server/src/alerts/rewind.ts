@@ -27,9 +27,10 @@ async function rewind(db: Db, now: Date): Promise<void> {
       returning submission_id
     )
     update alert_timers set since = least(since, ${now}), due_at = ${now}
-    where since > ${future} or submission_id in (select submission_id from rewound)`.execute(
-    db,
-  );
+    where since > ${future} or submission_id in (
+      select submission_id from rewound
+      union select submission_id from tasks where state = 'open' and reminded_at > ${future}
+    )`.execute(db);
 }
 
 /** Brings back to the present what a fast clock scheduled: at the start, when the clock goes back, and now and then. */

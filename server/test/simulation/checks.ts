@@ -1,8 +1,15 @@
-import {isSerious, OPEN_STATUSES} from '@crewline/domain';
+import {
+  addDays,
+  dayIn,
+  instantIn,
+  isSerious,
+  isTaskOverdue,
+  OPEN_STATUSES,
+} from '@crewline/domain';
 import {expect} from 'vitest';
 import {ok} from '../../../test/support/http';
 import type {SubmissionRow} from '../../src/submissions/tables';
-import {whoMayAct, type Person, type Workplace} from './workplace';
+import {TIME_ZONE, whoMayAct, type Person, type Workplace} from './workplace';
 import type {World} from './world';
 
 const LONGEST_GAP_MS = {critical: 3_600_000, high: 24 * 3_600_000};
@@ -27,8 +34,76 @@ export async function readRecords({server, workplaces}: World): Promise<void> {
     .selectAll('submissions')
     .orderBy('position')
     .execute();
-  for (const workplace of workplaces)
+  const tasks = await server.database.db
+    .selectFrom('tasks')
+    .innerJoin('taskEvents', 'taskEvents.id', 'tasks.id')
+    .selectAll('tasks')
+    .orderBy('position')
+    .execute();
+  for (const workplace of workplaces) {
     workplace.records = records.filter(({orgId}) => orgId === workplace.id);
+    workplace.tasks = tasks.filter(({orgId}) => orgId === workplace.id);
+  }
+}
+
+/** An open task has an open record, an active owner and a next reminder. */
+function checkTasks(
+  workplace: Workplace,
+  dueAt: Map<string, string | null>,
+  nowMs: number,
+): void {
+  const inThreeDays = addDays(dayIn(TIME_ZONE, nowMs), 3);
+  for (const record of workplace.records) {
+    const open = workplace.tasks.filter(
+      ({submissionId, state}) => submissionId === record.id && state === 'open',
+    );
+    insist(
+      record.openTasks === open.length,
+      workplace,
+      `${record.id} miscounts its tasks`,
+    );
+    for (const {id, ownerId, unitId, dueOn} of open) {
+      const has = (holds: unknown, what: string) =>
+        insist(holds, workplace, `task ${id} lacks ${what}`);
+      const latest = [addDays(dueOn, 1), inThreeDays].sort()[1]!;
+      has(OPEN_STATUSES.includes(record.status), 'an open record');
+      has(unitId === record.unitId, 'its record’s unit');
+      has(
+        workplace.people.find(one => one.id === ownerId)!.active,
+        'an active owner',
+      );
+      has(
+        Date.parse(dueAt.get(record.id) ?? '') <=
+          instantIn(TIME_ZONE, latest, 7),
+        'a next reminder in time',
+      );
+    }
+  }
+}
+
+/** Since that many emails had gone, each overdue task's owner has been reminded of it. */
+export function checkReminded(
+  {server, workplaces}: World,
+  since: number,
+): void {
+  const today = dayIn(TIME_ZONE, server.clock.now().getTime());
+  const mails = server.mailer.sent.slice(since);
+  for (const workplace of workplaces)
+    for (const task of workplace.tasks.filter(one =>
+      isTaskOverdue(one, today),
+    )) {
+      const {email, optIn} = workplace.people.find(
+        ({id}) => id === task.ownerId,
+      )!;
+      const went = mails.some(
+        ({to, text}) => to === email && text.includes(task.id),
+      );
+      insist(
+        went === optIn.email,
+        workplace,
+        `task ${task.id} reminded its owner: ${went}`,
+      );
+    }
 }
 
 /** An open serious record has an active person who may act on it, or a next alert. */
@@ -39,6 +114,7 @@ export async function checkTheRule({server, workplaces}: World): Promise<void> {
     .execute();
   const dueAt = new Map(timers.map(timer => [timer.submissionId, timer.dueAt]));
   for (const workplace of workplaces) {
+    checkTasks(workplace, dueAt, server.clock.now().getTime());
     for (const {id, handlerId, unitId, priority} of seriousAndOpen(workplace)) {
       if (handlerId) {
         const mayAct = whoMayAct(workplace, unitId).some(
@@ -61,6 +137,7 @@ export async function checkTheRule({server, workplaces}: World): Promise<void> {
 /** Each call judges what has been sent since the last, against how things stand. */
 export function watchForStale({server, workplaces}: World): () => void {
   const seen = {email: 0, sms: 0};
+  const mornings = new Set<string>();
   const senders = {email: server.mailer, sms: server.smsSender};
   const byAddress = new Map(
     workplaces.flatMap(workplace =>
@@ -84,6 +161,21 @@ export function watchForStale({server, workplaces}: World): () => void {
             `"${text}" went to ${person.name}, but ${why}`,
           );
         but(person.active, 'they have left');
+        const morning = /^Your reminders for .*/.exec(text)?.[0];
+        const task = workplace.tasks.find(({id}) => text.includes(id));
+        if (morning || task)
+          but(channel === 'email' && person.optIn.email, 'they opted out');
+        if (morning) {
+          but(!mornings.has(to + morning), 'they had one that day');
+          mornings.add(to + morning);
+          continue;
+        }
+        if (task)
+          but(
+            /due /i.test(text) ===
+              (task.state === 'open' && task.ownerId === person.id),
+            'that is not how the task stands',
+          );
         if (!record) continue;
         but(
           person.optIn[channel] || record.priority === 'critical',

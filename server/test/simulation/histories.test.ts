@@ -1,13 +1,16 @@
+import {addDays, dayIn, instantIn} from '@crewline/domain';
 import {expect, onTestFinished, test} from 'vitest';
 import {settled} from '../alerts/story';
 import {
   checkReached,
+  checkReminded,
   checkShown,
   checkTheRule,
   readRecords,
   watchForStale,
 } from './checks';
-import {report, STEPS} from './steps';
+import {report, STEPS, TASK_STEPS} from './steps';
+import {TIME_ZONE} from './workplace';
 import {createWorld, shakeWorld} from './world';
 
 const HISTORIES = Number(process.env.ALERT_HISTORIES ?? 75);
@@ -21,7 +24,7 @@ const seeds = Array.from(
 );
 
 test.each(seeds)(
-  `no serious report is left with nobody in the ${SIDE_BY_SIDE} histories of seed %i`,
+  `no serious report or task is left with nobody in the ${SIDE_BY_SIDE} histories of seed %i`,
   {timeout: 300_000},
   async seed => {
     const world = await createWorld(seed, SIDE_BY_SIDE);
@@ -38,15 +41,19 @@ test.each(seeds)(
       checkNothingStale();
     }
 
-    for (let round = 0; round < ROUNDS; round++) {
-      await check(await shakeWorld(world));
+    async function takeOneOf(steps: typeof STEPS): Promise<void> {
       await Promise.all(
-        workplaces.map(async workplace => {
-          const step = round === 0 ? report : world.pick(STEPS);
-          workplace.story.push(await step(workplace, world));
-        }),
+        workplaces.map(async workplace =>
+          workplace.story.push(await world.pick(steps)(workplace, world)),
+        ),
       );
       await check();
+    }
+
+    for (let round = 0; round < ROUNDS; round++) {
+      await check(await shakeWorld(world));
+      await takeOneOf(round === 0 ? [report] : STEPS);
+      if (round % 3 === 0) await takeOneOf(TASK_STEPS);
     }
 
     world.down.clear();
@@ -64,6 +71,17 @@ test.each(seeds)(
       ({optIn}, {priority}, {isChasing}) =>
         isChasing && (optIn.email || priority === 'critical'),
     );
+
+    const mailsBefore = server.mailer.sent.length;
+    const nowMs = server.clock.now().getTime();
+    const morningMs = instantIn(
+      TIME_ZONE,
+      addDays(dayIn(TIME_ZONE, nowMs), 3),
+      7,
+    );
+    server.clock.advance({seconds: (morningMs - nowMs) / 1000});
+    await check('the third morning after that');
+    checkReminded(world, mailsBefore);
     expect(world.faults).toEqual([]);
   },
 );

@@ -1,21 +1,30 @@
 import {randomUUID} from 'node:crypto';
-import {CHANNELS} from '@crewline/domain';
+import {addDays, CHANNELS, dayIn, TASK_ACTIONS} from '@crewline/domain';
 import {expect} from 'vitest';
 import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import {reportOf} from '../../../test/support/organisation';
 import {act} from '../alerts/story';
-import {fieldsWith, whoMayAct, type Person, type Workplace} from './workplace';
+import {changeTask, giveTask} from '../tasks/steps';
+import {
+  fieldsWith,
+  TIME_ZONE,
+  whoMayAct,
+  type Person,
+  type Workplace,
+} from './workplace';
 import type {World} from './world';
 
 /** Makes all its choices before it first waits, so that a seed always gives the same ones. */
 type Step = (workplace: Workplace, world: World) => Promise<string>;
 
-/** Most often someone who has a record or is next in line for one. */
+/** Most often someone who has a record or a task, or is next in line for one. */
 function someone(workplace: Workplace, {pick}: World): Person {
-  const {people, records, admin, site} = workplace;
-  const handlers = people.filter(({id}) =>
-    records.some(({handlerId}) => handlerId === id),
+  const {people, records, tasks, admin, site} = workplace;
+  const handlers = people.filter(
+    ({id}) =>
+      records.some(({handlerId}) => handlerId === id) ||
+      tasks.some(({ownerId}) => ownerId === id),
   );
   const likely = [
     ...people,
@@ -71,6 +80,40 @@ const respond: Step = async (workplace, world) => {
   });
   expect(status).toBeOneOf(by.active ? [200, 409] : [403]);
   return `${by.name} tries to ${action} ${record.id}: ${status}`;
+};
+
+function someDay({server, pick}: World): string {
+  const today = dayIn(TIME_ZONE, server.clock.now().getTime());
+  return addDays(today, pick([-5, 0, 1, 2, 4]));
+}
+
+const addTask: Step = async (workplace, world) => {
+  const record = world.pick(workplace.records);
+  if (!record) return report(workplace, world);
+  const by = world.pick(whoMayAct(workplace, record.unitId));
+  const owner = someone(workplace, world);
+  const dueOn = someDay(world);
+  const {status} = await giveTask(by, record, owner, {dueOn});
+  expect(status).toBeOneOf([owner.active ? 201 : 422, 409]);
+  return `${by.name} gives ${owner.name} a task on ${record.id} for ${dueOn}: ${status}`;
+};
+
+const workOnTask: Step = async (workplace, world) => {
+  const task = world.pick(workplace.tasks);
+  if (!task) return addTask(workplace, world);
+  const record = workplace.records.find(({id}) => id === task.submissionId)!;
+  const action = task.state === 'open' ? world.pick(TASK_ACTIONS) : 'reopen';
+  const by =
+    action === 'done'
+      ? workplace.people.find(({id}) => id === task.ownerId)!
+      : world.pick(whoMayAct(workplace, record.unitId));
+  const terms = {
+    ownerId: action === 'reassign' ? someone(workplace, world).id : null,
+    dueOn: action === 'redate' ? someDay(world) : null,
+  };
+  const {status} = await changeTask(by, task, action, terms);
+  expect(status).toBeOneOf([200, 409, 422]);
+  return `${by.name} tries ${action} on task ${task.id} with ${JSON.stringify(terms)}: ${status}`;
 };
 
 const optOut: Step = async (workplace, world) => {
@@ -197,3 +240,6 @@ export const STEPS = [
   ...[leaveOrReturn, leaveOrReturn, changeRole, changeRole],
   ...[moveSite, moveSite, archive, editRules, reword, switchChase],
 ];
+
+/** These go beside the others, so that a history has as many of those as it would without tasks. */
+export const TASK_STEPS = [addTask, addTask, workOnTask];

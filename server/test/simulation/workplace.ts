@@ -6,7 +6,9 @@ import {
   type TestForm,
   type TestPerson,
 } from '../../../test/support/organisation';
-import type {SubmissionRow} from '../../src/submissions/tables';
+import type {SubmissionRow, TaskRow} from '../../src/records';
+
+export const TIME_ZONE = 'Pacific/Auckland';
 
 export interface Person extends TestPerson {
   active: boolean;
@@ -31,8 +33,9 @@ export interface Workplace {
   wordings: string[];
   otherRuleIds: string[];
   isChasing: boolean;
-  /** As last read from the database. */
+  /** These two are as last read from the database. */
   records: SubmissionRow[];
+  tasks: TaskRow[];
   story: string[];
 }
 
@@ -113,6 +116,7 @@ export async function addWorkplace(
     otherRuleIds: [],
     isChasing: true,
     records: [],
+    tasks: [],
     story: [],
   };
 }

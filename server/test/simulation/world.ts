@@ -96,7 +96,7 @@ export async function shakeWorld({server, down, pick}: World): Promise<string> {
     clock.set(new Date(clock.now().getTime() + hours * 3_600_000));
     return `the clock is set ${hours} hours on`;
   }
-  const minutes = pick([0.2, 1, 5, 5, 30, 60]);
+  const minutes = pick([0.2, 1, 5, 5, 30, 60, 20 * 60, 3 * 24 * 60]);
   const wait = () => clock.advance({minutes});
   await (kind === 'restart' ? server.restart(wait) : wait());
   return `${kind}: ${minutes} minutes`;

@@ -2,7 +2,7 @@ import {NEWS_CHANNELS} from '@crewline/domain';
 import {sql} from 'kysely';
 import {secondsAfter} from '../../clock';
 import type {Services} from '../../services';
-import {FOLLOW_UP_PRIORITY, isUnlisted} from './taskEvents';
+import {isUnlisted} from './taskEvents';
 
 /** A record that cannot be reviewed holds up its organisation's messages no longer than this. */
 const PATIENCE_SECONDS = 30 * 60;
@@ -31,7 +31,7 @@ export async function gatherReminders({db, clock}: Services): Promise<boolean> {
         where reminders.member_id = morning.member_id and reminders.day < morning.day and gathered
       )
       insert into deliveries (id, org_id, member_id, day, kind, channel, priority, at, due_at, dismissed)
-      select gen_random_uuid(), ${orgId}, member_id, day, 'reminders', channel, ${FOLLOW_UP_PRIORITY}, ${now}, ${now},
+      select gen_random_uuid(), ${orgId}, member_id, day, 'reminders', channel, 'low', ${now}, ${now},
         ${isUnlisted(sql`confidential`)}
       from morning, unnest(${NEWS_CHANNELS}::text[]) channel
       on conflict do nothing`.execute(db);

@@ -16,8 +16,8 @@ import type {VersionKey} from '../../templates/versions';
 import {hasDevice, obstacleOn} from '../channels/channels';
 import {SendFailure} from '../channels/sendFailure';
 import type {AlertMessage} from '../messages';
-import {FOLLOW_UP_PRIORITY} from './taskEvents';
 import {
+  FOLLOW_UP_PRIORITY,
   writeReminders,
   writeTaskMessage,
   type Envelope,

@@ -1,7 +1,6 @@
 import {
   NEWS_CHANNELS,
   taskEventMessages,
-  type Priority,
   type TaskMessageKind,
 } from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
@@ -15,9 +14,6 @@ import {
 } from '../../records';
 import type {Review} from '../chase/review';
 import {recordSignal} from '../occasions';
-
-/** Never the record's own, which a task's owner may not know. It also keeps these behind serious alerts. */
-export const FOLLOW_UP_PRIORITY: Priority = 'medium';
 
 /** Whether a failure stays off the admins' list: a missed push is usual, and a confidential record is not theirs to know of. */
 export function isUnlisted(confidential: unknown): RawBuilder<boolean> {
@@ -41,7 +37,7 @@ async function queueMessages(
   if (messages.length === 0) return;
   await sql`
     insert into deliveries (id, org_id, task_id, member_id, kind, channel, priority, occasion, at, due_at, dismissed)
-    select gen_random_uuid(), ${record.orgId}, ${taskId}, "memberId", kind, channel, ${FOLLOW_UP_PRIORITY},
+    select gen_random_uuid(), ${record.orgId}, ${taskId}, "memberId", kind, channel, 'low',
       (select count(*) from task_events where task_id = ${taskId}), ${now}, ${now}, ${isUnlisted(record.confidential)}
     from json_to_recordset(${JSON.stringify(messages)}) as message ("memberId" uuid, kind text),
       unnest(${NEWS_CHANNELS}::text[]) channel`.execute(transaction);

@@ -2,6 +2,7 @@ import {
   LANGUAGES,
   REMINDER_KINDS,
   type Member,
+  type Priority,
   type ReminderKind,
   type TaskMessageKind,
 } from '@crewline/domain';
@@ -9,7 +10,9 @@ import {translate} from '../../messages/translate';
 import type {Directory} from '../../organisations/directory';
 import type {SubmissionRow, TaskRow} from '../../records';
 import {discreetName, type AlertMessage} from '../messages';
-import {FOLLOW_UP_PRIORITY} from './taskEvents';
+
+/** How a device shows them. Never the record's own, which a task's owner may not know. They queue as low. */
+export const FOLLOW_UP_PRIORITY: Priority = 'medium';
 
 /** The rest are counted. */
 const MOST_LISTED = 30;

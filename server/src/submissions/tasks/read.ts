@@ -19,6 +19,7 @@ import type {TaskEventRow, TaskRow} from './tables';
 
 const RECORD_COLUMNS = [
   'id',
+  'number',
   'orgId',
   'templateId',
   'templateVersion',
@@ -35,9 +36,9 @@ async function presentRecord(
   services: Services,
   record: TaskRecord,
 ): Promise<Task['record']> {
-  const {id, confidential, priority, status, unitId} = record;
+  const {id, number, confidential, priority, status, unitId} = record;
   const {name: templateName} = await formOf(services, record);
-  return {id, templateName, confidential, priority, status, unitId};
+  return {id, number, templateName, confidential, priority, status, unitId};
 }
 
 /** Owning a task opens nothing of its record. */

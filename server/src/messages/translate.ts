@@ -11,7 +11,7 @@ import esExport from './locales/es/export.json' with {type: 'json'};
 import esReplies from './locales/es/replies.json' with {type: 'json'};
 import esTasks from './locales/es/tasks.json' with {type: 'json'};
 
-/** Gives plain text. A value named `count` picks the plural form. */
+/** Gives plain text. A value named `count` picks the plural form, and one named `context` a variant. */
 export type Translate = (
   key: `${'accounts' | 'alerts' | 'export' | 'replies' | 'tasks'}:${string}`,
   values?: Record<string, string | number>,
@@ -48,6 +48,7 @@ export function translate(language: Language): Translate {
       lng: language,
       replace: values,
       count: typeof values.count === 'number' ? values.count : undefined,
+      context: values.context,
       nest: false,
     });
 }

@@ -118,7 +118,7 @@ export async function settled(server: TestServer): Promise<void> {
       select 'reminder' from reminders where not gathered
       union all
       select channel from deliveries
-      where state = 'pending' and (due_at <= ${now} or tried_at is null or ${IS_LEASED})`.execute(
+      where state = 'pending' and (due_at <= ${now} or (day is not null and tried_at is null) or ${IS_LEASED})`.execute(
       server.database.db,
     );
     return rows;

@@ -50,8 +50,8 @@ const formWith = (field: object, rest: object = {}) => ({
 test.each([
   ['nothing new', formWith({}), true, true],
   ['a new property of the form', formWith({}, {owner: 'Jo'}), true, true],
-  ['a new setting that is not used', formWith({help: null}), true, true],
-  ['a new setting that is used', formWith({help: 'Be brief'}), true, false],
+  ['a new setting that is not used', formWith({suffix: null}), true, true],
+  ['a new setting that is used', formWith({suffix: 'kg'}), true, false],
   [
     'a label past this release’s limit',
     formWith({label: 'a'.repeat(5000)}),

@@ -36,6 +36,7 @@ export interface QuestionGroup {
   help?: string;
   isInSection: boolean;
   isShared: boolean;
+  /** Those that are shown, which may be none. */
   fields: Field[];
 }
 
@@ -57,15 +58,16 @@ export function cardsOf(
   shown: readonly Field[],
 ): QuestionGroup[] {
   const shownKeys = new Set(shown.map(({key}) => key));
-  return sectionsOf(fields).flatMap(({heading, help, ...section}) =>
-    runsOf(section.fields)
-      .map(run => ({
-        key: run[0].key,
-        isInSection: heading !== undefined,
-        isShared: run.length > 1,
-        fields: run.filter(({key}) => shownKeys.has(key)),
-      }))
-      .filter(card => card.fields.length > 0)
-      .map((card, place) => (place === 0 ? {...card, heading, help} : card)),
-  );
+  const isShown = ({key}: Field): boolean => shownKeys.has(key);
+  return sectionsOf(fields).flatMap(({heading, help, ...section}) => {
+    const runs = runsOf(section.fields);
+    const first = runs.find(run => run.some(isShown));
+    return runs.map(run => ({
+      key: run[0].key,
+      ...(run === first && {heading, help}),
+      isInSection: heading !== undefined,
+      isShared: run.length > 1,
+      fields: run.filter(isShown),
+    }));
+  });
 }

@@ -14,8 +14,9 @@ export interface Entered {
   inputs: Readonly<Record<string, unknown>>;
 }
 
-/** Where a form stands. Only `inputs` holds anything of a hidden question. */
-export interface DraftReading extends Entered, CheckedAnswers {
+/** Where a form stands. The answers to hidden questions count for nothing in it. */
+export interface DraftReading extends CheckedAnswers {
+  fields: readonly Field[];
   shown: Field[];
   flagged: Field[];
   /** How many more photos it can take. Below zero once hidden photos are shown again. */
@@ -33,8 +34,7 @@ export function readDraft(
     .filter(({type}) => type === 'photo')
     .flatMap(({key}) => idsIn(inputs[key]));
   return {
-    form,
-    inputs,
+    fields: form.fields,
     answers,
     problems,
     shown,

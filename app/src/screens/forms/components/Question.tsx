@@ -6,7 +6,7 @@ import {
   type Problem,
 } from '@crewline/domain';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import type {ReactNode, Ref} from 'react';
+import {memo, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
@@ -52,6 +52,38 @@ function Advice({advice}: {advice: string}): ReactNode {
   );
 }
 
+type LabelProps = Pick<
+  QuestionProps & Parts,
+  'field' | 'isShared' | 'isInSection' | 'aside'
+>;
+
+const Label = memo(function Label({
+  field: {label, required, help},
+  isShared,
+  isInSection,
+  aside,
+}: LabelProps): ReactNode {
+  const {t} = useTranslation('forms');
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-3">
+      <View className="min-w-0 grow basis-[50%]">
+        <Heading
+          level={isInSection ? 3 : 2}
+          variant={isShared ? 'body' : 'label'}
+          aria-label={required ? t('requiredLabel', {label}) : undefined}>
+          {required ? `${label}\u00a0*` : label}
+        </Heading>
+        {Boolean(help) && (
+          <Text variant="detail" tone="soft">
+            {help}
+          </Text>
+        )}
+      </View>
+      {aside}
+    </View>
+  );
+});
+
 /** What goes round every input: its label and help above, and its advice and problem below. */
 export function Question({
   field,
@@ -65,7 +97,7 @@ export function Question({
   children,
 }: QuestionProps & Parts): ReactNode {
   const {t} = useTranslation(['forms', 'common']);
-  const {label, required, help, advice} = field;
+  const {label, required, advice} = field;
   // A required check is changed, never cleared, so a list of them needs no room for that button.
   const isTight = isShared && required && isCheck(field);
   const spacing = isTight ? 'tight' : isShared ? 'shared' : 'alone';
@@ -83,22 +115,7 @@ export function Question({
       aria-label={label}
       tabIndex={-1}
       className={`border-2 web:outline-none ${SPACINGS[spacing]} ${problem ? 'border-error' : 'border-transparent'} ${problem && isShared ? 'mb-1' : ''}`}>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-3">
-        <View className="min-w-0 grow basis-[50%]">
-          <Heading
-            level={isInSection ? 3 : 2}
-            variant={isShared ? 'body' : 'label'}
-            aria-label={required ? t('requiredLabel', {label}) : undefined}>
-            {required ? `${label}\u00a0*` : label}
-          </Heading>
-          {Boolean(help) && (
-            <Text variant="detail" tone="soft">
-              {help}
-            </Text>
-          )}
-        </View>
-        {!isTight && aside}
-      </View>
+      <Label {...{field, isShared, isInSection}} aside={!isTight && aside} />
       {children}
       {isFlagged(field, input) && <Advice advice={advice || t('flagged')} />}
       {problem && (

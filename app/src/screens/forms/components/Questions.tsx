@@ -46,7 +46,7 @@ const Answerable = memo(function Answerable({
   ...placing
 }: AnswerableProps): ReactNode {
   const {key, type} = field;
-  const input = useWatchedPart(reading, ({inputs}) => inputs[key]);
+  const input = useWatchedPart(reading.source, ({draft}) => draft.inputs[key]);
   const problem = useWatchedPart(reading, now =>
     problemToShow(now, refused, key),
   );
@@ -109,7 +109,7 @@ const QuestionCard = memo(
 /** The questions that are asked, as the answers stand. */
 export function Questions({reveal, ...shared}: QuestionsProps): ReactNode {
   const {reading, refused} = shared;
-  const fields = useWatchedPart(reading, ({form}) => form.fields);
+  const fields = useWatchedPart(reading, now => now.fields);
   const shown = useWatchedPart(reading, now => now.shown);
 
   // It counts up to all the fields, so that a follow-up never pushes the last question out.
@@ -129,10 +129,9 @@ export function Questions({reveal, ...shared}: QuestionsProps): ReactNode {
   );
   const firstRefused = refused && fields.find(({key}) => key in refused)?.key;
 
-  // As contained blocks, and not flex items, a browser leaves the other cards alone at each keystroke.
-  return (
-    <View className="-mb-2.5 web:!block">
-      {cardsOf(fields, shown.slice(0, drawn)).map(({key, ...card}) => (
+  const cards = cardsOf(fields, shown.slice(0, drawn)).map(
+    ({key, ...card}) =>
+      card.fields.length > 0 && (
         <QuestionCard
           key={key}
           firstRefused={firstRefused}
@@ -140,6 +139,15 @@ export function Questions({reveal, ...shared}: QuestionsProps): ReactNode {
           {...card}
           {...shared}
         />
+      ),
+  );
+  // As contained blocks, and not flex items, React and a browser leave the other batches alone at each keystroke.
+  return (
+    <View className="-mb-2.5 web:!block">
+      {Array.from({length: Math.ceil(cards.length / BATCH)}, (_, batch) => (
+        <View key={batch} className="web:!block web:[contain:content]">
+          {cards.slice(batch * BATCH, (batch + 1) * BATCH)}
+        </View>
       ))}
     </View>
   );

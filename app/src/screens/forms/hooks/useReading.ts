@@ -1,5 +1,5 @@
 import type {Problem, Problems} from '@crewline/domain';
-import {useMemo} from 'react';
+import {useEffect, useState} from 'react';
 import type {Watched} from '../../../api/store';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {
@@ -10,24 +10,35 @@ import {
 import {sameItems} from '../../../lib/lists';
 import {useReadInputs} from './useReadInputs';
 
-export type Reading = Watched<DraftReading>;
+export interface Reading extends Watched<DraftReading> {
+  /** What it reads, which is a frame ahead of it. */
+  source: Watched<{draft: Entered}>;
+}
 
-/** Reads the form once for each change, however many parts watch it. `shown` stays the same list until it differs. */
-export function useReading(source: Watched<{draft: Entered}>): Reading {
+/** Reads the whole form only once a keystroke or a tap has been painted, so that neither waits for it. */
+export function useReading(source: Reading['source']): Reading {
   const read = useReadInputs();
   const {now} = useWorkspace();
-  return useMemo(() => {
-    let last: DraftReading | undefined;
-    function get(): DraftReading {
-      const {draft} = source.get();
-      if (last?.inputs === draft.inputs && last.form === draft.form)
-        return last;
-      const next = readDraft(draft, read, now());
-      if (last && sameItems(last.shown, next.shown)) next.shown = last.shown;
-      return (last = next);
+  const [reading] = useState(() => ({
+    ...createStore(readDraft(source.get().draft, read, now())),
+    source,
+  }));
+
+  useEffect(() => {
+    let isDue = false;
+    function refresh(): void {
+      isDue = false;
+      const {shown} = reading.get();
+      const next = readDraft(source.get().draft, read, now());
+      reading.set(sameItems(shown, next.shown) ? {...next, shown} : next);
     }
-    return {get, subscribe: source.subscribe};
-  }, [source, read, now]);
+    refresh();
+    return source.subscribe(() => {
+      if (!isDue) requestAnimationFrame(() => setTimeout(refresh));
+      isDue = true;
+    });
+  }, [reading, source, read, now]);
+  return reading;
 }
 
 /** A missing answer is pointed out only once Submit has been refused over it, so a follow-up never opens in red. */

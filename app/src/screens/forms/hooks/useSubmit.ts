@@ -12,6 +12,8 @@ import {useReadInputs} from './useReadInputs';
 
 /** Long enough for Saved to be seen. */
 const LINGER_MS = 300;
+/** A save is usually quicker, and drawing a spinner would only delay its confirmation. */
+const BUSY_AFTER_MS = 250;
 
 export interface Submitting {
   submit(): Promise<void>;
@@ -41,8 +43,9 @@ export function useSubmit(editor: DraftEditor): Submitting {
 
   async function submit(): Promise<void> {
     Keyboard.dismiss();
-    setState('busy');
+    const slow = setTimeout(() => setState('busy'), BUSY_AFTER_MS);
     const result = await editor.submit(read).catch(() => undefined);
+    clearTimeout(slow);
     if (!result) {
       setState('failed');
       AccessibilityInfo.announceForAccessibility(t('submit.failed'));

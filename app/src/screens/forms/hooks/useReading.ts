@@ -1,6 +1,6 @@
 import type {Problem, Problems} from '@crewline/domain';
 import {useEffect, useState} from 'react';
-import type {Watched} from '../../../api/store';
+import {createStore, type Watched} from '../../../api/store';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import {
   readDraft,

@@ -5,7 +5,6 @@ import {
   restoreNetwork,
   test,
 } from '../support/browser';
-import {ok} from '../support/http';
 import {
   answerBox,
   loseSignal,
@@ -14,6 +13,7 @@ import {
   submitForm,
   tap,
 } from '../support/steps/forms';
+import {actElsewhere} from '../support/steps/submissions';
 
 const ADVICE = 'Do not operate. Tag it out.';
 const ITEMS = Array.from({length: 20}, (_, index): FieldInput => ({
@@ -94,16 +94,14 @@ test('with no signal, a failed check gives its advice, asks what is wrong, and s
   await expect(advice).toContainText('Pre-start • Item 2');
   await expect(advice).toBeInViewport({ratio: 1});
   await restoreNetwork(page);
-  const {id, answers} = await onlyReportOf(company.worker);
-  expect(answers).toMatchObject({item2: 'Fail', fault: 'Pin is missing'});
+  const report = await onlyReportOf(company.worker);
+  expect(report.answers).toMatchObject({
+    item2: 'Fail',
+    fault: 'Pin is missing',
+  });
   await expect(advice).toBeVisible();
-  for (const action of ['acknowledge', 'close'])
-    await ok(
-      company.leader.org.post(`/submissions/${id}/events`, {
-        id: crypto.randomUUID(),
-        action,
-      }),
-    );
+  await actElsewhere(company.leader, report, 'acknowledge');
+  await actElsewhere(company.leader, report, 'close', 'Pin fitted');
   await expect(advice).toBeHidden();
 });
 

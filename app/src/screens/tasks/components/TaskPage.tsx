@@ -77,8 +77,8 @@ export function TaskPage({
     ({problems}) => Object.keys(problems).length > 0,
   );
   const isBegun = useWatchedPart(
-    reading,
-    ({inputs}) => !Object.values(inputs).every(isBlank),
+    editor,
+    ({draft}) => !Object.values(draft.inputs).every(isBlank),
   );
   const [isAskedFor, setAskedFor] = useState(false);
 

@@ -64,7 +64,6 @@ test('with no signal, a failed check gives its advice, asks what is wrong, and s
   );
   const screenHeight = footer!.y - header!.y;
   expect((last!.y + last!.height - top!.y) / screenHeight).toBeLessThan(3);
-  console.log('MEASURE', last!.y + last!.height - top!.y, screenHeight);
 
   await choose('Item 1', 'Fail');
   await expect(question(page, 'Item 1').getByRole('alert')).toHaveText(ADVICE);

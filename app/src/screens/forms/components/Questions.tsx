@@ -80,7 +80,7 @@ const QuestionCard = memo(
   }: CardProps): ReactNode {
     return (
       <View
-        className={`mb-2.5 rounded-2xl bg-card web:!block web:[contain:content] ${shared.isShared ? 'px-2 py-[11px]' : ''}`}>
+        className={`mb-2.5 rounded-2xl bg-card web:!block ${shared.isShared ? 'px-2 py-[11px]' : ''}`}>
         {heading !== undefined && (
           <View className={shared.isShared ? 'px-2 py-1' : 'px-4 pt-4'}>
             <Heading>{heading}</Heading>

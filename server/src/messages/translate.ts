@@ -48,7 +48,7 @@ export function translate(language: Language): Translate {
       lng: language,
       replace: values,
       count: typeof values.count === 'number' ? values.count : undefined,
-      context: values.context,
+      context: values.context?.toString(),
       nest: false,
     });
 }

@@ -47,8 +47,9 @@ export function openingMessages(
     );
 
   const fallsToNearest = (rule: AlertRule): boolean =>
-    (record.confidential || rule.recipientRoles.includes('leader')) &&
-    !namedBy(chain, record, rule).some(({active}) => active);
+    record.confidential === true ||
+    (rule.recipientRoles.includes('leader') &&
+      !namedBy(chain, record, rule).some(({active}) => active));
   if (
     !isSerious(priority) &&
     status !== 'escalated' &&

@@ -1,5 +1,4 @@
 import {isSerious, type Priority} from '../priority';
-import {RESPONDING_ROLES} from '../scope';
 import type {AlertRuleContent} from '../wire/alerts';
 import {CHANNELS, type Language} from '../wire/common';
 import type {Condition} from '../wire/conditions';
@@ -58,13 +57,11 @@ function toLeaders(condition: Condition, priority: Priority): FormRule {
   };
 }
 
-/** The rules that come with an example. The unit that a confidential one is sent to may have no leader. */
+/** The rules that come with an example. */
 export function exampleRules(id: ExampleId, language: Language): FormRule[] {
-  const {rules, confidential} = worded(id, language);
-  return rules.map(({priority, ...condition}) => ({
-    ...toLeaders(condition, priority),
-    ...(confidential && {recipientRoles: [...RESPONDING_ROLES]}),
-  }));
+  return worded(id, language).rules.map(({priority, ...condition}) =>
+    toLeaders(condition, priority),
+  );
 }
 
 /** The rule that the builder offers with a form's first flagged answers. */

@@ -10,7 +10,7 @@ import {
   type TestPerson,
 } from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
-import {addRule, settled, toldOf} from '../alerts/story';
+import {act, addRule, detailOf, settled, toldOf} from '../alerts/story';
 
 let server: TestServer;
 let company: Company;
@@ -166,4 +166,25 @@ test('a deactivated member’s attempt is listed, unnamed, only to admins who co
     {templateName: 'Confidential report'},
   ]);
   expect(await itemsOf(regionAdmin, '/refused-reports')).toEqual([]);
+});
+
+test('its author’s messages do not even call it confidential, and its texts delay no other record’s', async () => {
+  const {worker, baseManager} = company;
+  await addRule(company, {
+    priority: 'high',
+    channels: ['sms'],
+    recipientMemberIds: [baseManager.id],
+  });
+  for (let count = 0; count < 5; count++) await company.submit({form});
+  await ok(act(confidant, await company.submit({form}), 'close'));
+  await settled(server);
+  const mail = server.mailer.sent.filter(({to}) => to === worker.email);
+  expect(mail).toMatchObject([{subject: 'Report closed'}]);
+  expect(JSON.stringify(mail)).not.toMatch(/confidential|Speak up|People/i);
+
+  const ordinary = await company.submit();
+  await settled(server);
+  expect((await detailOf(company, ordinary)).deliveries).toContainEqual(
+    expect.objectContaining({memberId: baseManager.id, state: 'sent'}),
+  );
 });

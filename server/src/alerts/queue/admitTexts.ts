@@ -82,6 +82,13 @@ function messageOf(services: Services, text: Text): AlertMessage {
   return text.replyCode ? withReplyCode(message, text.replyCode) : message;
 }
 
+type Allowed = Pick<ReadyAlert, 'memberId' | 'confidential'>;
+
+/** Confidential records have their own, or the delay would show in the history of a record that others read. */
+function allowanceIdOf({memberId, confidential}: Allowed): string {
+  return `${memberId} ${confidential}`;
+}
+
 /** Takes these alerts out of their members' allowances of texts, and gives each that can be answered its code. */
 export function admitTexts(
   services: Services,
@@ -96,10 +103,13 @@ export function admitTexts(
     const now = services.clock.now();
     const {rows: recent} = await sql<{
       memberId: string;
+      confidential: boolean;
       allowance: TextAllowance;
       atMs: number;
     }>`
-      select member_id, allowance, (extract(epoch from tried_at) * 1000)::bigint as at_ms from deliveries
+      select member_id, allowance, (extract(epoch from tried_at) * 1000)::bigint as at_ms,
+        (select confidential from submissions where id = submission_id)
+      from deliveries
       where member_id = any(${memberIds}) and allowance is not null
         and tried_at between ${new Date(+now - TEXT_WINDOW_MS)} and ${secondsAfter(now, CLOCK_TOLERANCE_SECONDS)}`.execute(
       transaction,
@@ -107,9 +117,9 @@ export function admitTexts(
 
     const texts: Text[] = [];
     const held: Admission['held'] = [];
-    for (const memberId of memberIds) {
-      const isTheirs = (one: {memberId: string}): boolean =>
-        one.memberId === memberId;
+    for (const allowanceId of new Set(ready.map(allowanceIdOf))) {
+      const isTheirs = (one: Allowed): boolean =>
+        allowanceIdOf(one) === allowanceId;
       const share = shareOutTexts(
         recent.filter(isTheirs),
         ready.filter(isTheirs),

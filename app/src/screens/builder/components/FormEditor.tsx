@@ -112,19 +112,19 @@ export function FormEditor({
           problemAt={saving.problemAt}
           anchor={anchor}
         />
+        <View ref={anchor('sendToUnitId')}>
+          <ConfidentialCard
+            chart={chart}
+            edits={edits}
+            refusal={saving.problemAt('sendToUnitId')}
+          />
+        </View>
         <View ref={anchor('fields')}>
           <QuestionsCard
             edits={edits}
             liveFields={form && version > 0 ? form.fields : []}
             error={saving.problemAt('fields') && t('form.needsQuestion')}
             scroll={scroll}
-          />
-        </View>
-        <View ref={anchor('sendToUnitId')}>
-          <ConfidentialCard
-            chart={chart}
-            edits={edits}
-            refusal={saving.problemAt('sendToUnitId')}
           />
         </View>
         {rules.offered.length > 0 && (

@@ -2,7 +2,6 @@ import {
   conditionLevel,
   isSerious,
   type AlertRuleContent,
-  type Priority,
   type RuleReach,
 } from '@crewline/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -19,17 +18,17 @@ import {Text} from '../../../components/basics/Text';
 import {dotted} from '../../../lib/lists';
 import {listed} from '../../../lib/ruleSentence';
 import {unitChoices} from '../../../lib/units';
-import {previewFrom, unitsOf, type RuleScene} from '../ruleScene';
+import {formOf, previewFrom, unitsOf, type RuleScene} from '../ruleScene';
 
 const PEOPLE_SHOWN = 20;
 const UNITS_NAMED = 5;
 
 function Recipient({
   reach: {member, channels, skipped, canOpen, asNearest},
-  priority,
+  whyNearest,
 }: {
   reach: RuleReach;
-  priority: Priority;
+  whyNearest: 'always' | 'noLeader' | 'confidential';
 }): ReactNode {
   const {t} = useTranslation(['rules', 'common']);
   const warnings = [
@@ -49,7 +48,7 @@ function Recipient({
         </Text>
         {asNearest && (
           <Text variant="detail" tone="soft">
-            {t(isSerious(priority) ? 'reach.always' : 'reach.noLeader')}
+            {t(`reach.${whyNearest}`)}
           </Text>
         )}
         {warnings.map(warning => (
@@ -110,6 +109,7 @@ export const ReachCard = memo(function ReachCard({
     rule,
     unit.id,
   );
+  const usually = isSerious(priority) ? 'always' : 'noLeader';
   const names = unreached.slice(0, UNITS_NAMED).map(({name}) => name);
   if (unreached.length > UNITS_NAMED)
     names.push(t('reach.moreUnits', {total: unreached.length - UNITS_NAMED}));
@@ -132,7 +132,13 @@ export const ReachCard = memo(function ReachCard({
         />
       )}
       {recipients.slice(0, PEOPLE_SHOWN).map(reach => (
-        <Recipient key={reach.member.id} reach={reach} priority={priority} />
+        <Recipient
+          key={reach.member.id}
+          reach={reach}
+          whyNearest={
+            formOf(scene, rule)?.sendToUnitId ? 'confidential' : usually
+          }
+        />
       ))}
       {recipients.length > PEOPLE_SHOWN && (
         <Text tone="soft">

@@ -54,6 +54,17 @@ test(
       ).not.toEqual([]);
     }
     const {org} = await signInToDemo(server, DEMO_LOGINS['base manager']);
+    expect(
+      (await ok(org.get('/submissions?status=submitted'))).items,
+    ).toContainEqual(
+      expect.objectContaining({
+        waiting: true,
+        flags: expect.objectContaining({label: 'Brakes and steering'}),
+      }),
+    );
+    expect(
+      (await ok(org.get('/submissions?status=filed'))).items.length,
+    ).toBeGreaterThan(20);
     const {weeks}: Trends = await ok(org.get('/trends'));
     expect(
       weeks.filter(week => week.wellbeing !== null).length,

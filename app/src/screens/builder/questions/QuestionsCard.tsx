@@ -4,7 +4,13 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, View, type ScrollView} from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import type {AnimatedRef} from 'react-native-reanimated';
 import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
@@ -33,6 +39,9 @@ const BLANK: Omit<Field, 'key'> = {
   dateInput: 'popup',
 };
 
+/** After adding, the list ends this far down the window: new questions show above, and any new rule below. */
+const LIST_END_SHARE = 0.35;
+
 interface QuestionsCardProps {
   edits: FormEdits;
   /** Those of the version in use. */
@@ -57,6 +66,8 @@ export function QuestionsCard({
   const [pasting, setPasting] = useUnsavedState('pasting', false);
   const [lastMove, setLastMove] = useState('');
   const justAdded = useRef(false);
+  const listEnd = useRef<View>(null);
+  const {height} = useWindowDimensions();
   const {fields} = content;
   const keys = rowsOf(fields).map(({key}) => key);
   const total = fields.length;
@@ -79,8 +90,17 @@ export function QuestionsCard({
   });
 
   function showAdded(): void {
-    if (justAdded.current) scroll.current?.scrollToEnd({animated: false});
+    if (!justAdded.current) return;
     justAdded.current = false;
+    listEnd.current?.measureInWindow((_left, top) =>
+      scroll.current?.scrollTo({
+        y: Math.max(
+          0,
+          reorder.scrolledPx.get() + top - height * LIST_END_SHARE,
+        ),
+        animated: false,
+      }),
+    );
   }
 
   return (
@@ -112,28 +132,30 @@ export function QuestionsCard({
         />
       )}
       <FieldError message={error} />
-      {total < LIMITS.fieldsPerForm ? (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            icon={Plus}
-            fill="tint"
-            className="grow"
-            label={t('questions.add')}
-            onPress={() => setOpen({...BLANK, key: newFieldKey()})}
-          />
-          <Button
-            icon={ClipboardPaste}
-            fill="tint"
-            className="grow"
-            label={t('paste.title')}
-            onPress={() => setPasting(true)}
-          />
-        </View>
-      ) : (
-        <Text tone="soft">
-          {t('questions.full', {limit: LIMITS.fieldsPerForm})}
-        </Text>
-      )}
+      <View ref={listEnd} collapsable={false}>
+        {total < LIMITS.fieldsPerForm ? (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              icon={Plus}
+              fill="tint"
+              className="grow"
+              label={t('questions.add')}
+              onPress={() => setOpen({...BLANK, key: newFieldKey()})}
+            />
+            <Button
+              icon={ClipboardPaste}
+              fill="tint"
+              className="grow"
+              label={t('paste.title')}
+              onPress={() => setPasting(true)}
+            />
+          </View>
+        ) : (
+          <Text tone="soft">
+            {t('questions.full', {limit: LIMITS.fieldsPerForm})}
+          </Text>
+        )}
+      </View>
       <Text
         aria-live="polite"
         className="absolute size-px overflow-hidden opacity-0">

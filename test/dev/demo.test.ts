@@ -59,7 +59,10 @@ test(
     ).toContainEqual(
       expect.objectContaining({
         waiting: true,
-        flags: expect.objectContaining({label: 'Brakes and steering'}),
+        flags: {
+          count: 2,
+          first: {label: 'Brakes and steering', answer: 'Fail'},
+        },
       }),
     );
     expect(

@@ -122,7 +122,7 @@ function valueWords(
 function whenWords(rule: TestedRule, wording: RuleWording): string {
   const {t, forms} = wording;
   const {templateId, condition} = rule;
-  const form = forms.find(({id}) => id === templateId)?.name ?? GAP;
+  const form = forms.find(({id}) => id === templateId)?.name.trim() || GAP;
   const asked = fieldOfRule(rule, forms);
   const field = asked ?? rule.follows?.[0];
   const level = conditionLevel(condition);

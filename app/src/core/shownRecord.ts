@@ -44,6 +44,7 @@ export function withoutHistory(
     fields,
     events: [],
     comments: [],
+    tasks: [],
     deliveries: [],
     skipped: [],
     news: [],

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
-import type {Template} from '@crewline/domain';
+import type {Submission, Template} from '@crewline/domain';
 import {purgeUnusedMedia} from '../../../server/src/media/purge';
 import {
   createNodeDevice,
@@ -23,6 +23,7 @@ import {launchApp, submit, type RunningApp} from '../support/runningApp';
 import {storedKeys} from '../support/scene';
 import {DAY, MINUTE} from '../support/steeredTime';
 import {loseSinceDump} from './loseSinceDump';
+import {finishTask, playTask, type PlayedTask} from './playTask';
 import type {BackgroundRun, Fate, Schedule, Step} from './schedule';
 
 /** Two people who share a tablet. */
@@ -33,6 +34,8 @@ export interface Cast {
   forms: Record<'routine' | 'urgent', Template>;
   photos: Buffer[];
   signature: Buffer;
+  /** Someone else's new record, in a unit that both people lead. */
+  addRecordToLead(): Promise<Submission>;
 }
 
 export interface Written {
@@ -48,6 +51,7 @@ export interface Played {
   /** Both by their text, which is unique. */
   reports: Map<string, Written>;
   comments: Map<string, Written>;
+  tasks: PlayedTask[];
   /** Ids of reports that the screen said were taken back. */
   takenBack: string[];
   /** Ids of records that a restore lost or reopened. */
@@ -74,6 +78,7 @@ export async function playSchedule(
   const played: Played = {
     reports: new Map(),
     comments: new Map(),
+    tasks: [],
     takenBack: [],
     lost: [],
     disk: createNodeDisk(),
@@ -90,6 +95,9 @@ export async function playSchedule(
   let photosTaken = 0;
   let running: {app: RunningApp; parts?: MemberParts} | undefined;
   const backgroundRuns = new Set<RunningApp>();
+
+  const nextPhoto = (): Buffer =>
+    cast.photos[photosTaken++ % cast.photos.length]!;
 
   function launch(): RunningApp {
     const app = launchApp(server, disk);
@@ -233,11 +241,7 @@ export async function playSchedule(
         );
         editor.setInput('what', randomUUID());
         for (let taken = 0; taken < step.photos; taken++)
-          await app.attach(
-            editor,
-            'photos',
-            cast.photos[photosTaken++ % cast.photos.length]!,
-          );
+          await app.attach(editor, 'photos', nextPhoto());
         if (step.signed)
           await editor.setSignature('signed', looseImage(disk, cast.signature));
         return send(editor);
@@ -259,6 +263,18 @@ export async function playSchedule(
         if (!step.noticedAtOnce) await settle(parts, app);
         await parts.outbox.takeBack(queued.item);
         return played.takenBack.push(queued.item.id);
+      }
+      case 'task': {
+        const record = await cast.addRecordToLead();
+        const task: PlayedTask = {record, byId: person.id, confirmed: []};
+        played.tasks.push(task);
+        return playTask(
+          step,
+          task,
+          Array.from({length: step.photos}, nextPhoto),
+          parts,
+          app,
+        );
       }
       case 'restore':
         return settle(parts, app);
@@ -389,7 +405,13 @@ export async function playSchedule(
   ): Promise<void> {
     const {outbox, drafts} = parts;
     await settle(parts, app);
-    for (const draft of drafts.get().drafts) await send(drafts.edit(draft));
+    for (const draft of drafts.get().drafts) {
+      const editor = drafts.edit(draft);
+      const task = played.tasks.find(
+        one => one.task && one.task.id === draft.taskId,
+      );
+      await (task ? finishTask(task, editor, parts, app) : send(editor));
+    }
     while (unfinished(disk).some(key => key.includes(person.id))) {
       await pause(2);
       const {entries} = outbox.get();

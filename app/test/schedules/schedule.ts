@@ -1,3 +1,4 @@
+import type {TaskAction} from '@crewline/domain';
 import fc from 'fast-check';
 
 /** A paused phone runs its one core. Otherwise the run has its own, as a service worker does. */
@@ -8,8 +9,16 @@ export interface BackgroundRun {
   accesses: number;
 }
 
+export interface TaskStep {
+  kind: 'task';
+  /** Between adding it and marking it done. */
+  changes: TaskAction[];
+  photos: number;
+}
+
 export type Step =
   | BackgroundRun
+  | TaskStep
   | {kind: 'report'; photos: number; signed: boolean; urgent: boolean}
   | {
       kind:
@@ -65,8 +74,19 @@ const backgroundRun = fc.record({
   accesses: fc.oneof(fc.integer({min: 5, max: 40}), fc.constant(Infinity)),
 });
 
+const task = fc.record({
+  kind: fc.constant('task'),
+  changes: fc.constantFrom<TaskAction[][]>(
+    [],
+    ['redate'],
+    ['cancel', 'reopen'],
+  ),
+  photos: fc.nat(2),
+});
+
 const step: fc.Arbitrary<Step> = fc.oneof(
   often(2, report),
+  often(2, task),
   often(3, backgroundRun),
   often(
     1,

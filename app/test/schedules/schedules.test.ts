@@ -1,11 +1,17 @@
-import {hash, pbkdf2Sync} from 'node:crypto';
-import {mediaKeysOf, type FieldInput, type Template} from '@crewline/domain';
+import {hash, pbkdf2Sync, randomUUID} from 'node:crypto';
+import {
+  mediaKeysOf,
+  type FieldInput,
+  type Role,
+  type SubmissionDetail,
+  type Template,
+} from '@crewline/domain';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 import {ok} from '../../../test/support/http';
 import {makeJpeg, makePhoto, makePng} from '../../../test/support/images';
-import {addOrganisation} from '../../../test/support/organisation';
+import {addOrganisation, reportOf} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {
   playSchedule,
@@ -13,6 +19,7 @@ import {
   type Cast,
   type Written,
 } from './playSchedule';
+import type {PlayedTask} from './playTask';
 import {schedules, type Schedule} from './schedule';
 
 // The same hashes from Node's own code, since PINs would otherwise take much of a schedule's time.
@@ -40,7 +47,7 @@ const photos = await Promise.all(
   ),
 );
 
-const met = {takenBack: 0, lost: 0};
+const met = {takenBack: 0, lost: 0, tasksDone: 0};
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
@@ -48,9 +55,14 @@ afterAll(() => server.stop());
 async function addCast(): Promise<Cast> {
   const organisation = await addOrganisation(server);
   const unitId = await organisation.addUnit('Crew 4');
+  const yardId = await organisation.addUnit('Yard');
+  const roles: [Role, string][] = [
+    ['worker', unitId],
+    ['leader', yardId],
+  ];
   const people: Cast['people'] = [
-    await organisation.addPerson('Tama Reed', [['worker', unitId]]),
-    await organisation.addPerson('Sam Lee', [['worker', unitId]]),
+    await organisation.addPerson('Tama Reed', roles),
+    await organisation.addPerson('Sam Lee', roles),
   ];
   const fields: FieldInput[] = [
     {key: 'what', label: 'What happened?', type: 'text', required: true},
@@ -67,7 +79,22 @@ async function addCast(): Promise<Cast> {
   const forms: Template[] = (await ok(people[0].org.get('/templates'))).items;
   const named = (name: string): Template =>
     forms.find(form => form.name === name)!;
+  const yardHand = await organisation.addPerson('Ana Ruiz', [
+    ['worker', yardId],
+  ]);
+  const yardForm = await organisation.addForm({
+    name: 'Yard',
+    unitIds: [yardId],
+    fields,
+  });
   return {
+    addRecordToLead: () =>
+      ok(
+        yardHand.http.put(
+          `/submissions/${randomUUID()}`,
+          reportOf(yardForm, yardId, {what: 'No guard'}, server.clock.now()),
+        ),
+      ),
     server,
     people,
     unitId,
@@ -98,8 +125,37 @@ function expectOnce(
     expect(arrived.map(row => row.authorId)).toEqual([author.id]);
 }
 
+/** Each change once and in order. The last may have been stored just as the app ended, and never confirmed. */
+async function checkTask(
+  {people}: Cast,
+  {record, byId, confirmed, done}: PlayedTask,
+): Promise<void> {
+  const {tasks = [], events}: SubmissionDetail = await ok(
+    people[0].org.get(`/submissions/${record.id}`),
+  );
+  const changes = tasks.flatMap(task => task.events);
+  const arrived = [...changes, ...events.slice(1)];
+  expect(arrived.slice(0, confirmed.length).map(({action}) => action)).toEqual(
+    confirmed,
+  );
+  expect(arrived.length).toBeLessThanOrEqual(confirmed.length + 1);
+  expect(new Set(arrived.map(({action}) => action)).size).toBe(arrived.length);
+  expect(changes.filter(one => one.late || one.byMemberId !== byId)).toEqual(
+    [],
+  );
+
+  const finished = changes.find(({action}) => action === 'done');
+  if (!finished) return;
+  const images = await storedImages(finished.photoKeys);
+  expect(finished.note).toBe(done?.note);
+  expect(images.map(({bytes}) => digestOf(bytes))).toEqual(
+    done?.images.map(digestOf),
+  );
+  met.tasksDone++;
+}
+
 async function check(cast: Cast, schedule: Schedule): Promise<number> {
-  const {reports, comments, takenBack, lost, disk} = await playSchedule(
+  const {reports, comments, tasks, takenBack, lost, disk} = await playSchedule(
     cast,
     schedule,
   );
@@ -150,6 +206,7 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
       .where('text', '=', text);
     expectOnce(await arrived.execute(), written);
   }
+  for (const task of tasks) await checkTask(cast, task);
   expect(unfinished(disk)).toEqual(['session']);
   const kept = [...disk.storage]
     .filter(([key]) => key.includes('/sent/'))
@@ -161,7 +218,7 @@ async function check(cast: Cast, schedule: Schedule): Promise<number> {
 }
 
 test(
-  'through any faults, every report arrives once, whole and under its author',
+  'through any faults, every report and task arrives once, whole and under its author',
   {timeout: 60_000 + SCHEDULES * 2000},
   async ({annotate}) => {
     let cast: Cast;
@@ -175,9 +232,10 @@ test(
       {seed: SEED, numRuns: SCHEDULES, endOnFailure: true, timeout: 60_000},
     );
     await annotate(
-      `${confirmed} reports in ${played} schedules: ${met.takenBack} taken back, ${met.lost} lost by a restore`,
+      `${confirmed} reports in ${played} schedules: ${met.takenBack} taken back, ${met.lost} lost by a restore. ${met.tasksDone} tasks done.`,
     );
     expect(confirmed).toBeGreaterThan(SCHEDULES);
+    expect(met.tasksDone).toBeGreaterThanOrEqual(Math.floor(SCHEDULES / 10));
     expect(Math.min(met.takenBack, met.lost)).toBeGreaterThanOrEqual(
       Math.floor(SCHEDULES / 30),
     );

@@ -20,7 +20,7 @@ test('cold starts with no signal, months apart, have forms, units, contacts and 
   const {worker, leader, submit} = scene.company;
   const {id} = await submit();
   let app = await openWorkspace(scene, worker);
-  await expect.poll(() => app.disk.cache.size).toBe(6);
+  await expect.poll(() => app.disk.cache.size).toBe(7);
 
   for (const what of ['First month', 'Second month']) {
     app.kill();
@@ -74,7 +74,7 @@ test('the cache is bounded, and never at the cost of the essentials', async () =
       keys.history(String(n)),
       app.cache.records.holdDetail({...record, id: String(n)}),
     );
-  await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 5);
+  await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 6);
   expect(app.cache.queryClient.getQueryData(keys.templates)).toHaveLength(1);
 });
 
@@ -114,7 +114,7 @@ test('newer queries never push out the history of my own record', async () => {
       records.holdDetail({...other, id: `${n}`}),
     );
 
-  await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 6);
+  await expect.poll(() => app.disk.cache.size).toBe(IDLE_QUERIES_KEPT + 7);
   expect(queryClient.getQueryData(keys.history(id))).toMatchObject({
     events: [{action: 'submit'}],
   });

@@ -34,7 +34,7 @@ test('a reconnect with nothing changed brings no list again', async () => {
   const app = await openWorkspace(scene, scene.company.worker);
   const heard = listenTo(app.link);
   await reconnect(app);
-  expect(heard).toEqual(['submissions 304']);
+  expect(heard.sort()).toEqual(['submissions 304', 'tasks 304']);
 });
 
 test('a far unit’s rename brings no list, and a near one’s only the units', async () => {
@@ -74,7 +74,7 @@ test('a change that was heard of but not fetched comes with the next connection'
 test('a cold start with nothing changed brings no list again', async () => {
   const {id} = await scene.company.submit();
   const first = await openWorkspace(scene, scene.company.worker);
-  await expect.poll(() => first.disk.cache.size).toBe(6);
+  await expect.poll(() => first.disk.cache.size).toBe(7);
   first.kill();
 
   const running = await scene.launch(first.disk);

@@ -34,7 +34,7 @@ export const taskChangeSchema = z
     id: idSchema,
     action: z.enum(TASK_ACTIONS),
     /** The task's owner reads it. */
-    note: typedText(LIMITS.comment).nullish(),
+    note: typedText(LIMITS.longText).nullish(),
     photoKeys: z.array(idSchema).max(LIMITS.photosPerTaskEvent).optional(),
     ownerId: idSchema.nullish(),
     dueOn: dueOnSchema.nullish(),

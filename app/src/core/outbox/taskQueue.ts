@@ -1,6 +1,7 @@
 import type {Answers, Submission, Task, TaskAction} from '@crewline/domain';
+import {sameJson} from '../../api/json';
 import {ignore} from '../../api/store';
-import type {OutboxItem} from './commands';
+import {filesOf, summaryOf, type OutboxItem} from './commands';
 import {recordLabelSchema, taskLabelSchema} from './commands/command';
 import type {OwnerLabel} from './commands/task';
 import type {QueuedTaskChange} from './commands/taskChange';
@@ -85,8 +86,13 @@ export function createTaskQueue(
       const held = await items.change(draft.id, stored =>
         stored ? undefined : fromDraft,
       );
-      // Another tab has queued this draft, perhaps with other words.
-      const id = held === fromDraft ? draft.id : await add(item);
+      const contentOf = (one: OutboxItem): unknown => [
+        summaryOf(one).words,
+        filesOf(one),
+      ];
+      // A queued note is frozen, so other words from a second tab go as a note of their own.
+      const isSame = held && sameJson(contentOf(held), contentOf(item));
+      const id = isSame ? draft.id : await add(item);
       await dropLeftoverDraft(fromDraft).catch(ignore);
       return id;
     },

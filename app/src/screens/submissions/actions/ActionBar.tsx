@@ -173,8 +173,13 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
           subject={record.id}
           records={[asking.seen]}
           onDone={stopAsking}
-          onCancel={stopAsking}
-        />
+          onCancel={stopAsking}>
+          {asking.action === 'withdraw' && Boolean(record.openTasks) && (
+            <Text>
+              {t('tasks:cancelledByWithdrawal', {count: record.openTasks})}
+            </Text>
+          )}
+        </NoteDialog>
       )}
     </View>
   );

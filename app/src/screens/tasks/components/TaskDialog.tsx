@@ -105,7 +105,7 @@ export function TaskDialog({
       if (save.failure) save.reset();
     };
 
-  const limit = isNew ? LIMITS.text : LIMITS.comment;
+  const limit = isNew ? LIMITS.text : LIMITS.longText;
   const wordsField = (
     <TextField
       multiline

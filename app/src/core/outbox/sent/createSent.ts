@@ -62,8 +62,8 @@ export function createSent(
     () => sent.all().filter(wasResent).length,
   );
   const keeping = new Set<Promise<void>>();
+  /** When a check last took in the tasks too. */
   let checkedAtMs = -Infinity;
-  let tasksCheckedAtMs = -Infinity;
   let isForgotten = false;
   sent.onChange(resent.outdate);
 
@@ -165,9 +165,7 @@ export function createSent(
     await retryResponses(present.map(({id}) => id));
   }
 
-  /** No checkpoint stands for these, so they are named hourly and not at each reconnect. */
   async function checkTasks(kept: Kept[]): Promise<void> {
-    if (!isDue(tasksCheckedAtMs)) return;
     if (kept.length > 0) {
       const {missing} = await api.post(taskCheckResultSchema, '/tasks/check', {
         ids: kept.map(({id}) => id),
@@ -176,29 +174,29 @@ export function createSent(
       for (const one of lost.sort((a, b) => a.item.order - b.item.order))
         await sendAgain(one);
     }
-    tasksCheckedAtMs = now();
     // Their task or its record comes back from someone else's device.
     await retryNotFound(isTaskItem);
   }
 
   async function check(): Promise<void> {
+    // No checkpoint stands for tasks, so they are named hourly and not at each reconnect.
+    const withTasks = isDue();
+    if (withTasks) checkedAtMs = now();
     if (sent.status.get() !== 'ready') await sent.load();
     const kept = await dropOld();
     await checkReports(kept.filter(({item}) => !isTaskItem(item)));
-    await checkTasks(kept.filter(({item}) => isTaskItem(item)));
+    if (withTasks) await checkTasks(kept.filter(({item}) => isTaskItem(item)));
   }
 
-  function isDue(lastMs: number): boolean {
-    return Math.abs(now() - lastMs) >= CHECK_EVERY_MS;
+  function isDue(): boolean {
+    return Math.abs(now() - checkedAtMs) >= CHECK_EVERY_MS;
   }
 
   function startCheck(): void {
-    async function noted(): Promise<void> {
-      checkedAtMs = now();
-      await check().catch((error: unknown) => {
+    const noted = (): Promise<void> =>
+      check().catch((error: unknown) => {
         if (mayPass(error) || !isRefusal(error)) checkedAtMs = -Infinity;
       });
-    }
     checks.acquire(prefix, noted).catch(ignore);
   }
 
@@ -214,7 +212,7 @@ export function createSent(
     isWithdrawn,
     check: startCheck,
     checkIfDue() {
-      if (isDue(checkedAtMs)) startCheck();
+      if (isDue()) startCheck();
     },
     async forget() {
       isForgotten = true;

@@ -1,4 +1,4 @@
-import {allowedTaskActions, fieldSchema, isBlank} from '@crewline/domain';
+import {allowedTaskActions, isBlank} from '@crewline/domain';
 import {useMutation} from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,7 +13,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {InnerScreen} from '../../../components/layout/InnerScreen';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import type {TaskItem} from '../../../core/outbox/commands';
-import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
+import {openTaskNote} from '../../../core/outbox/drafts/taskNote';
 import type {ShownTask} from '../../../core/shownRecord';
 import {useDraftEditor} from '../../../hooks/data/useDrafts';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
@@ -26,28 +26,6 @@ import {RefusedChanges} from './RefusedChanges';
 import {TaskFacts} from './TaskFacts';
 import {TaskHistory} from './TaskHistory';
 import {TaskBadge} from './TaskRow';
-
-/** The note is a draft of a two-question form, so it and its photos are kept as a report's are. */
-function useNoteEditor({id, text, unitId}: ShownTask): DraftEditor {
-  const {t} = useTranslation('tasks');
-  return useDraftEditor(drafts => {
-    const begun = drafts.get().drafts.find(({taskId}) => taskId === id);
-    if (begun) return drafts.edit(begun);
-    const fields = [
-      {key: 'note', type: 'longText', label: t('finish.note')},
-      {key: 'photos', type: 'photo', label: t('finish.photos')},
-    ].map(field => fieldSchema.parse(field));
-    const form = {
-      id,
-      version: 0,
-      name: text,
-      description: '',
-      unitIds: [],
-      fields,
-    };
-    return drafts.start({...form, defaultPriority: 'low'}, unitId, id);
-  });
-}
 
 interface TaskPageProps {
   task: ShownTask;
@@ -69,7 +47,12 @@ export function TaskPage({
   const self = useSelf();
   const read = useReadInputs();
   const tellIfUnsent = useTellIfUnsent();
-  const editor = useNoteEditor(task);
+  const editor = useDraftEditor(drafts =>
+    openTaskNote(drafts, task, {
+      note: t('finish.note'),
+      photos: t('finish.photos'),
+    }),
+  );
   const reading = useReading(editor);
   const saveFailed = useWatchedPart(editor, state => state.saveFailed);
   const hasProblem = useWatchedPart(

@@ -1,11 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {exampleForm, type SubmissionDetail} from '@crewline/domain';
+import {
+  exampleForm,
+  type Page,
+  type SubmissionDetail,
+  type TaskOwner,
+} from '@crewline/domain';
 import {secondsAfter} from '../../server/src/clock';
 import {PEOPLE, UNITS, type PersonId} from './cast';
 import type {DemoOrganisation} from './organisation';
 import {drawScene, drawSignature} from './pictures';
 import {until, type Stage} from './stage';
-import type {Step, Story} from './story';
+import type {Step, Story, StoryTask} from './story';
 
 const FORESTS = {
   north: {lat: -35.652, lng: 174.052},
@@ -62,16 +67,11 @@ export function momentsOf(
   const look = (who: PersonId): Promise<unknown> =>
     stage.call(who, 'POST', `/orgs/${orgId}/alerts/read`, {submissionId: id});
 
-  async function upload(image: Blob): Promise<string> {
+  async function upload(image: Blob, by = story.by): Promise<string> {
     const form = new FormData();
     form.append('file', image, 'image');
     return (
-      await stage.call<{key: string}>(
-        story.by,
-        'POST',
-        `/media?orgId=${orgId}`,
-        form,
-      )
+      await stage.call<{key: string}>(by, 'POST', `/media?orgId=${orgId}`, form)
     ).key;
   }
 
@@ -125,10 +125,44 @@ export function momentsOf(
     return action === 'close' && look(story.by);
   }
 
+  const after = (minutes: number): Date => secondsAfter(arrival, minutes * 60);
+
+  function momentsOfTask({
+    minutes,
+    from,
+    to,
+    text,
+    dueOn,
+    done,
+  }: StoryTask): Moment[] {
+    const taskId = randomUUID();
+    async function give(): Promise<unknown> {
+      const search = `/orgs/${orgId}/task-owners?q=${encodeURIComponent(PEOPLE[to].name)}`;
+      const {items} = await stage.call<Page<TaskOwner>>(from, 'GET', search);
+      return stage.call(from, 'PUT', `${record}/tasks/${taskId}`, {
+        text,
+        ownerId: items[0]?.id,
+        dueOn,
+      });
+    }
+    const finish = async (): Promise<unknown> =>
+      stage.call(to, 'POST', `/orgs/${orgId}/tasks/${taskId}/events`, {
+        id: randomUUID(),
+        action: 'done',
+        note: done?.note,
+        photoKeys: done?.photo && [
+          await upload(await drawScene(done.photo), to),
+        ],
+      });
+    const given = {at: after(minutes), play: give};
+    return done ? [given, {at: after(done.minutes), play: finish}] : [given];
+  }
+
   return [
     {at: arrival, play: submit},
+    ...(story.tasks ?? []).flatMap(momentsOfTask),
     ...story.steps.map(step => ({
-      at: secondsAfter(arrival, step[0] * 60),
+      at: after(step[0]),
       play: () => take(step),
     })),
   ];

@@ -8,6 +8,7 @@ import {HAZARDS} from './stories/hazards';
 import {INJURIES} from './stories/injuries';
 import {NEAR_MISSES} from './stories/nearMisses';
 import {routineStories} from './stories/routine';
+import {taskStories} from './stories/tasks';
 import {TODAY} from './stories/today';
 import {HISTORY_DAYS} from './story';
 
@@ -24,6 +25,7 @@ export async function seedDemo(database: Database): Promise<void> {
       ...NEAR_MISSES,
       ...INJURIES,
       ...routineStories(now),
+      ...taskStories(now),
     ].flatMap(story =>
       momentsOf(
         stage,

@@ -9,6 +9,16 @@ export type Step =
   | [minutes: number, who: PersonId, does: Action | 'comment', text?: string]
   | [minutes: number, chased: 'chased'];
 
+/** Its times are in minutes after the report arrived. */
+export interface StoryTask {
+  minutes: number;
+  from: PersonId;
+  to: PersonId;
+  text: string;
+  dueOn: string;
+  done?: {minutes: number; note: string; photo?: Scene};
+}
+
 /** One report and what became of it. Its times, place and signature are filled in when it is played. */
 export interface Story {
   by: PersonId;
@@ -16,6 +26,7 @@ export interface Story {
   answers: Record<string, unknown>;
   photos?: Scene[];
   steps: Step[];
+  tasks?: StoryTask[];
 }
 
 export interface PastStory extends Story {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {WELLBEING_MIN_PEOPLE} from '@crewline/domain';
 import {ok} from '../../support/http';
 import {makePng, uploadImage} from '../../support/images';
@@ -37,7 +38,17 @@ export async function setScene(workplace: Workplace) {
     recipientRoles: ['leader', 'manager'],
     channels: ['email', 'sms', 'push'],
   });
-  await submit();
+  const washout = await submit();
+  const task = await ok(
+    workplace.leader.org.put(
+      `/submissions/${washout.id}/tasks/${randomUUID()}`,
+      {
+        text: 'Regrade the road and clear the culvert below the second gate',
+        ownerId: worker.id,
+        dueOn: '2020-01-01',
+      },
+    ),
+  );
   await submit({
     form: forms.injury,
     answers: {
@@ -72,5 +83,12 @@ export async function setScene(workplace: Workplace) {
       .execute();
   }
 
-  return {...workplace, forms, ruleId, invitePath, addSecondEmployer};
+  return {
+    ...workplace,
+    forms,
+    ruleId,
+    taskId: task.id as string,
+    invitePath,
+    addSecondEmployer,
+  };
 }

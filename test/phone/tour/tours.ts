@@ -63,9 +63,17 @@ const joining: Tour = async (phone, look, scene) => {
   await look('Choose a PIN');
 };
 
-const reporting: Tour = async (phone, look, {signIn, worker, forms}) => {
+const reporting: Tour = async (
+  phone,
+  look,
+  {signIn, worker, forms, taskId},
+) => {
   await signIn(phone, worker);
   await look("A worker's Home");
+  await phone.open(`tasks/${taskId}`);
+  await phone.control('Mark as done');
+  await look('My task');
+  await phone.press('Back');
   await phone.press('New form');
   await look('New form');
 
@@ -120,6 +128,13 @@ const leading: Tour = async (phone, look, {signIn, leader}) => {
   await phone.press('Acknowledge');
   await look('Acknowledged', 'in view');
   await peek(phone, look, 'Close', 'Close');
+  await peek(phone, look, 'Add a task', 'New task');
+
+  await phone.open('tasks');
+  await phone.control(/^Regrade/);
+  await look('Tasks');
+  await phone.press(/^Regrade/);
+  await look('Task');
 };
 
 const organising: Tour = async (phone, look, {signIn, admin}) => {

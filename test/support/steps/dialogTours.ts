@@ -97,6 +97,12 @@ export const MANAGER_TOUR: Tour = {
     ...['Filter', /^Form:/, /^Hazard$/, 'Show results'],
     ...eachWayOut('Filter', 'Dismiss', 'Clear filters'),
   ],
+  TaskDialog: [
+    ...['Add a task', 'Cancel', 'Add a task'],
+    type('What needs doing?', 'Order a culvert'),
+    ...[/^Who will do it/, /^Jo Park/, /^By which day/, 'Done', 'Add task'],
+    ...[/^Order a culvert/, 'Cancel task', 'Cancel task', 'Back'],
+  ],
   NoteDialog: [
     ...eachWayOut('Escalate', 'Cancel', 'Escalate', 'Escalate'),
     ...['Close', 'Cancel', 'Close', type('What was done?', '  '), 'Close'],

@@ -51,6 +51,9 @@ export async function seedDemo(database: Database): Promise<void> {
       await play();
       await stage.alertsSent();
     }
+    stage.moveClockTo(now);
+    await stage.remindersQueued();
+    await stage.alertsSent();
     await organisation.switchOnPush();
   } finally {
     await stage.close();

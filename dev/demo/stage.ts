@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as delay} from 'node:timers/promises';
 import type {Tokens} from '@crewline/domain';
 import type {InjectOptions} from 'fastify';
+import {sql} from 'kysely';
 import {pino} from 'pino';
 import {createServer} from '../../server/src/createServer';
 import type {Database} from '../../server/src/db/database';
@@ -24,6 +25,8 @@ export interface Stage extends Pick<Services, 'db' | 'clock' | 'publicUrl'> {
   ): Promise<Answer>;
   /** Resolves once every alert so far has gone out, so that the clock can move on. */
   alertsSent(): Promise<void>;
+  /** Resolves once every reminder that is due has been queued. */
+  remindersQueued(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -92,6 +95,15 @@ export async function openStage(
           .where('state', '=', 'pending')
           .executeTakeFirst();
         return !pending;
+      }),
+    remindersQueued: () =>
+      until(async () => {
+        const {rows} = await sql`
+          select from alert_timers where due_at <= ${now}
+          union all select from reminders where not gathered`.execute(
+          database.db,
+        );
+        return rows.length === 0;
       }),
     close: () => app.close(),
   };

@@ -18,7 +18,7 @@ import type {ShownTask} from '../../core/shownRecord';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useTasks} from '../../hooks/data/useTasks';
 import {dotted} from '../../lib/lists';
-import {recordName} from '../../lib/recordName';
+import {numberOf} from '../../lib/recordName';
 import type {ScreenProps} from '../../navigation/routes';
 import {MyTaskRow, TaskRow} from './components/TaskRow';
 import {UnitFilter} from './components/UnitFilter';
@@ -30,7 +30,7 @@ function UnitTaskRow({task}: {task: ShownTask}): ReactNode {
   return (
     <TaskRow
       task={task}
-      detail={dotted(ownerName, unitName, record && recordName(record))}
+      detail={dotted(ownerName, unitName, record && numberOf(record))}
     />
   );
 }

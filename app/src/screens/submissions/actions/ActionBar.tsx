@@ -126,8 +126,8 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
             {...asks('escalate')}
           />
         )}
-        {may(record, 'close') && (
-          <Button disabled={tasksToDo > 0} {...asks('close')} />
+        {may(record, 'close') && tasksToDo === 0 && (
+          <Button {...asks('close')} />
         )}
         {may(record, 'withdraw') && <Button {...asks('withdraw')} />}
         {record.status === 'queued' && !record.needsAttention && (

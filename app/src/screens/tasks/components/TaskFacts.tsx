@@ -15,6 +15,7 @@ import type {ShownTask} from '../../../core/shownRecord';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {recordName} from '../../../lib/recordName';
 import {TaskDialog, type HandlerAction} from './TaskDialog';
+import {TaskBadge} from './TaskRow';
 
 interface TaskFactsProps {
   task: ShownTask;
@@ -80,7 +81,12 @@ export function TaskFacts({task, actions}: TaskFactsProps): ReactNode {
   return (
     <>
       <Card>
-        <Heading selectable>{task.text}</Heading>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Heading selectable className="max-w-full">
+            {task.text}
+          </Heading>
+          <TaskBadge task={task} />
+        </View>
         <View className="flex-row flex-wrap gap-y-3">
           {facts.map(([fact, value]) => (
             <Fact key={fact} label={t(`facts.${fact}`)} className="w-1/2 pr-2">

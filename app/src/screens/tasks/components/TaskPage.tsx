@@ -25,7 +25,6 @@ import {useTellIfUnsent} from '../useTaskWords';
 import {RefusedChanges} from './RefusedChanges';
 import {TaskFacts} from './TaskFacts';
 import {TaskHistory} from './TaskHistory';
-import {TaskBadge} from './TaskRow';
 
 interface TaskPageProps {
   task: ShownTask;
@@ -119,10 +118,7 @@ export function TaskPage({
   );
 
   return (
-    <InnerScreen
-      title={t('one')}
-      aside={<TaskBadge task={task} />}
-      footer={footer}>
+    <InnerScreen title={t('one')} footer={footer}>
       <RefusedChanges items={pending} />
       <TaskFacts task={task} actions={actions} />
       {isWriting && !mayFinish && chart && (

@@ -29,12 +29,12 @@ test('Acceptance check 6: a low wellbeing score reaches the leader by push, emai
     .toEqual(['email sent', 'push sent', 'sms sent']);
   await expect
     .poll(() => notificationsOn(leaderPage))
-    .toEqual(['High priority: Wellbeing check-in']);
+    .toEqual(['High priority: Wellbeing check-in #1']);
   const text = expect.stringContaining(
     `${server.url}/app/submissions/${report.id}`,
   );
   expect(smtp.received.filter(({to}) => to === leader.email)).toMatchObject([
-    {subject: 'High priority: Wellbeing check-in, Crew 4', text},
+    {subject: 'High priority: Wellbeing check-in #1, Crew 4', text},
   ]);
   expect(
     server.smsSender.sent.filter(({to}) => to === leader.phone),

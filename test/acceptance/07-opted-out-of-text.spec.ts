@@ -29,7 +29,7 @@ test('Acceptance check 7: a leader who opted out of text gets the push and the e
     .toEqual(['email sent', 'push sent']);
   await expect
     .poll(() => notificationsOn(leaderPage))
-    .toEqual(['High priority: Wellbeing check-in']);
+    .toEqual(['High priority: Wellbeing check-in #1']);
   expect(smtp.received.filter(({to}) => to === leader.email)).toHaveLength(1);
   expect(server.smsSender.sent.filter(({to}) => to === leader.phone)).toEqual(
     [],

@@ -72,7 +72,7 @@ describe('a text', () => {
 
     const {text} = await textTo(company.leader);
     expect(text).toContain(`${server.url}/app/submissions/${id}`);
-    expect(text).toMatch(/^Critical: Lesión\. New report from Whangārei\./);
+    expect(text).toMatch(/^Critical: Lesión #1\. New report from Whangārei\./);
   });
 
   it('with ’ and é takes two parts, and so does the test text', async () => {
@@ -171,7 +171,7 @@ describe('a reply', () => {
     );
 
     expect((await textTo({phone})).text).toBe(
-      `Acknowledged. You now have Hazard from Crew 4. ${server.url}/app/submissions/${record.id}`,
+      `Acknowledged. You now have Hazard #${record.number} from Crew 4. ${server.url}/app/submissions/${record.id}`,
     );
     expect((await detailOf(company, record)).handlerId).toBe(company.leader.id);
   });

@@ -28,6 +28,8 @@ export interface Searchable extends Written {
 
 const LETTERS_BEFORE = 24;
 const MOST_LETTERS = 140;
+/** Of each source. A record can hold a megabyte, and no page or report should wait on that. */
+const MOST_LETTERS_SEARCHED = 30_000;
 
 // Told by their shape, since a list row comes without its questions.
 const IMAGE_KEY = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -43,14 +45,19 @@ function answerTexts(answer: Answer): string[] {
     : [];
 }
 
+function from(source: Passage['source'], texts: string[]): Passage[] {
+  let letters = 0;
+  return texts
+    .filter(text => (letters += text.length) <= MOST_LETTERS_SEARCHED)
+    .map(text => ({source, text}));
+}
+
 /** All that was written in a record. A flagged answer also counts its question, since "Fail" alone says little. */
 export function passagesOf(record: Written): Passage[] {
   const {answers, fields, flags, comments = [], tasks = []} = record;
   const flagged = fields ? flaggedFields(fields, answers) : [flags?.first];
   const notesOf = ({events = []}: Pick<Written, 'events'>): string[] =>
     events.flatMap(({note}) => note ?? []);
-  const from = (source: Passage['source'], texts: string[]): Passage[] =>
-    texts.map(text => ({source, text}));
   return [
     ...from('answer', Object.values(answers).flatMap(answerTexts)),
     ...from(

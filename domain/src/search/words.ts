@@ -11,12 +11,12 @@ export interface Word {
 /** Longer words are compared by their start. */
 const MOST_LETTERS = 40;
 
-// Chinese and Japanese have no spaces, so each of their characters counts as a word.
+// The group takes what needs no folding. Chinese and Japanese have no spaces, so each character is a word.
 const PIECE =
-  /[\u3041-\u30fa\u3400-\u9fff]|\p{Nd}+|(?:(?![\u02bb\u02bc\u3041-\u30fa\u3400-\u9fff])\p{L}\p{M}*)+/gu;
+  /([a-z]+(?![A-Z\x80-\u{10ffff}]))|[\u3041-\u30fa\u3400-\u9fff]|\p{Nd}+|(?:(?![\u02bb\u02bc\u3041-\u30fa\u3400-\u9fff])\p{L}\p{M}*)+/gu;
 const PLAIN = /^[a-z0-9]*$/i;
 const TAG_GAP = /^[-\u2010-\u2015_./# ]{0,3}$/;
-const COMPOUND_GAP = /^[-\u2010\u2011'\u2019\u02bb\u02bc]$/;
+const JOINERS = "-\u2010\u2011'\u2019\u02bb\u02bc";
 
 /** Letters that Unicode does not take apart into a plain one and its accent. */
 const SPELLINGS: Record<string, string> = {
@@ -45,11 +45,14 @@ export function isDigits(word: string): boolean {
 
 /** Each run of letters and each run of digits. */
 function piecesOf(text: string): Word[] {
-  return Array.from(text.matchAll(PIECE), ({0: piece, index}) => ({
-    text: fold(piece),
-    start: index,
-    end: index + piece.length,
-  })).filter(piece => piece.text !== '');
+  const pieces: Word[] = [];
+  // Every report passes through here, and `matchAll` takes twice as long.
+  for (let match; (match = PIECE.exec(text));) {
+    const folded = match[1] ?? fold(match[0]);
+    if (folded)
+      pieces.push({text: folded, start: match.index, end: PIECE.lastIndex});
+  }
+  return pieces;
 }
 
 function isTag(text: string, first: Word, second: Word): boolean {
@@ -57,6 +60,12 @@ function isTag(text: string, first: Word, second: Word): boolean {
     isDigits(second.text) &&
     !/\d/.test(first.text) &&
     TAG_GAP.test(text.slice(first.end, second.start))
+  );
+}
+
+function isCompound(text: string, first: Word, second: Word): boolean {
+  return (
+    second.start === first.end + 1 && JOINERS.includes(text.charAt(first.end))
   );
 }
 
@@ -71,8 +80,7 @@ export function wordsOf(text: string): Word[] {
   for (const piece of piecesOf(text)) {
     if (
       before &&
-      (COMPOUND_GAP.test(text.slice(before.end, piece.start)) ||
-        isTag(text, before, piece))
+      (isCompound(text, before, piece) || isTag(text, before, piece))
     )
       words.push(joined(before, piece));
     words.push(piece);

@@ -125,6 +125,8 @@ export type NextAlert = z.infer<typeof nextAlertSchema>;
 export const alertSchema = z.object({
   id: z.string(),
   submissionId: idSchema,
+  /** The record's. */
+  number: z.int().nullish(),
   kind: occasionKindSchema.exclude(NEWS_KINDS),
   /** Where this is set, `kind` is `arrival`: the first release's app reads no list with a kind that it does not know. */
   news: z.enum(NEWS_KINDS).nullable().default(null),
@@ -168,6 +170,7 @@ export const failureGroupSchema = z.object({
     .array(
       z.object({
         id: idSchema,
+        number: z.int().nullish(),
         templateName: z.string(),
         unitName: z.string(),
         submittedAt: instantSchema,

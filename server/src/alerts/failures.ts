@@ -41,7 +41,7 @@ const NAMED_RECORDS = 5;
 
 type GroupHead = Omit<FailureGroup, 'memberName' | 'count' | 'records'>;
 type FailedRecord = RecordPlace &
-  VersionKey & {id: string; submittedAt: string};
+  VersionKey & {id: string; number: number | null; submittedAt: string};
 
 function failuresOf(caller: Caller): RawBuilder<unknown> {
   return sql`
@@ -84,7 +84,7 @@ export async function listFailureGroups(
         ${failuresOf(caller)} and (member_id, channel, cause) = ("memberId", head.channel, head.cause)
         order by at desc limit ${COUNT_CAP}
       ), record as (
-        select id, org_id as "orgId", template_id as "templateId", template_version as "templateVersion",
+        select id, number, org_id as "orgId", template_id as "templateId", template_version as "templateVersion",
           author_id as "authorId", origin_unit_id as "originUnitId", unit_id as "unitId", submitted_at as "submittedAt"
         from submissions where id = any(array(select submission_id from capped))
       )
@@ -94,6 +94,7 @@ export async function listFailureGroups(
 
   const nameRecord = async (record: FailedRecord) => ({
     id: record.id,
+    number: record.number,
     templateName: (await formOf(services, record)).name,
     unitName: chart.unit(record.originUnitId)?.name ?? '',
     submittedAt: new Date(record.submittedAt).toISOString(),

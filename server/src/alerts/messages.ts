@@ -23,6 +23,7 @@ export interface AlertFacts
     Pick<DeliveryRow, 'id' | 'submissionId' | 'kind'>,
     Pick<
       SubmissionRow,
+      | 'number'
       | 'status'
       | 'priority'
       | 'unitId'
@@ -99,6 +100,16 @@ export function discreetName<Name>(
   return confidential ? translate(language)('alerts:confidential') : formName;
 }
 
+/** What a message calls a record, such as "Hazard #214". */
+export function recordName(
+  to: Pick<Member, 'language'>,
+  record: Pick<SubmissionRow, 'confidential' | 'number'>,
+  formName: string,
+): string {
+  const name = discreetName(to, record, formName);
+  return record.number ? `${name} #${record.number}` : name;
+}
+
 export function writeAlert(
   {publicUrl}: Services,
   {chart, organisation}: Directory,
@@ -110,7 +121,7 @@ export function writeAlert(
   const {news, unitId} = newsOf(facts);
   const names = {
     priority: t(`alerts:priority.${facts.priority}`),
-    form: discreetName(to, facts, formName),
+    form: recordName(to, facts, formName),
     unit: chart.unit(unitId)?.name ?? '',
     context: facts.confidential ? 'confidential' : '',
   };

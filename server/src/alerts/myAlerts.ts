@@ -44,7 +44,7 @@ export async function listAlerts(
     .selectFrom(mine.as('mine'))
     .innerJoin('submissions', 'submissions.id', 'submissionId')
     .selectAll('mine')
-    .select(['orgId', 'templateId', 'templateVersion'])
+    .select(['number', 'orgId', 'templateId', 'templateVersion'])
     .select(['status', 'waitingSince', 'overdue', 'handlerId'])
     .select(['confidential', 'submissions.priority as priorityNow'])
     .select(['authorId', 'originUnitId', 'submissions.unitId as heldByUnitId'])
@@ -56,6 +56,7 @@ export async function listAlerts(
   const alerts = items.map(async row => ({
     id: row.id,
     submissionId: row.submissionId,
+    number: row.number,
     ...(isNews(row.kind)
       ? {kind: 'arrival' as const, news: row.kind, priority: row.priorityNow}
       : {kind: row.kind, news: null, priority: row.priority}),

@@ -1,10 +1,31 @@
+import {sql} from 'kysely';
 import {countAttempt, inTurn, isOverLimit} from '../accounts/attempts';
 import {hashSecret} from '../accounts/hashSecret';
+import type {Db} from '../db/database';
 import {translate} from '../messages/translate';
 import type {Services} from '../services';
 import {codeIn} from './codeIn';
 import {membersAt} from './membersAt';
 import {takeRecord, type AnsweredAlert} from './takeRecord';
+
+const LATEST_ALERTS = 20;
+
+/** A text gives the record's number as well as the code, and people will send the wrong one. */
+async function isRecordNumber(
+  db: Db,
+  memberIds: string[],
+  digits: string,
+): Promise<boolean> {
+  const {rows} = await sql`
+    select 1 from unnest(${memberIds}::uuid[]) as member, lateral (
+      select submission_id from alerts where member_id = member
+      order by at desc, id desc limit ${LATEST_ALERTS}
+    ) as latest
+    where (select number::text from submissions where id = submission_id) = ${digits}`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
 
 /** Past the limit no code is looked up, so a right guess looks like a wrong one. */
 function findAlert(
@@ -12,7 +33,7 @@ function findAlert(
   phone: string,
   memberIds: string[],
   code: string,
-): Promise<AnsweredAlert | 'wrongCode' | 'tooManyGuesses'> {
+): Promise<AnsweredAlert | 'wrongCode' | 'recordNumber' | 'tooManyGuesses'> {
   return inTurn(db, phone, async transaction => {
     if (await isOverLimit(transaction, 'wrongReplyCode', phone, clock.now()))
       return 'tooManyGuesses';
@@ -25,7 +46,9 @@ function findAlert(
       .executeTakeFirst();
     if (alert) return alert;
     await countAttempt(transaction, 'wrongReplyCode', phone, clock.now());
-    return 'wrongCode';
+    return (await isRecordNumber(transaction, memberIds, code))
+      ? 'recordNumber'
+      : 'wrongCode';
   });
 }
 

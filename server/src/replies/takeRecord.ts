@@ -1,5 +1,5 @@
 import {canRead, mayRespond} from '@crewline/domain';
-import {discreetName} from '../alerts/messages';
+import {recordName} from '../alerts/messages';
 import type {DeliveryRow} from '../alerts/tables';
 import type {Caller} from '../http/authentication';
 import {ApiError} from '../http/errors';
@@ -62,7 +62,7 @@ export async function takeRecord(
 
   const outcome = outcomeOf({member, directory}, before, record);
   const answer = t(`replies:${outcome}`, {
-    form: discreetName(member, record, (await formOf(services, record)).name),
+    form: recordName(member, record, (await formOf(services, record)).name),
     origin: chart.unit(record.originUnitId)?.name ?? '',
     unit: chart.unit(record.unitId)?.name ?? '',
     handler: chart.person(record.handlerId ?? '')?.name ?? '',

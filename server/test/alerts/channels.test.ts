@@ -78,7 +78,7 @@ describe('an alert', () => {
       }),
     );
     const link = `${server.url}/app/submissions/${id}`;
-    const title = 'High priority: Wellbeing <b>';
+    const title = 'High priority: Wellbeing <b> #1';
     const body = 'New report from Crew 4. Written Jul 1, 2024, 02:05.';
 
     expect(record.priority).toBe('high');
@@ -118,7 +118,7 @@ describe('an alert', () => {
     expect(textsToLeader()).toEqual([]);
     await expect
       .poll(mailToLeader)
-      .toMatchObject([{subject: 'Prioridad alta: Wellbeing <b>, Crew 4'}]);
+      .toMatchObject([{subject: 'Prioridad alta: Wellbeing <b> #1, Crew 4'}]);
   });
 
   it('goes by text and push while the mail server hangs', async () => {

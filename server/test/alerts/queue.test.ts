@@ -139,7 +139,7 @@ describe('sharing the work', () => {
     await company.submit({form: injury, answers: {}});
     await expect
       .poll(mailToLeader)
-      .toMatchObject([{subject: 'Critical: Injury, Crew 4'}]);
+      .toMatchObject([{subject: 'Critical: Injury #41, Crew 4'}]);
 
     mendMail();
     await expect.poll(mailToLeader).toHaveLength(41);

@@ -44,7 +44,7 @@ test('the author hears of a question without its words, can then reply until it 
   await ok(comment(leader, question));
   await phone.next('alert.delivered');
   const push = await phone.next('push');
-  expect(push).toMatchObject({title: 'New comment: Hazard'});
+  expect(push).toMatchObject({title: 'New comment: Hazard #1'});
   expect((await ok(worker.org.get('/alerts'))).items).toMatchObject([
     {submissionId: record.id, news: 'comment', kind: 'arrival', read: false},
   ]);

@@ -1,4 +1,5 @@
 import type {Submission} from '@crewline/domain';
+import {sql} from 'kysely';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
@@ -59,9 +60,9 @@ const actions = async () =>
 describe('a reply with the code', () => {
   it('acknowledges the record, once, and ends the chase', async () => {
     expect(await (await post(`OK ${code}`)).text()).toBe(
-      `Acknowledged. You now have Hazard from Crew 4. ${server.url}/app/submissions/${record.id}`,
+      `Acknowledged. You now have Hazard #1 from Crew 4. ${server.url}/app/submissions/${record.id}`,
     );
-    expect(await text(code)).toBe('You already have Hazard from Crew 4.');
+    expect(await text(code)).toBe('You already have Hazard #1 from Crew 4.');
     await pass(server, {minutes: 6});
 
     expect(await actions()).toEqual(['acknowledge']);
@@ -69,6 +70,20 @@ describe('a reply with the code', () => {
       handlerId: company.leader.id,
     });
     expect(textsTo(company.baseManager)).toHaveLength(1);
+  });
+
+  it('is asked for when the record’s number comes in its place', async () => {
+    await sql`select setval(record_numbers(${company.id}), 48209)`.execute(
+      server.database.db,
+    );
+    record = await company.submit();
+    code = await codeSentTo(company.leader);
+    expect(textsTo(company.leader).at(-1)?.text).toContain('Hazard #48210.');
+    expect(await text('#48210')).toMatch(/^#48210 is the report's number/);
+    expect(await actions()).toEqual([]);
+    expect(await text(code)).toMatch(
+      /^Acknowledged. You now have Hazard #48210/,
+    );
   });
 
   it('gives the record to one of several who reply at once', async () => {
@@ -86,13 +101,13 @@ describe('a reply with the code', () => {
     const {leader, regionManager, baseManager} = company;
     await ok(act(leader, record, 'escalate'));
     expect(await text(code)).toBe(
-      'Hazard from Crew 4 is waiting at North Region, where you cannot take it.',
+      'Hazard #1 from Crew 4 is waiting at North Region, where you cannot take it.',
     );
     expect(
       await text(await codeSentTo(regionManager), regionManager.phone),
-    ).toBe('Taken. You now have Hazard from Crew 4.');
+    ).toBe('Taken. You now have Hazard #1 from Crew 4.');
     expect(await text(await codeSentTo(baseManager), baseManager.phone)).toBe(
-      'Ravi Nair already has Hazard from Crew 4. To take it over, open it:',
+      'Ravi Nair already has Hazard #1 from Crew 4. To take it over, open it:',
     );
     expect(await actions()).toEqual(['escalate', 'take']);
   });
@@ -113,7 +128,7 @@ describe('a reply with the code', () => {
     ['withdraw', 'worker', 'has been withdrawn.'],
   ] as const)('is told of a %s', async (action, by, news) => {
     await ok(act(company[by], record, action, {note: 'Fenced off'}));
-    expect(await text(code)).toBe(`Hazard from Crew 4 ${news}`);
+    expect(await text(code)).toBe(`Hazard #1 from Crew 4 ${news}`);
     expect(await actions()).toEqual([action]);
   });
 

@@ -44,7 +44,9 @@ test('text stays text and a number a number, across two versions of a form', asy
   ]);
   const {headers, body} = await company.leader.org.get('/submissions.csv');
   expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
-  expect(body.toString()).toMatch(/^\uFEFF"ID",.*,-5\r\n$/s);
+  expect(body.toString()).toMatch(
+    /^\uFEFF"ID",.*,"Record number"\r\n.*,-5,1\r\n$/s,
+  );
 });
 
 test('the names of units and people stay text too', async () => {
@@ -97,6 +99,7 @@ test("every kind of answer has its cells, and times are on the organisation's cl
   expect(await exported(company.leader)).toEqual([
     {
       ID: id,
+      'Record number': '1',
       Form: 'Cold store',
       Version: '1',
       Status: 'acknowledged',
@@ -174,9 +177,9 @@ async function addBulkyRecords(): Promise<void> {
   const form = await addForm(
     keys.map(key => ({key, label: key, type: 'longText'})),
   );
-  const answers = Object.fromEntries(
-    keys.map(key => [key, randomBytes(2500).toString('hex')]),
-  );
+  const longWord = () =>
+    String.fromCharCode(...randomBytes(5000).map(byte => 97 + (byte % 16)));
+  const answers = Object.fromEntries(keys.map(key => [key, longWord()]));
   await addRecords(
     server,
     company,

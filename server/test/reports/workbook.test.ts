@@ -92,6 +92,7 @@ test('each cell has its type, and the headings and words are in the reader’s l
         'location (precisión en m)': 8,
         'location (descripción)': '007',
         scale: 1,
+        'Número de informe': 1,
       },
     ],
   });
@@ -125,7 +126,7 @@ test('what people typed comes back as they typed it, and is never a formula', as
   // This reader undoes the format's escapes, as spreadsheets do.
   const {rows, cells} = (await readXlsx(await download())).sheets[0]!;
   expect(rows[0]![13]).toBe('=A0_x0041_');
-  expect(rows[1]!.slice(13)).toEqual([...typed, '1887-05-01']);
+  expect(rows[1]!.slice(13)).toEqual([...typed, '1887-05-01', 1]);
   expect([...(cells?.values() ?? [])].filter(cell => cell.formula)).toEqual([]);
 });
 
@@ -140,7 +141,7 @@ test('text keeps its spaces and control characters, and is cut only where a cell
   ]);
 
   const {rows} = (await readXlsx(await download())).sheets[0]!;
-  expect(rows[1]!.slice(13)).toEqual([odd, `${'x'.repeat(32_766)}…`]);
+  expect(rows[1]!.slice(13)).toEqual([odd, `${'x'.repeat(32_766)}…`, 1]);
 });
 
 test('an answer stands under the words that it was given to', async () => {
@@ -168,11 +169,13 @@ test('an answer stands under the words that it was given to', async () => {
       ['Guard missing?', 'No'],
       ['Guard fitted?', null],
       ['Área', 'New'],
+      ['Record number', 2],
     ],
     [
       ['Guard missing?', null],
       ['Guard fitted?', 'Yes'],
       ['Área', 'Old'],
+      ['Record number', 1],
     ],
   ]);
 });

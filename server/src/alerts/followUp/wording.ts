@@ -9,7 +9,7 @@ import {
 import {translate} from '../../messages/translate';
 import type {Directory} from '../../organisations/directory';
 import type {SubmissionRow, TaskRow} from '../../records';
-import {discreetName, type AlertMessage} from '../messages';
+import {recordName, type AlertMessage} from '../messages';
 
 /** How a device shows them. Never the record's own, which a task's owner may not know. They queue as low. */
 export const FOLLOW_UP_PRIORITY: Priority = 'medium';
@@ -45,7 +45,7 @@ interface Subject {
   >;
   record: Pick<
     SubmissionRow,
-    'id' | 'originUnitId' | 'confidential' | 'openTasks'
+    'id' | 'number' | 'originUnitId' | 'confidential' | 'openTasks'
   >;
 }
 export type WordedTask = Subject['task'];
@@ -128,7 +128,7 @@ export function writeReminders(
       day: writeDay(to, day),
       text: task?.text ?? '',
       owner: (task && chart.person(task.ownerId)?.name) ?? '',
-      form: discreetName(to, record, formName),
+      form: recordName(to, record, formName),
       unit: chart.unit(record.originUnitId)?.name ?? '',
       context: record.confidential ? 'confidential' : '',
     }),

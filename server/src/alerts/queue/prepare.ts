@@ -26,7 +26,7 @@ export const ALERT_FACTS = sql`lateral (
   select delivery.org_id, delivery.submission_id, delivery.member_id, delivery.rule_id,
     delivery.unit_id as from_unit_id, record.unit_id, origin_unit_id, author_id, handler_id,
     status, record.priority, waiting_since is not null as waiting, overdue, clock_suspect, confidential,
-    template_id, template_version, revision, wall at time zone 'UTC' as local_time,
+    record.number, template_id, template_version, revision, wall at time zone 'UTC' as local_time,
     date_trunc('year', wall) = date_trunc('year', coalesce(delivery.tried_at, delivery.at) at time zone time_zone) as is_this_year,
     delivery.channel = 'push' and ${hasDevice(sql`delivery.member_id`)} as has_device,
     exists (

@@ -18,6 +18,7 @@ const BATCH_BYTES = 1024 * 1024;
 
 const STORED_COLUMNS = [
   'id',
+  'number',
   'templateId',
   'templateVersion',
   'status',

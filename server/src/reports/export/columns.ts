@@ -152,7 +152,7 @@ function numberRepeats(columns: Column[]): Column[] {
   });
 }
 
-/** The record's own columns, then a block for each form that has a row in the list. */
+/** The record's own columns, a block for each form that has a row in the list, and the record's number. */
 export async function planColumns(
   services: Services,
   caller: Caller,
@@ -195,8 +195,13 @@ export async function planColumns(
     );
     before += width;
   }
+  // Last, so that programs which read the columns by their places still can.
+  const number: Column = {
+    heading: style.t('export:record.number'),
+    type: 'number',
+  };
   return {
-    columns: numberRepeats([...ofRecord, ...ofForms]),
+    columns: numberRepeats([...ofRecord, ...ofForms, number]),
     layoutOf: (templateId, version) => layouts.get(templateId)?.[version - 1],
   };
 }

@@ -51,7 +51,7 @@ function writeLines({chart, lines}: Chunk, spell: Spelling): string {
     .map((line, index) => {
       const {before, width, after} = line.layout.block;
       const answers = width > 0 ? `,${blocks[index]}` : '';
-      return `${writeRecord(chart, line)}${','.repeat(before)}${answers}${','.repeat(after)}${LINE_END}`;
+      return `${writeRecord(chart, line)}${','.repeat(before)}${answers}${','.repeat(after)},${line.row.number ?? ''}${LINE_END}`;
     })
     .join('');
 }

@@ -100,6 +100,8 @@ async function* rowsOf({chunks, timeZone, t}: Table): AsyncGenerator<Value[]> {
         ...flagCells(line, spell),
         ...new Array<Cell>(line.layout.block.before),
         ...blockCells(line, spell),
+        ...new Array<Cell>(line.layout.block.after),
+        line.row.number,
       ].map(toValue);
 }
 

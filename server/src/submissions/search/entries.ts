@@ -4,7 +4,7 @@ import type {Db} from '../../db/database';
 
 // PostgreSQL refuses an entry of a megabyte, and that must never refuse a report or a comment.
 const MOST_LETTERS_AT_ONCE = 100_000;
-const FULL_ENTRY_BYTES = 800_000;
+const FULL_ENTRY_BYTES = 400_000;
 
 /** Each different word once, with spaces between. */
 export function wordList(texts: readonly string[]): string {

@@ -36,7 +36,14 @@ export async function readLaterWords(
       array(
         select json_build_object('note', note) from status_events
         where submission_id = record and note is not null order by position
-      ) as events
+      ) as events,
+      array(
+        select json_build_object('text', text, 'events', array(
+          select json_build_object('note', note) from task_events
+          where task_id = tasks.id and note is not null order by position
+        ))
+        from tasks where submission_id = record order by created_at
+      ) as tasks
     from unnest(${ids}::uuid[]) as record`.execute(db);
   return new Map(rows.map(({id, ...words}) => [id, words]));
 }

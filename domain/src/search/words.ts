@@ -13,7 +13,7 @@ const MOST_LETTERS = 40;
 
 // The group takes what needs no folding. Chinese and Japanese have no spaces, so each character is a word.
 const PIECE =
-  /([a-z]+(?![A-Z\x80-\u{10ffff}]))|[\u3041-\u30fa\u3400-\u9fff]|\p{Nd}+|(?:(?![\u02bb\u02bc\u3041-\u30fa\u3400-\u9fff])\p{L}\p{M}*)+/gu;
+  /([a-z]+(?![A-Za-z\x80-\u{10ffff}]))|[\u3041-\u30fa\u3400-\u9fff]|\p{Nd}+|(?:(?![\u02bb\u02bc\u3041-\u30fa\u3400-\u9fff])\p{L}\p{M}*)+/gu;
 const PLAIN = /^[a-z0-9]*$/i;
 const TAG_GAP = /^[-\u2010-\u2015_./# ]{0,3}$/;
 const JOINERS = "-\u2010\u2011'\u2019\u02bb\u02bc";
@@ -48,7 +48,7 @@ function piecesOf(text: string): Word[] {
   const pieces: Word[] = [];
   // Every report passes through here, and `matchAll` takes twice as long.
   for (let match; (match = PIECE.exec(text));) {
-    const folded = match[1] ?? fold(match[0]);
+    const folded = match[1]?.slice(0, MOST_LETTERS) ?? fold(match[0]);
     if (folded)
       pieces.push({text: folded, start: match.index, end: PIECE.lastIndex});
   }

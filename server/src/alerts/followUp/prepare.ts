@@ -30,7 +30,10 @@ interface Subject {
   task: WordedTask | null;
   record: RecordState &
     VersionKey &
-    Pick<SubmissionRow, 'id' | 'confidential' | 'openTasks' | 'updatedAt'>;
+    Pick<
+      SubmissionRow,
+      'id' | 'number' | 'confidential' | 'openTasks' | 'updatedAt'
+    >;
   plannedAt: string;
 }
 
@@ -67,7 +70,7 @@ async function readQueued(db: Db, ids: string[]): Promise<QueuedFollowUp[]> {
             'id', id, 'orgId', org_id, 'templateId', template_id, 'templateVersion', template_version,
             'authorId', author_id, 'originUnitId', origin_unit_id, 'unitId', unit_id, 'handlerId', handler_id,
             'status', status, 'priority', priority, 'waiting', waiting_since is not null,
-            'confidential', confidential, 'openTasks', open_tasks, 'updatedAt', updated_at
+            'number', number, 'confidential', confidential, 'openTasks', open_tasks, 'updatedAt', updated_at
           )
         ))
         from (

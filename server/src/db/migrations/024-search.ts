@@ -41,18 +41,21 @@ return date_bin('30 days', at, timestamptz 'epoch');
 create function shelf_name(org uuid, at timestamptz) returns text language sql immutable
 return left(encode(sha256(uuid_send(org) || timestamptz_send(shelf_start(at))), 'base64'), 4);
 
-create function shelved(stored submissions, words text) returns text[] language sql immutable
-return string_to_array(ltrim(replace(' ' || words, ' ', ' ' || shelf_name(stored.org_id, stored.submitted_at))), ' ');
+-- These two have quoted bodies, or PostgreSQL would refuse a later column with a default.
+create function shelved(stored submissions, words text) returns text[] language sql immutable as $$
+  select string_to_array(ltrim(replace(' ' || words, ' ', ' ' || shelf_name(stored.org_id, stored.submitted_at))), ' ')
+$$;
 
 -- Indexed beside a record's words, so that a search need not read what its filters would drop.
-create function search_marks(stored submissions) returns text language sql stable
-return concat_ws(' ', '@', '#' || stored.number,
-  '@status:' || stored.status, '@priority:' || stored.priority,
-  '@form:' || left(stored.template_id::text, 8),
-  '@author:' || left(stored.author_id::text, 8), '@handler:' || left(stored.handler_id::text, 8),
-  '@unit:' || left(stored.origin_unit_id::text, 8), '@unit:' || left(stored.unit_id::text, 8),
-  case when stored.waiting_since is not null then '@stage:waiting'
-    when stored.handler_id is not null and stored.status <> 'closed' then '@stage:held' end);
+create function search_marks(stored submissions) returns text language sql stable as $$
+  select concat_ws(' ', '@', '#' || stored.number,
+    '@status:' || stored.status, '@priority:' || stored.priority,
+    '@form:' || left(stored.template_id::text, 8),
+    '@author:' || left(stored.author_id::text, 8), '@handler:' || left(stored.handler_id::text, 8),
+    '@unit:' || left(stored.origin_unit_id::text, 8), '@unit:' || left(stored.unit_id::text, 8),
+    case when stored.waiting_since is not null then '@stage:waiting'
+      when stored.handler_id is not null and stored.status <> 'closed' then '@stage:held' end)
+$$;
 
 -- Apart from the records, so that lists, trends and exports read no wider rows.
 create table search_entries (

@@ -3,7 +3,6 @@ import {sql} from 'kysely';
 import type {Caller} from '../../http/authentication';
 import {
   allOf,
-  AT_STAGE,
   filteredUnits,
   HAS_MOVED,
   inOrganisation,
@@ -24,15 +23,17 @@ export interface Branch {
   each?: {column: UnitColumn; unitIds: readonly string[]};
 }
 
-/** An index gives one stage or one priority in order, but not two at once. */
-export function slicesOf(
-  filters: SubmissionFilters,
-): (Condition | undefined)[] {
+/** Lists that add up to this one. An index gives one stage or one priority in order, but not two at once. */
+export function slicesOf(filters: SubmissionFilters): SubmissionFilters[] {
   const stages = stagesOf(filters);
-  if (stages?.length) return stages.map(stage => AT_STAGE[stage]);
-  return filters.serious === 'true'
-    ? SERIOUS.map(level => sql`priority = ${level}`)
-    : [undefined];
+  if (stages && stages.length > 1)
+    return [
+      {...filters, stage: 'waiting'},
+      {...filters, view: 'open'},
+    ];
+  return filters.serious === 'true' && !stages && !filters.priority
+    ? SERIOUS.map(priority => ({...filters, priority, serious: undefined}))
+    : [filters];
 }
 
 function branchesByUnit(caller: Caller, filters: SubmissionFilters): Branch[] {
@@ -87,10 +88,8 @@ export function branchesOf(
   filters: SubmissionFilters,
 ): Branch[] {
   const origin = passesOrigin(caller, filters);
-  return branchesByUnit(caller, filters).flatMap(({where, each}) =>
-    slicesOf(filters).map(slice => ({
-      where: allOf(where, slice, origin),
-      each,
-    })),
-  );
+  return branchesByUnit(caller, filters).map(({where, each}) => ({
+    where: allOf(where, origin),
+    each,
+  }));
 }

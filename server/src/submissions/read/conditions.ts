@@ -18,7 +18,7 @@ const MOST_UNITS_TO_PLAN_FOR = 300;
 export const IS_WAITING: Condition = sql`waiting_since is not null`;
 const IS_FILED: Condition = sql`status = 'submitted' and waiting_since is null`;
 export const HAS_MOVED: Condition = sql`unit_id <> origin_unit_id`;
-export const AT_STAGE: Record<Stage, Condition> = {
+const AT_STAGE: Record<Stage, Condition> = {
   waiting: IS_WAITING,
   held: sql`handler_id is not null and status <> 'closed'`,
 };

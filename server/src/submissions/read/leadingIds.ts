@@ -34,14 +34,22 @@ export async function leadingIds(
 
   const {columns, descending, follows} = orderOf(filters);
   const branches = branchesOf(caller, filters);
+  const slices = slicesOf(filters);
   const first = (rows: number): RawBuilder<unknown> =>
     sql`order by ${descending} limit ${sql.lit(rows)}`;
-  const matching = (from?: Position, where?: Condition): RawBuilder<unknown> =>
-    sql`submissions where ${allOf(passesFilters(caller, filters), from && follows(from), where)}`;
+  const matching = (
+    slice: SubmissionFilters,
+    from?: Position,
+    where?: Condition,
+  ): RawBuilder<unknown> =>
+    sql`submissions where ${allOf(passesFilters(caller, slice), from && follows(from), where)}`;
 
   function ask(wanted: number, from?: Position): Ids {
-    function queryFor({where, each}: Branch): RawBuilder<unknown> {
-      const matches = sql`select ${columns} from ${matching(from, where)}`;
+    function queryFor(
+      slice: SubmissionFilters,
+      {where, each}: Branch,
+    ): RawBuilder<unknown> {
+      const matches = sql`select ${columns} from ${matching(slice, from, where)}`;
       if (!each) return sql`(${matches} ${first(wanted)})`;
       return sql`(
         select ${columns} from unnest(${each.unitIds}::uuid[]) as place,
@@ -49,20 +57,23 @@ export async function leadingIds(
         ${first(wanted)}
       )`;
     }
-    const found = sql.join(branches.map(queryFor), sql` union `);
+    const queries = slices.flatMap(slice =>
+      branches.map(branch => queryFor(slice, branch)),
+    );
+    const found = sql.join(queries, sql` union `);
     return sql`array(select id from (${found}) as branches ${first(wanted)})`;
   }
 
   async function walk(steps: number): Promise<Ids> {
-    const slices = slicesOf(filters).map(
+    const walks = slices.map(
       slice =>
-        sql`(select * from ${matching(after, allOf(inOrganisation(caller), slice))} ${first(steps)})`,
+        sql`(select * from ${matching(slice, after, inOrganisation(caller))} ${first(steps)})`,
     );
     const {rows} = await sql<Position & {step: number; listed: boolean}>`
       select priority, submitted_at, id, step, listed from (
         select priority, submitted_at, id, ${isListed(caller, filters)} as listed,
           row_number() over (order by ${descending} rows current row) as step
-        from (${sql.join(slices, sql` union all `)}) as slices ${first(steps)}
+        from (${sql.join(walks, sql` union all `)}) as walks ${first(steps)}
       ) as walked
       where listed or step = ${steps} ${first(count)}`.execute(db);
     const ids = rows.filter(({listed}) => listed).map(({id}) => id);

@@ -76,7 +76,9 @@ test('a match is a line of the passage that has most of the words', () => {
     {source: 'note', text: long},
   ]);
   expect(match?.source).toBe('note');
-  expect(match?.text).toMatch(/^…words\. The grúa hit EX-07\. More.*…$/);
+  expect(match?.text).toMatch(
+    /^…Earlier words\. The grúa hit EX-07\. More.*…$/,
+  );
   expect(
     match?.ranges.map(({start, end}) => match.text.slice(start, end)),
   ).toEqual(['grúa', 'EX-07']);

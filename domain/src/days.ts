@@ -3,25 +3,47 @@
 const HOUR_MS = 3600_000;
 const DAY_MS = 24 * HOUR_MS;
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
+/** A phone's list of zones can be older than the server's. Its own zone is then the best guess. */
+function ifKnown(timeZone: string | undefined): string | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-US', {timeZone}).resolvedOptions()
+      .timeZone;
+  } catch {
+    return undefined;
+  }
+}
 
-/** What the zone's clocks show, to the minute, counted as if it were UTC. */
-function wallMsIn(timeZone: string, instantMs: number): number {
-  const clock =
-    clocks.get(timeZone) ??
+// A list asks for every row, and making a format is slow.
+const formats = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function formatIn(timeZone: string | undefined): Intl.DateTimeFormat {
+  const format =
+    formats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
+      timeZone: timeZone && ifKnown(timeZone),
       hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
     });
-  clocks.set(timeZone, clock);
-  const [month = 1, day, year = 0, hour = 0, minute] =
-    clock.format(instantMs).match(/\d+/g)?.map(Number) ?? [];
-  return Date.UTC(year, month - 1, day, hour % 24, minute);
+  formats.set(timeZone, format);
+  return format;
+}
+
+/** What the clocks show in a zone, or else on the device, to the minute and counted as if it were UTC. */
+export function wallMsIn(
+  timeZone: string | undefined,
+  instantMs: number,
+): number {
+  const parts = formatIn(timeZone).formatToParts(new Date(instantMs));
+  const {year, month, day, hour, minute} = Object.fromEntries(
+    parts.map(({type, value}) => [type, value]),
+  );
+  return Date.parse(
+    `${year?.padStart(4, '0')}-${month}-${day}T${hour}:${minute}:00Z`,
+  );
 }
 
 function dayOf(wallMs: number): string {

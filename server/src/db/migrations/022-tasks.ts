@@ -19,9 +19,10 @@ create table tasks (
 );
 create index tasks_by_record on tasks (submission_id);
 create index tasks_open_by_owner on tasks (owner_id, due_on, id) where state = 'open';
-create index tasks_open_by_org on tasks (org_id, due_on, id) include (origin_unit_id, unit_id) where state = 'open';
-create index tasks_open_by_origin on tasks (origin_unit_id, due_on, id) where state = 'open';
-create index tasks_open_moved on tasks (unit_id, due_on, id) where state = 'open' and unit_id <> origin_unit_id;
+create index tasks_open_by_org on tasks (org_id, due_on, id) include (origin_unit_id) where state = 'open';
+create index tasks_open_by_origin on tasks (origin_unit_id, due_on, id) include (org_id) where state = 'open';
+create index tasks_open_moved on tasks (org_id, due_on, id) include (origin_unit_id, unit_id)
+  where state = 'open' and unit_id <> origin_unit_id;
 
 create table task_events (
   id uuid not null,

@@ -8,7 +8,7 @@ import {
   type TaskFilters,
   type TaskQuery,
 } from '@crewline/domain';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import * as z from 'zod';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
@@ -17,41 +17,69 @@ import type {Services} from '../../services';
 import {
   allOf,
   filteredUnits,
+  HAS_MOVED,
   inOrganisation,
   isAmong,
   touches,
   type Condition,
 } from '../read/conditions';
-import {reachOf} from '../read/units';
+import {intersect, reachOf} from '../read/units';
 import {presentTasks} from './read';
 
 const keySchema = z.tuple([newTaskSchema.shape.dueOn, idSchema]);
 
-/** A task has its record's two units, so the lists' conditions on those hold here too. */
-function isListed(
+/**
+ * Conditions that add up to a list, each of which an index answers. A task has its record's two units,
+ * so the record lists' tests of those hold here too.
+ */
+function branchesOf(
   {clock}: Services,
   caller: Caller,
   {view, unitId}: TaskFilters,
-): Condition {
-  const {timeZone} = caller.directory.organisation;
-  return allOf(
-    sql`state = 'open'`,
-    view === 'mine'
-      ? sql`owner_id = ${caller.member.id}`
-      : allOf(inOrganisation(caller), touches(reachOf(caller).reads)),
-    view === 'overdue'
-      ? sql`due_on < ${dayIn(timeZone, clock.now().getTime())}`
-      : undefined,
-    // Where a record has been escalated to is not its task's owner's to find out.
-    view === 'mine'
-      ? isAmong('originUnitId', filteredUnits(caller, {unitId}))
-      : touches(filteredUnits(caller, {unitId})),
+): Condition[] {
+  const named = filteredUnits(caller, {unitId});
+  // Where a record has been escalated to is not for its task's owner to find out.
+  if (view === 'mine')
+    return [
+      allOf(
+        sql`owner_id = ${caller.member.id}`,
+        isAmong('originUnitId', named),
+      ),
+    ];
+
+  const {reads} = reachOf(caller);
+  const today = dayIn(
+    caller.directory.organisation.timeZone,
+    clock.now().getTime(),
   );
+  const inView = allOf(
+    inOrganisation(caller),
+    view === 'overdue' ? sql`due_on < ${today}` : undefined,
+  );
+  return [
+    allOf(inView, isAmong('originUnitId', intersect(reads, named))),
+    allOf(inView, HAS_MOVED, touches(reads), touches(named)),
+  ];
 }
 
 function follows(cursor: string): Condition {
   const [dueOn, id] = decodeCursor(keySchema, cursor);
   return sql`(due_on, id) > (${dueOn}, ${id})`;
+}
+
+/** An SQL array. Asking for ids alone lets PostgreSQL pass over other units' tasks without leaving the index. */
+function leadingIds(
+  branches: Condition[],
+  count: number,
+  cursor?: string,
+): RawBuilder<string[]> {
+  const first = sql`order by due_on, id limit ${sql.lit(count)}`;
+  const found = branches.map(
+    branch => sql`(
+      select due_on, id from tasks where state = 'open' and ${allOf(branch, cursor && follows(cursor))} ${first}
+    )`,
+  );
+  return sql`array(select id from (${sql.join(found, sql` union `)}) found ${first})`;
 }
 
 export async function listTasks(
@@ -60,15 +88,17 @@ export async function listTasks(
   {cursor, limit, ...filters}: TaskQuery,
 ): Promise<Page<Task>> {
   // One row more than asked for tells whether there is a next page.
+  const ids = leadingIds(
+    branchesOf(services, caller, filters),
+    limit + 1,
+    cursor,
+  );
   const rows = await services.db
     .selectFrom('tasks')
     .selectAll()
-    .where(
-      allOf(isListed(services, caller, filters), cursor && follows(cursor)),
-    )
+    .where('id', '=', sql<string>`any(${ids})`)
     .orderBy('dueOn')
     .orderBy('id')
-    .limit(limit + 1)
     .execute();
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
@@ -82,16 +112,9 @@ export function countTasks(
   caller: Caller,
   filters: TaskFilters,
 ): Promise<{count: number}> {
-  const capped = services.db
-    .selectFrom('tasks')
-    .select('id')
-    .where(isListed(services, caller, filters))
-    // With no order, PostgreSQL may look for them by reading the table, finished tasks and all.
-    .orderBy('dueOn')
-    .limit(COUNT_CAP);
+  const ids = leadingIds(branchesOf(services, caller, filters), COUNT_CAP);
   return services.db
-    .selectFrom(capped.as('capped'))
-    .select(({fn}) => fn.countAll<number>().as('count'))
+    .selectNoFrom(sql<number>`cardinality(${ids})`.as('count'))
     .executeTakeFirstOrThrow();
 }
 

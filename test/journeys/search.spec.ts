@@ -50,17 +50,18 @@ test('a leader finds a closed report by its words, its note or its number, and w
 
   await test.step('a slow reply holds back what is typed over, and never shows', async () => {
     const asked: unknown[] = [];
-    const slow = Promise.withResolvers<void>();
+    let answer = (): void => {};
+    const answered = new Promise<void>(resolve => (answer = resolve));
     await page.route(/submissions\?.*q=/, async route => {
       asked.push(new URL(route.request().url()).searchParams.get('q'));
-      await slow.promise;
+      await answered;
       await route.continue();
     });
     for (const typed of ['track', 'mi', 'mirror']) {
       await searchBox(page).fill(typed);
       await expect(page).toHaveURL(new RegExp(`q=${typed}$`));
     }
-    slow.resolve();
+    answer();
     await expect.poll(() => asked).toEqual(['track', 'mirror']);
     await expect(rows).toHaveText([/Note: Mirror fitted/]);
     await page.unrouteAll({behavior: 'wait'});

@@ -7,8 +7,6 @@ import {Touchable, type TouchableProps} from '../basics/Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
-  /** Its first words, cut to one line. */
-  summary?: string;
   detail?: string;
   leading?: ReactNode;
   /** Drops under the text when there is no room beside it. */
@@ -20,7 +18,6 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 /** A row inside a card. */
 export function ListRow({
   title,
-  summary,
   detail,
   leading,
   badge,
@@ -34,11 +31,6 @@ export function ListRow({
         {/* Yoga wraps no row whose one flexible part can both grow and shrink. */}
         <View className="max-w-full grow basis-text-[7rem] web:min-w-[55%]">
           <Text>{title}</Text>
-          {Boolean(summary) && (
-            <Text variant="detail" numberOfLines={1}>
-              {summary}
-            </Text>
-          )}
           {Boolean(detail) && (
             <Text variant="detail" tone="soft">
               {detail}

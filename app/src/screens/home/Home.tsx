@@ -31,8 +31,8 @@ function Columns({main, side}: Record<'main' | 'side', ReactNode>): ReactNode {
   const isDesk = useIsDesk();
   return (
     <View className={`gap-2.5 ${isDesk ? 'flex-row' : ''}`}>
-      <View className={`gap-2.5 ${isDesk ? 'flex-[3]' : ''}`}>{main}</View>
-      <View className={`gap-2.5 ${isDesk ? 'flex-[2]' : ''}`}>{side}</View>
+      <View className={`gap-2.5 ${isDesk ? 'flex-[5]' : ''}`}>{main}</View>
+      <View className={`gap-2.5 ${isDesk ? 'flex-[3]' : ''}`}>{side}</View>
     </View>
   );
 }
@@ -67,12 +67,7 @@ function LeadersCards(): ReactNode {
       {NOTICES}
       <PushBanner />
       {MY_WORK}
-    </>
-  );
-  const rest = (
-    <>
       <MyAlerts />
-      {LATEST}
     </>
   );
   return useIsDesk() ? (
@@ -80,7 +75,7 @@ function LeadersCards(): ReactNode {
       main={
         <>
           {serious}
-          {rest}
+          {LATEST}
         </>
       }
       side={side}
@@ -89,7 +84,7 @@ function LeadersCards(): ReactNode {
     <>
       {serious}
       {side}
-      {rest}
+      {LATEST}
     </>
   );
 }

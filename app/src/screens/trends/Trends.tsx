@@ -68,7 +68,10 @@ function MyTrends({route, navigation}: ScreenProps<'Trends'>): ReactNode {
         <FilterFields
           filters={filters}
           roles={READING_ROLES}
-          unset={{from: t('usualStart'), to: t('common:time.today')}}
+          unset={{
+            from: trends ? date(trends.from) : '…',
+            to: t('common:time.today'),
+          }}
           errors={{from: rangeError}}
           onChange={navigation.setParams}
         />

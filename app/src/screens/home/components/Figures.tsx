@@ -43,8 +43,8 @@ function Figure({name, count, onPress}: FigureProps): ReactNode {
       <Text variant="figure" tone={count ? TONES[name] : 'soft'}>
         {count === undefined ? '–' : formatCount(count)}
       </Text>
-      <View className="flex-row items-center">
-        <Text className="flex-1">
+      <View className="grow flex-row items-end">
+        <Text className="flex-1 self-start">
           {t(`figures.${name}`, {count: count ?? 0})}
         </Text>
         <Icon as={ChevronRight} size={20} />

@@ -2,12 +2,12 @@ import {holdsAnyRole, READING_ROLES, shownStatus} from '@crewline/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Badge, StatusBadge} from '../../../components/basics/Badge';
 import {IconDisc} from '../../../components/basics/Icon';
 import {Card} from '../../../components/layout/Card';
-import {ListRow} from '../../../components/layout/ListRow';
+import {Touchable} from '../../../components/basics/Touchable';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
-import {useFlagWords} from '../../../components/records/FlagLine';
 import {useFormIcon} from '../../../components/records/FormIcon';
 import {useProgress} from '../../../components/records/ProgressBadge';
 import {useHeldRows} from '../../../components/layout/TapGuard';
@@ -23,17 +23,17 @@ import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
 import {recordName} from '../../../lib/recordName';
 import type {ShownRecord} from '../../../core/shownRecord';
+import {useHeadline} from '../useHeadline';
 
 const SHOWN = 5;
 
 /** What tells it from another of its form. A queued report has no number to do that, so it shows more answers. */
-function useSummary(record: ShownRecord): string | undefined {
-  const flagWords = useFlagWords(record);
+function useSummary(record: ShownRecord): string {
+  const headline = useHeadline(record);
   const queued = usePending(record.id).find(isReport);
-  if (record.confidential) return undefined;
-  return queued
+  return queued && !record.confidential
     ? gistOf(queued.form.fields, queued.answers)
-    : dotted(flagWords, record.excerpt);
+    : headline;
 }
 
 /** A report can be queued on a version from before its form became confidential. */
@@ -53,27 +53,37 @@ function RecentRow({row}: {row: ShownRecord}): ReactNode {
   const namesUnit = useSelf().id !== record.authorId && !record.confidential;
   const status = shownStatus(record);
   const when = status === 'queued' ? dayAndTime : ago;
+  const summary = useSummary(record);
   return (
-    <ListRow
-      leading={<IconDisc as={useFormIcon(record.templateId)} />}
-      title={dotted(
-        recordName(record, nameOf(record)),
-        namesUnit && record.originUnitName,
-      )}
-      summary={useSummary(record)}
-      detail={dotted(
-        !record.needsAttention && status !== 'filed' && label,
-        record.waiting ? waited : when(record.filledAt),
-      )}
-      badge={
-        record.needsAttention ? (
-          <Badge label={label} fill={fill} />
-        ) : (
-          <StatusBadge status={status} />
-        )
-      }
-      onPress={() => navigation.navigate('Submission', {id: record.id})}
-    />
+    <Touchable
+      className="flex-row items-center gap-3 py-0.5"
+      onPress={() => navigation.navigate('Submission', {id: record.id})}>
+      <IconDisc as={useFormIcon(record.templateId)} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <Text className="max-w-full grow basis-text-[5rem]">
+            {recordName(record, nameOf(record))}
+          </Text>
+          {record.needsAttention ? (
+            <Badge label={label} fill={fill} />
+          ) : (
+            <StatusBadge status={status} />
+          )}
+        </View>
+        {summary !== '' && (
+          <Text variant="detail" numberOfLines={status === 'queued' ? 2 : 1}>
+            {summary}
+          </Text>
+        )}
+        <Text variant="detail" tone="soft">
+          {dotted(
+            namesUnit && record.originUnitName,
+            !record.needsAttention && status !== 'filed' && label,
+            record.waiting ? waited : when(record.filledAt),
+          )}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

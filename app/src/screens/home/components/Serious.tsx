@@ -10,7 +10,6 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {Card} from '../../../components/layout/Card';
 import {useHeldRows} from '../../../components/layout/TapGuard';
-import {useFlagWords} from '../../../components/records/FlagLine';
 import {useFormIcon} from '../../../components/records/FormIcon';
 import {ProgressBadge} from '../../../components/records/ProgressBadge';
 import type {ShownRecord} from '../../../core/shownRecord';
@@ -22,6 +21,7 @@ import {numberOf} from '../../../lib/recordName';
 import {useIsDesk} from '../../../themes/useIsDesk';
 import {useIsWideDesk} from '../../submissions/useIsWideDesk';
 import {useOpenList} from '../../submissions/useOpenList';
+import {useHeadline} from '../useHeadline';
 import {SeeAll} from './SeeAll';
 
 const SHOWN = {phone: 3, desk: 6};
@@ -42,11 +42,9 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
   const inColumns = useIsWideDesk();
   const {ago} = useTimeWords();
   const nameOf = useDiscreetName();
-  const words = useFlagWords(record) ?? record.excerpt;
-  const {confidential} = record;
   return (
     <Touchable
-      className="flex-row items-center gap-3"
+      className={`flex-row items-center gap-3 ${inColumns ? '' : 'py-1'}`}
       onPress={() => navigation.navigate('Submission', {id: record.id})}>
       <IconDisc as={useFormIcon(record.templateId)} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -55,12 +53,12 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
             inColumns ? 'min-w-0 max-w-full grow basis-text-[10rem]' : 'w-full'
           }>
           <Text numberOfLines={inColumns ? 1 : 2}>
-            {(!confidential && words) || nameOf(record)}
+            {useHeadline(record) || nameOf(record)}
           </Text>
           <Text variant="detail" tone="soft">
             {dotted(
               numberOf(record),
-              !confidential && record.originUnitName,
+              !record.confidential && record.originUnitName,
               ago(record.submittedAt),
             )}
           </Text>

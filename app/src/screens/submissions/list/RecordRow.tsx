@@ -29,14 +29,25 @@ interface RecordRowProps {
   onPress(id: string, updatedAt: string): void;
 }
 
-/** Its first words, or those that a search found. */
+const LETTERS_COMPARED = 20;
+
+function isFromExcerpt(
+  {source, text}: SearchMatch,
+  excerpt: string | null,
+): boolean {
+  const start = text.replace(/^…/, '').slice(0, LETTERS_COMPARED);
+  return source === 'answer' && excerpt !== null && excerpt.includes(start);
+}
+
+/** Its first words, and those that a search found. */
 function Words({
   row,
   typed,
   match,
 }: Pick<RecordRowProps, 'row' | 'typed' | 'match'>): ReactNode {
   const {t} = useTranslation('submissions');
-  const answer = match?.source === 'answer' ? match.text : row.excerpt;
+  const replaces = match && isFromExcerpt(match, row.excerpt);
+  const answer = replaces ? match.text : row.excerpt;
   return (
     <>
       {answer !== null && (
@@ -44,7 +55,7 @@ function Words({
           <Marked text={answer} typed={typed} />
         </Text>
       )}
-      {match && match.source !== 'answer' && (
+      {match && !replaces && (
         <Text variant="detail" tone="soft" numberOfLines={2}>
           {t(`search.in.${match.source}`)}{' '}
           <Marked text={match.text} typed={typed} />

@@ -1,4 +1,4 @@
-import type {Trends} from '@crewline/domain';
+import type {Task, Trends} from '@crewline/domain';
 import {sql} from 'kysely';
 import {beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {seedDemo} from '../../dev/demo/seed';
@@ -79,8 +79,19 @@ test(
         .where('state', 'in', ['pending', 'failed'])
         .execute(),
     ).toEqual([]);
-    expect(await db.selectFrom('alertTimers').selectAll().execute()).toEqual(
-      [],
+    const open: Task[] = (await ok(org.get('/tasks?view=open'))).items;
+    expect(open).toMatchObject([
+      {text: 'Regrade the road at gate 3'},
+      {text: 'Fit a guard on the chipper’s conveyor', ownerName: 'Tama Reed'},
+    ]);
+    expect((await ok(org.get('/tasks?view=overdue'))).items).toEqual([open[0]]);
+    // Nothing is being chased: the only timers are those tasks' reminders.
+    const timers = await db
+      .selectFrom('alertTimers')
+      .select('submissionId')
+      .execute();
+    expect(timers.map(({submissionId}) => submissionId).sort()).toEqual(
+      open.map(({record}) => record?.id).sort(),
     );
     await server.app.close();
   },

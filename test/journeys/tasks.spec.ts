@@ -16,6 +16,7 @@ import {
   actWithNote,
   buttonOf,
   historyOf,
+  openList,
   printRecord,
   rowOf,
 } from '../support/steps/submissions';
@@ -63,7 +64,7 @@ test('a fitter with no signal fits a guard, sees nothing of the report, and lets
     await chooseNextYear(leader);
     await tap(leader, 'Add task');
     await expect(leader.getByText('1 task to do before closing')).toBeVisible();
-    await expect(buttonOf(leader, 'Close')).toBeDisabled();
+    await expect(buttonOf(leader, 'Close')).toBeHidden();
     await expectAccessible(leader);
   });
 
@@ -125,6 +126,7 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
 }) => {
   const {leader, worker, regionManager} = company;
   const record = await company.submit();
+  await company.submit({answers: {what: 'Wasp nest'}});
   const page = await openAs(regionManager);
   const today = dayIn('Pacific/Auckland', server.clock.now().getTime());
   const give = (text: string, days: number) =>
@@ -141,6 +143,19 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
   await expect(cardOf(page, 'Overdue tasks')).toHaveText(
     'Overdue tasksRegrade the roadTama Reed • Crew 43 days',
   );
+
+  await test.step('closing several leaves that record out', async () => {
+    await openList(page);
+    await tap(page, 'Select');
+    await tap(page, 'Select all');
+    await expect(
+      page.getByText('1 has a task to do before closing.'),
+    ).toBeVisible();
+    await expect(buttonOf(page, 'Close 1')).toBeEnabled();
+    await tap(page, 'Stop selecting');
+    await page.getByRole('tab', {name: 'Home'}).click();
+  });
+
   await rowOf(page, /Tasks? overdue/).click();
   await expect(rowOf(page, 'Regrade the road')).toContainText('3 days overdue');
   await expect(rowOf(page, 'Order a culvert')).toBeHidden();

@@ -252,3 +252,28 @@ test('a lock clears what could be read, and nobody behind it can end an alarm', 
   await phone.answer(id, 'tap');
   await expect.poll(phone.alarms).toEqual([]);
 });
+
+test('a confidential report sounds without its name, until its reader loses their role there', async () => {
+  const {company} = scene;
+  const {admin, leader} = company;
+  const team = await company.addUnit('People');
+  const role = `/members/${leader.id}/roles/${team}`;
+  await ok(admin.org.put(role, {role: 'leader'}));
+  const form = await company.addForm({name: 'Speak up', sendToUnitId: team});
+  await alertOnReports('critical', leader);
+  const phone = asDutyPhone(await scene.open(leader));
+  await goOnDuty(phone, leader);
+
+  await company.submit({form, answers: {}});
+  await expect
+    .poll(phone.alarms)
+    .toMatchObject([
+      {
+        title: expect.stringContaining('Confidential report'),
+        button: 'Acknowledge',
+      },
+    ]);
+  await ok(admin.org.delete(role));
+  phone.time.advance(20 * SECOND);
+  await expect.poll(phone.alarms).toEqual([]);
+});

@@ -45,6 +45,7 @@ export const SPEAKING_UP: Story[] = [
         'escalate',
         'The bridge is the council’s, so this needs a letter from head office.',
       ],
+      [42, 'mere', 'take'],
     ],
   },
 ];

@@ -87,6 +87,11 @@ export function unlessDenied(error: unknown): undefined {
   if (!isRefusal(error, 'access_denied')) throw error;
 }
 
+/** A confidential record is unknown to someone who can no longer read it. */
+function unlessHidden(error: unknown): Finding | undefined {
+  return isRefusal(error, 'not_found') ? {waiting: false} : unlessDenied(error);
+}
+
 /**
  * Asks the server how an alarm's record stands. A rule can name someone who may not read it,
  * and nothing waits for someone who has left its organisation.
@@ -104,7 +109,7 @@ export async function lookUp(
   return (
     (member &&
       (await readRecord(member, push.submissionId, before).catch(
-        unlessDenied,
+        unlessHidden,
       ))) ??
     (await readAlerts(account, push).catch(unlessDenied)) ?? {waiting: false}
   );

@@ -14,7 +14,6 @@ import {useUnreadNews} from '../../../hooks/data/useAlerts';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecord} from '../../../hooks/data/useShownRecords';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
-import {shortened} from '../../../lib/gist';
 import {recordName} from '../../../lib/recordName';
 import {useRights} from '../../submissions/actions/useRights';
 
@@ -33,7 +32,7 @@ function wordsOf(
     news === 'closed'
       ? [closing?.byName, closing?.note]
       : [comment?.authorName, comment?.text];
-  return words ? `${name}: ${shortened(words)}` : undefined;
+  return words ? `${name}: ${words}` : undefined;
 }
 
 function NewsRow({alert}: {alert: Alert}): ReactNode {
@@ -44,6 +43,7 @@ function NewsRow({alert}: {alert: Alert}): ReactNode {
   const {submissionId: id, news, status} = alert;
   const {record} = useShownRecord(id);
   const line = useAlertLine(alert);
+  const words = record && wordsOf(alert, record, myId);
   return (
     <ListRow
       leading={
@@ -54,7 +54,8 @@ function NewsRow({alert}: {alert: Alert}): ReactNode {
         )
       }
       title={recordName(alert)}
-      detail={(record && wordsOf(alert, record, myId)) ?? line}
+      summary={words}
+      detail={words ? undefined : line}
       badge={
         status !== 'closed' && record && mayComment(record) ? (
           <Badge label={t('news.reply')} fill="tint" />

@@ -90,7 +90,7 @@ test('an inline wheel turns after a tap, and never when the page is scrolled ove
   await minute.press('ArrowUp');
   await expectAt(minute, '05');
 
-  await swipeUp(question(page, 'Photos'), 40);
+  await swipeUp(question(page, 'How are you feeling?'), 40);
   await expect(when).toContainText('Tap to change');
   await swipeUp(minute, 2 * ROW_PX);
   await expectAt(minute, '05');

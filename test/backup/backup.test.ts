@@ -3,6 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
+import {sql} from 'kysely';
 import {expect, onTestFinished, test} from 'vitest';
 import {seedDemo} from '../../dev/demo/seed';
 import {DEMO_LOGINS} from '../../dev/logins';
@@ -54,6 +55,15 @@ test('a dump restored into an empty database gives back every record and image, 
   expect(await readEverything(restored)).toEqual(before);
 
   const {org} = await signInToDemo(restored, DEMO_LOGINS.leader);
+  const [newest] = (await ok(org.get('/submissions'))).items;
+  const {items} = await ok(org.get(`/submissions?q=%23${newest.number}`));
+  expect(items).toEqual([newest]);
+  // The step in the restore checklist.
+  const skipped = await sql`
+    select setval(record_numbers(id), nextval(record_numbers(id)) + 10000) from organisations
+  `.execute(copy.database.db);
+  expect(skipped.rows).toEqual([{setval: before.records.length + 10_001}]);
+
   const [{id, unitId}] = (await ok(org.get('/submissions?view=needsAction')))
     .items;
   await ok(

@@ -2,7 +2,10 @@ import {
   allowedActions,
   canRead,
   holdsAnyRole,
+  isFound,
+  isSerious,
   oversees,
+  parseSearch,
   PRIORITIES,
   priorityRank,
   READING_ROLES,
@@ -44,7 +47,10 @@ type Query = Record<string, string>;
 const sometimes = <Value>(values: fc.Arbitrary<Value>) =>
   fc.oneof({arbitrary: fc.constant(undefined), weight: 3}, values);
 const filterPlans = fc.record({
-  view: sometimes(fc.constant('needsAction')),
+  view: sometimes(fc.constantFrom('needsAction', 'open')),
+  stage: sometimes(fc.constantFrom('waiting', 'unresolved')),
+  serious: sometimes(fc.constant('true')),
+  handlerId: sometimes(sometimes(choice)),
   status: sometimes(fc.constantFrom(...SHOWN_STATUSES)),
   priority: sometimes(fc.constantFrom(...PRIORITIES)),
   from: sometimes(fc.constantFrom(...DAYS.slice(0, 2))),
@@ -54,6 +60,21 @@ const filterPlans = fc.record({
   authorId: sometimes(choice),
 });
 
+const searches = fc.constantFrom(
+  ...[
+    'grua',
+    'FORK',
+    'fork grú',
+    'ex07',
+    'injury f',
+    'person',
+    'person 1',
+    '3',
+    '#3',
+    'gate 1',
+  ],
+);
+
 function queryFrom(
   {chart, formIds}: World,
   plan: Record<string, string | number | undefined>,
@@ -62,6 +83,7 @@ function queryFrom(
     templateId: formIds,
     unitId: chart.units.map(({id}) => id),
     authorId: chart.people.map(({id}) => id),
+    handlerId: chart.people.map(({id}) => id),
   };
   const query: Query = {};
   for (const [name, value] of Object.entries(plan)) {
@@ -78,19 +100,40 @@ function expectedIds(
   person: Person,
   query: Query = {},
 ): string[] {
-  const {view, unitId, from = '0', to = '9', ...equalities} = query;
+  const {
+    view,
+    stage,
+    serious,
+    q,
+    unitId,
+    from = '0',
+    to = '9',
+    ...equalities
+  } = query;
+  const isHeld = ({handlerId, status}: WorldRecord) =>
+    handlerId !== null && status !== 'closed';
+  const onlyHeld = view === 'open' || query.handlerId;
   const under = (id: string) =>
     chart.pathUp(id).some(unit => unit.id === unitId);
   const needsMe = (record: WorldRecord) =>
     record.waiting &&
     allowedActions(chart, person, record).some(action => action !== 'withdraw');
   const sortKey = (record: WorldRecord) =>
-    `${view ? priorityRank(record.priority) : ''} ${record.submittedAt} ${record.id}`;
+    `${view || stage || onlyHeld ? priorityRank(record.priority) : ''} ${record.submittedAt} ${record.id}`;
 
   return records
     .filter(
-      record => canRead(chart, person, record) && (!view || needsMe(record)),
+      record =>
+        canRead(chart, person, record) &&
+        (view !== 'needsAction' || needsMe(record)),
     )
+    .filter(record => !onlyHeld || isHeld(record))
+    .filter(
+      record =>
+        !stage || record.waiting || (stage === 'unresolved' && isHeld(record)),
+    )
+    .filter(record => !serious || isSerious(record.priority))
+    .filter(record => !q || isFound(parseSearch(q), record))
     .filter(
       record => !unitId || under(record.originUnitId) || under(record.unitId),
     )
@@ -115,7 +158,11 @@ async function checkLists(
 ): Promise<void> {
   for (const query of queries) {
     const expected = expectedIds(world, person, query);
-    expect(await listedIds(person, {...query, limit: '3'})).toEqual(expected);
+    const named = world.records.find(({number}) => `${number}` === query.q)?.id;
+    expect(await listedIds(person, {...query, limit: '3'})).toEqual([
+      ...expected.filter(id => id === named),
+      ...expected.filter(id => id !== named),
+    ]);
     expect(await exportedIds(person, query)).toEqual(expected);
   }
   for (const {id: unitId} of world.chart.units)
@@ -123,8 +170,12 @@ async function checkLists(
       expectedIds(world, person, {unitId}),
     );
 
-  const {count} = await ok(person.org.get('/submissions/count'));
-  expect(count).toBe(expectedIds(world, person, {view: 'needsAction'}).length);
+  const count = (query: Query) => expectedIds(world, person, query).length;
+  expect(await ok(person.org.get('/submissions/count'))).toMatchObject({
+    count: count({view: 'needsAction'}),
+    seriousUnresolved: count({stage: 'unresolved', serious: 'true'}),
+    seriousWaiting: count({stage: 'waiting', serious: 'true'}),
+  });
 
   if (!holdsAnyRole(person, ['manager', 'admin'])) return;
   const {total} = await ok(person.org.get(`/trends?to=${DAYS.at(-1)}`));
@@ -178,7 +229,14 @@ async function checkEvents(world: World): Promise<void> {
 async function checkRival({orgId, records}: World): Promise<void> {
   const {admin} = rival;
   const {id, photo, unitId, authorId, templateId} = pick(records, 0);
-  for (const query of [{}, {unitId}, {authorId}, {templateId}] as Query[]) {
+  for (const query of [
+    {},
+    {unitId},
+    {authorId},
+    {templateId},
+    {q: 'fork'},
+    {q: '#1'},
+  ] as Query[]) {
     expect(await listedIds(admin, query)).toEqual([]);
     expect(await exportedIds(admin, query)).toEqual([]);
   }
@@ -195,19 +253,25 @@ async function checkRival({orgId, records}: World): Promise<void> {
 }
 
 test(
-  'list, export, trends, detail, photos and live events agree on who reads what',
+  'list, search, export, trends, detail, photos and live events agree on who reads what',
   {timeout: 180_000},
   () =>
     fc.assert(
       fc.asyncProperty(
         worldPlans,
         fc.array(filterPlans, {minLength: 3, maxLength: 3}),
-        async (plan, filters) => {
+        searches,
+        async (plan, filters, q) => {
           const world = await buildWorld(server, plan);
           const queries: Query[] = [
             {},
             {view: 'needsAction'},
+            {stage: 'unresolved'},
+            {q},
+            {q, stage: 'unresolved'},
             ...filters.map(filter => queryFrom(world, filter)),
+            // Every author has this name, so the filters alone decide.
+            queryFrom(world, {...filters[0], q: 'person'}),
           ];
           await Promise.all(
             world.chart.people.flatMap(person => [

@@ -26,7 +26,9 @@ export function pick<Item>(items: readonly Item[], chosen: number): Item {
   return items[chosen % items.length] as Item;
 }
 
-export const DAYS = ['2026-06-01', '2026-06-02', '2026-06-03'];
+/** On three shelves of the search index. One lies empty between the first two, and the last starts on its day. */
+export const DAYS = ['2026-04-01', '2026-06-05', '2026-06-06'];
+const WORDS = ['Grúa', 'forklift', 'fork', 'EX-07', 'gate 3'];
 
 export const worldPlans = fc.record({
   parents: fc.array(choice, {minLength: 3, maxLength: 9}),
@@ -48,6 +50,8 @@ export const worldPlans = fc.record({
       status: fc.constantFrom(...STATUSES, 'submitted', 'escalated'),
       priority: fc.constantFrom(...PRIORITIES),
       taken: fc.boolean(),
+      handler: choice,
+      words: fc.subarray(WORDS),
     }),
     {minLength: 10, maxLength: 12},
   ),
@@ -55,7 +59,8 @@ export const worldPlans = fc.record({
 type Plan = typeof worldPlans extends fc.Arbitrary<infer Value> ? Value : never;
 
 export type Person = TestPerson & Contact;
-export type WorldRecord = SubmissionRow & {photo: string; waiting: boolean};
+export type WorldRecord = SubmissionRow &
+  Record<'photo' | 'authorName' | 'templateName', string> & {waiting: boolean};
 
 export interface World {
   orgId: string;
@@ -109,28 +114,46 @@ export async function buildWorld(
 
   const rows = await storeRecords(
     server,
-    plan.records.map(({author, origin, holder, form, day, taken, ...state}) => {
-      const submittedAt = `${day}T00:00:00.000Z`;
-      const waits =
-        (state.status === 'submitted' &&
-          (!taken || isSerious(state.priority))) ||
-        (state.status === 'escalated' && !taken);
-      return {
-        ...state,
-        orgId,
-        templateId: pick(formIds, form),
-        authorId: pick(people, author).id,
-        originUnitId: pick(unitIds, origin),
-        unitId: pick(unitIds, holder ?? origin),
-        submittedAt,
-        waitingSince: waits ? submittedAt : null,
-      };
-    }),
+    plan.records.map(
+      ({
+        author,
+        origin,
+        holder,
+        form,
+        day,
+        taken,
+        handler,
+        words,
+        ...state
+      }) => {
+        const submittedAt = `${day}T00:00:00.000Z`;
+        const waits =
+          (state.status === 'submitted' &&
+            (!taken || isSerious(state.priority))) ||
+          (state.status === 'escalated' && !taken);
+        const isHandled =
+          !waits && !['submitted', 'withdrawn'].includes(state.status);
+        return {
+          ...state,
+          handlerId: isHandled ? pick(people, handler).id : null,
+          answers: {what: words.join(', ')},
+          orgId,
+          templateId: pick(formIds, form),
+          authorId: pick(people, author).id,
+          originUnitId: pick(unitIds, origin),
+          unitId: pick(unitIds, holder ?? origin),
+          submittedAt,
+          waitingSince: waits ? submittedAt : null,
+        };
+      },
+    ),
   );
   const records = await Promise.all(
     rows.map(async row => ({
       ...row,
       waiting: row.waitingSince !== null,
+      authorName: chart.person(row.authorId)?.name ?? '',
+      templateName: forms.find(({id}) => id === row.templateId)?.name ?? '',
       photo: await uploadImage(chart.person(row.authorId) as Person, orgId),
     })),
   );

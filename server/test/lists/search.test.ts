@@ -108,7 +108,7 @@ describe('a search', () => {
     );
     const [theirs] = await addRecords(server, company, [
       {authorId: namesake?.id},
-      {authorId: company.leader.id},
+      ...Array(250).fill({authorId: company.leader.id}),
     ]);
     for (const q of ['zo', 'rock zo'])
       expect(new Set(await found(q))).toEqual(new Set([id, theirs]));

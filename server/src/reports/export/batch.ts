@@ -8,8 +8,8 @@ import {
   isListed,
   type Condition,
 } from '../../submissions/read/conditions';
-import {leadingIds} from '../../submissions/read/leadingIds';
 import {orderOf} from '../../submissions/read/order';
+import {matchingIds} from '../../submissions/search/findIds';
 import type {SubmissionRow} from '../../submissions/tables';
 
 export const FIRST_BATCH_ROWS = 25;
@@ -52,7 +52,7 @@ export async function readBatch(
 
   const position = after && {...after, submittedAt: after.position};
   const isNext: Condition = filters.q
-    ? sql`id = any(${await leadingIds(db, caller, filters, size, position)})`
+    ? sql`id = any(${await matchingIds(db, caller, filters, size, position)})`
     : allOf(isListed(caller, filters), position && follows(position));
 
   return db

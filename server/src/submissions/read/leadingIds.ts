@@ -1,8 +1,7 @@
-import {parseSearch, type SubmissionFilters} from '@crewline/domain';
+import type {SubmissionFilters} from '@crewline/domain';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../db/database';
 import type {Caller} from '../../http/authentication';
-import {findIds} from '../search/findIds';
 import {branchesOf, slicesOf, type Branch} from './branches';
 import {
   allOf,
@@ -13,12 +12,12 @@ import {
 } from './conditions';
 import {orderOf, type Position} from './order';
 
-type Ids = RawBuilder<string[]>;
+export type Ids = RawBuilder<string[]>;
 
 /**
  * An SQL array of the ids of a list's first rows, or of those after a position. It walks the organisation's
  * records for as long as that costs less than asking each unit, and asks the units from there on.
- * A wide scope fills its page on the walk, and a quiet one never scans a history.
+ * A wide scope fills its page on the walk, and a quiet one never scans a history. It leaves `q` to `matchingIds`.
  */
 export async function leadingIds(
   db: Db,
@@ -27,11 +26,6 @@ export async function leadingIds(
   count: number,
   after?: Position,
 ): Promise<Ids> {
-  if (filters.q) {
-    const search = parseSearch(filters.q);
-    return sql`${await findIds(db, caller, filters, search, count, after)}::uuid[]`;
-  }
-
   const {columns, descending, follows} = orderOf(filters);
   const branches = branchesOf(caller, filters);
   const slices = slicesOf(filters);

@@ -14,9 +14,8 @@ import type {Services} from '../../services';
 import {formOf} from '../../templates/formOf';
 import {namesIn, presentSubmission} from '../present';
 import {hasBacklog} from '../search/backlog';
-import {findIds} from '../search/findIds';
+import {findIds, matchingIds} from '../search/findIds';
 import {readMatches} from '../search/passages';
-import {leadingIds} from './leadingIds';
 import {cursorAt, orderOf, positionOf, TOP} from './order';
 
 type ListQuery = SubmissionFilters & {limit: number; cursor?: string};
@@ -96,7 +95,7 @@ export async function listSubmissions(
   const firstId = await findNumbered(db, caller, query);
   // One row more than asked for tells whether there is a next page.
   const wanted = query.limit + (firstId ? 2 : 1);
-  const inOrder = await leadingIds(db, caller, query, wanted, after);
+  const inOrder = await matchingIds(db, caller, query, wanted, after);
   const ids = firstId
     ? sql`array_remove(${inOrder}, ${firstId}::uuid) || ${after ? [] : [firstId]}::uuid[]`
     : inOrder;
@@ -134,7 +133,7 @@ export async function countSubmissions(
   filters: SubmissionFilters,
   cap = COUNT_CAP,
 ): Promise<number> {
-  const ids = await leadingIds(db, caller, filters, cap);
+  const ids = await matchingIds(db, caller, filters, cap);
   const {count} = await db
     .selectNoFrom(sql<number>`cardinality(${ids})`.as('count'))
     .executeTakeFirstOrThrow();

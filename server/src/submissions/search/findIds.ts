@@ -1,4 +1,5 @@
 import {
+  parseSearch,
   PRIORITIES,
   type Search,
   type SubmissionFilters,
@@ -13,15 +14,18 @@ import {
   passesFilters,
   stagesOf,
 } from '../read/conditions';
-import type {Position} from '../read/order';
-import {meetsSearch} from './query';
+import {leadingIds, type Ids} from '../read/leadingIds';
+import {orderOf, type Position} from '../read/order';
+import {lookUp, meetsTerms, wantedBy, type Wanted} from './query';
+
+const ROWS_TO_TEST = 200;
 
 /** Goes from shelf to shelf, passing over those with no records, until it has enough. */
 async function findNewest(
   db: Db,
   caller: Caller,
   filters: SubmissionFilters,
-  search: Search,
+  terms: Wanted[],
   count: number,
   after?: Position,
 ): Promise<string[]> {
@@ -30,7 +34,7 @@ async function findNewest(
     after && sql`submitted_at <= ${after.submittedAt}`,
   );
   const isCandidate = allOf(
-    meetsSearch(caller, filters, search, sql`shelf.name`),
+    lookUp(sql`shelf.name`, terms, caller, filters),
     inDates,
     sql`shelf_start(submitted_at) = shelf.start`,
     after &&
@@ -61,7 +65,39 @@ async function findNewest(
   return rows[0]?.ids ?? [];
 }
 
-/** The ids of a search's first rows, or of those after a position, in the list's order. */
+async function findOnShelves(
+  db: Db,
+  caller: Caller,
+  filters: SubmissionFilters,
+  terms: Wanted[],
+  count: number,
+  after: Position,
+): Promise<string[]> {
+  if (!stagesOf(filters))
+    return findNewest(db, caller, filters, terms, count, after);
+
+  const ids: string[] = [];
+  const levels = PRIORITIES.toReversed();
+  for (const priority of levels.slice(levels.indexOf(after.priority))) {
+    if (ids.length === count) break;
+    if (filters.priority && filters.priority !== priority) continue;
+    const found = await findNewest(
+      db,
+      caller,
+      {...filters, priority},
+      terms,
+      count - ids.length,
+      after.priority === priority ? after : undefined,
+    );
+    ids.push(...found);
+  }
+  return ids;
+}
+
+/**
+ * The ids of a search's first rows, or of those after a position, in the list's order. Testing the list's
+ * next rows settles a common word or a short list, and the index is asked from there on.
+ */
 export async function findIds(
   db: Db,
   caller: Caller,
@@ -70,25 +106,35 @@ export async function findIds(
   count: number,
   after?: Position,
 ): Promise<string[]> {
-  if (!stagesOf(filters))
-    return findNewest(db, caller, filters, search, count, after);
+  const next = await leadingIds(db, caller, filters, ROWS_TO_TEST, after);
+  const terms = wantedBy(caller, search);
+  if (terms.length === 0) return [];
+  const {rows} = await sql<Position & {found: boolean | null}>`
+    select priority, submitted_at, id, (
+      select ${meetsTerms(sql`shelf_name(org_id, submitted_at)`, terms)}
+      from search_entries where submission_id = id
+    ) as found
+    from submissions where id = any(${next}) order by ${orderOf(filters).descending}`.execute(
+    db,
+  );
 
-  const ids: string[] = [];
-  const levels = PRIORITIES.toReversed();
-  for (const priority of levels.slice(
-    after && levels.indexOf(after.priority),
-  )) {
-    if (ids.length === count) break;
-    if (filters.priority && filters.priority !== priority) continue;
-    const found = await findNewest(
-      db,
-      caller,
-      {...filters, priority},
-      search,
-      count - ids.length,
-      after?.priority === priority ? after : undefined,
-    );
-    ids.push(...found);
-  }
-  return ids;
+  const ids = rows.flatMap(({id, found}) => (found ? id : [])).slice(0, count);
+  const last = rows[ROWS_TO_TEST - 1];
+  const missing = count - ids.length;
+  return last && missing > 0
+    ? ids.concat(await findOnShelves(db, caller, filters, terms, missing, last))
+    : ids;
+}
+
+/** `leadingIds`, for filters that may hold a search. */
+export async function matchingIds(
+  db: Db,
+  caller: Caller,
+  filters: SubmissionFilters,
+  count: number,
+  after?: Position,
+): Promise<Ids> {
+  if (!filters.q) return leadingIds(db, caller, filters, count, after);
+  const search = parseSearch(filters.q);
+  return sql`${await findIds(db, caller, filters, search, count, after)}::uuid[]`;
 }

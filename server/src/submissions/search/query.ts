@@ -22,6 +22,12 @@ import {reachOf, type Units} from '../read/units';
 /** Parts of a `tsquery`, of which an entry must have one. */
 type Choice = string[];
 
+/** A term, which an entry meets by its words or by its author. */
+export interface Wanted {
+  lexemes: Choice;
+  authorIds: string[];
+}
+
 /** Each costs a look-up on each shelf, so a longer choice is left to the test of the rows. */
 const MOST_IN_A_CHOICE = 100;
 /** Stands for the shelf's name. Words hold only letters and digits, so nothing that is typed can be syntax. */
@@ -43,18 +49,17 @@ function idMark(kind: string, id: string): string {
 /** Every listed record has these marks. Having them does not make a record listed. */
 function marksOf(caller: Caller, filters: SubmissionFilters): Choice[] {
   const {status, priority, templateId, authorId, handlerId} = filters;
-  const {reads, responds} = reachOf(caller);
+  const stages = stagesOf(filters);
+  // Few records are unresolved, so looking their units up would cost more than it saves.
   const at = (units: Units, ...others: string[]): Choice | undefined =>
-    units === 'all'
+    units === 'all' || stages
       ? undefined
       : [...units.map(id => idMark('unit', id)), ...others];
   return [
-    filters.view === 'needsAction'
-      ? at(responds)
-      : at(reads, idMark('author', caller.member.id)),
+    at(reachOf(caller).reads, idMark('author', caller.member.id)),
     at(filteredUnits(caller, filters)),
     filters.originUnitId && at([filters.originUnitId]),
-    stagesOf(filters)?.map(stage => mark('stage', stage)),
+    stages?.map(stage => mark('stage', stage)),
     status && [mark('status', status === 'filed' ? 'submitted' : status)],
     priority && [mark('priority', priority)],
     filters.serious === 'true' && SERIOUS.map(level => mark('priority', level)),
@@ -80,31 +85,46 @@ function authorsNamed({directory: {chart}}: Caller, term: Term): string[] {
     .map(({id}) => id);
 }
 
-function lexemesOf({numberOnly}: Search, term: Term): Choice {
-  const word = lexeme(term.word) + (term.unfinished ? ':*' : '');
-  const number = term.number === null ? [] : [lexeme(`#${term.number}`)];
-  return numberOnly ? number : [word, ...number];
+export function wantedBy(
+  caller: Caller,
+  {terms, numberOnly}: Search,
+): Wanted[] {
+  return terms.map(term => {
+    const word = lexeme(term.word) + (term.unfinished ? ':*' : '');
+    const number = term.number === null ? [] : [lexeme(`#${term.number}`)];
+    return numberOnly
+      ? {lexemes: number, authorIds: []}
+      : {lexemes: [word, ...number], authorIds: authorsNamed(caller, term)};
+  });
 }
 
-/** A test on the `search_entries` of one shelf: `isFound` in SQL, less most of what the list would drop. */
-export function meetsSearch(
+function hasAll(shelfName: RawBuilder<string>, choices: Choice[]): Condition {
+  if (choices.some(choice => choice.length === 0)) return sql`false`;
+  const query = choices.map(choice => `(${choice.join('|')})`).join('&');
+  return sql`words @@ replace(${query}, ${SHELF}, ${shelfName})::tsquery`;
+}
+
+/** `isFound` in SQL, for a row of `search_entries`. */
+export function meetsTerms(
+  shelfName: RawBuilder<string>,
+  terms: Wanted[],
+): Condition {
+  return allOf(
+    ...terms.map(
+      ({lexemes, authorIds}): Condition =>
+        sql`(author_id in (select unnest(${authorIds}::uuid[])) or ${hasAll(shelfName, [lexemes])})`,
+    ),
+  );
+}
+
+/** The same as a look-up on one shelf, which also leaves out most of what the list would drop. */
+export function lookUp(
+  shelfName: RawBuilder<string>,
+  terms: Wanted[],
   caller: Caller,
   filters: SubmissionFilters,
-  search: Search,
-  shelfName: RawBuilder<string>,
 ): Condition {
-  function hasAll(choices: Choice[]): Condition {
-    if (choices.some(choice => choice.length === 0)) return sql`false`;
-    const query = choices.map(choice => `(${choice.join('|')})`).join('&');
-    return sql`words @@ replace(${query}, ${SHELF}, ${shelfName})::tsquery`;
-  }
-
-  if (search.terms.length === 0) return sql`false`;
-  const terms = search.terms.map(term => ({
-    lexemes: lexemesOf(search, term),
-    authorIds: search.numberOnly ? [] : authorsNamed(caller, term),
-  }));
-  const lookUps = [
+  const choices = [
     ...terms.map(({lexemes, authorIds}) => [
       ...lexemes,
       ...authorIds.map(id => idMark('author', id)),
@@ -113,14 +133,12 @@ export function meetsSearch(
   ].filter(choice => choice.length <= MOST_IN_A_CHOICE);
 
   return allOf(
-    hasAll(lookUps.length > 0 ? lookUps : [[lexeme('@')]]),
+    hasAll(shelfName, choices.length > 0 ? choices : [[lexeme('@')]]),
     isReadable(caller),
     touches(filteredUnits(caller, filters)),
-    ...terms
-      .filter(({authorIds}) => authorIds.length > 0)
-      .map(
-        ({lexemes, authorIds}): Condition =>
-          sql`((author_id in (select unnest(${authorIds}::uuid[]))) or ${hasAll([lexemes])})`,
-      ),
+    meetsTerms(
+      shelfName,
+      terms.filter(({authorIds}) => authorIds.length > 0),
+    ),
   );
 }

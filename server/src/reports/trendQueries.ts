@@ -86,10 +86,8 @@ export function readTallies(
   timeZone: string,
 ): Promise<Tallies> {
   return db.transaction().execute(async transaction => {
-    // Compiling the query costs more than it saves, and the narrow copy should stay off the disk.
-    await sql`set local jit = off; set local work_mem = '32MB'`.execute(
-      transaction,
-    );
+    // The narrow copy should stay off the disk.
+    await sql`set local work_mem = '32MB'`.execute(transaction);
     return queryTallies(transaction, counts, timeZone);
   });
 }

@@ -187,6 +187,7 @@ test('after a restore, a task and its note come back from two devices, whichever
   await tidied(fitting);
 
   await restore();
+  scene.server.clock.advance({minutes: 61});
   fitting.time.advance(61 * MINUTE);
   await expect
     .poll(() => fitting.outbox.get().entries[0]?.item.attention?.code)
@@ -195,6 +196,7 @@ test('after a restore, a task and its note come back from two devices, whichever
   await expect
     .poll(async () => (await scene.record(record.id)).openTasks)
     .toBe(1);
+  scene.server.clock.advance({minutes: 61});
   fitting.time.advance(61 * MINUTE);
   await tidied(fitting);
   expect(await asFitter(id)).toMatchObject({

@@ -67,6 +67,7 @@ export const TODAY: Story[] = [
         'escalate',
         'Third weeping hose on this loader in a month. Can the workshop look at the whole boom?',
       ],
+      [52, 'ravi', 'take'],
     ],
   },
   {

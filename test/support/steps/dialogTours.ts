@@ -104,7 +104,8 @@ export const MANAGER_TOUR: Tour = {
     ...[/^Order a culvert/, 'Cancel task', 'Cancel task', 'Back'],
   ],
   NoteDialog: [
-    ...eachWayOut('Escalate', 'Cancel', 'Escalate', 'Escalate'),
+    ...['Escalate', 'North Region', 'Escalate'],
+    ...eachWayOut('Escalate', 'Cancel', 'Escalate'),
     ...['Close', 'Cancel', 'Close', type('What was done?', '  '), 'Close'],
     see('Say what was done'),
     type('What was done?', 'Culvert replaced'),

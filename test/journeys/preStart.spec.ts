@@ -92,6 +92,12 @@ test('with no signal, a failed check gives its advice, asks what is wrong, and s
   const advice = page.getByRole('button', {name: ADVICE});
   await expect(advice).toContainText('Pre-start • Item 2');
   await expect(advice).toBeInViewport({ratio: 1});
+  await advice.click();
+  await expect(
+    page.getByRole('heading', {name: '1 of 20 flagged'}),
+  ).toBeVisible();
+  await expect(page.getByText(ADVICE).filter({visible: true})).toHaveCount(1);
+  await tap(page, 'Back');
   await restoreNetwork(page);
   const report = await onlyReportOf(company.worker);
   expect(report.answers).toMatchObject({

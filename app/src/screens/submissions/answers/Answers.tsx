@@ -58,7 +58,7 @@ export function AnswerGrid({fields, answers, medium}: AnswersProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-3">
       {fields.map(field => {
-        const {key, label, type} = field;
+        const {key, label, type, advice} = field;
         const {short} = ANSWER_VIEWS[type] ?? UNKNOWN_VIEW;
         const mayRunOn = type === 'longText' || type === 'photo';
         return (
@@ -67,6 +67,11 @@ export function AnswerGrid({fields, answers, medium}: AnswersProps): ReactNode {
             label={label}
             className={`${short ? HALF_LINE : 'w-full'} ${mayRunOn ? '' : 'web:break-inside-avoid'}`}>
             <OneAnswer field={field} value={answers[key]} medium={medium} />
+            {Boolean(advice) && isFlagged(field, answers[key]) && (
+              <Text variant="detail" tone="error">
+                {advice}
+              </Text>
+            )}
           </Fact>
         );
       })}

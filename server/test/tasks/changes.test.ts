@@ -258,7 +258,7 @@ describe('from an old view', () => {
       changeTask(company.regionManager, task, 'redate', {dueOn: '2040-01-09'}),
     );
     const second = {id: randomUUID(), dueOn: '2040-03-01', note: 'No parts'};
-    for (const _ of [1, 2])
+    for (let sent = 0; sent < 2; sent++)
       expect(
         (await changeTask(leader, task, 'redate', second)).body.error,
       ).toMatchObject({

@@ -178,6 +178,7 @@ export function createNodeDevice(
               await Promise.race([task().then(resolve, reject), device.killed]);
           });
         }),
+      isBusy: disk.locks.isBusy,
       isAlone: async () => disk.running.size === 1,
       announce: message => disk.announcements.emit({from: device, message}),
       onAnnounce: listener =>

@@ -55,6 +55,8 @@ export interface Network {
 export interface Instances {
   /** Tasks of one name take turns, in this copy and across the others. */
   exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  /** True while a task of this name runs, in any copy. */
+  isBusy(name: string): Promise<boolean>;
   /** True when no other copy has screens. */
   isAlone(): Promise<boolean>;
   /** Reaches the other copies, not this one. */

@@ -54,6 +54,45 @@ test('a report can go without waiting, and its late photos make no draft', async
   await expect.poll(() => app.disk.files.size).toBe(0);
 });
 
+test.each([
+  ['come', 2],
+  ['are given up on', 0],
+  ['go with their tab', 0],
+] as const)(
+  'Submit waits until the photos of another tab %s',
+  async (ending, count) => {
+    const {app, draft, finish} = await leftWhileAdding();
+    const other = await scene.reopen(app);
+    const editor = other.drafts.edit(draft);
+    const submitting = submit(editor);
+    await until(editor.underWay, ({length}) => length > 0);
+    await {
+      come: finish,
+      'are given up on': editor.stopWaiting,
+      'go with their tab': app.kill,
+    }[ending]();
+    await submitting;
+    await drained(other.outbox);
+
+    expect((await scene.record(draft.id)).photoKeys).toHaveLength(count);
+    expect(storedKeys(other, 'draft')).toEqual([]);
+  },
+);
+
+test('two tabs that both wait to submit send one report', async () => {
+  const {app, draft, finish} = await leftWhileAdding();
+  const tabs = [app, await scene.reopen(app)];
+  const editors = tabs.map(({drafts}) => drafts.edit(draft));
+  const submitting = editors.map(editor => editor.submit(checkAnswers));
+  await until(editors[1]!.underWay, ({length}) => length > 0);
+  await Promise.all([finish(), ...submitting]);
+  await Promise.all(tabs.map(({outbox}) => drained(outbox)));
+
+  expect(await scene.arrived()).toMatchObject([
+    {id: draft.id, photoKeys: {length: 2}},
+  ]);
+});
+
 test('a draft that is discarded while Submit waits stays discarded', async () => {
   const {app, draft, finish} = await leftWhileAdding();
   const submitting = app.drafts.edit(draft).submit(checkAnswers);

@@ -11,6 +11,11 @@ export function countThisPage(): void {
   );
 }
 
+async function countHolders(name: string): Promise<number> {
+  const {held = []} = await navigator.locks.query();
+  return held.filter(lock => lock.name === name).length;
+}
+
 /**
  * A frozen page would keep its locks, and its place in their queues, until it is opened again. So it
  * gives both up when `lifecycle` says `freeze`. A task that had begun goes on without its lock on
@@ -59,10 +64,8 @@ export function createInstances(lifecycle?: EventTarget): Instances {
 
   return {
     exclusive,
-    async isAlone() {
-      const {held = []} = await navigator.locks.query();
-      return held.filter(({name}) => name === OPEN_PAGES).length === 1;
-    },
+    isBusy: async name => (await countHolders(name)) > 0,
+    isAlone: async () => (await countHolders(OPEN_PAGES)) === 1,
     announce: message => channel.postMessage(message),
     onAnnounce(listener) {
       const pass = (event: MessageEvent<string>): void => listener(event.data);

@@ -6,6 +6,7 @@ export function createInstances(): Instances {
   const lock = new AsyncLock({maxPending: Infinity});
   return {
     exclusive: (name, task) => lock.acquire(name, () => task()),
+    isBusy: async name => lock.isBusy(name),
     isAlone: async () => true,
     announce: () => {},
     onAnnounce: () => () => {},

@@ -1,4 +1,9 @@
-import {carryOver, type Problems, type ReadInputs} from '@crewline/domain';
+import {
+  carryOver,
+  type FieldType,
+  type Problems,
+  type ReadInputs,
+} from '@crewline/domain';
 import AsyncLock from 'async-lock';
 import {
   createStore,
@@ -15,6 +20,8 @@ import type {OutboxParts} from '../storage/memberStorage';
 import {readDraft} from './readDraft';
 import {makeSmallCopy, shrinkPhoto} from './shrinkPhoto';
 import type {EditorState, WorkingCopy} from './workingCopy';
+
+const SLOW_TYPES: FieldType[] = ['photo', 'signature', 'location'];
 
 /** `lacking`: it went without something that Submit had waited for. */
 type SubmitResult = {id: string; lacking: boolean} | {problems: Problems};
@@ -64,7 +71,7 @@ export interface DraftEditor extends Watched<EditorState> {
 
 export function createDraftEditor(
   copy: WorkingCopy,
-  {device: {files, photos}, runtime, now}: OutboxParts,
+  {device: {files, photos, instances}, runtime, now}: OutboxParts,
   queue: Queue['report'],
   discard: (id: string) => Promise<void>,
 ): DraftEditor {
@@ -72,10 +79,13 @@ export function createDraftEditor(
   let queueing: Promise<string> | null = null;
   const underWay = createStore<readonly {fieldKey: string}[]>([]);
   /** While Submit waits, the questions whose answers did not come whole. */
-  let waiting: {lacking: string[]} | undefined;
+  let waiting: {lacking: string[]; isStopped: boolean} | undefined;
   let isDiscarded = false;
 
   const draft = (): Draft => copy.get().draft;
+  /** Held while that answer is under way, so other tabs can wait for it. A tab that closes lets go. */
+  const lockOf = (fieldKey: string): string =>
+    `answering/${draft().id}/${fieldKey}`;
 
   function setInput(fieldKey: string, input: unknown): void {
     copy.edit({inputs: {...draft().inputs, [fieldKey]: input}});
@@ -113,21 +123,35 @@ export function createDraftEditor(
     return fileId;
   }
 
+  function noteUnderWay(fieldKey: string): () => void {
+    const entry = {fieldKey};
+    underWay.set([...underWay.get(), entry]);
+    return () => underWay.set(underWay.get().filter(other => other !== entry));
+  }
+
+  async function noteIfUnderWayElsewhere(fieldKey: string): Promise<void> {
+    const name = lockOf(fieldKey);
+    if (!(await instances.isBusy(name)) || waiting?.isStopped) return;
+    const end = noteUnderWay(fieldKey);
+    instances.exclusive(name, copy.reread).then(end, end);
+  }
+
   async function track<Result>(
     fieldKey: string,
     task: () => Promise<Result>,
     isWhole: (result: Result) => boolean = () => true,
   ): Promise<Result> {
-    const entry = {fieldKey};
     let cameWhole = false;
-    underWay.set([...underWay.get(), entry]);
+    const end = noteUnderWay(fieldKey);
     try {
-      const result = await task().finally(copy.save);
+      const work = task().finally(copy.save);
+      instances.exclusive(lockOf(fieldKey), () => work).catch(ignore);
+      const result = await work;
       cameWhole = isWhole(result);
       return result;
     } finally {
       if (!cameWhole) waiting?.lacking.push(fieldKey);
-      underWay.set(underWay.get().filter(other => other !== entry));
+      end();
     }
   }
 
@@ -167,7 +191,10 @@ export function createDraftEditor(
     underWay,
     awaitInput: (fieldKey, search) => track(fieldKey, search, Boolean),
     isSubmitWaiting: () => waiting !== undefined,
-    stopWaiting: () => underWay.set([]),
+    stopWaiting() {
+      if (waiting) waiting.isStopped = true;
+      underWay.set([]);
+    },
     setInput,
     setUnit: unitId => copy.edit({unitId}),
     open() {
@@ -212,10 +239,17 @@ export function createDraftEditor(
         isDiscarded = true;
       }),
     async submit(read, queueAs = queue) {
-      const wait = (waiting ??= {lacking: []});
+      const wait = (waiting ??= {lacking: [], isStopped: false});
+      const asked = draft();
+      await Promise.allSettled(
+        asked.form.fields
+          .filter(({type}) => SLOW_TYPES.includes(type))
+          .map(({key}) => noteIfUnderWayElsewhere(key)),
+      );
       await untilNoneAwaited(read);
       waiting = undefined;
-      if (isDiscarded) return {problems: {}};
+      // A new id means that another tab has submitted or discarded it meanwhile.
+      if (isDiscarded || draft().id !== asked.id) return {problems: {}};
       if (!queueing) {
         const {form, inputs} = draft();
         const {answers, problems} = read(form.fields, inputs, now());

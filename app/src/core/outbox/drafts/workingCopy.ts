@@ -27,6 +27,8 @@ export interface WorkingCopy extends Watched<EditorState> {
   save(): Promise<void>;
   saveAtOnce(): void;
   followOthers(): Unsubscribe;
+  /** Takes what another tab has saved, even if word of it has not come yet. */
+  reread(): Promise<void>;
   /** Runs after any save that has begun. Once it succeeds, nothing is saved again. */
   finish<Result>(task: (draft: Draft) => Promise<Result>): Promise<Result>;
 }
@@ -157,6 +159,7 @@ export function createWorkingCopy(
       drafts.onChange(id => {
         if (id === base.id) void inTurn(async () => catchUp());
       }),
+    reread: () => inTurn(() => drafts.read(base.id).then(catchUp)),
     finish: task =>
       inTurn(async () => {
         finishing = true;

@@ -59,7 +59,7 @@ $$;
 
 -- Apart from the records, so that lists, trends and exports read no wider rows.
 create table search_entries (
-  submission_id uuid primary key,
+  submission_id uuid primary key references submissions on delete cascade,
   origin_unit_id uuid not null,
   unit_id uuid not null,
   author_id uuid not null,

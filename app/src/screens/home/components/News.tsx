@@ -14,6 +14,7 @@ import {useUnreadNews} from '../../../hooks/data/useAlerts';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecord} from '../../../hooks/data/useShownRecords';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
+import {shortened} from '../../../lib/gist';
 import {recordName} from '../../../lib/recordName';
 import {useRights} from '../../submissions/actions/useRights';
 
@@ -54,8 +55,7 @@ function NewsRow({alert}: {alert: Alert}): ReactNode {
         )
       }
       title={recordName(alert)}
-      summary={words}
-      detail={words ? undefined : line}
+      detail={words ? shortened(words) : line}
       badge={
         status !== 'closed' && record && mayComment(record) ? (
           <Badge label={t('news.reply')} fill="tint" />

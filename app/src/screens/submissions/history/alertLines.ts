@@ -84,7 +84,7 @@ export function withNews(line: Line, at: string, {t, record}: Wording): Line {
       states.includes('read') && t('delivery.opened'),
     );
   });
-  return {...line, detail: [line.detail, ...told].join('\n')};
+  return {...line, detail: dotted(line.detail, ...told)};
 }
 
 export function alertLine(

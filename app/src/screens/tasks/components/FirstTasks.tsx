@@ -35,7 +35,13 @@ export function FirstTasks({
   return (
     <Card role="region" aria-label={title} title={title}>
       {rows.map(task => (
-        <Fragment key={task.id}>{renderRow(task)}</Fragment>
+        <Fragment key={task.id}>
+          {renderRow(
+            task.record?.confidential
+              ? {...task, text: t('cards.confidential')}
+              : task,
+          )}
+        </Fragment>
       ))}
       {tasks.length > SHOWN && (
         <Button

@@ -28,6 +28,15 @@ export function wordingOf(
   return optionsOf(list).find(({id}) => id === optionId)?.text;
 }
 
+/** An option of one list in the words of another. Anything else comes back as it is. */
+export function reworded<Given>(
+  given: Given,
+  from: OptionList,
+  to: OptionList,
+): Given | string {
+  return wordingOf(to, optionIdOf(from, given)) ?? given;
+}
+
 /**
  * Gives each text the id of the first claim on it whose id is still free. The other texts are
  * new options, and take no id that a claim names.

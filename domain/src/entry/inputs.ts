@@ -2,7 +2,7 @@ import {isBlank} from '../answers';
 import {checkAnswers, type CheckedAnswers} from '../checkAnswers';
 import type {Field} from '../fields';
 import {shownFields} from '../followUps';
-import {optionIdOf, wordingOf} from '../options';
+import {reworded} from '../options';
 import type {Problems} from '../problems';
 import {foldForSearch} from '../text';
 import type {Language} from '../wire/common';
@@ -76,8 +76,7 @@ export function carryOver(
   const moves = restart.from.flatMap(old => {
     const newer = counterpartOf(old, restart);
     if (!newer) return [];
-    const reword = (chosen: unknown): unknown =>
-      wordingOf(newer, optionIdOf(old, chosen)) ?? chosen;
+    const reword = (chosen: unknown): unknown => reworded(chosen, old, newer);
     const given = restart.inputs[old.key];
     const input = Array.isArray(given) ? given.map(reword) : reword(given);
     return {old, key: newer.key, input};

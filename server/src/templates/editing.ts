@@ -26,6 +26,7 @@ import {
 } from './checks';
 import {readPublishedKeys, readTemplate, readTemplates} from './queries';
 import type {TemplateTables} from './tables';
+import {overlooksSettings, withUnseenSettings} from './unseenSettings';
 
 type RowChange = Updateable<TemplateTables['templates']>;
 
@@ -110,16 +111,19 @@ export function saveDraft(
   services: Services,
   admin: Caller,
   id: string,
-  {seenAt, ...edits}: TemplateChange,
+  change: TemplateChange,
 ): Promise<Template> {
+  const {seenAt, ...edits} = change;
   return changeTemplate(services, admin, id, async edit => {
     const {template, transaction, caller, update} = edit;
     const current = contentOf(template);
     const saved = latestContent(template);
-    const draft = {...saved, ...edits};
+    let draft = {...saved, ...edits};
     checkUnits(caller, draft);
     const live = template.version > 0 ? current : undefined;
     draft.fields = withOptionIds(draft.fields, saved.fields, live?.fields);
+    if (overlooksSettings(change))
+      draft = withUnseenSettings(draft, saved.fields);
     // As when a save is repeated after a lost reply.
     if (isDeepStrictEqual(draft, saved)) return;
     requireUnchanged(template, seenAt);

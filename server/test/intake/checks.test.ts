@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import type {Submission} from '@crewline/domain';
-import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
+import type {Field, Submission, Template} from '@crewline/domain';
+import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import type {TestForm, TestPerson} from '../../../test/support/organisation';
@@ -225,6 +225,66 @@ test('publishing without the flags that a rule needs names that rule', async () 
   expect(await refusalOf(PRE_START.fields.slice(0, 1))).toContain(
     'any answer is flagged',
   );
+});
+
+describe('questions that are saved as a 1.0.0 app sends them', () => {
+  const saved = (): Promise<Template> =>
+    read(`/templates/${preStart.id}`, company.admin);
+
+  /** `edits` is by key, and null removes a question. */
+  async function save(
+    edits: Record<string, Partial<Field> | null>,
+    rest: object = {},
+  ): Promise<Template> {
+    const fields = (await saved()).fields
+      .filter(({key}) => edits[key] !== null)
+      .map(({key, label, type, required, options}) => ({
+        ...{key, label, type, required, options},
+        ...edits[key],
+      }));
+    return ok(
+      company.admin.org.patch(`/templates/${preStart.id}`, {fields, ...rest}),
+    );
+  }
+
+  test('keep their flags, follow-ups and headings', async () => {
+    expect((await save({})).unpublished).toBeNull();
+    const {fields, unpublished} = await save({
+      machine: {label: 'Plant number'},
+      hoses: null,
+    });
+    const [machine, , pin, ...others] = fields;
+    expect(unpublished?.filesItself).toBe(true);
+    expect(unpublished?.fields).toEqual([
+      {...machine, label: 'Plant number'},
+      {...pin, section: 'Boom and bucket'},
+      ...others,
+    ]);
+  });
+
+  test.each([
+    [{options: ['Pass', 'Broken', 'N/A']}, ['Broken']],
+    [{options: ['Pass', 'Fail', 'Worn', 'N/A']}, ['Fail']],
+    [{key: 'pinIsIn', type: 'yesNo' as const, options: []}, undefined],
+  ])('stop the filing when they bring a new answer: %j', async (pin, flags) => {
+    const {unpublished} = await save({pin});
+    expect(unpublished?.fields[2]?.flagged).toEqual(flags);
+    expect(unpublished?.filesItself).toBe(false);
+    expect((await save({pin})).unpublished).toEqual(unpublished);
+  });
+
+  test('always ask a follow-up that has lost its checks', async () => {
+    const {unpublished} = await save({belt: null, horn: null, mirrors: null});
+    const fault = unpublished?.fields.at(-2);
+    expect(fault).toMatchObject({key: 'cabFault', section: 'Cab'});
+    expect(fault).not.toHaveProperty('showIf');
+  });
+
+  test('lose their settings when the sender shows that it has seen them', async () => {
+    const {unpublished} = await save({}, {seenAt: (await saved()).updatedAt});
+    expect(unpublished?.fields).toHaveLength(PRE_START.fields.length);
+    expect(JSON.stringify(unpublished)).not.toMatch(/flagged|showIf|section/);
+  });
 });
 
 test('the workbook lists flags and says Filed, and the CSV is as it was', async () => {

@@ -230,6 +230,7 @@ async function checkTaskOwner(
     return answersTo(server.app, owner, handOf(probes, plan.sentFor));
   };
   await scene.report();
+  await settled(server);
   // Dismissed here, since an admin's first look would otherwise change what their second finds.
   await ok(
     company.admin.org.post('/deliveries/dismiss', {

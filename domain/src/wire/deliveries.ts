@@ -147,8 +147,8 @@ export const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const alertQuerySchema = pageQuerySchema.extend({
-  /** `unacknowledged`: my newest alert on each record that still waits. `news`: what I have not read of comments, replies and closings. */
-  view: z.enum(['unacknowledged', 'news', 'all']).optional(),
+  /** `unacknowledged`: my newest alert on each record that still waits. `news`: what I have not read of comments, replies and closings. `pending`: both. */
+  view: z.enum(['unacknowledged', 'news', 'pending', 'all']).optional(),
 });
 export type AlertQuery = z.infer<typeof alertQuerySchema>;
 

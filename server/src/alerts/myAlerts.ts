@@ -20,26 +20,28 @@ import {NEWS} from './occasions';
 export async function listAlerts(
   services: Services,
   caller: Caller,
-  {view, cursor, limit}: AlertQuery,
+  {view = 'all', cursor, limit}: AlertQuery,
 ): Promise<Page<Alert>> {
   const {db} = services;
   const {member} = caller;
   const {chart} = caller.directory;
-  const mine = db
+  const all = db
     .selectFrom('alerts')
     .selectAll()
     .where('memberId', '=', member.id)
     .where(olderThan(cursor))
     .where(mayKnowOfRecord(caller))
-    .$if(view === 'unacknowledged', query =>
-      query.where('unacknowledged', '=', sql.lit(true)),
-    )
-    .$if(view === 'news', query =>
-      query.where(sql<boolean>`not read and kind in ${NEWS}`),
-    )
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
+  const unacknowledged = all.where('unacknowledged', '=', sql.lit(true));
+  const news = all.where(sql<boolean>`not read and kind in ${NEWS}`);
+  // As a union, each half is read from its own index.
+  const pending = db
+    .selectFrom(unacknowledged.as('waiting'))
+    .selectAll()
+    .union(db.selectFrom(news.as('news')).selectAll());
+  const mine = {all, unacknowledged, news, pending}[view];
   const rows = await db
     .selectFrom(mine.as('mine'))
     .innerJoin('submissions', 'submissions.id', 'submissionId')

@@ -14,27 +14,44 @@ import {usePagedList, type PagedList} from './usePagedList';
 
 const schema = pageOf(alertSchema);
 
-export function useAlerts(view: AlertQuery['view'] = 'all'): PagedList<Alert> {
+export function useAlerts(): PagedList<Alert> {
+  return useAlertList('all', 'all');
+}
+
+/** Unacknowledged alerts and unread news come together, which saves a request at each reconnect. */
+function usePendingAlerts(): PagedList<Alert> {
+  // Under the key where 1.0.0 stored the first of the two.
+  return useAlertList('pending', 'unacknowledged');
+}
+
+function useAlertList(view: AlertQuery['view'], key: string): PagedList<Alert> {
   const {cache} = useWorkspace();
   const read = {schema, path: '/alerts', query: {view}};
   return usePagedList(
-    pagedQuery(cache, [...keys.alertLists, view], read, rows => rows),
+    pagedQuery(cache, [...keys.alertLists, key], read, rows => rows),
   );
+}
+
+export function useUnacknowledgedAlerts(): PagedList<Alert> {
+  const list = usePendingAlerts();
+  return {...list, rows: list.rows.filter(({news}) => !news)};
 }
 
 /** The latest on each record, newest first. */
 export function useUnreadNews(): Alert[] {
-  return useAlerts('news').rows.filter(
-    (alert, _place, all) =>
-      !alert.read &&
-      alert === all.find(one => one.submissionId === alert.submissionId),
-  );
+  return usePendingAlerts()
+    .rows.filter(({news}) => news)
+    .filter(
+      (alert, _place, all) =>
+        !alert.read &&
+        alert === all.find(one => one.submissionId === alert.submissionId),
+    );
 }
 
 /** The server is asked to count only when they fill more than the list holds. */
 export function useUnacknowledgedAlertCount(): number | undefined {
   const {cache} = useWorkspace();
-  const {rows, isKnown, hasMore} = useAlerts('unacknowledged');
+  const {rows, isKnown, hasMore} = useUnacknowledgedAlerts();
   const {data: counted = 0} = useQuery({
     ...countQuery(cache, keys.alertCount, '/alerts/count'),
     enabled: hasMore,

@@ -7,8 +7,8 @@ import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {
-  useAlerts,
   useUnacknowledgedAlertCount,
+  useUnacknowledgedAlerts,
 } from '../../../hooks/data/useAlerts';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
 import {recordName} from '../../../lib/recordName';
@@ -35,7 +35,7 @@ export function MyAlerts(): ReactNode {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const count = useUnacknowledgedAlertCount() ?? 0;
-  const urgentFirst = useAlerts('unacknowledged').rows.toSorted(
+  const urgentFirst = useUnacknowledgedAlerts().rows.toSorted(
     (a, b) => priorityRank(b.priority) - priorityRank(a.priority),
   );
   const alerts = useHeldRows(urgentFirst.slice(0, SHOWN)).rows;

@@ -55,6 +55,23 @@ it('keeps my newest alert on a record unacknowledged for as long as it waits', a
   expect(await ok(regionManager.org.get('/alerts/count'))).toEqual({count: 0});
 });
 
+it('gives unacknowledged alerts and unread news as one list', async () => {
+  const {leader, regionManager} = company;
+  const own = await company.submit({by: regionManager});
+  await ok(act(leader, own, 'close'));
+  await ok(act(leader, await company.submit(), 'acknowledge'));
+  const waiting = await company.submit();
+  const pending = () =>
+    readAllPages(regionManager, '/alerts?view=pending&limit=1');
+
+  expect(await pending()).toMatchObject([
+    {submissionId: waiting.id, news: null},
+    {submissionId: own.id, news: 'closed'},
+  ]);
+  await ok(regionManager.org.post('/alerts/read', {submissionId: own.id}));
+  expect(await pending()).toMatchObject([{submissionId: waiting.id}]);
+});
+
 it('marks an alert read without clearing it, or hiding a failure', async () => {
   const {id, org} = company.regionManager;
   await ok(org.patch(`/members/${id}`, {phone: null}));

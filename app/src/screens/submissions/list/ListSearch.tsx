@@ -55,7 +55,7 @@ export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
       <SearchBox
         on="gradient"
         label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(roomy ? 'search.placeholder' : 'search.label')}
         maxLength={LIMITS.search}
         value={text}
         onChangeText={setText}

@@ -163,6 +163,20 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
   await expect(rowOf(page, 'Order a culvert')).toContainText(/Due \w+day/);
   await expectAccessible(page);
 
+  await test.step('a new task waits for a moving hand', async () => {
+    const row = rowOf(page, 'Regrade the road');
+    const place = await row.boundingBox();
+    let fetched = false;
+    await row.hover();
+    void page.waitForResponse(/tasks\?view=open/).then(() => (fetched = true));
+    const giving = give('Clear the drain', -9);
+    for (let moves = 0, after = 0; after < 3; after += Number(fetched))
+      await row.hover({position: {x: 10 + (moves++ % 9), y: 10}});
+    expect(await row.boundingBox()).toEqual(place);
+    await giving;
+    await expect(rowOf(page, 'Clear the drain')).toBeVisible();
+  });
+
   await cutNetwork(page);
   await rowOf(page, 'Regrade the road').click();
   await tap(page, 'Reassign');
@@ -183,4 +197,37 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
     page.getByRole('alert').filter({hasText: 'not applied'}),
   ).toContainText(/Tama is on leave.*Tama Reed marked the task done first/);
   await expect(buttonOf(page, 'Reopen')).toBeVisible();
+});
+
+test('a fitter who is deactivated with a note unsent can pass it on, and it arrives if they come back', async ({
+  company,
+  openAs,
+}) => {
+  const {admin, leader, units} = company;
+  const sam = await company.addPerson('Sam Okoro', [['worker', units.hq]]);
+  const record = await company.submit();
+  const {id} = await ok(
+    leader.org.put(`/submissions/${record.id}/tasks/${randomUUID()}`, {
+      text: GUARD,
+      ownerId: sam.id,
+      dueOn: '2090-01-01',
+    }),
+  );
+  const page = await openAs(sam, {path: `tasks/${id}`});
+  await answerBox(page, 'What was done?').fill('The interlock is broken too');
+  await cutNetwork(page);
+  await tap(page, 'Mark as done');
+  await ok(admin.org.patch(`/members/${sam.id}`, {active: false}));
+  await restoreNetwork(page);
+  await expect(page.getByRole('group', {name: GUARD})).toContainText(
+    /nobody there has seen this.*The interlock is broken too/s,
+  );
+
+  await ok(admin.org.patch(`/members/${sam.id}`, {active: true}));
+  await page.reload();
+  await expect
+    .poll(
+      async () => (await ok(leader.org.get(`/tasks/${id}`))).events.at(-1).note,
+    )
+    .toBe('The interlock is broken too');
 });

@@ -12,9 +12,10 @@ import {makePhoto} from '../../../test/support/images';
 import {signedIn} from '../../../test/support/nodeOutbox';
 import type {TestPerson} from '../../../test/support/organisation';
 import {keys} from '../../src/core/cache/keys';
-import {bestKnownTask} from '../../src/core/cache/tasks';
+import {bestKnownTask, tasksQuery} from '../../src/core/cache/tasks';
 import {withPending} from '../../src/core/outbox/overlay';
 import {withPendingTasks} from '../../src/core/outbox/taskOverlay';
+import {discreetName} from '../../src/lib/discreetName';
 import {cut, losesReply, working} from '../support/link';
 import type {RunningApp} from '../support/runningApp';
 import {setScene, settled, storedKeys} from '../support/scene';
@@ -166,6 +167,44 @@ test('a task for a record that has closed keeps its words', async () => {
     ...TERMS,
     attention: {details: {actedFirst: {byName: 'Ravi Nair', action: 'close'}}},
   });
+});
+
+test('passing a task on leaves alone a day that someone else has changed', async () => {
+  const {leader, regionManager, worker} = scene.company;
+  const task = await give();
+  await change(regionManager, task, {action: 'redate', dueOn: '2090-02-02'});
+  const app = await scene.open(leader);
+  await app.outbox.changeTask(task, 'reassign', {
+    owner: {id: worker.id, name: worker.name},
+    dueOn: task.dueOn,
+  });
+  await tidied(app);
+  expect((await scene.record(record.id)).tasks).toMatchObject([
+    {ownerId: worker.id, dueOn: '2090-02-02'},
+  ]);
+});
+
+test('the draft of a note on a confidential record’s task is confidential too', async () => {
+  const task = await give();
+  const {form} = noteOn(await scene.open(scene.company.leader), {
+    ...task,
+    record: {...task.record!, confidential: true},
+  }).get().draft;
+  expect(discreetName(form, 'Confidential')).toBe('Confidential');
+});
+
+test('a leader who loses the role keeps none of their unit’s tasks', async () => {
+  const {admin, leader, units} = scene.company;
+  const {id} = await give();
+  const {cache} = await openWorkspace(scene, leader);
+  await cache.queryClient.infiniteQuery(tasksQuery(cache, {view: 'open'}));
+  expect(bestKnownTask(cache, id)?.record?.id).toBe(record.id);
+  await ok(
+    admin.org.put(`/members/${leader.id}/roles/${units.crew}`, {
+      role: 'worker',
+    }),
+  );
+  await expect.poll(() => bestKnownTask(cache, id)).toBeUndefined();
 });
 
 test('after a restore, a task and its note come back from two devices, whichever asks first', async () => {

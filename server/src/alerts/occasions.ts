@@ -69,12 +69,23 @@ export async function refreshUnacknowledged(
     ))`.execute(transaction);
 }
 
+type SignalledRecord = Pick<
+  SubmissionRow,
+  'id' | 'orgId' | 'authorId' | 'originUnitId' | 'unitId'
+>;
+
+export function taskSignal(
+  taskId: string,
+  ownerIds: string[],
+  {orgId, authorId, originUnitId, unitId}: SignalledRecord,
+): Signal {
+  const place = {authorId, originUnitId, unitId};
+  return {type: 'task', orgId, taskId, ownerIds, ...place};
+}
+
 export function recordSignal(
   event: RecordEvent,
-  record: Pick<
-    SubmissionRow,
-    'id' | 'orgId' | 'authorId' | 'originUnitId' | 'unitId'
-  >,
+  record: SignalledRecord,
   occasion?: Occasion | null,
 ): Signal {
   const {id, orgId, authorId, originUnitId, unitId} = record;

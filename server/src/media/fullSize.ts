@@ -1,7 +1,7 @@
 import {hash} from 'node:crypto';
 import type {FullSize} from '@crewline/domain';
 import {sql} from 'kysely';
-import {recordSignal} from '../alerts/occasions';
+import {recordSignal, taskSignal} from '../alerts/occasions';
 import type {Db} from '../db/database';
 import {sendSignals} from '../db/signals';
 import {ApiError, notFound} from '../http/errors';
@@ -29,16 +29,27 @@ export async function readFullSize(db: Db, key: string): Promise<FullSize> {
 }
 
 async function tellReaders(db: Db, keys: string[]): Promise<void> {
+  const tasks = sql<{id: string; owner: string}[] | null>`(
+    select jsonb_agg(jsonb_build_object('id', id, 'owner', owner_id)) from tasks
+    where submission_id = submissions.id
+      and exists (select from task_events where task_id = tasks.id and photo_keys && ${keys})
+  )`;
   const records = await db
     .selectFrom('submissionMedia')
     .innerJoin('submissions', 'submissions.id', 'submissionId')
     .select(['id', 'orgId', 'authorId', 'originUnitId', 'unitId'])
+    .select(tasks.as('tasks'))
     .distinct()
     .where('mediaKey', 'in', keys)
     .execute();
   await sendSignals(
     db,
-    records.map(record => recordSignal('submission.media', record)),
+    records.flatMap(record => [
+      recordSignal('submission.media', record),
+      ...(record.tasks ?? []).map(({id, owner}) =>
+        taskSignal(id, [owner], record),
+      ),
+    ]),
   );
 }
 

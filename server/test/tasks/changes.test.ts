@@ -143,6 +143,20 @@ test('its owner learns nothing of the record from any reply, message or event', 
   await live.close();
 });
 
+test('its owner hears when a photo’s full size is settled', async () => {
+  const key = await uploadSmallCopy(
+    fitter,
+    company.id,
+    await makeJpeg({width: 640}),
+  );
+  await ok(changeTask(fitter, task, 'done', {photoKeys: [key]}));
+  await settled(server);
+  const live = await connectLive(server, company.id, fitter, 'phone');
+  await ok(fitter.http.delete(`/media/${key}/full`));
+  expect(await live.next('task.changed')).toMatchObject({taskId: task.id});
+  await live.close();
+});
+
 test('only those who may act give and change tasks, and only to active members', async () => {
   const {worker} = company;
   expect((await giveTask(worker, record, fitter)).status).toBe(403);
@@ -271,6 +285,49 @@ describe('from an old view', () => {
     expect(await read(leader)).toMatchObject({
       dueOn: '2040-01-09',
       events: [{}, {}, {note: 'No parts', late: true}],
+    });
+  });
+
+  test('a day that came with a new owner is a new day too, whichever is second', async () => {
+    const {regionManager, worker} = company;
+    const monday = {ownerId: worker.id, dueOn: '2040-01-09'};
+    const march = {dueOn: '2040-03-01'};
+    const given = await ok(changeTask(regionManager, task, 'reassign', monday));
+    expect(await changeTask(leader, task, 'redate', march)).toMatchObject(
+      refusal(409, 'already_handled'),
+    );
+
+    await ok(changeTask(regionManager, given, 'redate', march));
+    const back = {ownerId: fitter.id};
+    expect(
+      await changeTask(leader, given, 'reassign', {...monday, ...back}),
+    ).toMatchObject(refusal(409, 'already_handled'));
+    expect(await ok(changeTask(leader, given, 'reassign', back))).toMatchObject(
+      {...back, ...march},
+    );
+  });
+
+  test('closing does not pass work that the closer has not seen', async () => {
+    const close = (seenAt: string) =>
+      leader.org.post(`/submissions/${record.id}/events`, {
+        id: randomUUID(),
+        action: 'close',
+        seenAt,
+      });
+    const done = await ok(
+      changeTask(fitter, task, 'done', {note: 'The interlock is broken too'}),
+    );
+    expect((await close(record.updatedAt)).body.error.details).toMatchObject({
+      actedFirst: {byName: 'Sam Fitter', action: 'task_done'},
+    });
+    await ok(close(done.updatedAt));
+  });
+
+  test('a task for a record that has gone up names who sent it', async () => {
+    await ok(act(company.regionManager, record, 'escalate'));
+    await ok(act(company.baseManager, record, 'take'));
+    expect((await giveTask(leader, record, fitter)).body.error).toMatchObject({
+      details: {actedFirst: {byName: 'Ravi Nair', action: 'escalate'}},
     });
   });
 

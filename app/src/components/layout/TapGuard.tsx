@@ -62,13 +62,15 @@ export function TapGuard({
 
 /** A list that has its screen to itself. Nothing lies below it, so its end may change at any time. */
 interface WholeList<Row> {
+  /** Rows are not held from one name to the next. */
+  name?: string;
   /** Holds the rows even while nobody aims. */
-  busy: boolean;
+  busy?: boolean;
   hasMore: boolean;
   /** Such a row is never added quietly. */
-  isUrgent(row: Row): boolean;
+  isUrgent?(row: Row): boolean;
   /** A row that fails this goes at once, whatever that moves. */
-  mayStay(row: Row): boolean;
+  mayStay?(row: Row): boolean;
 }
 
 /**
@@ -82,13 +84,16 @@ export function useHeldRows<Row extends {id: string}>(
   const {aiming, noteShift} = useGuard();
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const onScreen = useRef(latest);
-  const before = onScreen.current;
+  const shownName = useRef(list?.name);
+  const before =
+    shownName.current === list?.name ? onScreen.current : undefined;
   const hasMore = list?.hasMore ?? false;
   const hadMore = useRef(hasMore);
 
   let held: HeldRows<Row> = {rows: latest ?? [], withheld: []};
   if (before && latest && (aiming || list?.busy)) {
-    held = holdOrder(list ? before.filter(list.mayStay) : before, latest, {
+    const staying = list?.mayStay ? before.filter(list.mayStay) : before;
+    held = holdOrder(staying, latest, {
       hasMore,
       hadMore: hadMore.current,
       isUrgent: list?.isUrgent,
@@ -101,6 +106,7 @@ export function useHeldRows<Row extends {id: string}>(
     if (before && latest && (resized || hasShifted(before, held.rows)))
       noteShift();
     onScreen.current = latest && held.rows;
+    shownName.current = list?.name;
     hadMore.current = hasMore;
   });
 

@@ -2,6 +2,7 @@ import {
   createOrgChart,
   type RoleHolder,
   type Submission,
+  type Task,
   type Unit,
 } from '@crewline/domain';
 import {replaceEqualDeep, type Query} from '@tanstack/query-core';
@@ -43,6 +44,13 @@ export function dropUnreadable(
     return {units, me: {id, roles}};
   }
 
+  function dropTasks(isLost: (task: Task) => boolean): void {
+    void queryClient.resetQueries({
+      queryKey: keys.tasks,
+      predicate: query => tasksIn(query).some(isLost),
+    });
+  }
+
   function drop(isLost: (record: Submission) => boolean): void {
     const ids = records.drop(isLost);
     if (ids.length === 0) return;
@@ -52,11 +60,7 @@ export function dropUnreadable(
         state.data !== undefined && ids.includes(String(queryKey.at(-1))),
     });
     queryClient.removeQueries({queryKey: keys.media, type: 'inactive'});
-    void queryClient.resetQueries({
-      queryKey: keys.tasks,
-      predicate: query =>
-        tasksIn(query).some(({record}) => record && ids.includes(record.id)),
-    });
+    dropTasks(({record}) => ids.some(id => id === record?.id));
     // Roles and tree arrive apart, so the server has the last word.
     refresh({queryKey: keys.lists});
   }
@@ -64,6 +68,12 @@ export function dropUnreadable(
   function dropOutside({units, me}: Scope): void {
     const chart = createOrgChart(units, []);
     drop(record => !mayRead(chart, me, record));
+    // A task names its record, which the device may never have held.
+    dropTasks(({record, unitId: originUnitId, ownerId}) => {
+      if (!record || ownerId === me.id) return false;
+      const place = {...record, originUnitId, authorId: ''};
+      return !mayRead(chart, me, records.get().get(record.id) ?? place);
+    });
   }
 
   /** For records that come after the change: in a late reply, or stored by another tab. */

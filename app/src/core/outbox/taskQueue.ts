@@ -13,7 +13,7 @@ type Holder = Pick<
   Submission,
   keyof NonNullable<Task['record']> | 'originUnitId' | 'originUnitName'
 >;
-type Target = Pick<Task, 'id' | 'text' | 'record' | 'updatedAt'>;
+type Target = Pick<Task, 'id' | 'text' | 'dueOn' | 'record' | 'updatedAt'>;
 type Change = Partial<Pick<QueuedTaskChange, 'note' | 'owner' | 'dueOn'>>;
 
 /** `task` is the task as the person saw it. */
@@ -39,7 +39,7 @@ export function createTaskQueue(
   async function changeOf(
     task: Target,
     action: TaskAction,
-    {note, ...change}: Change = {},
+    {note, owner, dueOn}: Change = {},
   ): Promise<QueuedTaskChange> {
     const {id, text, record, updatedAt} = task;
     return {
@@ -54,7 +54,9 @@ export function createTaskQueue(
       note: note?.trim() || null,
       fileIds: [],
       uploads: {},
-      ...change,
+      owner,
+      // A day that was left alone must not undo someone else's new one.
+      dueOn: action === 'reassign' && dueOn === task.dueOn ? undefined : dueOn,
     };
   }
 

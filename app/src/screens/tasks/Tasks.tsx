@@ -14,6 +14,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {CardList} from '../../components/layout/CardList';
 import {InnerScreen} from '../../components/layout/InnerScreen';
 import {ListEnd} from '../../components/layout/ListEnd';
+import {TapGuard, useHeldRows} from '../../components/layout/TapGuard';
 import type {ShownTask} from '../../core/shownRecord';
 import {useSelf} from '../../hooks/data/useOrganisation';
 import {useTasks} from '../../hooks/data/useTasks';
@@ -35,6 +36,42 @@ function UnitTaskRow({task}: {task: ShownTask}): ReactNode {
   );
 }
 
+interface TaskListProps {
+  view: TaskView;
+  unitId: string | undefined;
+  header: ReactNode;
+}
+
+function TaskList({view, unitId, header}: TaskListProps): ReactNode {
+  const {t} = useTranslation('tasks');
+  const list = useTasks(view, unitId);
+  const held = useHeldRows(list.isKnown ? list.rows : undefined, {
+    name: `${view}/${unitId}`,
+    hasMore: list.hasMore,
+  });
+  const rows = list.isKnown ? held.rows : list.rows;
+  const Row = view === 'mine' ? MyTaskRow : UnitTaskRow;
+  return (
+    <CardList
+      items={rows}
+      header={header}
+      renderRow={task => <Row task={task} />}
+      empty={
+        list.isKnown && !list.hasMore ? (
+          <EmptyState
+            icon={CircleCheck}
+            fill="done"
+            title={t(`list.${view}.none`)}
+            hint={t(`list.${view}.hint`)}
+          />
+        ) : null
+      }
+      footer={<ListEnd list={list} />}
+      onEndReached={list.loadMore}
+    />
+  );
+}
+
 /** The open tasks of my units, or my own. */
 export function Tasks({route, navigation}: ScreenProps<'Tasks'>): ReactNode {
   const {t} = useTranslation('tasks');
@@ -44,8 +81,6 @@ export function Tasks({route, navigation}: ScreenProps<'Tasks'>): ReactNode {
   const view = readsUnits ? asked : 'mine';
   const unitId =
     view === 'mine' ? undefined : idSchema.safeParse(route.params?.unitId).data;
-  const list = useTasks(view, unitId);
-  const Row = view === 'mine' ? MyTaskRow : UnitTaskRow;
 
   const choices = readsUnits && (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -78,23 +113,9 @@ export function Tasks({route, navigation}: ScreenProps<'Tasks'>): ReactNode {
       title={t(readsUnits ? 'title' : 'cards.mine')}
       aside={<LiveChip />}
       scrolls={false}>
-      <CardList
-        items={list.rows}
-        header={choices}
-        renderRow={task => <Row task={task} />}
-        empty={
-          list.isKnown && !list.hasMore ? (
-            <EmptyState
-              icon={CircleCheck}
-              fill="done"
-              title={t(`list.${view}.none`)}
-              hint={t(`list.${view}.hint`)}
-            />
-          ) : null
-        }
-        footer={<ListEnd list={list} />}
-        onEndReached={list.loadMore}
-      />
+      <TapGuard>
+        <TaskList view={view} unitId={unitId} header={choices} />
+      </TapGuard>
     </InnerScreen>
   );
 }

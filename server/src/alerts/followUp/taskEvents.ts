@@ -13,7 +13,7 @@ import {
   type TaskRow,
 } from '../../records';
 import type {Review} from '../chase/review';
-import {recordSignal} from '../occasions';
+import {recordSignal, taskSignal} from '../occasions';
 
 /** Whether a failure stays off the admins' list: a missed push is usual, and a confidential record is not theirs to know of. */
 export function isUnlisted(confidential: unknown): RawBuilder<boolean> {
@@ -92,14 +92,9 @@ export async function storeTaskEvent(
     taskId,
     taskEventMessages(directory, withWaiting(record), before, task, event),
   );
-  const {orgId, authorId, originUnitId, unitId} = record;
   await sendSignals(transaction, [
     recordSignal('submission.tasks', record),
-    {
-      type: 'task',
-      ...{orgId, taskId, authorId, originUnitId, unitId},
-      ownerIds: [ownerId, before?.ownerId ?? ownerId],
-    },
+    taskSignal(taskId, [ownerId, before?.ownerId ?? ownerId], record),
   ]);
 
   const opened =

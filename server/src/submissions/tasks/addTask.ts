@@ -3,6 +3,8 @@ import {
   canManageTasks,
   LIMITS,
   mayRespond,
+  oversees,
+  RESPONDING_ROLES,
   type NewTask,
 } from '@crewline/domain';
 import {sql} from 'kysely';
@@ -25,6 +27,19 @@ export function mayNotManage(): ApiError {
   return accessDenied(
     'This needs a leader or manager at or above the unit that holds the record.',
   );
+}
+
+/** Names whoever took the record out of the caller's reach. */
+export async function recordHasMoved(
+  transaction: Db,
+  caller: Actor,
+  recordId: string,
+): Promise<ApiError> {
+  const past = await readPastEvents(transaction, recordId);
+  const last = past.find(
+    ({action}) => action !== 'take' && action !== 'acknowledge',
+  );
+  return overtakenBy(caller, last, 'The record is not open, or has moved.');
 }
 
 /** Compared with the task as it was added, since it may have been changed before a repeat arrives. */
@@ -79,11 +94,14 @@ export function addTask(
     const record = await lockReadableRecord(transaction, caller, submissionId);
     if (await isRepeat(transaction, caller, ids, task)) return false;
 
-    if (!mayRespond(directory.chart, member, record.unitId))
-      throw mayNotManage();
-    if (!canManageTasks(directory.chart, member, record)) {
-      const [last] = await readPastEvents(transaction, submissionId);
-      throw overtakenBy(caller, last, 'The record is not open.');
+    const {chart} = directory;
+    if (!canManageTasks(chart, member, record)) {
+      const onceCould =
+        mayRespond(chart, member, record.unitId) ||
+        oversees(chart, member, record, RESPONDING_ROLES);
+      throw onceCould
+        ? await recordHasMoved(transaction, caller, submissionId)
+        : mayNotManage();
     }
     checkOwner(caller, task.ownerId);
     await refuseIfFull(transaction, submissionId);

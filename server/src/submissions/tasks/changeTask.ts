@@ -25,26 +25,17 @@ import type {SubmissionRow} from '../tables';
 import {lockRecord} from '../write/lockRecord';
 import {isUnseen} from '../write/oldView';
 import {
+  asChange,
   overtakenBy,
-  readPastEvents,
   withNoteAdded,
   type Actor,
 } from '../write/refusals';
 import {ownUploads} from '../write/storeRecords';
-import {checkOwner, mayNotManage} from './addTask';
+import {checkOwner, mayNotManage, recordHasMoved} from './addTask';
 import {findTask, readTaskEvents, requireVisible} from './read';
 import type {TaskEventRow, TaskRow} from './tables';
 
 const LATE_EVENTS_PER_MEMBER = 5;
-
-/** What someone else may have done, unseen, that a change must not undo. */
-const CLASHES: Record<TaskAction, readonly TaskEventRow['action'][]> = {
-  done: ['reopen'],
-  reopen: ['done', 'cancel'],
-  redate: ['redate', 'reopen'],
-  reassign: ['reassign', 'reopen'],
-  cancel: ['reopen'],
-};
 
 /** A task whose record is locked, with its events oldest first. */
 interface Found {
@@ -53,21 +44,42 @@ interface Found {
   events: TaskEventRow[];
 }
 
+/** Whether the change would undo what someone else has done since its sender looked. */
+function undoesUnseen(
+  {member}: Actor,
+  {task, events}: Found,
+  change: TaskChange,
+): boolean {
+  const after = applyTaskChange(task, change);
+  const opposites =
+    change.action === 'reopen' ? ['done', 'cancel'] : ['reopen'];
+  // By the terms and not the action, since a new owner may come with a new day.
+  const terms = (['ownerId', 'dueOn'] as const).filter(
+    term => after[term] !== task[term],
+  );
+  return events.some(
+    (event, index) =>
+      !event.late &&
+      asChange(event) &&
+      event.byMemberId !== member.id &&
+      isUnseen({record: task, seenAt: change.seenAt}, event) &&
+      (opposites.includes(event.action) ||
+        terms.some(term => event[term] !== events[index - 1]?.[term])),
+  );
+}
+
 /** `overtaken`: it is the caller's kind of change, but the task or its record has moved past it. */
 function judgeChange(
-  {member, directory: {chart}}: Actor,
-  {record, task, events}: Found,
-  {action, seenAt}: TaskChange,
+  caller: Actor,
+  found: Found,
+  change: TaskChange,
 ): 'allowed' | 'overtaken' | 'not_permitted' {
-  const clashes = events.some(
-    event =>
-      !event.late &&
-      event.byMemberId !== member.id &&
-      CLASHES[action].includes(event.action) &&
-      isUnseen({record: task, seenAt}, event),
-  );
+  const {member} = caller;
+  const {chart} = caller.directory;
+  const {record, task, events} = found;
+  const {action, seenAt} = change;
   if (allowedTaskActions(chart, member, task, record).includes(action))
-    return clashes ? 'overtaken' : 'allowed';
+    return undoesUnseen(caller, found, change) ? 'overtaken' : 'allowed';
 
   const onceCould =
     oversees(chart, member, record, RESPONDING_ROLES) ||
@@ -89,26 +101,13 @@ async function overtaken(
   if (
     oversees(chart, member, record, READING_ROLES) &&
     !canManageTasks(chart, member, record)
-  ) {
-    const past = await readPastEvents(transaction, record.id);
-    const last = past.find(({action}) => action !== 'take');
-    return overtakenBy(caller, last, 'The record has moved.');
-  }
+  )
+    return recordHasMoved(transaction, caller, record.id);
   const last = events.findLast(({late}) => !late);
-  if (!last?.byMemberId || last.action === 'add')
-    return new ApiError(
-      'conflict',
-      'That cannot be done to the task as it stands.',
-    );
-  const byName = chart.person(last.byMemberId)?.name ?? '';
-  return new ApiError(
-    'already_handled',
-    `${byName} has already changed this task.`,
-    {
-      details: {
-        actedFirst: {byName, action: `task_${last.action}`, at: last.at},
-      },
-    },
+  return overtakenBy(
+    caller,
+    last && asChange(last),
+    'That cannot be done to the task as it stands.',
   );
 }
 

@@ -107,7 +107,7 @@ export async function addEvent(
       throw new ApiError('id_taken', 'This id already holds another event.');
 
     const now = timeOfChange(before, clock.now());
-    const unseen = findUnseenChange(caller, view);
+    const unseen = await findUnseenChange(transaction, caller, view);
     const refusal = refuseAction(caller, before, past, event);
     if (refusal) {
       if (

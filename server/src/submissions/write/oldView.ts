@@ -3,6 +3,7 @@ import type {Db} from '../../db/database';
 import type {SubmissionRow} from '../tables';
 import {lockReadableRecord} from './lockRecord';
 import {
+  asChange,
   readPastEvents,
   type Actor,
   type Change,
@@ -54,17 +55,30 @@ function unseenEvents(view: View): PastEvent[] {
   );
 }
 
-/** The latest action that someone else took since the caller looked, or else their latest comment. */
-export function findUnseenChange(
+/** The latest action that someone else took since the caller looked, or else comment, or else change to a task. */
+export async function findUnseenChange(
+  transaction: Db,
   {member}: Actor,
   view: View,
-): Change | undefined {
+): Promise<Change | undefined> {
   const event = unseenEvents(view).find(one => one.byMemberId !== member.id);
   if (event) return event;
   const comment = view.comments.findLast(one => one.authorId !== member.id);
-  return comment && isUnseen(view, comment)
-    ? {byMemberId: comment.authorId, at: comment.at, action: 'comment'}
-    : undefined;
+  if (comment && isUnseen(view, comment))
+    return {byMemberId: comment.authorId, at: comment.at, action: 'comment'};
+
+  if (!isUnseen(view, {at: view.record.updatedAt})) return undefined;
+  const onTask = await transaction
+    .selectFrom('tasks')
+    .innerJoin('taskEvents', 'taskId', 'tasks.id')
+    .select(['byMemberId', 'action', 'at'])
+    .where('submissionId', '=', view.record.id)
+    .where('byMemberId', '<>', member.id)
+    .where('late', '=', false)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return onTask && isUnseen(view, onTask) ? asChange(onTask) : undefined;
 }
 
 /** By the status that their writer saw, and the roles that the writer has today. */

@@ -6,6 +6,8 @@ import {
   type Comment,
   type NewEvent,
   type RecordState,
+  type TaskAction,
+  type TaskEvent,
 } from '@crewline/domain';
 import type {Selectable} from 'kysely';
 import type {Db} from '../../db/database';
@@ -24,19 +26,30 @@ export interface History {
   comments: Pick<Comment, 'authorId' | 'at'>[];
 }
 
-/** Something that a person did to a record. */
+/** Something that a person did to a record, or to one of its tasks. */
 export interface Change extends Pick<PastEvent, 'byMemberId' | 'at'> {
-  action: PastEvent['action'] | 'comment';
+  action: PastEvent['action'] | 'comment' | `task_${TaskAction}`;
 }
 
-const DONE: Record<Action | 'comment', string> = {
+/** Undefined for a task's adding, and for what happened with nobody acting. */
+export function asChange({
+  byMemberId,
+  action,
+  at,
+}: Pick<TaskEvent, 'byMemberId' | 'action' | 'at'>): Change | undefined {
+  return byMemberId && action !== 'add' && action !== 'return'
+    ? {byMemberId, at, action: `task_${action}`}
+    : undefined;
+}
+
+const DONE: Partial<Record<Change['action'], string>> = {
   comment: 'commented on',
   acknowledge: 'acknowledged',
   take: 'taken',
   escalate: 'escalated',
   close: 'closed',
   withdraw: 'withdrawn',
-};
+} satisfies Record<Action | 'comment', string>;
 
 /** Newest first. */
 export function readPastEvents(
@@ -60,11 +73,12 @@ export function overtakenBy(
     return new ApiError('conflict', otherwise);
   const {action, at} = first;
   const byName = directory.chart.person(first.byMemberId)?.name ?? '';
-  return new ApiError(
-    'already_handled',
-    `${byName} has already ${DONE[action]} this record.`,
-    {details: {actedFirst: {byName, action, at}}},
-  );
+  const done = DONE[action]
+    ? `${DONE[action]} this record`
+    : 'changed the task';
+  return new ApiError('already_handled', `${byName} has already ${done}.`, {
+    details: {actedFirst: {byName, action, at}},
+  });
 }
 
 function refuseDestination(

@@ -6,7 +6,7 @@ import type {DraftEditor} from './draftEditor';
 /** The note with which a task will be marked done. It is a draft of two questions, so it and its photos are kept as a report's are. */
 export function openTaskNote(
   drafts: Drafts,
-  {id, text, unitId}: Task,
+  {id, text, unitId, record}: Task,
   labels: Record<'note' | 'photos', string>,
 ): DraftEditor {
   const begun = drafts.get().drafts.find(({taskId}) => taskId === id);
@@ -17,6 +17,7 @@ export function openTaskNote(
     name: text,
     description: '',
     unitIds: [],
+    sendToUnitId: record?.confidential ? unitId : null,
     defaultPriority: 'low',
     fields: [
       fieldSchema.parse({key: 'note', type: 'longText', label: labels.note}),

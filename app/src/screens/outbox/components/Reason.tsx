@@ -23,6 +23,7 @@ function causeOf({item, attention: {code, fields, details}}: StuckItem) {
   if (code === TAKEN_BACK) return 'takenBack';
   if (details.deactivated) return 'deactivated';
   if (code === 'not_found' && isTaskItem(item)) return 'taskGone';
+  if (code === 'history_full' && isTaskItem(item)) return 'taskFull';
   if (code !== 'invalid_values') return undefined;
   if (fields.ownerId) return 'ownerGone';
   if (fields.templateVersion)

@@ -1,4 +1,4 @@
-import {isConfidential, type FormerMembership} from '@crewline/domain';
+import type {FormerMembership} from '@crewline/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/basics/Badge';
@@ -8,10 +8,17 @@ import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
 import {Card} from '../../../components/layout/Card';
 import {ShareWords} from '../../../components/records/ShareWords';
 import {useSession} from '../../../contexts/SessionContext';
-import type {QueuedReport} from '../../../core/outbox/commands';
+import {
+  summaryOf,
+  type QueuedReport,
+  type RecordItem,
+} from '../../../core/outbox/commands';
 import type {Outbox} from '../../../core/outbox/createOutbox';
 import {useWatched} from '../../../hooks/data/useWatched';
 import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
+import {useSpeaker} from '../../../hooks/words/useSpeaker';
+import {instantWords} from '../../../lib/answerWords';
+import {dotted} from '../../../lib/lists';
 import {useReportText} from '../useReportText';
 
 interface Former {
@@ -19,17 +26,25 @@ interface Former {
   outbox: Outbox;
 }
 
-function StrandedReport({
-  report,
-  membership: {name, orgName},
+interface StrandedProps extends Former {
+  item: RecordItem;
+  /** As a message that makes sense outside Crewline. */
+  text: string;
+  why: 'told' | 'untold' | 'response';
+}
+
+function Stranded({
+  item,
+  text,
+  why,
+  membership: {orgName},
   outbox,
-}: Former & {report: QueuedReport}): ReactNode {
+}: StrandedProps): ReactNode {
   const {t} = useTranslation('outbox');
-  const text = useReportText(report, name);
+  const {record} = summaryOf(item);
   const [discarding, setDiscarding] = useState(false);
-  const title = useDiscreetName()(report.form);
-  const [covered, setCovered] = useState(isConfidential(report.form));
-  const adminsTold = report.attention?.details.deactivated?.adminsTold;
+  const title = useDiscreetName()(record);
+  const [covered, setCovered] = useState(record.confidential);
 
   return (
     <Card
@@ -37,9 +52,7 @@ function StrandedReport({
       aria-label={title}
       title={title}
       aside={<Badge fill="high" label={t('stranded.badge')} />}>
-      <Text variant="detail">
-        {t(adminsTold ? 'stranded.told' : 'stranded.untold', {orgName})}
-      </Text>
+      <Text variant="detail">{t(`stranded.${why}`, {orgName})}</Text>
       {covered ? (
         <Button
           fill="tint"
@@ -62,10 +75,10 @@ function StrandedReport({
       />
       {discarding && (
         <DiscardDialog
-          title={t('discard.report.title')}
+          title={t(`discard.${why === 'response' ? why : 'report'}.title`)}
           message={t('stranded.discard')}
           done={t('discard.done')}
-          discard={() => outbox.abandon(report.id)}
+          discard={() => outbox.abandon(item.id)}
           onClose={() => setDiscarding(false)}
         />
       )}
@@ -73,12 +86,41 @@ function StrandedReport({
   );
 }
 
+function StrandedReport(props: Former & {item: QueuedReport}): ReactNode {
+  const {item, membership} = props;
+  const text = useReportText(item, membership.name);
+  const adminsTold = item.attention?.details.deactivated?.adminsTold;
+  return (
+    <Stranded {...props} text={text} why={adminsTold ? 'told' : 'untold'} />
+  );
+}
+
+/** Nothing for a bare action, which leaves nothing to pass on. */
+function StrandedResponse(props: Former & {item: RecordItem}): ReactNode {
+  const {t} = useTranslation('outbox');
+  const {item, membership} = props;
+  const {name, task, words} = summaryOf(item);
+  const at = instantWords(item.queuedAt, useSpeaker());
+  if (!task && !words) return null;
+  const heading = dotted(t(`kind.${name}`), task?.text, membership.name, at);
+  const text = words ? `${heading}\n\n${words}` : heading;
+  return <Stranded {...props} text={text} why="response" />;
+}
+
 function ReportsOf(former: Former): ReactNode {
-  return useWatched(former.outbox)
-    .reports.filter(({item}) => !item.takenBack)
-    .map(({item}) => (
-      <StrandedReport key={item.id} report={item} {...former} />
-    ));
+  const {reports, responses} = useWatched(former.outbox);
+  return (
+    <>
+      {reports
+        .filter(({item}) => !item.takenBack)
+        .map(({item}) => (
+          <StrandedReport key={item.id} item={item} {...former} />
+        ))}
+      {responses.map(({item}) => (
+        <StrandedResponse key={item.id} item={item} {...former} />
+      ))}
+    </>
+  );
 }
 
 /** What I had queued for organisations that have since deactivated me. It needs no membership. */

@@ -60,7 +60,8 @@ export function RefusedResponse({record, item}: RefusedProps): ReactNode {
   });
   if (!item.attention) return null;
   const text = item.attention.details.noteAdded ? null : words;
-  const mayStillClose = name === 'close' && may(record, 'close');
+  const mayStillClose =
+    name === 'close' && may(record, 'close') && !record.openTasks;
   const hasRoom = item.attention.code !== 'comments_full';
 
   return (

@@ -23,7 +23,6 @@ export function loseSinceDump(
       ),
       gone as (delete from submissions where id in (select id from late where action = 'submit') returning id),
       unsaid as (delete from comments where submission_id in (table gone)),
-      unlisted as (delete from search_entries where submission_id in (table gone)),
       unlinked as (delete from submission_media where submission_id in (table gone) returning media_key),
       erased as (delete from media where key in (table unlinked)),
       reopened as (

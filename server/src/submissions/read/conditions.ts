@@ -2,7 +2,7 @@ import {isSerious, PRIORITIES, type SubmissionFilters} from '@crewline/domain';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {Caller} from '../../http/authentication';
 import {ApiError} from '../../http/errors';
-import {asUnits, reachOf, type Units} from './units';
+import {asUnits, packed, reachOf, type Units} from './units';
 
 /** A test on a row of `submissions`. Lists, the export and trends are all built from these. */
 export type Condition = RawBuilder<SqlBool>;
@@ -70,7 +70,7 @@ export function isAmong(column: UnitColumn, units: Units): Condition {
   // "is true" keeps the long form a look-up in a hash table, and not a join.
   return units.length <= MOST_UNITS_TO_PLAN_FOR
     ? sql`${sql.ref(column)} = any(${units})`
-    : sql`(${sql.ref(column)} in (select unnest(${units}::uuid[]))) is true`;
+    : sql`(${sql.ref(column)} in (select unnest(${packed(units)}::uuid[]))) is true`;
 }
 
 /** The record came from one of the units, or one of them holds it now. */

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {isWellbeingForm} from './answerParts';
+import {excerptOf, isWellbeingForm} from './answerParts';
 import type {Answers} from './answers';
 import {testableFields} from './conditions';
 import type {Field} from './fields';
@@ -41,6 +41,18 @@ export function flagSummaryOf(
       ? null
       : {label: field.label, answer: flaggedPartOf(field, answers)},
   };
+}
+
+/** What a list shows of a record's answers. Of a confidential one's, that is only how many are flagged. */
+export function glanceAt(
+  fields: readonly Field[],
+  answers: Answers,
+  isConfidential: boolean,
+): {excerpt: string | null; flags: FlagSummary | null} {
+  const flags = flagSummaryOf(fields, answers);
+  return isConfidential
+    ? {excerpt: null, flags: flags && {...flags, first: null}}
+    : {excerpt: excerptOf(fields, answers), flags};
 }
 
 export interface Findings {

@@ -8,6 +8,7 @@ import {
   findingsOf,
   fingerprintOf,
   flagSummaryOf,
+  glanceAt,
   problemsOf,
   sectionsOf,
   shownFields,
@@ -159,5 +160,16 @@ it('a row names only the options that are a concern, and none on a wellbeing for
   expect(flagSummaryOf(formOf(signs, {type: 'scale'}), answers)).toEqual({
     count: 1,
     first: null,
+  });
+});
+
+it('a confidential record’s row counts its flags, and gives none of its answers', () => {
+  expect(glanceAt(preStart, PIN_FAILS, false)).toEqual({
+    excerpt: 'EX-07',
+    flags: {count: 1, first: {label: 'Quick hitch safety pin', answer: 'Fail'}},
+  });
+  expect(glanceAt(preStart, PIN_FAILS, true)).toEqual({
+    excerpt: null,
+    flags: {count: 1, first: null},
   });
 });

@@ -197,3 +197,35 @@ test('a form in use gains checks, a follow-up that keeps to its answer, and thei
     ]);
   });
 });
+
+test('taking the last flag off a form that files itself is pointed out before Publish', async ({
+  openAs,
+  company,
+}) => {
+  const {admin, units} = company;
+  const {id} = await company.addForm({
+    name: 'Pre-start',
+    filesItself: true,
+    unitIds: [units.hq],
+    fields: [
+      {
+        key: 'horn',
+        label: 'Horn',
+        type: 'singleChoice',
+        options: ['Pass', 'Fail'],
+        flagged: ['Fail'],
+      },
+    ],
+  });
+  const page = await openAs(admin, {path: `admin/forms/${id}`});
+  await openQuestion(page, 'Horn');
+  await page.getByRole('checkbox', {name: 'Fail'}).click();
+  await expect(page.getByText('every answer counts as clean')).toBeVisible();
+  await tap(page, 'Done');
+  await expect(page.getByText('a failed check can file')).toBeInViewport();
+  await tap(page, 'Stop filing');
+  await publishForm(page);
+  const form: Template = await ok(admin.org.get(`/templates/${id}`));
+  expect(form).toMatchObject({version: 2, filesItself: false});
+  expect(form.fields[0]).not.toHaveProperty('flagged');
+});

@@ -73,3 +73,23 @@ test('of 40 checks, only the one that failed needs the leader', async ({
   await buttonOf(page, '38 clean checks filed today').click();
   await expect(rows.first()).toContainText(/LD-39.*Filed/);
 });
+
+test('the day’s count starts again at midnight, with no report to prompt it', async ({
+  server,
+  company,
+  openAs,
+}) => {
+  const form = await company.addForm({
+    ...PRE_START,
+    unitIds: [company.units.hq],
+  });
+  await company.submit({form, answers: ALL_PASS});
+  const page = await openAs(company.leader);
+  await page.clock.install();
+  await page.reload();
+  await expect(buttonOf(page, '1 Filed today')).toBeVisible();
+  await expectConnection(page, 'Live');
+  await page.clock.setSystemTime(server.clock.now().getTime() + 25 * 3600_000);
+  await page.clock.runFor(20_000);
+  await expect(buttonOf(page, '0 Filed today')).toBeVisible();
+});

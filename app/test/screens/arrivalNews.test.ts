@@ -87,3 +87,12 @@ test('of reports that arrived together the most urgent is told of, for an hour',
   expect(lastArrival(own, Date.parse(at(31)))?.id).toBe('urgent');
   expect(lastArrival(own, Date.parse(at(91)))).toBeUndefined();
 });
+
+test('a clean check does not speak for a failed one that arrived with it', () => {
+  const check = {status: 'submitted', priority: 'low'};
+  const own = [
+    {...check, id: 'clean', waiting: false, submittedAt: at(30.5)},
+    {...check, id: 'failed', waiting: true, submittedAt: at(30)},
+  ] as Submission[];
+  expect(lastArrival(own, Date.parse(at(31)))?.id).toBe('failed');
+});

@@ -1,6 +1,5 @@
 import {
-  excerptOf,
-  flagSummaryOf,
+  glanceAt,
   locationOf,
   photoKeysOf,
   type Comment,
@@ -54,8 +53,7 @@ export function presentSubmission(
     originUnitId: row.originUnitId,
     authorId: row.authorId,
     answers: row.answers,
-    excerpt: row.confidential ? null : excerptOf(form.fields, row.answers),
-    flags: flagSummaryOf(form.fields, row.answers),
+    ...glanceAt(form.fields, row.answers, row.confidential),
     location: locationOf(form.fields, row.answers),
     photoKeys: photoKeysOf(form.fields, row.answers),
     priority: row.priority,

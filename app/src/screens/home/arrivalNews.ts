@@ -44,6 +44,7 @@ export function lastArrival(
     .filter(({status}) => status !== 'withdrawn')
     .sort(
       (a, b) =>
+        Number(isFiled(a)) - Number(isFiled(b)) ||
         priorityRank(b.priority) - priorityRank(a.priority) ||
         ageOf(a) - ageOf(b),
     )[0];

@@ -1,4 +1,5 @@
 import type {Template} from '@crewline/domain';
+import FlagOff from 'lucide-react-native/icons/flag-off';
 import Users from 'lucide-react-native/icons/users';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {Banner} from '../../../components/feedback/Banner';
 import type {FormEdits} from '../hooks/useFormEdits';
 import type {FormSaving} from '../hooks/useFormSaving';
-import {strandedIn} from '../outline/followUps';
+import {hasFlags, strandedIn} from '../outline/followUps';
 import {ConflictDialog} from './ConflictDialog';
 
 interface SaveBarProps {
@@ -22,7 +23,9 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   const {t} = useTranslation('builder');
   const {newRules} = saving;
   const isSaved = form !== undefined && edits.unsaved.length + newRules === 0;
-  const {fields} = edits.content;
+  const {fields, filesItself} = edits.content;
+  const filesFailures =
+    filesItself && form?.fields.some(hasFlags) && !fields.some(hasFlags);
   const [stranded] = useMemo(() => strandedIn(fields), [fields]);
   const isLive = isSaved && form.status === 'published' && !form.unpublished;
   const [conflict] = edits.conflicts;
@@ -67,6 +70,17 @@ export function SaveBar({form, edits, saving}: SaveBarProps): ReactNode {
   return (
     <View className="flex-1 gap-2">
       {edits.isMerged && <Banner icon={Users} message={t('notice.merged')} />}
+      {filesFailures && (
+        <Banner
+          icon={FlagOff}
+          fill="high"
+          message={t('filing.lastFlagGone')}
+          action={{
+            label: t('filing.stop'),
+            onPress: () => edits.change({filesItself: false}),
+          }}
+        />
+      )}
       {newRules > 0 && (
         <Text
           variant="detail"

@@ -173,7 +173,7 @@ export function PasteDialog({
           />
         )}
         <OptionsBox {...typing} />
-        <FlagSettings {...typing} />
+        <FlagSettings {...typing} filesItself={form.filesItself} />
         {mayAskWhy && (
           <SwitchRow
             title={t('paste.asksWhy')}

@@ -18,7 +18,8 @@ export function FlagSettings({
   options,
   change,
   box,
-}: FieldTyping): ReactNode {
+  filesItself = false,
+}: FieldTyping & {filesItself: boolean | undefined}): ReactNode {
   const {t} = useTranslation('builder');
   const words = useQuestionWords();
   const labels = new Map(
@@ -29,6 +30,7 @@ export function FlagSettings({
   );
   const chosen = typed.flaggedIds.filter(id => labels.has(id));
   const [wasFlagged] = useState(chosen.length > 0);
+  const countsAsClean = filesItself && labels.size > 0;
   const picker = {
     label: t('question.flagged'),
     hint: t('question.flaggedHint'),
@@ -61,11 +63,13 @@ export function FlagSettings({
           {...box('advice')}
         />
       ) : (
-        wasFlagged && (
+        (wasFlagged || countsAsClean) && (
           <Banner
             icon={FlagOff}
-            fill="high"
-            message={t('question.unflagged')}
+            fill={wasFlagged ? 'high' : 'tint'}
+            message={t(
+              countsAsClean ? 'filing.anyAnswer' : 'question.unflagged',
+            )}
           />
         )
       )}

@@ -25,6 +25,7 @@ interface QuestionDialogProps {
   fields: readonly Field[];
   /** Those of the version in use. */
   liveFields: readonly Field[];
+  filesItself: boolean | undefined;
   onChange(fields: Field[]): void;
   onClose(): void;
 }
@@ -33,6 +34,7 @@ export function QuestionDialog({
   field,
   fields,
   liveFields,
+  filesItself,
   onChange,
   onClose,
 }: QuestionDialogProps): ReactNode {
@@ -135,7 +137,7 @@ export function QuestionDialog({
           onPress={type => change({type})}
         />
         <TypeSettings {...typing} />
-        <FlagSettings {...typing} />
+        <FlagSettings {...typing} filesItself={filesItself} />
         <SwitchRow
           title={t('question.required')}
           detail={t(

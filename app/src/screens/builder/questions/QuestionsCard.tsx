@@ -166,6 +166,7 @@ export function QuestionsCard({
           field={open}
           fields={fields}
           liveFields={liveFields}
+          filesItself={content.filesItself}
           onChange={all => {
             justAdded.current = !keys.includes(open.key);
             change({fields: all}, open);

@@ -9,6 +9,7 @@ import {Icon, IconDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useHeldRows} from '../../../components/layout/TapGuard';
+import type {ShownRecord} from '../../../core/shownRecord';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {
   useShownRecord,
@@ -17,21 +18,22 @@ import {
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
 import {recordName} from '../../../lib/recordName';
+import {useHeadline} from '../useHeadline';
 
 const SHOWN_FOR_MS = 3600_000;
 /** The record has the rest. */
 const MOST_LINES = 3;
 
-function AdviceCard({id}: {id: string}): ReactNode {
+function AdviceCard({row}: {row: ShownRecord}): ReactNode {
+  const {id} = row;
   const {t} = useTranslation('forms');
   const navigation = useNavigation();
   const {record} = useShownRecord(id);
+  const headline = useHeadline(row);
   if (!record) return null;
-  const advised = flaggedFields(record.fields, record.answers).filter(
-    ({advice}) => advice,
-  );
-  if (advised.length === 0) return null;
-  const lines = [...new Set(advised.map(({advice}) => advice))];
+  const flagged = flaggedFields(record.fields, record.answers);
+  const lines = [...new Set(flagged.flatMap(({advice}) => advice || []))];
+  if (lines.length === 0) return null;
   const more = lines.length - MOST_LINES;
 
   return (
@@ -45,11 +47,11 @@ function AdviceCard({id}: {id: string}): ReactNode {
             {line}
           </Text>
         ))}
-        <Text variant="detail" tone="soft" numberOfLines={2}>
+        <Text variant="detail" tone="soft">
           {dotted(
             more > 0 && t('moreAdvice', {more}),
             recordName(record),
-            advised.map(({label}) => label).join(', '),
+            headline,
           )}
         </Text>
       </View>
@@ -63,14 +65,13 @@ export function Advice(): ReactNode {
   const {nowMs} = useTimeWords();
   const {rows} = useShownRecords({authorId: useSelf().id});
   const flagged = rows.filter(
-    ({flags, confidential, status, filledAt}) =>
+    ({flags, status, filledAt}) =>
       flags?.first &&
-      !confidential &&
       status !== 'closed' &&
       status !== 'withdrawn' &&
       nowMs - Date.parse(filledAt) < SHOWN_FOR_MS,
   );
-  return useHeldRows(flagged).rows.map(({id}) => (
-    <AdviceCard key={id} id={id} />
+  return useHeldRows(flagged).rows.map(row => (
+    <AdviceCard key={row.id} row={row} />
   ));
 }

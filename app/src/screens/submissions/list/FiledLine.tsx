@@ -5,22 +5,22 @@ import {useTranslation} from 'react-i18next';
 import {formatCount} from '../../../components/basics/Badge';
 import {Icon} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
-import {useListZone} from '../../../hooks/data/useListZone';
+import {useLiveState} from '../../../hooks/data/useLive';
 import {useRecordCounts} from '../../../hooks/data/useSubmissions';
-import {useTimeWords} from '../../../hooks/words/useTimeWords';
-import {zonedTime} from '../../../lib/zonedTime';
+import {useToday} from '../../../hooks/data/useTasks';
 import {useSetListParams} from '../../../navigation/listAddress';
 
-/** Today's clean checks, and the list of them. Undefined when the device holds only an earlier day's count. */
+/** Today's clean checks, and the list of them. Undefined when the device cannot know. */
 export function useFiledToday(
   counts: RecordCounts | undefined,
 ): {count: number; filters: SubmissionFilters} | undefined {
-  const {zone} = useListZone();
-  const {nowMs} = useTimeWords();
-  const today = zone && zonedTime(nowMs, zone).format('YYYY-MM-DD');
-  if (!today || counts?.today !== today) return undefined;
+  const today = useToday();
+  const isLive = useLiveState() === 'live';
+  const isCurrent = counts?.today === today;
+  // While live, a check filed since midnight would have brought a new count.
+  if (!counts || !(isCurrent || isLive)) return undefined;
   return {
-    count: counts.filedToday,
+    count: isCurrent ? counts.filedToday : 0,
     filters: {view: 'all', status: 'filed', from: today, to: today},
   };
 }

@@ -18,15 +18,18 @@ test('of 40 checks, only the one that failed needs the leader', async ({
     ...PRE_START,
     unitIds: [company.units.hq],
   });
+  const sam = await company.addPerson('Sam Okoro', [
+    ['worker', company.units.crew],
+  ]);
   const page = await openAs(company.leader);
   await openList(page);
   await expectConnection(page, 'Live');
   for (let number = 1; number <= 40; number++)
-    await company.submit({
-      form,
-      answers:
-        number === 7 ? PIN_FAILS : {...ALL_PASS, machine: `LD-${number}`},
-    });
+    await company.submit(
+      number === 7
+        ? {form, by: sam, answers: PIN_FAILS}
+        : {form, answers: {...ALL_PASS, machine: `LD-${number}`}},
+    );
   const rows = rowOf(page, 'Excavator pre-start');
   await expect(buttonOf(page, '39 clean checks filed today')).toBeVisible();
   await expect(rows).toHaveText([/Quick hitch safety pin: Fail/]);

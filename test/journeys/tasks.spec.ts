@@ -113,6 +113,7 @@ test('a fitter with no signal fits a guard, sees nothing of the report, and lets
       await expect(printed).toContainText('Done • Sam Okoro');
       await expect(printed.locator('img')).toHaveCount(1);
     });
+    await expect(historyOf(fitter)).not.toContainText(/Not sent|Small copy/);
     await tap(fitter, 'Back');
     await fitter.getByRole('heading', {name: 'Home', level: 1}).waitFor();
     await expect(cardOf(fitter, 'My tasks')).toBeHidden();

@@ -213,6 +213,20 @@ test('admins see and resend a task’s failed email, unless its record is confid
   );
 });
 
+test('a failed reminder whose retry comes a day late is not that day’s second message', async () => {
+  await taskDue(0);
+  await taskDue(3);
+  await newMail();
+  const mend = refuse(server.mailer);
+  expect(await mailAt(1, 7)).toEqual([]);
+  mend();
+  expect(await mailAt(2, 3)).toEqual([]);
+  expect(await mailAt(2, 7)).toEqual([
+    'Sam Fitter: You have 1 task due tomorrow.',
+  ]);
+  expect(await mailAt(4, 7)).toContain('Jo Park: 2 tasks are overdue.');
+});
+
 test('a new time zone moves the morning', async () => {
   await taskDue(3);
   await ok(company.admin.org.patch('', {timeZone: 'Europe/Madrid'}));

@@ -28,10 +28,11 @@ function OpenTask({id}: {id: string}): ReactNode {
   useOpenElsewhere('Task', id, query.error);
 
   if (!task || !draftsRead) {
+    const wasNotAdded = pending.some(item => item.id === id && item.attention);
     return (
       <InnerScreen title={t('one')}>
         <RefusedChanges items={pending} />
-        <NotLoaded queries={[query]} />
+        {!wasNotAdded && <NotLoaded queries={[query]} />}
       </InnerScreen>
     );
   }

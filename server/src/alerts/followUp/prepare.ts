@@ -43,6 +43,9 @@ interface QueuedFollowUp {
   memberId: string;
   kind: TaskMessageKind | 'reminders';
   channel: Channel;
+  attempts: number;
+  /** Of a morning's reminders. */
+  day: string | null;
   revision: string;
   hasDevice: boolean;
   isReplaced: boolean;
@@ -51,7 +54,7 @@ interface QueuedFollowUp {
 
 async function readQueued(db: Db, ids: string[]): Promise<QueuedFollowUp[]> {
   const {rows} = await sql<QueuedFollowUp>`
-    select delivery.id, org_id, member_id, kind, channel, revision,
+    select delivery.id, org_id, member_id, kind, channel, attempts, day, revision,
       channel = 'push' and ${hasDevice(sql`delivery.member_id`)} as has_device,
       exists (
         select from deliveries newer
@@ -88,7 +91,7 @@ async function readQueued(db: Db, ids: string[]): Promise<QueuedFollowUp[]> {
 async function write(
   services: Services,
   envelope: Envelope,
-  {kind, subjects}: QueuedFollowUp,
+  {kind, channel, attempts, day, subjects}: QueuedFollowUp,
 ): Promise<AlertMessage | null> {
   const {to, directory} = envelope;
   const {chart, organisation} = directory;
@@ -101,6 +104,8 @@ async function write(
 
   const dayOf = (ms: number): string => dayIn(organisation.timeZone, ms);
   const today = dayOf(services.clock.now().getTime());
+  // A retry that a stopped server has carried into another day would be that day's second message.
+  if (channel === 'email' && attempts > 1 && day && day < today) return null;
   const reminders: Reminder[] = [];
   for (const subject of subjects ?? []) {
     const {task, record} = subject;

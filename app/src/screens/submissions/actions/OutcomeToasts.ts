@@ -12,7 +12,6 @@ import {
   type OutboxItem,
 } from '../../../core/outbox/commands';
 import type {Attention} from '../../../core/outbox/storage/format';
-import type {Named} from '../../../lib/discreetName';
 
 function idsUnderWay(outbox: Outbox): Set<string> {
   const {responses} = outbox.get();
@@ -34,8 +33,11 @@ export function OutcomeToasts(): null {
         : t('toast.updated', {count}),
     ),
   );
-  const tellRefused = useEffectEvent((record: Named, attention: Attention) =>
-    showToast(`${nameOf(record)}: ${refusalWords(attention)}`, 'error'),
+  const tellRefused = useEffectEvent((item: OutboxItem, attention: Attention) =>
+    showToast(
+      `${nameOf(summaryOf(item).record)}: ${refusalWords(item, attention)}`,
+      'error',
+    ),
   );
 
   useEffect(() => {
@@ -47,7 +49,7 @@ export function OutcomeToasts(): null {
       for (const {item} of outbox.get().responses) {
         if (!item.attention || !underWay.has(item.id)) continue;
         run.refused = true;
-        tellRefused(item.record, item.attention);
+        tellRefused(item, item.attention);
       }
       underWay = idsUnderWay(outbox);
     }

@@ -70,7 +70,7 @@ export function RefusedResponse({record, item}: RefusedProps): ReactNode {
         <Icon as={TriangleAlert} tone="on-high" />
         <View className="flex-1">
           <Text variant="label" tone="on-high">
-            {refusalWords(item.attention)}
+            {refusalWords(item, item.attention)}
           </Text>
           <Text variant="detail" tone="on-high">
             {isAction(item)

@@ -37,9 +37,10 @@ export async function readEverything(server: {url: string}) {
   }
 
   const images: string[] = [];
-  for (const key of records.flatMap(({fields, answers}) =>
-    mediaKeysOf(fields, answers),
-  )) {
+  for (const key of records.flatMap(({fields, answers, tasks = []}) => [
+    ...mediaKeysOf(fields, answers),
+    ...tasks.flatMap(({events}) => events.flatMap(({photoKeys}) => photoKeys)),
+  ])) {
     images.push(
       createHash('sha256')
         .update(await ok(http.get(`/media/${key}`)))

@@ -6,6 +6,7 @@ export * from './checkAnswers';
 export * from './checkCondition';
 export * from './conditions';
 export * from './confidential';
+export * from './confidentialReach';
 export * from './days';
 export * from './entry';
 export * from './examples';

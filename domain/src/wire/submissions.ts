@@ -36,6 +36,8 @@ export const newSubmissionSchema = z.object({
   /** `fingerprintOf` the questions that were answered. */
   fingerprint: z.string().max(64).nullish(),
   unitId: idSchema,
+  /** The one unit that its author was told it would go to. It counts only if a version of the form says so. */
+  sendToUnitId: idSchema.nullish(),
   answers: rawAnswersSchema,
   /** When the draft was started. */
   createdAt: instantSchema,

@@ -114,6 +114,10 @@ export const templateNameSchema = z.object({
   id: idSchema,
   name: z.string(),
   archived: z.boolean(),
+  /** The live version's. It and `everSentTo` are left out unless some version has been confidential. */
+  sendToUnitId: idSchema.nullish(),
+  /** Every version's `sendToUnitId`, whether or not a report went there. */
+  everSentTo: z.array(idSchema).optional(),
 });
 export type TemplateName = z.infer<typeof templateNameSchema>;
 

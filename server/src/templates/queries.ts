@@ -51,8 +51,13 @@ export async function readNamesGivenTo(
   unitIds: readonly string[],
   readUnitIds: readonly string[],
 ): Promise<TemplateName[]> {
-  const {rows} = await sql<TemplateName>`
-    select id, live.content ->> 'name' as name, status = 'archived' as archived
+  const {rows} = await sql<Required<TemplateName>>`
+    select id, live.content ->> 'name' as name, status = 'archived' as archived,
+      live.content ->> 'sendToUnitId' as send_to_unit_id,
+      array(
+        select distinct content ->> 'sendToUnitId' from template_versions
+        where template_id = id and content ->> 'sendToUnitId' is not null order by 1
+      ) as ever_sent_to
     from templates
       join template_versions live on live.template_id = id and live.version = templates.version
     where org_id = ${orgId} and exists (
@@ -60,7 +65,9 @@ export async function readNamesGivenTo(
       where template_id = id
         and (content -> 'unitIds' ?| ${unitIds} or content ->> 'sendToUnitId' = any(${readUnitIds}))
     )`.execute(db);
-  return rows;
+  return rows.map(({sendToUnitId, everSentTo, ...named}) =>
+    everSentTo.length > 0 ? {...named, sendToUnitId, everSentTo} : named,
+  );
 }
 
 /** The key of every field in any published version. */

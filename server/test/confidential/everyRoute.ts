@@ -46,7 +46,9 @@ function filtersOf({schema}: RouteOptions, {values}: Aim): Row['query'][] {
   });
   return Object.entries(properties).flatMap(([key, property]) => {
     const listed = typeof property === 'object' ? property.enum : undefined;
-    return (listed ?? values[key] ?? []).map(one => ({[key]: String(one)}));
+    const tried = listed ?? values[key];
+    if (!tried) throw new Error(`There are no values to try for ?${key}`);
+    return tried.map(one => ({[key]: String(one)}));
   });
 }
 
@@ -95,7 +97,7 @@ export function probesOf(
   });
 }
 
-/** The status and body of each probe's answer, by its name. */
+/** The status, tag and body of each probe's answer, by its name. */
 export async function answersTo(
   app: FastifyInstance,
   person: TestPerson,
@@ -115,7 +117,7 @@ export async function answersTo(
     const text = isWorkbook
       ? JSON.stringify(await sheetsOf(reply.rawPayload))
       : reply.body;
-    answers[name] = `${reply.statusCode} ${text}`;
+    answers[name] = `${reply.statusCode} ${reply.headers.etag} ${text}`;
   }
   return answers;
 }

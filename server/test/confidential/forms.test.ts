@@ -58,6 +58,41 @@ test('a report is confidential if its own version or the live one says so, and k
   }
 });
 
+test('an ordinary draft that was sent under a later version’s promise keeps it, and no other unit can be claimed', async () => {
+  const {worker, hazard, units} = company;
+  const send = (sendToUnitId: string): Promise<Reply> =>
+    worker.http.put(`/submissions/${randomUUID()}`, {
+      ...reportOf(hazard, units.crew, {what: 'Jo shouts'}),
+      sendToUnitId,
+    });
+  expect((await send(team)).body.error.fields).toEqual({
+    templateVersion: 'invalid',
+  });
+
+  await ok(publish(hazard, team));
+  expect((await ok(send(units.crew))).originUnitId).toBe(team);
+  for (const live of [units.region, null]) {
+    await ok(publish(hazard, live));
+    expect(await ok(send(team))).toMatchObject({
+      confidential: true,
+      originUnitId: team,
+    });
+  }
+  expect(await itemsOf(company.leader, '/submissions')).toEqual([]);
+});
+
+test('an admin of the unit alone learns which forms were ever sent there, with no report on them', async () => {
+  const teamAdmin = await company.addPerson('Claire', [['admin', team]]);
+  await ok(publish(form, null));
+  expect(await itemsOf(teamAdmin, '/templates/names')).toContainEqual({
+    id: form.id,
+    name: 'Speak up',
+    archived: false,
+    sendToUnitId: null,
+    everSentTo: [team],
+  });
+});
+
 test('publishing needs a live unit with someone who can act, and an admin of that unit', async () => {
   const {admin, units} = company;
   const regionAdmin = await company.addPerson('Claire', [

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {CHANNELS, ROLES, type Role} from '@crewline/domain';
+import {CHANNELS, dayIn, ROLES, type Role} from '@crewline/domain';
 import fc from 'fast-check';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
@@ -15,6 +15,7 @@ import {answersTo, listRoutes, probesOf, type Probe} from './everyRoute';
 const RUNS = Number(process.env.OUTSIDER_RUNS ?? 2);
 const SEED = Number(process.env.OUTSIDER_SEED ?? 1);
 const WORD = 'intimidation';
+const DAY_MS = 24 * 3600_000;
 
 const {routes, beforeRoutes} = listRoutes();
 let server: TestServer;
@@ -100,6 +101,7 @@ async function setScene(plan: Plan, confidential: boolean) {
   const [id, photo, taskId] = [randomUUID(), randomUUID(), randomUUID()];
   const usual = (route: string): string =>
     Object.values(table[route]!.params!)[0]!;
+  const nowMs = server.clock.now().getTime();
   const probes = probesOf(routes, table, {
     orgId: company.id,
     ids: new Map([
@@ -117,6 +119,13 @@ async function setScene(plan: Plan, confidential: boolean) {
       authorId: [author.id],
       handlerId: [confidant.id],
       submissionId: [id],
+      from: [dayIn('UTC', nowMs - DAY_MS)],
+      to: [dayIn('UTC', nowMs + DAY_MS)],
+      // A full page gives a cursor if anything follows it, and each answer's own is compared.
+      limit: ['1'],
+      cursor: [],
+      signature: [],
+      type: [],
     },
   });
 
@@ -169,11 +178,13 @@ async function setScene(plan: Plan, confidential: boolean) {
   };
 }
 
-/** The probes that can be repeated, with the filters dealt out among four people. */
+/** The probes that can be repeated. Exports are slow, so their filters are dealt out among four people. */
 function handOf(probes: Probe[], seat: number): Probe[] {
+  const isDealt = ({isFilter, url}: Probe): boolean =>
+    isFilter && /\.(csv|xlsx)$/.test(url);
   return probes.filter(
-    ({repeats, isFilter}, index) =>
-      repeats && (!isFilter || (index + seat) % 4 === 0),
+    (probe, index) =>
+      probe.repeats && (!isDealt(probe) || (index + seat) % 4 === 0),
   );
 }
 
@@ -197,6 +208,14 @@ async function checkOutsiders(plan: Plan): Promise<void> {
   const reads = probes.filter(one => one.method === 'GET' && !one.isFilter);
   const inside = Object.values(await answersTo(server.app, confidant, reads));
   expect(inside.filter(one => one.includes(id)).length).toBeGreaterThan(4);
+  // A filter that would not find the record for its reader shows nothing by missing it for others.
+  const aimed = probes.filter(({name}) =>
+    /^GET ~\/submissions \?(q|from|to|limit|templateId|authorId)=/.test(name),
+  );
+  const found = await answersTo(server.app, confidant, aimed);
+  expect(Object.values(found)).toEqual(
+    Array(9).fill(expect.stringContaining(id)),
+  );
   expect(
     (await ok(company.admin.org.get('/deliveries/failures'))).items,
   ).toMatchObject([{memberId: confidant.id}]);

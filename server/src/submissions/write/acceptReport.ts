@@ -1,6 +1,5 @@
 import {
   checkAnswers,
-  confidentialUnitId,
   covers,
   fingerprintOf,
   mediaKeysOf,
@@ -17,6 +16,7 @@ import {presentSubmission} from '../present';
 import {contentHash} from './contentHash';
 import {onceCovered} from './pastScope';
 import {planRecord, type PlannedRecord} from './planRecord';
+import {findSendToUnitId} from './sendToUnit';
 import {ownUploads} from './storeRecords';
 
 interface Acceptance {
@@ -61,8 +61,19 @@ async function storeNew(
       'That templateVersion has other questions than the ones that were answered.',
       {fields: {templateVersion: 'invalid'}},
     );
-  const live = caller.directory.confidentialForms.get(report.templateId);
-  const sendToUnitId = confidentialUnitId(form, live);
+  const sendToUnitId = await findSendToUnitId(
+    db,
+    caller.directory,
+    form,
+    report,
+  );
+  // As after a restore. Taking it would hand it to the very leaders that it was to go round.
+  if (report.sendToUnitId && !sendToUnitId)
+    throw new ApiError(
+      'invalid_values',
+      'No version of that form is sent to that sendToUnitId.',
+      {fields: {templateVersion: 'invalid'}},
+    );
   if (!sendToUnitId) await requireUnit(db, caller, report.unitId);
   const addressed = {...form, sendToUnitId};
   const plan = planRecord(caller, addressed, id, report, clock.now());

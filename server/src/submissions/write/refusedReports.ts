@@ -1,6 +1,5 @@
 import {
   administers,
-  confidentialUnitId,
   covers,
   LIMITS,
   pageOf,
@@ -23,6 +22,7 @@ import {
 } from '../../organisations/changeOrganisation';
 import type {Directory} from '../../organisations/directory';
 import type {Services} from '../../services';
+import {findSendToUnitId} from './sendToUnit';
 
 const MOST_OF_A_MEMBER = 50;
 /** For this long a dismissed one still counts, so that dismissing does not open the way for more. */
@@ -35,7 +35,7 @@ const IS_LISTED = sql<boolean>`(not dismissed and not exists (
 /** Whether the admins know of it now. A repeat, or one too many, writes nothing. */
 export async function tellAdmins(
   {db, clock, templateVersions}: Services,
-  {chart, confidentialForms}: Directory,
+  directory: Directory,
   member: Member,
   report: NewSubmission & {id: string},
 ): Promise<boolean> {
@@ -60,8 +60,7 @@ export async function tellAdmins(
   const known = await outcome(db);
   if (known !== null) return known;
   const form = await templateVersions.find(report);
-  const live = confidentialForms.get(report.templateId);
-  const sendToUnitId = confidentialUnitId(form, live);
+  const sendToUnitId = await findSendToUnitId(db, directory, form, report);
   // A new revision is how the admins' open apps hear of it.
   return inNextRevision(db, orgId, async transaction => {
     const meanwhile = await outcome(transaction);
@@ -72,7 +71,9 @@ export async function tellAdmins(
         id,
         orgId,
         memberId: member.id,
-        unitId: sendToUnitId ?? (covers(chart, member, unitId) ? unitId : null),
+        unitId:
+          sendToUnitId ??
+          (covers(directory.chart, member, unitId) ? unitId : null),
         confidential: sendToUnitId !== null,
         templateName: form?.name,
         refusedAt: now,

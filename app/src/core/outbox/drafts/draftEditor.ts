@@ -39,6 +39,8 @@ export interface DraftEditor extends Watched<EditorState> {
   /** Any JSON value. Undefined clears the field. */
   setInput(fieldKey: string, input: unknown): void;
   setUnit(unitId: string): void;
+  /** Once its author has been told that it goes to this unit alone, no later version of the form undoes that. */
+  keepConfidential(sendToUnitId: string): void;
   addPhotos(
     fieldKey: string,
     from: 'camera' | 'gallery',
@@ -197,6 +199,8 @@ export function createDraftEditor(
     },
     setInput,
     setUnit: unitId => copy.edit({unitId}),
+    keepConfidential: sendToUnitId =>
+      copy.edit({form: {...draft().form, sendToUnitId}}),
     open() {
       const stopFollowing = copy.followOthers();
       return () => {

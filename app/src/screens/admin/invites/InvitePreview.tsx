@@ -9,6 +9,8 @@ import {NotLoaded} from '../../../components/feedback/NotLoaded';
 import {useInvites} from '../../../hooks/data/useInvites';
 import type {PlannedInvite} from '../../../lib/invites/planInvites';
 import {dotted} from '../../../lib/lists';
+import {ConfidentialReach} from '../components/ConfidentialReach';
+import {inviteesOf} from './invitees';
 import {PlannedRow} from './PlannedRow';
 
 const KINDS = ['problem', 'ready', 'invited', 'member'] as const;
@@ -95,6 +97,9 @@ export function InvitePreview({
             renderItem={({item}) => (
               <PlannedRow chart={chart} row={item} fixed={sending} />
             )}
+            ListHeaderComponent={
+              <ConfidentialReach people={inviteesOf(rows)} />
+            }
             ListFooterComponent={
               skipped.length > 0 ? (
                 <Text variant="detail" tone="soft">

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/basics/Button';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {useMemberChanges} from '../../../hooks/data/useMembers';
+import {ConfidentialReach} from '../components/ConfidentialReach';
 import {LetGoDialog} from './LetGo';
 
 export function ActivationButton({member}: {member: Member}): ReactNode {
@@ -39,7 +40,9 @@ export function ActivationButton({member}: {member: Member}): ReactNode {
         <LetGoDialog after={{...member, active: false}} {...asking(asked)} />
       )}
       {asked === 'reactivate' && (
-        <ChangeDialog destructive={false} {...asking(asked)} />
+        <ChangeDialog destructive={false} {...asking(asked)}>
+          <ConfidentialReach people={[{...member, active: true}]} />
+        </ChangeDialog>
       )}
     </>
   );

@@ -10,6 +10,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {useHeldRecords} from '../../../hooks/data/useMembers';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
 import {withItem} from '../../../lib/lists';
+import {ConfidentialReach} from '../components/ConfidentialReach';
 
 /** Warns of the open records that a member, as a change would leave them, could no longer act on. */
 export function useLetGo(after: Contact): {
@@ -45,6 +46,7 @@ export function LetGoDialog({
   const {counting, warning} = useLetGo(after);
   return (
     <ChangeDialog destructive busy={counting} {...change}>
+      <ConfidentialReach people={[after]} />
       {warning}
     </ChangeDialog>
   );

@@ -11,6 +11,7 @@ import {useMemberChanges} from '../../../hooks/data/useMembers';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useReason} from '../../../hooks/words/useReason';
 import {useSave} from '../../../hooks/ui/useSave';
+import {ConfidentialReach} from '../components/ConfidentialReach';
 import {useLetGo} from './LetGo';
 import {
   chosenRoleSchema,
@@ -46,12 +47,13 @@ export function RoleDialog({
   const replaced = member.roles.find(
     ({unitId, role}) => unitId === chosen.unitId && role !== chosen.role,
   );
-  const {counting, warning} = useLetGo({
+  const after = {
     ...member,
-    roles: member.roles.map(one =>
-      one === replaced ? {...one, role: chosen.role} : one,
-    ),
-  });
+    roles: member.roles
+      .filter(({unitId}) => unitId !== chosen.unitId)
+      .concat(chosenRoleSchema.safeParse(chosen).data ?? []),
+  };
+  const {counting, warning} = useLetGo(after);
   const save = useSave({
     schema: chosenRoleSchema,
     send: useMemberChanges(member.id).setRole,
@@ -92,6 +94,7 @@ export function RoleDialog({
           message={t('role.replaces', {role: roleWords(replaced)})}
         />
       )}
+      <ConfidentialReach people={[after]} />
       {replaced && warning}
       {isMe && replaced?.role === 'admin' && (
         <Banner fill="high" icon={TriangleAlert} message={t('role.ownAdmin')} />

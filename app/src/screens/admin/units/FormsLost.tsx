@@ -4,8 +4,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/feedback/Banner';
 import {useTemplates} from '../../../hooks/data/useTemplates';
-
-const MOST_NAMES = 6;
+import {useNames} from '../components/useNames';
 
 type FormsLostProps = {chart: OrgChart; unitId: string} & Partial<
   Pick<Unit, 'parentId' | 'archived'>
@@ -19,6 +18,7 @@ export function FormsLost({
   archived,
 }: FormsLostProps): ReactNode {
   const {t} = useTranslation('admin');
+  const namesOf = useNames();
   const templates = useTemplates().data;
   const losses = useMemo(() => {
     const unit = chart.unit(unitId);
@@ -34,14 +34,6 @@ export function FormsLost({
     );
   }, [chart, unitId, parentId, archived, templates]);
 
-  function namesOf(named: {name: string}[]): string {
-    const names = named
-      .slice(0, MOST_NAMES)
-      .map(({name}) => name)
-      .join(', ');
-    const more = named.length - MOST_NAMES;
-    return more > 0 ? t('unit.andMore', {names, more}) : names;
-  }
   const messages = losses?.map(({people, forms}) =>
     t('unit.formsLost', {
       count: people.length,

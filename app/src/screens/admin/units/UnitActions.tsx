@@ -10,6 +10,7 @@ import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {IconDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import {useSelf, useUnitChanges} from '../../../hooks/data/useOrganisation';
+import {ConfidentialReach} from '../components/ConfidentialReach';
 import {FormsLost} from './FormsLost';
 import {UnitDialog} from './UnitDialog';
 
@@ -89,7 +90,10 @@ export function UnitActions({
           make={() => change(id, {archived: dialog === 'archive'})}
           onClose={close}>
           {dialog === 'archive' && (
-            <FormsLost archived chart={chart} unitId={id} />
+            <>
+              <ConfidentialReach unit={{id, archived: true}} />
+              <FormsLost archived chart={chart} unitId={id} />
+            </>
           )}
         </ChangeDialog>
       )}

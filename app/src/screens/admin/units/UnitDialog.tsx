@@ -17,6 +17,7 @@ import {showToast} from '../../../components/feedback/Toasts';
 import {useSelf, useUnitChanges} from '../../../hooks/data/useOrganisation';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 import {useSave} from '../../../hooks/ui/useSave';
+import {ConfidentialReach} from '../components/ConfidentialReach';
 import {usePlaceChoices} from '../components/usePlaceChoices';
 import {useUnsavedState} from '../../../hooks/ui/useUnsavedState';
 import {FormsLost} from './FormsLost';
@@ -116,7 +117,10 @@ export function UnitDialog({
         />
       )}
       {id !== undefined && moved && !misplaced && (
-        <FormsLost chart={chart} unitId={id} parentId={parentId} />
+        <>
+          <ConfidentialReach unit={{id, parentId}} />
+          <FormsLost chart={chart} unitId={id} parentId={parentId} />
+        </>
       )}
     </ConfirmDialog>
   );

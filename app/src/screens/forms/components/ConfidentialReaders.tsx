@@ -9,10 +9,7 @@ import {ReaderList} from '../../../components/people/ReaderList';
 import type {FormCopy} from '../../../core/outbox/storage/format';
 import {useLiveState} from '../../../hooks/data/useLive';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import {
-  useConfidentialUnitId,
-  useFillableForms,
-} from '../../../hooks/data/useTemplates';
+import {useFillableForms} from '../../../hooks/data/useTemplates';
 
 /** Above a confidential form's first question: everyone who will be able to read it. It needs no signal. */
 export function ConfidentialReaders({form}: {form: FormCopy}): ReactNode {
@@ -21,7 +18,7 @@ export function ConfidentialReaders({form}: {form: FormCopy}): ReactNode {
   const authorId = useSelf().id;
   const offline = useLiveState() === 'offline';
   const {forms = []} = useFillableForms();
-  const unitId = useConfidentialUnitId()(form);
+  const unitId = form.sendToUnitId;
   if (!unitId) return null;
 
   const unit = chart?.unit(unitId);

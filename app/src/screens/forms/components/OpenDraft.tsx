@@ -6,6 +6,7 @@ import {useDraftEditor} from '../../../hooks/data/useDrafts';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import type {EditorState} from '../../../core/outbox/drafts/workingCopy';
 import {dotted} from '../../../lib/lists';
+import {useKeepConfidential} from '../hooks/useKeepConfidential';
 import {useKeepDraft} from '../hooks/useKeepDraft';
 import type {OpenEditor} from '../hooks/useOpening';
 import {useReading} from '../hooks/useReading';
@@ -38,6 +39,7 @@ export const OpenDraft = memo(function OpenDraft({
   const total = useWatchedPart(reading, ({shown}) => shown.length);
   const submitting = useSubmit(editor);
   useKeepDraft(editor, onDraft);
+  useKeepConfidential(editor);
 
   return (
     <InnerScreen

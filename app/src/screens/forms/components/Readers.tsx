@@ -9,7 +9,6 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useLiveState} from '../../../hooks/data/useLive';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
-import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {dotted} from '../../../lib/lists';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -27,10 +26,9 @@ export const Readers = memo(function Readers({
   const offline = useLiveState() === 'offline';
   const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
   const form = useWatchedPart(editor, ({draft}) => draft.form);
-  const isConfidential = useConfidentialUnitId()(form) !== null;
   const [open, setOpen] = useState(false);
   const unit = chart?.unit(unitId);
-  if (!chart || !unit || isConfidential) return null;
+  if (!chart || !unit || form.sendToUnitId) return null;
   // My contacts are those of my units, and a draft can outlast a move.
   const isMyUnit = coveredUnits(chart, self).includes(unit);
 

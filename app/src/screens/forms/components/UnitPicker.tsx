@@ -2,7 +2,6 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectChip} from '../../../components/inputs/SelectChip';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
-import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {unitChoices} from '../../../lib/units';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -18,8 +17,7 @@ export const UnitPicker = memo(function UnitPicker({
   const unitId = useWatchedPart(editor, ({draft}) => draft.unitId);
   const form = useWatchedPart(editor, ({draft}) => draft.form);
   const {units} = useFormUnits(form);
-  const isConfidential = useConfidentialUnitId()(form) !== null;
-  if (!chart || isConfidential) return null;
+  if (!chart || form.sendToUnitId) return null;
 
   const name = chart.unit(unitId)?.name ?? t('unit.unknown');
   const label = t('unit.button', {name});

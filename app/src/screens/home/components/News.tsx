@@ -1,4 +1,4 @@
-import type {Alert} from '@crewline/domain';
+import {isWellbeingForm, type Alert} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -23,10 +23,10 @@ const SHOWN = 3;
 /** "Jo Park: Which conveyor?" */
 function wordsOf(
   {news}: Alert,
-  {confidential, comments, events}: ShownDetail,
+  {confidential, fields, comments, events}: ShownDetail,
   myId: string,
 ): string | undefined {
-  if (confidential) return undefined;
+  if (confidential || isWellbeingForm(fields)) return undefined;
   const closing = events.find(({action}) => action === 'close');
   const comment = comments.findLast(({authorId}) => authorId !== myId);
   const [name, words] =

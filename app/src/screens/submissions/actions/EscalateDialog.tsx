@@ -111,6 +111,11 @@ export function EscalateDialog({
         ) : (
           <Fact label={t('hop.goesTo')}>
             <Text variant="label">{to.name}</Text>
+            {caveat !== undefined && (
+              <Text variant="detail" tone="soft">
+                {caveat}
+              </Text>
+            )}
           </Fact>
         )}
       </HopPreview>

@@ -85,6 +85,24 @@ test(
       {text: 'Fit a guard on the chipper’s conveyor', ownerName: 'Tama Reed'},
     ]);
     expect((await ok(org.get('/tasks?view=overdue'))).items).toEqual([open[0]]);
+
+    const worker = await signInToDemo(server, DEMO_LOGINS.worker);
+    const leader = await signInToDemo(server, DEMO_LOGINS.leader);
+    const found = async (by: typeof org, words: string) =>
+      (await ok(by.get(`/submissions?q=${words}`))).items;
+    const [asked] = await found(worker.org, 'which conveyor');
+    expect(
+      (await ok(worker.org.get('/alerts?view=news'))).items,
+    ).toContainEqual(
+      expect.objectContaining({submissionId: asked.id, news: 'comment'}),
+    );
+    expect(await found(org, 'rotten bridge')).toMatchObject([
+      {status: 'escalated', handlerName: 'Mere Hall'},
+    ]);
+    expect(await found(org, 'felling Saturday')).toMatchObject([
+      {confidential: true},
+    ]);
+    expect(await found(leader.org, 'felling Saturday')).toEqual([]);
     // Tasks and quiet records have timers too, but nothing that waits is being chased.
     const chased = db
       .selectFrom('alertTimers')

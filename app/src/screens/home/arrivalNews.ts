@@ -114,6 +114,6 @@ export function arrivalNews(
   return news(
     'unreached',
     t(messages.some(mayHaveArrived) ? 'arrival.unsure' : 'arrival.unreached'),
-    t('arrival.tellThem'),
+    t(record.confidential ? 'arrival.tellItsReaders' : 'arrival.tellThem'),
   );
 }

@@ -60,6 +60,7 @@ function send(
       templateVersion: form.version,
       fingerprint: item.fingerprint,
       unitId,
+      sendToUnitId: form.sendToUnitId ?? undefined,
       answers: mapImages(form.fields, answers, keyOf),
       createdAt,
       filledAt: queuedAt,

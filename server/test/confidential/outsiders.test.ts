@@ -124,6 +124,7 @@ async function setScene(plan: Plan, confidential: boolean) {
       // A full page gives a cursor if anything follows it, and each answer's own is compared.
       limit: ['1'],
       cursor: [],
+      size: ['small'],
       signature: [],
       type: [],
     },

@@ -31,6 +31,10 @@ test.each([
   ['obrien', 'O’Brien'],
   ["worker's hand", 'The worker’s hand'],
   ['prestart', 'Pre-start'],
+  ['fork-li', 'The forklift'],
+  ['fork-lift', 'The fork lift'],
+  ['didn’t stop', 'He didnt stop'],
+  ['no. 2', 'Pump No.2'],
   ['٤٢', 'Gate 42'],
   ['叉车', '仓库的叉车坏了'],
 ])('%j finds %j', (typed, text) => expect(findsText(typed, text)).toBe(true));
@@ -40,8 +44,19 @@ test.each([
   ['fork reversed', 'The forklift reversed'],
   ['EX-07', 'EX-12 at 07:00'],
   ['.*', 'Anything'],
+  ['3-4', 'Gate 34'],
+  ['no 2 guards', '2 guards'],
 ])('%j does not find %j', (typed, text) =>
   expect(findsText(typed, text)).toBe(false),
+);
+
+test.each(['214', '#214.', 'No. 214', 'no.214', 'n.º 214', 'report #214'])(
+  '%j names a record by its number',
+  typed => {
+    expect(parseSearch(typed).number).toBe(214);
+    expect(finds(typed, {number: 214})).toBe(true);
+    expect(finds(typed, {number: 2140})).toBe(false);
+  },
 );
 
 test('a record is found by what a person reads in it, and by the question that it failed', () => {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {homePaths} from '../../bench/live/reload';
 import {addRecords} from '../../server/test/lists/records';
 import {
@@ -8,6 +9,7 @@ import {
   restoreNetwork,
   test,
 } from '../support/browser';
+import {ok} from '../support/http';
 import {addOrganisation} from '../support/organisation';
 import {answerBox, tap} from '../support/steps/forms';
 import {
@@ -106,7 +108,7 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
 }) => {
   const {leader, baseManager} = company;
   const weekAgo = new Date(server.clock.now().getTime() - 8.5 * 86_400_000);
-  const [crushed = ''] = await addRecords(server, company, [
+  const [crushed = '', ankle] = await addRecords(server, company, [
     {priority: 'critical', answers: {what: 'Crushed leg'}},
     {
       priority: 'high',
@@ -145,6 +147,12 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
     await expect(rowOf(admins, 'Crushed leg')).toHaveText([/Acknowledged/]);
     await expect(buttonOf(admins, '1 Serious and waiting')).toBeHidden();
     await expect(serious.first()).toContainText('Jo Park has it');
+  });
+
+  await test.step('a comment ends a quiet spell', async () => {
+    const comment = {id: randomUUID(), text: 'Physio is booked'};
+    await ok(leader.org.post(`/submissions/${ankle}/comments`, comment));
+    await expect(serious.last()).toContainText('Jo Park has it');
   });
 
   await searchBox(page).fill('ankle');

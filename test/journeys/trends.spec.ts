@@ -110,6 +110,14 @@ test('Trends shows known records in figures, charts and words', async ({
     await expect(rowOf(page, /#\d/)).toHaveText(Array(3).fill(/^HazardHigh/));
     await page.goBack();
     await expect(rows('By form')).toHaveText(['Hazard3']);
+    await rows('By form').click();
+    await rowOf(page, /#\d/).first().click();
+    await tap(page, 'Back');
+    await expect(page).toHaveURL(/submissions\?/);
+    await tap(page, 'Back');
+    await expect(rows('By form')).toHaveText(['Hazard3']);
+    await tap(page, 'Back');
+    await expect(page).toHaveURL('home');
 
     await page.goto('trends?from=2020-01-01');
     await expect(page.getByRole('alert')).toHaveText('Choose 53 weeks at most');

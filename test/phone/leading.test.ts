@@ -33,6 +33,23 @@ describe.each(PLATFORMS)('on %s', platform => {
       {status: 'acknowledged'},
     ]);
   });
+
+  test('Back leads from the records behind a figure to Trends, and on from there', async () => {
+    const {signIn, baseManager, submit} = await newWorkplace();
+    await submit({answers: {what: 'Frayed strop'}});
+    const phone = new Phone({platform});
+    const goBack = () =>
+      platform === 'android'
+        ? phone.emit('hardwareBackPress', {})
+        : phone.press('Back');
+    await signIn(phone, baseManager);
+    await phone.press(/^Profile/, 'Trends', /^Still waiting/);
+    await phone.control(/Frayed strop/);
+    await goBack();
+    await phone.see('Time to close');
+    await goBack();
+    await phone.control('Sign out');
+  });
 });
 
 test("an Android phone is still on duty after a restart, and rings until its alarm's button is pressed", async () => {

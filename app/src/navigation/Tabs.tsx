@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {CommonActions} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {Alerts} from '../screens/alerts/Alerts';
@@ -8,12 +9,15 @@ import {Submissions} from '../screens/submissions/Submissions';
 import {useIsDesk} from '../themes/useIsDesk';
 import {TabBar} from './components/TabBar';
 import {WhileFocused} from './components/WhileFocused';
-import type {TabParams} from './routes';
+import type {ScreenProps, TabParams} from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-export function Tabs(): ReactNode {
+export function Tabs({route, navigation}: ScreenProps<'Tabs'>): ReactNode {
   const isDesk = useIsDesk();
+  const openedFrom = route.params?.openedFrom;
+  const leaveList =
+    openedFrom && (() => navigation.dispatch(CommonActions.reset(openedFrom)));
   return (
     <Tab.Navigator
       // A browser's Back retraces every step. Android's leads to Home, and then out.
@@ -25,7 +29,9 @@ export function Tabs(): ReactNode {
       }>
       <Tab.Screen name="Home" component={Home} />
       <Tab.Screen name="NewForm" component={NewForm} />
-      <Tab.Screen name="Submissions" component={Submissions} />
+      <Tab.Screen name="Submissions">
+        {() => <Submissions onBack={leaveList} />}
+      </Tab.Screen>
       <Tab.Screen name="Alerts" component={Alerts} />
     </Tab.Navigator>
   );

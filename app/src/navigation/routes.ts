@@ -3,7 +3,10 @@ import type {
   TaskFilters,
   TrendsQuery,
 } from '@crewline/domain';
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NavigationState,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabParams = {
@@ -21,7 +24,10 @@ export type RouteParams = {
   /** `server` is the address that an invite link named, on a phone. */
   AcceptInvite: {code?: string; server?: string} | undefined;
   ChooseOrganisation: undefined;
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** `openedFrom` has the screens that were closed to show the list, for Back to bring again. */
+  Tabs:
+    | (NavigatorScreenParams<TabParams> & {openedFrom?: NavigationState})
+    | undefined;
   FillForm: {templateId: string; draftId?: string};
   Outbox: undefined;
   Submission: {id: string};

@@ -1,10 +1,15 @@
 import type {TextRange} from '../wire/search';
-import {isDigits, typedWordsOf, wordsOf} from './words';
+import {isDigits, typedWordsOf, wordsOf, type Word} from './words';
 
-export interface Term {
+interface Spelling {
   word: string;
   /** It also matches every word that starts with it. */
   unfinished: boolean;
+}
+
+export interface Term {
+  /** Any one will do. Each half of "fork-lift" is also met by "forklift". */
+  spellings: Spelling[];
   /** It also matches the record with this number. */
   number: number | null;
 }
@@ -18,24 +23,42 @@ export interface Search {
   numberOnly: boolean;
 }
 
+/** "No. 214" and "report 214" ask for 214. */
+const WORD_FOR_NUMBER =
+  /^\s*(n\.?[oº°]|nro?|n[uú]m(ber|ero)?|reporte?|record|informe|registro)[\s.:]+(?=#?\d+[\s.]*$)/i;
+
+function isPartOf(word: Word, whole: Word): boolean {
+  return (
+    whole.start <= word.start &&
+    whole.end >= word.end &&
+    whole.text !== word.text
+  );
+}
+
 function numberIn(word: string): number | null {
   return isDigits(word) && Number.isSafeInteger(Number(word))
     ? Number(word)
     : null;
 }
 
-export function parseSearch(typed: string): Search {
-  const terms = typedWordsOf(typed).map(({text}, index, all) => ({
-    word: text,
-    unfinished: index === all.length - 1,
-    number: numberIn(text),
+export function parseSearch(asTyped: string): Search {
+  const typed = asTyped.replace(WORD_FOR_NUMBER, '');
+  const words = typedWordsOf(typed);
+  const untagged = wordsOf(typed).filter(({text}) => !/\d/.test(text));
+  const terms = words.map(word => ({
+    spellings: [word, ...untagged.filter(whole => isPartOf(word, whole))].map(
+      ({text, end}) => ({word: text, unfinished: end === words.at(-1)?.end}),
+    ),
+    number: numberIn(word.text),
   }));
   const number = terms.length === 1 ? (terms[0]?.number ?? null) : null;
   return {terms, number, numberOnly: number !== null && /^\s*#/.test(typed)};
 }
 
-export function meetsTerm({word, unfinished}: Term, found: string): boolean {
-  return unfinished ? found.startsWith(word) : found === word;
+export function meetsTerm({spellings}: Term, found: string): boolean {
+  return spellings.some(({word, unfinished}) =>
+    unfinished ? found.startsWith(word) : found === word,
+  );
 }
 
 /** Where a text has the search's words, in order and without overlaps. */

@@ -77,6 +77,7 @@ describe('a search', () => {
 
     expect(await found('SENAL whangarei cones fork')).toEqual([id]);
     expect(await found('fork cones')).toEqual([]);
+    expect(await found('fork-lift cones')).toEqual([id]);
     expect((await pageFor('fork')).matches).toEqual({
       [id]: {
         source: 'comment',

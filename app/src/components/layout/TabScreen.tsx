@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,6 +25,8 @@ export const TAB_CONTENT = `${COLUMN} ${SPACING}`;
 
 interface TabScreenProps {
   title: string;
+  /** Set when an inner screen led here. */
+  onBack?(): void;
   /** Sits across from the title. */
   aside?: ReactNode;
   /** Stays in view under the title. */
@@ -38,6 +41,7 @@ interface TabScreenProps {
 
 export function TabScreen({
   title,
+  onBack,
   aside,
   toolbar,
   scrolls = true,
@@ -53,6 +57,7 @@ export function TabScreen({
   const {lock} = useSession().session;
   const isShared = useIsShared();
   const column = wide ? WIDE_COLUMN : COLUMN;
+  const hasAccountButtons = !isDesk && !onBack;
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -61,7 +66,17 @@ export function TabScreen({
         className={`${column} gap-2.5 pb-2.5 pt-4`}
         style={{marginTop: insets.top}}>
         <View className="min-h-12 flex-row items-center gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
+          {onBack && (
+            <IconButton
+              icon={ArrowLeft}
+              fill="card"
+              tone="action"
+              label={t('actions.back')}
+              onPress={onBack}
+            />
+          )}
+          <View
+            className={`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 ${onBack ? '' : 'pl-3'}`}>
             {/* Any larger, and "Submissions" would not fit beside the buttons. */}
             <Heading
               level={1}
@@ -73,7 +88,7 @@ export function TabScreen({
             {aside && <View className="ml-auto">{aside}</View>}
             <LiveChip />
           </View>
-          {!isDesk && isShared && (
+          {hasAccountButtons && isShared && (
             <IconButton
               icon={Users}
               fill="card"
@@ -82,7 +97,7 @@ export function TabScreen({
               onPress={lock.handOver}
             />
           )}
-          {!isDesk && (
+          {hasAccountButtons && (
             <Touchable
               aria-label={`${t('profile')}, ${initialsOf(membership.name)}`}
               className="rounded-full"

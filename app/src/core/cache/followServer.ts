@@ -83,6 +83,8 @@ export function followServer(
           keys.taskCount,
         );
       case 'submission.comment':
+        // It adds words to search for, ends a quiet spell, and can make a filed check wait.
+        return refreshKeys(history(event.submissionId), lists, count);
       case 'submission.media':
         return refreshKeys(history(event.submissionId));
       case 'submission.alerts':

@@ -12,11 +12,13 @@ interface SubmissionListProps {
   params: object | undefined;
   /** The record that a desk shows beside it. */
   openId?: string;
+  onBack?(): void;
 }
 
 export function SubmissionList({
   params,
   openId,
+  onBack,
 }: SubmissionListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -36,6 +38,7 @@ export function SubmissionList({
   return (
     <TabScreen
       title={t('tabs.Submissions')}
+      onBack={onBack}
       toolbar={<ListToolbar choices={choices} />}
       scrolls={false}>
       <TapGuard key={JSON.stringify(filters)}>

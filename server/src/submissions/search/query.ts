@@ -90,11 +90,13 @@ export function wantedBy(
   {terms, numberOnly}: Search,
 ): Wanted[] {
   return terms.map(term => {
-    const word = lexeme(term.word) + (term.unfinished ? ':*' : '');
+    const words = term.spellings.map(
+      ({word, unfinished}) => lexeme(word) + (unfinished ? ':*' : ''),
+    );
     const number = term.number === null ? [] : [lexeme(`#${term.number}`)];
     return numberOnly
       ? {lexemes: number, authorIds: []}
-      : {lexemes: [word, ...number], authorIds: authorsNamed(caller, term)};
+      : {lexemes: [...words, ...number], authorIds: authorsNamed(caller, term)};
   });
 }
 

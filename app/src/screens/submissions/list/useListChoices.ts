@@ -1,6 +1,5 @@
 import {
   holdsAnyRole,
-  parseSearch,
   READING_ROLES,
   RESPONDING_ROLES,
   type SubmissionFilters,
@@ -49,8 +48,8 @@ export function useListChoices(params: object | undefined): ListChoices {
   });
   const kept = {view: chosenView, ...mine(onlyMine), q};
   const isFiltered = Object.values(filters).some(Boolean);
-  // "#" alone is the start of a number, and no search yet.
-  const isSearch = parseSearch(q ?? '').terms.length > 0;
+  // A "#" or an opening quotation mark is no search yet.
+  const isSearch = /[^#"“«\s]/.test(q ?? '');
   const isNarrowed = isFiltered || (view ?? 'all') !== 'all';
 
   return {

@@ -1,7 +1,7 @@
 import {DESK, expect, PHONE, test} from '../support/browser';
 import {ok} from '../support/http';
 import {boxOf, headingOf, oneTimeCodeFor} from '../support/steps/account';
-import {choose, openAdmin, rowTitled} from '../support/steps/admin';
+import {choose, openAdmin, rowTitled, selectOf} from '../support/steps/admin';
 import {question, tap} from '../support/steps/forms';
 import {openList, rowOf, showAll} from '../support/steps/submissions';
 
@@ -77,6 +77,14 @@ test('the list keeps its view and filters through reloads and resizes, and Back 
       page.getByRole('radio', {name: 'Needs action 1'}),
     ).toBeChecked();
     await expect(summary).toBeHidden();
+  });
+
+  await test.step('Filter shows a bookmark’s form and unit that are no longer offered', async () => {
+    const gone = crypto.randomUUID();
+    await page.goto(`submissions?templateId=${gone}&unitId=${gone}`);
+    await tap(page, 'Filter');
+    await expect(selectOf(page, 'Form')).toHaveText('One form');
+    await expect(selectOf(page, 'Unit')).toHaveText('One unit');
   });
 
   await test.step('a screen opened by its address, and a cut-off link', async () => {

@@ -1,162 +1,197 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {basename, join} from 'node:path';
-import type {Locator, Page} from '@playwright/test';
-import {DESK, expect, test} from '../support/browser';
-import type {Company} from '../support/company';
+import type {BrowserContextOptions} from '@playwright/test';
+import {DESK, expect, test as base} from '../support/browser';
+import * as adminTours from '../support/dialogs/adminTours';
+import * as managerTours from '../support/dialogs/managerTours';
+import {takeTour, type Tour} from '../support/dialogs/tour';
+import * as workerTours from '../support/dialogs/workerTours';
 import {ok} from '../support/http';
-import {
-  ADMIN_TOUR,
-  MANAGER_TOUR,
-  WORKER_TOUR,
-  type Tour,
-} from '../support/steps/dialogTours';
+import {uploadImage} from '../support/images';
+import type {TestPerson} from '../support/organisation';
 import {EVERY_FIELD} from '../support/steps/forms';
 
-const SLOWEST_GAP_MS = 450;
-const STEPS = 3;
+const BY_FINGER = {hasTouch: true};
+const BY_MOUSE = {viewport: DESK, permissions: []};
 
-/** Taps twice at one place, on a stopped clock. The second tap may meet the same control, and no other. */
-async function doubleTap(control: Locator): Promise<void> {
-  const page = control.page();
-  await control.click({trial: true});
-  const first = await control.elementHandle();
-  const {x, y, nowMs, byTouch} = await control.evaluate(element => {
-    const {left, top, width, height} = element.getBoundingClientRect();
-    return {
-      x: left + width / 2,
-      y: top + height / 2,
-      nowMs: Date.now(),
-      byTouch: navigator.maxTouchPoints > 0,
-    };
-  });
-  const press = (): Promise<void> =>
-    byTouch ? page.touchscreen.tap(x, y) : page.mouse.click(x, y);
-
-  await page.clock.pauseAt(nowMs + 3000);
-  await press();
-  for (let step = 0; step < STEPS; step++)
-    await page.clock.runFor(SLOWEST_GAP_MS / STEPS);
-  const met = await first!.evaluate(
-    (element, place) => {
-      const under = document.elementFromPoint(place.x, place.y)!;
-      // A busy button lets the pointer through to its parent.
-      return element.contains(under) || under === element.parentElement
-        ? 'itself'
-        : (under.getAttribute('data-testid') ?? under.outerHTML);
-    },
-    {x, y},
-  );
-  expect(['itself', 'tap-shield']).toContain(met);
-  await press();
-  await page.clock.runFor(SLOWEST_GAP_MS);
-  await page.clock.resume();
-}
-
-/** Gives the id of the one record that there is. */
-async function takeTour(
+/** Gives the id of the record that the tour begins with. */
+type Send = (
+  person: TestPerson,
   tour: Tour,
-  company: Company,
-  open: () => Promise<Page>,
-): Promise<string> {
-  test.slow();
-  const {id: formId} = await company.addForm({
-    name: 'Check-in',
-    unitIds: [company.units.hq],
-    fields: EVERY_FIELD.filter(({type}) =>
-      ['scale', 'yesNo', 'date', 'photo', 'signature'].includes(type),
-    ),
-  });
-  await company.addRule({
-    templateId: formId,
-    condition: {kind: 'equals', fieldKey: 'yesNo', value: 'yes'},
-    priority: 'high',
-    channels: ['email'],
-    recipientRoles: ['leader'],
-  });
-  const {id: recordId} = await company.submit();
-  const page = await open();
-  await page.clock.install();
+  device: BrowserContextOptions,
+) => Promise<string>;
 
-  // The dialog that is on top comes last in the page.
-  const controlNamed = (name: string | RegExp): Locator =>
-    page
-      .getByRole('button', {name, exact: true})
-      .or(page.getByRole('radio', {name, exact: true}))
-      .last();
-  for (const [dialogs, steps] of Object.entries(tour))
-    await test.step(dialogs, async () => {
-      for (const step of steps)
-        await (typeof step === 'function'
-          ? step({page, company, formId, recordId})
-          : doubleTap(controlNamed(step)));
-      await expect(page.getByRole('dialog')).toBeHidden();
+const test = base.extend<{send: Send}>({
+  async send({server, company, openAs}, provide) {
+    test.slow();
+    const {id: formId} = await company.addForm({
+      name: 'Check-in',
+      unitIds: [company.units.hq],
+      fields: [
+        ...EVERY_FIELD.filter(({type}) =>
+          ['scale', 'yesNo', 'date', 'photo', 'signature'].includes(type),
+        ),
+        // Enough options to open in a dialog.
+        {
+          key: 'gear',
+          label: 'Gear worn',
+          type: 'multiChoice',
+          options: [...'ABCDEFGHI'],
+        },
+      ],
     });
-  return recordId;
+    await company.addRule({
+      templateId: formId,
+      condition: {kind: 'equals', fieldKey: 'yesNo', value: 'yes'},
+      priority: 'high',
+      channels: ['email'],
+      recipientRoles: ['leader'],
+    });
+    const photos = [await uploadImage(company.worker, company.id)];
+    const {id: recordId} = await company.submit({
+      answers: {what: 'Washout', photos},
+    });
+    await provide(async (person, tour, device) => {
+      const page = await openAs(person, device);
+      await takeTour(tour, {page, server, company, formId, recordId});
+      return recordId;
+    });
+  },
+});
+
+async function listed({org}: TestPerson, path: string): Promise<unknown[]> {
+  return (await ok(org.get(path))).items;
 }
 
-test('every file that draws a dialog is on a tour', () => {
-  const frames = ['ConfirmDialog', 'Dialog', 'Overlay'];
-  const notInBrowsers = ['ServerDialog', 'cameraLayout'];
-  const toured = [WORKER_TOUR, MANAGER_TOUR, ADMIN_TOUR]
+test('every file that opens a dialog is on a tour', () => {
+  const frames = [
+    'ChangeDialog',
+    'ConfirmDialog',
+    'Dialog',
+    'DiscardDialog',
+    'Overlay',
+    'SignOutDialog',
+  ];
+  // test/phone/doubleTaps.test.ts has these.
+  const notInBrowsers = ['ServerDialog', 'useServerSetting', 'cameraLayout'];
+  const toured = [workerTours, managerTours, adminTours]
+    .flatMap(tours => Object.values<Tour>(tours))
     .flatMap(tour => Object.keys(tour))
     .flatMap(names => names.split(' '));
-  const drawsOne = new RegExp(`<(Modal|${frames.join('|')})\\b`);
+
   const files = readdirSync('app/src', {recursive: true, encoding: 'utf8'})
     .filter(file => file.endsWith('.tsx'))
-    .filter(file => drawsOne.test(readFileSync(join('app/src', file), 'utf8')));
+    .map(file => ({
+      name: basename(file, '.tsx'),
+      source: readFileSync(join('app/src', file), 'utf8'),
+    }));
+  function filesThatDraw(...tags: string[]): string[] {
+    const tag = new RegExp(`<(${tags.join('|')})\\b`);
+    return files.filter(({source}) => tag.test(source)).map(({name}) => name);
+  }
+  const overlays = ['Modal', 'Overlay', ...filesThatDraw('Overlay')];
 
-  expect(new Set(files.map(file => basename(file, '.tsx')))).toEqual(
+  expect(new Set(filesThatDraw('\\w*Dialog', ...overlays))).toEqual(
     new Set([...frames, ...notInBrowsers, ...toured]),
   );
 });
 
-test('a worker’s double taps answer and file nothing, and withdraw once', async ({
-  company,
-  openAs,
-}) => {
-  const {worker} = company;
-  const id = await takeTour(WORKER_TOUR, company, () =>
-    openAs(worker, {hasTouch: true}),
-  );
-  expect((await ok(worker.org.get('/submissions'))).items).toMatchObject([
-    {id, status: 'withdrawn'},
-  ]);
+test.describe('a worker’s double taps', () => {
+  test('answer and file nothing', async ({company: {worker}, send}) => {
+    const id = await send(worker, workerTours.FILLING, BY_FINGER);
+    expect(await listed(worker, '/submissions')).toMatchObject([{id}]);
+  });
+
+  test('send nothing that was taken back or discarded', async ({
+    company: {worker, leader},
+    send,
+  }) => {
+    const id = await send(worker, workerTours.OUTBOX, BY_FINGER);
+    expect(await listed(leader, '/submissions')).toMatchObject([
+      {answers: {what: 'Slip'}},
+      {id},
+    ]);
+  });
+
+  test('withdraw once', async ({company: {worker}, send}) => {
+    const id = await send(worker, workerTours.ACCOUNT, BY_FINGER);
+    expect(await listed(worker, '/submissions')).toMatchObject([
+      {id, status: 'withdrawn'},
+    ]);
+  });
+
+  test('take one name at a time off a shared device', async ({
+    company: {worker},
+    send,
+  }) => {
+    await send(worker, workerTours.SHARING, BY_FINGER);
+  });
 });
 
-test('a manager’s double clicks act once, and a serious record is not closed without its note', async ({
-  company,
-  openAs,
-}) => {
-  const {baseManager} = company;
-  const id = await takeTour(MANAGER_TOUR, company, () =>
-    openAs(baseManager, {viewport: DESK, permissions: []}),
-  );
-  await expect
-    .poll(() => ok(baseManager.org.get(`/submissions/${id}`)))
-    .toMatchObject({
-      priority: 'high',
-      events: [
-        {action: 'submit'},
-        {action: 'escalate'},
-        {action: 'escalate'},
-        {action: 'close', note: 'Culvert replaced'},
-      ],
-    });
+test.describe('a manager’s double clicks', () => {
+  test('act once, and a serious record is not closed without its note', async ({
+    company: {baseManager},
+    send,
+  }) => {
+    const id = await send(baseManager, managerTours.RECORD, BY_MOUSE);
+    await expect
+      .poll(() => ok(baseManager.org.get(`/submissions/${id}`)))
+      .toMatchObject({
+        priority: 'high',
+        events: [
+          {action: 'submit'},
+          {action: 'escalate'},
+          {action: 'escalate'},
+          {action: 'close', note: 'Culvert replaced'},
+        ],
+      });
+  });
+
+  test('take over, close anyway and close together', async ({
+    company: {baseManager},
+    send,
+  }) => {
+    await send(baseManager, managerTours.LIST, BY_MOUSE);
+    await expect
+      .poll(() => listed(baseManager, '/submissions'))
+      .toMatchObject(Array(3).fill({status: 'closed'}));
+  });
+
+  test('add one task', async ({company: {baseManager}, send}) => {
+    const id = await send(baseManager, managerTours.TASKS, BY_MOUSE);
+    await expect
+      .poll(() => ok(baseManager.org.get(`/submissions/${id}`)))
+      .toMatchObject({tasks: [{state: 'cancelled', ownerId: baseManager.id}]});
+  });
 });
 
-test('an admin’s double taps add, invite and publish once', async ({
-  company,
-  openAs,
-}) => {
-  const {admin} = company;
-  await ok(admin.org.patch('', {settingUp: true}));
-  await takeTour(ADMIN_TOUR, company, () => openAs(admin, {hasTouch: true}));
+test.describe('an admin’s double taps', () => {
+  test('add each unit once', async ({company: {admin}, send}) => {
+    await send(admin, adminTours.ORGANISATION, BY_FINGER);
+    expect(await listed(admin, '/units')).toHaveLength(5);
+  });
 
-  const listed = async (path: string) => (await ok(admin.org.get(path))).items;
-  expect(await listed('/units')).toHaveLength(4);
-  expect(await listed('/invites')).toHaveLength(1);
-  expect(await listed('/templates')).toMatchObject([
-    {name: 'Hazard'},
-    {name: 'Mine', version: 2},
-  ]);
+  test('invite and revoke once', async ({company: {admin}, send}) => {
+    await send(admin, adminTours.MEMBERS, BY_FINGER);
+    expect(await listed(admin, '/invites')).toHaveLength(2);
+  });
+
+  test('publish once', async ({company: {admin}, send}) => {
+    await send(admin, adminTours.QUESTIONS, BY_FINGER);
+    expect(await listed(admin, '/templates')).toMatchObject([
+      {name: 'Check-in', version: 2},
+      {name: 'Hazard'},
+    ]);
+  });
+
+  test('discard and archive, and publish nothing', async ({
+    company: {admin},
+    send,
+  }) => {
+    await send(admin, adminTours.FORMS, BY_FINGER);
+    expect(await listed(admin, '/templates')).toMatchObject([
+      {name: 'Check-in', version: 1, unpublished: null},
+      {name: 'Hazard', status: 'archived'},
+    ]);
+  });
 });

@@ -1,5 +1,8 @@
-import {expect, expectAccessible, test} from '../support/browser';
+import type {Priority} from '@crewline/domain';
+import {DESK, expect, expectAccessible, PHONE, test} from '../support/browser';
+import type {Company} from '../support/company';
 import {ok} from '../support/http';
+import type {TestForm} from '../support/organisation';
 import {
   actElsewhere,
   buttonOf,
@@ -8,6 +11,18 @@ import {
   rowOf,
   showAll,
 } from '../support/steps/submissions';
+
+function addInjuryForm(
+  company: Company,
+  defaultPriority: Priority,
+): Promise<TestForm> {
+  return company.addForm({
+    name: 'Injury',
+    unitIds: [company.units.hq],
+    defaultPriority,
+    fields: [{key: 'what', label: 'What happened?', type: 'text'}],
+  });
+}
 
 test('a long list scrolls on, and live changes move nothing that the reader is looking at', async ({
   company,
@@ -48,12 +63,7 @@ test('routine records are acknowledged and closed together, and serious ones are
   company,
   openAs,
 }) => {
-  const injury = await company.addForm({
-    name: 'Injury',
-    unitIds: [company.units.hq],
-    defaultPriority: 'high',
-    fields: [{key: 'what', label: 'What happened?', type: 'text'}],
-  });
+  const injury = await addInjuryForm(company, 'high');
   await company.submit({form: injury, answers: {what: 'Cut hand'}});
   for (const what of ['Rut 1', 'Rut 2', 'Rut 3'])
     await company.submit({answers: {what}});
@@ -113,12 +123,7 @@ test('closing every row spares one that changed after it was ticked, and hides n
   company,
   openAs,
 }) => {
-  const injury = await company.addForm({
-    name: 'Injury',
-    unitIds: [company.units.hq],
-    defaultPriority: 'critical',
-    fields: [{key: 'what', label: 'What happened?', type: 'text'}],
-  });
+  const injury = await addInjuryForm(company, 'critical');
   for (let rut = 0; rut < 6; rut++)
     await company.submit({answers: {what: 'Rut'}});
   const slip = await company.submit({answers: {what: 'Slip'}});
@@ -142,6 +147,32 @@ test('closing every row spares one that changed after it was ticked, and hides n
   await buttonOf(page, '1 new submission').click();
   await expect(rowOf(page, 'Crushed foot')).toBeInViewport({ratio: 1});
 });
+
+for (const viewport of [PHONE, DESK])
+  test(`at ${viewport.width} px, a critical report is announced in a scrolled list whose every row was closed`, async ({
+    company,
+    openAs,
+  }) => {
+    const injury = await addInjuryForm(company, 'critical');
+    for (let rut = 0; rut < 10; rut++)
+      await company.submit({answers: {what: 'Rut'}});
+    const page = await openAs(company.leader, {viewport, path: 'submissions'});
+    await expectConnection(page, 'Live');
+    await buttonOf(page, 'Select').click();
+    await buttonOf(page, 'Select all').click();
+    const ruts = page.getByRole('checkbox', {name: 'Rut'});
+    await ruts.nth(2).evaluate(row => row.scrollIntoView());
+    await expect(ruts.first()).not.toBeInViewport();
+    await buttonOf(page, 'Close 10').click();
+    await buttonOf(page, 'Close').click();
+    await expect(rowOf(page, 'Left this list')).toHaveCount(10);
+
+    await company.submit({form: injury, answers: {what: 'Crushed foot'}});
+    const notice = buttonOf(page, '1 new submission');
+    await expect(notice).toBeInViewport({ratio: 1});
+    await notice.click();
+    await expect(rowOf(page, 'Crushed foot')).toBeInViewport({ratio: 1});
+  });
 
 test('a dialog stays with its screen through Back and Forward', async ({
   company,

@@ -63,7 +63,7 @@ test('a leader with no signal acts in order, and keeps their note when they lose
   await expectAccessible(page);
   await buttonOf(refusal, 'Add as a comment').click();
   await expect(historyOf(page)).toContainText(
-    /Jo Park commented.*Needs the big winch/,
+    /Jo Park commented.*\sTama Reed was told.*Needs the big winch/,
   );
   await expect(refusal).toBeHidden();
 
@@ -118,6 +118,8 @@ test('a manager whose dialog is overtaken neither moves the record a second leve
   await expectAccessible(page);
   await buttonOf(page, 'Close anyway').click();
   await buttonOf(dialog, 'Close').click();
-  await expect(historyOf(page)).toContainText(/Ravi Nair closed it.*Graded/);
+  await expect(historyOf(page)).toContainText(
+    /Ravi Nair closed it.*\sTama Reed was told.*Graded/,
+  );
   await expect(page.getByRole('alert')).toBeHidden();
 });

@@ -70,6 +70,24 @@ test('a worker takes back a report that was queued by mistake', async ({
     'No alert was due',
   );
   expect((await onlyReportOf(company.worker)).answers.what).toBe('Right site');
+
+  await test.step('one that may have left says so once, on its record and in the outbox', async () => {
+    await page.route('**/submissions/*', route => route.abort());
+    await Promise.all([
+      page.waitForEvent('requestfailed', tried => tried.method() === 'PUT'),
+      report(page, 'Wrong crew'),
+    ]);
+    await cutNetwork(page);
+    await unsent.click();
+    await tap(page, 'Take back');
+    await tap(page.getByRole('dialog'), 'Take back');
+    const pending = page.getByText('Being taken back').filter({visible: true});
+    await expect(pending).toHaveCount(1);
+    await expect(buttonOf(page, 'Take back')).toBeHidden();
+    await tap(page, 'Outbox');
+    await expect(headingOf(page, 'Outbox')).toBeVisible();
+    await expect(pending).toHaveCount(1);
+  });
 });
 
 test('Home names who was reached, and says when nobody was', async ({

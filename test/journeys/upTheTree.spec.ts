@@ -82,7 +82,7 @@ test('a record climbs from crew to region to HQ, and three windows follow by the
     /Ravi Nair escalated it from North Region to HQ.*High/,
     /Mere Hall \(HQ\) alerted.*Email sent • Text sent$/s,
     /Jo Park commented/,
-    /Mere Hall closed it.*Culvert replaced/,
+    /Mere Hall closed it.*\sTama Reed was told.*Culvert replaced/,
   ]);
 
   await test.step('words begun before the close still arrive, as late', async () => {

@@ -7,11 +7,13 @@ import {AppProcess} from './host/process';
 import {createReactNative} from './host/reactNative';
 import {Screen} from './host/screen';
 import {newPhoneState, type PhoneState} from './host/state';
-import {boxesIn, nameOf, type Box} from './layout/box';
+import type {View} from './host/views';
+import {boxesIn, nameOf, type Box, type Point} from './layout/box';
 import {isInput} from './layout/text';
 
 /** Between one deliberate act and the next: too long to be a double tap. */
 const PAUSE_MS = 800;
+const DOUBLE_TAP_MS = 400;
 const STEP_MS = 100;
 const LONGEST_WAIT_MS = 3_000;
 const MOST_LAYOUTS_IN_A_ROW = 30;
@@ -142,28 +144,45 @@ export class Phone {
     });
   }
 
-  /** Scrolls to each control in turn if need be, and touches it. It fails on one that a finger cannot reach. */
+  /** Scrolls to it if need be. It fails on one that a finger cannot reach. */
+  private async reach(name: Name): Promise<{control: View; touched: View}> {
+    const {view: control} = await this.control(name);
+    const touched = await this.until(`way to touch ${name}`, () => {
+      const found = this.screen.touchedIn(control);
+      if (!found) this.screen.reveal(control);
+      return found;
+    });
+    return {control, touched};
+  }
+
+  private touch(view: View, {x: pageX, y: pageY}: Point): void {
+    const timestamp = this.app.clock.now;
+    const touch = {identifier: 0, target: view.tag, pageX, pageY, timestamp};
+    const event = {...touch, changedTouches: [touch]};
+    this.screen.views.send(view, 'TouchStart', {...event, touches: [touch]});
+    this.screen.views.send(view, 'TouchEnd', {...event, touches: []});
+  }
+
   async press(...names: Name[]): Promise<void> {
+    for (const name of names) {
+      const {control, touched} = await this.reach(name);
+      this.touch(touched, this.screen.centreOf(control));
+      await this.wait();
+    }
+  }
+
+  /** The second touch may meet the same control, and no other. */
+  async doubleTap(...names: Name[]): Promise<void> {
     const {screen} = this;
     for (const name of names) {
-      const {view} = await this.control(name);
-      const touched = await this.until(`way to touch ${name}`, () => {
-        const found = screen.touchedIn(view);
-        if (!found) screen.reveal(view);
-        return found;
-      });
-      const {x: pageX, y: pageY} = screen.centreOf(view);
-      const timestamp = this.app.clock.now;
-      const touch = {
-        identifier: 0,
-        target: touched.tag,
-        pageX,
-        pageY,
-        timestamp,
-      };
-      const event = {...touch, changedTouches: [touch]};
-      screen.views.send(touched, 'TouchStart', {...event, touches: [touch]});
-      screen.views.send(touched, 'TouchEnd', {...event, touches: []});
+      const {control, touched} = await this.reach(name);
+      const place = screen.centreOf(control);
+      this.touch(touched, place);
+      await this.wait(DOUBLE_TAP_MS);
+      const {view: met} = screen.touchedAt(place)!;
+      if (met.tag !== screen.touchedIn(control)?.tag)
+        expect(met.props.testID, `under ${name}`).toBe('tap-shield');
+      this.touch(met, place);
       await this.wait();
     }
   }

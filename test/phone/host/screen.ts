@@ -103,9 +103,14 @@ export class Screen {
     }
   }
 
+  /** What a finger at this place lands on. */
+  touchedAt(place: Point): Box | undefined {
+    return this.hit(this.layers.at(-1)!, place);
+  }
+
   /** The view that a finger on the middle of this one lands on, unless that is no part of it. */
   touchedIn(view: View): View | undefined {
-    const hit = this.hit(this.layers.at(-1)!, this.centreOf(view));
+    const hit = this.touchedAt(this.centreOf(view));
     const path = hit ? [hit, ...ancestorsOf(hit)] : [];
     return path.some(box => box.view.tag === view.tag) ? hit?.view : undefined;
   }

@@ -72,7 +72,7 @@ test('a worker takes back a report that was queued by mistake', async ({
   expect((await onlyReportOf(company.worker)).answers.what).toBe('Right site');
 
   await test.step('one that may have left says so once, on its record and in the outbox', async () => {
-    await page.route('**/submissions/*', route => route.abort());
+    await page.context().route('**/submissions/*', route => route.abort());
     await Promise.all([
       page.waitForEvent('requestfailed', tried => tried.method() === 'PUT'),
       report(page, 'Wrong crew'),

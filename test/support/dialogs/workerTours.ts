@@ -103,7 +103,7 @@ export const OUTBOX: Tour = {
   ],
   Outbox: [
     [report('Wrong day'), /1 report in your outbox/, ...TAKING_BACK],
-    [see('Your outbox is empty'), ({page}) => restoreNetwork(page)],
+    [see('Report something'), ({page}) => restoreNetwork(page)],
   ],
   DamagedRow: [damageDraft, visit('home'), confirming(/^Damaged/, 'Discard')],
   Repairs: [

@@ -32,6 +32,9 @@ test.each([
   ["worker's hand", 'The worker’s hand'],
   ['prestart', 'Pre-start'],
   ['fork-li', 'The forklift'],
+  ['blunt chain saw', 'The chainsaw is blunt'],
+  ['EX-7', 'EX-07'],
+  ['EX-007', 'ex 7'],
   ['fork-lift', 'The fork lift'],
   ['didn’t stop', 'He didnt stop'],
   ['no. 2', 'Pump No.2'],
@@ -45,6 +48,7 @@ test.each([
   ['EX-07', 'EX-12 at 07:00'],
   ['.*', 'Anything'],
   ['3-4', 'Gate 34'],
+  ['EX-07', 'EX-70'],
   ['no 2 guards', '2 guards'],
 ])('%j does not find %j', (typed, text) =>
   expect(findsText(typed, text)).toBe(false),
@@ -97,6 +101,13 @@ test('a match is a line of the passage that has most of the words', () => {
   expect(
     match?.ranges.map(({start, end}) => match.text.slice(start, end)),
   ).toEqual(['grúa', 'EX-07']);
+});
+
+test('a match shows words that stand far apart', () => {
+  const text = `He took the ladder to the shed. ${'Then a ladder slid. '.repeat(9)}It broke his left wrist.`;
+  expect(
+    matchIn(parseSearch('wrist ladder'), [{source: 'answer', text}])?.text,
+  ).toBe('He took the ladder to the … his left wrist.');
 });
 
 test('any text finds itself, by words that are short and hold no syntax', () => {

@@ -28,6 +28,8 @@ export interface Searchable extends Written {
 
 const LETTERS_BEFORE = 24;
 const MOST_LETTERS = 140;
+/** A long stretch between two found words, and the few words at each end of it. */
+const LONG_GAP = /^(.{0,12}) .{12,}? (.{0,14})$/;
 /** Of each source. A record can hold a megabyte, and no page or report should wait on that. */
 const MOST_LETTERS_SEARCHED = 30_000;
 
@@ -109,6 +111,19 @@ function lineAround(text: string, place: number): string {
   ].join('');
 }
 
+/** Shortens what lies between the places where each term is first met, so that one line can show them all. */
+function closeGaps(search: Search, text: string): string {
+  const words = wordsOf(text);
+  const firsts = search.terms
+    .flatMap(term => words.find(word => meetsTerm(term, word.text)) ?? [])
+    .sort((a, b) => a.start - b.start);
+  return firsts.reduceRight((closed, {start}, index) => {
+    const end = Math.min(firsts[index - 1]?.end ?? start, start);
+    const gap = text.slice(end, start).replace(LONG_GAP, '$1 … $2');
+    return closed.slice(0, end) + gap + closed.slice(start);
+  }, text);
+}
+
 /** The passage that has most of the search's words, cut to a line. Null if none has any. */
 export function matchIn(
   search: Search,
@@ -116,7 +131,7 @@ export function matchIn(
 ): SearchMatch | null {
   const scores = passages.map(({text}) => termsMetBy(search, [text]).length);
   const best = passages[scores.indexOf(Math.max(1, ...scores))];
-  const whole = best?.text.trim().replace(/\s+/g, ' ') ?? '';
+  const whole = closeGaps(search, best?.text.trim().replace(/\s+/g, ' ') ?? '');
   const [first] = rangesIn(search, whole);
   if (!best || !first) return null;
   const text = lineAround(whole, first.start);

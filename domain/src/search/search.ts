@@ -1,5 +1,5 @@
 import type {TextRange} from '../wire/search';
-import {isDigits, typedWordsOf, wordsOf, type Word} from './words';
+import {isDigits, typedWordsOf, wordsOf} from './words';
 
 interface Spelling {
   word: string;
@@ -8,7 +8,7 @@ interface Spelling {
 }
 
 export interface Term {
-  /** Any one will do. Each half of "fork-lift" is also met by "forklift". */
+  /** Any one will do. */
   spellings: Spelling[];
   /** It also matches the record with this number. */
   number: number | null;
@@ -27,29 +27,38 @@ export interface Search {
 const WORD_FOR_NUMBER =
   /^\s*(n\.?[oº°]|nro?|n[uú]m(ber|ero)?|reporte?|record|informe|registro)[\s.:]+(?=#?\d+[\s.]*$)/i;
 
-function isPartOf(word: Word, whole: Word): boolean {
-  return (
-    whole.start <= word.start &&
-    whole.end >= word.end &&
-    whole.text !== word.text
-  );
-}
-
 function numberIn(word: string): number | null {
   return isDigits(word) && Number.isSafeInteger(Number(word))
     ? Number(word)
     : null;
 }
 
+/** Each half of "fork lift" is also met by "forklift", and `EX-7` by "EX-07". */
+function spellingsAt(words: string[], index: number): Spelling[] {
+  const joined = (first: number, last: number): Spelling => ({
+    word: words.slice(first, last + 1).join(''),
+    unfinished: last === words.length - 1,
+  });
+  const typed = joined(index, index);
+  const [, letters, digits] = /^(\D+)0*(\d+)$/.exec(typed.word) ?? [];
+  const others = letters
+    ? ['', '0', '00'].map(zeros => ({
+        word: letters + zeros + digits,
+        unfinished: false,
+      }))
+    : [index - 1, index]
+        .filter(first => first >= 0 && first < words.length - 1)
+        .map(first => joined(first, first + 1))
+        .filter(({word}) => !/\d/.test(word));
+  return [typed, ...others.filter(({word}) => word !== typed.word)];
+}
+
 export function parseSearch(asTyped: string): Search {
   const typed = asTyped.replace(WORD_FOR_NUMBER, '');
-  const words = typedWordsOf(typed);
-  const untagged = wordsOf(typed).filter(({text}) => !/\d/.test(text));
-  const terms = words.map(word => ({
-    spellings: [word, ...untagged.filter(whole => isPartOf(word, whole))].map(
-      ({text, end}) => ({word: text, unfinished: end === words.at(-1)?.end}),
-    ),
-    number: numberIn(word.text),
+  const words = typedWordsOf(typed).map(({text}) => text);
+  const terms = words.map((word, index) => ({
+    spellings: spellingsAt(words, index),
+    number: numberIn(word),
   }));
   const number = terms.length === 1 ? (terms[0]?.number ?? null) : null;
   return {terms, number, numberOnly: number !== null && /^\s*#/.test(typed)};

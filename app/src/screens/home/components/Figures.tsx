@@ -17,7 +17,7 @@ import {useOpenList} from '../../submissions/useOpenList';
 
 const WRAPPING = 'flex-row flex-wrap gap-2.5';
 /** Pairs wrap together, so four never split three and one. */
-const PAIR = `max-w-full grow basis-text-[19rem] ${WRAPPING}`;
+const PAIR = `max-w-full grow basis-text-[19rem] content-stretch ${WRAPPING}`;
 
 const TONES = {
   needsAction: 'on-high',

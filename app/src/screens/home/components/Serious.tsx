@@ -52,9 +52,7 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
           className={
             inColumns ? 'min-w-0 max-w-full grow basis-text-[10rem]' : 'w-full'
           }>
-          <Text numberOfLines={inColumns ? 1 : 2}>
-            {useHeadline(record) || nameOf(record)}
-          </Text>
+          <Text numberOfLines={2}>{useHeadline(record) || nameOf(record)}</Text>
           <Text variant="detail" tone="soft">
             {dotted(
               numberOf(record),

@@ -57,6 +57,10 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
   const {status, stage, priority, templateId, unitId, from, to} = filters;
   const nameOf = (id: string): string =>
     chart?.unit(id)?.name ?? t('filter.oneUnit');
+  const range = dotted(
+    from && `${t('filter.from')} ${date(from)}`,
+    to && `${t('filter.to')} ${date(to)}`,
+  );
   return (
     <Banner
       icon={SlidersHorizontal}
@@ -71,8 +75,7 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
         unitId && nameOf(unitId),
         filters.originUnitId &&
           t('filter.origin', {unit: nameOf(filters.originUnitId)}),
-        from && `${t('filter.from')} ${date(from)}`,
-        to && `${t('filter.to')} ${date(to)}`,
+        from && from === to ? date(from) : range,
       )}
       action={{label: t('common:actions.clear'), onPress: () => setFilters({})}}
     />

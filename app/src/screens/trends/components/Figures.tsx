@@ -11,7 +11,8 @@ import type {ListsBehind} from '../listsBehind';
 import {useFigureWords} from '../useFigureWords';
 
 /** Pairs wrap together, so that like stays beside like. */
-const PAIR = 'shrink grow-[2] basis-text-[22rem] flex-row flex-wrap gap-2.5';
+const PAIR =
+  'shrink grow-[2] basis-text-[22rem] flex-row flex-wrap content-stretch gap-2.5';
 
 interface FigureProps extends Record<'label' | 'value' | 'detail', string> {
   opens: SubmissionFilters;

@@ -29,7 +29,7 @@ export interface Searchable extends Written {
 const LETTERS_BEFORE = 24;
 const MOST_LETTERS = 140;
 /** A long stretch between two found words, and the few words at each end of it. */
-const LONG_GAP = /^(.{0,12}) .{12,}? (.{0,14})$/;
+const LONG_GAP = /^(?=.{45})(.{0,12}) .+? (.{0,14})$/;
 /** Of each source. A record can hold a megabyte, and no page or report should wait on that. */
 const MOST_LETTERS_SEARCHED = 30_000;
 

@@ -133,6 +133,7 @@ test('a quiet serious record reminds its handler and then climbs, until someone 
   expect(await mailAt(7, 7)).toEqual([]);
   expect(await mailAt(8, 7)).toEqual(quiet('Jo Park'));
   expect(lastMailTo(leader).text).toContain(`/app/submissions/${record.id}`);
+  expect(lastMailTo(leader).text).toContain(`Hazard #${record.number} (`);
   expect(await mailAt(15, 7)).toEqual(quiet('Jo Park', 'Ravi Nair'));
 
   goTo(20, 10);

@@ -35,7 +35,7 @@ function isFromExcerpt(
   {source, text}: SearchMatch,
   excerpt: string | null,
 ): boolean {
-  const start = text.replace(/^…/, '').slice(0, LETTERS_COMPARED);
+  const start = text.replace(/^…| ….*/g, '').slice(0, LETTERS_COMPARED);
   return source === 'answer' && excerpt !== null && excerpt.includes(start);
 }
 

@@ -1,3 +1,4 @@
+import type {Route} from '@playwright/test';
 import {ok} from '../http';
 import {
   closed,
@@ -49,6 +50,21 @@ function pasteSheet(name: string): Step {
   );
 }
 
+/** Takes these steps while an invite is on its way. */
+function whileSending(...steps: Step[]): Step[] {
+  const held: Route[] = [];
+  return [
+    ({page}) =>
+      page.route('**/invites', route =>
+        route.request().method() === 'POST'
+          ? held.push(route)
+          : route.continue(),
+      ),
+    ...steps,
+    () => Promise.all(held.splice(0).map(route => route.continue())),
+  ];
+}
+
 export const MEMBERS: Tour = {
   'InviteButton InviteForm InvitePreview InviteResults': [
     visit('admin/members'),
@@ -61,7 +77,8 @@ export const MEMBERS: Tour = {
       see('1 of 2 invites'),
       'Dismiss',
     ],
-    ['Invite people', pasteSheet('sam'), 'Preview', 'Send invite', 'Done'],
+    ['Invite people', pasteSheet('sam'), 'Preview'],
+    [...whileSending('Send invite', 'Stop'), 'Done'],
   ],
   InviteRow: [/^Invited/, confirming('Revoke', 'Revoke')],
   'ActivationButton LetGo': [
@@ -82,7 +99,7 @@ function leaving(button: string): Step[] {
 }
 
 export const QUESTIONS: Tour = {
-  'QuestionsCard QuestionDialog ConfirmEditDialog': [
+  'QuestionsCard QuestionDialog ConfirmEditDialog PasteDialog': [
     openForm,
     eachWayOut(/^Your signature/, 'Dismiss', 'Done', 'Duplicate'),
     [/^Was work stopped/, ...confirming('Remove', 'Remove')],
@@ -91,11 +108,11 @@ export const QUESTIONS: Tour = {
       leaving('Dismiss'),
       'Add',
     ),
-  ],
-  PasteDialog: [
     ['Paste a list of checks', 'Add', type('Checks', 'Horn')],
     leaving('Dismiss'),
     ['Paste a list of checks', type('Checks', 'Horn'), 'Add 1 check'],
+    [/^Horn/, ({page}) => page.getByRole('checkbox', {name: 'Fail'}).click()],
+    confirming('Done', 'Change'),
   ],
   PreviewScreen: ['Preview', 'Close the preview'],
   'FormEditor BrokenRulesDialog': eachWayOut(

@@ -90,10 +90,19 @@ function refuseNextReport({page}: Scene): Promise<unknown> {
   );
 }
 
+async function replaceHazard({company}: Scene): Promise<void> {
+  const {admin, hazard} = company;
+  const {name, unitIds, fields} = await ok(
+    admin.org.post(`/templates/${hazard.id}/archive`, {}),
+  );
+  const {id} = await ok(admin.org.post('/templates', {name, unitIds, fields}));
+  await ok(admin.org.post(`/templates/${id}/publish`, {}));
+}
+
 const TAKING_BACK = eachWayOut('Take back', 'Dismiss', 'Leave it', 'Take back');
 
-function signingOut(opener: string): Step[] {
-  return eachWayOut(opener, 'Dismiss', 'Stay signed in', 'Sign out');
+function signingOut(opener: string, confirm = 'Sign out'): Step[] {
+  return eachWayOut(opener, 'Dismiss', 'Stay signed in', confirm);
 }
 
 export const OUTBOX: Tour = {
@@ -113,7 +122,9 @@ export const OUTBOX: Tour = {
   MoveOffer: [
     ['Back', refuseNextReport, report('Lost'), 'Open outbox'],
     'Reopen as a draft',
-    confirming('Move to the current version', 'Move'),
+    eachWayOut('Move to the current version', 'Dismiss', 'Cancel'),
+    replaceHazard,
+    eachWayOut('Move to another form', 'Dismiss', [/^Hazard$/, 'Move']),
   ],
   PhotoRepairs: [
     visit('home'),
@@ -130,14 +141,15 @@ export const OUTBOX: Tour = {
     confirming('Skip the full size', 'Discard', see('Your outbox is empty')),
   ],
   StrandedReports: [
-    [visit('home'), ({page}) => loseSignal(page), report('Fumes')],
+    [visit('home'), ({page}) => loseSignal(page)],
+    [report('Fumes'), report('Dust')],
     async ({page, company: {admin, worker}}) => {
       await ok(admin.org.patch(`/members/${worker.id}`, {active: false}));
       await restoreNetwork(page);
     },
     [see('Its admins were told'), ...confirming('Discard', 'Discard')],
   ],
-  ChooseOrganisation: signingOut('Sign out'),
+  ChooseOrganisation: signingOut('Sign out', 'Sign out anyway'),
 };
 
 const signInAgain: Step = ({page, server, company}) =>

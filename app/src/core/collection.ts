@@ -118,7 +118,10 @@ export function createCollection<Value>(
           [...slots].map(([id, {text}]) => [prefix + id, text]),
         ) ?? ignore,
       ]),
-    all: () => [...slots.values()].flatMap(({value}) => (value ? [value] : [])),
+    all: () =>
+      [...slots.values()]
+        .map(({value}) => value)
+        .filter(value => value !== undefined),
     damaged: () =>
       [...slots].flatMap(([id, {text, value}]) => (value ? [] : [{id, text}])),
   };

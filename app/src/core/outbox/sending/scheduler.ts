@@ -84,6 +84,8 @@ export function createScheduler(
   /** When something was last queued, or got further. */
   let movedAtMs = -Infinity;
   let probeDue = false;
+  /** Kept until a job comes, goes or changes lane. */
+  let ordered: Job[] | undefined;
 
   const stopGivingWay = rightOfWay.subscribe(() => {
     if (rightOfWay.get()) interrupt('spare');
@@ -115,10 +117,12 @@ export function createScheduler(
 
   /** What could go, in the order that it should. */
   function line(): Job[] {
+    if (ordered) return ordered;
     const spare = [...jobs.values()].filter(({lane}) => lane === 'spare');
-    return [[...firstOfEachRecord().values()], spare].flatMap(group =>
+    ordered = [[...firstOfEachRecord().values()], spare].flatMap(group =>
       group.sort((a, b) => b.rank - a.rank || a.order - b.order),
     );
+    return ordered;
   }
 
   function startNext(): void {
@@ -241,6 +245,7 @@ export function createScheduler(
     activity,
     reset,
     add(item) {
+      ordered = undefined;
       const {id, order} = item;
       const needsAttention = item.attention !== null;
       const lane = laneOf(item);
@@ -262,6 +267,7 @@ export function createScheduler(
       release(other => other.recordId === recordId);
     },
     remove(id) {
+      ordered = undefined;
       jobs.get(id)?.retry?.cancel();
       if (jobs.delete(id)) startSoon();
     },

@@ -33,10 +33,12 @@ const SPELLINGS: Record<string, string> = {
 function fold(piece: string): string {
   if (PLAIN.test(piece)) return piece.slice(0, MOST_LETTERS).toLowerCase();
   const folded = foldForSearch(withPlainDigits(piece).normalize('NFKD'));
-  return Array.from(folded.replace(/[^\p{L}\p{M}\d]/gu, ''))
-    .flatMap(letter => Array.from(SPELLINGS[letter] ?? letter))
-    .slice(0, MOST_LETTERS)
-    .join('');
+  const spelt = folded
+    .replace(/[^\p{L}\p{M}\d]/gu, '')
+    .replace(/[^a-z]/g, letter => SPELLINGS[letter] ?? letter);
+  return spelt.length > MOST_LETTERS
+    ? Array.from(spelt).slice(0, MOST_LETTERS).join('')
+    : spelt;
 }
 
 export function isDigits(word: string): boolean {

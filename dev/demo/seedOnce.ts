@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import pg from 'pg';
 import type {Database, Db} from '../../server/src/db/database';
 import {LONGEST_MIGRATION_MS, migrate} from '../../server/src/db/migrate';
 import {SetupError} from '../setupError';
@@ -17,10 +18,9 @@ async function hasRows(
   schema: string,
   table: string,
 ): Promise<boolean> {
-  const {rows} =
-    await sql`select from ${sql.id(schema, table)} limit 1`.execute(
-      db.withoutPlugins(),
-    );
+  // `sql.id` would turn another program's names into snake case.
+  const name = [schema, table].map(pg.escapeIdentifier).join('.');
+  const {rows} = await sql`select from ${sql.raw(name)} limit 1`.execute(db);
   return rows.length > 0;
 }
 

@@ -52,8 +52,11 @@ export interface Services extends ServerParts {
   loops: Loops;
 }
 
-/** For what a report needs to arrive and its alerts to go: this work may also use the reserved connections. */
+/**
+ * For what a report needs to arrive and its alerts to go. This work may also use the reserved
+ * connections, and its statements are prepared.
+ */
 export function withWholePool(services: Services): Services {
   const {wholePool} = services;
-  return {...services, database: wholePool, db: wholePool.db};
+  return {...services, database: wholePool, db: wholePool.prepared};
 }

@@ -12,7 +12,7 @@ import {openDatabaseLink} from './databaseLink';
 /** `REAL_DEADLINES=1` runs these tests at the pace of production. */
 const deadlines: Deadlines = process.env.REAL_DEADLINES
   ? DEADLINES
-  : {connect: 1000, statement: 1000, answer: 300, idle: 2000};
+  : {...DEADLINES, connect: 1000, statement: 1000, answer: 300, idle: 2000};
 
 /** For `expect.poll`: what the operations guide promises. */
 export const RECOVERY = {timeout: 30_000, interval: 100};

@@ -1,5 +1,5 @@
-import DataLoader from 'dataloader';
 import {sql} from 'kysely';
+import {inBatches} from '../db/batches';
 import type {Database} from '../db/database';
 
 interface Question {
@@ -19,7 +19,7 @@ export interface SignInChecks {
 }
 
 /**
- * Every request begins with this query, so those that arrive in one turn of the event loop share it.
+ * Every request begins with this query, so those that arrive together share it.
  * No answer is kept: each request's is read after it arrived.
  */
 export function createSignInChecks({prepared}: Database): SignInChecks {
@@ -33,8 +33,5 @@ export function createSignInChecks({prepared}: Database): SignInChecks {
     return rows;
   }
 
-  return new DataLoader(check, {
-    cache: false,
-    batchScheduleFn: dispatch => setImmediate(dispatch),
-  });
+  return {load: inBatches(check, {atOnce: 1})};
 }

@@ -22,7 +22,7 @@ export async function listAlerts(
   caller: Caller,
   {view = 'all', cursor, limit}: AlertQuery,
 ): Promise<Page<Alert>> {
-  const {db} = services;
+  const {prepared: db} = services.database;
   const {member} = caller;
   const {chart} = caller.directory;
   const all = db

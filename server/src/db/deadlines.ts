@@ -11,6 +11,8 @@ export const DEADLINES = {
    * PostgreSQL ends a transaction that has heard nothing more, which frees its locks.
    */
   idle: 10_000,
+  /** A connection forgets the plans that it has kept. */
+  plans: 10_000,
 };
 export type Deadlines = typeof DEADLINES;
 

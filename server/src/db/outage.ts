@@ -23,7 +23,11 @@ const DRIVER_MESSAGES =
 export function isDatabaseOutage(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? '';
   if (error instanceof pg.DatabaseError)
-    return SQL_STATES.some(state => code.startsWith(state));
+    return (
+      SQL_STATES.some(state => code.startsWith(state)) ||
+      // A newer server has added a column since this connection prepared the statement.
+      error.routine === 'RevalidateCachedQuery'
+    );
   return (
     error instanceof WaitedTooLong ||
     error.syscall === 'connect' ||

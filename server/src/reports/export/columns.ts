@@ -82,8 +82,8 @@ async function listedForms(
   for (const form of await readPublishedForms(services, caller.member.orgId)) {
     if (filters.templateId && filters.templateId !== form.id) continue;
     const ofForm = {...filters, templateId: form.id};
-    if (await countSubmissions(services.db, caller, ofForm, 1))
-      listed.push(form);
+    const counts = await countSubmissions(services.db, caller, {ofForm}, 1);
+    if (counts.ofForm) listed.push(form);
   }
   return listed;
 }

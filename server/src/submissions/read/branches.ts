@@ -46,6 +46,7 @@ function branchesByUnit(caller: Caller, filters: SubmissionFilters): Branch[] {
 
   if (filters.view === 'needsAction')
     return [by('unitId', responds, touches(named))];
+  if (filters.authorId === caller.member.id) return [{where: touches(named)}];
   // Each of these has an index of its own. Another organisation's id finds nothing.
   const id = filters.authorId ?? filters.handlerId ?? filters.originUnitId;
   if (id) {

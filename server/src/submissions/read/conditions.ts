@@ -11,6 +11,7 @@ export type UnitColumn = 'originUnitId' | 'unitId';
 type Stage = 'waiting' | 'held';
 
 const ALWAYS: Condition = sql`true`;
+const AND = sql` and `;
 /** PostgreSQL weighs each id that it can see, which for a long list takes longer than the query. */
 const MOST_UNITS_TO_PLAN_FOR = 300;
 
@@ -37,7 +38,8 @@ export const COUNTED_IN: Record<
 export const SERIOUS = PRIORITIES.filter(isSerious);
 
 export function allOf(...parts: (Condition | undefined | '')[]): Condition {
-  return sql`(${sql.join([ALWAYS, ...parts.filter(Boolean)], sql` and `)})`;
+  const tests = parts.filter(part => part && part !== ALWAYS);
+  return tests.length > 0 ? sql`(${sql.join(tests, AND)})` : ALWAYS;
 }
 
 /** The stages that the filters allow. Undefined when resolved records pass too. */
@@ -75,6 +77,7 @@ export function isAmong(column: UnitColumn, units: Units): Condition {
 
 /** The record came from one of the units, or one of them holds it now. */
 export function touches(units: Units): Condition {
+  if (units === 'all') return ALWAYS;
   return sql`(${isAmong('originUnitId', units)} or ${allOf(HAS_MOVED, isAmong('unitId', units))})`;
 }
 

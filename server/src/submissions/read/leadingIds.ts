@@ -45,8 +45,9 @@ export async function leadingIds(
     ): RawBuilder<unknown> {
       const matches = sql`select ${columns} from ${matching(slice, from, where)}`;
       if (!each) return sql`(${matches} ${first(wanted)})`;
+      // The subquery hides how many units there are, so that one kept plan serves every member.
       return sql`(
-        select ${columns} from unnest(${each.unitIds}::uuid[]) as place,
+        select ${columns} from unnest((select ${each.unitIds}::uuid[])) as place,
           lateral (${matches} and ${sql.ref(each.column)} = place ${first(wanted)}) as found
         ${first(wanted)}
       )`;

@@ -20,7 +20,10 @@ import {cursorAt, orderOf, positionOf, TOP} from './order';
 
 type ListQuery = SubmissionFilters & {limit: number; cursor?: string};
 
-const ROW_DIGEST = sql<string>`encode(sha256(convert_to(submissions::text, 'UTF8')), 'base64')`;
+/** The answers never change, and the content hash stands for them. */
+const ROW_DIGEST = sql<string>`encode(sha256(record_send(
+  jsonb_populate_record(submissions, '{"answers": null}')
+)), 'base64')`;
 
 /** A record can be a few bytes or a megabyte, so a page ends early once its answers weigh this much. */
 const PAGE_BYTES = 2e6;
@@ -37,7 +40,7 @@ async function readPage(
   const bytesBefore = sql<number>`coalesce(sum(octet_length(answers::text)) over (
     order by ${order} rows between unbounded preceding and 1 preceding
   ), 0)`;
-  const page = await services.db
+  const page = await services.database.prepared
     .selectFrom(({selectFrom}) =>
       selectFrom('submissions')
         .selectAll()
@@ -80,6 +83,19 @@ async function findNumbered(
   return (await findIds(db, caller, filters, byNumber, 1))[0];
 }
 
+/** One value of these may keep a few rows and another most of them, so each gets a plan of its own. */
+const UNEVEN_FILTERS = [
+  'status',
+  'templateId',
+  'priority',
+  'unitId',
+  'originUnitId',
+  'counted',
+  'from',
+  'to',
+  'cursor',
+] as const;
+
 /** Lazy, because every app asks again after each reconnect, and nearly always has the page already. */
 export async function listSubmissions(
   services: Services,
@@ -87,7 +103,7 @@ export async function listSubmissions(
   query: ListQuery,
 ): Promise<LazyBody<SubmissionPage>> {
   const after = query.cursor ? positionOf(query.cursor) : undefined;
-  const {db} = services;
+  const {db, prepared} = services.database;
   // Asked first, since the last batch may end while the search runs.
   const indexing = query.q
     ? await hasBacklog(db, caller.member.orgId)
@@ -99,7 +115,8 @@ export async function listSubmissions(
   const ids = firstId
     ? sql`array_remove(${inOrder}, ${firstId}::uuid) || ${after ? [] : [firstId]}::uuid[]`
     : inOrder;
-  const rows = await db
+  const isUneven = UNEVEN_FILTERS.some(name => query[name]);
+  const rows = await (isUneven ? db : prepared)
     .selectFrom('submissions')
     .select([
       'id',
@@ -126,36 +143,35 @@ export async function listSubmissions(
   };
 }
 
-/** How many rows a list has, up to a cap. */
-export async function countSubmissions(
+/** How many rows each list has, up to a cap. One after another, so that a read's turn holds one connection. */
+export async function countSubmissions<Name extends string>(
   db: Db,
   caller: Caller,
-  filters: SubmissionFilters,
+  lists: Record<Name, SubmissionFilters>,
   cap = COUNT_CAP,
-): Promise<number> {
-  const ids = await matchingIds(db, caller, filters, cap);
-  const {count} = await db
-    .selectNoFrom(sql<number>`cardinality(${ids})`.as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+): Promise<Record<Name, number>> {
+  const counts = [];
+  for (const name in lists) {
+    const ids = await matchingIds(db, caller, lists[name], cap);
+    counts.push(sql<number>`cardinality(${ids})`.as<string>(name));
+  }
+  return db.selectNoFrom(counts).executeTakeFirstOrThrow() as Promise<
+    Record<Name, number>
+  >;
 }
 
-/** The figures on Home. One after another, so that a read's turn holds one connection. */
+/** The figures on Home. */
 export async function readCounts(
-  {db, clock}: Services,
+  {database, clock}: Services,
   caller: Caller,
 ): Promise<RecordCounts> {
   const {timeZone} = caller.directory.organisation;
   const today = dayIn(timeZone, clock.now().getTime());
-  const count = (filters: SubmissionFilters): Promise<number> =>
-    countSubmissions(db, caller, filters);
-  const seriousUnresolved = await count({stage: 'unresolved', serious: 'true'});
-  return {
-    count: await count({view: 'needsAction'}),
-    seriousUnresolved,
-    seriousWaiting:
-      seriousUnresolved && (await count({stage: 'waiting', serious: 'true'})),
-    filedToday: await count({status: 'filed', from: today, to: today}),
-    today,
-  };
+  const counts = await countSubmissions(database.prepared, caller, {
+    count: {view: 'needsAction'},
+    seriousUnresolved: {stage: 'unresolved', serious: 'true'},
+    seriousWaiting: {stage: 'waiting', serious: 'true'},
+    filedToday: {status: 'filed', from: today, to: today},
+  });
+  return {...counts, today};
 }

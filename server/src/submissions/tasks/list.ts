@@ -93,7 +93,9 @@ export async function listTasks(
     limit + 1,
     cursor,
   );
-  const rows = await services.db
+  // The best plan for the other views depends on how many units the caller has.
+  const {db, prepared} = services.database;
+  const rows = await (filters.view === 'mine' ? prepared : db)
     .selectFrom('tasks')
     .selectAll()
     .where('id', '=', sql<string>`any(${ids})`)

@@ -1,4 +1,4 @@
-import DataLoader from 'dataloader';
+import {inBatches} from '../../db/batches';
 import type {Database} from '../../db/database';
 import {isDatabaseOutage} from '../../db/outage';
 import type {PlannedRecord} from './planRecord';
@@ -13,7 +13,7 @@ export interface RecordWriter {
   store(record: PlannedRecord): Promise<Outcome>;
 }
 
-/** Reports that arrive in one turn of the event loop share a statement and a commit. None waits for company. */
+/** Reports that arrive together share a statement and a commit. */
 export function createRecordWriter(database: Database): RecordWriter {
   async function storeAlone(record: PlannedRecord): Promise<Outcome> {
     return (await storeRecords(database, [record])).get(record.row.id) ?? null;
@@ -35,10 +35,10 @@ export function createRecordWriter(database: Database): RecordWriter {
     }
   }
 
-  const batches = new DataLoader(storeTogether, {
-    cache: false,
+  // Statements that notify commit one at a time, so a third would only stand in line there.
+  const store = inBatches(storeTogether, {
+    atOnce: 2,
     maxBatchSize: MOST_IN_A_STATEMENT,
-    batchScheduleFn: dispatch => setImmediate(dispatch),
   });
-  return {store: async record => batches.load(record)};
+  return {store: async record => store(record)};
 }

@@ -86,7 +86,6 @@ export async function storeRecords(
       )
     ), ${WRITES}
     select id, (stored).number, ${signalExpression(sql`signal`)} from record`;
-  // It has no names to turn into snake case, and walking it for them would slow every report.
-  const {rows} = await statement.execute(prepared.withoutPlugins());
+  const {rows} = await statement.execute(prepared);
   return new Map(rows.map(({id, number}) => [id, number]));
 }

@@ -24,7 +24,7 @@ function to(
   return {...message, channel: 'sms', state, ...rest} as Delivery;
 }
 
-function titleOf(deliveries: Delivery[], rest: object = {}): string {
+function newsOf(deliveries: Delivery[], rest: object = {}) {
   const record = {
     authorId: 'Tama',
     priority: 'critical',
@@ -34,8 +34,11 @@ function titleOf(deliveries: Delivery[], rest: object = {}): string {
     deliveries,
     ...rest,
   };
-  return arrivalNews(record as unknown as ShownDetail, t, () => '').title;
+  return arrivalNews(record as unknown as ShownDetail, t, () => '');
 }
+
+const titleOf = (...given: Parameters<typeof newsOf>): string =>
+  newsOf(...given).title;
 
 test('only people whom a message got through to are named', () => {
   const tried = [to('Al', 'failed'), to('Bo', 'pending'), to('Tama', 'sent')];
@@ -63,6 +66,12 @@ test('with nobody reached it says so, unless nobody was due or it is too soon to
     titleOf([to('Jo', 'pending')]),
   ])
     expect(title).toBe('Your report has arrived');
+});
+
+test('the author of a confidential report that reached nobody is not sent to a leader', () => {
+  expect(newsOf([], {confidential: true}).advice).toBe(
+    'If it is urgent, tell one of its readers yourself.',
+  );
 });
 
 test('a leader who escalated it has seen it, though nobody has it now', () => {

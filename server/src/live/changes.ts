@@ -89,10 +89,20 @@ export function judgeChange(
     }),
   );
 
+  // A record says whether its author has left.
+  const overLeavers = new Set(
+    edited
+      .filter(({id, active}) => before.person(id)?.active === !active)
+      .flatMap(({roles}) => roles.flatMap(({unitId}) => unitId ?? []))
+      .flatMap(unitId => holdersAtOrAbove(after, unitId, READING_ROLES))
+      .map(({id}) => id),
+  );
+
   return member => {
     if (concerned.has(member.id) || holdsAnyRole(member, ['admin']))
       return 'now';
     return reachesAll ||
+      overLeavers.has(member.id) ||
       member.roles.some(({unitId}) => unitsWithNewContacts.has(unitId))
       ? 'soon'
       : 'never';

@@ -63,6 +63,17 @@ test("a leader's new number reaches those who might call it", async () => {
   });
 });
 
+test('a worker’s leaving and return reach those who read their reports', async () => {
+  const {worker, leader, regionManager, baseManager, admin} = company;
+  for (const active of [false, true])
+    expect(
+      await toldOf(() => admin.org.patch(`/members/${worker.id}`, {active})),
+    ).toEqual({
+      now: names(worker, admin),
+      soon: names(leader, regionManager, baseManager),
+    });
+});
+
 test('a draft reaches the admins, and publishing it reaches everyone', async () => {
   const {admin, hazard} = company;
   const client = await connectLive(server, company.id, farWorker);

@@ -18,22 +18,22 @@ interface Change {
   people?: Contact[];
 }
 
-/** Says who would come to read or get confidential reports. It goes by the forms, so it never tells whether there are any. */
-export function ConfidentialReach({unit, people = []}: Change): ReactNode {
+/** Who would come to read or get confidential reports. It goes by the forms, so it never tells whether there are any. */
+export function useReachWarnings({unit, people = []}: Change): string[] {
   const {t} = useTranslation('admin');
   const namesOf = useNames();
   const forms = useKnownForms().filter(
     ({sendToUnitId, everSentTo}) => sendToUnitId ?? everSentTo,
   );
   const before = useOrgChart();
-  if (!before || forms.length === 0) return null;
+  if (!before || forms.length === 0) return [];
 
   const changedIds = new Set(people.map(({id}) => id));
   const after = createOrgChart(
     before.units.map(one => (one.id === unit?.id ? {...one, ...unit} : one)),
     [...before.people.filter(({id}) => !changedIds.has(id)), ...people],
   );
-  const messages = before.units.flatMap(({id, name}) => {
+  return before.units.flatMap(({id, name}) => {
     const sent = forms.filter(
       form => form.sendToUnitId === id || form.everSentTo?.includes(id),
     );
@@ -52,7 +52,10 @@ export function ConfidentialReach({unit, people = []}: Change): ReactNode {
         : [];
     return [...say('opens', newReaders), ...say('falls', fallTo)];
   });
-  return messages.map(message => (
+}
+
+export function ConfidentialReach(change: Change): ReactNode {
+  return useReachWarnings(change).map(message => (
     <Banner
       key={message}
       fill="high"

@@ -9,6 +9,8 @@ import {
   type InviteOutcome,
 } from '../../../lib/invites/inviteEach';
 import type {PlannedInvite} from '../../../lib/invites/planInvites';
+import {useReachWarnings} from '../components/ConfidentialReach';
+import {inviteesOf} from './invitees';
 import {InviteForm} from './InviteForm';
 import {InvitePreview} from './InvitePreview';
 import {InviteResults} from './InviteResults';
@@ -53,6 +55,7 @@ export function InviteDialog({
   const stopped = useRef(false);
   const {paste, rows} = run ?? plan;
   const problems = rows.filter(row => row.kind === 'problem');
+  const warnings = useReachWarnings({people: inviteesOf(rows)});
 
   const save = useSave({
     schema: z.custom<SentPlan>(),
@@ -110,6 +113,7 @@ export function InviteDialog({
   // For one new address, the form already shows all that a preview would.
   const isPlain =
     !paste.headingLine &&
+    warnings.length === 0 &&
     rows.length <= 1 &&
     rows.every(({kind}) => kind === 'ready');
   return (

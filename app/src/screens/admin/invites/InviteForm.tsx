@@ -6,9 +6,7 @@ import {ConfirmDialog} from '../../../components/dialogs/ConfirmDialog';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {TextField} from '../../../components/inputs/TextField';
 import {VERBATIM} from '../../../components/inputs/typing';
-import {ConfidentialReach} from '../components/ConfidentialReach';
 import {RoleFields} from '../members/RoleFields';
-import {inviteesOf} from './invitees';
 import type {InvitePlan} from './useInvitePlan';
 
 const MOST_PEOPLE = 500;
@@ -99,7 +97,6 @@ export function InviteForm({
           />
         </>
       )}
-      <ConfidentialReach people={inviteesOf(rows)} />
     </ConfirmDialog>
   );
 }

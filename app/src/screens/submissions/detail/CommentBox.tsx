@@ -1,4 +1,10 @@
-import {isBlank, lastAnswer, LIMITS, newCommentSchema} from '@crewline/domain';
+import {
+  canComment,
+  isBlank,
+  lastAnswer,
+  LIMITS,
+  newCommentSchema,
+} from '@crewline/domain';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +25,8 @@ const textSchema = newCommentSchema.pick({text: true});
 /** Everyone who reads a record reads its comments. */
 function Audience({record}: {record: ShownDetail}): ReactNode {
   const {t} = useTranslation('submissions');
-  const path = useOrgChart()?.pathUp(record.originUnitId) ?? [];
+  const chart = useOrgChart();
+  const path = chart?.pathUp(record.originUnitId) ?? [];
   const isMine = useSelf().id === record.authorId;
   // After its site has moved, a record can be held off that site's path.
   const isOnPath =
@@ -38,9 +45,12 @@ function Audience({record}: {record: ShownDetail}): ReactNode {
       );
     const name = record.authorName;
     if (record.authorHasLeft) return t('comment.told.left', {name});
-    return record.status === 'closed'
-      ? t('comment.told.authorOfClosed', {name})
-      : t('comment.told.author', {name});
+    const {status} = record;
+    const author = chart?.person(record.authorId);
+    const mayReply =
+      status !== 'closed' ||
+      (chart && author && canComment(chart, author, {...record, status}, []));
+    return t(`comment.told.${mayReply ? 'author' : 'authorOfClosed'}`, {name});
   }
 
   return (

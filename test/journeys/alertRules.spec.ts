@@ -81,7 +81,7 @@ test('an admin writes a rule, sees who it reaches, and it alerts just those peop
   await select(page, 'For a report from', 'HQ');
   await expect(group(page, 'Jo Park')).toBeHidden();
   await expect(group(page, 'Mere Hall')).toContainText(
-    /Email • Text • Push.*always alerted at high or critical/,
+    /Email • Text • Push.*so included at high or critical/,
   );
   await tap(page, 'Save rule');
   await rowOf(

@@ -91,6 +91,8 @@
                 <data android:pathPrefix="/app/invite/" />
                 <data android:path="/app/sign-in" />
                 <data android:pathPrefix="/app/submissions/" />
+                <data android:pathPrefix="/app/tasks/" />
+                <data android:path="/app/alerts" />
             </intent-filter>
         </activity>
 

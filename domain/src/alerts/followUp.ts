@@ -34,6 +34,8 @@ export interface OpenTask {
 export interface FollowedRecord extends RecordState {
   updatedAt: string;
   tasks: readonly OpenTask[];
+  /** It waits, and is not chased. */
+  isDormant: boolean;
   /** Null while its quiet days were not being counted. */
   quiet: Reminded | null;
 }
@@ -41,7 +43,7 @@ export interface FollowedRecord extends RecordState {
 export interface FollowUpPlan {
   /** What happens to tasks with nobody acting. */
   changes: {taskId: string; action: 'cancel' | 'return'; ownerId: string}[];
-  /** For this morning's messages. With no task, the record is quiet. */
+  /** For this morning's messages. With no task, the record is quiet or dormant. */
   reminders: {memberId: string; taskId: string | null}[];
   /** These two are as the plan leaves them. */
   tasks: OpenTask[];
@@ -98,7 +100,7 @@ function climb(
     ...above,
     holdersAtOrAbove(chart, record.unitId, ['admin']),
   ]) {
-    if (left === 0) break;
+    if (left <= 0 && told.size > 0) break;
     if (people.some(({id}) => !told.has(id))) left--;
     for (const {id} of people) told.add(id);
   }
@@ -131,9 +133,29 @@ function nextTaskDay(timeZone: string, {dueOn, reminded}: OpenTask): string {
   return first > dueOn ? first : addDays(dueOn, 1);
 }
 
-function nextQuietDay(timeZone: string, {atMs, steps}: Reminded): string {
-  const from = steps > 0 ? dayIn : firstMorningAfter;
-  return addDays(from(timeZone, atMs), QUIET_DAYS);
+/** A record that nobody has is as pressing as an overdue task. */
+function nextQuietDay(
+  timeZone: string,
+  {waiting}: RecordState,
+  {atMs, steps}: Reminded,
+): string {
+  return steps > 0
+    ? addDays(dayIn(timeZone, atMs), waiting ? OVERDUE_DAYS : QUIET_DAYS)
+    : addDays(firstMorningAfter(timeZone, atMs), waiting ? 0 : QUIET_DAYS);
+}
+
+/** When the record itself is next in a morning message, and whose. */
+export function nextQuietReminder(
+  setup: Setup,
+  record: RecordState,
+  quiet: Reminded,
+  nowMs: number,
+): {atMs: number; memberIds: string[]} {
+  const {timeZone} = setup.organisation;
+  return {
+    atMs: timeFor(timeZone, nextQuietDay(timeZone, record, quiet), nowMs),
+    memberIds: climb(setup, record, quiet.steps),
+  };
 }
 
 /** False for a time that a fast clock left. */
@@ -144,9 +166,12 @@ function hasCome(atMs: number, nowMs: number): boolean {
 /** A record that was not being watched starts its count now, however old it is. */
 function quietOf(record: FollowedRecord, nowMs: number): Reminded | null {
   const {priority, waiting, tasks, quiet} = record;
-  if (!isSerious(priority) || waiting || tasks.length > 0) return null;
+  if (!isSerious(priority)) return null;
   const counted =
     quiet && hasCome(quiet.atMs, nowMs) ? quiet : {atMs: nowMs, steps: 0};
+  // As in a chase, only a response stops the climb.
+  if (record.isDormant) return counted;
+  if (waiting || tasks.length > 0) return null;
   const changedMs = Date.parse(record.updatedAt);
   return changedMs > counted.atMs && hasCome(changedMs, nowMs)
     ? {atMs: changedMs, steps: 0}
@@ -154,7 +179,7 @@ function quietOf(record: FollowedRecord, nowMs: number): Reminded | null {
 }
 
 /**
- * What is due for a record's tasks, or for a serious record that someone has and is quiet. It keeps one
+ * What is due for a record's tasks, or for a serious record that is quiet or dormant. It keeps one
  * rule: an open task has an active owner and a next reminder.
  */
 export function planFollowUp(
@@ -215,10 +240,10 @@ export function planFollowUp(
   }
 
   plan.quiet = quietOf(record, nowMs);
-  if (plan.quiet && isDue(nextQuietDay(timeZone, plan.quiet))) {
+  if (plan.quiet && isDue(nextQuietDay(timeZone, record, plan.quiet))) {
     remind(climb(setup, record, plan.quiet.steps), null);
     plan.quiet = {atMs: nowMs, steps: plan.quiet.steps + 1};
   }
-  if (plan.quiet) lookAgainOn(nextQuietDay(timeZone, plan.quiet));
+  if (plan.quiet) lookAgainOn(nextQuietDay(timeZone, record, plan.quiet));
   return plan;
 }

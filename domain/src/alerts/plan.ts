@@ -37,6 +37,12 @@ export type Opening =
   | {kind: 'arrival'; rules: readonly AlertRule[]}
   | {kind: 'hop'; byMemberId: string};
 
+/**
+ * A record that nobody was being asked about when the server was upgraded. It is left to the morning
+ * message until it has to wait anew. It is `inherited` until its first review, which finds only old causes.
+ */
+export type Dormancy = 'inherited' | 'dormant';
+
 /** People who are told of a record together. */
 export interface PlannedOccasion {
   kind: OccasionKind;
@@ -46,8 +52,9 @@ export interface PlannedOccasion {
 export interface AlertPlan {
   reassignment: ReturnType<typeof reassignmentOf>;
   occasion: PlannedOccasion | null;
-  /** As the plan leaves it. Null unless the record is serious and waits. */
+  /** As the plan leaves it. Null unless the record is serious, waits and is not dormant. */
   wait: Wait | null;
+  isDormant: boolean;
   /** When to ask again, if nothing happens first. */
   lookAgainMs: number | null;
   overdue: boolean;
@@ -59,6 +66,7 @@ const NOTHING_DUE: AlertPlan = {
   reassignment: null,
   occasion: null,
   wait: null,
+  isDormant: false,
   lookAgainMs: null,
   overdue: false,
   reachedNobody: false,
@@ -167,15 +175,19 @@ function queued(
 export function planAlerts(
   setup: AlertSetup,
   found: AlertedRecord,
-  soFar: Wait | Opening | null,
+  soFar: Wait | Opening | Dormancy | null,
   nowMs: number,
 ): AlertPlan {
   const reassignment = reassignmentOf(setup.chart, found);
   const record = reassignment
     ? {...found, unitId: reassignment.unitId, handlerId: null, waiting: true}
     : found;
-  const cause = reassignment ?? soFar;
+  const cause = soFar === 'inherited' ? 'dormant' : (reassignment ?? soFar);
   if (!record.waiting || !cause) return NOTHING_DUE;
+  if (cause === 'dormant') {
+    const overdue = record.overdue && !reassignment;
+    return {...NOTHING_DUE, reassignment, overdue, isDormant: true};
+  }
 
   const isOpening = 'kind' in cause;
   const before = isOpening
@@ -222,6 +234,7 @@ export function planAlerts(
     reassignment,
     occasion,
     wait,
+    isDormant: false,
     lookAgainMs: lookAgainMs === Infinity ? null : lookAgainMs,
     overdue: wait.hasStepped && (record.overdue || everyoneTold),
     reachedNobody: isStuck && !path.includes('untried'),

@@ -68,6 +68,7 @@ export function isTaskMessageNeeded(
 
 /** The most pressing first. */
 export const REMINDER_KINDS = [
+  'waiting',
   'overdue',
   'dueToday',
   'dueTomorrow',
@@ -89,10 +90,10 @@ export function reminderKindOf(
   const {task, record, plannedAt} = subject;
   const isTheirs = isToDo(task, member.id);
   if (!isTheirs && !canRead(chart, member, record)) return null;
-  if (!task)
-    return Date.parse(record.updatedAt) < Date.parse(plannedAt)
-      ? 'quiet'
-      : null;
+  if (!task) {
+    if (Date.parse(record.updatedAt) >= Date.parse(plannedAt)) return null;
+    return record.waiting ? 'waiting' : 'quiet';
+  }
   if (isTaskOverdue(task, today)) return 'overdue';
   if (!isTheirs || task.dueOn > addDays(today, 1)) return null;
   return task.dueOn === today ? 'dueToday' : 'dueTomorrow';

@@ -4,6 +4,7 @@ import {
   addDays,
   dayIn,
   instantIn,
+  nextQuietReminder,
   planFollowUp,
   type FollowedRecord,
 } from '../../src';
@@ -39,6 +40,7 @@ function remindersOf(count: number, story: Story): string[] {
       ? [{id: 'task', ownerId, givenById: 'leader', dueOn, reminded}]
       : [],
     quiet: null,
+    isDormant: false,
     ...story,
   };
   const lines: string[] = [];
@@ -147,6 +149,21 @@ test.each<Partial<Story>>([
 ])('a record with %o is never called quiet', story =>
   expect(remindersOf(1, {from, ...story})).toEqual([]),
 );
+
+test('a dormant record is in the next morning’s message, and climbs every three days', () => {
+  const dormant = {waiting: true, handlerId: null, isDormant: true};
+  expect(remindersOf(4, {from: '2030-03-04T10:00', ...dormant})).toEqual([
+    '03-05T07:00 leader',
+    '03-08T07:00 leader region',
+    '03-11T07:00 leader region base',
+    '03-14T07:00 leader region base admin',
+  ]);
+  const {chart} = chainOf(member('admin', 'admin', null));
+  const organisation = {...chain.organisation, timeZone: 'UTC'};
+  expect(
+    nextQuietReminder({chart, organisation}, record(), {atMs: 0, steps: 0}, 0),
+  ).toEqual({atMs: 7 * 3600_000, memberIds: ['admin']});
+});
 
 test('every zone’s morning is at 7:00 on its own day', () => {
   const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));

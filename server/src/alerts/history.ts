@@ -1,15 +1,18 @@
 import {
   isNews,
   nextChaseStep,
+  nextQuietReminder,
+  RESPONDING_ROLES,
   type Delivery,
   type NextAlert,
+  type Reminded,
   type SubmissionDetail,
 } from '@crewline/domain';
 import type {Db} from '../db/database';
 import {sendSignals} from '../db/signals';
 import type {Directory} from '../organisations/directory';
 import type {Services} from '../services';
-import {waitOf} from './chase/timers';
+import {quietCountOf, waitOf} from './chase/timers';
 import {recordSignal} from './occasions';
 import {withWaiting, type SubmissionRow} from '../records';
 import type {DeliveryRow} from './tables';
@@ -52,8 +55,37 @@ export function readDeliveries(
     .execute();
 }
 
+function morningAlert(
+  directory: Directory,
+  record: SubmissionRow,
+  quiet: Reminded | null,
+  nowMs: number,
+): NextAlert | null {
+  const {chart} = directory;
+  const {atMs, memberIds} = nextQuietReminder(
+    directory,
+    withWaiting(record),
+    quiet ?? {atMs: nowMs, steps: 0},
+    nowMs,
+  );
+  if (memberIds.length === 0) return null;
+  const nearest = chart
+    .pathUp(record.unitId)
+    .find(unit =>
+      chart
+        .holders(unit.id, RESPONDING_ROLES)
+        .some(({id}) => memberIds.includes(id)),
+    );
+  return {
+    at: new Date(atMs).toISOString(),
+    kind: 'reminder',
+    unitName: nearest?.name ?? null,
+    memberNames: memberIds.flatMap(id => chart.person(id)?.name ?? []),
+  };
+}
+
 async function readNextAlert(
-  db: Db,
+  {db, clock}: Services,
   directory: Directory,
   record: SubmissionRow,
   deliveries: DeliveryRow[],
@@ -65,6 +97,8 @@ async function readNextAlert(
     .where('submissionId', '=', record.id)
     .executeTakeFirst();
   const wait = waitOf(timer, deliveries);
+  if (typeof wait === 'string')
+    return morningAlert(directory, record, quietCountOf(timer), +clock.now());
   const step = wait && nextChaseStep(directory, withWaiting(record), wait);
   if (!step) return null;
 
@@ -81,7 +115,7 @@ async function readNextAlert(
 
 /** Who was told of a record, oldest first, why it had to wait anew, and who is next. */
 export async function readAlertHistory(
-  {db}: Services,
+  services: Services,
   directory: Directory,
   record: SubmissionRow,
 ): Promise<
@@ -90,6 +124,7 @@ export async function readAlertHistory(
     'deliveries' | 'skipped' | 'news' | 'reassignments' | 'nextAlert'
   >
 > {
+  const {db} = services;
   const {chart} = directory;
   const rows = await readDeliveries(db, record.id);
   const all = rows.map(row => presentDelivery(directory, row));
@@ -113,7 +148,7 @@ export async function readAlertHistory(
       fromUnitName: chart.unit(row.fromUnitId)?.name ?? '',
       toUnitName: chart.unit(row.toUnitId)?.name ?? '',
     })),
-    nextAlert: await readNextAlert(db, directory, record, rows),
+    nextAlert: await readNextAlert(services, directory, record, rows),
   };
 }
 

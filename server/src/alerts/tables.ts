@@ -2,6 +2,7 @@ import type {
   AlertRule,
   Channel,
   Condition,
+  Dormancy,
   FailureCause,
   OccasionKind,
   Priority,
@@ -80,10 +81,11 @@ export interface AlertTables {
     hasStepped: Generated<boolean>;
     reachedNobody: Generated<boolean>;
     chain: Generated<string>;
+    dormancy: Dormancy | null;
     quietSince: Timestamp | null;
     quietSteps: Generated<number>;
   };
-  alertSweeps: {orgId: string; revision: string};
+  alertSweeps: {orgId: string; revision: string | null};
   reassignments: {
     submissionId: string;
     position: Generated<number>;
@@ -91,6 +93,7 @@ export interface AlertTables {
     memberId: string | null;
     fromUnitId: string;
     toUnitId: string;
+    inherited: boolean;
     at: Timestamp;
   };
   channelFaults: {

@@ -23,7 +23,7 @@ import {
 } from '../occasions';
 import {timeOfChange, withWaiting, type SubmissionRow} from '../../records';
 import type {DeliveryRow} from '../tables';
-import {timerFor, waitOf} from './timers';
+import {quietCountOf, timerFor, waitOf} from './timers';
 
 /** A record whose lock the transaction holds, and the directory as it was read before that began. */
 export interface Review {
@@ -61,7 +61,7 @@ function readFacts({
 
 async function updateRecord(
   {transaction, record, now}: Review,
-  {reassignment, overdue}: AlertPlan,
+  {reassignment, overdue, isDormant}: AlertPlan,
 ): Promise<SubmissionRow> {
   if (!reassignment && overdue === record.overdue) return record;
   if (reassignment) {
@@ -73,6 +73,7 @@ async function updateRecord(
         memberId: record.handlerId,
         fromUnitId: record.unitId,
         toUnitId: reassignment.unitId,
+        inherited: isDormant,
         at: now,
       })
       .execute();
@@ -161,7 +162,7 @@ export async function reviewAlerts(
 
   const {record, plan: following} = await followUp(
     {...review, record: await updateRecord(review, plan)},
-    timer,
+    {quiet: quietCountOf(timer), isDormant: plan.isDormant},
   );
   const tidied = await tidyDeliveries({...review, record}, deliveries, plan);
   const number = (deliveries.at(-1)?.occasion ?? ARRIVAL) + 1;
@@ -186,6 +187,7 @@ export async function reviewAlerts(
       firstOccasion: hop || plan.reassignment ? number : timer?.firstOccasion,
       hasStepped: plan.wait?.hasStepped,
       reachedNobody: plan.reachedNobody,
+      dormancy: plan.isDormant ? ('dormant' as const) : null,
       quietSince: following.quiet && new Date(following.quiet.atMs),
       quietSteps: following.quiet?.steps ?? 0,
     };

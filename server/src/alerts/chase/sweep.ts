@@ -1,4 +1,4 @@
-import {reassignmentOf, type Custody} from '@crewline/domain';
+import {reassignmentOf, type Custody, type Dormancy} from '@crewline/domain';
 import {sql} from 'kysely';
 import type {Db} from '../../db/database';
 import {tryEach} from '../../loops';
@@ -35,14 +35,19 @@ async function placesToLeave(
   );
 }
 
-async function sweep(db: Db, directory: Directory, now: Date): Promise<void> {
+async function sweep(
+  db: Db,
+  directory: Directory,
+  dormancy: Dormancy | null,
+  now: Date,
+): Promise<void> {
   const {revision, organisation, chart} = directory;
   const orgId = organisation.id;
   const places = await placesToLeave(db, directory);
   if (places.length > 0) {
     await sql`
-      insert into alert_timers (submission_id, org_id, priority, since, due_at)
-      select id, org_id, priority, ${now}, ${now}
+      insert into alert_timers (submission_id, org_id, priority, since, due_at, dormancy)
+      select id, org_id, priority, ${now}, ${now}, ${dormancy}
       from submissions,
         json_to_recordset(${JSON.stringify(places)})
           as place (status status, "handlerId" uuid, "unitId" uuid, "originUnitId" uuid)
@@ -79,6 +84,11 @@ export async function sweepChangedOrganisations({
     .selectFrom('organisations')
     .leftJoin('alertSweeps', 'orgId', 'id')
     .select(['id', 'organisations.revision'])
+    .select(
+      sql<boolean>`org_id is not null and alert_sweeps.revision is null`.as(
+        'isUpgraded',
+      ),
+    )
     .whereRef(
       'organisations.revision',
       'is distinct from',
@@ -86,8 +96,13 @@ export async function sweepChangedOrganisations({
     )
     .limit(BATCH)
     .execute();
-  await tryEach(changed, async ({id, revision}) =>
-    sweep(db, await directories.at(id, revision), clock.now()),
+  await tryEach(changed, async ({id, revision, isUpgraded}) =>
+    sweep(
+      db,
+      await directories.at(id, revision),
+      isUpgraded ? 'inherited' : null,
+      clock.now(),
+    ),
   );
   return changed.length > 0;
 }

@@ -4,7 +4,9 @@ import {
   isNews,
   READING_ROLES,
   type AlertPlan,
+  type Dormancy,
   type FollowUpPlan,
+  type Reminded,
   type Wait,
 } from '@crewline/domain';
 import {sql, type RawBuilder, type Selectable} from 'kysely';
@@ -39,8 +41,9 @@ export function chainDigest(directory: Directory): string {
 export function waitOf(
   timer: TimerRow | undefined,
   deliveries: DeliveryRow[],
-): Wait | null {
+): Wait | Dormancy | null {
   if (!timer) return null;
+  if (timer.dormancy) return timer.dormancy;
   return {
     deliveries: deliveries.filter(
       ({occasion, kind}) => occasion >= timer.firstOccasion && !isNews(kind),
@@ -48,6 +51,12 @@ export function waitOf(
     sinceMs: Date.parse(timer.since),
     hasStepped: timer.hasStepped,
   };
+}
+
+export function quietCountOf(timer: TimerRow | undefined): Reminded | null {
+  return timer?.quietSince
+    ? {atMs: Date.parse(timer.quietSince), steps: timer.quietSteps}
+    : null;
 }
 
 export type TimerSetting = Pick<TimerRow, 'dueAt' | 'chain'>;

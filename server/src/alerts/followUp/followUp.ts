@@ -1,13 +1,13 @@
 import {
   dayIn,
   planFollowUp,
+  type FollowedRecord,
   type FollowUpPlan,
   type OpenTask,
 } from '@crewline/domain';
 import {sql} from 'kysely';
 import {withWaiting, type SubmissionRow, type TaskRow} from '../../records';
 import type {Review} from '../chase/review';
-import type {TimerRow} from '../chase/timers';
 import {storeTaskEvent} from './taskEvents';
 
 async function readOpenTasks({
@@ -65,16 +65,13 @@ async function storeReminders(
 /** Asks `planFollowUp` what is due for a record, and carries it out. Setting the timer is left to the review. */
 export async function followUp(
   review: Review,
-  timer: TimerRow | undefined,
+  soFar: Pick<FollowedRecord, 'quiet' | 'isDormant'>,
 ): Promise<{record: SubmissionRow; plan: FollowUpPlan}> {
   let {record} = review;
   const tasks = await readOpenTasks(review);
-  const quiet = timer?.quietSince
-    ? {atMs: Date.parse(timer.quietSince), steps: timer.quietSteps}
-    : null;
   const plan = planFollowUp(
     review.directory,
-    {...withWaiting(record), tasks: tasks.map(asOpenTask), quiet},
+    {...withWaiting(record), ...soFar, tasks: tasks.map(asOpenTask)},
     review.now.getTime(),
   );
 

@@ -8,6 +8,4 @@ alter table organisations
   alter column revision drop default,
   alter column revision type uuid using gen_random_uuid(),
   alter column revision set default gen_random_uuid();
-
-alter table chases alter column stalled_in type uuid using null;
 `;

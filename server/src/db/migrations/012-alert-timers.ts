@@ -13,21 +13,37 @@ create table alert_timers (
   has_stepped boolean not null default false,
   reached_nobody boolean not null default false,
   -- A digest of the chain of responsibility that due_at was worked out from.
-  chain text not null default ''
+  chain text not null default '',
+  -- Set for a record from before this table that was not being chased.
+  dormancy text
 );
 create index on alert_timers (due_at);
 create index on alert_timers (org_id);
 
+-- A chase goes on if it had a step left, or with its steps switched off, a message still to send.
 insert into alert_timers (submission_id, org_id, due_at, since, priority, first_occasion, has_stepped)
 select submission_id, chases.org_id, since, since, chases.priority, first_occasion, overdue
-from chases join submissions on id = submission_id;
+from chases
+  join submissions on submissions.id = submission_id
+  join organisations on organisations.id = chases.org_id
+where stalled_in is null and (
+  case chases.priority when 'high' then chase_high_seconds else chase_critical_seconds end is not null
+  or submission_id in (select submission_id from deliveries where state = 'pending' and offered_at is null)
+);
 drop table chases;
+
+insert into alert_timers (submission_id, org_id, due_at, since, priority, dormancy)
+select id, org_id, updated_at, updated_at, 'low', 'inherited' from submissions
+where status in ('submitted', 'acknowledged', 'escalated') and priority >= 'high'
+on conflict do nothing;
 
 -- The revision that each organisation's open records were last checked against.
 create table alert_sweeps (
   org_id uuid primary key,
-  revision uuid not null
+  -- Null while its records from before this table have yet to be checked.
+  revision uuid
 );
+insert into alert_sweeps select id from organisations;
 
 create table reassignments (
   submission_id uuid not null references submissions,

@@ -44,7 +44,7 @@ create index task_events_by_task on task_events (task_id, position);
 
 alter table submissions add open_tasks integer not null default 0;
 
--- What a member's morning message is about. With no task, the record is quiet.
+-- What a member's morning message is about. With no task, the record is quiet or dormant.
 create table reminders (
   org_id uuid not null,
   member_id uuid not null,
@@ -63,12 +63,6 @@ alter table deliveries add task_id uuid, add day date;
 create index deliveries_by_task on deliveries (task_id, member_id) where task_id is not null;
 create unique index deliveries_once_a_day on deliveries (member_id, day, channel) where day is not null;
 
--- For a serious record that someone has: its latest change or reminder, and how many reminders it has had since.
+-- For a serious record that is not chased: its latest change or reminder, and how many reminders it has had since.
 alter table alert_timers add quiet_since timestamptz(3), add quiet_steps integer not null default 0;
-
--- Their first review tells nobody, and starts the count of quiet days.
-insert into alert_timers (submission_id, org_id, due_at, since, priority)
-select id, org_id, updated_at, updated_at, 'low' from submissions
-where status in ('acknowledged', 'escalated') and priority >= 'high' and waiting_since is null
-on conflict do nothing;
 `;

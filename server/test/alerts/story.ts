@@ -118,9 +118,8 @@ export async function settled(server: TestServer): Promise<void> {
       select 'reminder' from reminders where not gathered
       union all
       select channel from deliveries
-      where state = 'pending' and (due_at <= ${now} or (day is not null and tried_at is null) or ${IS_LEASED})`.execute(
-      server.database.db,
-    );
+      where state = 'pending' and (due_at <= ${now} or (day is not null and tried_at is null) or ${IS_LEASED})
+      limit 10`.execute(server.database.db);
     return rows;
   }
   await expect.poll(unfinished, {interval: 15, timeout: 30_000}).toEqual([]);

@@ -94,7 +94,7 @@ test(
     expect(
       (await ok(worker.org.get('/alerts?view=news'))).items,
     ).toContainEqual(
-      expect.objectContaining({submissionId: asked.id, news: 'comment'}),
+      expect.objectContaining({submissionId: asked.id, exactKind: 'comment'}),
     );
     expect(await found(org, 'rotten bridge')).toMatchObject([
       {status: 'escalated', handlerName: 'Mere Hall'},

@@ -134,7 +134,10 @@ describe('History', () => {
       const record = await company.submit();
       await carrier.report(await textTo(company.leader), state);
       expect((await textTo(company.regionManager)).text).toContain(record.id);
-      await expectHistory(record, {state: 'failed', cause: 'undeliverable'});
+      await expectHistory(record, {
+        state: 'failed',
+        exactCause: 'undeliverable',
+      });
     },
   );
 
@@ -143,7 +146,7 @@ describe('History', () => {
     carrier.setAvailable(false);
     await gateway.carrierIs('re-connecting');
     const record = await company.submit();
-    await expectHistory(record, {state: 'pending', cause: 'no_carrier'});
+    await expectHistory(record, {state: 'pending', exactCause: 'no_carrier'});
     await settled(server);
     expect(server.mailer.sent.map(({to}) => to)).toContain(regionManager.email);
     await expect.poll(alertHealth).toBe(503);

@@ -94,7 +94,10 @@ test('after an upgrade, old records reach people only in the morning message, un
     update organisations set chase_high_seconds = null;
     update members set language = 'en', active = name <> 'Claire Dunn';
     insert into units (org_id, parent_id, name, archived) select org_id, id, 'Old Site', true from units where name = 'Crew 4';
-    ${Object.entries(KINDS).map(insert).join('')}`,
+    ${Object.entries(KINDS).map(insert).join('')}
+    insert into status_events (id, submission_id, action, from_status, to_status, priority, by_member_id, at)
+    select gen_random_uuid(), id, 'escalate', 'submitted', status, priority, ${member('Jo Park')}, updated_at
+    from submissions where status = 'escalated'`,
   );
   const upgradedOn = dayIn(ZONE, +server.clock.now());
   const as = async (login: string) => (await signInToDemo(server, login)).org;
@@ -164,7 +167,7 @@ test('after an upgrade, old records reach people only in the morning message, un
   });
   expect(await detailOf('handlerLeft')).toMatchObject({
     waiting: true,
-    reassignments: [{kind: 'released'}],
+    reassignments: [{kind: 'released', inherited: true}],
     nextAlert,
   });
   expect(await detailOf('siteMoved')).toMatchObject({

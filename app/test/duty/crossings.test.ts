@@ -177,6 +177,24 @@ test('an alert that their desk took while the phone was away sounds when it is b
   }
 });
 
+test('going on duty sounds no alert that is over a day old', async () => {
+  const {company, server} = scene;
+  const recent = await company.submit();
+  const old = await company.submit();
+  await server.database.db
+    .updateTable('alerts')
+    .set({at: new Date(+server.clock.now() - 25 * 3600 * SECOND)})
+    .where('submissionId', '=', old.id)
+    .execute();
+  await settled(server);
+
+  const phone = await onDuty();
+  await expect.poll(phone.alarms).toMatchObject([{submissionId: recent.id}]);
+  const next = await company.submit();
+  await expect.poll(() => leadersPush(next.id)).toBe('sent');
+  expect(phone.alarms()).toHaveLength(2);
+});
+
 test('an organisation joined since gets its button, and its alarm ends when they are deactivated there', async () => {
   const phone = await onDuty();
   const other = await addSecondCompany();
@@ -265,14 +283,12 @@ test('a confidential report sounds without its name, until its reader loses thei
   await goOnDuty(phone, leader);
 
   await company.submit({form, answers: {}});
-  await expect
-    .poll(phone.alarms)
-    .toMatchObject([
-      {
-        title: expect.stringContaining('Confidential report'),
-        button: 'Acknowledge',
-      },
-    ]);
+  await expect.poll(phone.alarms).toMatchObject([
+    {
+      title: expect.stringContaining('Confidential report'),
+      button: 'Acknowledge',
+    },
+  ]);
   await ok(admin.org.delete(role));
   phone.time.advance(20 * SECOND);
   await expect.poll(phone.alarms).toEqual([]);

@@ -1,3 +1,4 @@
+export * from './broadTerms';
 export * from './conditions';
 export * from './followUp';
 export * from './news';

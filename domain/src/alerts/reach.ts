@@ -1,7 +1,7 @@
-import type {Delivery, StoredDeliveryState} from '../wire/deliveries';
+import type {ExactDelivery, StoredDeliveryState} from '../wire/deliveries';
 
 export interface PastDelivery extends Pick<
-  Delivery,
+  ExactDelivery,
   'memberId' | 'channel' | 'ruleId' | 'occasion' | 'kind' | 'cause'
 > {
   state: StoredDeliveryState;

@@ -19,6 +19,8 @@ export const reassignmentSchema = z.object({
   memberName: z.string().nullable(),
   fromUnitName: z.string(),
   toUnitName: z.string(),
+  /** Its cause was older than an upgrade, so nobody was alerted. */
+  inherited: z.boolean().optional(),
 });
 export type Reassignment = z.infer<typeof reassignmentSchema>;
 
@@ -83,7 +85,28 @@ export function isFailure(
   return SKIP_CAUSES.every(skip => skip !== cause);
 }
 
-export const deliverySchema = z.object({
+/**
+ * The first release's app cannot read a reply, even a receipt, with a `kind` or `cause` that it does not know.
+ * So those two keep to its values, and `exactKind` and `exactCause` have the rest.
+ */
+const broadKindSchema = occasionKindSchema.extract([
+  'arrival',
+  'hop',
+  'chase',
+  'reminder',
+]);
+const broadCauseSchema = failureCauseSchema.extract([
+  'channel_not_set_up',
+  'no_phone',
+  'no_device',
+  'device_away',
+  'member_deactivated',
+  'refused',
+  'unreachable',
+  'timed_out',
+]);
+
+export const exactDeliverySchema = z.object({
   id: idSchema,
   ruleId: idSchema.nullable(),
   submissionId: idSchema,
@@ -103,6 +126,14 @@ export const deliverySchema = z.object({
   /** When the carrier reported that a text had reached the phone. */
   deliveredAt: instantSchema.nullable().default(null),
 });
+export type ExactDelivery = z.infer<typeof exactDeliverySchema>;
+
+export const deliverySchema = exactDeliverySchema.extend({
+  kind: broadKindSchema,
+  exactKind: occasionKindSchema.optional(),
+  cause: broadCauseSchema.nullable(),
+  exactCause: failureCauseSchema.nullish(),
+});
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export const deliveryQuerySchema = pageQuerySchema.extend({
@@ -114,7 +145,7 @@ export type DeliveryQuery = z.infer<typeof deliveryQuerySchema>;
 /** Who is told next, and when, unless someone responds first. */
 export const nextAlertSchema = z.object({
   at: instantSchema,
-  kind: occasionKindSchema,
+  kind: broadKindSchema,
   /** Null when it falls to the admins. */
   unitName: z.string().nullable(),
   memberNames: z.array(z.string()),
@@ -127,9 +158,8 @@ export const alertSchema = z.object({
   submissionId: idSchema,
   /** The record's. */
   number: z.int().nullish(),
-  kind: occasionKindSchema.exclude(NEWS_KINDS),
-  /** Where this is set, `kind` is `arrival`: the first release's app reads no list with a kind that it does not know. */
-  news: z.enum(NEWS_KINDS).nullable().default(null),
+  kind: broadKindSchema,
+  exactKind: occasionKindSchema.optional(),
   priority: prioritySchema,
   /** For a confidential record, "Confidential report" in the member's language. */
   templateName: z.string(),

@@ -14,6 +14,7 @@ import {
 } from './common';
 import {
   deliverySchema,
+  exactDeliverySchema,
   deliveryStateSchema,
   nextAlertSchema,
   reassignmentSchema,
@@ -131,11 +132,11 @@ export const submissionDetailSchema = submissionSchema.extend({
   tasks: z.array(taskDetailSchema).optional(),
   deliveries: z.array(deliverySchema),
   /** Messages that were planned and rightly never sent. Each `cause` says why. */
-  skipped: z.array(deliverySchema.omit({state: true})).default([]),
+  skipped: z.array(exactDeliverySchema.omit({state: true})).default([]),
   /** Messages that told of a comment, a reply or its closing, sent or not. */
   news: z
     .array(
-      deliverySchema.extend({
+      exactDeliverySchema.extend({
         state: z.enum([...deliveryStateSchema.options, 'skipped']),
       }),
     )

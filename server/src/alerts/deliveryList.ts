@@ -2,6 +2,7 @@ import {
   canRead,
   deliveryStateSchema,
   holdsAnyRole,
+  inBroadTerms,
   runsWholeOrganisation,
   type Delivery,
   type DeliveryQuery,
@@ -73,7 +74,7 @@ export async function listDeliveries(
   const lastOfFullPage = readable[limit - 1];
   const covered = lastOfFullPage ? rows.indexOf(lastOfFullPage) + 1 : searched;
   return {
-    items: readable.map(row => presentDelivery(directory, row)),
+    items: readable.map(row => inBroadTerms(presentDelivery(directory, row))),
     nextCursor: takePage(rows, covered).nextCursor,
   };
 }

@@ -1,9 +1,10 @@
 import {
+  inBroadTerms,
   isNews,
   nextChaseStep,
   nextQuietReminder,
   RESPONDING_ROLES,
-  type Delivery,
+  type ExactDelivery,
   type NextAlert,
   type Reminded,
   type SubmissionDetail,
@@ -20,7 +21,7 @@ import type {DeliveryRow} from './tables';
 export function presentDelivery<State>(
   {chart}: Directory,
   row: Omit<DeliveryRow, 'state'> & {state: State},
-): Omit<Delivery, 'state'> & {state: State} {
+): Omit<ExactDelivery, 'state'> & {state: State} {
   return {
     id: row.id,
     ruleId: row.ruleId,
@@ -137,13 +138,14 @@ export async function readAlertHistory(
     .execute();
   return {
     deliveries: alerts.flatMap(({state, ...one}) =>
-      state === 'skipped' ? [] : {...one, state},
+      state === 'skipped' ? [] : inBroadTerms({...one, state}),
     ),
     skipped: alerts.filter(({state}) => state === 'skipped'),
     news: all.filter(({kind}) => isNews(kind)),
     reassignments: reassignments.map(row => ({
       kind: row.kind,
       at: row.at,
+      inherited: row.inherited,
       memberName: row.memberId && (chart.person(row.memberId)?.name ?? ''),
       fromUnitName: chart.unit(row.fromUnitId)?.name ?? '',
       toUnitName: chart.unit(row.toUnitId)?.name ?? '',

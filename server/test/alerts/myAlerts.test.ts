@@ -65,8 +65,8 @@ it('gives unacknowledged alerts and unread news as one list', async () => {
     readAllPages(regionManager, '/alerts?view=pending&limit=1');
 
   expect(await pending()).toMatchObject([
-    {submissionId: waiting.id, news: null},
-    {submissionId: own.id, news: 'closed'},
+    {submissionId: waiting.id, exactKind: 'arrival'},
+    {submissionId: own.id, exactKind: 'closed'},
   ]);
   await ok(regionManager.org.post('/alerts/read', {submissionId: own.id}));
   expect(await pending()).toMatchObject([{submissionId: waiting.id}]);

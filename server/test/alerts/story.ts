@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import type {
-  Action,
-  NewAlertRule,
-  NewEvent,
-  Submission,
-  SubmissionDetail,
+import {
+  inExactTerms,
+  type Action,
+  type NewAlertRule,
+  type NewEvent,
+  type Submission,
+  type SubmissionDetail,
 } from '@crewline/domain';
 import {sql} from 'kysely';
 import {expect, onTestFinished} from 'vitest';
@@ -57,7 +58,10 @@ export async function toldOf(
   record: {id: string},
 ): Promise<string[]> {
   const detail = await detailOf(company, record);
-  const deliveries = [...detail.deliveries, ...detail.skipped].sort(
+  const deliveries = [
+    ...detail.deliveries.map(inExactTerms),
+    ...detail.skipped,
+  ].sort(
     (a, b) =>
       a.occasion - b.occasion ||
       a.memberName.localeCompare(b.memberName) ||

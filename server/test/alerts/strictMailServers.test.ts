@@ -160,7 +160,8 @@ describe('with five minutes of greylisting', () => {
     expect(mailTo(company.regionManager.email)).toHaveLength(1);
     expect((await detailOf(company, record)).deliveries[0]).toMatchObject({
       state: 'pending',
-      cause: 'deferred',
+      cause: 'refused',
+      exactCause: 'deferred',
     });
 
     await pass(server, {minutes: 8});

@@ -80,7 +80,12 @@ describe('delivery reports', () => {
     cause: null,
     deliveredAt: expect.any(String),
   };
-  const failed = (cause: string) => ({state: 'failed', cause, sentAt: null});
+  const failed = (exactCause: string) => ({
+    state: 'failed',
+    cause: 'refused',
+    exactCause,
+    sentAt: null,
+  });
 
   describe.each(['after', 'before'])(
     'that come %s the gateway’s own answer',
@@ -145,7 +150,8 @@ it('a text that the gateway holds has the next level told, and is not sent again
   await pass(server, {minutes: 10});
   expect(await historyOf(record)).toMatchObject({
     state: 'pending',
-    cause: 'no_carrier',
+    cause: 'unreachable',
+    exactCause: 'no_carrier',
   });
   expect(textsTo(company.regionManager)).toHaveLength(1);
 

@@ -46,7 +46,12 @@ test('the author hears of a question without its words, can then reply until it 
   const push = await phone.next('push');
   expect(push).toMatchObject({title: 'New comment: Hazard #1'});
   expect((await ok(worker.org.get('/alerts'))).items).toMatchObject([
-    {submissionId: record.id, news: 'comment', kind: 'arrival', read: false},
+    {
+      submissionId: record.id,
+      exactKind: 'comment',
+      kind: 'arrival',
+      read: false,
+    },
   ]);
 
   expect((await ok(comment(worker))).late).toBe(false);
@@ -110,7 +115,7 @@ test('closing above low is told, and an opt-out holds even when the record is cr
     {channel: 'push', cause: 'opted_out'},
   ]);
   expect((await ok(by.org.get('/alerts'))).items).toMatchObject([
-    {news: 'closed', priority: 'critical'},
+    {exactKind: 'closed', priority: 'critical'},
   ]);
 });
 

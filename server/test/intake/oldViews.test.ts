@@ -88,7 +88,7 @@ describe('late words', () => {
       expect.objectContaining({channel: 'email', state: 'sent'}),
     );
     expect((await ok(leader.org.get('/alerts'))).items).toMatchObject([
-      {kind: 'lateComment', read: false},
+      {kind: 'arrival', exactKind: 'lateComment', read: false},
     ]);
     expect(await ok(leader.org.get('/alerts/count'))).toEqual({count: 0});
   });

@@ -1,10 +1,12 @@
-import type {Alert} from '@crewline/domain';
+import {exactKindOf, type Alert} from '@crewline/domain';
 import type {DutyParts, DutyPerson, RecordPush} from './dutyPerson';
 import {alertPageSchema, lookUp, unlessDenied} from './lookUp';
 
 /** How far the corrected clock may be behind the server's. */
 const CLOCK_SLACK_MS = 10_000;
 const MOST_KEPT = 100;
+/** As long as a push waits for a device. A record that is being chased has newer alerts. */
+const OLDEST_MS = 24 * 3600_000;
 
 /** When this phone last had a critical alert about each record, oldest first. */
 export type Heard = [submissionId: string, atMs: number][];
@@ -34,6 +36,7 @@ export function watchForMissed(
     return (
       priority === 'critical' &&
       !read &&
+      session.now() - sinceMs < OLDEST_MS &&
       !heard.some(([id, atMs]) => id === submissionId && atMs >= sinceMs)
     );
   }
@@ -46,7 +49,7 @@ export function watchForMissed(
       submissionId: alert.submissionId,
       priority: 'critical',
       title: t('duty.missed', {form: alert.templateName}),
-      body: t(`occasion.${alert.kind}`, {unit: alert.unitName}),
+      body: t(`occasion.${exactKindOf(alert)}`, {unit: alert.unitName}),
     }));
     const {offer} = await lookUp(person, push);
     // Its push may have come meanwhile.

@@ -1,6 +1,7 @@
 import {
   alertSchema,
   countSchema,
+  isNews,
   pageOf,
   type Alert,
   type AlertQuery,
@@ -34,13 +35,13 @@ function useAlertList(view: AlertQuery['view'], key: string): PagedList<Alert> {
 
 export function useUnacknowledgedAlerts(): PagedList<Alert> {
   const list = usePendingAlerts();
-  return {...list, rows: list.rows.filter(({news}) => !news)};
+  return {...list, rows: list.rows.filter(({exactKind}) => !isNews(exactKind))};
 }
 
 /** The latest on each record, newest first. */
 export function useUnreadNews(): Alert[] {
   return usePendingAlerts()
-    .rows.filter(({news}) => news)
+    .rows.filter(({exactKind}) => isNews(exactKind))
     .filter(
       (alert, _place, all) =>
         !alert.read &&

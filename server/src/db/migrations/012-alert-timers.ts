@@ -53,6 +53,8 @@ create table reassignments (
   member_id uuid,
   from_unit_id uuid not null,
   to_unit_id uuid not null,
+  -- Its cause was older than this table, so nobody was alerted.
+  inherited boolean not null,
   at timestamptz not null,
   primary key (submission_id, position)
 );

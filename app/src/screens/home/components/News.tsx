@@ -22,7 +22,7 @@ const SHOWN = 3;
 
 /** "Jo Park: Which conveyor?" */
 function wordsOf(
-  {news}: Alert,
+  {exactKind}: Alert,
   {confidential, fields, comments, events}: ShownDetail,
   myId: string,
 ): string | undefined {
@@ -30,7 +30,7 @@ function wordsOf(
   const closing = events.find(({action}) => action === 'close');
   const comment = comments.findLast(({authorId}) => authorId !== myId);
   const [name, words] =
-    news === 'closed'
+    exactKind === 'closed'
       ? [closing?.byName, closing?.note]
       : [comment?.authorName, comment?.text];
   return words ? `${name}: ${words}` : undefined;
@@ -41,14 +41,14 @@ function NewsRow({alert}: {alert: Alert}): ReactNode {
   const navigation = useNavigation();
   const {mayComment} = useRights();
   const myId = useSelf().id;
-  const {submissionId: id, news, status} = alert;
+  const {submissionId: id, exactKind, status} = alert;
   const {record} = useShownRecord(id);
   const line = useAlertLine(alert);
   const words = record && wordsOf(alert, record, myId);
   return (
     <ListRow
       leading={
-        news === 'closed' ? (
+        exactKind === 'closed' ? (
           <IconDisc as={CircleCheck} fill="done" />
         ) : (
           <IconDisc as={MessageSquare} />

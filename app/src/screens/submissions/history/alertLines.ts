@@ -4,6 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import {dotted} from '../../../lib/lists';
+import type {WhyUntold} from './entries';
 import {
   groupedBy,
   mayHaveArrived,
@@ -123,7 +124,7 @@ export function alertLine(
   };
 }
 
-export function untoldLine(why: 'noRule' | 'nobody', {t}: Wording): Line {
+export function untoldLine(why: WhyUntold, {t}: Wording): Line {
   return {
     icon: BellOff,
     tone: why === 'nobody' ? 'error' : 'soft',

@@ -13,12 +13,14 @@ import {groupedBy, messagesOf, type Message} from './messages';
 const SAME_MOMENT_MS = 60_000;
 const WAITS_ANEW: readonly OccasionKind[] = ['hop', 'released', 'moved'];
 
+export type WhyUntold = 'noRule' | 'nobody' | 'inherited';
+
 export type HistoryEntry = {id: string; at: string} & (
   | {kind: 'written' | 'received' | 'receivedAtOnce' | 'overdue'}
   | {kind: 'event'; event: StatusEvent; takenFrom: string | null}
   | {kind: 'reassignment'; reassignment: Reassignment}
   /** A wait began, and no alert went with it. */
-  | {kind: 'untold'; why: 'noRule' | 'nobody'}
+  | {kind: 'untold'; why: WhyUntold}
   | {kind: 'comment'; comment: Comment}
   | {kind: 'task'; event: ShownTaskEvent; text: string}
   /** One person's messages on one occasion. */
@@ -78,11 +80,12 @@ function untoldOf(
   return (toldOnArrival ? later : [arrival, ...later]).map((start, index) => {
     const then = events.findLast(one => msOf(one) <= msOf(start)) ?? arrival;
     const needsNoRule = isSerious(then.priority) || then.to === 'escalated';
+    const usual = needsNoRule ? 'nobody' : 'noRule';
     return {
       kind: 'untold',
       id: `untold/${index}`,
       at: start.at,
-      why: needsNoRule ? 'nobody' : 'noRule',
+      why: 'inherited' in start && start.inherited ? 'inherited' : usual,
     };
   });
 }

@@ -1,28 +1,31 @@
 import {
+  inExactTerms,
   isFailure,
-  type Delivery,
+  type ExactDelivery,
   type StoredDeliveryState,
   type SubmissionDetail,
 } from '@crewline/domain';
 import type {Wording} from './wording';
 
 /** A delivery, or one that was rightly never sent. */
-export type Message = Omit<Delivery, 'state'> & {state: StoredDeliveryState};
+export type Message = Omit<ExactDelivery, 'state'> & {
+  state: StoredDeliveryState;
+};
 
 /** Oldest first, with each person's together. */
 export function messagesOf({
   deliveries,
   skipped,
 }: Pick<SubmissionDetail, 'deliveries' | 'skipped'>): Message[] {
-  const asSkipped = (one: Omit<Delivery, 'state'>): Message => ({
+  const asSkipped = (one: Omit<ExactDelivery, 'state'>): Message => ({
     ...one,
     state: 'skipped',
   });
   return [
     // Old records hold a push with no device as failed.
-    ...deliveries.map(one =>
-      one.cause && !isFailure(one.cause) ? asSkipped(one) : one,
-    ),
+    ...deliveries
+      .map(inExactTerms)
+      .map(one => (one.cause && !isFailure(one.cause) ? asSkipped(one) : one)),
     ...skipped.map(asSkipped),
   ].sort(
     (a, b) => a.occasion - b.occasion || a.memberId.localeCompare(b.memberId),

@@ -2,6 +2,7 @@ import {
   canRead,
   COUNT_CAP,
   isNews,
+  withBroadKind,
   type Alert,
   type AlertQuery,
   type Page,
@@ -59,9 +60,8 @@ export async function listAlerts(
     id: row.id,
     submissionId: row.submissionId,
     number: row.number,
-    ...(isNews(row.kind)
-      ? {kind: 'arrival' as const, news: row.kind, priority: row.priorityNow}
-      : {kind: row.kind, news: null, priority: row.priority}),
+    ...withBroadKind(row.kind),
+    priority: isNews(row.kind) ? row.priorityNow : row.priority,
     templateName: discreetName(member, row, (await formOf(services, row)).name),
     unitName: chart.unit(row.unitId)?.name ?? '',
     at: row.at,

@@ -177,18 +177,20 @@ test('an alert that their desk took while the phone was away sounds when it is b
   }
 });
 
-test('going on duty sounds no alert that is over a day old', async () => {
+test('a missed alert that is over a day old does not sound', async () => {
   const {company, server} = scene;
-  const recent = await company.submit();
-  const old = await company.submit();
-  await server.database.db
+  const {db} = server.database;
+  const phone = await onDuty();
+  phone.link.sockets = 'silent';
+  const [old, recent] = [await company.submit(), await company.submit()];
+  await db.deleteFrom('deliveries').where('orgId', '=', company.id).execute();
+  await db
     .updateTable('alerts')
-    .set({at: new Date(+server.clock.now() - 25 * 3600 * SECOND)})
+    .set({at: new Date(+server.clock.now() - 25 * 60 * MINUTE)})
     .where('submissionId', '=', old.id)
     .execute();
-  await settled(server);
 
-  const phone = await onDuty();
+  await reconnect(phone);
   await expect.poll(phone.alarms).toMatchObject([{submissionId: recent.id}]);
   const next = await company.submit();
   await expect.poll(() => leadersPush(next.id)).toBe('sent');

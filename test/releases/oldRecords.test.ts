@@ -8,7 +8,7 @@ import {startTestServer} from '../support/server';
 import {restoreFixture} from './fixture';
 
 const ZONE = 'Pacific/Auckland';
-const MANY = Number(process.env.OLD_RECORDS ?? 100);
+const MANY = 100;
 
 const member = (name: string) =>
   `(select id from members where name = '${name}')`;
@@ -179,7 +179,7 @@ test('after an upgrade, old records reach people only in the morning message, un
       '/submissions?view=needsAction&status=acknowledged&limit=100',
     ),
   );
-  expect(needsAction.items).toHaveLength(100);
+  expect(needsAction.items).toHaveLength(MANY);
 
   const waiting = `${2 * MANY + 10} earlier serious`;
   expect(await sentOn(1)).toEqual([`Jo Park: ${waiting}`]);

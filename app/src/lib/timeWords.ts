@@ -45,9 +45,10 @@ export function createTimeWords(
         (Date.parse(dayOf(nowMs, timeZone)) - Date.parse(day)) / DAY_MS;
       if (daysBack === 0) return t('time.today');
       if (daysBack === 1) return t('time.yesterday');
-      return daysBack > 1 && daysBack < 7
-        ? local(day).format('dddd')
-        : words.date(day);
+      if (daysBack < 0 || daysBack >= 7) return words.date(day);
+      // Spanish weekdays have no capital, and this one stands where "Hoy" would.
+      const weekday = local(day).format('dddd');
+      return weekday.charAt(0).toUpperCase() + weekday.slice(1);
     },
     dayAndTime: time => `${words.day(time)}, ${local(time).format('HH:mm')}`,
     ago(time) {

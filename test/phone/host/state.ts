@@ -2,8 +2,8 @@ import type {PLATFORMS} from '../../../scripts/native/project';
 
 export type Platform = (typeof PLATFORMS)[number];
 
-/** A small phone, in points. */
-export const WINDOW = {width: 360, height: 720, scale: 3};
+/** A small phone, in points. Yoga rounds again at each pass, so at a scale of 3, which is inexact, a text creeps taller. */
+export const WINDOW = {width: 360, height: 720, scale: 2};
 /** The system's bars. */
 export const INSETS = {top: 32, bottom: 24, left: 0, right: 0};
 

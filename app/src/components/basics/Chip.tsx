@@ -5,6 +5,7 @@ import {Icon} from './Icon';
 import {Labelled, type LabelledProps} from '../inputs/Labelled';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+import {useIsNarrow} from '../../themes/useIsNarrow';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
@@ -25,12 +26,13 @@ export function Chip({
   ...rest
 }: ChipProps): ReactNode {
   const tone = selected ? 'on-action' : 'text';
+  const padding = useIsNarrow() ? 'px-2.5' : 'px-4';
   const resting = on === 'card' ? 'bg-page' : 'bg-card';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-2 ${selected ? 'bg-action' : resting} ${className}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl py-2 ${padding} ${selected ? 'bg-action' : resting} ${className}`}
       {...rest}>
       {icon && <Icon as={icon} tone={tone} size={18} />}
       <Text

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useTheme} from '../../themes/ThemeProvider';
 import {FILLS, type Fill} from './fills';
 import type {Tone} from './Text';
+import {useIsNarrow} from '../../themes/useIsNarrow';
 
 export function Icon({
   as: Drawing,
@@ -22,18 +23,22 @@ export function Icon({
   );
 }
 
-/** An icon on a round patch of colour, to lead a row or a message. */
-export function IconDisc({
-  as,
-  fill = 'tint',
-}: {
+export interface DiscProps {
   as: LucideIcon;
   fill?: Fill;
-}): ReactNode {
+}
+
+/** An icon on a round patch of colour, to lead a row or a message. */
+export function IconDisc({as, fill = 'tint'}: DiscProps): ReactNode {
   return (
     <View
       className={`size-12 items-center justify-center rounded-full ${FILLS[fill].background}`}>
       <Icon as={as} tone={FILLS[fill].tone} />
     </View>
   );
+}
+
+/** For a row that has a badge or a button too. A narrow phone has no room for it. */
+export function RowDisc(disc: DiscProps): ReactNode {
+  return !useIsNarrow() && <IconDisc {...disc} />;
 }

@@ -23,8 +23,10 @@ export function Card({
       className={`rounded-2xl bg-card p-4 ${holdsFields ? 'gap-4' : 'gap-2.5'}  ${className}`}
       {...rest}>
       {title !== undefined && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Heading className="shrink">{title}</Heading>
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+          <Heading className="max-w-full grow web:basis-[min-content]">
+            {title}
+          </Heading>
           {aside}
         </View>
       )}

@@ -26,13 +26,27 @@ import {ScrollToNews} from './components/ScrollToNews';
 import {Serious} from './components/Serious';
 import {Shortcuts} from './components/Shortcuts';
 
+const WIDTHS = {wide: 'flex-[5]', narrow: 'flex-[3]'};
+
 /** Side by side on a desk, and one after the other on a phone. */
-function Columns({main, side}: Record<'main' | 'side', ReactNode>): ReactNode {
-  const isDesk = useIsDesk();
+function Columns({children}: {children: ReactNode}): ReactNode {
   return (
-    <View className={`gap-2.5 ${isDesk ? 'flex-row' : ''}`}>
-      <View className={`gap-2.5 ${isDesk ? 'flex-[5]' : ''}`}>{main}</View>
-      <View className={`gap-2.5 ${isDesk ? 'flex-[3]' : ''}`}>{side}</View>
+    <View className={`gap-2.5 ${useIsDesk() ? 'flex-row' : ''}`}>
+      {children}
+    </View>
+  );
+}
+
+function Column({
+  width,
+  children,
+}: {
+  width: keyof typeof WIDTHS;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View className={`gap-2.5 ${useIsDesk() ? WIDTHS[width] : ''}`}>
+      {children}
     </View>
   );
 }
@@ -71,15 +85,13 @@ function LeadersCards(): ReactNode {
     </>
   );
   return useIsDesk() ? (
-    <Columns
-      main={
-        <>
-          {serious}
-          {LATEST}
-        </>
-      }
-      side={side}
-    />
+    <Columns>
+      <Column width="wide">
+        {serious}
+        {LATEST}
+      </Column>
+      <Column width="narrow">{side}</Column>
+    </Columns>
   ) : (
     <>
       {serious}
@@ -91,15 +103,19 @@ function LeadersCards(): ReactNode {
 
 function MembersCards(): ReactNode {
   const isAdmin = holdsAnyRole(useSelf(), ['admin']);
-  const main = (
+  return (
     <>
       {isAdmin && <Serious stage="waiting" />}
-      <MyAlerts />
-      {NOTICES}
-      {MY_WORK}
+      <Columns>
+        <Column width="narrow">
+          <MyAlerts />
+          {NOTICES}
+          {MY_WORK}
+        </Column>
+        <Column width="wide">{LATEST}</Column>
+      </Columns>
     </>
   );
-  return <Columns main={main} side={LATEST} />;
 }
 
 /** News of my own reports comes first. Then a leader has what is open in their units, and anyone else the forms. */

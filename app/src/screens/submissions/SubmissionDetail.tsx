@@ -17,6 +17,7 @@ import {unitTrail} from '../../lib/units';
 import {numberOf} from '../../lib/recordName';
 import type {ScreenProps} from '../../navigation/routes';
 import {useIsDesk} from '../../themes/useIsDesk';
+import {useIsNarrow} from '../../themes/useIsNarrow';
 import {RefusedChanges} from '../tasks/components/RefusedChanges';
 import {RecordTasks} from '../tasks/RecordTasks';
 import {ActionBar} from './actions/ActionBar';
@@ -32,6 +33,7 @@ import {useIsWideDesk} from './useIsWideDesk';
 
 function OpenRecord({id}: {id: string}): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
+  const isNarrow = useIsNarrow();
   const isDesk = useIsDesk();
   const isWideDesk = useIsWideDesk();
   const chart = useOrgChart();
@@ -64,7 +66,8 @@ function OpenRecord({id}: {id: string}): ReactNode {
       subtitle={dotted(
         record.confidential && t('confidential'),
         numberOf(record),
-        t(`common:status.${shownStatus(record)}`),
+        // The actions also say where it stands.
+        !isNarrow && t(`common:status.${shownStatus(record)}`),
         origin,
       )}
       asPane={isDesk}

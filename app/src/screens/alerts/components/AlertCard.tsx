@@ -32,7 +32,7 @@ export const AlertCard = memo(function AlertCard({
         navigation.navigate('Submission', {id: alert.submissionId})
       }>
       <View className={LINE}>
-        <View className="max-w-full grow basis-text-[11rem] flex-row items-center gap-2">
+        <View className="max-w-full grow basis-text-[10rem] flex-row items-center gap-2">
           {!alert.read && (
             <View
               role="img"

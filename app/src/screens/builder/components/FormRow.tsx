@@ -3,7 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/basics/Badge';
 import {ListRow} from '../../../components/layout/ListRow';
-import {FormIcon} from '../../../components/records/FormIcon';
+import {RowDisc} from '../../../components/basics/Icon';
+import {drawingOf} from '../../../components/records/FormIcon';
 import {dotted} from '../../../lib/lists';
 
 const STATE_FILLS = {
@@ -28,7 +29,7 @@ export function FormRow({chart, form, onPress}: FormRowProps): ReactNode {
       : unitIds.map(id => chart.unit(id)?.name).join(', ');
   return (
     <ListRow
-      leading={<FormIcon icon={form.icon} />}
+      leading={<RowDisc as={drawingOf(form.icon)} />}
       title={form.name}
       detail={dotted(
         t('list.questions', {count: form.fields.length}),

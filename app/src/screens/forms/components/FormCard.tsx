@@ -49,7 +49,7 @@ export function FormCard({
         )}
         <View className="flex-1">
           <Text variant="heading">{form.name}</Text>
-          <Text variant="detail" tone="soft" numberOfLines={2}>
+          <Text variant="detail" tone="soft" numberOfLines={3}>
             {fillable
               ? form.description ||
                 t('questions', {count: shownFields(form.fields, {}).length})

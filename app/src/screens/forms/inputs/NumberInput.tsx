@@ -57,7 +57,7 @@ export function NumberInput({
       }}>
       {/* Not a placeholder, which a narrow box would cut to another number. */}
       {(min !== null || max !== null) && (
-        <Text variant="detail" tone="soft">
+        <Text variant="detail" tone="soft" className="-mt-2.5">
           {range('limits')}
         </Text>
       )}

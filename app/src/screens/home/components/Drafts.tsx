@@ -9,7 +9,7 @@ import {Button, IconButton} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
 import {DamagedRow} from '../../../components/feedback/DamagedRow';
 import {DiscardDialog} from '../../../components/dialogs/DiscardDialog';
-import {IconDisc} from '../../../components/basics/Icon';
+import {RowDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {ListRow} from '../../../components/layout/ListRow';
 import {Banner} from '../../../components/feedback/Banner';
@@ -55,7 +55,7 @@ function DraftRow({
     <View className="-mr-3 flex-row items-center gap-1">
       <ListRow
         className="flex-1"
-        leading={<IconDisc as={taskId ? Wrench : icon} />}
+        leading={<RowDisc as={taskId ? Wrench : icon} />}
         title={name}
         detail={`${gist}\n${dotted(progress, ago(updatedAt))}`}
         trailing={false}

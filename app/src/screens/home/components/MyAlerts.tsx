@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {formatCount, PriorityBadge} from '../../../components/basics/Badge';
 import {Card} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
+import {SeeAll} from '../../../components/layout/SeeAll';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {
   useUnacknowledgedAlertCount,
@@ -12,7 +13,6 @@ import {
 } from '../../../hooks/data/useAlerts';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
 import {recordName} from '../../../lib/recordName';
-import {SeeAll} from './SeeAll';
 
 const SHOWN = 3;
 

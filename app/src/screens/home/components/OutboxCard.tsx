@@ -25,6 +25,7 @@ import {useSubmissions} from '../../../hooks/data/useSubmissions';
 import {useWatched} from '../../../hooks/data/useWatched';
 import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
+import {useIsNarrow} from '../../../themes/useIsNarrow';
 import {resultOf} from '../../submissions/history/messages';
 import {arrivalNews, lastArrival} from '../arrivalNews';
 import {outboxNews} from '../outboxNews';
@@ -50,16 +51,23 @@ interface HeadlineProps {
 }
 
 function Headline({state, title, lines, onPress}: HeadlineProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const words = (
+    <Text variant="detail" tone="soft">
+      {lines.filter(Boolean).join('\n')}
+    </Text>
+  );
   return (
-    <Touchable className="grow flex-row items-center gap-2.5" onPress={onPress}>
-      <IconDisc {...LOOKS[state]} />
-      <View className="flex-1">
-        <Heading>{title}</Heading>
-        <Text variant="detail" tone="soft">
-          {lines.filter(Boolean).join('\n')}
-        </Text>
+    <Touchable className="grow justify-center gap-2" onPress={onPress}>
+      <View className="flex-row items-center gap-2.5">
+        <IconDisc {...LOOKS[state]} />
+        <View className="flex-1">
+          <Heading>{title}</Heading>
+          {!isNarrow && words}
+        </View>
+        <Icon as={ChevronRight} />
       </View>
-      <Icon as={ChevronRight} />
+      {isNarrow && words}
     </Touchable>
   );
 }

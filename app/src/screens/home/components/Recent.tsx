@@ -1,12 +1,9 @@
 import {holdsAnyRole, READING_ROLES, shownStatus} from '@crewline/domain';
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Badge, StatusBadge} from '../../../components/basics/Badge';
-import {IconDisc} from '../../../components/basics/Icon';
 import {Card} from '../../../components/layout/Card';
-import {Touchable} from '../../../components/basics/Touchable';
 import {NotLoaded} from '../../../components/feedback/NotLoaded';
 import {useFormIcon} from '../../../components/records/FormIcon';
 import {useProgress} from '../../../components/records/ProgressBadge';
@@ -24,6 +21,7 @@ import {dotted} from '../../../lib/lists';
 import {recordName} from '../../../lib/recordName';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useHeadline} from '../useHeadline';
+import {ReportRow} from './ReportRow';
 
 const SHOWN = 5;
 
@@ -46,7 +44,6 @@ function useAsItWillArrive(record: ShownRecord): ShownRecord {
 
 function RecentRow({row}: {row: ShownRecord}): ReactNode {
   const record = useAsItWillArrive(row);
-  const navigation = useNavigation();
   const {ago, dayAndTime} = useTimeWords();
   const nameOf = useDiscreetName();
   const {label, waited, fill} = useProgress(record);
@@ -55,35 +52,30 @@ function RecentRow({row}: {row: ShownRecord}): ReactNode {
   const when = status === 'queued' ? dayAndTime : ago;
   const summary = useSummary(record);
   return (
-    <Touchable
-      className="flex-row items-center gap-3 py-0.5"
-      onPress={() => navigation.navigate('Submission', {id: record.id})}>
-      <IconDisc as={useFormIcon(record.templateId)} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-start gap-x-2">
-          <Text className="max-w-full grow basis-text-[5rem]">
-            {recordName(record, nameOf(record))}
-          </Text>
-          {record.needsAttention ? (
-            <Badge label={label} fill={fill} />
-          ) : (
-            <StatusBadge status={status} />
-          )}
-        </View>
-        {summary !== '' && (
-          <Text variant="detail" numberOfLines={status === 'queued' ? 2 : 1}>
-            {summary}
-          </Text>
-        )}
-        <Text variant="detail" tone="soft">
-          {dotted(
-            namesUnit && record.originUnitName,
-            !record.needsAttention && status !== 'filed' && label,
-            record.waiting ? waited : when(record.filledAt),
-          )}
+    <ReportRow
+      id={record.id}
+      disc={{as: useFormIcon(record.templateId)}}
+      name={recordName(record, nameOf(record))}
+      badge={
+        record.needsAttention ? (
+          <Badge label={label} fill={fill} />
+        ) : (
+          <StatusBadge status={status} />
+        )
+      }>
+      {summary !== '' && (
+        <Text variant="detail" numberOfLines={status === 'queued' ? 2 : 1}>
+          {summary}
         </Text>
-      </View>
-    </Touchable>
+      )}
+      <Text variant="detail" tone="soft">
+        {dotted(
+          namesUnit && record.originUnitName,
+          !record.needsAttention && status !== 'filed' && label,
+          record.waiting ? waited : when(record.filledAt),
+        )}
+      </Text>
+    </ReportRow>
   );
 }
 

@@ -5,10 +5,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, PriorityBadge} from '../../../components/basics/Badge';
-import {IconDisc} from '../../../components/basics/Icon';
+import {RowDisc} from '../../../components/basics/Icon';
 import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {Card} from '../../../components/layout/Card';
+import {SeeAll} from '../../../components/layout/SeeAll';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {useFormIcon} from '../../../components/records/FormIcon';
 import {ProgressBadge} from '../../../components/records/ProgressBadge';
@@ -22,7 +23,6 @@ import {useIsDesk} from '../../../themes/useIsDesk';
 import {useIsWideDesk} from '../../submissions/useIsWideDesk';
 import {useOpenList} from '../../submissions/useOpenList';
 import {useHeadline} from '../useHeadline';
-import {SeeAll} from './SeeAll';
 
 const SHOWN = {phone: 3, desk: 6};
 
@@ -46,7 +46,7 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
     <Touchable
       className={`flex-row items-center gap-3 ${inColumns ? '' : 'py-1'}`}
       onPress={() => navigation.navigate('Submission', {id: record.id})}>
-      <IconDisc as={useFormIcon(record.templateId)} />
+      <RowDisc as={useFormIcon(record.templateId)} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View
           className={
@@ -62,10 +62,10 @@ function SeriousRow({record}: {record: ShownRecord}): ReactNode {
           </Text>
         </View>
         <View
-          className={`max-w-full items-start ${inColumns ? 'min-w-24' : ''}`}>
+          className={`max-w-full items-start ${inColumns ? 'min-w-20' : ''}`}>
           <PriorityBadge priority={record.priority} />
         </View>
-        <View className={`max-w-full items-end ${inColumns ? 'w-40' : ''}`}>
+        <View className={`max-w-full items-end ${inColumns ? 'min-w-40' : ''}`}>
           <QuietOrProgress record={record} />
         </View>
       </View>

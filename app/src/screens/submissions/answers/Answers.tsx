@@ -60,14 +60,15 @@ export function AnswerGrid({fields, answers, medium}: AnswersProps): ReactNode {
       {fields.map(field => {
         const {key, label, type, advice} = field;
         const {short} = ANSWER_VIEWS[type] ?? UNKNOWN_VIEW;
+        const advises = Boolean(advice) && isFlagged(field, answers[key]);
         const mayRunOn = type === 'longText' || type === 'photo';
         return (
           <Fact
             key={key}
             label={label}
-            className={`${short ? HALF_LINE : 'w-full'} ${mayRunOn ? '' : 'web:break-inside-avoid'}`}>
+            className={`${short && !advises ? HALF_LINE : 'w-full'} ${mayRunOn ? '' : 'web:break-inside-avoid'}`}>
             <OneAnswer field={field} value={answers[key]} medium={medium} />
-            {Boolean(advice) && isFlagged(field, answers[key]) && (
+            {advises && (
               <Text variant="detail" tone="error">
                 {advice}
               </Text>

@@ -9,18 +9,21 @@ import {Text} from '../../../components/basics/Text';
 import {useOpenLink} from '../../../components/feedback/useOpenLink';
 import type {ShownDetail} from '../../../core/shownRecord';
 import {usePhoneWords} from '../../../hooks/words/usePhoneWords';
+import {useIsNarrow} from '../../../themes/useIsNarrow';
 
 export function AuthorCard({record}: {record: ShownDetail}): ReactNode {
   const {t} = useTranslation('submissions');
   const openLink = useOpenLink();
   const phoneWords = usePhoneWords();
+  const isNarrow = useIsNarrow();
   const name = record.authorName;
   const {phone, email} = record.authorContact;
   return (
     <View className="rounded-2xl bg-card px-4 py-2.5">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="max-w-full grow basis-text-[11rem] flex-row items-center gap-3">
-          <Avatar name={name} />
+        <View
+          className={`max-w-full grow flex-row items-center gap-3 ${isNarrow ? 'basis-text-[8rem]' : 'basis-text-[11rem]'}`}>
+          {!isNarrow && <Avatar name={name} />}
           <View className="flex-1">
             <Text>{name}</Text>
             <Text selectable variant="detail" tone="soft">

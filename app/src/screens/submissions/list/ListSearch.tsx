@@ -20,7 +20,7 @@ const ROOM_FOR_FILTER_WORD = 6.4;
 
 /** The search box, with Filter in it. What is typed reaches the address, and so the list, at each pause. */
 export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
-  const {t} = useTranslation('submissions');
+  const {t} = useTranslation(['submissions', 'common']);
   const [roomy, setRoomy] = useState(true);
   const [filtering, setFiltering] = useState(false);
   const [text, setText] = useState(choices.typed);
@@ -55,7 +55,7 @@ export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
       <SearchBox
         on="gradient"
         label={t('search.label')}
-        placeholder={t(roomy ? 'search.placeholder' : 'search.label')}
+        placeholder={t(roomy ? 'search.placeholder' : 'common:actions.search')}
         maxLength={LIMITS.search}
         value={text}
         onChangeText={setText}

@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {formatCount} from '../../../components/basics/Badge';
 import {Chip} from '../../../components/basics/Chip';
 import {Banner} from '../../../components/feedback/Banner';
@@ -19,12 +19,10 @@ import {ListSearch} from './ListSearch';
 import type {ListChoices} from './useListChoices';
 
 const VIEWS = ['needsAction', 'open', 'all'] as const;
-const NARROW_PHONE_PX = 360;
 
 function ViewChips({view, setView}: ListChoices): ReactNode {
   const {t} = useTranslation('submissions');
   const count = useRecordCounts().data?.count;
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_PX;
   return (
     <View
       role="radiogroup"
@@ -34,7 +32,6 @@ function ViewChips({view, setView}: ListChoices): ReactNode {
         <Chip
           key={name}
           role="radio"
-          className={isNarrow ? '!px-2.5' : ''}
           on="gradient"
           label={
             name === 'needsAction' && count

@@ -2,8 +2,8 @@ import type {TaskView} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
+import {SeeAll} from '../../../components/layout/SeeAll';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import type {ShownTask} from '../../../core/shownRecord';
 import {useTasks} from '../../../hooks/data/useTasks';
@@ -33,7 +33,18 @@ export function FirstTasks({
   const {rows} = useHeldRows(tasks.slice(0, SHOWN));
   if (rows.length === 0) return null;
   return (
-    <Card role="region" aria-label={title} title={title}>
+    <Card
+      role="region"
+      aria-label={title}
+      title={title}
+      aside={
+        tasks.length > SHOWN && (
+          <SeeAll
+            title={title}
+            onPress={() => navigation.navigate('Tasks', {view})}
+          />
+        )
+      }>
       {rows.map(task => (
         <Fragment key={task.id}>
           {renderRow(
@@ -43,15 +54,6 @@ export function FirstTasks({
           )}
         </Fragment>
       ))}
-      {tasks.length > SHOWN && (
-        <Button
-          fill="none"
-          shape="small"
-          className="-mb-2"
-          label={t('seeAll')}
-          onPress={() => navigation.navigate('Tasks', {view})}
-        />
-      )}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/basics/Badge';
-import {IconDisc} from '../../../components/basics/Icon';
+import {RowDisc} from '../../../components/basics/Icon';
 import {ListRow} from '../../../components/layout/ListRow';
 import type {ShownTask} from '../../../core/shownRecord';
 import {dotted} from '../../../lib/lists';
@@ -50,7 +50,7 @@ export function MyTaskRow({task}: {task: ShownTask}): ReactNode {
   return (
     <TaskRow
       task={task}
-      leading={<IconDisc as={Wrench} />}
+      leading={<RowDisc as={Wrench} />}
       detail={dotted(t('from', {name: task.givenByName}), task.unitName)}
     />
   );

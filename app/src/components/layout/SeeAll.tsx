@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/basics/Button';
+import {Button} from '../basics/Button';
 
 /** Across from a card's title, it opens the list whose first rows the card shows. */
 export function SeeAll({

@@ -65,3 +65,19 @@ test('at 320 px, a worker who is moved and loses signal is told only what is so'
     ratio: 0.7,
   });
 });
+
+test('at 320 px, a record’s three actions keep to one row', async ({
+  company,
+  openAs,
+}) => {
+  const {id} = await company.submit();
+  const page = await openAs(company.leader, {
+    path: `submissions/${id}`,
+    viewport: {width: 320, height: 568},
+  });
+  const placeOf = (name: string) =>
+    page.getByRole('button', {name, exact: true}).boundingBox();
+  const {y} = (await placeOf('Close'))!;
+  for (const name of ['Acknowledge', 'Escalate'])
+    expect(await placeOf(name)).toMatchObject({y, height: 56});
+});

@@ -21,7 +21,7 @@ function wordsOf(field: Field, input: unknown): string | undefined {
     : undefined;
 }
 
-export function shortened(words: string): string {
+function shortened(words: string): string {
   const letters = Array.from(words.trim().replace(/\s+/g, ' '));
   const cut = letters.length > MOST_LETTERS ? '…' : '';
   return letters.slice(0, MOST_LETTERS).join('') + cut;

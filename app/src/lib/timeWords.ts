@@ -6,6 +6,7 @@ import {dayOf} from './zonedTime';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
+const NO_BREAK = '\u00a0';
 
 /** Times in the reader's language and the device's time zone. A plain `2027-03-01` is the same day everywhere. */
 export interface TimeWords {
@@ -55,7 +56,7 @@ export function createTimeWords(
       const ageMs = nowMs - local(time).valueOf();
       if (ageMs < MINUTE_MS) return t('time.justNow');
       return ageMs < 12 * HOUR_MS
-        ? t('time.ago', {span: words.span(ageMs)})
+        ? t('time.ago', {span: words.span(ageMs)}).replaceAll(' ', NO_BREAK)
         : words.day(time);
     },
   };

@@ -26,3 +26,11 @@ test.each([
   const {day} = createTimeWords(createI18n().t, 'en', Date.parse(now));
   expect(day(time, zone)).toBe(heading);
 });
+
+test('a Spanish weekday has a capital, and an age never breaks across lines', () => {
+  const now = Date.parse('2027-03-05T00:00Z');
+  const inLanguage = (language: string) =>
+    createTimeWords(createI18n().t, language, now);
+  expect(inLanguage('es').day('2027-03-02T12:00Z', 'UTC')).toBe('Martes');
+  expect(inLanguage('en').ago('2027-03-04T17:00Z')).toBe('7\u00a0h\u00a0ago');
+});

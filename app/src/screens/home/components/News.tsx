@@ -1,22 +1,20 @@
 import {isWellbeingForm, type Alert} from '@crewline/domain';
-import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, StatusBadge} from '../../../components/basics/Badge';
-import {IconDisc} from '../../../components/basics/Icon';
+import {Text} from '../../../components/basics/Text';
 import {Card} from '../../../components/layout/Card';
-import {ListRow} from '../../../components/layout/ListRow';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import type {ShownDetail} from '../../../core/shownRecord';
 import {useUnreadNews} from '../../../hooks/data/useAlerts';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecord} from '../../../hooks/data/useShownRecords';
 import {useAlertLine} from '../../../hooks/words/useAlertLine';
-import {shortened} from '../../../lib/gist';
 import {recordName} from '../../../lib/recordName';
 import {useRights} from '../../submissions/actions/useRights';
+import {ReportRow} from './ReportRow';
 
 const SHOWN = 3;
 
@@ -38,7 +36,6 @@ function wordsOf(
 
 function NewsRow({alert}: {alert: Alert}): ReactNode {
   const {t} = useTranslation('home');
-  const navigation = useNavigation();
   const {mayComment} = useRights();
   const myId = useSelf().id;
   const {submissionId: id, exactKind, status} = alert;
@@ -46,25 +43,25 @@ function NewsRow({alert}: {alert: Alert}): ReactNode {
   const line = useAlertLine(alert);
   const words = record && wordsOf(alert, record, myId);
   return (
-    <ListRow
-      leading={
-        exactKind === 'closed' ? (
-          <IconDisc as={CircleCheck} fill="done" />
-        ) : (
-          <IconDisc as={MessageSquare} />
-        )
+    <ReportRow
+      id={id}
+      disc={
+        exactKind === 'closed'
+          ? {as: CircleCheck, fill: 'done'}
+          : {as: MessageSquare}
       }
-      title={recordName(alert)}
-      detail={words ? shortened(words) : line}
+      name={recordName(alert)}
       badge={
         status !== 'closed' && record && mayComment(record) ? (
           <Badge label={t('news.reply')} fill="tint" />
         ) : (
           <StatusBadge status={status} />
         )
-      }
-      onPress={() => navigation.navigate('Submission', {id})}
-    />
+      }>
+      <Text variant="detail" tone="soft" numberOfLines={2}>
+        {words ?? line}
+      </Text>
+    </ReportRow>
   );
 }
 

@@ -14,6 +14,7 @@ import {dotted} from '../../../lib/lists';
 import type {QueuedReport} from '../../../core/outbox/commands';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useIsDesk} from '../../../themes/useIsDesk';
+import {useIsNarrow} from '../../../themes/useIsNarrow';
 import {TakeBackButton, TakeBackDialog} from '../../outbox/components/TakeBack';
 import {EscalateDialog} from './EscalateDialog';
 import {NoteDialog, type AskedAction} from './NoteDialog';
@@ -27,6 +28,7 @@ const GUTTERS_PX = 24;
 function MainPlace({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation('submissions');
   const {may} = useRights();
+  const isNarrow = useIsNarrow();
   // A refused action has a card of its own.
   const needsAttention = record.status === 'queued' && record.needsAttention;
   const {label, waited, fill} = useProgress({...record, needsAttention});
@@ -37,7 +39,7 @@ function MainPlace({record}: {record: ShownRecord}): ReactNode {
   if (record.waiting && may(record, action)) {
     return (
       <Button
-        icon={Check}
+        icon={isNarrow ? undefined : Check}
         shape="snug"
         label={t(`action.${action}`)}
         busy={save.busy}
@@ -82,6 +84,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
   const {t} = useTranslation(['submissions', 'tasks']);
   const {verdict, may} = useRights();
   const isDesk = useIsDesk();
+  const isNarrow = useIsNarrow();
   const {width} = useWindowDimensions();
   const [roomy, setRoomy] = useState(width > ROOM_FOR_ICONS_PX + GUTTERS_PX);
   // The record as it was when the dialog opened: if someone else moves it meanwhile, mine must not move it again.
@@ -104,7 +107,7 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
     ({
       fill: 'tint',
       shape: 'snug',
-      className: 'grow',
+      className: isNarrow ? 'grow !px-2' : 'grow',
       label: t(`action.${action}`),
       onPress: () => setAsking({action, seen: record}),
     }) as const;
@@ -116,7 +119,8 @@ export function ActionBar({record}: {record: ShownRecord}): ReactNode {
         setRoomy(nativeEvent.layout.width >= ROOM_FOR_ICONS_PX)
       }>
       <View className="flex-row flex-wrap gap-2">
-        <View className="max-w-full grow-[20] basis-text-[9.75rem]">
+        <View
+          className={`max-w-full grow-[20] ${isNarrow ? 'basis-text-[8.25rem]' : 'basis-text-[9.75rem]'}`}>
           <MainPlace record={record} />
         </View>
         {(atTop || may(record, 'escalate')) && (

@@ -104,6 +104,11 @@ it('repeats a text that may have gone only at a step, once someone else has been
   expect(tries.filter(to => to === leader.phone)).toHaveLength(2);
 });
 
+const newsOfClosing = () => ({
+  to: company.worker.email,
+  subject: 'Closed: Hazard #1',
+});
+
 describe('a message that is still to go', () => {
   it.each(['close', 'withdraw'] as const)(
     'asks for no response after a %s',
@@ -122,7 +127,9 @@ describe('a message that is still to go', () => {
       await pass(server, {minutes: 5});
       const device = await connectLive(server, company.id, leader, 'phone-1');
       await device.flush();
-      expect([...server.mailer.sent, ...device.received('push')]).toEqual([]);
+      expect([...server.mailer.sent, ...device.received('push')]).toMatchObject(
+        action === 'close' ? [newsOfClosing()] : [],
+      );
     },
   );
 
@@ -199,13 +206,14 @@ describe('Resend all', () => {
   });
 
   it('sends nothing about a record that has been closed, and leaves its history alone', async () => {
-    const closed = await ok(
-      act(company.leader, await failRepeatedly(), 'close'),
-    );
+    const record = await failRepeatedly();
+    await ok(act(company.leader, record, 'close'));
+    await settled(server);
+    const closed = await detailOf(company, record);
     expect(await resendAll()).toEqual({count: 0});
     await settled(server);
     expect(await detailOf(company, closed)).toEqual(closed);
-    expect(server.mailer.sent).toEqual([]);
+    expect(server.mailer.sent).toMatchObject([newsOfClosing()]);
   });
 });
 

@@ -73,6 +73,9 @@ for (const name of readdirSync(FOLDER)) {
     await expect(historyOf(worker)).toContainText(
       /Jo Park acknowledged.*Tagged out/,
     );
+    // 1.0.0 had no tasks.
+    if (kept.taskNote)
+      await expect(historyOf(leader)).toContainText(kept.taskNote);
     const records = server.database.db
       .selectFrom('submissions')
       .select('answers')

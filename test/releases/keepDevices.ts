@@ -5,6 +5,7 @@ import {signIn} from '../support/browser/signIn';
 import {readStoredData, type StoredData} from '../support/browser/storedData';
 import {buildClient, clientFolder} from '../support/builds';
 import {addCompany} from '../support/company';
+import {ok} from '../support/http';
 import {makeJpeg} from '../support/images';
 import type {TestPerson} from '../support/organisation';
 import {startTestServer} from '../support/server';
@@ -47,7 +48,19 @@ try {
   const company = await addCompany(server);
   const closed = await company.submit({answers: {what: 'Frayed strop'}});
   await actElsewhere(company.leader, closed, 'close', 'Replaced');
-  await company.submit({answers: {what: 'Hung-up tree'}});
+  const {id} = await company.submit({answers: {what: 'Hung-up tree'}});
+  const task = {
+    text: 'Tape it off',
+    ownerId: company.worker.id,
+    dueOn: '2030-01-01',
+  };
+  await ok(
+    company.leader.org.put(
+      `/submissions/${id}/tasks/${crypto.randomUUID()}`,
+      task,
+    ),
+  );
+  const taskNote = 'Taped on both sides';
 
   const worker = await storedAfter(company.worker, async page => {
     await expect
@@ -60,6 +73,12 @@ try {
     await submitForm(page);
     await openForm(page, 'Hazard');
     await answerBox(page, 'What is the hazard?').fill('Loose guard');
+    await tap(page, 'Back');
+    await page.getByRole('tab', {name: 'Home'}).click();
+    await rowOf(page, task.text).click();
+    await answerBox(page, 'What was done?').fill(taskNote);
+    await tap(page, 'Mark as done');
+    await expect(historyOf(page)).toContainText(taskNote);
     await tap(page, 'Back');
     await openList(page);
     await rowOf(page, 'Hung-up tree').click();
@@ -77,7 +96,7 @@ try {
     await expect(page.getByLabel('Add a comment')).toBeEmpty();
   });
 
-  keepFixture('devices', server, {url: server.url, worker, leader});
+  keepFixture('devices', server, {url: server.url, worker, leader, taskNote});
 } finally {
   await browser.close();
   await server.stop();

@@ -35,8 +35,8 @@ test('Deliveries shows a mail fault and its records, and Resend all sends them o
   }
   await expect(failed).toContainText('certificate');
   await expect(failed.getByRole('link')).toHaveText([
-    /Hazard • Crew 4/,
-    /Hazard • Crew 4/,
+    /Hazard #2 • Crew 4/,
+    /Hazard #1 • Crew 4/,
   ]);
   await expectAccessible(page);
 

@@ -104,7 +104,7 @@ test('Home names who was reached, and says when nobody was', async ({
   const page = await openAs(company.worker);
   await report(page, 'Cut hand', 'Injury');
   await expect(rowOf(page, 'Jo Park was alerted')).toContainText(
-    /Injury • (Text|Email) sent \d\d:\d\d/,
+    /Injury #1 • (Text|Email) sent \d\d:\d\d/,
   );
 
   const senders = [server.mailer, server.smsSender];

@@ -210,7 +210,7 @@ test('an organisation joined since gets its button, and its alarm ends when they
     .poll(phone.others)
     .toMatchObject([{body: 'It no longer waits for you.'}]);
   expect(phone.alarms()).toEqual([]);
-  expect(phone.shade.status).toBe(CONNECTED);
+  await expect.poll(() => phone.shade.status).toBe(CONNECTED);
 });
 
 test('the status says when notifications are off, and alarms come once they are allowed', async () => {

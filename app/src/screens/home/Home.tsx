@@ -26,7 +26,7 @@ import {ScrollToNews} from './components/ScrollToNews';
 import {Serious} from './components/Serious';
 import {Shortcuts} from './components/Shortcuts';
 
-const WIDTHS = {wide: 'flex-[5]', narrow: 'flex-[3]'};
+const WIDTHS = {wide: 'flex-[5]', narrow: 'flex-[3]', half: 'flex-1'};
 
 /** Side by side on a desk, and one after the other on a phone. */
 function Columns({children}: {children: ReactNode}): ReactNode {
@@ -107,12 +107,12 @@ function MembersCards(): ReactNode {
     <>
       {isAdmin && <Serious stage="waiting" />}
       <Columns>
-        <Column width="narrow">
+        <Column width="half">
           <MyAlerts />
           {NOTICES}
           {MY_WORK}
         </Column>
-        <Column width="wide">{LATEST}</Column>
+        <Column width="half">{LATEST}</Column>
       </Columns>
     </>
   );

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {Card} from '../../../components/layout/Card';
-import {IconDisc} from '../../../components/basics/Icon';
+import {RowDisc} from '../../../components/basics/Icon';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {ListRow} from '../../../components/layout/ListRow';
 import {PushBanner} from '../../../components/feedback/PushBanner';
@@ -31,7 +31,7 @@ function ChannelRow({channel, setUp, fault}: ChannelStatus): ReactNode {
     <View role="group" aria-label={name} className="gap-1.5">
       <ListRow
         leading={
-          <IconDisc
+          <RowDisc
             as={ICONS[channel] ?? Bell}
             fill={setUp && !fault ? 'done' : 'high'}
           />

@@ -42,6 +42,7 @@ test('a leader finds a closed report by its words, its note or its number, and w
     await page.reload();
     await page.setViewportSize(DESK);
     await expect(searchBox(page)).toHaveValue('CAMION forkl');
+    await expectConnection(page, 'Live');
     await page.goBack();
     await expect(headingOf(page, 'Choose a submission')).toBeVisible();
     await page.goBack();

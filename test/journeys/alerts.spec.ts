@@ -57,7 +57,9 @@ test('silence climbs the tree on screen, until someone takes the report', async 
 
   server.clock.advance({minutes: 5});
   const alert = rowOf(base, 'No response at Crew 4');
-  await expect(alert).toHaveAccessibleName(/Unread Hazard Critical.*Overdue/);
+  await expect(alert).toHaveAccessibleName(
+    /Unread Hazard #1 Critical.*Overdue/,
+  );
   await expect
     .poll(() => smtp.received.map(({to}) => to))
     .toContain(company.baseManager.email);
@@ -70,7 +72,7 @@ test('silence climbs the tree on screen, until someone takes the report', async 
   await expect(rowOf(worker, 'Mere Hall has it')).toContainText('Acknowledged');
   await base.goBack();
   await expect(alert).toHaveAccessibleName(
-    /^Hazard Critical.*Mere Hall has it/,
+    /^Hazard #1 Critical.*Mere Hall has it/,
   );
 });
 

@@ -24,6 +24,7 @@ function linesOf(
     chart: undefined,
     when,
     until: () => '1 h',
+    taskLine: jest.fn(),
   };
   return historyOf(record, [])
     .slice(1)

@@ -39,7 +39,7 @@ export interface Viewer {
 /** For a record whose history the server has not given. */
 export function withoutHistory(
   fields: Field[],
-): Omit<SubmissionDetail, keyof Submission> {
+): Required<Omit<SubmissionDetail, keyof Submission>> {
   return {
     fields,
     events: [],

@@ -45,7 +45,8 @@ export function Chip({
   );
 }
 
-interface ChipGroupProps<Value> extends LabelledProps {
+interface ChipsProps<Value> {
+  label: string;
   values: readonly Value[];
   labelOf(value: Value): string;
   /** A list makes them checkboxes. */
@@ -53,31 +54,47 @@ interface ChipGroupProps<Value> extends LabelledProps {
   onPress(value: Value): void;
 }
 
-/** A short list of choices, all in view. */
+/** A short list of choices, all in view. Its label is for screen readers. */
+export function Chips<Value extends string | number>({
+  label,
+  values,
+  labelOf,
+  chosen,
+  onPress,
+  on,
+  className = 'flex-wrap',
+}: ChipsProps<Value> & Pick<ChipProps, 'on' | 'className'>): ReactNode {
+  const several = Array.isArray(chosen);
+  return (
+    <View
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      className={`flex-row gap-2 ${className}`}>
+      {values.map(value => (
+        <Chip
+          key={value}
+          role={several ? 'checkbox' : 'radio'}
+          on={on}
+          label={labelOf(value)}
+          selected={several ? chosen.includes(value) : chosen === value}
+          onPress={() => onPress(value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The same as a field, under its label. */
 export function ChipGroup<Value extends string | number>({
   values,
   labelOf,
   chosen,
   onPress,
   ...labelled
-}: ChipGroupProps<Value>): ReactNode {
-  const several = Array.isArray(chosen);
+}: ChipsProps<Value> & LabelledProps): ReactNode {
   return (
     <Labelled {...labelled}>
-      <View
-        role={several ? 'group' : 'radiogroup'}
-        aria-label={labelled.label}
-        className="flex-row flex-wrap gap-2">
-        {values.map(value => (
-          <Chip
-            key={value}
-            role={several ? 'checkbox' : 'radio'}
-            label={labelOf(value)}
-            selected={several ? chosen.includes(value) : chosen === value}
-            onPress={() => onPress(value)}
-          />
-        ))}
-      </View>
+      <Chips label={labelled.label} {...{values, labelOf, chosen, onPress}} />
     </Labelled>
   );
 }

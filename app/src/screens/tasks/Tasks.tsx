@@ -8,7 +8,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip} from '../../components/basics/Chip';
+import {Chips} from '../../components/basics/Chip';
 import {LiveChip} from '../../components/basics/LiveChip';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {CardList} from '../../components/layout/CardList';
@@ -84,21 +84,15 @@ export function Tasks({route, navigation}: ScreenProps<'Tasks'>): ReactNode {
 
   const choices = readsUnits && (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <View
-        role="radiogroup"
-        aria-label={t('list.show')}
-        className="max-w-full flex-row flex-wrap gap-2">
-        {VIEWS.map(name => (
-          <Chip
-            key={name}
-            role="radio"
-            on="gradient"
-            label={t(`list.${name}.name`)}
-            selected={view === name}
-            onPress={() => navigation.setParams({view: name})}
-          />
-        ))}
-      </View>
+      <Chips
+        on="gradient"
+        className="max-w-full flex-wrap"
+        label={t('list.show')}
+        values={VIEWS}
+        labelOf={name => t(`list.${name}.name`)}
+        chosen={view}
+        onPress={name => navigation.setParams({view: name})}
+      />
       {view !== 'mine' && (
         <UnitFilter
           unitId={unitId}

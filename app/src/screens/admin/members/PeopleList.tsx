@@ -10,7 +10,7 @@ import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CardList} from '../../../components/layout/CardList';
-import {Chip} from '../../../components/basics/Chip';
+import {Chips} from '../../../components/basics/Chip';
 import {COLUMN} from '../../../components/layout/column';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {NoMatches} from '../../../components/feedback/NoMatches';
@@ -80,21 +80,16 @@ export function PeopleList({chart, invites}: PeopleListProps): ReactNode {
         key={query}
         header={
           <>
-            <View
-              role="radiogroup"
-              aria-label={t('members.show')}
-              className="flex-row flex-wrap gap-2">
-              {views.map(each => (
-                <Chip
-                  key={each}
-                  role="radio"
-                  on="gradient"
-                  label={t(`members.${each}.chip`, {total: found[each].length})}
-                  selected={each === view}
-                  onPress={() => setView(each)}
-                />
-              ))}
-            </View>
+            <Chips
+              on="gradient"
+              label={t('members.show')}
+              values={views}
+              labelOf={each =>
+                t(`members.${each}.chip`, {total: found[each].length})
+              }
+              chosen={view}
+              onPress={each => setView(each)}
+            />
             {warnings.map(warning => (
               <Banner
                 key={warning}

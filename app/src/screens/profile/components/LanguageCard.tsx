@@ -1,9 +1,8 @@
 import {LANGUAGES} from '@crewline/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card} from '../../../components/layout/Card';
-import {Chip} from '../../../components/basics/Chip';
+import {Chips} from '../../../components/basics/Chip';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {Text} from '../../../components/basics/Text';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
@@ -18,20 +17,13 @@ export function LanguageCard(): ReactNode {
       <Text variant="detail" tone="soft">
         {t('language.hint')}
       </Text>
-      <View
-        role="radiogroup"
-        aria-label={t('language.title')}
-        className="flex-row flex-wrap gap-2">
-        {LANGUAGES.map(language => (
-          <Chip
-            key={language}
-            role="radio"
-            label={t('language:name', {lng: language})}
-            selected={language === (saving ?? membership).language}
-            onPress={() => save({language})}
-          />
-        ))}
-      </View>
+      <Chips
+        label={t('language.title')}
+        values={LANGUAGES}
+        labelOf={lng => t('language:name', {lng})}
+        chosen={(saving ?? membership).language}
+        onPress={language => save({language})}
+      />
       <FieldError message={error} />
     </Card>
   );

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {formatCount} from '../../../components/basics/Badge';
-import {Chip} from '../../../components/basics/Chip';
+import {Chip, Chips} from '../../../components/basics/Chip';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
@@ -24,25 +24,19 @@ function ViewChips({view, setView}: ListChoices): ReactNode {
   const {t} = useTranslation('submissions');
   const count = useRecordCounts().data?.count;
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('list.views')}
-      className="flex-row gap-2">
-      {VIEWS.map(name => (
-        <Chip
-          key={name}
-          role="radio"
-          on="gradient"
-          label={
-            name === 'needsAction' && count
-              ? `${t('list.needsAction')} ${formatCount(count)}`
-              : t(`list.${name}`)
-          }
-          selected={view === name}
-          onPress={() => setView(name)}
-        />
-      ))}
-    </View>
+    <Chips
+      on="gradient"
+      className="flex-nowrap"
+      label={t('list.views')}
+      values={VIEWS}
+      labelOf={name =>
+        name === 'needsAction' && count
+          ? `${t('list.needsAction')} ${formatCount(count)}`
+          : t(`list.${name}`)
+      }
+      chosen={view}
+      onPress={setView}
+    />
   );
 }
 

@@ -71,8 +71,14 @@ export async function changeDeliveries(
   now: Date,
 ): Promise<{submissionId: string}[]> {
   // An arrival that goes at the first attempt is what its timer already counted on.
+  // Nor does an absent device change the plan for someone whom another channel has reached.
   const unforeseen = sql`submission_id = any(array(
-    select submission_id from changed where cause is not null or attempts > 1 or kind <> 'arrival'
+    select submission_id from changed
+    where case when cause = 'device_away' then not exists (
+      select from deliveries other
+      where (other.submission_id, other.occasion, other.member_id) = (changed.submission_id, changed.occasion, changed.member_id)
+        and other.state in ('sent', 'read')
+    ) else cause is not null or attempts > 1 or kind <> 'arrival' end
   ))`;
   const {rows} = await sql<{submissionId: string}>`
     with changed as (${update} returning deliveries.*),

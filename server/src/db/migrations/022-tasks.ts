@@ -65,4 +65,9 @@ create unique index deliveries_once_a_day on deliveries (member_id, day, channel
 
 -- For a serious record that is not chased: its latest change or reminder, and how many reminders it has had since.
 alter table alert_timers add quiet_since timestamptz(3), add quiet_steps integer not null default 0;
+
+-- A database from between 1.0.0 and 1.1.0 has these tables without dormant records.
+alter table alert_timers add if not exists dormancy text;
+alter table alert_sweeps alter revision drop not null;
+alter table reassignments add if not exists inherited boolean not null default false;
 `;

@@ -189,7 +189,7 @@ describe('a reply', () => {
 
     await carrier.textFrom(leader.phone!, `sí ${code}`);
     expect((await textTo(leader, 1)).text).toBe(
-      `Confirmado. Ahora te encargas del informe Hazard de Río Ōhau. ${server.url}/app/submissions/${id}`,
+      `Confirmado. Ahora te encargas del informe Hazard #1 de Río Ōhau. ${server.url}/app/submissions/${id}`,
     );
     await carrier.textFrom(leader.phone!, `I’ll take ${code} 👍`);
     expect((await textTo(leader, 2)).text).toMatch(/^Ya te encargas/);

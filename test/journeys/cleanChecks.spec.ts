@@ -1,4 +1,4 @@
-import {cutNetwork, expect, expectAccessible, test} from '../support/browser';
+import {expect, expectAccessible, test} from '../support/browser';
 import {ALL_PASS, PIN_FAILS, PRE_START} from '../support/preStart';
 import {question} from '../support/steps/forms';
 import {
@@ -92,8 +92,8 @@ test('the day’s count starts again at midnight, with no report to prompt it', 
   await page.reload();
   await expect(buttonOf(page, '1 Filed today')).toBeVisible();
   await expectConnection(page, 'Live');
-  // Or the server would put the device's clock right.
-  await cutNetwork(page);
+  // A new token would put the device's clock right.
+  await page.route('**/auth/refresh', () => {});
   await page.clock.setSystemTime(server.clock.now().getTime() + 25 * 3600_000);
   await page.clock.runFor(20_000);
   await expect(buttonOf(page, '0 Filed today')).toBeVisible();

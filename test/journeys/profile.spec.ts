@@ -26,7 +26,7 @@ test('a worker changes their details and opt-ins, and is told when one is not sa
 }) => {
   const page = await openAs(worker);
   await openProfile(page);
-  await expect(page.getByText('Critical alerts always come')).toBeVisible();
+  await expect(page.getByText('Critical alerts are sent even')).toBeVisible();
   await expect(buttonOf(page, 'Admin')).toBeHidden();
   await expectAccessible(page);
 

@@ -54,12 +54,14 @@ test('a worker takes back a report that was queued by mistake', async ({
     page.getByRole('heading', {name: '1 report in your outbox'}),
   ).toBeInViewport({ratio: 1});
 
+  await expect(unsent).toHaveCount(1);
   await unsent.click();
   await tap(page, 'Outbox');
   await expect(page).toHaveTitle('Outbox • Crewline');
   await tap(page, 'Take back');
   await tap(page.getByRole('dialog'), 'Take back');
   await expect(rowOf(page, '1 of 2 answered')).toHaveCount(2);
+  await expect(unsent).toHaveCount(0);
 
   await restoreNetwork(page);
   await rowOf(page, 'Wrong site').click();
@@ -78,12 +80,12 @@ test('a worker takes back a report that was queued by mistake', async ({
       report(page, 'Wrong crew'),
     ]);
     await cutNetwork(page);
-    await unsent.click();
+    await unsent.filter({hasText: 'Wrong crew'}).click();
     await tap(page, 'Take back');
     await tap(page.getByRole('dialog'), 'Take back');
     const pending = page.getByText('Being taken back').filter({visible: true});
     await expect(pending).toHaveCount(1);
-    await expect(buttonOf(page, 'Take back')).toBeHidden();
+    await expect(buttonOf(page, 'Take back')).toHaveCount(0);
     await tap(page, 'Outbox');
     await expect(headingOf(page, 'Outbox')).toBeVisible();
     await expect(pending).toHaveCount(1);

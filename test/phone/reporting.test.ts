@@ -104,6 +104,10 @@ describe.each(PLATFORMS)('on %s', platform => {
         ['touchEnd'],
       ] as const)
         await touchScreen.send('Input.dispatchTouchEvent', {type, touchPoints});
+      // The page draws a stroke's last move from a timer, which fires before this one. No hand reaches Clear sooner.
+      await page.evaluate(
+        `new Promise(done => setTimeout(done, signaturePad.throttle))`,
+      );
     }
 
     await draw();

@@ -1,7 +1,7 @@
 import type {AnswerByType, Answers, LocationAnswer, Position} from './answers';
 import type {Field, FieldType} from './fields';
 
-const EXCERPT_LENGTH = 160;
+const EXCERPT = /^.{0,160}/su;
 
 /** The checked answers to fields of the given types, in the form's order. */
 export function answersOfType<Type extends FieldType>(
@@ -63,10 +63,5 @@ export function excerptOf(
 ): string | null {
   if (isWellbeingForm(fields)) return null;
   const [first] = answersOfType(fields, answers, 'text', 'longText');
-  if (first === undefined) return null;
-  const opening = first.trim().slice(0, EXCERPT_LENGTH * 2);
-  return Array.from(opening)
-    .slice(0, EXCERPT_LENGTH)
-    .join('')
-    .replace(/\s+/g, ' ');
+  return first?.trim().match(EXCERPT)?.[0].replace(/\s+/g, ' ') ?? null;
 }

@@ -122,7 +122,7 @@ export function planRecord(
   };
   const plan = planAlerts(
     directory,
-    {...row, waiting: !filedItself, hops: 0},
+    {waiting: !filedItself, hops: 0, ...row},
     {kind: 'arrival', rules: matched},
     now.getTime(),
   );

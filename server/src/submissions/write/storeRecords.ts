@@ -64,13 +64,14 @@ export async function storeRecords(
   records: readonly PlannedRecord[],
 ): Promise<Map<string, number>> {
   const plans = records.map(({row, words, mediaKeys, occasion, timer}) => ({
-    ...row,
-    contentHash: row.contentHash.toString('hex'),
     words,
     mediaKeys,
     occasion,
     timer,
     signal: recordSignal('submission.created', row, occasion),
+    // Last, since adding to a spread object is several times slower.
+    ...row,
+    contentHash: row.contentHash.toString('hex'),
   }));
   const statement = sql<{id: string; number: number}>`
     with plan as (

@@ -1,7 +1,11 @@
 import DataLoader from 'dataloader';
 
-/** So that a statement which is stuck holds up no other. */
-const LONGEST_GATHERING_MS = 3;
+interface Batching {
+  atOnce: number;
+  maxBatchSize?: number;
+  /** So that a statement which is stuck holds up no other. */
+  longestGatheringMs?: number;
+}
 
 /**
  * Lets calls share a statement. They leave with those of their turn of the event loop, or, while
@@ -9,14 +13,14 @@ const LONGEST_GATHERING_MS = 3;
  */
 export function inBatches<Question, Answer>(
   ask: (questions: readonly Question[]) => Promise<Answer[]>,
-  {atOnce, maxBatchSize}: {atOnce: number; maxBatchSize?: number},
+  {atOnce, maxBatchSize, longestGatheringMs = 3}: Batching,
 ): (question: Question) => Promise<Answer> {
   const gathering = new Set<() => void>();
   let underWay = 0;
 
   function schedule(dispatch: () => void): void {
     if (underWay < atOnce) return void setImmediate(dispatch);
-    const timer = setTimeout(leave, LONGEST_GATHERING_MS);
+    const timer = setTimeout(leave, longestGatheringMs);
     function leave(): void {
       clearTimeout(timer);
       gathering.delete(leave);

@@ -45,7 +45,10 @@ export async function sendSignal(db: Db, signal: Signal): Promise<void> {
   await sql`select ${signalExpression(JSON.stringify(signal))}`.execute(db);
 }
 
-export async function sendSignals(db: Db, signals: Signal[]): Promise<void> {
+export async function sendSignals(
+  db: Db,
+  signals: readonly Signal[],
+): Promise<void> {
   const payloads = signals.map(signal => JSON.stringify(signal));
   await sql`
     select ${signalExpression(sql`payload`)}

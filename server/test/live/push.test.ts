@@ -104,7 +104,10 @@ test('a device that stops reading is dropped, and one that reads goes on', async
   const {id} = await company.submit();
   const message = {...(await reading.next('push')), body: 'x'.repeat(7000)};
   const push = () =>
-    server.pushSender.send({memberId: company.leader.id, message});
+    server.pushSender.send({
+      memberId: company.leader.id,
+      message: {...message, deliveryId: crypto.randomUUID()},
+    });
 
   stuck.socket.pause();
   // A paused socket learns that it was dropped only when it writes.
@@ -114,6 +117,7 @@ test('a device that stops reading is dropped, and one that reads goes on', async
     round++
   ) {
     await Promise.all(Array.from({length: 10}, push));
+    for (let heard = 0; heard < 10; heard++) await reading.next('push');
     stuck.send({type: 'ping'});
   }
   stuck.socket.resume();

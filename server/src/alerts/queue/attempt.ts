@@ -1,5 +1,6 @@
 import type {Channel} from '@crewline/domain';
 import {secondsAfter} from '../../clock';
+import {inBatches} from '../../db/batches';
 import type {Services} from '../../services';
 import {CHANNEL_TABLE, handOver} from '../channels/channels';
 import {RateLimited, SendFailure} from '../channels/sendFailure';
@@ -21,12 +22,17 @@ export interface Tally {
   answer(channel: Channel, failure: SendFailure | null): void;
 }
 
-/** Makes one attempt at each claim, and reports each as soon as it has ended. */
-export async function attemptAll(
+/** A send under way, or a text that has still to be admitted. */
+interface Start {
+  sending?: Promise<void>;
+  text?: ReadyAlert;
+}
+
+/** Gives what makes one attempt at each claim, and reports each as soon as it has ended. */
+export function createAttempts(
   services: Services,
-  claims: Claim[],
   tally: Tally,
-): Promise<void> {
+): (claims: Claim[]) => Promise<void> {
   const {clock, log, mailer, jwtSecret} = services;
 
   function settle(claim: Claim, failure: SendFailure | null): void {
@@ -56,19 +62,13 @@ export async function attemptAll(
     for (const claim of carried) settle(claim, failure);
   }
 
-  const sends: Promise<void>[] = [];
-  const texts: ReadyAlert[] = [];
+  const sendAlone = (claim: Claim, message: AlertMessage): Start => ({
+    sending: send(claim.channel, [claim], () =>
+      CHANNEL_TABLE[claim.channel].send(services, message),
+    ),
+  });
 
-  function sendAlone(claim: Claim, message: AlertMessage): void {
-    const {channel} = claim;
-    sends.push(
-      send(channel, [claim], () =>
-        CHANNEL_TABLE[channel].send(services, message),
-      ),
-    );
-  }
-
-  async function begin(claim: Claim): Promise<void> {
+  async function begin(claim: Claim): Promise<Start | void> {
     const {id, channel} = claim;
     if (claim.exhausted) {
       const cutShort = 'The server stopped during the last attempt.';
@@ -77,7 +77,7 @@ export async function attemptAll(
     if (claim.sealedMail) {
       const mail = claim.isLive && unseal(jwtSecret, id, claim.sealedMail);
       if (!mail) return settle(claim, new SendFailure('not_needed'));
-      return void sends.push(send(channel, [claim], () => mailer.send(mail)));
+      return {sending: send(channel, [claim], () => mailer.send(mail))};
     }
     if (claim.submissionId === null) {
       const message = (await prepareFollowUps(services, [id]))(id);
@@ -87,22 +87,35 @@ export async function attemptAll(
     }
     const alert = await prepareAlert(services, claim);
     if (alert instanceof SendFailure) return settle(claim, alert);
-    if (channel === 'sms') return void texts.push({...claim, ...alert});
-    sendAlone(claim, alert.message);
+    return channel === 'sms'
+      ? {text: {...claim, ...alert}}
+      : sendAlone(claim, alert.message);
   }
 
-  async function beginTexts(): Promise<void> {
-    const {going, held} = await admitTexts(services, texts);
-    for (const {alert, until} of held) putOff(alert, until);
-    for (const {alerts, message} of going)
-      sends.push(
+  // Admissions take turns on one lock, so those that would wait there share the next turn.
+  const beginTexts = inBatches(
+    async (lists: readonly ReadyAlert[][]) => {
+      const {going, held} = await admitTexts(services, lists.flat());
+      for (const {alert, until} of held) putOff(alert, until);
+      const sends = going.map(({alerts, message}) =>
         send('sms', alerts, () => CHANNEL_TABLE.sms.send(services, message)),
       );
-  }
+      return lists.map(() => sends);
+    },
+    {atOnce: 1, longestGatheringMs: 100},
+  );
 
-  const leaveToLease = (err: unknown): void =>
-    log.warn({err}, 'Could not write an alert, and will try again');
-  await Promise.all(claims.map(claim => begin(claim).catch(leaveToLease)));
-  if (texts.length > 0) await beginTexts().catch(leaveToLease);
-  await Promise.all(sends);
+  const leaveToLease = (err: unknown): undefined =>
+    void log.warn({err}, 'Could not write an alert, and will try again');
+
+  return async claims => {
+    const starts = await Promise.all(
+      claims.map(claim => begin(claim).catch(leaveToLease)),
+    );
+    const sends = starts.flatMap(start => start?.sending ?? []);
+    const texts = starts.flatMap(start => start?.text ?? []);
+    if (texts.length > 0)
+      sends.push(...((await beginTexts(texts).catch(leaveToLease)) ?? []));
+    await Promise.all(sends);
+  };
 }

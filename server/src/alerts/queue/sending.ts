@@ -5,7 +5,7 @@ import type {Services} from '../../services';
 import {noteChannel} from '../channels/health';
 import type {SendFailure} from '../channels/sendFailure';
 import {signalHistories} from '../history';
-import {attemptAll, type Tally} from './attempt';
+import {createAttempts, type Tally} from './attempt';
 import {claimDeliveries, LEASE_SECONDS, renewLeases, type Claim} from './claim';
 import {createMailPace} from './mailPace';
 import {recordOutcomes, type Outcome} from './outcomes';
@@ -43,6 +43,7 @@ export function createSending(
     },
   };
 
+  const attemptAll = createAttempts(services, tally);
   const sharing = createSlotSharing(services, tally.mailPace);
 
   async function record(): Promise<void> {
@@ -72,7 +73,7 @@ export function createSending(
       .map(({channel}) => channel);
     sharing.noteServed(claims);
     for (const one of claims) underWay.set(one.id, one);
-    const batch = attemptAll(services, claims, tally).then(() => {
+    const batch = attemptAll(claims).then(() => {
       batches.delete(batch);
       // Any that could not even be written.
       for (const one of claims)
@@ -94,7 +95,7 @@ export function createSending(
     claim,
   );
   const recording = loops.create(
-    {name: 'record what was sent', everyMs: 1000, restMs: 10},
+    {name: 'record what was sent', everyMs: 1000, restMs: 50},
     record,
   );
   const announcing = loops.create(

@@ -158,7 +158,7 @@ describe('a waiting record', () => {
     expect((await detailOf(company, record)).nextAlert).toBeNull();
 
     await ok(act(company.leader, record, 'escalate'));
-    server.clock.advance({minutes: 30});
+    await pass(server, {minutes: 30});
     await expectTold(record, [
       'arrival Jo Park: email',
       'arrival Mere Hall: email',

@@ -13,7 +13,7 @@ export interface MovableClock extends Clock {
 }
 
 /** Runs with real time, and jumps when told to. */
-export function createMovableClock(): MovableClock {
+export function createMovableClock(onJump?: () => void): MovableClock {
   let offsetMs = 0;
   let skippedMs = 0;
   return {
@@ -23,9 +23,11 @@ export function createMovableClock(): MovableClock {
       const ms = (seconds + 60 * (minutes + 60 * (hours + 24 * days))) * 1000;
       offsetMs += ms;
       skippedMs += ms;
+      onJump?.();
     },
     set(time) {
       offsetMs = new Date(time).getTime() - Date.now();
+      onJump?.();
     },
   };
 }

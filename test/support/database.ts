@@ -11,8 +11,15 @@ export async function createScratchDatabase(
   purpose = 'test',
 ): Promise<ScratchDatabase> {
   const name = `crewline_${purpose}_${randomBytes(6).toString('hex')}`;
+  const url = await createDatabase(name);
+  // No test crashes PostgreSQL, so none needs its commits to wait for the disk.
+  if (purpose === 'test')
+    await runStatement(
+      databaseUrl('postgres'),
+      `alter database ${name} set synchronous_commit = off`,
+    );
   return {
-    url: await createDatabase(name),
+    url,
     async drop() {
       await runStatement(
         databaseUrl('postgres'),

@@ -24,7 +24,7 @@ export interface TestServer {
   /** Records, and also passes each push to `/live`. */
   pushSender: RecordingSender<Push>;
   anonymous: HttpClient;
-  /** Starts the work that the server does every second, without that wait. */
+  /** Starts the work that the server does every second, without that wait. So does moving the clock. */
   tick(): void;
   /** A new server on the same port and database, with nothing kept in memory. */
   restart(whileDown?: () => unknown): Promise<void>;
@@ -42,18 +42,18 @@ export async function startTestServer(
 
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
+  let ticking: Loop[] = [];
+  const tick = (): void => ticking.forEach(loop => loop.wake());
   const parts = {
     database,
     jwtSecret: crypto.randomUUID(),
-    clock: createMovableClock(),
+    clock: createMovableClock(tick),
     mailer: createRecordingSender<Mail>(),
     smsSender: createRecordingSender<Sms>(),
     pushSender: createRecordingSender<Push>(
       createLivePushSender(database.db).send,
     ),
   };
-
-  let ticking: Loop[] = [];
 
   async function listen(): Promise<FastifyInstance> {
     const log = overrides.log ?? pino({level: 'error'});
@@ -82,7 +82,7 @@ export async function startTestServer(
     url,
     app: await listen(),
     anonymous: createHttpClient(url),
-    tick: () => ticking.forEach(loop => loop.wake()),
+    tick,
     async restart(whileDown) {
       await server.app.close();
       await whileDown?.();

@@ -83,8 +83,18 @@ async function startScene({expect, onTestFinished}: TestContext) {
         .selectFrom('deliveries')
         .select('state')
         .where('state', '!=', 'sent');
+      // A process's clock cannot be moved, so the leases and retries that the faults left are aged.
+      const age = sql`
+        update deliveries set due_at = due_at - interval '2 seconds'
+        where id in (
+          select id from deliveries where state = 'pending' and tried_at < ${new Date()}
+          for update skip locked
+        )`;
       await expect
-        .poll(() => unsent.execute(), {timeout: 55_000, interval: 500})
+        .poll(() => age.execute(db).then(() => unsent.execute()), {
+          timeout: 55_000,
+          interval: 100,
+        })
         .toEqual([]);
 
       const rows = await db
@@ -107,8 +117,7 @@ async function startScene({expect, onTestFinished}: TestContext) {
   };
 }
 
-// Side by side, so that the lease on unfinished alerts is waited out once.
-describe.concurrent('two servers under load', {timeout: 180_000}, () => {
+describe('two servers under load', {timeout: 180_000}, () => {
   test('each is killed in turn while it is sending alerts', async context => {
     const {expect} = context;
     const scene = await startScene(context);

@@ -1,18 +1,31 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
+/** Where modules are shared, `vi.mock` misses those already loaded, and outlasts its file. */
+const MOCKING = ['app/test/core.test.ts'];
+
 export default defineConfig({
   test: {
-    include: ['{app,domain,server}/test/**/*.test.ts', 'test/**/*.test.ts'],
-    // These need programs or bundles that `npm test` does not ask for.
-    exclude: [
-      'test/kannel/**',
-      'test/nginx/**',
-      'test/backup/**',
-      'test/phone/**',
+    projects: [
+      {extends: true, test: {name: 'isolated', include: MOCKING}},
+      {
+        extends: true,
+        test: {
+          name: 'shared',
+          include: [
+            '{app,domain,server}/test/**/*.test.ts',
+            'test/**/*.test.ts',
+          ],
+          exclude: [
+            ...MOCKING,
+            // These need programs or bundles that `npm test` does not ask for.
+            'test/{backup,kannel,nginx,phone}/**',
+          ],
+          // No module holds state, and loading the server anew for each file would take a third of the run.
+          isolate: false,
+        },
+      },
     ],
-    // No module holds state, and loading the server anew for each file would take a third of the run.
-    isolate: false,
     unstubEnvs: true,
     // Each worker's servers take their share of PostgreSQL's 100 connections.
     maxWorkers: Math.min(3, availableParallelism()),

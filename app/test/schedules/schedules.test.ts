@@ -1,4 +1,4 @@
-import {hash, pbkdf2Sync, randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {
   mediaKeysOf,
   type FieldInput,
@@ -8,7 +8,7 @@ import {
 } from '@crewline/domain';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import {afterAll, beforeAll, expect, test, vi} from 'vitest';
+import {afterAll, beforeAll, expect, test} from 'vitest';
 import {ok} from '../../../test/support/http';
 import {makeJpeg, makePhoto, makePng} from '../../../test/support/images';
 import {addOrganisation, reportOf} from '../../../test/support/organisation';
@@ -21,16 +21,6 @@ import {
 } from './playSchedule';
 import type {PlayedTask} from './playTask';
 import {schedules, type Schedule} from './schedule';
-
-// The same hashes from Node's own code, since PINs would otherwise take much of a schedule's time.
-vi.mock('@noble/hashes/pbkdf2.js', () => ({
-  pbkdf2Async: async (
-    _hash: unknown,
-    pin: string,
-    salt: string,
-    {c}: {c: number},
-  ) => pbkdf2Sync(pin, salt, c, 32, 'sha256'),
-}));
 
 const SCHEDULES = Number(process.env.OUTBOX_SCHEDULES ?? 60);
 const SEED = Number(process.env.OUTBOX_SEED ?? 1);

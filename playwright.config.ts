@@ -2,6 +2,15 @@ import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {chromiumOptions} from './test/support/browser/chromium';
 
+/** A journey's page lives for seconds, which repays little of V8's optimising and collecting. */
+const V8_FLAGS = [
+  '--invocation-count-for-maglev=10000',
+  '--invocation-count-for-turbofan=100000',
+  '--single-threaded-gc',
+  '--min-semi-space-size=16',
+  '--initial-old-space-size=128',
+];
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
@@ -15,7 +24,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(`--js-flags=${V8_FLAGS.join(' ')}`),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -53,7 +53,7 @@ function findChromium(): string {
 }
 
 /** The installed Chromium or Chrome, unable to look up any host but this machine. */
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -61,6 +61,7 @@ export function chromiumOptions(): LaunchOptions {
       '--disable-gpu',
       `--disable-features=${FEATURES_OFF.join()}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ...moreArgs,
     ],
   };
 }

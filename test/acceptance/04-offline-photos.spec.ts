@@ -12,9 +12,10 @@ import {
 
 test('Acceptance check 4: a report with two photos queues offline, outlives a reload, and reaches the leader', async ({
   openAs,
+  openInstalled,
   company,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   await openForm(page, 'Hazard');
   await cutNetwork(page);
   await answerBox(page, 'What is the hazard?').fill('Slip across the track');

@@ -15,10 +15,11 @@ test('Acceptance check 6: a low wellbeing score reaches the leader by push, emai
   smtp,
   company,
   openAs,
+  openInstalled,
 }) => {
   const {leader, worker} = company;
   await addWellbeingRule(company, 'low');
-  const leaderPage = await openAs(leader, WITH_PUSH);
+  const leaderPage = await openInstalled(leader, WITH_PUSH);
   await waitUntilRegistered(server, leader);
 
   const report = await checkIn(await openAs(worker), worker, /2.*Low/);

@@ -15,11 +15,12 @@ test('Acceptance check 7: a leader who opted out of text gets the push and the e
   smtp,
   company,
   openAs,
+  openInstalled,
 }) => {
   const {leader, worker} = company;
   await addWellbeingRule(company, 'medium');
   await ok(leader.org.patch(`/members/${leader.id}`, {optIn: {sms: false}}));
-  const leaderPage = await openAs(leader, WITH_PUSH);
+  const leaderPage = await openInstalled(leader, WITH_PUSH);
   await waitUntilRegistered(server, leader);
 
   const report = await checkIn(await openAs(worker), worker, /1.*Awful/);

@@ -83,7 +83,7 @@ test('a push shows once, and a tap reaches an open app or starts a closed one', 
 });
 
 test('a real alert, tapped after the app has closed, opens its submission', async ({
-  openAs,
+  openInstalled,
   company,
   server,
 }) => {
@@ -93,7 +93,9 @@ test('a real alert, tapped after the app has closed, opens its submission', asyn
     channels: ['push'],
     recipientRoles: ['leader'],
   });
-  const page = await openAs(company.leader, {permissions: ['notifications']});
+  const page = await openInstalled(company.leader, {
+    permissions: ['notifications'],
+  });
   const worker = page.context().serviceWorkers()[0]!;
   const tokens = server.database.db
     .selectFrom('pushTokens')

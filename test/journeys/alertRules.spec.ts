@@ -143,7 +143,7 @@ test('an admin changes the times and channels of the chase', async ({
 test('an admin learns of failed deliveries, resends one group, dismisses another and tests each channel', async ({
   server,
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {admin, leader, regionManager} = company;
   const setPhone = (phone: string | null): Promise<unknown> =>
@@ -158,7 +158,7 @@ test('an admin learns of failed deliveries, resends one group, dismisses another
     recipientRoles: ['leader'],
     recipientMemberIds: [regionManager.id],
   });
-  const page = await openAs(admin, WITH_PUSH);
+  const page = await openInstalled(admin, WITH_PUSH);
   await waitUntilRegistered(server, admin);
   await company.submit();
   await company.submit();

@@ -79,10 +79,13 @@ test('silence climbs the tree on screen, until someone takes the report', async 
 test('a banner stays until push is allowed, and only a push that was shown counts as sent', async ({
   server,
   company,
-  openAs,
+  openInstalled,
 }) => {
   await pushToLeaders(company);
-  const page = await openAs(company.leader, {permissions: [], path: 'alerts'});
+  const page = await openInstalled(company.leader, {
+    permissions: [],
+    path: 'alerts',
+  });
   const banner = page
     .getByRole('status')
     .filter({hasText: 'Email and text alerts still apply'});
@@ -122,12 +125,12 @@ test('a banner stays until push is allowed, and only a push that was shown count
 
 test('notices say only what reaches a leader with her own settings', async ({
   company: {leader},
-  openAs,
+  openInstalled,
 }) => {
   const set = (change: object): Promise<unknown> =>
     ok(leader.org.patch(`/members/${leader.id}`, change));
-  const denied = await openAs(leader, {permissions: [], path: 'alerts'});
-  const allowed = await openAs(leader, {...WITH_PUSH, path: 'alerts'});
+  const denied = await openInstalled(leader, {permissions: [], path: 'alerts'});
+  const allowed = await openInstalled(leader, {...WITH_PUSH, path: 'alerts'});
 
   for (const [change, withoutPush, whenClosed] of [
     [
@@ -166,7 +169,7 @@ test('notices say only what reaches a leader with her own settings', async ({
 test('a tapped push opens its report, also from a closed app and in another organisation', async ({
   server,
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {db} = server.database;
   const other = await addCompany(server);
@@ -177,7 +180,7 @@ test('a tapped push opens its report, also from a closed app and in another orga
     .execute();
   await renewRevision(db, other.id);
   await Promise.all([company, other].map(pushToLeaders));
-  let page = await openAs(company.leader, WITH_PUSH);
+  let page = await openInstalled(company.leader, WITH_PUSH);
   const device = page.context();
   await rowOf(page, 'Kauri Forestry').first().click();
   await waitUntilRegistered(server, company.leader);
@@ -203,11 +206,11 @@ test('a tapped push opens its report, also from a closed app and in another orga
 test("the next person on a device sees none of the last one's pushes", async ({
   server,
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {leader, worker} = company;
   await pushToLeaders(company);
-  const page = await openAs(leader, WITH_PUSH);
+  const page = await openInstalled(leader, WITH_PUSH);
   await waitUntilRegistered(server, leader);
   const first = await company.submit();
   await expect

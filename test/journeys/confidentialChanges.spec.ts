@@ -29,10 +29,10 @@ async function sendHazardsTo(
 
 test('a draft that was called confidential stays so, though its form stops being while it is queued', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {team} = await addPeopleTeam(company);
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   await tap(page, 'Hazard');
   await answerBox(page, 'What is the hazard?').fill('Jo shouts at us');
   await sendHazardsTo(company, team);

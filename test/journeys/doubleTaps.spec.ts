@@ -22,7 +22,7 @@ type Send = (
 ) => Promise<string>;
 
 const test = base.extend<{send: Send}>({
-  async send({server, company, openAs}, provide) {
+  async send({server, company, openInstalled}, provide) {
     test.slow();
     const {id: formId} = await company.addForm({
       name: 'Check-in',
@@ -52,7 +52,7 @@ const test = base.extend<{send: Send}>({
       answers: {what: 'Washout', photos},
     });
     await provide(async (person, tour, device) => {
-      const page = await openAs(person, device);
+      const page = await openInstalled(person, device);
       await takeTour(tour, {page, server, company, formId, recordId});
       return recordId;
     });

@@ -144,11 +144,11 @@ test('with storage full the form stays open and says so, and nothing is lost', a
 });
 
 test('a cold start with no signal, a month later, opens forms and queues a report', async ({
-  openAs,
+  openInstalled,
   company,
   server,
 }) => {
-  const earlier = await openAs(company.worker);
+  const earlier = await openInstalled(company.worker);
   const device = earlier.context();
   await openForm(earlier, 'Hazard');
   await cutNetwork(earlier);

@@ -29,6 +29,7 @@ test('a report made with no signal goes from the field to the leader and on to t
   company,
   server,
   openAs,
+  openInstalled,
 }) => {
   await company.addRule({
     templateId: company.hazard.id,
@@ -38,8 +39,8 @@ test('a report made with no signal goes from the field to the leader and on to t
     recipientRoles: ['leader'],
   });
   const [worker, leader, manager] = await Promise.all([
-    openAs(company.worker),
-    openAs(company.leader, {permissions: ['notifications']}),
+    openInstalled(company.worker),
+    openInstalled(company.leader, {permissions: ['notifications']}),
     openAs(company.regionManager, {viewport: DESK}),
   ]);
   for (const page of [leader, manager]) {

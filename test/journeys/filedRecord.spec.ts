@@ -37,7 +37,7 @@ function watchPaper(
 
 test('base filters, exports and prints a record with every kind of answer, from another time zone', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {worker, units} = company;
   const form = await company.addForm({
@@ -70,7 +70,7 @@ test('base filters, exports and prints a record with every kind of answer, from 
   });
   await actElsewhere(company.leader, record, 'escalate', 'Notifiable');
   await company.submit();
-  const page = await openAs(company.baseManager, {
+  const page = await openInstalled(company.baseManager, {
     viewport: DESK,
     timezoneId: 'America/Los_Angeles',
     colorScheme: 'dark',

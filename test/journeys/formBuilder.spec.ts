@@ -31,10 +31,10 @@ async function formNamed(admin: TestPerson, name: string): Promise<Template> {
 }
 
 test('each bad value gets a message beside its cause, and nothing typed is lost', async ({
-  openAs,
+  openInstalled,
   company,
 }) => {
-  const page = await openAs(company.admin, {
+  const page = await openInstalled(company.admin, {
     viewport: SMALL_PHONE,
     path: 'admin/forms',
   });

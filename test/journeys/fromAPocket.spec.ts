@@ -19,9 +19,9 @@ async function queuedKeys(page: Page): Promise<string[]> {
 
 test('a report with a photo goes with every page closed, and its author stays signed in', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   await loseSignal(page);
   await reportHazard(page, 'Slip across the track', [await makePhoto('near')]);
   await expect(cardOf(page)).toContainText('tries only a few times');
@@ -46,9 +46,9 @@ test('a report with a photo goes with every page closed, and its author stays si
 
 test('a page that is frozen in the middle of sending leaves it to the worker', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   // Holds the page's first upload, and until then keeps the worker from sending it instead.
   const upload = await page.evaluateHandle(async lockName => {
     const state: {letThrough?(): void} = {};
@@ -96,10 +96,10 @@ test('a page that is frozen in the middle of sending leaves it to the worker', a
 test('with Background Sync blocked, or missing, Home says to keep Crewline open', async ({
   browser,
   company,
-  openAs,
+  openInstalled,
   server,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   const session = await page.context().newCDPSession(page);
   const {targetInfo} = await session.send('Target.getTargetInfo');
   const settings = await browser.newBrowserCDPSession();
@@ -129,10 +129,10 @@ test('with Background Sync blocked, or missing, Home says to keep Crewline open'
 
 test('a queued report outlives the clearing of site data under its page, and its lost photo is told', async ({
   company,
-  openAs,
+  openInstalled,
   server,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   await loseSignal(page);
   await reportHazard(page, 'Hung-up tree', [await makePhoto('near')]);
   await expect(cardOf(page)).toBeVisible();

@@ -28,12 +28,14 @@ async function takeOver(page: Page, from: string): Promise<void> {
 
 test('a manager takes a record over, but only from the person whom they saw with it', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {leader, regionManager, baseManager} = company;
   const report = await company.submit();
   await actElsewhere(leader, report, 'acknowledge');
-  const page = await openAs(regionManager, {path: `submissions/${report.id}`});
+  const page = await openInstalled(regionManager, {
+    path: `submissions/${report.id}`,
+  });
   await expect(progressOf(page, 'Jo Park has it')).toBeVisible();
   await buttonOf(page, 'Take over').waitFor();
   await expectAccessible(page);

@@ -105,6 +105,7 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
   server,
   company,
   openAs,
+  openInstalled,
 }) => {
   const {leader, baseManager} = company;
   const weekAgo = new Date(server.clock.now().getTime() - 8.5 * 86_400_000);
@@ -120,7 +121,7 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
     {answers: {what: 'Rut at gate 3'}},
     {filedItself: true, waitingSince: null, answers: {what: 'Clean check'}},
   ]);
-  const page = await openAs(baseManager, {viewport: DESK});
+  const page = await openInstalled(baseManager, {viewport: DESK});
   const serious = page
     .getByRole('group', {name: 'Serious and open'})
     .getByRole('button');

@@ -20,12 +20,12 @@ import {
 
 test('a leader with no signal acts in order, and keeps their note when they lose a race', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {leader, regionManager} = company;
   const won = await company.submit({answers: {what: 'Frayed strop'}});
   const lost = await company.submit({answers: {what: 'Hung-up tree'}});
-  const page = await openAs(leader);
+  const page = await openInstalled(leader);
   await openList(page);
   await rowOf(page, 'Frayed strop').waitFor();
   await cutNetwork(page);

@@ -27,7 +27,7 @@ import {tap} from '../support/steps/forms';
 test('a pasted list of addresses gets a result for each', async ({
   company: {admin, worker},
   server: {mailer, anonymous, clock},
-  openAs,
+  openInstalled,
 }) => {
   const [ana, li, sam] = [
     newAddress('ana'),
@@ -35,7 +35,7 @@ test('a pasted list of addresses gets a result for each', async ({
     newAddress('sam'),
   ];
   const pasted = `Ruiz, Ana <${ana}>; ${ana.toUpperCase()}\n${li}\t${worker.email}, sam.example.com`;
-  const page = await openAs(admin, {viewport: DESK});
+  const page = await openInstalled(admin, {viewport: DESK});
   const box = boxOf(page, 'Email addresses');
   const results = page.getByRole('dialog').getByRole('group');
   await openAdmin(page, 'Members');

@@ -30,11 +30,11 @@ const entry = (page: Page, text: string): Locator =>
 
 test('a worker follows a report from the outbox to the person who has it', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {leader, worker} = company;
   await ok(leader.org.patch(`/members/${leader.id}`, {phone: null}));
-  const page = await openAs(worker);
+  const page = await openInstalled(worker);
   await loseSignal(page);
   await reportHazard(page, 'Slip above the landing', [
     await makeJpeg(),
@@ -82,9 +82,9 @@ test('a worker follows a report from the outbox to the person who has it', async
 
 test('a lost photo, a refusal and a damaged entry each have a way out', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   await loseSignal(page);
   await reportHazard(page, 'Cut short');
   const key = (await callStore<string[]>(page, 'storage', 'getAllKeys')).find(
@@ -144,10 +144,12 @@ test('a lost photo, a refusal and a damaged entry each have a way out', async ({
 
 test('an unsent action is not called a report, and an unreadable outbox is not called empty', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const report = await company.submit();
-  const page = await openAs(company.leader, {path: `submissions/${report.id}`});
+  const page = await openInstalled(company.leader, {
+    path: `submissions/${report.id}`,
+  });
   await buttonOf(page, 'Close').waitFor();
   await cutNetwork(page);
   await actWithNote(page, 'Close', 'Filled it in');

@@ -28,7 +28,7 @@ const ITEMS = Array.from({length: 20}, (_, index): FieldInput => ({
 }));
 
 test('with no signal, a failed check gives its advice, asks what is wrong, and still says so after Submit', async ({
-  openAs,
+  openInstalled,
   company,
 }) => {
   await company.addForm({
@@ -46,7 +46,7 @@ test('with no signal, a failed check gives its advice, asks what is wrong, and s
       },
     ],
   });
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   const choose = (label: string, name: string): Promise<void> =>
     question(page, label).getByRole('radio', {name}).click();
   const fault = question(page, 'What is wrong?');

@@ -22,9 +22,9 @@ import {buttonOf} from '../support/steps/submissions';
 
 test('a worker changes their details and opt-ins, and is told when one is not saved', async ({
   company: {worker},
-  openAs,
+  openInstalled,
 }) => {
-  const page = await openAs(worker);
+  const page = await openInstalled(worker);
   await openProfile(page);
   await expect(page.getByText('Critical alerts are sent even')).toBeVisible();
   await expect(buttonOf(page, 'Admin')).toBeHidden();

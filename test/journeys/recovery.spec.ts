@@ -37,9 +37,9 @@ async function reportOffline(page: Page, text: string): Promise<void> {
 
 test('a worker takes back a report that was queued by mistake', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
-  const page = await openAs(company.worker, {
+  const page = await openInstalled(company.worker, {
     viewport: {width: 360, height: 568},
   });
   await reportOffline(page, 'Wrong site');
@@ -125,12 +125,13 @@ test('Home names who was reached, and says when nobody was', async ({
 test('a deactivated worker copies a refused report, and an admin hears of it', async ({
   company,
   openAs,
+  openInstalled,
 }) => {
   const {admin, worker} = company;
   const setActive = (active: boolean) =>
     ok(admin.org.patch(`/members/${worker.id}`, {active}));
   const desk = await openAs(admin);
-  const page = await openAs(worker, {
+  const page = await openInstalled(worker, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await reportOffline(page, 'Fumes in the pump shed');
@@ -204,7 +205,7 @@ test('after a restore one report goes again, and one moves off a version that wa
 
 test('a report whose form and unit a restore took moves to ones that are there', async ({
   company,
-  openAs,
+  openInstalled,
   server,
 }) => {
   const {admin, worker, units} = company;
@@ -215,7 +216,7 @@ test('a report whose form and unit a restore took moves to ones that are there',
     unitIds: [yard],
     fields: [{...WHAT, key: 'other'}],
   });
-  const page = await openAs(worker);
+  const page = await openInstalled(worker);
   await buttonOf(page, 'Yard check').waitFor();
   await cutNetwork(page);
   await report(page, 'Oil by the gate', 'Yard check');

@@ -19,13 +19,13 @@ import {
 
 test('a leader finds a closed report by its words, its note or its number, and with no signal', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const submit = (what: string) => company.submit({answers: {what}});
   const forklift = await submit('<b>Forklift</b> EX-07 hit the camión');
   await actElsewhere(company.leader, forklift, 'close', 'Mirror fitted');
   await submit('Fork in the track is unmarked');
-  const page = await openAs(company.leader);
+  const page = await openInstalled(company.leader);
   const rows = rowOf(page, /#\d/);
   const marked = page.getByTestId('matched');
   await openList(page);
@@ -86,11 +86,13 @@ test('a leader finds a closed report by its words, its note or its number, and w
 
 test('Open holds what someone has, mine is one tap away, and an unsent Acknowledge counts', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const slip = await company.submit({answers: {what: 'Slip on the bank'}});
   await company.submit({answers: {what: 'Frayed strop'}});
-  const page = await openAs(company.leader, {path: 'submissions?view=open'});
+  const page = await openInstalled(company.leader, {
+    path: 'submissions?view=open',
+  });
   const rows = rowOf(page, /#\d/);
   const view = (name: string) => page.getByRole('radio', {name}).click();
   await expect(page.getByText('Nobody has anything open')).toBeVisible();

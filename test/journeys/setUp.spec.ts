@@ -14,15 +14,12 @@ import {
 import {tap} from '../support/steps/forms';
 
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const server = await startTestServer({clientFolder, smsSender: null});
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker'},
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  async server({}, provide) {
+    const server = await startTestServer({clientFolder, smsSender: null});
+    await provide(server);
+    await server.stop();
+  },
 });
 
 const goHome = (page: Page): Promise<void> =>

@@ -39,10 +39,10 @@ const [PIN, OTHER_PIN] = ['2580', '7391'];
 test('a report that is queued at sign-out goes under its author, unseen by the next person', async ({
   company,
   server,
-  openAs,
+  openInstalled,
 }) => {
   const {worker, leader} = company;
-  const tablet = await openAs(worker);
+  const tablet = await openInstalled(worker);
   await openForm(tablet, 'Hazard');
   await cutNetwork(tablet);
   await answerBox(tablet, 'What is the hazard?').fill('Frayed winch rope');
@@ -71,7 +71,7 @@ test('a report that is queued at sign-out goes under its author, unseen by the n
 test('three people report on one tablet with no signal, and it sends for all of them while locked', async ({
   company,
   server,
-  openAs,
+  openInstalled,
 }) => {
   const add = (name: string) =>
     company.addPerson(name, [['worker', company.units.crew]]);
@@ -80,7 +80,7 @@ test('three people report on one tablet with no signal, and it sends for all of 
     {person: await add('Ana Ruiz'), pin: OTHER_PIN, what: 'Loose handrail'},
     {person: await add('Li Wen'), pin: '4682', what: 'Diesel on the steps'},
   ];
-  const tablet = await openAs(company.worker);
+  const tablet = await openInstalled(company.worker);
   await startSharing(tablet, PIN);
   for (const {person, pin} of crew.slice(1)) {
     await addSomeone(tablet, server, person, pin);
@@ -117,9 +117,9 @@ test('three people report on one tablet with no signal, and it sends for all of 
 test('a locked tablet says what its reports wait for', async ({
   company: {worker},
   server,
-  openAs,
+  openInstalled,
 }) => {
-  const tablet = await openAs(worker);
+  const tablet = await openInstalled(worker);
   await tablet.evaluate('delete ServiceWorkerRegistration.prototype.sync');
   await loseSignal(tablet);
   await reportHazard(tablet, 'Frayed winch rope');
@@ -202,9 +202,9 @@ test('a form that is being built comes back after a lock, to a PIN from the keyb
 test('five wrong PINs, across a reload, need a full sign-in and lose nothing', async ({
   company: {worker},
   server,
-  openAs,
+  openInstalled,
 }) => {
-  const tablet = await openAs(worker);
+  const tablet = await openInstalled(worker);
   await startSharing(tablet, PIN);
   await cutNetwork(tablet);
   await unlock(tablet, worker, PIN);
@@ -246,7 +246,7 @@ test('five wrong PINs, across a reload, need a full sign-in and lose nothing', a
 test('alerts and links wait for an unlock, and open only what that person may read', async ({
   company,
   server,
-  openAs,
+  openInstalled,
 }) => {
   const {leader, worker} = company;
   const form = await company.addForm({
@@ -259,7 +259,7 @@ test('alerts and links wait for an unlock, and open only what that person may re
     (await ok(leader.org.get(`/submissions/${id}`))).deliveries.find(
       ({channel}: {channel: string}) => channel === 'push',
     );
-  const tablet = await openAs(leader, WITH_PUSH);
+  const tablet = await openInstalled(leader, WITH_PUSH);
   await waitUntilRegistered(server, leader);
   await company.submit({form, answers: {what: 'Cut hand'}});
   await expect.poll(() => notificationsOn(tablet)).toHaveLength(1);

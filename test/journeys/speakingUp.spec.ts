@@ -85,10 +85,12 @@ test('“Which conveyor?” reaches the worker, whose answer reaches the leader'
 
 test('a region manager’s Escalate goes above them, with no signal too', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {id} = await company.submit();
-  const page = await openAs(company.regionManager, {path: `submissions/${id}`});
+  const page = await openInstalled(company.regionManager, {
+    path: `submissions/${id}`,
+  });
   await tap(page, 'Escalate');
   await cutNetwork(page);
 
@@ -114,6 +116,7 @@ test('a complaint about a leader goes round them, and stays off Home and the loc
   company,
   server,
   openAs,
+  openInstalled,
 }) => {
   const team = await company.addUnit('People', company.units.hq);
   const dana = await company.addPerson('Dana Ruiz', [['manager', team]]);
@@ -139,8 +142,8 @@ test('a complaint about a leader goes round them, and stays off Home and the loc
   });
 
   const [worker, reader] = await Promise.all([
-    openAs(company.worker),
-    openAs(dana, {viewport: DESK, ...WITH_PUSH}),
+    openInstalled(company.worker),
+    openInstalled(dana, {viewport: DESK, ...WITH_PUSH}),
   ]);
   await waitUntilRegistered(server, dana);
 

@@ -37,6 +37,7 @@ async function chooseNextYear(page: Page): Promise<void> {
 test('a fitter with no signal fits a guard, sees nothing of the report, and lets it close', async ({
   company,
   openAs,
+  openInstalled,
   server,
 }) => {
   const workshop = await company.addUnit('Workshop', company.units.hq);
@@ -46,7 +47,7 @@ test('a fitter with no signal fits a guard, sees nothing of the report, and lets
     viewport: DESK,
     path: `submissions/${record.id}`,
   });
-  const fitter = await openAs(sam);
+  const fitter = await openInstalled(sam);
 
   await test.step('the leader gives the task', async () => {
     await tap(leader, 'Acknowledge');
@@ -122,13 +123,13 @@ test('a fitter with no signal fits a guard, sees nothing of the report, and lets
 
 test('a manager finds an overdue task, reassigns it offline, and keeps their words when a change is overtaken', async ({
   company,
-  openAs,
+  openInstalled,
   server,
 }) => {
   const {leader, worker, regionManager} = company;
   const record = await company.submit();
   await company.submit({answers: {what: 'Wasp nest'}});
-  const page = await openAs(regionManager);
+  const page = await openInstalled(regionManager);
   const today = dayIn('Pacific/Auckland', server.clock.now().getTime());
   const give = (text: string, days: number) =>
     ok(
@@ -202,7 +203,7 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
 
 test('a fitter who is deactivated with a note unsent can pass it on, and it arrives if they come back', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {admin, leader, units} = company;
   const sam = await company.addPerson('Sam Okoro', [['worker', units.hq]]);
@@ -214,7 +215,7 @@ test('a fitter who is deactivated with a note unsent can pass it on, and it arri
       dueOn: '2090-01-01',
     }),
   );
-  const page = await openAs(sam, {path: `tasks/${id}`});
+  const page = await openInstalled(sam, {path: `tasks/${id}`});
   await answerBox(page, 'What was done?').fill('The interlock is broken too');
   await cutNetwork(page);
   await tap(page, 'Mark as done');

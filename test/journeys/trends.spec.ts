@@ -16,7 +16,7 @@ const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 test('Trends shows known records in figures, charts and words', async ({
   server,
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {units, worker, leader, admin, baseManager, regionManager} = company;
   const checkIn = await company.addForm({
@@ -53,7 +53,7 @@ test('Trends shows known records in figures, charts and words', async ({
     ...moods(6, [1, 1, 1, 1]),
   ]);
 
-  const page = await openAs(regionManager, {
+  const page = await openInstalled(regionManager, {
     viewport: SMALL_PHONE,
     path: 'trends',
   });

@@ -23,18 +23,15 @@ let folder: string;
 
 /** A server with its own copy of the client, so that releasing disturbs no other test. */
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      folder = await mkdtemp(join(tmpdir(), 'crewline-'));
-      await cp(clientFolder, folder, {recursive: true});
-      const server = await startTestServer({clientFolder: folder});
-      await provide(server);
-      await server.stop();
-      await rm(folder, {recursive: true});
-    },
-    {scope: 'worker'},
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  async server({}, provide) {
+    folder = await mkdtemp(join(tmpdir(), 'crewline-'));
+    await cp(clientFolder, folder, {recursive: true});
+    const server = await startTestServer({clientFolder: folder});
+    await provide(server);
+    await server.stop();
+    await rm(folder, {recursive: true});
+  },
 });
 
 async function edit(file: string, from: RegExp, to: string): Promise<void> {
@@ -54,10 +51,10 @@ async function release(name: string): Promise<void> {
 const bodyOf = (page: Page) => page.locator('body');
 
 test('a new release leaves a form being typed alone, and starts next time with the outbox whole', async ({
-  openAs,
+  openInstalled,
   company,
 }) => {
-  const page = await openAs(company.worker);
+  const page = await openInstalled(company.worker);
   const hazard = answerBox(page, 'What is the hazard?');
   // Uploads stay blocked when the network is back, so that the report is still queued for the new release.
   await page.route('**/media?*', route => route.abort());
@@ -94,10 +91,10 @@ test('a new release leaves a form being typed alone, and starts next time with t
 });
 
 test('a page that nobody has touched moves to a new release by itself', async ({
-  openAs,
+  openInstalled,
   company,
 }) => {
-  const page = await openAs(company.leader);
+  const page = await openInstalled(company.leader);
   await release('third');
   await page.reload({waitUntil: 'commit'});
   await expect(bodyOf(page)).toHaveAttribute('data-release', 'third');

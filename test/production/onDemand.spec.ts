@@ -36,10 +36,10 @@ for (const colorScheme of ['light', 'dark'] as const)
   });
 
 test('parts that were never opened load with no network', async ({
-  openAs,
+  openInstalled,
   company,
 }) => {
-  const page = await openAs(company.admin);
+  const page = await openInstalled(company.admin);
   await page.getByText('Hazard').waitFor();
   const fetched = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({name}) => name),

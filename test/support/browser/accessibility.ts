@@ -1,9 +1,15 @@
+import {readFileSync} from 'node:fs';
 import {expect, type Page} from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
+
+const AXE_SCRIPT = readFileSync(
+  new URL(import.meta.resolve('axe-core/axe.min.js')),
+  'utf8',
+);
 
 /** Fails on anything that axe rates serious or critical on the page as it stands. */
 export async function expectAccessible(page: Page): Promise<void> {
-  if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
+  if (await page.evaluate('!window.axe')) await page.evaluate(AXE_SCRIPT);
   const {violations} = await page.evaluate<axe.AxeResults>(
     `axe.run({resultTypes: ['violations'], preload: false})`,
   );

@@ -18,6 +18,8 @@ export interface OpenOptions extends BrowserContextOptions {
 }
 
 interface TestFixtures {
+  /** The worker's, unless a file gives its tests another. */
+  server: TestServer;
   /** A fresh organisation with the usual cast. */
   company: Company;
   /** Uncaught errors and console errors. Any still here at the end fail the test. */
@@ -26,12 +28,15 @@ interface TestFixtures {
   newDevice(options: BrowserContextOptions): Promise<Page>;
   /** The app on such a device, signed out. */
   openApp(options?: OpenOptions): Promise<Page>;
-  /** The same, signed in and ready to lose its network. */
+  /** Signed in, on a device that stays online. It has no service worker, whose download is a third of a device's cost. */
   openAs(person: TestPerson, options?: OpenOptions): Promise<Page>;
+  /** Signed in, and ready to lose its network or show a push. */
+  openInstalled(person: TestPerson, options?: OpenOptions): Promise<Page>;
 }
 
-export const test = base.extend<TestFixtures, {server: TestServer}>({
-  server: [
+export const test = base.extend<TestFixtures, {sharedServer: TestServer}>({
+  // Replacing this one would make Playwright start further workers, each with its own browser.
+  sharedServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const server = await startTestServer({clientFolder});
@@ -40,6 +45,8 @@ export const test = base.extend<TestFixtures, {server: TestServer}>({
     },
     {scope: 'worker'},
   ],
+
+  server: ({sharedServer}, provide) => provide(sharedServer),
 
   company: async ({server}, provide) => provide(await addCompany(server)),
 
@@ -72,6 +79,15 @@ export const test = base.extend<TestFixtures, {server: TestServer}>({
     }),
 
   openAs: ({newDevice, server}, provide) =>
+    provide(async (person, {path = '', ...options} = {}) => {
+      const page = await newDevice({...options, serviceWorkers: 'block'});
+      await storeSignIn(page, server, person);
+      await page.goto(path);
+      await page.getByRole('button').first().waitFor();
+      return page;
+    }),
+
+  openInstalled: ({newDevice, server}, provide) =>
     provide(async (person, {path = '', ...options} = {}) => {
       const page = await newDevice(options);
       await storeSignIn(page, server, person);

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {pino} from 'pino';
 import {systemClock} from '../server/src/clock';
 import {createServer} from '../server/src/createServer';
-import {openDatabase} from '../server/src/db/database';
+import {openDatabase, type Db} from '../server/src/db/database';
 import {createLivePushSender} from '../server/src/live/pushSender';
 import {readSettings} from '../server/src/settings';
 import {consoleMailer, consoleSmsSender} from './consoleSenders';
@@ -16,11 +16,15 @@ import {exitOnSetupError} from './setupError';
 const DEV_DATABASE = 'crewline_dev';
 const givenDatabaseUrl = process.env.DATABASE_URL;
 
-function printWelcome(publicUrl: string): void {
-  const logins = Object.entries(DEMO_LOGINS).map(
-    ([role, email]) =>
-      `  ${role.padEnd(16)}${email.padEnd(20)}${DEMO_PASSWORD}`,
-  );
+async function printWelcome(db: Db, publicUrl: string): Promise<void> {
+  // An earlier release's demo has fewer people.
+  const users = await db.selectFrom('users').select('email').execute();
+  const logins = Object.entries(DEMO_LOGINS)
+    .filter(([, email]) => users.some(user => user.email === email))
+    .map(
+      ([role, email]) =>
+        `  ${role.padEnd(16)}${email.padEnd(20)}${DEMO_PASSWORD}`,
+    );
   const afresh = givenDatabaseUrl
     ? 'set DATABASE_URL to an empty database'
     : `run "dropdb ${DEV_DATABASE}"`;
@@ -58,7 +62,7 @@ async function start(): Promise<void> {
     publicUrl,
   });
   await serveClient(PORT, await api.listen({host: '127.0.0.1', port: 0}));
-  printWelcome(publicUrl);
+  await printWelcome(database.db, publicUrl);
 }
 
 // Everything runs in this one process and holds nothing that is not in the database, so it can simply end.

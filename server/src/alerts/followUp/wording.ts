@@ -120,7 +120,12 @@ export function writeReminders(
     REMINDER_KINDS.indexOf(kind) -
     (task?.ownerId === to.id ? REMINDER_KINDS.length : 0);
   const listed = reminders
-    .toSorted((a, b) => rank(a) - rank(b) || a.day.localeCompare(b.day))
+    .toSorted(
+      (a, b) =>
+        rank(a) - rank(b) ||
+        a.day.localeCompare(b.day) ||
+        (a.record.number ?? 0) - (b.record.number ?? 0),
+    )
     .slice(0, MOST_LISTED);
 
   const links = listed.map(({kind, task, record, day, formName = ''}) => ({

@@ -58,6 +58,12 @@ const RULES: (Omit<NewAlertRule, 'channels'> & {form?: ExampleId})[] = [
     recipientRoles: ['leader'],
   },
   {
+    form: 'preStart',
+    condition: {kind: 'equals', fieldKey: 'safe', value: 'no'},
+    priority: 'high',
+    recipientRoles: ['leader'],
+  },
+  {
     form: 'wellbeing',
     condition: {kind: 'scaleAtMost', fieldKey: 'feeling', value: 2},
     priority: 'high',

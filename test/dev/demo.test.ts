@@ -59,10 +59,7 @@ test(
     ).toContainEqual(
       expect.objectContaining({
         waiting: true,
-        flags: {
-          count: 2,
-          first: {label: 'Brakes and steering', answer: 'Fail'},
-        },
+        flags: {count: 1, first: {label: 'Fire extinguisher', answer: 'Fail'}},
       }),
     );
     expect(
@@ -96,6 +93,9 @@ test(
     ).toContainEqual(
       expect.objectContaining({submissionId: asked.id, exactKind: 'comment'}),
     );
+    expect(await found(org, 'park brake slope')).toMatchObject([
+      {priority: 'high', handlerName: 'Jo Park', flags: {count: 2}},
+    ]);
     expect(await found(org, 'rotten bridge')).toMatchObject([
       {status: 'escalated', handlerName: 'Mere Hall'},
     ]);

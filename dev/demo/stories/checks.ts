@@ -18,12 +18,12 @@ function clean(
   return {by, form, answers: {...allClear(form), ...answers}, steps: []};
 }
 
-/** The start of today's shift: one failed pre-start, among checks that filed themselves. */
+/** The start of today's shift: two failed pre-starts, of which the lesser still waits, among checks that filed themselves. */
 export const TODAYS_CHECKS: Story[] = [
   {
     by: 'tama',
     form: 'preStart',
-    steps: [],
+    steps: [[3, 'jo', 'acknowledge']],
     answers: {
       ...allClear('preStart'),
       machine: 'Skidder 4A',
@@ -37,5 +37,15 @@ export const TODAYS_CHECKS: Story[] = [
   clean('sione', 'takeFive', {job: 'Changing the chain on the processor'}),
   clean('sione', 'preStart', {machine: 'Processor 4C', hours: 2764}),
   clean('lucy', 'preStart', {machine: 'Harvester 12', hours: 3348}),
-  clean('kelly', 'preStart', {machine: 'Crew van'}),
+  {
+    by: 'kelly',
+    form: 'preStart',
+    steps: [],
+    answers: {
+      ...allClear('preStart'),
+      machine: 'Crew van',
+      extinguisher: 'Fail',
+      wrong: 'The gauge is in the red. Carrying the spare from the container.',
+    },
+  },
 ];

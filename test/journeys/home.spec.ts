@@ -14,7 +14,6 @@ import {addOrganisation} from '../support/organisation';
 import {answerBox, tap} from '../support/steps/forms';
 import {
   actElsewhere,
-  buttonOf,
   expectConnection,
   rowOf,
   searchBox,
@@ -137,16 +136,20 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
 
   await test.step('an admin sees it only while it waits', async () => {
     const admins = await openAs(company.admin);
-    await tap(admins, '1 Serious and waiting');
-    await expect(rowOf(admins, /#\d/)).toHaveText([/Crushed leg/]);
-    await admins.goBack();
+    const title = admins.getByText('Serious and waiting');
+    await expect(
+      admins
+        .getByRole('group', {name: 'Serious and waiting'})
+        .getByRole('button'),
+    ).toHaveText([/Crushed leg/]);
+    await expect(title).toHaveCount(1);
     await actElsewhere(
       leader,
       {id: crushed, unitId: company.units.crew},
       'acknowledge',
     );
     await expect(rowOf(admins, 'Crushed leg')).toHaveText([/Acknowledged/]);
-    await expect(buttonOf(admins, '1 Serious and waiting')).toBeHidden();
+    await expect(title).toBeHidden();
     await expect(serious.first()).toContainText('Jo Park has it');
   });
 

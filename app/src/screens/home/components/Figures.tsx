@@ -97,11 +97,14 @@ export function Figures(): ReactNode {
   const responds = holdsAnyRole(self, RESPONDING_ROLES);
   const isAdmin = holdsAnyRole(self, ['admin']);
   const counts = useRecordCounts(isAdmin).data;
-  const seriousWait = useHeldPresence(isAdmin && !!counts?.seriousWaiting);
+  // An admin who leads nothing has these as a card.
+  const seriousWait = useHeldPresence(
+    isAdmin && responds && !!counts?.seriousWaiting,
+  );
   // The records of a unit with no leader fall to the admins.
   const standsIn = useHeldPresence(isAdmin && !responds && !!counts?.count);
 
-  if (!responds && !seriousWait && !standsIn) return null;
+  if (!responds && !standsIn) return null;
   return (
     <View className={WRAPPING}>
       {responds && <DailyFigures />}

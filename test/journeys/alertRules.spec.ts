@@ -90,6 +90,12 @@ test('an admin writes a rule, sees who it reaches, and it alerts just those peop
   ).click();
 
   await pick(page, 'Scale at most');
+  await page.setViewportSize({width: 320, height: 568});
+  await expect(page.getByRole('tab', {name: 'Home'})).toBeHidden();
+  const placeOf = (name: string) =>
+    page.getByRole('radio', {name}).boundingBox();
+  expect((await placeOf('5 Great'))!.y).toBe((await placeOf('1 Awful'))!.y);
+  await page.setViewportSize(DESK);
   await tap(page, 'Save rule');
   const rule = group(
     page,

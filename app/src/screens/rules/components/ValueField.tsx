@@ -10,7 +10,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../../components/basics/Chip';
 import {Labelled} from '../../../components/inputs/Labelled';
-import {SCORES, type Score} from '../../../components/basics/ScaleFace';
+import {ScalePicker} from '../../../components/inputs/ScalePicker';
 import {SelectField} from '../../../components/inputs/SelectField';
 import {TextField} from '../../../components/inputs/TextField';
 import {PopupWheel} from '../../../components/wheel/PopupWheel';
@@ -57,13 +57,13 @@ export function ValueField({
       return null;
     case 'scale':
       return (
-        <ChipGroup<Score>
-          {...labelled}
-          values={SCORES}
-          labelOf={score => `${score} ${t(`common:scale.${score}`)}`}
-          chosen={SCORES.find(score => score === Number(value))}
-          onPress={onChange}
-        />
+        <Labelled {...labelled}>
+          <ScalePicker
+            label={labelled.label}
+            chosen={Number(value)}
+            onPress={onChange}
+          />
+        </Labelled>
       );
     case 'yesNo':
       return (

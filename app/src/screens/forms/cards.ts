@@ -36,6 +36,7 @@ export interface QuestionGroup {
   help?: string;
   isInSection: boolean;
   isShared: boolean;
+  isInChecklist: boolean;
   /** Those that are shown, which may be none. */
   fields: Field[];
 }
@@ -67,6 +68,7 @@ export function cardsOf(
       ...(run === first && {heading, help}),
       isInSection: heading !== undefined,
       isShared: run.length > 1,
+      isInChecklist: run.filter(isCheck).length > 1,
       fields: run.filter(isShown),
     }));
   });

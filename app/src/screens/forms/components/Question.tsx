@@ -23,6 +23,8 @@ export interface QuestionProps {
   card: Ref<View>;
   /** Other questions are on its card. */
   isShared: boolean;
+  /** Several checks are, so its label is lighter. */
+  isInChecklist: boolean;
   isInSection: boolean;
 }
 
@@ -54,12 +56,12 @@ function Advice({advice}: {advice: string}): ReactNode {
 
 type LabelProps = Pick<
   QuestionProps & Parts,
-  'field' | 'isShared' | 'isInSection' | 'aside'
+  'field' | 'isInChecklist' | 'isInSection' | 'aside'
 >;
 
 const Label = memo(function Label({
   field: {label, required, help},
-  isShared,
+  isInChecklist,
   isInSection,
   aside,
 }: LabelProps): ReactNode {
@@ -69,7 +71,7 @@ const Label = memo(function Label({
       <View className="min-w-0 grow basis-[50%]">
         <Heading
           level={isInSection ? 3 : 2}
-          variant={isShared ? 'body' : 'label'}
+          variant={isInChecklist ? 'body' : 'label'}
           aria-label={required ? t('requiredLabel', {label}) : undefined}>
           {required ? `${label}\u00a0*` : label}
         </Heading>
@@ -91,6 +93,7 @@ export function Question({
   problem,
   card,
   isShared,
+  isInChecklist,
   isInSection,
   words,
   aside,
@@ -115,7 +118,10 @@ export function Question({
       aria-label={label}
       tabIndex={-1}
       className={`border-2 web:outline-none ${SPACINGS[spacing]} ${problem ? 'border-error' : 'border-transparent'} ${problem && isShared ? 'mb-1' : ''}`}>
-      <Label {...{field, isShared, isInSection}} aside={!isTight && aside} />
+      <Label
+        {...{field, isInChecklist, isInSection}}
+        aside={!isTight && aside}
+      />
       {children}
       {isFlagged(field, input) && <Advice advice={advice || t('flagged')} />}
       {problem && (

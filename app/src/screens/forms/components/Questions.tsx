@@ -32,7 +32,10 @@ interface QuestionsProps {
   reveal?(card: View): void;
 }
 
-type Placing = Pick<QuestionGroup, 'isShared' | 'isInSection'>;
+type Placing = Pick<
+  QuestionGroup,
+  'isShared' | 'isInChecklist' | 'isInSection'
+>;
 type AnswerableProps = QuestionsProps & Placing & {field: Field};
 
 /** Watches its own input, so a keystroke renders one question. */

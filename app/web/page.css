@@ -28,7 +28,7 @@ body {
 @media screen and (prefers-color-scheme: dark) {
   body {
     --action: #5dbfff;
-    --gradient: #1b6f73 6%, #14607f 25%, #1b1e24 57%, #1f2929;
+    --gradient: #1b6f73 6%, #14607f 25%, #10161c 57%, #0e1919;
     background: #171717;
     color: #f2f5f9;
   }

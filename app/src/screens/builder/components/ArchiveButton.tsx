@@ -2,7 +2,7 @@ import type {Template} from '@crewline/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/basics/Button';
+import {Button} from '../../../components/basics/Button';
 import {ChangeDialog} from '../../../components/dialogs/ChangeDialog';
 import {useTemplateChanges} from '../../../hooks/data/useTemplates';
 
@@ -13,9 +13,12 @@ export function ArchiveButton({form}: {form: Template}): ReactNode {
   return (
     <>
       {form.status !== 'archived' && (
-        <IconButton
+        <Button
           icon={Archive}
           label={t('archive.confirm')}
+          fill="none"
+          shape="small"
+          className="self-center"
           onPress={() => setAsking(true)}
         />
       )}

@@ -80,15 +80,12 @@ export function FormEditor({
           : unpublished && t('state.unpublished'),
       )}
       aside={
-        <View className="flex-row gap-2">
-          <IconButton
-            icon={Eye}
-            label={t('preview.open')}
-            disabled={edits.content.fields.length === 0}
-            onPress={() => setPreviewing(true)}
-          />
-          {form && <ArchiveButton form={form} />}
-        </View>
+        <IconButton
+          icon={Eye}
+          label={t('preview.open')}
+          disabled={edits.content.fields.length === 0}
+          onPress={() => setPreviewing(true)}
+        />
       }
       footer={<SaveBar form={form} edits={edits} saving={saving} />}
       scrollRef={scroll}>
@@ -144,6 +141,7 @@ export function FormEditor({
             onPress={onDuplicate}
           />
         )}
+        {form && <ArchiveButton form={form} />}
         {form && <DiscardButton form={form} discard={saving.discard} />}
       </View>
       {form && saving.brokenRules.length > 0 && (

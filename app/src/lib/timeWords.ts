@@ -6,7 +6,8 @@ import {dayOf} from './zonedTime';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
-const NO_BREAK = '\u00a0';
+
+const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
 
 /** Times in the reader's language and the device's time zone. A plain `2027-03-01` is the same day everywhere. */
 export interface TimeWords {
@@ -18,7 +19,7 @@ export interface TimeWords {
   day(time: ConfigType, timeZone?: string): string;
   /** "Today, 02:04" */
   dayAndTime(time: ConfigType): string;
-  /** "Just now", "10 min ago", "3 h ago", then the day. */
+  /** "Just now", "10 min ago", "3 h ago", then the day. It never breaks across lines. */
   ago(time: ConfigType): string;
 }
 
@@ -54,10 +55,12 @@ export function createTimeWords(
     dayAndTime: time => `${words.day(time)}, ${local(time).format('HH:mm')}`,
     ago(time) {
       const ageMs = nowMs - local(time).valueOf();
-      if (ageMs < MINUTE_MS) return t('time.justNow');
-      return ageMs < 12 * HOUR_MS
-        ? t('time.ago', {span: words.span(ageMs)}).replaceAll(' ', NO_BREAK)
-        : words.day(time);
+      if (ageMs < MINUTE_MS) return unbroken(t('time.justNow'));
+      return unbroken(
+        ageMs < 12 * HOUR_MS
+          ? t('time.ago', {span: words.span(ageMs)})
+          : words.day(time),
+      );
     },
   };
   return words;

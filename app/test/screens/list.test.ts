@@ -33,4 +33,5 @@ test('a Spanish weekday has a capital, and an age never breaks across lines', ()
     createTimeWords(createI18n().t, language, now);
   expect(inLanguage('es').day('2027-03-02T12:00Z', 'UTC')).toBe('Martes');
   expect(inLanguage('en').ago('2027-03-04T17:00Z')).toBe('7\u00a0h\u00a0ago');
+  expect(inLanguage('en').ago('2027-01-12')).toBe('12\u00a0Jan\u00a02027');
 });

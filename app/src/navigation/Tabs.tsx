@@ -10,6 +10,7 @@ import {useIsDesk} from '../themes/useIsDesk';
 import {TabBar} from './components/TabBar';
 import {WhileFocused} from './components/WhileFocused';
 import type {ScreenProps, TabParams} from './routes';
+import {hidesTabBar} from './useHideTabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -24,9 +25,11 @@ export function Tabs({route, navigation}: ScreenProps<'Tabs'>): ReactNode {
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{headerShown: false}}
       screenLayout={({children}) => <WhileFocused>{children}</WhileFocused>}
-      tabBar={({state}) =>
-        !isDesk && <TabBar current={state.routeNames[state.index]} />
-      }>
+      tabBar={({state, descriptors}) => {
+        const {key, name} = state.routes[state.index]!;
+        const isHidden = isDesk || hidesTabBar(descriptors[key]!.options);
+        return !isHidden && <TabBar current={name} />;
+      }}>
       <Tab.Screen name="Home" component={Home} />
       <Tab.Screen name="NewForm" component={NewForm} />
       <Tab.Screen name="Submissions">

@@ -1,5 +1,6 @@
+import {expect} from 'vitest';
 import {ok} from '../../support/http';
-import {nameOf} from '../layout/box';
+import {ancestorsOf, nameOf, scrollAxisOf, scrollRangeOf} from '../layout/box';
 import type {Phone} from '../phone';
 import type {Scene} from './scene';
 
@@ -119,6 +120,10 @@ const leading: Tour = async (phone, look, {signIn, leader}) => {
   await peek(phone, look, /^Form:/, 'Choices');
   await phone.press('Dismiss', 'Select', /Washout/);
   await look('Selecting', 'in view');
+  const bar = ancestorsOf(await phone.control('Select all')).find(
+    scrollAxisOf,
+  )!;
+  expect(scrollRangeOf(bar), 'What the bulk bar hides').toBe(0);
 
   await phone.press('Stop selecting', /edge of the track/);
   await phone.control('Photo 1');

@@ -26,7 +26,7 @@ export function Chip({
   ...rest
 }: ChipProps): ReactNode {
   const tone = selected ? 'on-action' : 'text';
-  const padding = useIsNarrow() ? 'px-2.5' : 'px-4';
+  const padding = useIsNarrow() ? 'px-2.5' : 'px-3';
   const resting = on === 'card' ? 'bg-page' : 'bg-card';
   return (
     <Touchable
@@ -69,7 +69,7 @@ export function Chips<Value extends string | number>({
     <View
       role={several ? 'group' : 'radiogroup'}
       aria-label={label}
-      className={`flex-row gap-2 ${className}`}>
+      className={`flex-row gap-1.5 ${className}`}>
       {values.map(value => (
         <Chip
           key={value}

@@ -1,11 +1,14 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TapGuard} from '../../components/layout/TapGuard';
 import {TabScreen} from '../../components/layout/TabScreen';
+import {ExportButton} from './filing/ExportButton';
 import {ListToolbar} from './list/ListToolbar';
 import {RecordList} from './list/RecordList';
 import {useListChoices} from './list/useListChoices';
+import type {SelectingOffer} from './list/useSelection';
+import {useIsWideDesk} from './useIsWideDesk';
 
 interface SubmissionListProps {
   /** Its tab's. */
@@ -22,8 +25,10 @@ export function SubmissionList({
 }: SubmissionListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isWideDesk = useIsWideDesk();
   const choices = useListChoices(params);
   const filters = {...choices.scope, ...choices.filters};
+  const [selecting, offerSelecting] = useState<SelectingOffer>();
 
   const open = useCallback(
     (id: string) => {
@@ -39,7 +44,8 @@ export function SubmissionList({
     <TabScreen
       title={t('tabs.Submissions')}
       onBack={onBack}
-      toolbar={<ListToolbar choices={choices} />}
+      aside={isWideDesk && <ExportButton round filters={filters} />}
+      toolbar={<ListToolbar choices={choices} onSelect={selecting?.start} />}
       scrolls={false}>
       <TapGuard key={JSON.stringify(filters)}>
         <RecordList
@@ -47,6 +53,7 @@ export function SubmissionList({
           openId={openId}
           choices={choices}
           onOpen={open}
+          offerSelecting={offerSelecting}
         />
       </TapGuard>
     </TabScreen>

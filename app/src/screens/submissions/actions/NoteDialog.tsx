@@ -63,7 +63,7 @@ export function ActionDialog({
       <TextField
         multiline
         label={t(`ask.${action}.note`)}
-        hint={t(`ask.${action}.hint`)}
+        hint={t(`ask.${action}.hint`, {count: records.length})}
         value={note}
         error={save.problemAt('note') && problem}
         onChangeText={text => {

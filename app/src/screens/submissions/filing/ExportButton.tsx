@@ -11,7 +11,7 @@ import {FieldError} from '../../../components/inputs/Labelled';
 import {useExport} from '../../../hooks/data/useExport';
 import {useErrorWords} from '../../../hooks/words/useErrorWords';
 
-/** Saves every row that the filters match. Round in a desk's toolbar; on a narrow screen it sits with the filters. */
+/** Saves every row that the filters match. Round beside a desk's title; on a narrow screen it sits with the filters. */
 export function ExportButton({
   filters,
   round = false,

@@ -1,14 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../../components/basics/Button';
-import {Chip} from '../../../components/basics/Chip';
 import {Text} from '../../../components/basics/Text';
+import {COLUMN} from '../../../components/layout/column';
 import {useBackButton} from '../../../hooks/ui/useBackButton';
 import type {ShownRecord} from '../../../core/shownRecord';
+import {useHideTabBar} from '../../../navigation/useHideTabBar';
+import {useIsDesk} from '../../../themes/useIsDesk';
 import {ActionDialog} from '../actions/NoteDialog';
 import {useAction} from '../actions/useAction';
 import type {Selection} from './useSelection';
@@ -22,6 +23,8 @@ interface BulkBarProps {
 /** Acknowledges or closes several routine records together. */
 export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
   const {t} = useTranslation(['submissions', 'tasks']);
+  const isDesk = useIsDesk();
+  const insets = useSafeAreaInsets();
   const [closing, setClosing] = useState(false);
   // The records as they were when Close was tapped.
   const [batch, setBatch] = useState<ShownRecord[]>([]);
@@ -44,70 +47,69 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
   }
   const acknowledge = useAction(toAcknowledge, 'acknowledge', finish);
   useBackButton(selection.active, finish);
+  useHideTabBar(selection.active);
 
-  if (!selection.active) {
-    return (
-      selection.eligible.length > 1 && (
-        <Chip
-          on="gradient"
-          icon={ListChecks}
-          label={t('bulk.start')}
-          className="self-end border border-line shadow-lg"
-          onPress={() => selection.choose([])}
-        />
-      )
-    );
-  }
+  if (!selection.active) return null;
+  const staying = chosen.length - toClose.length;
+  const caveats = [
+    staying > 0 && t('tasks:stayOpen', {count: staying}),
+    moreRemain && t('bulk.moreRemain'),
+  ].filter(caveat => caveat !== false);
   return (
-    // With large text it scrolls, and leaves room for the rows.
+    // Should the largest text outgrow it, it scrolls and leaves room for the rows.
     <ScrollView
-      className="max-h-52 rounded-3xl border border-soft bg-card web:shadow-lg"
-      contentContainerClassName="gap-2 p-2.5"
+      className={`max-h-80 rounded-t-3xl border border-b-0 border-line bg-card ${isDesk ? 'mx-1.5' : ''}`}
+      contentContainerClassName={`${COLUMN} gap-2 py-3`}
       keyboardShouldPersistTaps="handled">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
-        <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
-        <View className="grow basis-[35%]">
-          <Text variant="label" aria-live="polite">
-            {t('bulk.chosen', {count: chosen.length})}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {t('bulk.hint')}
-          </Text>
+      {caveats.map(caveat => (
+        <Text
+          key={caveat}
+          variant="caption"
+          tone="soft"
+          aria-live="polite"
+          className="px-1">
+          {caveat}
+        </Text>
+      ))}
+      {/* Two lines. With large text three, as Select all drops beside Close. */}
+      <View
+        className="flex-row flex-wrap gap-2"
+        style={{marginBottom: insets.bottom}}>
+        <View className="min-w-[56%] max-w-full grow basis-text-[9.5rem] flex-row items-center gap-2.5">
+          <IconButton icon={X} label={t('bulk.stop')} onPress={finish} />
+          <View className="flex-1">
+            <Text variant="label" aria-live="polite">
+              {t('bulk.chosen', {count: chosen.length})}
+            </Text>
+            {caveats.length === 0 && (
+              <Text variant="caption" tone="soft">
+                {t('bulk.hint')}
+              </Text>
+            )}
+          </View>
         </View>
         <Button
           fill="none"
           shape="small"
+          className="!px-1.5"
           label={t('bulk.all')}
           onPress={() => selection.choose(selection.eligible)}
         />
-      </View>
-      {toClose.length < chosen.length && (
-        <Text variant="caption" tone="soft" aria-live="polite" className="px-1">
-          {t('tasks:stayOpen', {count: chosen.length - toClose.length})}
-        </Text>
-      )}
-      {moreRemain && (
-        <Text variant="caption" tone="soft" aria-live="polite" className="px-1">
-          {t('bulk.moreRemain')}
-        </Text>
-      )}
-      <View className="flex-row flex-wrap gap-2">
         <Button
-          icon={Check}
+          fill="tint"
+          shape="small"
+          className="min-w-[35%] grow"
+          label={t('bulk.close', {total: toClose.length})}
+          disabled={toClose.length === 0}
+          onPress={askToClose}
+        />
+        <Button
           shape="small"
           className="grow"
           label={t('bulk.acknowledge', {total: toAcknowledge.length})}
           disabled={toAcknowledge.length === 0}
           busy={acknowledge.busy}
           onPress={() => acknowledge.submit({})}
-        />
-        <Button
-          fill="tint"
-          shape="small"
-          className="grow"
-          label={t('bulk.close', {total: toClose.length})}
-          disabled={toClose.length === 0}
-          onPress={askToClose}
         />
       </View>
       {closing && (

@@ -8,20 +8,22 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button, IconButton} from '../../../components/basics/Button';
 import {SearchBox} from '../../../components/inputs/SearchBox';
 import {FilterDialog} from './FilterDialog';
 import type {ListChoices} from './useListChoices';
 
 const TYPING_PAUSE_MS = 200;
-/** The box's width over its height, so that large text counts as less room. */
-const ROOM_FOR_FILTER_WORD = 6.4;
+
+interface ListSearchProps {
+  choices: ListChoices;
+  /** There is room for the whole hint and the word Filter. */
+  roomy: boolean;
+}
 
 /** The search box, with Filter in it. What is typed reaches the address, and so the list, at each pause. */
-export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
+export function ListSearch({choices, roomy}: ListSearchProps): ReactNode {
   const {t} = useTranslation(['submissions', 'common']);
-  const [roomy, setRoomy] = useState(true);
   const [filtering, setFiltering] = useState(false);
   const [text, setText] = useState(choices.typed);
   const inAddress = useRef(choices.typed);
@@ -48,10 +50,7 @@ export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
     onPress: () => setFiltering(true),
   };
   return (
-    <View
-      onLayout={({nativeEvent: {layout}}) =>
-        setRoomy(layout.width >= layout.height * ROOM_FOR_FILTER_WORD)
-      }>
+    <>
       <SearchBox
         on="gradient"
         label={t('search.label')}
@@ -71,6 +70,6 @@ export function ListSearch({choices}: {choices: ListChoices}): ReactNode {
       {filtering && (
         <FilterDialog choices={choices} onDismiss={() => setFiltering(false)} />
       )}
-    </View>
+    </>
   );
 }

@@ -1,10 +1,12 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {formatCount} from '../../../components/basics/Badge';
+import {IconButton} from '../../../components/basics/Button';
 import {Chip, Chips} from '../../../components/basics/Chip';
 import {Banner} from '../../../components/feedback/Banner';
 import {Text} from '../../../components/basics/Text';
@@ -13,12 +15,12 @@ import {useFormNames} from '../../../hooks/data/useFormNames';
 import {useRecordCounts} from '../../../hooks/data/useSubmissions';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {dotted} from '../../../lib/lists';
-import {ExportButton} from '../filing/ExportButton';
-import {useIsWideDesk} from '../useIsWideDesk';
 import {ListSearch} from './ListSearch';
 import type {ListChoices} from './useListChoices';
 
 const VIEWS = ['needsAction', 'open', 'all'] as const;
+/** The search row's width over its height, so that large text counts as less room. */
+const ROOMY_RATIO = 6.4;
 
 function ViewChips({view, setView}: ListChoices): ReactNode {
   const {t} = useTranslation('submissions');
@@ -73,13 +75,38 @@ function FilterSummary({filters, setFilters}: ListChoices): ReactNode {
   );
 }
 
-export function ListToolbar({choices}: {choices: ListChoices}): ReactNode {
+interface ListToolbarProps {
+  choices: ListChoices;
+  /** Set while rows can be selected. */
+  onSelect?(): void;
+}
+
+export function ListToolbar({choices, onSelect}: ListToolbarProps): ReactNode {
   const {t} = useTranslation('submissions');
-  const isWideDesk = useIsWideDesk();
+  const [roomy, setRoomy] = useState(true);
   const {view, onlyMine} = choices;
+  // With little room the views fill their row, and the search box has some to spare.
+  const select = onSelect && (
+    <IconButton
+      icon={ListChecks}
+      fill="card"
+      tone="action"
+      label={t('bulk.start')}
+      onPress={onSelect}
+    />
+  );
   return (
     <>
-      <ListSearch choices={choices} />
+      <View
+        className="flex-row items-center gap-2"
+        onLayout={({nativeEvent: {layout}}) =>
+          setRoomy(layout.width >= layout.height * ROOMY_RATIO)
+        }>
+        <View className="flex-1">
+          <ListSearch choices={choices} roomy={roomy} />
+        </View>
+        {!roomy && select}
+      </View>
       {/* Always one line, so a changing count never pushes the list down. */}
       <View className="flex-row items-center gap-2">
         <ScrollView
@@ -93,12 +120,7 @@ export function ListToolbar({choices}: {choices: ListChoices}): ReactNode {
             <Text className="px-3">{t('list.own')}</Text>
           )}
         </ScrollView>
-        {isWideDesk && (
-          <ExportButton
-            round
-            filters={{...choices.scope, ...choices.filters}}
-          />
-        )}
+        {roomy && select}
       </View>
       {view === 'open' && (
         <Chip

@@ -1,11 +1,9 @@
 import {isSerious, type SubmissionFilters} from '@crewline/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import {useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/basics/Button';
-import {COLUMN} from '../../../components/layout/column';
 import {TAB_CONTENT} from '../../../components/layout/TabScreen';
 import {useHeldRows} from '../../../components/layout/TapGuard';
 import {isUrgentFirst} from '../../../core/listed';
@@ -13,16 +11,14 @@ import type {ShownRecord} from '../../../core/shownRecord';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
 import {mayRead} from '../../../lib/understood';
-import {useIsDesk} from '../../../themes/useIsDesk';
 import {BulkBar} from './BulkBar';
 import {DayHeading} from './DayHeading';
 import {ListCaveat, ListFoot, mayLackRows} from './ListEdges';
 import {RecordRow} from './RecordRow';
 import type {ListChoices} from './useListChoices';
-import {useSelection, type Chosen} from './useSelection';
+import {useSelection, type Chosen, type SelectingOffer} from './useSelection';
 
 const AT_TOP_PX = 8;
-const ABOVE_TAB_BAR_PX = 88;
 
 const isUrgent = (row: ShownRecord): boolean => isSerious(row.priority);
 
@@ -31,6 +27,8 @@ interface RecordListProps {
   openId: string | undefined;
   choices: ListChoices;
   onOpen(id: string): void;
+  /** Hands the toolbar a way to start selecting, while there are several rows to choose from. */
+  offerSelecting(offer: SelectingOffer | undefined): void;
 }
 
 /** Mount it in a `TapGuard`, under a new key for each set of filters. */
@@ -39,12 +37,11 @@ export function RecordList({
   openId,
   choices,
   onOpen,
+  offerSelecting,
 }: RecordListProps): ReactNode {
   const {t} = useTranslation('submissions');
   const chart = useOrgChart();
   const self = useSelf();
-  const isDesk = useIsDesk();
-  const insets = useSafeAreaInsets();
   const scroller = useRef<FlatList>(null);
   const [scrolled, setScrolled] = useState(false);
   const [barHeight, setBarHeight] = useState(0);
@@ -64,6 +61,11 @@ export function RecordList({
   // What the device holds gives way at once to the server's answer.
   const rows = list.isKnown ? held.rows : list.rows;
   const selection = useSelection(rows, chosen, choose);
+  const maySelect = !selection.active && selection.eligible.length > 1;
+  useEffect(
+    () => offerSelecting(maySelect ? {start: () => choose([])} : undefined),
+    [maySelect, offerSelecting],
+  );
   const edge = {list, choices, isEmpty: rows.length === 0};
 
   return (
@@ -116,9 +118,7 @@ export function RecordList({
         />
       )}
       <View
-        pointerEvents="box-none"
-        className={`absolute ${COLUMN}`}
-        style={{bottom: insets.bottom + (isDesk ? 16 : ABOVE_TAB_BAR_PX)}}
+        className="absolute inset-x-0 bottom-0"
         onLayout={({nativeEvent}) => setBarHeight(nativeEvent.layout.height)}>
         <BulkBar
           selection={selection}

@@ -7,6 +7,10 @@ import {useRights} from '../actions/useRights';
 /** A row as it was when it was chosen. It may change out of sight while others are. */
 export type Chosen = Pick<ShownRecord, 'id' | 'updatedAt'>;
 
+export interface SelectingOffer {
+  start(): void;
+}
+
 export interface Selection {
   active: boolean;
   /** The low and medium rows that I can act on. */

@@ -1,6 +1,7 @@
 import {cutNetwork, expect, test} from '../support/browser';
 import {ok} from '../support/http';
 import {makeJpeg} from '../support/images';
+import {openProfile} from '../support/steps/account';
 import {
   answerBox,
   attachPhotos,
@@ -8,7 +9,7 @@ import {
   submitForm,
   tap,
 } from '../support/steps/forms';
-import {openList} from '../support/steps/submissions';
+import {openList, rowOf} from '../support/steps/submissions';
 
 test('at 320 px, a worker who is moved and loses signal is told only what is so', async ({
   company,
@@ -66,10 +67,11 @@ test('at 320 px, a worker who is moved and loses signal is told only what is so'
   });
 });
 
-test('at 320 px, a record’s three actions keep to one row', async ({
+test('at 320 px, a leader’s actions keep to their rows, and stay in view', async ({
   company,
   openAs,
 }) => {
+  await company.submit();
   const {id} = await company.submit();
   const page = await openAs(company.leader, {
     path: `submissions/${id}`,
@@ -80,4 +82,28 @@ test('at 320 px, a record’s three actions keep to one row', async ({
   const {y} = (await placeOf('Close'))!;
   for (const name of ['Acknowledge', 'Escalate'])
     expect(await placeOf(name)).toMatchObject({y, height: 56});
+
+  await test.step('Select covers no row, and its bar takes the tab bar’s place', async () => {
+    await tap(page, 'Back');
+    await openList(page);
+    const select = (await placeOf('Select'))!;
+    const firstRow = (await rowOf(page, 'Washout').first().boundingBox())!;
+    expect(select.y + select.height).toBeLessThan(firstRow.y);
+    await tap(page, 'Select');
+    await expect(page.getByRole('tablist')).toBeHidden();
+    for (const [left, right] of [
+      ['Stop selecting', 'Select all'],
+      ['Close 0', 'Acknowledge 0'],
+    ] as const)
+      expect((await placeOf(left))!.y).toBe((await placeOf(right))!.y);
+    await tap(page, 'Stop selecting');
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+
+  await test.step('a PIN’s keys and the way out need no scrolling', async () => {
+    await openProfile(page);
+    await page.getByRole('button', {name: /^Switch person/}).click();
+    for (const words of ['Choose a PIN', 'Cancel'])
+      await expect(page.getByText(words)).toBeInViewport({ratio: 1});
+  });
 });

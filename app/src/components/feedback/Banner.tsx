@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsNarrow} from '../../themes/useIsNarrow';
 import {Button} from '../basics/Button';
 import {FILLS} from '../basics/fills';
 import {Icon} from '../basics/Icon';
@@ -21,18 +22,25 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const tone = fill === 'tint' ? 'text' : FILLS[fill].tone;
+  const isCrowded = useIsNarrow() && action !== undefined;
   return (
     <View
       role="status"
       className={`flex-row flex-wrap items-center justify-end rounded-2xl ${FILLS[fill].background}`}>
       <View className="grow basis-[66%] flex-row items-center gap-3 px-4 py-3">
-        <Icon as={icon} tone={tone} />
+        {!isCrowded && <Icon as={icon} tone={tone} />}
         <Text variant="detail" tone={tone} className="flex-1">
           {message}
         </Text>
       </View>
       {action && (
-        <Button fill="none" tone={FILLS[fill].tone} shape="small" {...action} />
+        <Button
+          fill="none"
+          tone={FILLS[fill].tone}
+          shape="small"
+          className="min-w-12 !pl-0"
+          {...action}
+        />
       )}
     </View>
   );

@@ -27,7 +27,7 @@ export function ListRow({
   const content = (
     <View className="min-h-12 flex-row items-center gap-3">
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-0.5">
         {/* Yoga wraps no row whose one flexible part can both grow and shrink. */}
         <View className="max-w-full grow basis-text-[7rem] web:min-w-[55%]">
           <Text>{title}</Text>

@@ -91,7 +91,9 @@ export function arrivalNews(
       title: t(`arrival.reached.${who}`, names),
       detail: dotted(
         recordName(record),
-        second ? arrivedAt : `${resultOf(best)} ${time}`,
+        second
+          ? arrivedAt
+          : t('arrival.resultAt', {result: resultOf(best), time}),
       ),
     };
   }

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/basics/Icon';
 import {Heading, Text} from '../../../components/basics/Text';
+import {useIsNarrow} from '../../../themes/useIsNarrow';
 
-/** The mark over a title, which is the app's name unless one is given. */
+/** The mark over a title, which is the app's name unless one is given. A small phone has room for the mark only with that name. */
 export function Masthead({
   title,
   line,
@@ -14,9 +15,10 @@ export function Masthead({
   line?: string;
 }): ReactNode {
   const {t} = useTranslation();
+  const hasMark = !useIsNarrow() || !title;
   return (
     <View className={`items-center gap-3 ${title ? 'mb-2' : 'mb-6'}`}>
-      <Icon as={HardHat} tone="action" size={title ? 44 : 64} />
+      {hasMark && <Icon as={HardHat} tone="action" size={title ? 44 : 64} />}
       {/* Already large, and any larger a word would break in two. */}
       <Heading
         level={1}

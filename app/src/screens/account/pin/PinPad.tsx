@@ -9,6 +9,7 @@ import {Touchable} from '../../../components/basics/Touchable';
 import {FieldError} from '../../../components/inputs/Labelled';
 import {PIN_LENGTH} from '../../../core/people/pin';
 import {useAnnouncement} from '../../../hooks/ui/useAnnouncement';
+import {useIsNarrow} from '../../../themes/useIsNarrow';
 
 const ERASE = 'Backspace';
 const ROWS = [
@@ -27,6 +28,7 @@ interface PinPadProps {
 /** Keys of its own, since gloves need large ones and a shared browser would offer to save what a password box held. */
 export function PinPad({error, busy, onEnter}: PinPadProps): ReactNode {
   const {t} = useTranslation('account');
+  const keyHeight = useIsNarrow() ? 'min-h-14' : 'min-h-16';
   const pad = useRef<View>(null);
   const [typed, setTyped] = useState('');
   const filled = busy ? PIN_LENGTH : typed.length;
@@ -50,7 +52,7 @@ export function PinPad({error, busy, onEnter}: PinPadProps): ReactNode {
       <Touchable
         key={key}
         aria-label={erases ? t('pin.erase') : key}
-        className={`min-h-16 flex-1 items-center justify-center rounded-2xl ${erases ? '' : 'bg-tint'}`}
+        className={`${keyHeight} flex-1 items-center justify-center rounded-2xl ${erases ? '' : 'bg-tint'}`}
         onPress={() => press(key)}>
         {erases ? <Icon as={Delete} /> : <Text variant="title">{key}</Text>}
       </Touchable>

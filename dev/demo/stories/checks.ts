@@ -18,6 +18,11 @@ function clean(
   return {by, form, answers: {...allClear(form), ...answers}, steps: []};
 }
 
+/** The newest report, so that one was filed today even when the demo is made in its small hours. */
+export const LATEST_CHECK = clean('sione', 'takeFive', {
+  job: 'Changing the chain on the processor',
+});
+
 /** The start of today's shift: two failed pre-starts, of which the lesser still waits, among checks that filed themselves. */
 export const TODAYS_CHECKS: Story[] = [
   {
@@ -34,7 +39,6 @@ export const TODAYS_CHECKS: Story[] = [
         'The park brake does not hold on the slope. Tagged out on the landing.',
     },
   },
-  clean('sione', 'takeFive', {job: 'Changing the chain on the processor'}),
   clean('sione', 'preStart', {machine: 'Processor 4C', hours: 2764}),
   clean('lucy', 'preStart', {machine: 'Harvester 12', hours: 3348}),
   {

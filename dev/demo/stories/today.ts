@@ -1,9 +1,10 @@
 import type {Story} from '../story';
-import {allClear, TODAYS_CHECKS} from './checks';
+import {allClear, LATEST_CHECK, TODAYS_CHECKS} from './checks';
 import {SPEAKING_UP} from './speakingUp';
 
 /** The last few hours, newest first. Whatever still waits is below high, so nothing is being chased at the first start. */
 export const TODAY: Story[] = [
+  LATEST_CHECK,
   {
     by: 'sione',
     form: 'nearMiss',

@@ -13,7 +13,7 @@ import {openList, rowOf} from '../support/steps/submissions';
 
 test('at 320 px, a worker who is moved and loses signal is told only what is so', async ({
   company,
-  openAs,
+  openInstalled,
 }) => {
   const {admin, worker, units} = company;
   await company.addForm({
@@ -27,7 +27,9 @@ test('at 320 px, a worker who is moved and loses signal is told only what is so'
   });
   for (let count = 0; count < 5; count++) await company.submit();
   const yard = await company.addUnit('Yard', units.hq);
-  const page = await openAs(worker, {viewport: {width: 320, height: 568}});
+  const page = await openInstalled(worker, {
+    viewport: {width: 320, height: 568},
+  });
   const shortcut = page.getByRole('button', {name: 'Load check', exact: true});
   await expect(page.getByText(/^Waiting/)).toHaveCount(5);
   await shortcut.evaluate(button => button.scrollIntoView());

@@ -13,6 +13,8 @@ import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import type {TestPerson} from '../../../test/support/organisation';
 import {startTestServer, type TestServer} from '../../../test/support/server';
+import {gatherReminders} from '../../src/alerts/followUp/gatherReminders';
+import {secondsAfter} from '../../src/clock';
 import {createServer} from '../../src/createServer';
 import {act, addRule, pass, refuse, settled} from '../alerts/story';
 import {changeTask, giveTask, watchMail} from './steps';
@@ -118,6 +120,33 @@ test('two processes that were down all morning send each person one message for 
     'Sam Fitter: 30 tasks are overdue. You have 6 tasks due tomorrow.',
   ]);
   expect(lastMailTo(fitter).text).toContain('And 6 more');
+});
+
+test('a process whose clock is a second behind waits for the whole morning too', async () => {
+  const [{id, record}] = [await taskDue(2), await taskDue(2)];
+  await newMail();
+  const {db} = server.database;
+  const morning = new Date(instantIn(ZONE, day(1), 7));
+
+  await server.restart(async () => {
+    await db
+      .insertInto('reminders')
+      .values({
+        orgId: company.id,
+        submissionId: record.id,
+        memberId: fitter.id,
+        taskId: id,
+        at: morning,
+        day: day(1),
+      })
+      .execute();
+    const clock = {...server.clock, now: () => secondsAfter(morning, -1)};
+    expect(await gatherReminders({db, clock})).toBe(false);
+    goTo(1, 7);
+  });
+  expect(await newMail()).toEqual([
+    'Sam Fitter: You have 2 tasks due tomorrow.',
+  ]);
 });
 
 test('a quiet serious record reminds its handler and then climbs, until someone writes on it', async () => {

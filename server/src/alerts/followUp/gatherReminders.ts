@@ -2,6 +2,7 @@ import {NEWS_CHANNELS} from '@crewline/domain';
 import {sql} from 'kysely';
 import {secondsAfter} from '../../clock';
 import type {Services} from '../../services';
+import {CLOCK_TOLERANCE_SECONDS} from '../rewind';
 import {isUnlisted} from './taskEvents';
 
 /** A record that cannot be reviewed holds up its organisation's messages no longer than this. */
@@ -11,12 +12,17 @@ const PATIENCE_SECONDS = 30 * 60;
  * Queues one message for each person's reminders, once all of their organisation's records that were due
  * have been reviewed, by whichever process. It replaces their earlier reminders. True when it queued any.
  */
-export async function gatherReminders({db, clock}: Services): Promise<boolean> {
+export async function gatherReminders({
+  db,
+  clock,
+}: Pick<Services, 'db' | 'clock'>): Promise<boolean> {
   const now = clock.now();
+  // The morning may have begun for another process, or since this one read its clock.
+  const latestNow = secondsAfter(now, CLOCK_TOLERANCE_SECONDS);
   const {rows: ready} = await sql<{orgId: string}>`
     select org_id from (select org_id, min(at) from reminders where not gathered group by org_id) first
     where min <= ${secondsAfter(now, -PATIENCE_SECONDS)}
-      or not exists (select from alert_timers where org_id = first.org_id and due_at <= least(min, ${now}))`.execute(
+      or not exists (select from alert_timers where org_id = first.org_id and due_at <= least(min, ${latestNow}))`.execute(
     db,
   );
   for (const {orgId} of ready)

@@ -90,6 +90,13 @@ test('routine records are acknowledged and closed together, and serious ones are
   await buttonOf(page, 'Close 1').click();
   const note = page.getByLabel('What was done?');
   await note.fill('Meant for another batch');
+  // As when a tablet is turned.
+  await page.setViewportSize(DESK);
+  await expect(note).toBeHidden();
+  await buttonOf(page, 'Select').click();
+  await choice('Rut 1').click();
+  await buttonOf(page, 'Close 1').click();
+  await expect(note).toHaveValue('Meant for another batch');
   await buttonOf(page, 'Cancel').click();
   await buttonOf(page, 'Stop selecting').click();
 

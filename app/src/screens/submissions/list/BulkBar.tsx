@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton} from '../../../components/basics/Button';
 import {Text} from '../../../components/basics/Text';
 import {COLUMN} from '../../../components/layout/column';
+import {useKeptText} from '../../../hooks/data/useKeptText';
 import {useBackButton} from '../../../hooks/ui/useBackButton';
 import type {ShownRecord} from '../../../core/shownRecord';
 import {useHideTabBar} from '../../../navigation/useHideTabBar';
@@ -25,25 +26,25 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
   const {t} = useTranslation(['submissions', 'tasks']);
   const isDesk = useIsDesk();
   const insets = useSafeAreaInsets();
-  const [closing, setClosing] = useState(false);
   // The records as they were when Close was tapped.
-  const [batch, setBatch] = useState<ShownRecord[]>([]);
-  const [note, setNote] = useState('');
+  const [batch, setBatch] = useState<ShownRecord[]>();
+  const [note, setNote] = useKeptText('close/batch');
+  const [notedIds, setNotedIds] = useKeptText('close/batchIds');
   const toAcknowledge = selection.targets('acknowledge');
   const chosen = selection.targets('close');
   const toClose = chosen.filter(({openTasks}) => !openTasks);
   function finish(): void {
-    setClosing(false);
-    setBatch([]);
+    setBatch(undefined);
+    setNote('');
+    setNotedIds('');
     selection.choose(null);
   }
-  /** A cancelled note comes back only for a batch that has merely been added to. */
+  /** An unsent note comes back only for a batch that has merely been added to. */
   function askToClose(): void {
-    const isKept = (row: ShownRecord): boolean =>
-      toClose.some(({id}) => id === row.id);
-    if (batch.length === 0 || !batch.every(isKept)) setNote('');
+    const ids = toClose.map(({id}) => id);
+    if (!notedIds.split(' ').every(id => ids.includes(id))) setNote('');
+    setNotedIds(ids.join(' '));
     setBatch(toClose);
-    setClosing(true);
   }
   const acknowledge = useAction(toAcknowledge, 'acknowledge', finish);
   useBackButton(selection.active, finish);
@@ -112,14 +113,14 @@ export function BulkBar({selection, moreRemain}: BulkBarProps): ReactNode {
           onPress={() => acknowledge.submit({})}
         />
       </View>
-      {closing && (
+      {batch && (
         <ActionDialog
           action="close"
           records={batch}
           note={note}
           onNote={setNote}
           onDone={finish}
-          onCancel={() => setClosing(false)}
+          onCancel={() => setBatch(undefined)}
         />
       )}
     </ScrollView>

@@ -47,6 +47,12 @@ export async function restoreFixture(
   );
   await server.restart(async () => {
     const {url, db} = server.database;
+    // The pool's connections hold statements that were prepared with the old schema's types.
+    await runStatement(
+      url,
+      `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
+    );
     await runStatement(url, 'drop schema public cascade; create schema public');
     await runStatement(url, sql);
     await runStatement(url, moreSql);

@@ -26,6 +26,8 @@ export interface TestServer {
   anonymous: HttpClient;
   /** Starts the work that the server does every second, without that wait. So does moving the clock. */
   tick(): void;
+  /** Waits until none of that work is under way. A run keeps the time at which it began. */
+  atRest(): Promise<void>;
   /** A new server on the same port and database, with nothing kept in memory. */
   restart(whileDown?: () => unknown): Promise<void>;
   stop(): Promise<void>;
@@ -43,6 +45,7 @@ export async function startTestServer(
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   let ticking: Loop[] = [];
+  const runs = new Set<Promise<unknown>>();
   const tick = (): void => ticking.forEach(loop => loop.wake());
   const parts = {
     database,
@@ -65,8 +68,14 @@ export async function startTestServer(
       loops: {
         ...loops,
         create(timing, work) {
-          const loop = loops.create({...timing, restMs: 5}, work);
-          if (timing.everyMs <= 1000) ticking.push(loop);
+          const brisk = {...timing, restMs: 5};
+          if (timing.everyMs > 1000) return loops.create(brisk, work);
+          const loop = loops.create(brisk, () => {
+            const run = work();
+            runs.add(run);
+            return run.finally(() => runs.delete(run));
+          });
+          ticking.push(loop);
           return loop;
         },
       },
@@ -83,6 +92,9 @@ export async function startTestServer(
     app: await listen(),
     anonymous: createHttpClient(url),
     tick,
+    async atRest() {
+      while (runs.size > 0) await Promise.allSettled(runs);
+    },
     async restart(whileDown) {
       await server.app.close();
       await whileDown?.();

@@ -127,6 +127,7 @@ export async function settled(server: TestServer): Promise<void> {
     return rows;
   }
   await expect.poll(unfinished, {interval: 15, timeout: 30_000}).toEqual([]);
+  await server.atRest();
 }
 
 /** Lets time pass, stopping wherever the server has something to do. */

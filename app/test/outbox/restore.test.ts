@@ -51,7 +51,7 @@ async function confirm(app: App, count: number): Promise<void> {
       [...app.disk.storage].find(([key]) => key.endsWith('sentCheck'))?.[1] ??
         '{}',
     ).itemIds;
-  await expect.poll(confirmed, {timeout: 10_000}).toHaveLength(count);
+  await expect.poll(confirmed).toHaveLength(count);
 }
 
 test('what a restore lost is sent again with its id, time and small copy, though newer reports came first', async () => {

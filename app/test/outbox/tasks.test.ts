@@ -52,7 +52,7 @@ const change = (
 const asFitter = (id: string): Promise<TaskDetail> =>
   ok(fitter.org.get(`/tasks/${id}`));
 const tidied = (app: RunningApp): Promise<void> =>
-  expect.poll(() => storedKeys(app, 'outbox'), {timeout: 10_000}).toEqual([]);
+  expect.poll(() => storedKeys(app, 'outbox')).toEqual([]);
 
 test('a task shows before it is sent, holds its record open until it is done, and shows once after a lost reply', async () => {
   const app = await openWorkspace(scene, scene.company.leader);
@@ -122,7 +122,7 @@ test('an owner’s device follows their task with no screen open, and keeps why 
     await quiet(app);
     return [...app.disk.cache.values()].join();
   };
-  await expect.poll(stored, {timeout: 10_000}).toContain('It rattles');
+  await expect.poll(stored).toContain('It rattles');
   expect(await stored()).not.toContain(record.id);
 });
 

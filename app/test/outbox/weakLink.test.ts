@@ -213,7 +213,7 @@ test('full sizes wait for a record in any outbox of the device, unless the serve
   app.link.carrier = only('PUT', answers(500));
   await next.outbox.sendNow();
   await expect
-    .poll(async () => (await scene.record(id)).smallCopies, {timeout: 20_000})
+    .poll(async () => (await scene.record(id)).smallCopies)
     .toEqual([]);
 });
 

@@ -81,7 +81,7 @@ function insert([kind, records]: [string, OldRecords]): string {
     update submissions set overdue = ${chase.hasEnded} where id in (select id ${ofKind});
     insert into deliveries (id, org_id, submission_id, member_id, unit_id, occasion, kind, channel, priority, state, cause, at, due_at)
     select gen_random_uuid(), org_id, id, ${member('Jo Park')}, unit_id, 0, 'arrival', 'email', priority, '${chase.email}',
-      ${chase.email === 'sent' ? null : "'unreachable'"}, ${at}, ${at} ${ofKind};`;
+      ${chase.email === 'failed' ? "'unreachable'" : null}, ${at}, ${at} ${ofKind};`;
 }
 
 test('after an upgrade, old records reach people only in the morning message, until something happens to them', async () => {

@@ -4,13 +4,20 @@ import {defineConfig} from 'vitest/config';
 /** Where modules are shared, `vi.mock` misses those already loaded, and outlasts its file. */
 const MOCKING = ['app/test/core.test.ts'];
 
+const COMMON = {
+  unstubEnvs: true,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: {poll: {timeout: 30_000, interval: 20}},
+};
+
 export default defineConfig({
   test: {
     projects: [
-      {extends: true, test: {name: 'isolated', include: MOCKING}},
+      {test: {...COMMON, name: 'isolated', include: MOCKING}},
       {
-        extends: true,
         test: {
+          ...COMMON,
           name: 'shared',
           include: [
             '{app,domain,server}/test/**/*.test.ts',
@@ -26,11 +33,7 @@ export default defineConfig({
         },
       },
     ],
-    unstubEnvs: true,
     // Each worker's servers take their share of PostgreSQL's 100 connections.
     maxWorkers: Math.min(3, availableParallelism()),
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: {poll: {timeout: 30_000, interval: 20}},
   },
 });

@@ -6,6 +6,8 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
+const run = (text: string) => runStatement(databaseUrl('postgres'), text);
+
 /** An empty database of our own. Only these are ever dropped. */
 export async function createScratchDatabase(
   purpose = 'test',
@@ -14,17 +16,13 @@ export async function createScratchDatabase(
   const url = await createDatabase(name);
   // No test crashes PostgreSQL, so none needs its commits to wait for the disk.
   if (purpose === 'test')
-    await runStatement(
-      databaseUrl('postgres'),
-      `alter database ${name} set synchronous_commit = off`,
-    );
+    await run(`alter database ${name} set synchronous_commit = off`);
   return {
     url,
     async drop() {
-      await runStatement(
-        databaseUrl('postgres'),
-        `drop database if exists ${name} with (force)`,
-      );
+      const drop = `drop database if exists ${name}`;
+      // Only a superuser may force autovacuum out, but a plain drop ends it for anyone.
+      await run(`${drop} with (force)`).catch(() => run(drop));
     },
   };
 }

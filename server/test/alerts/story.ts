@@ -112,19 +112,22 @@ export const IS_LEASED = sql<boolean>`not held and ${LEASE_SECONDS} - extract(ep
 export async function settled(server: TestServer): Promise<void> {
   async function unfinished(): Promise<unknown[]> {
     server.tick();
-    const now = server.clock.now();
-    const {rows} = await sql`
-      select 'sweep' as work from organisations left join alert_sweeps on org_id = id
-      where organisations.revision is distinct from alert_sweeps.revision
-      union all
-      select 'timer' from alert_timers where due_at <= ${now} or since > ${now}
-      union all
-      select 'reminder' from reminders where not gathered
-      union all
-      select channel from deliveries
-      where state = 'pending' and (due_at <= ${now} or (day is not null and tried_at is null) or ${IS_LEASED})
-      limit 10`.execute(server.database.db);
-    return rows;
+    const asked = server.clock.now();
+    const {rows} = await sql<{work: string; dueAt: string | null}>`
+      select work, min(due_at) as due_at from (
+        select 'sweep', ${asked}::timestamptz from organisations left join alert_sweeps on org_id = id
+        where organisations.revision is distinct from alert_sweeps.revision
+        union all
+        select 'timer', case when since > ${asked} then ${asked} else due_at end from alert_timers
+        union all
+        select 'reminder', ${asked} from reminders where not gathered
+        union all
+        select channel, case when (day is not null and tried_at is null) or ${IS_LEASED} then ${asked} else due_at end
+        from deliveries where state = 'pending'
+      ) works (work, due_at) group by work`.execute(server.database.db);
+    // Work that ended while the query was on its way has made the next due later than `asked`.
+    const answered = server.clock.now().toISOString();
+    return rows.filter(({dueAt}) => dueAt !== null && dueAt <= answered);
   }
   await expect.poll(unfinished, {interval: 15, timeout: 30_000}).toEqual([]);
   await server.atRest();

@@ -24,7 +24,7 @@ export interface TestServer {
   /** Records, and also passes each push to `/live`. */
   pushSender: RecordingSender<Push>;
   anonymous: HttpClient;
-  /** Starts the work that the server does every second, without that wait. So does moving the clock. */
+  /** Starts the work that the server does every few seconds, without that wait. So does moving the clock. */
   tick(): void;
   /** Waits until none of that work is under way. A run keeps the time at which it began. */
   atRest(): Promise<void>;
@@ -69,7 +69,7 @@ export async function startTestServer(
         ...loops,
         create(timing, work) {
           const brisk = {...timing, restMs: 5};
-          if (timing.everyMs > 1000) return loops.create(brisk, work);
+          if (timing.everyMs > 5000) return loops.create(brisk, work);
           const loop = loops.create(brisk, () => {
             const run = work();
             runs.add(run);

@@ -14,8 +14,9 @@ import {addCompany, type Company} from '../../../test/support/company';
 import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import {startTestServer, type TestServer} from '../../../test/support/server';
+import {renewLeases} from '../../src/alerts/queue/claim';
 import {createServer} from '../../src/createServer';
-import {addRule, detailOf, expectArrival, toldOf} from './story';
+import {addRule, detailOf, expectArrival, refuse, toldOf} from './story';
 
 let server: TestServer;
 let company: Company;
@@ -121,6 +122,53 @@ describe('retries', () => {
     await expectArrival(company, record, [{state: 'sent', attempts: 1}]);
     await expectArrival(company, await company.submit(), [{state: 'sent'}]);
     expect(mailToLeader()).toHaveLength(2);
+  });
+});
+
+describe('renewing leases', () => {
+  const deliveriesOf = (record: {id: string}) =>
+    server.database.db
+      .selectFrom('deliveries')
+      .select(['id', 'dueAt'])
+      .where('submissionId', '=', record.id)
+      .orderBy('channel')
+      .execute();
+
+  it('keeps a mail and a text for as long as they are under way', async () => {
+    await addRule(company, {channels: ['email', 'sms']});
+    hangMail();
+    server.smsSender.handOver = () =>
+      new Promise(release => releases.push(release));
+    onTestFinished(
+      () => void (server.smsSender.handOver = () => Promise.resolve()),
+    );
+    const record = await company.submit();
+    await expect.poll(() => releases).toHaveLength(2);
+
+    server.clock.advance({minutes: 1});
+    const now = server.clock.now().toISOString();
+    await expect
+      .poll(async () =>
+        (await deliveriesOf(record)).map(({dueAt}) => dueAt! > now),
+      )
+      .toEqual([true, true]);
+  });
+
+  it('leaves the time of a retry alone when it reaches the database after the failure', async () => {
+    await addRule(company, {priority: 'medium'});
+    refuse(server.mailer);
+    const record = await company.submit();
+    await expectArrival(company, record, [
+      {state: 'pending', cause: 'unreachable'},
+    ]);
+
+    const failed = await deliveriesOf(record);
+    await renewLeases(
+      server.database.db,
+      failed.map(({id}) => id),
+      server.clock.now(),
+    );
+    expect(await deliveriesOf(record)).toEqual(failed);
   });
 });
 

@@ -14,7 +14,7 @@ import {ok, type Reply} from '../../../test/support/http';
 import type {TestPerson} from '../../../test/support/organisation';
 import type {RecordingSender} from '../../../test/support/recordingSenders';
 import type {TestServer} from '../../../test/support/server';
-import {LEASE_SECONDS} from '../../src/alerts/queue/claim';
+import {IS_LEASED} from '../../src/alerts/queue/claim';
 
 /** Acts on the record as the person last saw it. */
 export function act(
@@ -103,10 +103,6 @@ export async function readAllPages(
     next = `${path}&cursor=${page.nextCursor}`;
   }
 }
-
-/** A text is stamped again as it takes its share of the allowance, a moment into its lease. */
-export const IS_LEASED = sql<boolean>`not held and ${LEASE_SECONDS} - extract(epoch from due_at - tried_at)
-  between 0 and case channel when 'sms' then 5 else 0 end`;
 
 /** Waits until the server has done all that is due. */
 export async function settled(server: TestServer): Promise<void> {

@@ -12,7 +12,8 @@ import {
 import {RateLimited} from '../../src/alerts/channels/sendFailure';
 import {smtpFailure} from '../../src/alerts/channels/smtpFailure';
 import {createSmtpMailer} from '../../src/alerts/channels/smtpMailer';
-import {addRule, detailOf, IS_LEASED, pass, settled} from './story';
+import {IS_LEASED} from '../../src/alerts/queue/claim';
+import {addRule, detailOf, pass, settled} from './story';
 
 let smtp: TestSmtpServer;
 let server: TestServer;

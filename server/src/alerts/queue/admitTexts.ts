@@ -55,6 +55,7 @@ async function unusedReplyCode(
   );
 }
 
+/** The allowance counts from now, and so does the lease. */
 async function storeTexts(db: Db, texts: Text[], now: Date): Promise<void> {
   const rows = texts.flatMap(({id: textId, allowance, alerts, replyCode}) =>
     alerts.map(({id}, index) => ({
@@ -66,7 +67,8 @@ async function storeTexts(db: Db, texts: Text[], now: Date): Promise<void> {
   );
   if (rows.length === 0) return;
   await sql`
-    update deliveries set text_id = "textId", allowance = text.allowance, tried_at = ${now},
+    update deliveries set text_id = "textId", allowance = text.allowance,
+      tried_at = ${now}, due_at = ${now}::timestamptz + (due_at - tried_at),
       reply_code = coalesce(reply_code, "replyCode")
     from json_to_recordset(${JSON.stringify(rows)}) as text (id uuid, "textId" uuid, "replyCode" text, allowance text)
     where deliveries.id = any(${rows.map(({id}) => id)}) and deliveries.id = text.id`.execute(

@@ -7,6 +7,8 @@ import {ALERT_FACTS, type QueuedAlert} from './prepare';
 import {MOST_ATTEMPTS} from './retries';
 
 export const LEASE_SECONDS = 20;
+/** True from a claim until its outcome is stored. */
+export const IS_LEASED = sql<boolean>`extract(epoch from due_at - tried_at) = ${sql.lit(LEASE_SECONDS)}`;
 const MOST_SUMMED_UP = 5000;
 /** Invites and codes take their turns as one more organisation. The index on deliveries names it too. */
 const NO_ORGANISATION = '00000000-0000-0000-0000-000000000000';
@@ -89,15 +91,15 @@ export async function claimDeliveries(
   return rows;
 }
 
-/** For sends that take longer than a lease. */
+/** For sends that take longer than a lease. One that has just ended keeps the time that its outcome set. */
 export async function renewLeases(
   db: Db,
   ids: string[],
   now: Date,
 ): Promise<void> {
   await sql`
-    update deliveries set due_at = ${secondsAfter(now, LEASE_SECONDS)}
+    update deliveries set tried_at = ${now}, due_at = ${secondsAfter(now, LEASE_SECONDS)}
     where id = any(array(
-      select id from deliveries where id = any(${ids}) and state = 'pending' for update skip locked
+      select id from deliveries where id = any(${ids}) and ${IS_LEASED} for update skip locked
     ))`.execute(db);
 }

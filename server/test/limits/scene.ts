@@ -6,6 +6,7 @@ import {startRequest} from '../../../test/support/rawRequest';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {openDatabase} from '../../src/db/database';
 import {DEADLINES} from '../../src/db/deadlines';
+import {settled} from '../alerts/story';
 
 /** What is stuck stays so for as long as a test needs. */
 const PATIENT = {...DEADLINES, connect: 120_000, statement: 120_000};
@@ -68,6 +69,8 @@ export function setScene(): Scene {
   beforeEach(async () => {
     scene.greedy = await addCompany(scene.server);
     scene.other = await addCompany(scene.server);
+    // A directory that has still to be read would be stuck too.
+    await settled(scene.server);
     arrivals = 0;
   });
   afterAll(() => scene.server.stop());

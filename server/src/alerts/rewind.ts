@@ -33,13 +33,30 @@ async function rewind(db: Db, now: Date): Promise<void> {
     )`.execute(db);
 }
 
+/** A member gets one message for each day, so one that came days early would take the real one's place. */
+async function forgetEarlyMornings(db: Db, now: Date): Promise<void> {
+  await sql`
+    with early as (
+      delete from reminders
+      using (select id, (${now}::timestamptz at time zone time_zone)::date as today from organisations) organisation
+      where organisation.id = org_id and day > today
+      returning member_id, today
+    )
+    delete from deliveries using early where deliveries.member_id = early.member_id and day > today`.execute(
+    db,
+  );
+}
+
 /** Brings back to the present what a fast clock scheduled: at the start, when the clock goes back, and now and then. */
 export function watchClock({db, clock}: Services): () => Promise<void> {
-  let seenMs = 0;
+  let seenMs = Infinity;
   let nextMs = 0;
   return async () => {
     const nowMs = clock.now().getTime();
-    if (nowMs < seenMs || nowMs >= nextMs) {
+    const mayHaveGoneBack = nowMs < seenMs;
+    // Never now and then, or a server whose clock is a day ahead would send its morning again each time.
+    if (mayHaveGoneBack) await forgetEarlyMornings(db, new Date(nowMs));
+    if (mayHaveGoneBack || nowMs >= nextMs) {
       await rewind(db, new Date(nowMs));
       nextMs = nowMs + EVERY_MS;
     }

@@ -137,7 +137,7 @@ export async function checkTheRule({server, workplaces}: World): Promise<void> {
 /** Each call judges what has been sent since the last, against how things stand. */
 export function watchForStale({server, workplaces}: World): () => void {
   const seen = {email: 0, sms: 0};
-  const mornings = new Set<string>();
+  const mornings = new Map<string, string>();
   const senders = {email: server.mailer, sms: server.smsSender};
   const byAddress = new Map(
     workplaces.flatMap(workplace =>
@@ -150,6 +150,9 @@ export function watchForStale({server, workplaces}: World): () => void {
   );
 
   return () => {
+    const today = dayIn(TIME_ZONE, +server.clock.now());
+    // The clock has been set back, so those days will come again.
+    for (const [key, day] of mornings) if (day > today) mornings.delete(key);
     for (const channel of ['email', 'sms'] as const) {
       for (const {to, text} of senders[channel].sent.slice(seen[channel])) {
         const {workplace, person} = byAddress.get(to)!;
@@ -167,7 +170,7 @@ export function watchForStale({server, workplaces}: World): () => void {
           but(channel === 'email' && person.optIn.email, 'they opted out');
         if (morning) {
           but(!mornings.has(to + morning), 'they had one that day');
-          mornings.add(to + morning);
+          mornings.set(to + morning, today);
           continue;
         }
         if (task)

@@ -149,6 +149,40 @@ test('a process whose clock is a second behind waits for the whole morning too',
   ]);
 });
 
+test.for([
+  {
+    early: 'two days',
+    realDay: 1,
+    again: ['Sam Fitter: You have 1 task due tomorrow.'],
+  },
+  {early: 'an hour', realDay: 3, again: []},
+])(
+  'a morning that a fast clock brought $early early has one message on its real day',
+  async ({realDay, again}) => {
+    await taskDue(4);
+    await newMail();
+    expect(await mailAt(3, 7)).toHaveLength(1);
+
+    server.clock.set(new Date(instantIn(ZONE, day(realDay), 6)));
+    expect(await newMail()).toEqual([]);
+    expect(await mailAt(3, 7)).toEqual(again);
+  },
+);
+
+test('a morning message that still waits for the mail server is dropped when its fast clock is put right', async () => {
+  await taskDue(0);
+  await newMail();
+  expect(await mailAt(1, 7)).toHaveLength(2);
+  const mend = refuse(server.mailer);
+  await mailAt(4, 7);
+
+  await server.restart(() => {
+    mend();
+    server.clock.set(new Date(instantIn(ZONE, day(1), 8)));
+  });
+  expect(await newMail()).toEqual([]);
+});
+
 test('a quiet serious record reminds its handler and then climbs, until someone writes on it', async () => {
   const {leader} = company;
   await addRule(company, {priority: 'high'});

@@ -107,6 +107,10 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
   openInstalled,
 }) => {
   const {leader, baseManager} = company;
+  const leadingAdmin = await company.addPerson('Claire Dunn', [
+    ['admin', null],
+    ['leader', await company.addUnit('Workshop', company.units.hq)],
+  ]);
   const weekAgo = new Date(server.clock.now().getTime() - 8.5 * 86_400_000);
   const [crushed = '', ankle] = await addRecords(server, company, [
     {priority: 'critical', answers: {what: 'Crushed leg'}},
@@ -133,6 +137,12 @@ test('Home keeps what is serious in sight until it is closed, and each figure op
   await expect(rowOf(page, 'Rut at gate 3')).toContainText('Hazard #3');
   await expect(rowOf(page, 'Clean check')).toBeHidden();
   await expectAccessible(page);
+
+  await test.step('an admin who also leads has it as a figure', async () => {
+    const theirs = await openAs(leadingAdmin);
+    await tap(theirs, '1 Serious and waiting');
+    await expect(rowOf(theirs, /#\d/)).toHaveText([/Crushed leg/]);
+  });
 
   await test.step('an admin sees it only while it waits', async () => {
     const admins = await openAs(company.admin);

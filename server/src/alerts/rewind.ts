@@ -39,7 +39,7 @@ async function forgetEarlyMornings(db: Db, now: Date): Promise<void> {
     with early as (
       delete from reminders
       using (select id, (${now}::timestamptz at time zone time_zone)::date as today from organisations) organisation
-      where organisation.id = org_id and day > today
+      where organisation.id = org_id and day > today and reminders.at > ${now}
       returning member_id, today
     )
     delete from deliveries using early where deliveries.member_id = early.member_id and day > today`.execute(

@@ -301,3 +301,17 @@ test('a new time zone moves the morning', async () => {
     'Sam Fitter: You have 1 task due tomorrow.',
   ]);
 });
+
+test('a morning message that waits outlasts a restart, in a new time zone where its day has yet to come', async () => {
+  await taskDue(0);
+  await newMail();
+  const mend = refuse(server.mailer);
+  await mailAt(2, 7);
+  await ok(company.admin.org.patch('', {timeZone: 'America/Los_Angeles'}));
+
+  await server.restart(mend);
+  expect(await mailAt(2, 8)).toEqual([
+    'Jo Park: 1 task is overdue.',
+    'Sam Fitter: 1 task is overdue.',
+  ]);
+});

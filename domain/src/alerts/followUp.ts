@@ -159,7 +159,7 @@ export function nextQuietReminder(
 }
 
 /** False for a time that a fast clock left. */
-function hasCome(atMs: number, nowMs: number): boolean {
+export function hasCome(atMs: number, nowMs: number): boolean {
   return atMs <= nowMs + LIMITS.futureToleranceMs;
 }
 

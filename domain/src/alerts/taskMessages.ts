@@ -4,7 +4,7 @@ import {canRead} from '../scope';
 import {OPEN_STATUSES, type RecordState} from '../status';
 import {isTaskOverdue, type TaskTerms} from '../tasks';
 import type {TaskEvent} from '../wire/tasks';
-import {taskKeepers} from './followUp';
+import {hasCome, taskKeepers} from './followUp';
 import type {Chain} from './recipients';
 
 export type TaskMessageKind =
@@ -86,12 +86,15 @@ export function reminderKindOf(
     plannedAt: string;
   },
   today: string,
+  nowMs: number,
 ): ReminderKind | null {
   const {task, record, plannedAt} = subject;
   const isTheirs = isToDo(task, member.id);
   if (!isTheirs && !canRead(chart, member, record)) return null;
   if (!task) {
-    if (Date.parse(record.updatedAt) >= Date.parse(plannedAt)) return null;
+    const changedMs = Date.parse(record.updatedAt);
+    if (changedMs >= Date.parse(plannedAt) && hasCome(changedMs, nowMs))
+      return null;
     return record.waiting ? 'waiting' : 'quiet';
   }
   if (isTaskOverdue(task, today)) return 'overdue';

@@ -210,6 +210,19 @@ test('a quiet serious record reminds its handler and then climbs, until someone 
   expect(await mailAt(28, 7)).toEqual(quiet('Jo Park'));
 });
 
+test('a serious record that a fast clock stamped is called quiet a week after the clock is put right', async () => {
+  await addRule(company, {priority: 'high'});
+  goTo(20, 10);
+  await ok(act(company.leader, await company.submit(), 'acknowledge'));
+  await newMail();
+
+  server.clock.set(new Date(instantIn(ZONE, day(0), 10)));
+  await newMail();
+  expect(await mailAt(8, 7)).toEqual([
+    'Jo Park: 1 serious report has been quiet for a week or more.',
+  ]);
+});
+
 test('an opt-out holds for a critical record’s task, whose push waits for the device, in its owner’s language', async () => {
   await addRule(company);
   await ok(

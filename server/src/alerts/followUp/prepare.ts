@@ -103,13 +103,14 @@ async function write(
   }
 
   const dayOf = (ms: number): string => dayIn(organisation.timeZone, ms);
-  const today = dayOf(services.clock.now().getTime());
+  const nowMs = services.clock.now().getTime();
+  const today = dayOf(nowMs);
   // A retry that a stopped server has carried into another day would be that day's second message.
   if (channel === 'email' && attempts > 1 && day && day < today) return null;
   const reminders: Reminder[] = [];
   for (const subject of subjects ?? []) {
     const {task, record} = subject;
-    const reminderKind = reminderKindOf(chart, to, subject, today);
+    const reminderKind = reminderKindOf(chart, to, subject, today, nowMs);
     if (!reminderKind) continue;
     reminders.push({
       kind: reminderKind,

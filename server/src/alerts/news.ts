@@ -19,7 +19,7 @@ async function stillToLook(
   const {rows} = await sql<{memberId: string}>`
     select member_id from alerts join deliveries using (submission_id, member_id, occasion)
     where submission_id = ${id} and alerts.kind = ${kind} and not read and state in ('pending', 'sent')
-      and alerts.at > ${updatedAt}::timestamptz - interval '1 hour'
+      and alerts.at > ${updatedAt}::timestamptz - interval '1 hour' and alerts.at <= ${updatedAt}
       and not exists (
         select from comments where submission_id = ${id} and author_id = member_id and at > alerts.at
       )`.execute(transaction);

@@ -15,8 +15,16 @@ import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {renewLeases} from '../../src/alerts/queue/claim';
+import {secondsAfter} from '../../src/clock';
 import {createServer} from '../../src/createServer';
-import {addRule, detailOf, expectArrival, refuse, toldOf} from './story';
+import {
+  addRule,
+  detailOf,
+  expectArrival,
+  refuse,
+  settled,
+  toldOf,
+} from './story';
 
 let server: TestServer;
 let company: Company;
@@ -274,5 +282,31 @@ describe('push', () => {
     await expectArrival(company, record, [
       {state: 'failed', cause: 'device_away', attempts: 1},
     ]);
+  });
+});
+
+describe('a clock that is set back', () => {
+  const setBack = (minutes: number) =>
+    server.clock.set(secondsAfter(server.clock.now(), -60 * minutes));
+
+  it('does not take news that it sent early for news of the last hour', async () => {
+    const record = await company.submit();
+    async function comment() {
+      await ok(
+        company.leader.org.post(`/submissions/${record.id}/comments`, {
+          id: crypto.randomUUID(),
+          text: 'Which ladder?',
+        }),
+      );
+      await settled(server);
+    }
+
+    server.clock.advance({days: 3});
+    await comment();
+    setBack(24 * 60);
+    await comment();
+    expect(
+      server.mailer.sent.filter(({to}) => to === company.worker.email),
+    ).toHaveLength(2);
   });
 });

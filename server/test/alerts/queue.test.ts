@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {pino} from 'pino';
 import {
@@ -308,5 +309,24 @@ describe('a clock that is set back', () => {
     expect(
       server.mailer.sent.filter(({to}) => to === company.worker.email),
     ).toHaveLength(2);
+  });
+
+  it('brings back a retry that was timed just before, and stored just after', async () => {
+    await addRule(company, {priority: 'medium'});
+    hangMail();
+    const hang = server.mailer.handOver;
+    server.mailer.handOver = mail =>
+      hang(mail).then(() => Promise.reject(new Error('Down')));
+    await Promise.all([company.submit(), company.submit()]);
+    await expect.poll(() => releases).toHaveLength(2);
+
+    // The second failure waits while the first is being stored.
+    for (const fail of releases) {
+      fail();
+      await nextTurn();
+    }
+    setBack(60);
+    await server.restart(mendMail);
+    await expect.poll(mailToLeader).toHaveLength(2);
   });
 });

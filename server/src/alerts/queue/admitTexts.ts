@@ -28,7 +28,7 @@ interface Text {
 
 export interface Admission {
   going: {alerts: ReadyAlert[]; message: AlertMessage}[];
-  held: {alert: ReadyAlert; until: Date}[];
+  held: {alert: ReadyAlert; from: Date; until: Date}[];
 }
 
 async function unusedReplyCode(
@@ -128,7 +128,7 @@ export function admitTexts(
         +now,
       );
       const until = new Date(share.heldUntilMs);
-      for (const alert of share.held) held.push({alert, until});
+      for (const alert of share.held) held.push({alert, from: now, until});
       for (const text of share.texts) {
         const [{asksForResponse, replyCode, message}, another] = text.alerts;
         const takesReply = services.textReplyKey && asksForResponse && !another;

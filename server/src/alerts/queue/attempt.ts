@@ -36,11 +36,12 @@ export function createAttempts(
   const {clock, log, mailer, jwtSecret} = services;
 
   function settle(claim: Claim, failure: SendFailure | null): void {
-    tally.outcome({claim, ...resultOf(claim, failure, clock.now())});
+    const triedAt = clock.now();
+    tally.outcome({claim, triedAt, ...resultOf(claim, failure, triedAt)});
   }
 
-  function putOff(claim: Claim, dueAt: Date): void {
-    tally.outcome({claim, state: 'pending', isPutOff: true, dueAt});
+  function putOff(claim: Claim, triedAt: Date, dueAt: Date): void {
+    tally.outcome({claim, state: 'pending', isPutOff: true, triedAt, dueAt});
   }
 
   async function send(
@@ -52,8 +53,9 @@ export function createAttempts(
     if (channel === 'email' && !failure) tally.mailPace.accepted();
     if (failure instanceof RateLimited && tally.mailPace.limited()) {
       const seconds = TOO_FAST_SECONDS * (1 + Math.random());
+      const now = clock.now();
       for (const claim of carried)
-        putOff(claim, secondsAfter(clock.now(), seconds));
+        putOff(claim, now, secondsAfter(now, seconds));
       return;
     }
     if (failure)
@@ -96,7 +98,7 @@ export function createAttempts(
   const beginTexts = inBatches(
     async (lists: readonly ReadyAlert[][]) => {
       const {going, held} = await admitTexts(services, lists.flat());
-      for (const {alert, until} of held) putOff(alert, until);
+      for (const {alert, from, until} of held) putOff(alert, from, until);
       const sends = going.map(({alerts, message}) =>
         send('sms', alerts, () => CHANNEL_TABLE.sms.send(services, message)),
       );

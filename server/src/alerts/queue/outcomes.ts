@@ -31,7 +31,11 @@ interface Result {
   mayHaveLeft?: boolean;
 }
 
-export type Outcome = Result & {claim: Claim};
+export type Outcome = Result & {
+  claim: Claim;
+  /** What its other times count from, so that it shows when a fast clock set them. */
+  triedAt: Date;
+};
 
 export function resultOf(
   claim: Claim,
@@ -117,12 +121,12 @@ export async function recordOutcomes(
   const update = sql`
     update deliveries
     set state = outcome.state, cause = outcome.cause, last_error = "lastError", may_pass = "mayPass" is true,
-      due_at = "dueAt", offered_at = "offeredAt", sent_at = "sentAt", tried_at = ${now},
+      due_at = "dueAt", offered_at = "offeredAt", sent_at = "sentAt", tried_at = "triedAt",
       attempts = deliveries.attempts - ("isPutOff" is true)::integer,
       held = "isPutOff" is true and channel = 'sms',
       allowance = case when "mayHaveLeft" then allowance end
     from json_to_recordset(${JSON.stringify(rows)}) as outcome (
-      id uuid, attempts integer, state text, cause text, "lastError" text, "mayPass" boolean,
+      id uuid, attempts integer, state text, cause text, "lastError" text, "mayPass" boolean, "triedAt" timestamptz,
       "dueAt" timestamptz, "offeredAt" timestamptz, "sentAt" timestamptz, "isPutOff" boolean, "mayHaveLeft" boolean
     )
     where deliveries.id = any(${rows.map(({id}) => id)}) and deliveries.id = outcome.id

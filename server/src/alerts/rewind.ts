@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {secondsAfter} from '../clock';
 import type {Db} from '../db/database';
 import type {Services} from '../services';
+import {IS_LEASED, LEASE_SECONDS} from './queue/claim';
 
 /** Servers' clocks differ a little. */
 export const CLOCK_TOLERANCE_SECONDS = 5;
@@ -14,7 +15,8 @@ async function rewind(db: Db, now: Date): Promise<void> {
   await sql`
     with rewound as (
       update deliveries set tried_at = ${now},
-        due_at = case when state = 'pending' then ${now}::timestamptz end,
+        due_at = case when ${IS_LEASED} then ${secondsAfter(now, LEASE_SECONDS)}
+          when state = 'pending' then ${now}::timestamptz end,
         offered_at = case when offered_at > ${now} then ${now} else offered_at end
       where id = any(array(
         select id from deliveries
@@ -48,7 +50,10 @@ async function forgetEarlyMornings(db: Db, now: Date): Promise<void> {
 }
 
 /** Brings back to the present what a fast clock scheduled: at the start, when the clock goes back, and now and then. */
-export function watchClock({db, clock}: Services): () => Promise<void> {
+export function watchClock({
+  db,
+  clock,
+}: Pick<Services, 'db' | 'clock'>): () => Promise<void> {
   let seenMs = Infinity;
   let nextMs = 0;
   return async () => {

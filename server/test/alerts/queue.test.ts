@@ -16,6 +16,7 @@ import {ok} from '../../../test/support/http';
 import {connectLive} from '../../../test/support/live';
 import {startTestServer, type TestServer} from '../../../test/support/server';
 import {renewLeases} from '../../src/alerts/queue/claim';
+import {watchClock} from '../../src/alerts/rewind';
 import {secondsAfter} from '../../src/clock';
 import {createServer} from '../../src/createServer';
 import {
@@ -161,6 +162,19 @@ describe('renewing leases', () => {
         (await deliveriesOf(record)).map(({dueAt}) => dueAt! > now),
       )
       .toEqual([true, true]);
+  });
+
+  it('goes on past a process that finds the lease ahead of its clock', async () => {
+    await addRule(company);
+    hangMail();
+    const record = await company.submit();
+    await expect.poll(() => releases).toHaveLength(1);
+
+    const now = server.clock.now();
+    const clock = {...server.clock, now: () => secondsAfter(now, -15)};
+    await watchClock({db: server.database.db, clock})();
+    const [mail] = await deliveriesOf(record);
+    expect(Date.parse(mail!.dueAt!)).toBeGreaterThan(+now);
   });
 
   it('leaves the time of a retry alone when it reaches the database after the failure', async () => {

@@ -37,7 +37,7 @@ export const newSubmissionSchema = z.object({
   /** `fingerprintOf` the questions that were answered. */
   fingerprint: z.string().max(64).nullish(),
   unitId: idSchema,
-  /** The one unit that its author was told it would go to. It counts only if a version of the form says so. */
+  /** The one unit that its author was told it would go to. The report is refused if it cannot go there. */
   sendToUnitId: idSchema.nullish(),
   answers: rawAnswersSchema,
   /** When the draft was started. */

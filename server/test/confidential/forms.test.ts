@@ -70,7 +70,7 @@ test('an ordinary draft that was sent under a later version’s promise keeps it
   });
 
   await ok(publish(hazard, team));
-  expect((await ok(send(units.crew))).originUnitId).toBe(team);
+  expect((await send(units.crew)).status).toBe(422);
   for (const live of [units.region, null]) {
     await ok(publish(hazard, live));
     expect(await ok(send(team))).toMatchObject({
@@ -79,6 +79,18 @@ test('an ordinary draft that was sent under a later version’s promise keeps it
     });
   }
   expect(await itemsOf(company.leader, '/submissions')).toEqual([]);
+});
+
+test('a report is refused when a restore has given its version’s number to other readers', async () => {
+  const {worker, regionManager, units} = company;
+  const {version} = await ok(publish(form, units.region));
+  const reply = await worker.http.put(`/submissions/${randomUUID()}`, {
+    ...reportOf(form, units.crew, {what: 'Ravi shouts'}),
+    templateVersion: version,
+    sendToUnitId: team,
+  });
+  expect(await itemsOf(regionManager, '/submissions')).toEqual([]);
+  expect(reply.body.error.fields).toEqual({templateVersion: 'invalid'});
 });
 
 test('an admin of the unit alone learns which forms were ever sent there, with no report on them', async () => {

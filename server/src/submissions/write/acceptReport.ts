@@ -67,11 +67,11 @@ async function storeNew(
     form,
     report,
   );
-  // As after a restore. Taking it would hand it to the very leaders that it was to go round.
-  if (report.sendToUnitId && !sendToUnitId)
+  // As after a restore. Taking it could hand it to the very leaders that it was to go round.
+  if (report.sendToUnitId && report.sendToUnitId !== sendToUnitId)
     throw new ApiError(
       'invalid_values',
-      'No version of that form is sent to that sendToUnitId.',
+      'A report on that templateVersion cannot go to that sendToUnitId.',
       {fields: {templateVersion: 'invalid'}},
     );
   if (!sendToUnitId) await requireUnit(db, caller, report.unitId);

@@ -323,6 +323,20 @@ describe('from an old view', () => {
     await ok(close(done.updatedAt));
   });
 
+  test('nor does a task that was added since hide that work', async () => {
+    await ok(
+      changeTask(fitter, task, 'done', {note: 'The interlock is broken too'}),
+    );
+    const added = await ok(giveTask(company.regionManager, record, leader));
+    await ok(changeTask(leader, added, 'done'));
+    const reply = await act(leader, record, 'close', {seenAt: task.updatedAt});
+    expect(reply.body).toMatchObject({
+      error: {
+        details: {actedFirst: {byName: 'Sam Fitter', action: 'task_done'}},
+      },
+    });
+  });
+
   test('a task for a record that has gone up names who sent it', async () => {
     await ok(act(company.regionManager, record, 'escalate'));
     await ok(act(company.baseManager, record, 'take'));

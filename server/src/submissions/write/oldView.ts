@@ -75,6 +75,7 @@ export async function findUnseenChange(
     .where('submissionId', '=', view.record.id)
     .where('byMemberId', '<>', member.id)
     .where('late', '=', false)
+    .where('action', '<>', 'add')
     .orderBy('position', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -16,14 +16,28 @@ export function fitsLength(text: string, limit: number): boolean {
   return text.length <= limit || countCodePoints(text) <= limit;
 }
 
-/** For matching what people type: ignores case, accents and extra spaces. */
+/** Letters that Unicode does not take apart into a plain one and its accent. */
+const SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** For matching what people type: ignores case, accents, extra spaces and which apostrophe a keyboard gives. */
 export function foldForSearch(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[\u2018\u2019\u02bb\u02bc]/g, "'")
+    .replace(/[^ -~]/g, letter => SPELLINGS[letter] ?? letter);
 }
 
 export function matchesSearch(query: string, ...texts: string[]): boolean {

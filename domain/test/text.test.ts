@@ -36,4 +36,14 @@ describe('typed text', () => {
     expect(matchesSearch('', 'Hazard')).toBe(true);
     expect(matchesSearch('near hit', 'Near miss')).toBe(false);
   });
+
+  it.each([
+    ['o’brien', "Sean O'Brien"],
+    ["o'brien", 'Sean O’Brien'],
+    ["fa'afetai", 'Faʻafetai'],
+    ['lukasz', 'Łukasz'],
+    ['soren', 'Søren'],
+  ])('%j finds the name %j', (typed, name) =>
+    expect(matchesSearch(typed, name)).toBe(true),
+  );
 });

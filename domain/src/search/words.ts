@@ -18,24 +18,10 @@ const PLAIN = /^[a-z0-9]*$/i;
 const TAG_GAP = /^[-\u2010-\u2015_./# ]{0,3}$/;
 const JOINERS = "-\u2010\u2011'\u2019\u02bb\u02bc";
 
-/** Letters that Unicode does not take apart into a plain one and its accent. */
-const SPELLINGS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-
 function fold(piece: string): string {
   if (PLAIN.test(piece)) return piece.slice(0, MOST_LETTERS).toLowerCase();
   const folded = foldForSearch(withPlainDigits(piece).normalize('NFKD'));
-  const spelt = folded
-    .replace(/[^\p{L}\p{M}\d]/gu, '')
-    .replace(/[^a-z]/g, letter => SPELLINGS[letter] ?? letter);
+  const spelt = folded.replace(/[^\p{L}\p{M}\d]/gu, '');
   return spelt.length > MOST_LETTERS
     ? Array.from(spelt).slice(0, MOST_LETTERS).join('')
     : spelt;

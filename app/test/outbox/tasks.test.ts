@@ -8,9 +8,10 @@ import {
 import {beforeEach, expect, test} from 'vitest';
 import {saveState} from '../../../test/support/earlierState';
 import {ok} from '../../../test/support/http';
-import {makePhoto} from '../../../test/support/images';
+import {makeJpeg, makePhoto} from '../../../test/support/images';
 import {signedIn} from '../../../test/support/nodeOutbox';
 import type {TestPerson} from '../../../test/support/organisation';
+import {createStore, until} from '../../src/api/store';
 import {keys} from '../../src/core/cache/keys';
 import {bestKnownTask, tasksQuery} from '../../src/core/cache/tasks';
 import {withPending} from '../../src/core/outbox/overlay';
@@ -146,6 +147,28 @@ test('a half-written note and its photo outlast a restart, and arrive even if th
       {late: true, note: 'Bolted on', photoKeys: [expect.any(String)]},
     ],
     smallCopies: [],
+  });
+  expect(storedKeys(app, 'draft')).toEqual([]);
+});
+
+test('a task that is opened again before its first photo is ready is done with that photo', async () => {
+  const task = await give();
+  const app = await openWorkspace(scene, fitter);
+  const ready = createStore(false);
+  const {shrink} = app.device.photos;
+  app.device.photos.shrink = (...photo) =>
+    until(ready, Boolean).then(() => shrink(...photo));
+  const left = noteOn(app, task);
+  const adding = app.attach(left, 'photos', await makeJpeg());
+  await until(left.underWay, ({length}) => length > 0);
+
+  const finishing = markDone(app.outbox, task, noteOn(app, task));
+  ready.set(true);
+  await Promise.all([adding, finishing]);
+  await tidied(app);
+  expect((await asFitter(task.id)).events.at(-1)).toMatchObject({
+    action: 'done',
+    photoKeys: {length: 1},
   });
   expect(storedKeys(app, 'draft')).toEqual([]);
 });

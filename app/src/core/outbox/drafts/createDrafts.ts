@@ -73,6 +73,12 @@ export function createDrafts(
     edit: draft => busyWith(draft.id) ?? edit(draft),
     discard: id => busyWith(id)?.discard() ?? remove(id),
     start(form, unitId, taskId) {
+      // A task has one note, which is not stored yet if its first photo is still under way.
+      const begun = [...busy].find(editor => {
+        const {draft} = editor.get();
+        return taskId && draft.taskId === taskId && draft.revision === 0;
+      });
+      if (begun) return begun;
       const createdAt = new Date(now()).toISOString();
       return edit({
         v: 1,

@@ -11,7 +11,12 @@ import {
 } from '../support/browser';
 import {ok} from '../support/http';
 import {makePhoto} from '../support/images';
-import {answerBox, attachPhotos, tap} from '../support/steps/forms';
+import {
+  answerBox,
+  attachPhotos,
+  choosePhotos,
+  tap,
+} from '../support/steps/forms';
 import {
   actWithNote,
   buttonOf,
@@ -199,6 +204,50 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
     page.getByRole('alert').filter({hasText: 'not applied'}),
   ).toContainText(/Tama is on leave.*Tama Reed marked the task done first/);
   await expect(buttonOf(page, 'Reopen')).toBeVisible();
+});
+
+test('a task that is opened again while Mark as done waits for a photo ends as done', async ({
+  company,
+  openAs,
+}) => {
+  const {leader, worker} = company;
+  const record = await company.submit();
+  const {id} = await ok(
+    leader.org.put(`/submissions/${record.id}/tasks/${randomUUID()}`, {
+      text: GUARD,
+      ownerId: worker.id,
+      dueOn: '2090-01-01',
+    }),
+  );
+  const page = await openAs(worker, {path: `tasks/${id}`});
+  const note = answerBox(page, 'What was done?');
+  await note.fill('Mesh guard bolted on');
+  const releasePhoto = await page.evaluateHandle(() => {
+    const decode = createImageBitmap;
+    let release = (): void => {};
+    const released = new Promise<void>(resolve => (release = resolve));
+    window.createImageBitmap = (image: ImageBitmapSource) =>
+      released.then(() => decode(image));
+    return release;
+  });
+  await choosePhotos(page, [await makePhoto()]);
+  await tap(page, 'Mark as done');
+  await tap(page, 'Back');
+  await rowOf(page, `${GUARD}From Jo Park`).click();
+  await expect(note).toHaveValue('Mesh guard bolted on');
+
+  const shown = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    new MutationObserver(() => texts.push(document.body.innerText)).observe(
+      document.body,
+      {childList: true, subtree: true},
+    );
+    return texts;
+  });
+  await releasePhoto.evaluate(release => release());
+  await expect(historyOf(page)).toContainText(/marked the task done.*1 photo/);
+  await expect(note).toBeHidden();
+  expect((await shown.jsonValue()).join()).not.toContain('has moved on');
 });
 
 test('a fitter who is deactivated with a note unsent can pass it on, and it arrives if they come back', async ({

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {AppState} from 'react-native';
 import {createStore} from '../../api/store';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
@@ -25,6 +25,17 @@ export function useDraftEditor(
     return () => watch.remove();
   }, [editor]);
   return editor;
+}
+
+/** A draft that was left while Submit waited, and has been opened again, still ends on this screen. */
+export function useRejoinSubmit(
+  editor: DraftEditor,
+  submit: () => unknown,
+): void {
+  const rejoin = useEffectEvent(submit);
+  useEffect(() => {
+    if (editor.isSubmitWaiting()) rejoin();
+  }, [editor]);
 }
 
 const NONE_UNDER_WAY: DraftEditor['underWay'] = createStore([]);

@@ -1,10 +1,11 @@
 import type {Problems} from '@crewline/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import {showToast} from '../../../components/feedback/Toasts';
 import {useWorkspace} from '../../../contexts/WorkspaceContext';
+import {useRejoinSubmit} from '../../../hooks/data/useDrafts';
 import {useKeepOpen} from '../../../hooks/words/useKeepOpen';
 import type {ScreenProps} from '../../../navigation/routes';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
@@ -64,11 +65,7 @@ export function useSubmit(editor: DraftEditor): Submitting {
     }
   }
 
-  // The form was left while Submit waited, and has been opened again.
-  const rejoin = useEffectEvent(submit);
-  useEffect(() => {
-    if (editor.isSubmitWaiting()) void rejoin();
-  }, [editor]);
+  useRejoinSubmit(editor, submit);
 
   return {submit, state, refused};
 }

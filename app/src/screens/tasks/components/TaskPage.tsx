@@ -15,7 +15,7 @@ import {useWorkspace} from '../../../contexts/WorkspaceContext';
 import type {TaskItem} from '../../../core/outbox/commands';
 import {openTaskNote} from '../../../core/outbox/drafts/taskNote';
 import type {ShownTask} from '../../../core/shownRecord';
-import {useDraftEditor} from '../../../hooks/data/useDrafts';
+import {useDraftEditor, useRejoinSubmit} from '../../../hooks/data/useDrafts';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {Questions} from '../../forms/components/Questions';
@@ -85,6 +85,7 @@ export function TaskPage({
       onFinished();
     },
   });
+  useRejoinSubmit(editor, finishing.mutate);
 
   function obstacle(): string | undefined {
     if (finishing.isError || saveFailed) return t('common:errors.storage');
@@ -121,7 +122,8 @@ export function TaskPage({
     <InnerScreen title={t('one')} footer={footer}>
       <RefusedChanges items={pending} />
       <TaskFacts task={task} actions={actions} />
-      {isWriting && !mayFinish && chart && (
+      {/* My own note moves the task on a moment before it leaves this page. */}
+      {isWriting && !mayFinish && !finishing.isPending && chart && (
         <Banner
           icon={TriangleAlert}
           fill="high"

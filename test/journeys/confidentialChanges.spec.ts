@@ -53,6 +53,47 @@ test('a draft that was called confidential stays so, though its form stops being
   });
 });
 
+test('a queued report whose form becomes confidential leaves Home, and names the unit that it will go to', async ({
+  company,
+  openAs,
+}) => {
+  const {team} = await addPeopleTeam(company);
+  const form = await company.addForm({
+    name: 'Conduct',
+    unitIds: [company.units.hq],
+    fields: [
+      {
+        key: 'threat',
+        label: 'Were you threatened?',
+        type: 'yesNo',
+        flagged: ['yes'],
+        advice: 'Keep away from them.',
+      },
+    ],
+  });
+  const page = await openAs(company.worker);
+  await page
+    .context()
+    .route('**/submissions/*', route =>
+      route.request().method() === 'PUT' ? route.abort() : route.fallback(),
+    );
+  await tap(page, 'Conduct');
+  await page.getByRole('radio', {name: 'Yes'}).click();
+  await submitForm(page);
+  const secrets = page
+    .getByText(/Conduct|threatened|Keep away/)
+    .filter({visible: true});
+  await expect(secrets.first()).toHaveText('Keep away from them.');
+
+  await sendHazardsTo({...company, hazard: form}, team);
+  await expect(page.getByText('Confidential report')).toBeVisible();
+  await expect(secrets).toHaveCount(0);
+  await page.getByText('1 report in your outbox').click();
+  await expect(page.getByRole('group', {name: 'Conduct'})).toContainText(
+    'Report • People',
+  );
+});
+
 test('an admin is warned of each change that opens confidential reports, or leaves them to others', async ({
   company,
   openAs,

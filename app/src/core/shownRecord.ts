@@ -7,6 +7,7 @@ import type {
   SubmissionDetail,
   TaskDetail,
   TaskEvent,
+  Template,
 } from '@crewline/domain';
 
 interface OnThisDevice {
@@ -34,6 +35,8 @@ export interface ShownTask extends TaskDetail, Omit<OnThisDevice, 'status'> {
 export interface Viewer {
   me: Pick<Membership, 'orgId' | 'memberId' | 'name' | 'roles'>;
   chart: OrgChart | undefined;
+  /** The live versions, which can make a queued report confidential. */
+  forms?: readonly Template[];
 }
 
 /** For a record whose history the server has not given. */

@@ -5,7 +5,11 @@ import {useShallow} from 'zustand/react/shallow';
 import {isRefusal, mayPass} from '../../api/http/apiError';
 import {useWorkspace} from '../../contexts/WorkspaceContext';
 import {listOnDevice, type FoundRows} from '../../core/cache/listOnDevice';
-import {historyQuery, type ListQuery} from '../../core/cache/queries';
+import {
+  historyQuery,
+  TEMPLATES,
+  type ListQuery,
+} from '../../core/cache/queries';
 import {bestKnown, type History} from '../../core/cache/records';
 import type {ListViewer} from '../../core/listed';
 import {
@@ -21,6 +25,7 @@ import {
   type ShownDetail,
   type ShownRecord,
 } from '../../core/shownRecord';
+import {useList} from './useList';
 import {useLiveState} from './useLive';
 import {useOrganisation, useOrgChart} from './useOrganisation';
 import {useOutbox, usePending} from './useOutbox';
@@ -33,7 +38,12 @@ export function useViewer(): ListViewer {
   const me = useWorkspace().membership;
   const chart = useOrgChart();
   const timeZone = useOrganisation().data?.timeZone;
-  return useMemo(() => ({me, chart, timeZone}), [me, chart, timeZone]);
+  // The device always keeps them, so no list need ask again.
+  const forms = useList(TEMPLATES, false).data;
+  return useMemo(
+    () => ({me, chart, forms, timeZone}),
+    [me, chart, forms, timeZone],
+  );
 }
 
 export interface ShownList extends PagedList<ShownRecord> {

@@ -1,5 +1,6 @@
 import {
   answersSchema,
+  confidentialUnitId,
   excerptOf,
   glanceAt,
   isConfidential,
@@ -81,10 +82,13 @@ function send(
 
 export function queuedAsRecord(
   item: QueuedReport,
-  {me, chart}: Viewer,
+  {me, chart, forms}: Viewer,
 ): ShownRecord {
   const {id, form, answers, createdAt, queuedAt, attention} = item;
-  const unitId = form.sendToUnitId ?? item.unitId;
+  const live = forms?.find(one => one.id === form.id);
+  const sendToUnitId = confidentialUnitId(form, live);
+  const confidential = sendToUnitId !== null;
+  const unitId = sendToUnitId ?? item.unitId;
   const unitName = chart?.unit(unitId)?.name ?? '';
   return {
     id,
@@ -92,7 +96,7 @@ export function queuedAsRecord(
     templateId: form.id,
     templateVersion: form.version,
     templateName: form.name,
-    confidential: isConfidential(form),
+    confidential,
     unitId,
     unitName,
     originUnitId: unitId,
@@ -100,7 +104,7 @@ export function queuedAsRecord(
     authorId: me.memberId,
     authorName: me.name,
     answers,
-    ...glanceAt(form.fields, answers, isConfidential(form)),
+    ...glanceAt(form.fields, answers, confidential),
     location: locationOf(form.fields, answers),
     photoKeys: photoKeysOf(form.fields, answers),
     priority: form.defaultPriority,

@@ -13,7 +13,6 @@ import {isReport} from '../../../core/outbox/commands';
 import {useSelf} from '../../../hooks/data/useOrganisation';
 import {usePending} from '../../../hooks/data/useOutbox';
 import {useShownRecords} from '../../../hooks/data/useShownRecords';
-import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {useDiscreetName} from '../../../hooks/words/useDiscreetName';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {gistOf} from '../../../lib/gist';
@@ -34,16 +33,7 @@ function useSummary(record: ShownRecord): string {
     : headline;
 }
 
-/** A report can be queued on a version from before its form became confidential. */
-function useAsItWillArrive(record: ShownRecord): ShownRecord {
-  const unitId = useConfidentialUnitId()({id: record.templateId});
-  return unitId && record.status === 'queued'
-    ? {...record, confidential: true}
-    : record;
-}
-
-function RecentRow({row}: {row: ShownRecord}): ReactNode {
-  const record = useAsItWillArrive(row);
+function RecentRow({record}: {record: ShownRecord}): ReactNode {
   const {ago, dayAndTime} = useTimeWords();
   const nameOf = useDiscreetName();
   const {label, waited, fill} = useProgress(record);
@@ -96,7 +86,7 @@ export function Recent(): ReactNode {
   return (
     <Card title={t('recent.title')}>
       {rows.map(record => (
-        <RecentRow key={record.id} row={record} />
+        <RecentRow key={record.id} record={record} />
       ))}
       {rows.length === 0 && (
         <Text tone="soft">

@@ -7,6 +7,7 @@ import {Text} from '../../../components/basics/Text';
 import {Touchable} from '../../../components/basics/Touchable';
 import {useTimeWords} from '../../../hooks/words/useTimeWords';
 import {useOrgChart} from '../../../hooks/data/useOrganisation';
+import {useConfidentialUnitId} from '../../../hooks/data/useTemplates';
 import {gistOf} from '../../../lib/gist';
 import {dotted} from '../../../lib/lists';
 import type {OutboxEntry} from '../../../core/outbox/outboxView';
@@ -38,13 +39,16 @@ export const EntryCard = memo(function EntryCard({
   const {t} = useTranslation('outbox');
   const openSubject = useOpenSubject(item);
   const chart = useOrgChart();
+  const confidentialUnitOf = useConfidentialUnitId();
   const {dayAndTime} = useTimeWords();
   const {record, task, name, ...summary} = summaryOf(item);
   const title = task?.text ?? record.templateName;
   const words = isReport(item)
     ? gistOf(item.form.fields, item.answers)
     : summary.words;
-  const unit = isReport(item) ? chart?.unit(item.unitId) : undefined;
+  const unit = isReport(item)
+    ? chart?.unit(confidentialUnitOf(item.form) ?? item.unitId)
+    : undefined;
   const isFullSize = laneOf(item) === 'spare';
   const WaysOut = isFullSize ? PhotoRepairs : Repairs;
 

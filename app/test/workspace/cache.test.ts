@@ -165,6 +165,17 @@ test('a sent report and comment are always in the outbox or in the cache, even p
   expect(new Set(shown.map(String))).toEqual(new Set([id]));
 });
 
+test('a leader’s own report joins All on its receipt, and not Open', async () => {
+  const app = await openWorkspace(scene, scene.company.leader);
+  const all = await showList(app, {view: 'all'});
+  const open = await showList(app, {view: 'open'});
+  app.link.carrier = only('GET', cut);
+
+  const id = await scene.queue(app.drafts, 'Washout');
+  await drained(app.outbox);
+  expect([all.ids(), open.ids()]).toEqual([[id], []]);
+});
+
 test('when a site moves between regions, one manager loses its records and the other gains them', async () => {
   const {admin, regionManager, units, addUnit, addPerson, submit} =
     scene.company;

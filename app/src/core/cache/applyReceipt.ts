@@ -19,12 +19,12 @@ import type {TaskListFilters} from './tasks';
 /** Only where the row surely belongs. The refetch that follows settles every other list. */
 function withNewRow(
   data: Pages<RecordRef>,
-  {view, ...filters}: SubmissionFilters,
+  {view = 'all', ...filters}: SubmissionFilters,
   row: Submission,
 ): Pages<RecordRef> {
   const {id} = row;
   const belongs =
-    view !== 'needsAction' &&
+    view === 'all' &&
     Object.entries(filters).every(
       ([name, value]) =>
         value === undefined || value === row[name as keyof Submission],

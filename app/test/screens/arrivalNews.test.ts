@@ -74,6 +74,13 @@ test('the author of a confidential report that reached nobody is not sent to a l
   );
 });
 
+test('a report that its own author has dealt with is not said to wait', () => {
+  const adviceOf = (waiting: boolean) =>
+    newsOf([], {priority: 'low', waiting}).advice;
+  expect(adviceOf(true)).toMatch('It waits');
+  expect(adviceOf(false)).toBeUndefined();
+});
+
 test('a leader who escalated it has seen it, though nobody has it now', () => {
   const events = [{byMemberId: 'Tama'}, {byMemberId: 'Jo', byName: 'Jo'}];
   expect(titleOf([to('Ravi', 'failed')], {events, handlerName: null})).toBe(

@@ -105,14 +105,16 @@ export function arrivalNews(
     return news('reached', t('arrival.seen', {name: response.byName}));
   if (messages.some(({state, cause}) => state === 'pending' && !cause))
     return news('alerting', t('arrival.arrived'), t('arrival.alerting'));
-  if (messages.length === 0 && !isSerious(record.priority))
+  if (messages.length === 0 && !isSerious(record.priority)) {
+    const waits = t(
+      record.confidential ? 'arrival.routineConfidential' : 'arrival.routine',
+    );
     return news(
       'arrived',
       t('arrival.arrived'),
-      t(
-        record.confidential ? 'arrival.routineConfidential' : 'arrival.routine',
-      ),
+      record.waiting ? waits : undefined,
     );
+  }
   return news(
     'unreached',
     t(messages.some(mayHaveArrived) ? 'arrival.unsure' : 'arrival.unreached'),

@@ -235,6 +235,7 @@ test('a task that is opened again while Mark as done waits for a photo ends as d
   await tap(page, 'Back');
   await rowOf(page, `${GUARD}From Jo Park`).click();
   await expect(note).toHaveValue('Mesh guard bolted on');
+  await expect(buttonOf(page, 'Submit without waiting')).toBeVisible();
 
   const shown = await page.evaluateHandle(() => {
     const texts: string[] = [];

@@ -4,46 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/basics/Button';
 import {FieldError} from '../../../components/inputs/Labelled';
-import {Text} from '../../../components/basics/Text';
 import type {DraftEditor} from '../../../core/outbox/drafts/draftEditor';
-import {useWatched, useWatchedPart} from '../../../hooks/data/useWatched';
+import {useWatchedPart} from '../../../hooks/data/useWatched';
 import {problemToShow, type Reading} from '../hooks/useReading';
 import type {Submitting} from '../hooks/useSubmit';
+import {Awaited} from './Awaited';
 
 interface SubmitBarProps extends Submitting {
   editor: DraftEditor;
   reading: Reading;
   saveFailed: boolean;
-}
-
-/** What Submit is waiting for, and a way past it for a report that cannot wait. */
-function Awaited({
-  editor,
-  reading,
-}: Pick<SubmitBarProps, 'editor' | 'reading'>): ReactNode {
-  const {t} = useTranslation('forms');
-  const underWay = useWatched(editor.underWay);
-  const field = useWatchedPart(reading, ({shown}) =>
-    shown.find(({key}) => underWay.some(({fieldKey}) => fieldKey === key)),
-  );
-  if (!field) return null;
-  return (
-    <>
-      <Text role="status" variant="detail" tone="soft" className="text-center">
-        {t(
-          field.type === 'location'
-            ? 'submit.awaitsLocation'
-            : 'submit.awaitsPictures',
-        )}
-      </Text>
-      <Button
-        fill="tint"
-        shape="small"
-        label={t('submit.now')}
-        onPress={editor.stopWaiting}
-      />
-    </>
-  );
 }
 
 /** Whatever stands in Submit's way is said here, where it stays in view. */

@@ -18,6 +18,7 @@ import type {ShownTask} from '../../../core/shownRecord';
 import {useDraftEditor, useRejoinSubmit} from '../../../hooks/data/useDrafts';
 import {useOrgChart, useSelf} from '../../../hooks/data/useOrganisation';
 import {useWatchedPart} from '../../../hooks/data/useWatched';
+import {Awaited} from '../../forms/components/Awaited';
 import {Questions} from '../../forms/components/Questions';
 import {useReading} from '../../forms/hooks/useReading';
 import {useReadInputs} from '../../forms/hooks/useReadInputs';
@@ -97,6 +98,7 @@ export function TaskPage({
   const footer = isWriting ? (
     <View className="flex-1 gap-2">
       <FieldError message={obstacle()} />
+      {finishing.isPending && <Awaited editor={editor} reading={reading} />}
       <Button
         icon={mayFinish ? Check : undefined}
         label={t(mayFinish ? 'finish.action' : 'finish.anyway')}

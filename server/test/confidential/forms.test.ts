@@ -215,6 +215,24 @@ test('a deactivated member’s attempt is listed, unnamed, only to admins who co
   expect(await itemsOf(regionAdmin, '/refused-reports')).toEqual([]);
 });
 
+test('that holds when a restore has lost the version that made the form confidential', async () => {
+  const {admin, worker, units, hazard} = company;
+  const regionAdmin = await company.addPerson('Claire', [
+    ['admin', units.region],
+  ]);
+  await deactivate(worker);
+  // The unit may be lost too.
+  for (const sendToUnitId of [team, randomUUID()])
+    await worker.http.put(`/submissions/${randomUUID()}`, {
+      ...reportOf(hazard, units.crew, {what: 'Threats'}),
+      sendToUnitId,
+    });
+  expect(await itemsOf(admin, '/refused-reports')).toMatchObject(
+    Array(2).fill({templateName: 'Confidential report'}),
+  );
+  expect(await itemsOf(regionAdmin, '/refused-reports')).toEqual([]);
+});
+
 test('its author’s messages do not even call it confidential, and its texts delay no other record’s', async () => {
   const {worker, baseManager} = company;
   await addRule(company, {

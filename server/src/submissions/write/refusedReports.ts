@@ -39,7 +39,7 @@ export async function tellAdmins(
   member: Member,
   report: NewSubmission & {id: string},
 ): Promise<boolean> {
-  const {id, orgId, unitId} = report;
+  const {id, orgId} = report;
   const now = clock.now();
 
   /** Null while it is still to be noted. */
@@ -60,7 +60,15 @@ export async function tellAdmins(
   const known = await outcome(db);
   if (known !== null) return known;
   const form = await templateVersions.find(report);
-  const sendToUnitId = await findSendToUnitId(db, directory, form, report);
+  // What its author was promised comes first, since a restore may have lost the version that said so.
+  const sendToUnitId =
+    report.sendToUnitId ??
+    (await findSendToUnitId(db, directory, form, report));
+  const unitId = sendToUnitId ?? report.unitId;
+  const {chart} = directory;
+  const isPlaced = sendToUnitId
+    ? chart.unit(unitId)
+    : covers(chart, member, unitId);
   // A new revision is how the admins' open apps hear of it.
   return inNextRevision(db, orgId, async transaction => {
     const meanwhile = await outcome(transaction);
@@ -71,9 +79,7 @@ export async function tellAdmins(
         id,
         orgId,
         memberId: member.id,
-        unitId:
-          sendToUnitId ??
-          (covers(directory.chart, member, unitId) ? unitId : null),
+        unitId: isPlaced ? unitId : null,
         confidential: sendToUnitId !== null,
         templateName: form?.name,
         refusedAt: now,

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {pino} from 'pino';
 import {afterEach, beforeEach, describe, expect, it} from 'vitest';
 import {addCompany, type Company} from '../../../test/support/company';
@@ -63,6 +64,26 @@ it('tells everyone once, within two minutes of the end of a 32-minute outage, an
   await expect
     .poll(async () => (await server.anonymous.get('/health/alerts')).status)
     .toBe(200);
+});
+
+it('shows that a channel works again, though the database failed as that was noted', async () => {
+  const health = async () =>
+    (await server.anonymous.get('/health/alerts')).status;
+  await addRule(company, {priority: 'medium'});
+  const mend = refuse(server.mailer);
+  await company.submit();
+  await expect.poll(health).toBe(503);
+
+  await sql`
+    create sequence tries;
+    create function fail_once() returns trigger language plpgsql
+      as $$ begin assert nextval('tries') > 1; return old; end $$;
+    create trigger fail_once before delete on channel_faults for each row execute function fail_once()`.execute(
+    server.database.db,
+  );
+  mend();
+  await pass(server, {minutes: 1});
+  await expect.poll(health).toBe(200);
 });
 
 it('keeps the history short, and keeps trying, through hours of outage with the chase off', async () => {

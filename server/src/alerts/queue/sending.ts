@@ -84,8 +84,8 @@ export function createSending(
 
   async function announce(): Promise<void> {
     for (const [channel, failure] of [...latestAnswers]) {
-      latestAnswers.delete(channel);
       await noteChannel(services, channel, failure);
+      if (latestAnswers.get(channel) === failure) latestAnswers.delete(channel);
     }
     await signalHistories(db, unannounced.splice(0));
   }

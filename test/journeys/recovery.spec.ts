@@ -181,7 +181,10 @@ test('after a restore one report goes again, and one moves off a version that wa
   await expect.poll(arrived).toHaveLength(2);
 
   await restore();
-  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  // It takes the app two tries to learn this, and a slow stop has spread its tries out.
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible({
+    timeout: 60_000,
+  });
   await signIn(page, server, worker);
   await expect(page.getByText('The server has lost 1 report')).toBeVisible();
   await expect.poll(arrived).toEqual(['Washout']);

@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {addDays, dayIn} from '@crewline/domain';
 import type {Locator, Page} from '@playwright/test';
+import {changeTask, giveTask} from '../../server/test/tasks/steps';
 import {
   cutNetwork,
   DESK,
@@ -137,13 +137,7 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
   const page = await openInstalled(regionManager);
   const today = dayIn('Pacific/Auckland', server.clock.now().getTime());
   const give = (text: string, days: number) =>
-    ok(
-      leader.org.put(`/submissions/${record.id}/tasks/${randomUUID()}`, {
-        text,
-        ownerId: worker.id,
-        dueOn: addDays(today, days),
-      }),
-    );
+    ok(giveTask(leader, record, worker, {text, dueOn: addDays(today, days)}));
   await give('Order a culvert', 3);
   const {id} = await give('Regrade the road', -3);
 
@@ -196,9 +190,7 @@ test('a manager finds an overdue task, reassigns it offline, and keeps their wor
     /reassigned the task to Jo Park.*Not sent yet/,
   );
 
-  await ok(
-    worker.org.post(`/tasks/${id}/events`, {id: randomUUID(), action: 'done'}),
-  );
+  await ok(changeTask(worker, {id}, 'done'));
   await restoreNetwork(page);
   await expect(
     page.getByRole('alert').filter({hasText: 'not applied'}),
@@ -213,11 +205,7 @@ test('a task that is opened again while Mark as done waits for a photo ends as d
   const {leader, worker} = company;
   const record = await company.submit();
   const {id} = await ok(
-    leader.org.put(`/submissions/${record.id}/tasks/${randomUUID()}`, {
-      text: GUARD,
-      ownerId: worker.id,
-      dueOn: '2090-01-01',
-    }),
+    giveTask(leader, record, worker, {text: GUARD, dueOn: '2090-01-01'}),
   );
   const page = await openAs(worker, {path: `tasks/${id}`});
   const note = answerBox(page, 'What was done?');
@@ -259,11 +247,7 @@ test('a fitter who is deactivated with a note unsent can pass it on, and it arri
   const sam = await company.addPerson('Sam Okoro', [['worker', units.hq]]);
   const record = await company.submit();
   const {id} = await ok(
-    leader.org.put(`/submissions/${record.id}/tasks/${randomUUID()}`, {
-      text: GUARD,
-      ownerId: sam.id,
-      dueOn: '2090-01-01',
-    }),
+    giveTask(leader, record, sam, {text: GUARD, dueOn: '2090-01-01'}),
   );
   const page = await openInstalled(sam, {path: `tasks/${id}`});
   await answerBox(page, 'What was done?').fill('The interlock is broken too');

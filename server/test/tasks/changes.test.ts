@@ -15,7 +15,8 @@ import {startTestServer, type TestServer} from '../../../test/support/server';
 import {secondsAfter} from '../../src/clock';
 import {purgeUnusedMedia} from '../../src/media/purge';
 import {act, detailOf, readAllPages, settled} from '../alerts/story';
-import {changeTask, deactivate, giveTask, watchMail} from './steps';
+import {changeTask, deactivate, giveTask} from './steps';
+import {watchMail} from './watchMail';
 
 let server: TestServer;
 let company: Company;

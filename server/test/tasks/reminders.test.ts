@@ -17,7 +17,8 @@ import {gatherReminders} from '../../src/alerts/followUp/gatherReminders';
 import {secondsAfter} from '../../src/clock';
 import {createServer} from '../../src/createServer';
 import {act, addRule, pass, refuse, settled} from '../alerts/story';
-import {changeTask, giveTask, watchMail} from './steps';
+import {changeTask, giveTask} from './steps';
+import {watchMail} from './watchMail';
 
 const ZONE = 'Pacific/Auckland';
 
